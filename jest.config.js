@@ -1,0 +1,35 @@
+const ESM_PACKAGES = [
+  '@gorhom',
+  '@noble',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@scure',
+  '@shopify/flash-list',
+  'expo/virtual',
+  'geodesy',
+  'immer',
+  'nanoevents',
+  'qr/',
+  'react-native',
+  'react-redux',
+];
+const transformIgnorePatterns = [`node_modules/(?!(${ESM_PACKAGES.join('|')}))`];
+
+const reactNativeProject = {
+  preset: '@react-native/jest-preset',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setupReactNative.js'],
+  transform: {'\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js'},
+  transformIgnorePatterns,
+};
+
+module.exports = {
+  // With an empty cache, lazily required modules are transformed inside the first test.
+  testTimeout: 180_000,
+  projects: [
+    {displayName: 'unit', roots: ['<rootDir>/test/unit'], transformIgnorePatterns},
+    {displayName: 'native', roots: ['<rootDir>/test/native'], ...reactNativeProject},
+    {displayName: 'acceptance', roots: ['<rootDir>/test/acceptance'], ...reactNativeProject},
+  ],
+};
