@@ -1,0 +1,51 @@
+import deburr from 'lodash/deburr';
+import {getAlphabet} from './alphabets';
+import {formatCode, parseCode} from './code';
+
+const UNKNOWN_LETTER = '*';
+const INVISIBLE_CHARACTERS = /[\u200b-\u200f]|\ufe0f/g;
+
+// Phone keyboards substitute typographic punctuation for the ASCII that Morse defines.
+const normalizeText = text =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/[‘’‚ʼ]/g, "'")
+    .replace(/[“”„«»]/g, '"')
+    .replace(/[‐–—−]/g, '-');
+
+/** Returns the Morse letters of `character`, or null. A foreign accent is dropped: ê is sent as E. */
+const findLetters = (character, {signalsByCharacter}) => {
+  const spelling = signalsByCharacter.has(character) ? character : deburr(character);
+  const letters = [...spelling].map(baseCharacter => signalsByCharacter.get(baseCharacter));
+  return letters.includes(undefined) ? null : letters;
+};
+
+/** `code` omits the characters that the alphabet lacks; `unsupportedCharacters` lists each once. */
+export const convertTextToCode = (text, alphabetId) => {
+  const alphabet = getAlphabet(alphabetId);
+  const unsupportedCharacters = new Set();
+
+  const convertCharacter = character => {
+    const letters = findLetters(character, alphabet);
+    if (letters === null) {
+      unsupportedCharacters.add(character);
+    }
+    return letters ?? [];
+  };
+
+  const words = normalizeText(text)
+    .split(/\s+/)
+    .map(word => [...word].flatMap(convertCharacter));
+  return {code: formatCode(words), unsupportedCharacters: [...unsupportedCharacters]};
+};
+
+/** Returns uppercase text, with UNKNOWN_LETTER for signals that the alphabet does not define. */
+export const convertCodeToText = (code, alphabetId) => {
+  const {characterBySignals} = getAlphabet(alphabetId);
+  const convertLetter = signals => characterBySignals.get(signals) ?? UNKNOWN_LETTER;
+  return parseCode(code)
+    .map(letters => letters.map(convertLetter).join(''))
+    .join(' ');
+};
