@@ -22,7 +22,7 @@ export const createChannel = ({clock, random, topology, onTransmission}) => {
     };
   };
 
-  /** Puts `packet` on air from the radio whose state is `sender`. Returns the function that ends it. */
+  /** `sender` is a radio state. Returns the function that ends the transmission. */
   const startTransmission = (sender, packet) => {
     const links = stations
       .filter(station => topology.hasLink(sender, station.state))
@@ -31,6 +31,15 @@ export const createChannel = ({clock, random, topology, onTransmission}) => {
         snrDb: topology.getSnrDb(sender, station.state),
         reception: station.startReception(),
       }));
+    return ({isAborted}) =>
+      links.forEach(({station, snrDb, reception}) => {
+        const isLost =
+          isAborted || !topology.hasLink(sender, station.state) || random.getFloat() < lossRate;
+        station.endReception(reception, {packet, snrDb, isLost});
+      });
+  };
+
+  const reportTransmission = (sender, packet) =>
     onTransmission({
       time: clock.getTime(),
       radioId: sender.id,
@@ -40,17 +49,10 @@ export const createChannel = ({clock, random, topology, onTransmission}) => {
       hopLimit: packet.hopLimit,
     });
 
-    return ({isAborted}) =>
-      links.forEach(({station, snrDb, reception}) => {
-        const isLost =
-          isAborted || !topology.hasLink(sender, station.state) || random.getFloat() < lossRate;
-        station.endReception(reception, {packet, snrDb, isLost});
-      });
-  };
-
   return {
     addStation,
     startTransmission,
+    reportTransmission,
     setLossRate,
     getLossRate: () => lossRate,
     createPacketId: () => ++lastPacketId,

@@ -1,6 +1,12 @@
 import {createNanoEvents} from 'nanoevents';
 import AppError from '../../../src/AppError';
 
+const ERROR_CODES_BY_BLUETOOTH_STATE = {
+  off: 'BLUETOOTH_OFF',
+  unauthorized: 'BLUETOOTH_DENIED',
+  unsupported: 'BLUETOOTH_UNSUPPORTED',
+};
+
 /**
  * A phone's Bluetooth adapter: its state, scanning, and the connection to one radio.
  * `phone` is {onFrame, onTelemetry, onDisconnect}.
@@ -12,7 +18,13 @@ export const createFakeBluetooth = ({mesh, clock, nearbyRadioIds, phone}) => {
   let attempt = null;
   let session = null;
 
-  const isNearby = radioId => !nearbyRadioIds || nearbyRadioIds.includes(radioId);
+  const isReachable = radioId => {
+    const isNearby = !nearbyRadioIds || nearbyRadioIds.includes(radioId);
+    return isNearby && mesh.getRadio(radioId)?.isConnectable();
+  };
+
+  const createStateError = () =>
+    new AppError(ERROR_CODES_BY_BLUETOOTH_STATE[bluetoothState], `Bluetooth is ${bluetoothState}`);
 
   const watchBluetoothState = listener => {
     const unsubscribe = emitter.on('state', listener);
@@ -22,8 +34,8 @@ export const createFakeBluetooth = ({mesh, clock, nearbyRadioIds, phone}) => {
 
   const startScan = ({onRadio, onError}) => {
     let isScanning = true;
-    const reportRadio = ({id, name, rssi, isPowered}) => {
-      if (isScanning && bluetoothState === 'on' && isPowered && isNearby(id)) {
+    const reportRadio = ({id, name, rssi}) => {
+      if (isScanning && bluetoothState === 'on' && isReachable(id)) {
         onRadio({id, name, rssi});
       }
     };
@@ -31,7 +43,7 @@ export const createFakeBluetooth = ({mesh, clock, nearbyRadioIds, phone}) => {
     // As on a phone, no callback runs before the caller has the stop function.
     Promise.resolve().then(() => {
       if (isScanning && bluetoothState !== 'on') {
-        onError(new AppError('RADIO_SCAN_FAILED', `Bluetooth state is ${bluetoothState}`));
+        onError(createStateError());
       }
       mesh.getRadios().forEach(radio => reportRadio(radio.getState()));
     });
@@ -61,11 +73,10 @@ export const createFakeBluetooth = ({mesh, clock, nearbyRadioIds, phone}) => {
 
   const settleAttempt = () => {
     const {radioId, isReconnection} = attempt;
-    const radio = mesh.getRadio(radioId);
     if (bluetoothState !== 'on') {
-      rejectAttempt(`Bluetooth state is ${bluetoothState}`);
-    } else if (isNearby(radioId) && radio?.isConnectable()) {
-      session = radio.openSession({...phone, onDisconnect: handleSessionLoss});
+      takeAttempt().reject(createStateError());
+    } else if (isReachable(radioId)) {
+      session = mesh.getRadio(radioId).openSession({...phone, onDisconnect: handleSessionLoss});
       takeAttempt().resolve(session);
     } else if (isReconnection) {
       attempt.unsubscribe ??= mesh.on('change', () => attempt && settleAttempt());

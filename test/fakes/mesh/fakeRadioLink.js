@@ -1,11 +1,10 @@
 import {Mutex} from 'async-mutex';
 import {createNanoEvents} from 'nanoevents';
 import AppError from '../../../src/AppError';
+import {FACTORY_PIN, MAX_HOP_LIMIT} from '../../../src/radio/radioLink';
 import {createFakeBluetooth} from './fakeBluetooth';
 
 const MAX_FRAME_BYTES = 200;
-const MAX_HOP_LIMIT = 7;
-const FACTORY_PIN = 123456;
 
 const getRadioInfo = session => {
   const {model, firmwareVersion, batteryPct, isCharging, role, hasFactoryPin} = session.getState();

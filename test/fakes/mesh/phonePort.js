@@ -34,7 +34,7 @@ export const createPhonePort = ({clock, getTelemetry}) => {
   const attachPhone = newPhone => {
     phone = newPhone;
     telemetryTimer = clock.setTimeout(pushTelemetry, TELEMETRY_INTERVAL_MS);
-    // Buffered frames follow the handshake, so they arrive after `connect` has resolved.
+    // The firmware sends its buffered frames after the handshake.
     if (buffer.length > 0) {
       drainTimer = clock.setTimeout(drainBuffer, 0);
     }

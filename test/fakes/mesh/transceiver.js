@@ -70,6 +70,7 @@ export const createTransceiver = ({clock, random, channel, state, onPacket}) => 
       timer: clock.setTimeout(() => endTransmission({isAborted: false}), packet.airtimeMs),
       releaseChannel: channel.startTransmission(state, packet),
     };
+    channel.reportTransmission(state, packet);
   };
 
   const startReception = () => {
