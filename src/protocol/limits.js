@@ -1,0 +1,19 @@
+import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../timeUnits';
+
+export const MAX_FRAME_BYTES = 200;
+export const MAX_TEXT_BYTES = 160;
+export const MAX_MEMBER_COUNT = 64;
+export const MAX_PACK_NAME_LENGTH = 24;
+export const MAX_CALLSIGN_LENGTH = 12;
+export const MAX_RALLY_NAME_LENGTH = 20;
+export const MAX_HOP_LIMIT = 3;
+
+export const MAX_ROLE_OPERATIONS_PER_SIGNER = 1024;
+/** Senders per pack whose frames are stored although their admission has not arrived. */
+export const MAX_UNKNOWN_SENDER_COUNT = 64;
+
+export const JOIN_CARD_LIFETIME_MS = 10 * MINUTE_MS;
+export const SOS_REPEAT_INTERVAL_MS = 30 * SECOND_MS;
+export const REPAIR_WINDOW_MS = 48 * HOUR_MS;
+/** After this time an incomplete voice note or photo is shown as partial. */
+export const FRAGMENT_TIMEOUT_MS = 60 * SECOND_MS;

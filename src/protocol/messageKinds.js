@@ -1,0 +1,17 @@
+/** Values of the frame header's `kind` byte. */
+export const MessageKind = {
+  TEXT: 1,
+  VOICE: 2,
+  PHOTO: 3,
+  STICKER: 4,
+  POSITION: 5,
+  MORSE: 6,
+  SOS: 7,
+  SOS_ACK: 8,
+  ACK: 9,
+  ROLE: 10,
+};
+
+export const isMediaKind = kind => kind === MessageKind.VOICE || kind === MessageKind.PHOTO;
+
+export const isSosKind = kind => kind === MessageKind.SOS || kind === MessageKind.SOS_ACK;
