@@ -47,7 +47,7 @@ const ALPHABETS = new Map([
   [
     'pl',
     createLatinAlphabet(`
-      Ą .-.-  Ć -.-..  Ę ..-..  Ł .-..-  Ń --.--  Ó ---.  Ś ...-...  Ź --..-.  Ż --..-  CH ----
+      Ą .-.-  Ć -.-..  Ę ..-..  Ł .-..-  Ń --.--  Ó ---.  Ś ...-...  Ź --..-  Ż --..-.  CH ----
     `),
   ],
   ['uk', createAlphabet(UKRAINIAN_LETTERS)],
