@@ -1,0 +1,38 @@
+import {useImperativeHandle} from 'react';
+import {Camera, CommonResolutions, usePhotoOutput} from 'react-native-vision-camera';
+
+import AppError from '../AppError';
+
+// A photo is reduced to a few hundred pixels before it is sent.
+const PHOTO_OPTIONS = {containerFormat: 'jpeg', targetResolution: CommonResolutions.FHD_4_3};
+
+const capturePhoto = async photoOutput => {
+  try {
+    const {filePath} = await photoOutput.capturePhotoToFile({}, {});
+    return `file://${filePath}`;
+  } catch (error) {
+    throw new AppError('CAMERA_FAILED', `capturePhotoToFile failed: ${error.message}`);
+  }
+};
+
+/** The back camera's picture. `ref.capturePhoto()` resolves with the URI of a temporary file. */
+const CameraView = ({ref, style, isActive, onError}) => {
+  const photoOutput = usePhotoOutput(PHOTO_OPTIONS);
+  useImperativeHandle(ref, () => ({capturePhoto: () => capturePhoto(photoOutput)}), [photoOutput]);
+
+  return (
+    <Camera
+      style={style}
+      device="back"
+      isActive={isActive}
+      outputs={[photoOutput]}
+      // Android's default SurfaceView does not support clipping or transparency.
+      implementationMode="compatible"
+      enableNativeTapToFocusGesture
+      enableNativeZoomGesture
+      onError={onError}
+    />
+  );
+};
+
+export default CameraView;

@@ -1,0 +1,39 @@
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {Camera} from 'react-native-vision-camera';
+
+import {startSnapshotScan} from './snapshotScan';
+
+/** Decodes snapshots of the preview, because the library's Android scanner links ML Kit. */
+const QrScannerView = ({style, isActive, onCodeScanned, onError}) => {
+  const cameraRef = useRef(null);
+  const [isPreviewRunning, setIsPreviewRunning] = useState(false);
+  const reportCode = useEffectEvent(text => onCodeScanned(text));
+  const reportError = useEffectEvent(error => onError(error));
+
+  useEffect(() => {
+    if (!isActive || !isPreviewRunning) {
+      return undefined;
+    }
+    return startSnapshotScan({
+      takeSnapshot: () => cameraRef.current.takeSnapshot(),
+      onCodeScanned: reportCode,
+      onError: reportError,
+    });
+  }, [isActive, isPreviewRunning]);
+
+  return (
+    <Camera
+      ref={cameraRef}
+      style={style}
+      device="back"
+      isActive={isActive}
+      // The default SurfaceView does not support clipping or transparency.
+      implementationMode="compatible"
+      onPreviewStarted={() => setIsPreviewRunning(true)}
+      onPreviewStopped={() => setIsPreviewRunning(false)}
+      onError={onError}
+    />
+  );
+};
+
+export default QrScannerView;

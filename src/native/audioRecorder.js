@@ -1,0 +1,77 @@
+import {Mutex} from 'async-mutex';
+import {File, Paths} from 'expo-file-system';
+import clamp from 'lodash/clamp';
+import {decodeAudioData} from 'react-native-audio-api';
+import Sound from 'react-native-nitro-sound';
+
+import AppError from '../AppError';
+import {deleteTemporaryFile} from './fileCache';
+
+// Android cannot record PCM, so both platforms record AAC. The decoder is selected by extension.
+const FILE_NAME = 'recording.m4a';
+const ENCODER_OPTIONS = {AudioSamplingRate: 16000, AudioChannels: 1, AudioEncodingBitRate: 32000};
+const IS_METERING_ENABLED = true;
+const OUTPUT_SAMPLE_RATE_HZ = 8000;
+const METER_RANGE_DB = 60;
+const MAX_INT16 = 32767;
+
+const toLevel = meteringDb => clamp(1 + meteringDb / METER_RANGE_DB, 0, 1);
+const toInt16 = sample => Math.round(clamp(sample, -1, 1) * MAX_INT16);
+const toPath = fileUri => decodeURIComponent(fileUri.replace('file://', ''));
+
+/** Returns false if nothing was recorded, which is when Android's stopRecorder rejects. */
+const stopRecorder = () => {
+  Sound.removeRecordBackListener();
+  return Sound.stopRecorder().then(
+    () => true,
+    () => false,
+  );
+};
+
+const decodeRecording = async fileUri => {
+  try {
+    const audioBuffer = await decodeAudioData(fileUri, OUTPUT_SAMPLE_RATE_HZ);
+    return Int16Array.from(audioBuffer.getChannelData(0), toInt16);
+  } catch (error) {
+    throw new AppError('RECORDING_FAILED', `decodeAudioData failed: ${error.message}`);
+  }
+};
+
+/** `stopRecording` returns no samples if the recording stopped before any audio arrived. */
+export const createAudioRecorder = () => {
+  const file = new File(Paths.cache, FILE_NAME);
+  // A stop that overtakes a pending start would leave the microphone on.
+  const mutex = new Mutex();
+
+  const startRecording = async ({onProgress}) => {
+    Sound.addRecordBackListener(({currentPosition, currentMetering}) =>
+      onProgress({elapsedMs: currentPosition, level: toLevel(currentMetering)}),
+    );
+    try {
+      await Sound.startRecorder(toPath(file.uri), ENCODER_OPTIONS, IS_METERING_ENABLED);
+    } catch (error) {
+      await cancelRecording();
+      throw new AppError('RECORDING_FAILED', `startRecorder failed: ${error.message}`);
+    }
+  };
+
+  const stopRecording = async () => {
+    try {
+      const hasAudio = (await stopRecorder()) && file.exists;
+      return hasAudio ? await decodeRecording(file.uri) : new Int16Array(0);
+    } finally {
+      deleteTemporaryFile(file.uri);
+    }
+  };
+
+  const cancelRecording = async () => {
+    await stopRecorder();
+    deleteTemporaryFile(file.uri);
+  };
+
+  return {
+    startRecording: options => mutex.runExclusive(() => startRecording(options)),
+    stopRecording: () => mutex.runExclusive(stopRecording),
+    cancelRecording: () => mutex.runExclusive(cancelRecording),
+  };
+};

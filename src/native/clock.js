@@ -1,0 +1,5 @@
+export const createClock = () => ({
+  getTime: () => Date.now(),
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs),
+  clearTimeout: timerId => clearTimeout(timerId),
+});

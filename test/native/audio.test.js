@@ -1,0 +1,153 @@
+import {device, resetDevice} from './mocks';
+import {createAudioPlayer} from '../../src/native/audioPlayer';
+import {createAudioRecorder} from '../../src/native/audioRecorder';
+
+const WAV_BYTES = Uint8Array.of(1, 2, 3);
+
+let onProgress;
+
+beforeEach(async () => {
+  await resetDevice();
+  onProgress = jest.fn();
+});
+
+describe('audio recorder', () => {
+  let recorder;
+
+  beforeEach(() => {
+    recorder = createAudioRecorder();
+  });
+
+  test('returns 16-bit samples and clips decoder overshoot', async () => {
+    device.audio.microphoneSamples = Float32Array.of(0, 0.25, 1.2, -1.2);
+    await recorder.startRecording({onProgress});
+
+    const samples = await recorder.stopRecording();
+
+    expect(samples).toEqual(Int16Array.of(0, 8192, 32767, -32767));
+  });
+
+  test.each([
+    [-160, 0],
+    [-30, 0.5],
+    [0, 1],
+  ])('reports %d dB as level %d', async (currentMetering, level) => {
+    await recorder.startRecording({onProgress});
+
+    device.events.emit('recordingProgress', {currentPosition: 120, currentMetering});
+
+    expect(onProgress).toHaveBeenCalledWith({elapsedMs: 120, level});
+  });
+
+  test.each(['stopRecording', 'cancelRecording'])('%s deletes the recording', async method => {
+    await recorder.startRecording({onProgress});
+
+    await recorder[method]();
+
+    expect(device.files.size).toBe(0);
+  });
+
+  test('releases the microphone when it is stopped while starting', async () => {
+    await Promise.all([recorder.startRecording({onProgress}), recorder.stopRecording()]);
+
+    expect(device.audio.recordingUri).toBeNull();
+  });
+
+  describe('when Android stops before any audio has arrived', () => {
+    beforeEach(() => {
+      device.audio.microphoneSamples = new Float32Array(0);
+      return recorder.startRecording({onProgress});
+    });
+
+    test('returns no samples', async () => {
+      expect(await recorder.stopRecording()).toEqual(new Int16Array(0));
+    });
+
+    test("ignores the library's progress timer, which keeps running", async () => {
+      await recorder.stopRecording();
+
+      device.events.emit('recordingProgress', {currentPosition: 60, currentMetering: 0});
+
+      expect(onProgress).not.toHaveBeenCalled();
+    });
+  });
+
+  test('rejects with RECORDING_FAILED when the microphone is busy', async () => {
+    device.failures.startRecorder = new Error('start failed.');
+
+    const result = recorder.startRecording({onProgress});
+
+    await expect(result).rejects.toMatchObject({code: 'RECORDING_FAILED'});
+  });
+
+  test('deletes a recording that cannot be decoded', async () => {
+    device.failures.decodeAudioData = new Error('Failed to decode audio data.');
+    await recorder.startRecording({onProgress});
+
+    await expect(recorder.stopRecording()).rejects.toMatchObject({code: 'RECORDING_FAILED'});
+
+    expect(device.files.size).toBe(0);
+  });
+});
+
+describe('audio player', () => {
+  let player;
+  let onEnd;
+
+  beforeEach(() => {
+    player = createAudioPlayer();
+    onEnd = jest.fn();
+    return player.playWav(WAV_BYTES, {onProgress, onEnd});
+  });
+
+  test('reports the position', () => {
+    device.events.emit('playbackProgress', {currentPosition: 480, duration: 2000});
+
+    expect(onProgress).toHaveBeenCalledWith(480);
+  });
+
+  test('reports the end and deletes the file', () => {
+    device.events.emit('playbackEnd');
+
+    expect(onEnd).toHaveBeenCalledTimes(1);
+    expect(device.files.size).toBe(0);
+  });
+
+  test('keeps playing after the end event, which iOS sends early', () => {
+    device.events.emit('playbackEnd');
+
+    expect(device.audio.playingBytes).toBe(WAV_BYTES);
+  });
+
+  test('does not report an end after stopPlayback', async () => {
+    await player.stopPlayback();
+
+    device.events.emit('playbackEnd');
+
+    expect(onEnd).not.toHaveBeenCalled();
+  });
+
+  test('replaces the playing sound without reporting its end', async () => {
+    const nextBytes = Uint8Array.of(9);
+
+    await player.playWav(nextBytes);
+    device.events.emit('playbackEnd');
+
+    expect(device.audio.playingBytes).toBe(nextBytes);
+    expect(onEnd).not.toHaveBeenCalled();
+  });
+
+  test('is silent when it is stopped while starting', async () => {
+    await Promise.all([player.playWav(WAV_BYTES), player.stopPlayback()]);
+
+    expect(device.audio.playingBytes).toBeNull();
+  });
+
+  test('deletes the file of a sound that cannot start', async () => {
+    device.failures.startPlayer = new Error('MediaPlayer error: what=1, extra=-1010');
+
+    await expect(player.playWav(WAV_BYTES)).rejects.toMatchObject({code: 'PLAYBACK_FAILED'});
+
+    expect(device.files.size).toBe(0);
+  });
+});

@@ -1,0 +1,71 @@
+import {createNanoEvents} from 'nanoevents';
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
+
+import {connectReactNative} from './reactNative';
+
+const IOS_CONTAINER = 'file:///var/mobile/Containers/Data/Application/0A1B';
+const ANDROID_CONTAINER = 'file:///data/user/0/app.ridgecall';
+const DIRECTORIES = {
+  android: {
+    cache: `${ANDROID_CONTAINER}/cache/`,
+    document: `${ANDROID_CONTAINER}/files/`,
+    temporary: `${ANDROID_CONTAINER}/cache/`,
+  },
+  ios: {
+    cache: `${IOS_CONTAINER}/Library/Caches/`,
+    document: `${IOS_CONTAINER}/Documents/`,
+    temporary: `${IOS_CONTAINER}/tmp/`,
+  },
+};
+
+const createInitialState = (os, apiLevel) => ({
+  os,
+  apiLevel,
+  /** Native events: appState, position, locationError, heading, notification and so on. */
+  events: createNanoEvents(),
+  /** Maps the name of a library function to the error with which it rejects. */
+  failures: {},
+  /** The messages of native exceptions that would terminate the process. */
+  crashes: [],
+  appState: 'active',
+  isScreenAwake: false,
+  hasTelephony: true,
+  /** The URLs and system settings pages that the app opened. */
+  openedPages: [],
+  clipboardText: '',
+  /** The playing vibration as [startMs, durationMs] pairs. */
+  vibrationPulses: [],
+  directories: DIRECTORIES[os],
+  files: new Map(),
+  keychainItems: new Map(),
+  settings: new Map(),
+  sqlite: {file: null, isNativeConnectionOpen: false, isConnectionOpen: false},
+  /** `statuses` and `answers` are keyed by system permission. The default answer is 'granted'. */
+  permissions: {statuses: {}, answers: {}, requested: [], isBluetoothOn: true},
+  location: {isEnabled: true, position: null, watchCount: 0, taskOptions: null},
+  audio: {recordingUri: null, microphoneSamples: new Float32Array(800), playingBytes: null},
+  pickerResponse: {didCancel: true},
+  camera: {previewPixels: null, undisposedImages: new Set()},
+  notifications: {
+    channels: new Map([['sos', {name: 'SOS', importance: 4, soundURI: 'raw/sos_alarm'}]]),
+    displayed: new Map(),
+    scheduled: new Map(),
+    isSoundEnabled: true,
+    isBatteryOptimized: false,
+  },
+  services: {radio: null, tracking: null, trackingStartCount: 0},
+});
+
+/** The state of the simulated phone, which all library mocks read and write. */
+export const device = {};
+
+/** Resets `device` to a fresh install in the foreground. Await it before creating an adapter. */
+export const resetDevice = async ({os = 'android', apiLevel = 36} = {}) => {
+  Object.assign(device, createInitialState(os, apiLevel), {sqlJs: await initSqlJs()});
+  connectReactNative(device);
+};
+
+export const setAppState = state => {
+  device.appState = state;
+  device.events.emit('appState', state);
+};

@@ -1,0 +1,119 @@
+import {createFallibleFunctions} from './failures';
+import {startForegroundService} from './services';
+import {hasPermission} from './systemPermissions';
+
+const requireLibraryFile = file => jest.requireActual(`react-native-notify-kit/dist/${file}`);
+
+/** Runs one of the library's own validators, which also fills in its defaults. */
+const validate = (type, value) => requireLibraryFile(`validators/validate${type}`).default(value);
+
+const createChannelFunctions = device => {
+  // Android changes only the name of an existing channel.
+  const createChannel = channel => {
+    const {id, name, importance, sound} = validate('AndroidChannel', channel);
+    const {channels} = device.notifications;
+    channels.set(id, {importance, soundURI: sound, ...channels.get(id), name});
+  };
+
+  return {
+    createChannel,
+    createChannels: channels => channels.forEach(createChannel),
+    isChannelCreated: id => device.notifications.channels.has(id),
+    getChannel: id => (device.apiLevel >= 26 && device.notifications.channels.get(id)) || null,
+  };
+};
+
+const createDisplayFunctions = device => {
+  const validateNotification = notification =>
+    device.os === 'android'
+      ? {...notification, android: validate('AndroidNotification', notification.android)}
+      : {...notification, ios: validate('IOSNotification', notification.ios)};
+
+  const startService = notification => {
+    startForegroundService(device, 'connectedDevice');
+    if (!device.notifications.channels.has(notification.android.channelId)) {
+      device.crashes.push('Bad notification for startForeground');
+    }
+    device.services.radio = notification;
+  };
+
+  return {
+    displayNotification: input => {
+      const notification = validateNotification(input);
+      if (notification.android?.asForegroundService) {
+        startService(notification);
+      } else if (hasPermission(device, 'notifications')) {
+        device.notifications.displayed.set(notification.id, notification);
+      } else {
+        throw new Error('POST_NOTIFICATIONS permission is not granted.');
+      }
+    },
+    createTriggerNotification: (notification, trigger) => {
+      device.notifications.scheduled.set(notification.id, {
+        ...validateNotification(notification),
+        trigger: validate('Trigger', trigger),
+      });
+    },
+    cancelDisplayedNotification: id => {
+      device.notifications.displayed.delete(id);
+    },
+    cancelAllNotifications: ids => {
+      const {displayed, scheduled} = device.notifications;
+      for (const id of ids ?? [...displayed.keys(), ...scheduled.keys()]) {
+        displayed.delete(id);
+        scheduled.delete(id);
+      }
+    },
+    stopForegroundService: () => {
+      // The library starts a stopped service with a placeholder notification in order to stop it.
+      if (!device.services.radio) {
+        device.notifications.channels.set('notifee_fg_default', {name: 'Foreground Service'});
+      }
+      device.services.radio = null;
+    },
+  };
+};
+
+const createSettingsFunctions = device => ({
+  getNotificationSettings: () => ({
+    authorizationStatus: Number(hasPermission(device, 'notifications')),
+    ios: {sound: Number(device.notifications.isSoundEnabled)},
+  }),
+  isBatteryOptimizationEnabled: () =>
+    device.os === 'android' && device.notifications.isBatteryOptimized,
+  openBatteryOptimizationSettings: () => {
+    device.openedPages.push('batterySettings');
+  },
+  openNotificationSettings: channelId => {
+    if (device.os === 'android') {
+      device.openedPages.push(channelId ? `channelSettings/${channelId}` : 'notificationSettings');
+    }
+  },
+});
+
+export const createNotifyKitMock = device => {
+  const subscribe = (isForegroundHandler, handleEvent) =>
+    device.events.on('notification', event => {
+      if (isForegroundHandler === (device.appState === 'active')) {
+        handleEvent(event);
+      }
+    });
+
+  return {
+    __esModule: true,
+    ...requireLibraryFile('types/Notification'),
+    ...requireLibraryFile('types/NotificationAndroid'),
+    ...requireLibraryFile('types/NotificationIOS'),
+    ...requireLibraryFile('types/Trigger'),
+    default: {
+      ...createFallibleFunctions(device, {
+        ...createChannelFunctions(device),
+        ...createDisplayFunctions(device),
+        ...createSettingsFunctions(device),
+      }),
+      onBackgroundEvent: handleEvent => subscribe(false, handleEvent),
+      onForegroundEvent: handleEvent => subscribe(true, handleEvent),
+      registerForegroundService: () => {},
+    },
+  };
+};

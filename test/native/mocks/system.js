@@ -1,0 +1,17 @@
+export const createClipboardMock = device => ({
+  setString: text => {
+    device.clipboardText = text;
+  },
+});
+
+export const createDeviceInfoMock = () => ({getVersion: () => '1.0.0'});
+
+export const createHapticFeedbackMock = device => ({
+  // Core Haptics plays concurrent patterns on top of each other.
+  triggerPattern: events => {
+    device.vibrationPulses.push(...events.map(({time, duration}) => [time, duration]));
+  },
+  stop: () => {
+    device.vibrationPulses = [];
+  },
+});
