@@ -25,6 +25,9 @@ const decimate = (samples, frameCount) => {
   return output;
 };
 
+const getFrameCenter = frameIndex =>
+  PADDING_SAMPLES + ((frameIndex + 0.5) * FRAME_SAMPLES) / DECIMATION;
+
 /** Element `index` is the sum of the squares of the samples before `index`. */
 const accumulateEnergy = samples => {
   const energies = new Float64Array(samples.length + 1);
@@ -79,6 +82,6 @@ export const findPitchCandidates = async (samples, frameCount, yieldToEventLoop)
   const energies = accumulateEnergy(decimated);
   return computeInBatches(
     {count: frameCount, batchSize: FRAMES_PER_BATCH, yieldToEventLoop},
-    frameIndex => findPeaks(decimated, energies, ((frameIndex + 0.5) * FRAME_SAMPLES) / DECIMATION),
+    frameIndex => findPeaks(decimated, energies, getFrameCenter(frameIndex)),
   );
 };
