@@ -1,7 +1,8 @@
 import {useImperativeHandle} from 'react';
-import {Camera, CommonResolutions, usePhotoOutput} from 'react-native-vision-camera';
+import {CommonResolutions, usePhotoOutput} from 'react-native-vision-camera';
 
 import AppError from '../AppError';
+import BackCamera from './BackCamera';
 
 // A photo is reduced to a few hundred pixels before it is sent.
 const PHOTO_OPTIONS = {containerFormat: 'jpeg', targetResolution: CommonResolutions.FHD_4_3};
@@ -21,13 +22,10 @@ const CameraView = ({ref, style, isActive, onError}) => {
   useImperativeHandle(ref, () => ({capturePhoto: () => capturePhoto(photoOutput)}), [photoOutput]);
 
   return (
-    <Camera
+    <BackCamera
       style={style}
-      device="back"
       isActive={isActive}
       outputs={[photoOutput]}
-      // Android's default SurfaceView does not support clipping or transparency.
-      implementationMode="compatible"
       enableNativeTapToFocusGesture
       enableNativeZoomGesture
       onError={onError}

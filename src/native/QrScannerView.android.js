@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
-import {Camera} from 'react-native-vision-camera';
 
+import BackCamera from './BackCamera';
 import {startSnapshotScan} from './snapshotScan';
 
 /** Decodes snapshots of the preview, because the library's Android scanner links ML Kit. */
@@ -22,13 +22,10 @@ const QrScannerView = ({style, isActive, onCodeScanned, onError}) => {
   }, [isActive, isPreviewRunning]);
 
   return (
-    <Camera
+    <BackCamera
       ref={cameraRef}
       style={style}
-      device="back"
       isActive={isActive}
-      // The default SurfaceView does not support clipping or transparency.
-      implementationMode="compatible"
       onPreviewStarted={() => setIsPreviewRunning(true)}
       onPreviewStopped={() => setIsPreviewRunning(false)}
       onError={onError}

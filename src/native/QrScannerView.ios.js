@@ -1,4 +1,6 @@
-import {Camera, useObjectOutput} from 'react-native-vision-camera';
+import {useObjectOutput} from 'react-native-vision-camera';
+
+import BackCamera from './BackCamera';
 
 // The library recreates the output whenever the identity of this array changes.
 const OBJECT_TYPES = ['qr'];
@@ -12,13 +14,7 @@ const QrScannerView = ({style, isActive, onCodeScanned, onError}) => {
   });
 
   return (
-    <Camera
-      style={style}
-      device="back"
-      isActive={isActive}
-      outputs={[objectOutput]}
-      onError={onError}
-    />
+    <BackCamera style={style} isActive={isActive} outputs={[objectOutput]} onError={onError} />
   );
 };
 

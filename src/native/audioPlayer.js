@@ -2,24 +2,26 @@ import {Mutex} from 'async-mutex';
 import {File, Paths} from 'expo-file-system';
 import Sound from 'react-native-nitro-sound';
 
-import AppError from '../AppError';
 import {deleteTemporaryFile} from './fileCache';
 
 const FILE_NAME = 'playback.wav';
+// iOS sends the end event up to this long before the sound ends.
+const END_DELAY_MS = 100;
 
 export const createAudioPlayer = () => {
   const file = new File(Paths.cache, FILE_NAME);
   // On iOS, a stop that overtakes a pending start has no effect.
   const mutex = new Mutex();
   let callbacks = {};
+  let endTimerId;
 
   const releasePlayback = () => {
     callbacks = {};
+    clearTimeout(endTimerId);
     deleteTemporaryFile(file.uri);
   };
 
-  // iOS reports the end up to 100 ms early, so calling stopPlayer here would truncate the sound.
-  const handleEnd = () => {
+  const reportEnd = () => {
     const {onEnd} = callbacks;
     releasePlayback();
     onEnd?.();
@@ -35,13 +37,15 @@ export const createAudioPlayer = () => {
     callbacks = {onProgress, onEnd};
     // The library keeps one listener of each kind, so these calls replace the previous ones.
     Sound.addPlayBackListener(({currentPosition}) => callbacks.onProgress?.(currentPosition));
-    Sound.addPlaybackEndListener(handleEnd);
+    Sound.addPlaybackEndListener(() => {
+      endTimerId = setTimeout(reportEnd, END_DELAY_MS);
+    });
     try {
       await file.write(wavBytes);
       await Sound.startPlayer(file.uri);
     } catch (error) {
       releasePlayback();
-      throw new AppError('PLAYBACK_FAILED', `playback of ${FILE_NAME} failed: ${error.message}`);
+      throw error;
     }
   };
 

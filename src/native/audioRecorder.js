@@ -4,7 +4,6 @@ import clamp from 'lodash/clamp';
 import {decodeAudioData} from 'react-native-audio-api';
 import Sound from 'react-native-nitro-sound';
 
-import AppError from '../AppError';
 import {deleteTemporaryFile} from './fileCache';
 
 // Android cannot record PCM, so both platforms record AAC. The decoder is selected by extension.
@@ -29,12 +28,8 @@ const stopRecorder = () => {
 };
 
 const decodeRecording = async fileUri => {
-  try {
-    const audioBuffer = await decodeAudioData(fileUri, OUTPUT_SAMPLE_RATE_HZ);
-    return Int16Array.from(audioBuffer.getChannelData(0), toInt16);
-  } catch (error) {
-    throw new AppError('RECORDING_FAILED', `decodeAudioData failed: ${error.message}`);
-  }
+  const audioBuffer = await decodeAudioData(fileUri, OUTPUT_SAMPLE_RATE_HZ);
+  return Int16Array.from(audioBuffer.getChannelData(0), toInt16);
 };
 
 /** `stopRecording` returns no samples if the recording stopped before any audio arrived. */
@@ -51,7 +46,7 @@ export const createAudioRecorder = () => {
       await Sound.startRecorder(toPath(file.uri), ENCODER_OPTIONS, IS_METERING_ENABLED);
     } catch (error) {
       await cancelRecording();
-      throw new AppError('RECORDING_FAILED', `startRecorder failed: ${error.message}`);
+      throw error;
     }
   };
 

@@ -1,7 +1,5 @@
 import {launchImageLibrary} from 'react-native-image-picker';
 
-import AppError from '../AppError';
-
 /** Uses the system picker, which needs no permission. */
 const pickImage = async () => {
   const {didCancel, errorCode, errorMessage, assets} = await launchImageLibrary({
@@ -13,8 +11,7 @@ const pickImage = async () => {
   }
   const uri = assets?.[0]?.uri;
   if (!uri) {
-    throw new AppError(
-      'PHOTO_UNREADABLE',
+    throw new Error(
       `launchImageLibrary returned no image, errorCode ${errorCode}: ${errorMessage}`,
     );
   }

@@ -1,7 +1,6 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import {File} from 'expo-file-system';
 
-import AppError from '../AppError';
 import {deleteTemporaryFile} from './fileCache';
 
 const QUALITY_PCT = 100;
@@ -11,31 +10,22 @@ const ROTATION_DEGREES = 0;
 const OUTPUT_DIRECTORY = null;
 const KEEPS_METADATA = false;
 
-const createResizedFile = async (uri, maxSidePx) => {
-  try {
-    const output = await ImageResizer.createResizedImage(
-      uri,
-      maxSidePx,
-      maxSidePx,
-      'PNG',
-      QUALITY_PCT,
-      ROTATION_DEGREES,
-      OUTPUT_DIRECTORY,
-      KEEPS_METADATA,
-      {mode: 'contain', onlyScaleDown: true},
-    );
-    return new File(output.uri);
-  } catch (error) {
-    throw new AppError('PHOTO_UNREADABLE', `createResizedImage failed: ${error.message}`);
-  }
-};
-
 const resizeToPng = async (uri, maxSidePx) => {
-  const file = await createResizedFile(uri, maxSidePx);
+  const output = await ImageResizer.createResizedImage(
+    uri,
+    maxSidePx,
+    maxSidePx,
+    'PNG',
+    QUALITY_PCT,
+    ROTATION_DEGREES,
+    OUTPUT_DIRECTORY,
+    KEEPS_METADATA,
+    {mode: 'contain', onlyScaleDown: true},
+  );
   try {
-    return await file.bytes();
+    return await new File(output.uri).bytes();
   } finally {
-    deleteTemporaryFile(file.uri);
+    deleteTemporaryFile(output.uri);
   }
 };
 
