@@ -1,6 +1,6 @@
 import {BinaryWriter} from '@bufbuild/protobuf/wire';
 
-import {decodeOrNull, writeTime} from './binary';
+import {assertInRange, decodeOrNull, writeTime} from './binary';
 
 const REPLY_FLAG = 0b1;
 
@@ -18,10 +18,12 @@ export const encodeEnvelope = ({sentAt, replyNodeId = null, replyMsgId = null, b
 export const decodeEnvelope = bytes =>
   decodeOrNull(bytes, reader => {
     const hasReply = Boolean(reader.readByte() & REPLY_FLAG);
-    return {
+    const envelope = {
       sentAt: reader.readTime(),
       replyNodeId: hasReply ? reader.fixed32() : null,
       replyMsgId: hasReply ? reader.uint32() : null,
       body: reader.readRemainingBytes(),
     };
+    assertInRange('body length', envelope.body.length, 1, bytes.length);
+    return envelope;
   });

@@ -25,15 +25,16 @@ export const listMissingIndices = missingMask =>
   range(MAX_FRAGMENT_COUNT).filter(index => isFragmentMissing(missingMask, index));
 
 export const createAssembly = fragmentCount => ({
-  payload: new Uint8Array(0),
+  payload: null,
   missingMask: 2 ** fragmentCount - 1,
 });
 
 /** Returns the assembly with the fragment's data written at its offset in `payload`. */
 export const addFragment = (assembly, {fragmentIndex, data}) => {
   const offset = fragmentIndex * FRAGMENT_BYTES;
-  const payload = new Uint8Array(Math.max(assembly.payload.length, offset + data.length));
-  payload.set(assembly.payload);
+  const previousPayload = assembly.payload ?? [];
+  const payload = new Uint8Array(Math.max(previousPayload.length, offset + data.length));
+  payload.set(previousPayload);
   payload.set(data, offset);
   return {payload, missingMask: assembly.missingMask & ~(1 << fragmentIndex)};
 };

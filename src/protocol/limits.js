@@ -2,11 +2,12 @@ import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../timeUnits';
 
 export const MAX_FRAME_BYTES = 200;
 export const MAX_TEXT_BYTES = 160;
+export const MAX_MEDIA_BYTES = 1400;
 export const MAX_MEMBER_COUNT = 64;
 export const MAX_PACK_NAME_LENGTH = 24;
 export const MAX_CALLSIGN_LENGTH = 12;
 export const MAX_RALLY_NAME_LENGTH = 20;
-export const MAX_HOP_LIMIT = 3;
+export const DEFAULT_HOP_LIMIT = 3;
 
 export const MAX_ROLE_OPERATIONS_PER_SIGNER = 1024;
 /** Senders per pack whose frames are stored although their admission has not arrived. */

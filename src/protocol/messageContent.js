@@ -2,7 +2,7 @@ import {base64} from '@scure/base';
 
 import {decodeMorse, encodeMorse} from '../codecs/morse';
 import {assertInRange, decodeOrNull, decodeUtf8} from './binary';
-import {MAX_TEXT_BYTES} from './limits';
+import {MAX_MEDIA_BYTES, MAX_TEXT_BYTES} from './limits';
 import {MessageKind} from './messageKinds';
 import {encodePositionBody, encodeRallyPointBody, readPositionBody} from './positionBody';
 import {readSignedOperation} from './roleOperation';
@@ -27,8 +27,6 @@ import {encodeText} from './userText';
  * `data` is the codec's stream in base64.
  */
 
-const MAX_MEDIA_BYTES = 1400;
-
 const assertByteCount = (bytes, maxByteCount) => {
   assertInRange('body length', bytes.length, 1, maxByteCount);
   return bytes;
@@ -42,7 +40,7 @@ const readMedia = reader =>
 const readText = reader => decodeUtf8(assertByteCount(reader.readRemainingBytes(), MAX_TEXT_BYTES));
 
 const readRoleBody = reader => {
-  const {operation} = readSignedOperation(reader);
+  const operation = readSignedOperation(reader);
   return {type: 'role', operationType: operation.type, targetNodeId: operation.targetNodeId};
 };
 

@@ -14,4 +14,4 @@ export const MessageKind = {
 
 export const isMediaKind = kind => kind === MessageKind.VOICE || kind === MessageKind.PHOTO;
 
-export const isSosKind = kind => kind === MessageKind.SOS || kind === MessageKind.SOS_ACK;
+export const SOS_KINDS = [MessageKind.SOS, MessageKind.SOS_ACK];

@@ -1,6 +1,6 @@
 import {BinaryWriter} from '@bufbuild/protobuf/wire';
 import {ed25519} from '@noble/curves/ed25519.js';
-import {hexToBytes} from '@noble/hashes/utils.js';
+import {concatBytes, hexToBytes} from '@noble/hashes/utils.js';
 
 import {assertInRange, decodeOrNull, encodeUtf8} from './binary';
 import {getNodeId, isValidPublicKey, KEY_BYTES, SIGNATURE_BYTES} from './keys';
@@ -33,39 +33,45 @@ export const readOperation = reader => {
   return {type, counter, targetNodeId: getNodeId(publicKey), publicKey, callsign};
 };
 
-const encodeSignedData = (packId, operation) => {
-  const writer = new BinaryWriter()
+const encodeSignedData = (operationBytes, {packId, senderNodeId, msgId}) =>
+  new BinaryWriter()
     .raw(encodeUtf8('ridgecall/1/role'))
     .raw(hexToBytes(packId))
-    .fixed32(operation.signerNodeId)
-    .fixed32(operation.sequence);
-  return writeOperation(writer, operation).finish();
-};
-
-/** Returns the body of a role message: the operation, followed by its signature. */
-export const signOperation = (operation, {packId, secretKey}) =>
-  writeOperation(new BinaryWriter(), operation)
-    .raw(ed25519.sign(encodeSignedData(packId, operation), secretKey))
+    .fixed32(senderNodeId)
+    .fixed32(msgId)
+    .raw(operationBytes)
     .finish();
 
-export const readSignedOperation = reader => ({
-  operation: readOperation(reader),
-  signature: reader.readRawBytes(SIGNATURE_BYTES),
-});
+/**
+ * Returns the body of a role message: the operation, followed by a signature that also covers
+ * the pack, sender and msgId of `binding`.
+ */
+export const signOperation = (operation, secretKey, binding) => {
+  const operationBytes = writeOperation(new BinaryWriter(), operation).finish();
+  const signature = ed25519.sign(encodeSignedData(operationBytes, binding), secretKey);
+  return concatBytes(operationBytes, signature);
+};
 
-/** Returns the operation of a role message's `body`, or null if it is malformed or not authentic. */
-export const verifyOperation = (body, {packId, signerNodeId, signerPublicKey, sequence}) => {
-  const decoded = decodeOrNull(body, readSignedOperation);
-  if (!decoded || decoded.operation.type === 'create') {
+export const hasValidSignature = (body, publicKey, binding) => {
+  if (body.length <= SIGNATURE_BYTES) {
+    return false;
+  }
+  const signedData = encodeSignedData(body.subarray(0, -SIGNATURE_BYTES), binding);
+  return ed25519.verify(body.subarray(-SIGNATURE_BYTES), signedData, publicKey, {zip215: false});
+};
+
+export const readSignedOperation = reader => {
+  const operation = readOperation(reader);
+  reader.readRawBytes(SIGNATURE_BYTES);
+  return operation;
+};
+
+/** Returns null if `body` does not hold an operation that may arrive by radio. */
+export const decodeSignedOperation = body => {
+  const operation = decodeOrNull(body, readSignedOperation);
+  if (!operation || operation.type === 'create') {
     return null;
   }
-  const operation = {...decoded.operation, signerNodeId, sequence};
-  if (operation.publicKey && !isValidPublicKey(operation.publicKey)) {
-    return null;
-  }
-  const signedData = encodeSignedData(packId, operation);
-  const isAuthentic = ed25519.verify(decoded.signature, signedData, signerPublicKey, {
-    zip215: false,
-  });
-  return isAuthentic ? operation : null;
+  const hasInvalidKey = operation.publicKey && !isValidPublicKey(operation.publicKey);
+  return hasInvalidKey ? null : operation;
 };

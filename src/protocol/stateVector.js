@@ -90,9 +90,12 @@ export const decodeStateVector = bytes =>
     return {isExhaustive, entries};
   });
 
+export const isSameLog = (first, second) =>
+  first.nodeId === second.nodeId && first.stream === second.stream;
+
 /** Returns what `vector` states about a log, or null if it states nothing. */
 export const findEntry = (vector, {nodeId, stream}) => {
-  const entry = vector.entries.find(item => item.nodeId === nodeId && item.stream === stream);
+  const entry = vector.entries.find(item => isSameLog(item, {nodeId, stream}));
   if (entry || !vector.isExhaustive) {
     return entry ?? null;
   }

@@ -1,0 +1,42 @@
+import {createMsgId, MAX_SEQUENCE, Stream} from '../protocol/messageId';
+import {defineTable, queryRows} from './table';
+
+export const ackTable = defineTable('acks');
+
+/** Records the awaited acks of `nodeId` in a msgId range, and returns their messages' localIds. */
+export const recordAcks = (transaction, {packId, nodeId, firstMsgId, lastMsgId, ackedAt}) =>
+  transaction
+    .execute(
+      `UPDATE acks SET ackedAt = ?
+       WHERE packId = ? AND nodeId = ? AND msgId BETWEEN ? AND ? AND ackedAt IS NULL
+       RETURNING localId`,
+      [ackedAt, packId, nodeId, firstMsgId, lastMsgId],
+    )
+    .map(row => row.localId);
+
+// A pack message no longer counts a recipient who has left. A direct message always does.
+const RECIPIENTS_CLAUSE = `FROM acks JOIN members USING (packId, nodeId)
+  WHERE localId = ? AND (status = 'active' OR ?)`;
+
+export const listRecipients = (transaction, {localId, isDirect}) =>
+  transaction.execute(`SELECT nodeId, ackedAt ${RECIPIENTS_CLAUSE} ORDER BY joinIndex`, [
+    localId,
+    isDirect,
+  ]);
+
+export const getDeliveryMeter = (transaction, {localId, isDirect}) =>
+  transaction.execute(
+    `SELECT COUNT(ackedAt) AS ackCount, COUNT(*) AS recipientCount ${RECIPIENTS_CLAUSE}`,
+    [localId, isDirect],
+  )[0];
+
+export const countUnconfirmedMessages = (transaction, packId) =>
+  queryRows(
+    transaction,
+    `SELECT localId FROM acks JOIN members USING (packId, nodeId)
+     WHERE packId = ? AND ackedAt IS NULL AND status = 'active' AND msgId <= ?
+     UNION
+     SELECT localId FROM messages INDEXED BY queuedMessages
+     WHERE packId = ? AND status = 'queued' AND msgId IS NULL`,
+    [packId, createMsgId(Stream.MESSAGE, MAX_SEQUENCE), packId],
+  ).length;

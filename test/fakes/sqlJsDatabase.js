@@ -1,0 +1,61 @@
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
+
+const assertBindable = parameter => {
+  if (parameter === undefined || (parameter instanceof Uint8Array && parameter.length === 0)) {
+    throw new TypeError(`the phone's driver cannot bind undefined or an empty BLOB`);
+  }
+};
+
+/** The `database` service on real SQLite in memory. `fileBytes` is an existing database file. */
+export const createSqlJsDatabase = fileBytes => {
+  const statementsBySql = new Map();
+  let initialBytes = fileBytes;
+  let connection = null;
+
+  const getStatement = sql => {
+    if (!statementsBySql.has(sql)) {
+      statementsBySql.set(sql, connection.prepare(sql));
+    }
+    return statementsBySql.get(sql);
+  };
+
+  const execute = (sql, parameters = []) => {
+    if (!connection) {
+      throw new Error('database is not open');
+    }
+    parameters.forEach(assertBindable);
+    const statement = getStatement(sql);
+    const rows = [];
+    try {
+      statement.bind(parameters);
+      while (statement.step()) {
+        rows.push(statement.getAsObject());
+      }
+    } finally {
+      statement.reset();
+    }
+    return rows;
+  };
+
+  const open = async () => {
+    const {Database} = await initSqlJs();
+    connection ??= new Database(initialBytes);
+  };
+
+  const deleteFile = async () => {
+    statementsBySql.clear();
+    connection?.close();
+    connection = null;
+    initialBytes = undefined;
+  };
+
+  /** Call it between transactions: sql.js reopens the connection, which resets the pragmas. */
+  const exportFile = () => {
+    statementsBySql.clear();
+    const bytes = connection.export();
+    execute('PRAGMA foreign_keys = ON');
+    return bytes;
+  };
+
+  return {open, execute, executeAsync: async sql => execute(sql), deleteFile, exportFile};
+};
