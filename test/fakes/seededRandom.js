@@ -6,3 +6,12 @@ export const createSeededRandom = seed => {
   const generator = mersenne(seed);
   return {getFloat: () => uniformFloat64(generator)};
 };
+
+/** Makes keys and nonces reproducible in this process, so that a simulation repeats exactly. */
+export const seedSecureRandom = seed => {
+  const random = createSeededRandom(seed);
+  globalThis.crypto.getRandomValues = bytes => {
+    bytes.set(bytes.map(() => random.getFloat() * 256));
+    return bytes;
+  };
+};

@@ -2,8 +2,6 @@ import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 
 export const DEFAULT_START_TIME = Date.UTC(2027, 5, 12, 8);
 
-// Captured at load time, so that Jest's fake timers do not replace it.
-const {setImmediate} = globalThis;
 const flushWithSetImmediate = () => new Promise(resolve => setImmediate(resolve));
 
 /**

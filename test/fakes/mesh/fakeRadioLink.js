@@ -1,10 +1,9 @@
 import {Mutex} from 'async-mutex';
 import {createNanoEvents} from 'nanoevents';
 import AppError from '../../../src/AppError';
+import {MAX_FRAME_BYTES} from '../../../src/protocol/limits';
 import {FACTORY_PIN, MAX_HOP_LIMIT} from '../../../src/radio/radioLink';
 import {createFakeBluetooth} from './fakeBluetooth';
-
-const MAX_FRAME_BYTES = 200;
 
 const getRadioInfo = session => {
   const {model, firmwareVersion, batteryPct, isCharging, role, hasFactoryPin} = session.getState();

@@ -1,0 +1,45 @@
+import {VECTOR_REASONS} from './vectorTiming';
+
+/** When one pack's next state vector is due, and why. Times are uptime in milliseconds. */
+export const createVectorSchedule = ({random, getUptimeMs}) => {
+  const requestsByReason = new Map();
+  let lastSentAt = -Infinity;
+
+  const addRequest = (reason, memberCount) => {
+    const timing = VECTOR_REASONS[reason](memberCount);
+    const {delayMs, spreadMs, maxPostponeMs = 0, minIntervalMs = 0} = timing;
+    const dueAt = getUptimeMs() + delayMs + random.getFloat() * spreadMs;
+    const deadline = requestsByReason.get(reason)?.deadline ?? dueAt + maxPostponeMs;
+    requestsByReason.set(reason, {
+      reason,
+      dueAt: Math.min(dueAt, deadline),
+      deadline,
+      minIntervalMs,
+    });
+  };
+
+  const getDelayMs = (request, extraIntervalMs) =>
+    Math.max(request.dueAt, lastSentAt + request.minIntervalMs + extraIntervalMs) - getUptimeMs();
+
+  /** A request that was renewed since `requests` was listed is kept. */
+  const removeRequests = requests => {
+    for (const request of requests) {
+      if (requestsByReason.get(request.reason) === request) {
+        requestsByReason.delete(request.reason);
+      }
+    }
+  };
+
+  const recordVectorSent = answeredRequests => {
+    lastSentAt = getUptimeMs();
+    removeRequests(answeredRequests);
+  };
+
+  return {
+    addRequest,
+    listRequests: () => [...requestsByReason.values()],
+    getDelayMs,
+    removeRequests,
+    recordVectorSent,
+  };
+};

@@ -1,0 +1,118 @@
+import isEqual from 'lodash/isEqual';
+
+import {getLog, listLogs, saveLog} from '../../database/logs';
+import {countActiveMembers} from '../../database/members';
+import {packTable} from '../../database/packs';
+import {REPAIR_WINDOW_MS} from '../../protocol/limits';
+import {MessageKind} from '../../protocol/messageKinds';
+import {encodeStateVector} from '../../protocol/stateVector';
+import {DEFERRABLE_BUDGET_MS} from '../../radio/airtimeBudget';
+import {MINUTE_MS} from '../../timeUnits';
+import {requestVector, sealTransientFrame} from '../messageLog';
+import {TrafficClass} from '../outbox/trafficClasses';
+import {buildVector} from './vectorBuilder';
+import {createVectorSchedule} from './vectorSchedule';
+
+const FULL_VECTOR_REASONS = ['contact', 'periodic'];
+const CHANGED_GAP_REASONS = ['gap', 'fragment'];
+const GAP_REASONS = [...CHANGED_GAP_REASONS, 'gapRetry'];
+// The retries are bounded, or two phones with unfillable gaps would never fall silent.
+const MAX_GAP_RETRY_COUNT = 2;
+// In the reserve, acks slow down so that they leave the rest of the budget to the user's texts.
+const RESERVE_EXTRA_INTERVAL_MS = 5 * MINUTE_MS;
+
+const isPackDormant = (transaction, packId) =>
+  transaction.now - packTable.findRow(transaction, {id: packId}).lastActivityAt > REPAIR_WINDOW_MS;
+
+const isAlone = (transaction, {packId, nodeId}) =>
+  countActiveMembers(transaction, packId) <= 1 &&
+  listLogs(transaction, packId).every(log => log.nodeId === nodeId || log.isReported);
+
+const markLogsReported = (transaction, packId, ackedLogs) => {
+  for (const ackedLog of ackedLogs) {
+    // A message may have arrived during the write.
+    const log = getLog(transaction, ackedLog);
+    if (isEqual(log.heldRanges, ackedLog.heldRanges)) {
+      saveLog(transaction, {...log, isReported: true});
+    }
+  }
+  if (listLogs(transaction, packId).some(log => !log.isReported)) {
+    requestVector(transaction, packId, 'message');
+  }
+};
+
+/** The frame source for state vectors. Any vector answers every request that is waiting. */
+export const createVectorSource = ({keyring, budget, random, getUptimeMs}) => {
+  const statesByMembership = new WeakMap();
+
+  const getState = membership => {
+    if (!statesByMembership.has(membership)) {
+      const schedule = createVectorSchedule({random, getUptimeMs});
+      statesByMembership.set(membership, {schedule, gapRetryCount: 0});
+    }
+    return statesByMembership.get(membership);
+  };
+
+  const addRequest = ({packId, reason, memberCount}) => {
+    const membership = keyring.findMembership(packId);
+    if (!membership) {
+      return;
+    }
+    const state = getState(membership);
+    state.schedule.addRequest(reason, memberCount);
+    if (CHANGED_GAP_REASONS.includes(reason)) {
+      state.gapRetryCount = 0;
+    }
+  };
+
+  const prepareVector = (transaction, membership, dueRequest) => {
+    const {packId} = membership;
+    const state = getState(membership);
+    const requests = state.schedule.listRequests();
+    const isFull =
+      FULL_VECTOR_REASONS.includes(dueRequest.reason) ||
+      requests.some(request => request.reason === 'contact');
+    const built = buildVector(transaction, membership, {isFull, random});
+
+    const isObsolete =
+      isAlone(transaction, membership) ||
+      (GAP_REASONS.includes(dueRequest.reason) && !built.requestsRepair) ||
+      (dueRequest.reason === 'periodic' && isPackDormant(transaction, packId));
+    if (isObsolete) {
+      state.schedule.removeRequests([dueRequest]);
+      return null;
+    }
+
+    const recordSent = sentTransaction => {
+      state.schedule.recordVectorSent(requests);
+      markLogsReported(sentTransaction, packId, built.ackedLogs);
+      requestVector(sentTransaction, packId, 'periodic');
+      if (built.requestsRepair && state.gapRetryCount < MAX_GAP_RETRY_COUNT) {
+        state.gapRetryCount += 1;
+        requestVector(sentTransaction, packId, 'gapRetry');
+      }
+    };
+    const payload = encodeStateVector(built.vector);
+    const frame = sealTransientFrame(transaction, membership, {kind: MessageKind.ACK, payload});
+    return {frame, hopLimit: built.hopLimit, recordSent};
+  };
+
+  const createCandidate = (transaction, membership, request) => {
+    const isUrgent = request.reason === 'sos';
+    const isSlowed = !isUrgent && budget.getUsedMs() > DEFERRABLE_BUDGET_MS;
+    const {schedule} = getState(membership);
+    return {
+      trafficClass: isUrgent ? TrafficClass.SOS : TrafficClass.ACK,
+      delayMs: schedule.getDelayMs(request, isSlowed ? RESERVE_EXTRA_INTERVAL_MS : 0),
+      prepareFrame: () => prepareVector(transaction, membership, request),
+    };
+  };
+
+  const listCandidates = transaction =>
+    keyring.listMemberships().flatMap(membership => {
+      const requests = getState(membership).schedule.listRequests();
+      return requests.map(request => createCandidate(transaction, membership, request));
+    });
+
+  return {addRequest, listCandidates};
+};

@@ -1,0 +1,114 @@
+import {concatBytes} from '@noble/hashes/utils.js';
+import {Mutex} from 'async-mutex';
+import memoize from 'lodash/memoize';
+
+import AppError from '../AppError';
+import {joinCardTable, packTable} from '../database/packs';
+import {derivePairwiseKey} from '../protocol/directMessage';
+import {getNodeId, KEY_BYTES} from '../protocol/keys';
+
+const getPackSecretName = (packId, nodeId) => `pack.${packId}.${nodeId}`;
+const getCardSecretName = nodeId => `joinCard.${nodeId}`;
+
+const throwKeychainError = error => {
+  throw new AppError('KEYCHAIN_FAILED', error.message);
+};
+
+/** A membership is this phone's keys for one pack. */
+export const createMembership = ({packId, packKey, secretKey, publicKey}) => ({
+  packId,
+  packKey,
+  secretKey,
+  publicKey,
+  nodeId: getNodeId(publicKey),
+  getPairwiseKey: memoize(
+    member => derivePairwiseKey({secretKey, publicKey}, member.publicKey),
+    member => member.nodeId,
+  ),
+});
+
+const parseMembership = (packId, secret) =>
+  createMembership({
+    packId,
+    packKey: secret.slice(0, KEY_BYTES),
+    secretKey: secret.slice(KEY_BYTES, 2 * KEY_BYTES),
+    publicKey: secret.slice(2 * KEY_BYTES),
+  });
+
+const listUsedSecretNames = transaction => [
+  ...packTable.listRows(transaction).map(pack => getPackSecretName(pack.id, pack.ownNodeId)),
+  ...joinCardTable.listRows(transaction).map(card => getCardSecretName(card.nodeId)),
+];
+
+/**
+ * Keeps the keychain consistent with the database. A secret is written before its row and deleted
+ * after it, so an interruption leaves at most an unused secret, which the next start deletes.
+ */
+export const createKeyring = ({secureStorage, runTransaction, reportFailure}) => {
+  const membershipsByPackId = new Map();
+  const mutex = new Mutex();
+
+  const getSecret = name => secureStorage.getSecret(name).catch(throwKeychainError);
+
+  const deleteUnusedSecrets = async () => {
+    const usedNames = await runTransaction(listUsedSecretNames);
+    const storedNames = await secureStorage.listSecretNames().catch(throwKeychainError);
+    for (const name of storedNames.filter(storedName => !usedNames.includes(storedName))) {
+      await secureStorage.deleteSecret(name).catch(throwKeychainError);
+    }
+  };
+
+  const commitChange = (newSecret, changeRows) =>
+    mutex.runExclusive(async () => {
+      if (newSecret) {
+        await secureStorage.setSecret(newSecret.name, newSecret.bytes).catch(throwKeychainError);
+      }
+      const result = await runTransaction(changeRows);
+      await deleteUnusedSecrets().catch(reportFailure);
+      return result;
+    });
+
+  const loadMemberships = async () => {
+    for (const pack of await commitChange(null, transaction => packTable.listRows(transaction))) {
+      const secret = await getSecret(getPackSecretName(pack.id, pack.ownNodeId));
+      if (secret) {
+        membershipsByPackId.set(pack.id, parseMembership(pack.id, secret));
+      }
+    }
+  };
+
+  const addMembership = (membership, insertRows) => {
+    const {packId, nodeId, packKey, secretKey, publicKey} = membership;
+    const bytes = concatBytes(packKey, secretKey, publicKey);
+    return commitChange({name: getPackSecretName(packId, nodeId), bytes}, transaction => {
+      transaction.afterCommit(() => membershipsByPackId.set(packId, membership));
+      return insertRows(transaction);
+    });
+  };
+
+  const removeMembership = (packId, deleteRows) =>
+    commitChange(null, transaction => {
+      transaction.afterCommit(() => membershipsByPackId.delete(packId));
+      return deleteRows(transaction);
+    });
+
+  const getMembership = packId => {
+    if (!membershipsByPackId.has(packId)) {
+      throw new AppError('PACK_KEYS_MISSING', `the keychain has no keys for pack ${packId}`);
+    }
+    return membershipsByPackId.get(packId);
+  };
+
+  return {
+    loadMemberships,
+    unloadMemberships: () => membershipsByPackId.clear(),
+    addMembership,
+    removeMembership,
+    getMembership,
+    findMembership: packId => membershipsByPackId.get(packId) ?? null,
+    listMemberships: () => [...membershipsByPackId.values()],
+    addCardKey: ({nodeId, secretKey}, insertRows) =>
+      commitChange({name: getCardSecretName(nodeId), bytes: secretKey}, insertRows),
+    findCardKey: nodeId => getSecret(getCardSecretName(nodeId)),
+  };
+};

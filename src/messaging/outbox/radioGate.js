@@ -1,0 +1,69 @@
+import AppError from '../../AppError';
+import {DEFAULT_HOP_LIMIT} from '../../protocol/limits';
+import {getAirtimeMs} from '../../radio/airtime';
+import {MINUTE_MS, SECOND_MS} from '../../timeUnits';
+
+// A short queue in the radio lets a text overtake a photo.
+const MAX_RADIO_QUEUE_LENGTH = 2;
+const QUEUE_POLL_INTERVAL_MS = 500;
+// The time for a frame to cross the mesh, in multiples of its airtime.
+const PACING_FACTOR = 8;
+const RETRY_DELAY_MS = 5 * SECOND_MS;
+// The firmware frees duty cycle in one-minute steps.
+const DUTY_CYCLE_RETRY_DELAY_MS = MINUTE_MS;
+
+/** Writes frames to the radio, and knows how long each traffic class must wait before the next. */
+export const createRadioGate = ({radio, clock, getUptimeMs}) => {
+  let state;
+
+  const resetState = () => {
+    state = {queueLength: 0, urgentReadyAt: 0, readyAt: 0, pacedReadyAt: 0, refusal: null};
+  };
+  resetState();
+
+  const setQueueLength = queueLength => {
+    state.queueLength = queueLength;
+    if (queueLength >= MAX_RADIO_QUEUE_LENGTH) {
+      state.readyAt = getUptimeMs() + QUEUE_POLL_INTERVAL_MS;
+    }
+  };
+
+  const recordRefusal = (error, isUrgent) => {
+    if (!(error instanceof AppError)) {
+      throw error;
+    }
+    const delayMs = error.code === 'RADIO_DUTY_CYCLE' ? DUTY_CYCLE_RETRY_DELAY_MS : RETRY_DELAY_MS;
+    state.refusal = {code: error.code, retryAt: clock.getTime() + delayMs};
+    state.readyAt = getUptimeMs() + delayMs;
+    if (isUrgent) {
+      state.urgentReadyAt = getUptimeMs() + RETRY_DELAY_MS;
+    }
+  };
+
+  const getWaitMs = ({isUrgent, isPaced}) => {
+    const normalReadyAt = Math.max(state.readyAt, isPaced ? state.pacedReadyAt : 0);
+    return Math.max(0, (isUrgent ? state.urgentReadyAt : normalReadyAt) - getUptimeMs());
+  };
+
+  const pollQueueIfDue = async () => {
+    if (state.queueLength >= MAX_RADIO_QUEUE_LENGTH && getUptimeMs() >= state.readyAt) {
+      await radio.readQueueLength().then(setQueueLength, error => recordRefusal(error, false));
+    }
+  };
+
+  /** Resolves with whether the radio accepted the frame. */
+  const writeFrame = async ({frame, hopLimit = DEFAULT_HOP_LIMIT}, {isUrgent = false}) => {
+    try {
+      const {queueLength} = await radio.writeFrame(frame, {hopLimit, isUrgent});
+      setQueueLength(queueLength);
+    } catch (error) {
+      recordRefusal(error, isUrgent);
+      return false;
+    }
+    state.refusal = null;
+    state.pacedReadyAt = getUptimeMs() + PACING_FACTOR * getAirtimeMs(frame.length);
+    return true;
+  };
+
+  return {resetState, getWaitMs, pollQueueIfDue, writeFrame, getRefusal: () => state.refusal};
+};

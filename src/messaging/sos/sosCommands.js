@@ -1,0 +1,80 @@
+import {findSos, listOpenSos, sosEventTable} from '../../database/sosEvents';
+import {PACK_THREAD_ID} from '../../protocol/threads';
+import {MINUTE_MS} from '../../timeUnits';
+import {updateMessage} from '../messageLog';
+import {queueContent} from '../outbox/outboxCommands';
+import {
+  findConfirmation,
+  findOwnOpenSos,
+  listConfirmations,
+  markSosEnded,
+  reportSosChange,
+  updateSosEvent,
+} from './sosState';
+
+const FRESH_FIX_MAX_AGE_MS = 2 * MINUTE_MS;
+
+export const isFreshFix = (fix, now) => fix !== null && now - fix.fixedAt <= FRESH_FIX_MAX_AGE_MS;
+
+const queueReply = (transaction, membership, sos, type) =>
+  queueContent(transaction, membership, {
+    threadId: PACK_THREAD_ID,
+    content: {type},
+    replyToLocalId: sos.localId,
+  });
+
+/** Returns the localId of the new SOS, or of the one that is already open in this pack. */
+export const startSos = (transaction, membership, fix) => {
+  const openSos = findOwnOpenSos(transaction, membership.packId);
+  if (openSos) {
+    return openSos.localId;
+  }
+  const content = {type: 'sos', attempt: 1, elapsedSeconds: 0, isEnded: false, fix};
+  const {localId} = queueContent(transaction, membership, {threadId: PACK_THREAD_ID, content});
+  const fixedAt = fix?.fixedAt ?? null;
+  sosEventTable.insertRow(transaction, {localId, startedAt: transaction.now, fixedAt});
+  reportSosChange(transaction, {localId});
+  return localId;
+};
+
+export const endSos = (transaction, membership) => {
+  const sos = findOwnOpenSos(transaction, membership.packId);
+  if (!sos) {
+    return;
+  }
+  markSosEnded(transaction, sos);
+  if (sos.msgId === null) {
+    updateMessage(transaction, sos, {status: 'failed', failureCode: 'sosCancelled'});
+    transaction.emit('outboxChanged');
+  } else {
+    queueReply(transaction, membership, sos, 'sosEnd');
+  }
+};
+
+export const silenceSos = (transaction, localId) =>
+  updateSosEvent(transaction, {localId}, {isSilenced: true});
+
+export const confirmSos = (transaction, keyring, localId) => {
+  const sos = findSos(transaction, localId);
+  const membership = keyring.getMembership(sos.packId);
+  silenceSos(transaction, localId);
+  if (!sos.isOwn && !findConfirmation(transaction, sos, membership.nodeId)) {
+    queueReply(transaction, membership, sos, 'sosAck');
+  }
+};
+
+/** A confirmation stops the repeats, so a first fresh fix after it goes out as a position message. */
+export const sendMissingSosPositions = (transaction, keyring, fix) => {
+  const needsPosition = sos =>
+    sos.isOwn && !sos.isFreshFixSent && listConfirmations(transaction, sos).length > 0;
+  if (!isFreshFix(fix, transaction.now)) {
+    return;
+  }
+  for (const sos of listOpenSos(transaction).filter(needsPosition)) {
+    queueContent(transaction, keyring.getMembership(sos.packId), {
+      threadId: PACK_THREAD_ID,
+      content: {type: 'position', fix},
+    });
+    updateSosEvent(transaction, sos, {isFreshFixSent: true});
+  }
+};

@@ -1,0 +1,66 @@
+import {listOpenSos} from '../../database/sosEvents';
+import {encodeEnvelope} from '../../protocol/envelope';
+import {SOS_REPEAT_INTERVAL_MS} from '../../protocol/limits';
+import {Stream} from '../../protocol/messageId';
+import {createPosition} from '../../protocol/positionBody';
+import {encodeSosBody} from '../../protocol/sosBody';
+import {SECOND_MS} from '../../timeUnits';
+import {getRemainingMs} from '../elapsedTime';
+import {allocateLogMsgId, sealMessageFragment, updateMessage} from '../messageLog';
+import {addRecipients} from '../outbox/messageSealing';
+import {TrafficClass} from '../outbox/trafficClasses';
+import {isFreshFix} from './sosCommands';
+import {listConfirmations, updateSosEvent} from './sosState';
+
+const prepareAttempt = (transaction, {membership, sos, fix}) => {
+  const {now} = transaction;
+  const attempt = sos.attemptCount + 1;
+  const body = encodeSosBody({
+    attempt,
+    elapsedSeconds: Math.max(0, Math.floor((now - sos.startedAt) / SECOND_MS)),
+    position: fix && createPosition(fix, now),
+  });
+  const message = updateMessage(transaction, sos, {
+    msgId: sos.msgId ?? allocateLogMsgId(transaction, membership, Stream.MESSAGE),
+    body,
+    payload: encodeEnvelope({sentAt: now, body}),
+    fragmentCount: 1,
+    storedAt: now,
+  });
+  addRecipients(transaction, message);
+  updateSosEvent(transaction, sos, {fixedAt: fix?.fixedAt ?? null});
+
+  const recordSent = sentTransaction => {
+    updateMessage(sentTransaction, message, {status: 'sent', sentFragmentCount: 1});
+    updateSosEvent(sentTransaction, sos, {
+      attemptCount: attempt,
+      lastAttemptAt: now,
+      isFreshFixSent: isFreshFix(fix, now),
+    });
+  };
+  return {frame: sealMessageFragment(membership, message, 0), recordSent};
+};
+
+/** The frame source that repeats each own SOS until it is confirmed or ended. */
+export const createSosSource = ({keyring, getLatestFix}) => {
+  const createCandidate = (transaction, sos) => ({
+    trafficClass: TrafficClass.SOS,
+    delayMs: getRemainingMs({
+      startedAt: sos.lastAttemptAt,
+      intervalMs: SOS_REPEAT_INTERVAL_MS,
+      now: transaction.now,
+    }),
+    prepareFrame: () => {
+      const membership = keyring.getMembership(sos.packId);
+      return prepareAttempt(transaction, {membership, sos, fix: getLatestFix()});
+    },
+  });
+
+  const listCandidates = transaction =>
+    listOpenSos(transaction)
+      .filter(sos => sos.isOwn && keyring.findMembership(sos.packId))
+      .filter(sos => listConfirmations(transaction, sos).length === 0)
+      .map(sos => createCandidate(transaction, sos));
+
+  return {listCandidates};
+};

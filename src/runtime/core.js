@@ -1,0 +1,44 @@
+import {createConnection} from '../database/connection';
+import {createMessaging} from '../messaging/messaging';
+import {createRadioManager} from '../radio/radioManager';
+import {createLocationTracker} from './locationTracker';
+import {createScheduler} from './scheduler';
+
+/** The part of the app that receives, stores, acks and repairs. It needs no store and no screen. */
+export const createCore = services => {
+  const {clock, random, database, secureStorage, settingsStorage, radioLink} = services;
+  const scheduler = createScheduler(clock);
+  const connection = createConnection(database);
+  const locationTracker = createLocationTracker(services);
+  const radio = createRadioManager({radioLink, settingsStorage, scheduler, clock});
+  const messaging = createMessaging({
+    connection,
+    secureStorage,
+    radio,
+    locationTracker,
+    scheduler,
+    clock,
+    random,
+  });
+
+  // Timers stop in the background, so every event that wakes the app checks the deadlines.
+  for (const eventName of ['frame', 'telemetry', 'connect', 'disconnect']) {
+    radio.on(eventName, scheduler.runDueTasks);
+  }
+  locationTracker.on('fix', scheduler.runDueTasks);
+
+  /** `beforeRadioStart` runs when the stored data is readable and no frame has arrived yet. */
+  const start = async ({beforeRadioStart} = {}) => {
+    await connection.open();
+    await messaging.start();
+    await beforeRadioStart?.();
+    await radio.start();
+  };
+
+  const stop = async () => {
+    await radio.stop();
+    await messaging.stop();
+  };
+
+  return {scheduler, connection, locationTracker, radio, messaging, start, stop};
+};

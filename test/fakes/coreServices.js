@@ -1,0 +1,33 @@
+import {createFakeLocation} from './fakeLocation';
+import {createFakePermissions} from './fakePermissions';
+import {createMemorySecureStorage, createMemorySettingsStorage} from './memoryStorage';
+import {createFakeRadioLink} from './mesh/fakeRadioLink';
+import {createSqlJsDatabase} from './sqlJsDatabase';
+import {createOffsetClock} from './virtualClock';
+
+/** The services that `createCore` needs, for one phone on `mesh`. */
+export const createCoreServices = ({mesh, clock: sharedClock, random, nearbyRadioIds}) => {
+  const clock = createOffsetClock(sharedClock);
+  return {
+    clock,
+    random,
+    database: createSqlJsDatabase(),
+    secureStorage: createMemorySecureStorage(),
+    settingsStorage: createMemorySettingsStorage(),
+    radioLink: createFakeRadioLink({mesh, clock: sharedClock, nearbyRadioIds}),
+    location: createFakeLocation({clock}),
+    permissions: createFakePermissions(),
+  };
+};
+
+/** Pairs a started core with a radio that is already set up. */
+export const pairRadio = async (core, radio) => {
+  await core.radio.connectCandidate(radio.getState());
+  await core.radio.adoptCandidate();
+};
+
+/** Runs the exchange of QR codes between two `messaging` instances. */
+export const exchangeJoinCodes = async ({commander, joiner, packId, callsign}) => {
+  const {qrText} = await joiner.createJoinCard({callsign});
+  await joiner.scanWelcome(await commander.admitMember({packId, qrText}));
+};

@@ -1,0 +1,56 @@
+const FIX_INTERVAL_MS = 5000;
+
+/** The `location` service. `position` is {latitude, longitude, accuracyM}, or null without a fix. */
+export const createFakeLocation = ({clock, position: initialPosition = null}) => {
+  const fixWatches = new Set();
+  const headingListeners = new Set();
+  let position = initialPosition;
+  let headingDegrees = 0;
+
+  const getFix = () => position && {accuracyM: 6, ...position, fixedAt: clock.getTime()};
+
+  const reportFix = watch => {
+    clock.clearTimeout(watch.timerId);
+    if (position) {
+      watch.timerId = clock.setTimeout(() => reportFix(watch), FIX_INTERVAL_MS);
+      watch.onFix(getFix());
+    }
+  };
+
+  const watchFixes = (onFix, {inBackground = false} = {}) => {
+    const watch = {onFix, inBackground};
+    watch.timerId = clock.setTimeout(() => reportFix(watch), 0);
+    fixWatches.add(watch);
+    return () => {
+      clock.clearTimeout(watch.timerId);
+      fixWatches.delete(watch);
+    };
+  };
+
+  const watchHeading = onHeading => {
+    headingListeners.add(onHeading);
+    onHeading(headingDegrees);
+    return () => {
+      headingListeners.delete(onHeading);
+    };
+  };
+
+  return {
+    getLastKnownFix: async () => getFix(),
+    watchFixes,
+    watchHeading,
+    stopRestoredUpdates: async () => {},
+    isLocationEnabled: async () => true,
+
+    setPosition: newPosition => {
+      position = newPosition;
+      [...fixWatches].forEach(reportFix);
+    },
+    setHeading: newHeadingDegrees => {
+      headingDegrees = newHeadingDegrees;
+      headingListeners.forEach(listener => listener(headingDegrees));
+    },
+    getSubscriptionCount: () => fixWatches.size + headingListeners.size,
+    isWatchingInBackground: () => [...fixWatches].some(watch => watch.inBackground),
+  };
+};
