@@ -30,6 +30,12 @@ module.exports = {
   projects: [
     {displayName: 'unit', roots: ['<rootDir>/test/unit'], transformIgnorePatterns},
     {displayName: 'native', roots: ['<rootDir>/test/native'], ...reactNativeProject},
-    {displayName: 'acceptance', roots: ['<rootDir>/test/acceptance'], ...reactNativeProject},
+    {
+      displayName: 'acceptance',
+      roots: ['<rootDir>/test/acceptance'],
+      ...reactNativeProject,
+      // The virtual clock waits on the real setImmediate for promises to settle.
+      fakeTimers: {enableGlobally: true, doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask']},
+    },
   ],
 };

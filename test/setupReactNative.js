@@ -12,3 +12,14 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
 }));
 require('react-native-reanimated').setUpTests();
+
+// A React warning fails the test. The stack navigator's one deprecation warning is not ours to fix.
+const {warn} = console;
+console.warn = (message, ...values) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated')) {
+    warn(message, ...values);
+  }
+};
+console.error = (...values) => {
+  throw new Error(require('node:util').format(...values));
+};

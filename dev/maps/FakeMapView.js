@@ -1,0 +1,3 @@
+const FakeMapView = () => null;
+
+export default FakeMapView;

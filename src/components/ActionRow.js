@@ -1,0 +1,54 @@
+import {StyleSheet, View} from 'react-native';
+
+import {palette} from '../assets/palette';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+/** A one-line row of a Section or Sheet. `value` moves below the label when both do not fit. */
+const ActionRow = ({
+  icon,
+  label,
+  value,
+  valueColor = palette.textSecondary,
+  trailingIcon,
+  isDestructive,
+  ...touchableProps
+}) => (
+  <Touchable style={styles.row} {...touchableProps}>
+    {icon && <Icon name={icon} color={isDestructive ? palette.danger : palette.textSecondary} />}
+    <View style={styles.texts}>
+      <AppText color={isDestructive ? palette.danger : palette.text} style={styles.text}>
+        {label}
+      </AppText>
+      {value && (
+        <AppText variant="caption" color={valueColor} style={styles.text}>
+          {value}
+        </AppText>
+      )}
+    </View>
+    {trailingIcon && <Icon name={trailingIcon} size={20} color={palette.textSecondary} />}
+  </Touchable>
+);
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+  text: {flexShrink: 1},
+});
+
+export default ActionRow;

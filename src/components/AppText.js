@@ -1,0 +1,21 @@
+import {StyleSheet, Text} from 'react-native';
+
+import {palette} from '../assets/palette';
+import {typography} from '../assets/theme';
+
+// Large text is already legible, so it grows less and leaves room for the text that is not.
+const MAX_SCALE_BY_VARIANT = {display: 1.3, title: 1.4, heading: 1.6};
+
+const AppText = ({variant = 'body', color = palette.text, isCentered, style, ...textProps}) => (
+  <Text
+    maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant] ?? 2}
+    style={[typography[variant], {color}, isCentered && styles.centered, style]}
+    {...textProps}
+  />
+);
+
+const styles = StyleSheet.create({
+  centered: {textAlign: 'center'},
+});
+
+export default AppText;

@@ -1,0 +1,24 @@
+import {StyleSheet, Text, View} from 'react-native';
+
+import {applyOpacity} from '../assets/palette';
+import {useMemberLabel} from './useMemberLabel';
+
+const Avatar = ({packId, nodeId, size = 40}) => {
+  const {callsign, color, isKnown} = useMemberLabel(packId, nodeId);
+  const [initial] = isKnown ? callsign.toUpperCase() : '?';
+  const circleStyle = {width: size, height: size, backgroundColor: applyOpacity(color, 0.16)};
+  return (
+    <View style={[styles.circle, circleStyle]} aria-hidden>
+      <Text allowFontScaling={false} style={[styles.initial, {color, fontSize: size * 0.42}]}>
+        {initial}
+      </Text>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  circle: {borderRadius: 999, alignItems: 'center', justifyContent: 'center'},
+  initial: {fontWeight: '700'},
+});
+
+export default Avatar;

@@ -1,0 +1,65 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
+import {Modal, Portal} from 'react-native-paper';
+
+import {palette} from '../assets/palette';
+import {radius} from '../assets/theme';
+import AppText from './AppText';
+import Button from './Button';
+import IconTile from './IconTile';
+
+/** A dialog that is open while it is mounted. Without `onConfirm` it has only the cancel button. */
+const ConfirmDialog = props => {
+  const {icon, title, message, children, confirmLabel, cancelLabel, onConfirm, onCancel} = props;
+  const {isDestructive, isPending, isConfirmDisabled} = props;
+  const {t} = useTranslation();
+  const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
+  return (
+    <Portal>
+      <Modal
+        visible
+        overlayAccessibilityLabel={t('common.close')}
+        style={[styles.wrapper, {paddingBottom: keyboardHeight + 20}]}
+        contentContainerStyle={styles.dialog}
+        onDismiss={onCancel}>
+        <ScrollView
+          role="dialog"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}>
+          {icon && <IconTile icon={icon} color={isDestructive ? palette.danger : undefined} />}
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          {message && <AppText color={palette.textSecondary}>{message}</AppText>}
+          {children}
+          <View style={styles.buttons}>
+            {onConfirm && (
+              <Button
+                label={confirmLabel}
+                variant={isDestructive ? 'danger' : 'primary'}
+                isLoading={isPending}
+                disabled={isConfirmDisabled}
+                onPress={onConfirm}
+              />
+            )}
+            <Button
+              label={cancelLabel ?? t('common.cancel')}
+              variant="secondary"
+              onPress={onCancel}
+            />
+          </View>
+        </ScrollView>
+      </Modal>
+    </Portal>
+  );
+};
+
+const styles = StyleSheet.create({
+  wrapper: {padding: 20},
+  dialog: {maxHeight: '100%', borderRadius: radius.sheet, backgroundColor: palette.surface},
+  content: {padding: 20, gap: 12},
+  buttons: {marginTop: 8, gap: 8},
+});
+
+export default ConfirmDialog;

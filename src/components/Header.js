@@ -1,0 +1,48 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {palette} from '../assets/palette';
+import AppText from './AppText';
+import IconButton from './IconButton';
+
+/**
+ * A back arrow, a title and one action. `children` replaces the title.
+ * `isRaised` gives it the surface color, as on the Home tabs and in threads.
+ */
+const Header = ({title, children, action, hasBackButton = true, onBack, isRaised}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {top} = useSafeAreaInsets();
+  return (
+    <View style={[{paddingTop: top}, isRaised && styles.raised]}>
+      <View style={[styles.bar, hasBackButton && styles.barWithBackButton]}>
+        {hasBackButton && (
+          <IconButton
+            icon="arrow-left"
+            label={t('common.back')}
+            onPress={onBack ?? (() => navigation.goBack())}
+          />
+        )}
+        <View style={styles.title}>
+          {children ?? (
+            <AppText role="heading" variant="title" numberOfLines={2}>
+              {title}
+            </AppText>
+          )}
+        </View>
+        {action}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  raised: {backgroundColor: palette.surface},
+  bar: {minHeight: 64, paddingHorizontal: 16, flexDirection: 'row', alignItems: 'center', gap: 4},
+  barWithBackButton: {paddingLeft: 4},
+  title: {flex: 1},
+});
+
+export default Header;

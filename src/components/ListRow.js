@@ -1,0 +1,54 @@
+import {StyleSheet, View} from 'react-native';
+
+import {palette} from '../assets/palette';
+import AppText from './AppText';
+import Touchable from './Touchable';
+
+/** A row with a leading element, a title with badges, a subtitle and a trailing element. */
+const ListRow = ({
+  leading,
+  title,
+  badges,
+  subtitle,
+  subtitleColor = palette.textSecondary,
+  trailing,
+  style,
+  ...containerProps
+}) => {
+  const Container = containerProps.onPress ? Touchable : View;
+  return (
+    <Container style={[styles.row, style]} {...containerProps}>
+      {leading}
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <AppText variant="bodyBold" style={styles.title}>
+            {title}
+          </AppText>
+          {badges}
+        </View>
+        {subtitle && (
+          <AppText variant="caption" color={subtitleColor}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+    </Container>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 64,
+    paddingHorizontal: 16,
+    paddingVertical: 10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  texts: {flex: 1},
+  titleLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
+  title: {flexShrink: 1},
+});
+
+export default ListRow;

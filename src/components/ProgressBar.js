@@ -1,0 +1,32 @@
+import clamp from 'lodash/clamp';
+import {StyleSheet, View} from 'react-native';
+
+import {palette} from '../assets/palette';
+
+const ProgressBar = ({
+  fraction,
+  label,
+  color = palette.primary,
+  trackColor = palette.outline,
+  style,
+}) => {
+  const percent = Math.round(100 * clamp(fraction, 0, 1));
+  return (
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.track, {backgroundColor: trackColor}, style]}>
+      <View style={[styles.fill, {width: `${percent}%`, backgroundColor: color}]} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  track: {height: 8, borderRadius: 4, overflow: 'hidden'},
+  fill: {height: '100%', borderRadius: 4},
+});
+
+export default ProgressBar;

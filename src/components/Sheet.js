@@ -1,0 +1,69 @@
+import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, Pressable, StyleSheet, View} from 'react-native';
+import {Portal} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {applyOpacity, palette} from '../assets/palette';
+import {radius} from '../assets/theme';
+import AppText from './AppText';
+import {useBackButton} from './useBackButton';
+
+// Leaves a strip of the backdrop to tap on, however long the content is.
+const MIN_TOP_GAP = 56;
+
+/** A modal bottom sheet that is open while it is mounted. Its content has no horizontal padding. */
+const Sheet = ({title, onClose, children}) => {
+  const {t} = useTranslation();
+  const {top, bottom} = useSafeAreaInsets();
+  useBackButton(onClose);
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  return (
+    <Portal>
+      <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={onClose}
+          style={styles.backdrop}
+        />
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          topInset={top + MIN_TOP_GAP}
+          backgroundStyle={styles.background}
+          handleIndicatorStyle={styles.handle}
+          onClose={onClose}>
+          <BottomSheetScrollView contentContainerStyle={{paddingBottom: bottom + 16}}>
+            {title && (
+              <AppText role="heading" variant="heading" style={styles.title}>
+                {title}
+              </AppText>
+            )}
+            {children}
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </Portal>
+  );
+};
+
+const styles = StyleSheet.create({
+  backdrop: {flex: 1, backgroundColor: applyOpacity(palette.black, 0.55)},
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: palette.surface,
+  },
+  handle: {width: 36, backgroundColor: palette.outline},
+  title: {paddingHorizontal: 16, paddingBottom: 12},
+});
+
+export default Sheet;

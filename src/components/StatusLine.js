@@ -1,0 +1,22 @@
+import {StyleSheet, View} from 'react-native';
+
+import {palette} from '../assets/palette';
+import AppText from './AppText';
+
+/** A caption after a dot that is green when `isOk` and amber otherwise. */
+const StatusLine = ({text, isOk, ...textProps}) => (
+  <View style={styles.line}>
+    <View style={[styles.dot, {backgroundColor: isOk ? palette.success : palette.warning}]} />
+    <AppText variant="caption" color={palette.textSecondary} style={styles.text} {...textProps}>
+      {text}
+    </AppText>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  line: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  dot: {width: 8, height: 8, borderRadius: 4},
+  text: {flexShrink: 1},
+});
+
+export default StatusLine;

@@ -1,0 +1,31 @@
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+
+import {palette} from '../assets/palette';
+import AppText from './AppText';
+import IconTile from './IconTile';
+
+/** Fills the free space with an empty, loading or error state. */
+const StatusMessage = ({icon, color, title, message, isLoading, children}) => (
+  <View style={styles.container}>
+    <IconTile icon={icon} color={color} size={80} />
+    <View style={styles.texts}>
+      <AppText role="heading" variant="title" isCentered>
+        {title}
+      </AppText>
+      {message && (
+        <AppText color={palette.textSecondary} isCentered>
+          {message}
+        </AppText>
+      )}
+    </View>
+    {isLoading && <ActivityIndicator size="large" color={palette.primary} />}
+    {children}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  container: {flexGrow: 1, padding: 12, alignItems: 'center', justifyContent: 'center', gap: 20},
+  texts: {alignSelf: 'stretch', gap: 8},
+});
+
+export default StatusMessage;

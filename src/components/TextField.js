@@ -1,0 +1,64 @@
+import {useState} from 'react';
+import {StyleSheet, TextInput, View} from 'react-native';
+
+import {palette} from '../assets/palette';
+import {radius} from '../assets/theme';
+import AppText from './AppText';
+
+/** A labelled input. `errorText` replaces `hint`, and `counter` stands beside the label. */
+const TextField = ({label, hint, errorText, counter, ...inputProps}) => {
+  const [isFocused, setFocused] = useState(false);
+  const noteColor = errorText ? palette.danger : palette.textSecondary;
+  const note = errorText ?? hint;
+  return (
+    <View style={styles.field}>
+      <View style={styles.labelLine}>
+        <AppText variant="captionBold" color={palette.textSecondary} style={styles.label}>
+          {label}
+        </AppText>
+        <AppText variant="caption" color={noteColor}>
+          {counter}
+        </AppText>
+      </View>
+      <TextInput
+        aria-label={label}
+        keyboardAppearance="dark"
+        maxFontSizeMultiplier={1.6}
+        placeholderTextColor={palette.textSecondary}
+        selectionColor={palette.primary}
+        style={[styles.input, isFocused && styles.focused, errorText && styles.invalid]}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        {...inputProps}
+      />
+      {note && (
+        <AppText variant="caption" color={noteColor} aria-live="polite" style={styles.note}>
+          {note}
+        </AppText>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  field: {gap: 8},
+  labelLine: {flexDirection: 'row', paddingHorizontal: 4, gap: 8},
+  label: {flex: 1},
+  input: {
+    minHeight: 56,
+    paddingHorizontal: 14,
+    borderRadius: radius.button,
+    borderWidth: 2,
+    borderColor: palette.surfaceVariant,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    backgroundColor: palette.surfaceVariant,
+    color: palette.text,
+    fontSize: 18,
+  },
+  focused: {borderColor: palette.primary},
+  invalid: {borderColor: palette.danger},
+  note: {paddingHorizontal: 4},
+});
+
+export default TextField;

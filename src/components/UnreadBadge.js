@@ -1,0 +1,35 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {palette} from '../assets/palette';
+import AppText from './AppText';
+
+const MAX_SHOWN_COUNT = 99;
+
+const UnreadBadge = ({count, style}) => {
+  const {t} = useTranslation();
+  if (count === 0) {
+    return null;
+  }
+  return (
+    <View accessible aria-label={t('common.unreadCount', {count})} style={[styles.badge, style]}>
+      <AppText variant="captionBold" color={palette.onPrimary} maxFontSizeMultiplier={1.2}>
+        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: 20,
+    minHeight: 20,
+    paddingHorizontal: 6,
+    borderRadius: 12,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: palette.primary,
+  },
+});
+
+export default UnreadBadge;

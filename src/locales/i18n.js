@@ -1,0 +1,46 @@
+import {createInstance} from 'i18next';
+import merge from 'lodash/merge';
+
+import chat from './en/chat.json';
+import common from './en/common.json';
+import demo from './en/demo.json';
+import map from './en/map.json';
+import media from './en/media.json';
+import membership from './en/membership.json';
+import onboarding from './en/onboarding.json';
+import settings from './en/settings.json';
+import sos from './en/sos.json';
+
+const en = merge({}, common, onboarding, membership, chat, media, map, sos, settings, demo);
+
+const DEFAULT_LANGUAGE = 'en';
+
+/** Each language under its own name. */
+export const LANGUAGE_NAMES = {
+  en: 'English',
+  de: 'Deutsch',
+  fr: 'Français',
+  es: 'Español',
+  it: 'Italiano',
+  pl: 'Polski',
+  uk: 'Українська',
+};
+
+/** Returns the app's language for a BCP 47 tag such as 'de-AT'. */
+export const resolveLanguage = languageTag => {
+  const [language] = languageTag.toLowerCase().split('-');
+  return language in LANGUAGE_NAMES ? language : DEFAULT_LANGUAGE;
+};
+
+export const createI18n = () => {
+  const i18n = createInstance();
+  i18n.init({
+    lng: DEFAULT_LANGUAGE,
+    fallbackLng: DEFAULT_LANGUAGE,
+    resources: {en: {translation: en}},
+    initAsync: false,
+    // React Native renders strings as plain text.
+    interpolation: {escapeValue: false},
+  });
+  return i18n;
+};

@@ -1,0 +1,83 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {shallowEqual, useSelector} from 'react-redux';
+
+import {palette} from '../assets/palette';
+import AppText from '../components/AppText';
+import Icon from '../components/Icon';
+import Touchable from '../components/Touchable';
+import UnreadBadge from '../components/UnreadBadge';
+import {PACK_THREAD_ID} from '../protocol/threads';
+import {getDirectUnreadCount, getThreadUnreadCount, selectActivePack} from '../redux/packs';
+import {Route} from './routes';
+
+const TABS = {
+  [Route.CHAT_TAB]: {labelKey: 'tabs.chat', icon: 'message-text'},
+  [Route.MAP_TAB]: {labelKey: 'tabs.map', icon: 'map'},
+  [Route.PACK_TAB]: {labelKey: 'tabs.pack', icon: 'account-group'},
+  [Route.SETTINGS_TAB]: {labelKey: 'tabs.settings', icon: 'cog'},
+};
+
+const selectUnreadCounts = state => {
+  const pack = selectActivePack(state);
+  return {
+    [Route.CHAT_TAB]: pack && getThreadUnreadCount(pack, PACK_THREAD_ID),
+    [Route.PACK_TAB]: pack && getDirectUnreadCount(pack),
+  };
+};
+
+const TabBar = ({state, navigation, insets}) => {
+  const {t} = useTranslation();
+  const unreadCounts = useSelector(selectUnreadCounts, shallowEqual);
+
+  const renderTab = ({key, name}, index) => {
+    const {labelKey, icon} = TABS[name];
+    const isSelected = index === state.index;
+    const color = isSelected ? palette.primaryText : palette.textSecondary;
+    return (
+      <Touchable
+        key={key}
+        role="tab"
+        aria-selected={isSelected}
+        style={styles.tab}
+        onPress={() => navigation.navigate(name)}>
+        <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+          <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
+        </View>
+        <AppText
+          variant="small"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1}
+          style={styles.label}>
+          {t(labelKey)}
+        </AppText>
+        <UnreadBadge count={unreadCounts[name] ?? 0} style={styles.badge} />
+      </Touchable>
+    );
+  };
+
+  return (
+    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      {state.routes.map(renderTab)}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {flexDirection: 'row', backgroundColor: palette.surface},
+  tab: {flex: 1, paddingVertical: 8, alignItems: 'center', gap: 2},
+  indicator: {
+    width: 60,
+    height: 30,
+    borderRadius: 15,
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  selectedIndicator: {backgroundColor: palette.primaryContainer},
+  label: {fontWeight: '500'},
+  badge: {position: 'absolute', top: 3, left: '56%'},
+});
+
+export default TabBar;

@@ -1,0 +1,54 @@
+import {CommonActions, StackActions} from '@react-navigation/native';
+
+export const Route = {
+  START: 'Start',
+  /** {role: 'member' | 'repeater'} */
+  PAIRING: 'Pairing',
+  RADIO: 'Radio',
+  PACKS: 'Packs',
+  CREATE_PACK: 'CreatePack',
+  JOIN_PACK: 'JoinPack',
+
+  HOME: 'Home',
+  CHAT_TAB: 'ChatTab',
+  /** {focus: {nodeId} | {sosLocalId} | {latitude, longitude, name}} */
+  MAP_TAB: 'MapTab',
+  PACK_TAB: 'PackTab',
+  SETTINGS_TAB: 'SettingsTab',
+
+  ADD_MEMBER: 'AddMember',
+  /** {nodeId} */
+  WELCOME: 'Welcome',
+  /** {nodeId} */
+  DIRECT_THREAD: 'DirectThread',
+  OUTBOX: 'Outbox',
+  /** {localId} */
+  PHOTO_VIEWER: 'PhotoViewer',
+  /** {thread, replyToLocalId, source: 'camera' | 'gallery'} */
+  SEND_PHOTO: 'SendPhoto',
+  COMPASS: 'Compass',
+  OFFLINE_MAPS: 'OfflineMaps',
+  COUNTRY_SEARCH: 'CountrySearch',
+  /** {localId} */
+  SOS: 'Sos',
+
+  /** The settings of a phone that has no pack, and so no Home tabs. */
+  SETTINGS: 'Settings',
+  LANGUAGE: 'Language',
+  MORSE_SPEED: 'MorseSpeed',
+  ALERTS: 'Alerts',
+  BAND: 'Band',
+  DISCLAIMER: 'Disclaimer',
+  LICENCES: 'Licences',
+};
+
+/** Closes every stacked screen and shows a Home tab. */
+export const openHomeTab = (navigation, tabName = Route.CHAT_TAB, params) => {
+  const homeParams = {screen: tabName, params};
+  navigation.dispatch(state => {
+    const isHomeOpen = state.type === 'tab' || state.routes[0].name === Route.HOME;
+    return isHomeOpen
+      ? StackActions.popTo(Route.HOME, homeParams)
+      : CommonActions.reset({routes: [{name: Route.HOME, params: homeParams}]});
+  });
+};

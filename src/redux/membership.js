@@ -1,0 +1,49 @@
+import {createThunk} from './createThunk';
+import {activatePack, setPack} from './packs';
+
+const openNewPack = createThunk(async ({messaging, dispatch}, packId) => {
+  dispatch(setPack(await messaging.getPack(packId)));
+  await dispatch(activatePack(packId));
+});
+
+/** Takes {name, callsign}. The new pack becomes the active one. */
+export const createPack = createThunk(async ({messaging, dispatch}, input) =>
+  dispatch(openNewPack(await messaging.createPack(input))),
+);
+
+/** Resolves with the current card, {callsign, expiresAt, qrText}, or null. */
+export const getJoinCard = createThunk(({messaging}) => messaging.getJoinCard());
+
+/** Takes {callsign, needsNewKey} and resolves with the card. */
+export const createJoinCard = createThunk(({messaging}, input) => messaging.createJoinCard(input));
+
+/** Resolves with {packId, partCount, partIndices}. `packId` is null until every part is scanned. */
+export const scanWelcome = createThunk(async ({messaging, dispatch}, qrTexts) => {
+  const progress = await messaging.scanWelcome(qrTexts);
+  if (progress.packId) {
+    await dispatch(openNewPack(progress.packId));
+  }
+  return progress;
+});
+
+/** Takes {packId, qrText} and resolves with {nodeId, callsign, isAdmitted}. */
+export const inspectJoinCard = createThunk(({messaging}, scan) => messaging.inspectJoinCard(scan));
+
+/** Takes {packId, qrText} and resolves with the welcome's QR texts. */
+export const admitMember = createThunk(({messaging}, scan) => messaging.admitMember(scan));
+
+/** Takes {packId, nodeId}. */
+export const getWelcomeQrTexts = createThunk(({messaging}, member) =>
+  messaging.getWelcomeQrTexts(member),
+);
+
+/** Takes {packId, nodeId, type}, where `type` is 'promote', 'demote' or 'markLeft'. */
+export const changeMember = createThunk(({messaging}, change) => messaging.changeMember(change));
+
+/** Resolves with {hasOpenSos, needsSuccessor, unconfirmedCount}. */
+export const getLeaveStatus = createThunk(({messaging}, packId) =>
+  messaging.getLeaveStatus(packId),
+);
+
+/** Takes {packId, successorNodeId}. */
+export const leavePack = createThunk(({messaging}, request) => messaging.leavePack(request));

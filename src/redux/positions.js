@@ -1,0 +1,3 @@
+import {createThunk} from './createThunk';
+
+export const placeRallyPointHere = createThunk(async () => {});

@@ -1,0 +1,45 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+import {createThunk} from './createThunk';
+import {keepUnchanged} from './keepUnchanged';
+
+// The system's cached fix normally takes a few milliseconds. An SOS never waits for a new fix.
+const CACHED_FIX_TIMEOUT_MS = 300;
+const EMERGENCY_NUMBER = '112';
+
+/** Holds the SOS events that have not ended, in the form of messaging/queries/sosQueries.js. */
+export const sosSlice = createSlice({
+  name: 'sos',
+  initialState: [],
+  reducers: {
+    setSosEvents: (state, {payload}) => keepUnchanged(state, payload),
+  },
+});
+
+export const selectSosEvents = state => state.sos;
+
+export const selectAlarmingSos = state => state.sos.find(sos => sos.isAlarming) ?? null;
+
+export const loadSosEvents = createThunk(async ({messaging, dispatch}) => {
+  dispatch(sosSlice.actions.setSosEvents(await messaging.listSosEvents()));
+});
+
+/** Resolves with the localId of the SOS, which is then in the store. */
+export const startSos = createThunk(
+  async ({messaging, locationTracker, clock, dispatch}, packId) => {
+    const timeout = new Promise(resolve => clock.setTimeout(resolve, CACHED_FIX_TIMEOUT_MS));
+    await Promise.race([Promise.allSettled([locationTracker.loadLastKnownFix()]), timeout]);
+    const localId = await messaging.startSos({packId});
+    await dispatch(loadSosEvents());
+    return localId;
+  },
+);
+
+export const endSos = createThunk(({messaging}, packId) => messaging.endSos({packId}));
+
+export const confirmSos = createThunk(({messaging}, localId) => messaging.confirmSos(localId));
+
+/** Stops the alarm on this phone and tells the sender nothing. */
+export const silenceSos = createThunk(({messaging}, localId) => messaging.silenceSos(localId));
+
+export const dialEmergencyNumber = createThunk(({dialer}) => dialer.openDialer(EMERGENCY_NUMBER));

@@ -1,0 +1,56 @@
+import {summarizeContent} from '../locales/contentSummary';
+import {URGENT_STICKER_TYPES} from '../protocol/stickers';
+import {getThreadKey, PACK_THREAD_ID} from '../protocol/threads';
+import {setDemoOpen, setRequestedThread} from '../redux/app';
+import {selectWatchedThread} from '../redux/messages';
+import {selectMember, selectPack} from '../redux/packs';
+import {observeStore} from './observeStore';
+
+/** One notification per thread, none for the thread on screen. Pressing one opens its thread. */
+export const startMessageNotifications = ({
+  store,
+  messaging,
+  notifications,
+  i18n,
+  reportFailure,
+}) => {
+  const isWatched = thread => {
+    const watchedThread = selectWatchedThread(store.getState());
+    return watchedThread !== null && getThreadKey(watchedThread) === getThreadKey(thread);
+  };
+
+  const createNotification = ({packId, threadId, senderNodeId, content}) => {
+    const state = store.getState();
+    const pack = selectPack(state, packId).name;
+    const callsign =
+      selectMember(state, packId, senderNodeId)?.callsign ?? i18n.t('common.unknownMember');
+    const titleKey = threadId === PACK_THREAD_ID ? 'packMessage' : 'directMessage';
+    return {
+      id: getThreadKey({packId, threadId}),
+      channel: URGENT_STICKER_TYPES.includes(content.sticker) ? 'urgent' : 'message',
+      title: i18n.t(`notifications.${titleKey}`, {callsign, pack}),
+      body: summarizeContent(i18n, content),
+      data: {packId, threadId: String(threadId)},
+    };
+  };
+
+  const notifyOfMessage = async localId => {
+    const [message] = await messaging.getMessages([localId]);
+    if (message && message.content.type !== 'sos' && !isWatched(message)) {
+      await notifications.showNotification(createNotification(message));
+    }
+  };
+
+  messaging.on('messageReceived', localId => notifyOfMessage(localId).catch(reportFailure));
+
+  observeStore(store, selectWatchedThread, thread => {
+    if (thread) {
+      notifications.cancelNotification(getThreadKey(thread)).catch(reportFailure);
+    }
+  });
+
+  notifications.onNotificationPress(({packId, threadId}) => {
+    store.dispatch(setDemoOpen(false));
+    store.dispatch(setRequestedThread({packId, threadId: Number(threadId)}));
+  });
+};

@@ -1,0 +1,5 @@
+import AppText from '../../components/AppText';
+
+const ChatScreen = () => <AppText>ChatScreen</AppText>;
+
+export default ChatScreen;

@@ -1,0 +1,5 @@
+import AppText from '../../components/AppText';
+
+const OutboxScreen = () => <AppText>OutboxScreen</AppText>;
+
+export default OutboxScreen;

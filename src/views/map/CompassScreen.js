@@ -1,0 +1,5 @@
+import AppText from '../../components/AppText';
+
+const CompassScreen = () => <AppText>CompassScreen</AppText>;
+
+export default CompassScreen;

@@ -1,0 +1,5 @@
+import AppText from '../../components/AppText';
+
+const CountrySearchScreen = () => <AppText>CountrySearchScreen</AppText>;
+
+export default CountrySearchScreen;

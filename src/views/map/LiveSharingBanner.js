@@ -1,0 +1,3 @@
+const LiveSharingBanner = ({children = null}) => children;
+
+export default LiveSharingBanner;

@@ -1,0 +1,5 @@
+import AppText from '../../components/AppText';
+
+const MapScreen = () => <AppText>MapScreen</AppText>;
+
+export default MapScreen;

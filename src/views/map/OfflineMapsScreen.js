@@ -1,0 +1,5 @@
+import AppText from '../../components/AppText';
+
+const OfflineMapsScreen = () => <AppText>OfflineMapsScreen</AppText>;
+
+export default OfflineMapsScreen;

@@ -1,0 +1,5 @@
+import AppText from '../../components/AppText';
+
+const PositionContent = () => <AppText>PositionContent</AppText>;
+
+export default PositionContent;

@@ -1,0 +1,3 @@
+const MorseComposer = ({children = null}) => children;
+
+export default MorseComposer;

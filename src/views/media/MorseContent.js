@@ -1,0 +1,5 @@
+import AppText from '../../components/AppText';
+
+const MorseContent = () => <AppText>MorseContent</AppText>;
+
+export default MorseContent;

@@ -1,0 +1,5 @@
+import AppText from '../../components/AppText';
+
+const PhotoContent = () => <AppText>PhotoContent</AppText>;
+
+export default PhotoContent;

@@ -1,0 +1,5 @@
+import AppText from '../../components/AppText';
+
+const SendPhotoScreen = () => <AppText>SendPhotoScreen</AppText>;
+
+export default SendPhotoScreen;

@@ -1,0 +1,5 @@
+import AppText from '../../components/AppText';
+
+const VoiceContent = () => <AppText>VoiceContent</AppText>;
+
+export default VoiceContent;

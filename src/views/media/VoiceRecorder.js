@@ -1,0 +1,3 @@
+const VoiceRecorder = ({children = null}) => children;
+
+export default VoiceRecorder;

@@ -1,0 +1,5 @@
+import AppText from '../../components/AppText';
+
+const PackScreen = () => <AppText>PackScreen</AppText>;
+
+export default PackScreen;

@@ -1,0 +1,5 @@
+import AppText from '../../components/AppText';
+
+const WelcomeScreen = () => <AppText>WelcomeScreen</AppText>;
+
+export default WelcomeScreen;

@@ -1,0 +1,5 @@
+import AppText from '../../components/AppText';
+
+const CreatePackScreen = () => <AppText>CreatePackScreen</AppText>;
+
+export default CreatePackScreen;

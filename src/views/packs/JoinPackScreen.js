@@ -1,0 +1,5 @@
+import AppText from '../../components/AppText';
+
+const JoinPackScreen = () => <AppText>JoinPackScreen</AppText>;
+
+export default JoinPackScreen;

@@ -1,0 +1,3 @@
+const PackSwitcherSheet = ({children = null}) => children;
+
+export default PackSwitcherSheet;

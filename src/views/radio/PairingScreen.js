@@ -1,0 +1,5 @@
+import AppText from '../../components/AppText';
+
+const PairingScreen = () => <AppText>PairingScreen</AppText>;
+
+export default PairingScreen;

@@ -1,0 +1,3 @@
+const RadioBanner = ({children = null}) => children;
+
+export default RadioBanner;

@@ -1,0 +1,5 @@
+import AppText from '../../components/AppText';
+
+const AlertsScreen = () => <AppText>AlertsScreen</AppText>;
+
+export default AlertsScreen;

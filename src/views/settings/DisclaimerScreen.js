@@ -1,0 +1,5 @@
+import AppText from '../../components/AppText';
+
+const DisclaimerScreen = () => <AppText>DisclaimerScreen</AppText>;
+
+export default DisclaimerScreen;

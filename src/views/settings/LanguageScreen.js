@@ -1,0 +1,5 @@
+import AppText from '../../components/AppText';
+
+const LanguageScreen = () => <AppText>LanguageScreen</AppText>;
+
+export default LanguageScreen;

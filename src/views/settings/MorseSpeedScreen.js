@@ -1,0 +1,5 @@
+import AppText from '../../components/AppText';
+
+const MorseSpeedScreen = () => <AppText>MorseSpeedScreen</AppText>;
+
+export default MorseSpeedScreen;

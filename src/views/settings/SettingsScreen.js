@@ -1,0 +1,5 @@
+import AppText from '../../components/AppText';
+
+const SettingsScreen = () => <AppText>SettingsScreen</AppText>;
+
+export default SettingsScreen;

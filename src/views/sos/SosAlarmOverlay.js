@@ -1,0 +1,3 @@
+const SosAlarmOverlay = ({children = null}) => children;
+
+export default SosAlarmOverlay;

@@ -1,0 +1,3 @@
+const SosBanners = ({children = null}) => children;
+
+export default SosBanners;

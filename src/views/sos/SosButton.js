@@ -1,0 +1,3 @@
+const SosButton = ({children = null}) => children;
+
+export default SosButton;

@@ -1,0 +1,5 @@
+import AppText from '../../components/AppText';
+
+const SosScreen = () => <AppText>SosScreen</AppText>;
+
+export default SosScreen;

@@ -1,0 +1,3 @@
+const ErrorBoundary = ({children = null}) => children;
+
+export default ErrorBoundary;

@@ -1,0 +1,5 @@
+import AppText from '../../components/AppText';
+
+const LoadingScreen = () => <AppText>LoadingScreen</AppText>;
+
+export default LoadingScreen;

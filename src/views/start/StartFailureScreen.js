@@ -1,0 +1,5 @@
+import AppText from '../../components/AppText';
+
+const StartFailureScreen = () => <AppText>StartFailureScreen</AppText>;
+
+export default StartFailureScreen;

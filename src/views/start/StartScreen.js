@@ -1,0 +1,5 @@
+import AppText from '../../components/AppText';
+
+const StartScreen = () => <AppText>StartScreen</AppText>;
+
+export default StartScreen;

@@ -1,0 +1,27 @@
+import {createCoreServices} from '../fakes/coreServices';
+import {
+  createFakeAppState,
+  createFakeBackgroundService,
+  createFakeClipboard,
+  createFakeDialer,
+  createFakeNotifications,
+} from '../fakes/deviceServices';
+import {createFakeMediaServices} from '../fakes/mediaServices';
+import {createFakeMapProvider} from '../../dev/maps/fakeMapProvider';
+
+/** The services that `createAppRuntime` needs, except the native views. */
+export const createAppServices = options => {
+  const coreServices = createCoreServices(options);
+  const {clock} = coreServices;
+  return {
+    ...coreServices,
+    ...createFakeMediaServices({clock}),
+    mapProvider: createFakeMapProvider({clock}),
+    appState: createFakeAppState(),
+    notifications: createFakeNotifications(),
+    backgroundService: createFakeBackgroundService(),
+    clipboard: createFakeClipboard(),
+    dialer: createFakeDialer(),
+    appInfo: {getVersion: () => '1.0.0', getLocale: () => options.locale ?? 'en-GB'},
+  };
+};
