@@ -1,0 +1,57 @@
+import de from 'i18n-iso-countries/langs/de.json';
+import en from 'i18n-iso-countries/langs/en.json';
+import es from 'i18n-iso-countries/langs/es.json';
+import fr from 'i18n-iso-countries/langs/fr.json';
+import it from 'i18n-iso-countries/langs/it.json';
+import pl from 'i18n-iso-countries/langs/pl.json';
+import uk from 'i18n-iso-countries/langs/uk.json';
+import castArray from 'lodash/castArray';
+import deburr from 'lodash/deburr';
+import minBy from 'lodash/minBy';
+import partition from 'lodash/partition';
+
+const LOCALES = {de, en, es, fr, it, pl, uk};
+const NON_LETTERS = /\P{L}/gu;
+
+/** A country's formal name, its common names and its abbreviations. */
+const listNames = (countryCode, language) => castArray(LOCALES[language].countries[countryCode]);
+
+const isAbbreviation = name => name === name.toUpperCase();
+
+/** Drops letter case, accents, spaces and punctuation. */
+const getSearchKey = text => deburr(text).normalize('NFD').replace(NON_LETTERS, '').toLowerCase();
+
+/** Returns the common name of the country with the ISO 3166-1 alpha-2 `countryCode`. */
+export const getCountryName = (countryCode, language) => {
+  const names = listNames(countryCode, language);
+  const fullNames = names.filter(name => !isAbbreviation(name));
+  return minBy(fullNames, 'length') ?? names[0];
+};
+
+/**
+ * Returns `searchCountries(query)`, which lists the matching {countryCode, name} alphabetically,
+ * those that start with `query` first. Every name in `language` and in English can match.
+ */
+export const createCountrySearch = (countryCodes, language) => {
+  const collator = new Intl.Collator(language);
+  const countries = countryCodes
+    .map(countryCode => ({
+      countryCode,
+      name: getCountryName(countryCode, language),
+      searchKeys: [language, 'en'].flatMap(tag => listNames(countryCode, tag)).map(getSearchKey),
+    }))
+    .sort((first, second) => collator.compare(first.name, second.name));
+
+  return query => {
+    const queryKey = getSearchKey(query);
+    if (queryKey === '') {
+      return query.trim() === '' ? countries : [];
+    }
+    const matches = countries.filter(({searchKeys}) =>
+      searchKeys.some(key => key.includes(queryKey)),
+    );
+    return partition(matches, ({searchKeys}) =>
+      searchKeys.some(key => key.startsWith(queryKey)),
+    ).flat();
+  };
+};
