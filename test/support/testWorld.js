@@ -3,6 +3,7 @@ import {generateIdentity} from '../../src/protocol/keys';
 import {createCore} from '../../src/runtime/core';
 import {MINUTE_MS} from '../../src/timeUnits';
 import {createCoreServices, exchangeJoinCodes, pairRadio} from '../fakes/coreServices';
+import {createLegacyPack} from '../fakes/legacyPack';
 import {createMesh} from '../fakes/mesh/mesh';
 import {createSeededRandom, seedSecureRandom} from '../fakes/seededRandom';
 import {createVirtualClock} from '../fakes/virtualClock';
@@ -96,5 +97,22 @@ export const createTestPack = async ({memberCount, seed, ...phoneOptions}) => {
     await world.addPhone(phoneOptions);
   }
   await world.formPack(world.phones);
+  return world;
+};
+
+/** Like `createTestPack`, but each phone has migrated "Ridge" from a schema 1 database. */
+export const createLegacyTestPack = async ({memberCount, ...phoneOptions}) => {
+  const world = createTestWorld();
+  for (let index = 0; index < memberCount; index++) {
+    const phone = await world.addPhone(phoneOptions);
+    await phone.stop();
+    await phone.core.connection.deleteFile();
+  }
+  const {packId} = await createLegacyPack({name: 'Ridge', members: world.phones});
+  for (const phone of world.phones) {
+    await phone.start();
+    await world.selectPack(phone, packId);
+  }
+  await world.advanceTime(MINUTE_MS);
   return world;
 };
