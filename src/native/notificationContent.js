@@ -1,8 +1,10 @@
 import escapeHtml from 'lodash/escape';
 import {AndroidCategory, AndroidImportance, AndroidStyle} from 'react-native-notify-kit';
 
+import {palette} from '../assets/palette';
+
 export const ANDROID_ICON_NAME = 'ic_notification';
-export const ANDROID_ICON_COLOR = '#E05E3F';
+export const ANDROID_ICON_COLOR = palette.primary;
 
 /**
  * `alert` configures the Android channel, and each notification on Android 7, which has no

@@ -1,6 +1,5 @@
 import {getDeliveryMeter} from '../../database/acks';
 import {messageTable} from '../../database/messages';
-import {DEFAULT_HOP_LIMIT} from '../../protocol/limits';
 import {SECOND_MS} from '../../timeUnits';
 import {sealMessageFragment} from '../messageLog';
 import {getRepairClass} from '../outbox/trafficClasses';
@@ -31,14 +30,13 @@ export const createRepairSource = ({keyring, random, getUptimeMs}) => {
     }
     const ownNodeId = keyring.getMembership(request.packId).nodeId;
     const jitterMs = random.getFloat() * SPREAD_PER_MEMBER_MS * request.memberCount;
-    const hopLimit = Math.min(DEFAULT_HOP_LIMIT, request.hopCount + 3);
 
     request.fragments.forEach(({message, fragmentIndex}, index) => {
       const key = getFragmentKey(message, fragmentIndex);
       const isOwn = message.senderNodeId === ownNodeId;
       const delayMs = SENDER_DELAY_MS + (isOwn ? 0 : (index + 1) * FRAME_SLOT_MS + jitterMs);
       if (!repairsByKey.has(key)) {
-        repairsByKey.set(key, {message, fragmentIndex, hopLimit, dueAt: getUptimeMs() + delayMs});
+        repairsByKey.set(key, {message, fragmentIndex, dueAt: getUptimeMs() + delayMs});
       }
     });
   };
@@ -55,7 +53,7 @@ export const createRepairSource = ({keyring, random, getUptimeMs}) => {
 
   const suppressRepair = frame => repairsByKey.delete(getFragmentKey(frame, frame.fragmentIndex));
 
-  const prepareRepair = (transaction, key, {message, fragmentIndex, hopLimit, isAckRequested}) => {
+  const prepareRepair = (transaction, key, {message, fragmentIndex, isAckRequested}) => {
     // The pack may have been left, or the SOS ended, since the repair was scheduled.
     const currentMessage = messageTable.findRow(transaction, {localId: message.localId});
     if (!currentMessage || (isAckRequested && !isUnacknowledged(transaction, currentMessage))) {
@@ -66,7 +64,6 @@ export const createRepairSource = ({keyring, random, getUptimeMs}) => {
     const flags = {isRepair: true, isAckRequested};
     return {
       frame: sealMessageFragment(membership, currentMessage, fragmentIndex, flags),
-      hopLimit,
       recordSent: () => repairsByKey.delete(key),
     };
   };

@@ -74,7 +74,7 @@ const getAckHopLimit = (transaction, ackedLogs) => {
   const hopCounts = ackedLogs.map(
     ({packId, nodeId}) => senderTable.findRow(transaction, {packId, nodeId})?.hopCount ?? Infinity,
   );
-  return Math.min(DEFAULT_HOP_LIMIT, (max(hopCounts) ?? Infinity) + 0);
+  return Math.min(DEFAULT_HOP_LIMIT, max(hopCounts) ?? Infinity);
 };
 
 /** A full vector fills the frame. Otherwise it has the own, changed, incomplete and recent logs. */

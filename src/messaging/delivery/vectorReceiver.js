@@ -53,7 +53,6 @@ export const receiveVector = (transaction, {packId, nodeId: ownNodeId}, frame) =
   transaction.emit('repairRequested', {
     packId,
     requesterNodeId: frame.senderNodeId,
-    hopCount: frame.hopCount,
     memberCount: countActiveMembers(transaction, packId),
     vector,
     fragments: listRequestedFragments(transaction, otherLogs, vector),

@@ -1,13 +1,19 @@
-import {VECTOR_REASONS} from './vectorTiming';
+import {getPeriodMs, VECTOR_REASONS} from './vectorTiming';
+
+const FULL_VECTOR_REASONS = ['contact', 'silentMemberHeard'];
 
 /** When one pack's next state vector is due, and why. Times are uptime in milliseconds. */
 export const createVectorSchedule = ({random, getUptimeMs}) => {
   const requestsByReason = new Map();
   let lastSentAt = -Infinity;
+  let lastFullSentAt = -Infinity;
 
   const addRequest = (reason, memberCount) => {
     const timing = VECTOR_REASONS[reason](memberCount);
-    const {delayMs, spreadMs, maxPostponeMs = 0, minIntervalMs = 0} = timing;
+    const {delayMs, spreadMs, maxPostponeMs = 0, minIntervalMs = 0, probability = 1} = timing;
+    if (random.getFloat() >= probability) {
+      return;
+    }
     const dueAt = getUptimeMs() + delayMs + random.getFloat() * spreadMs;
     const deadline = requestsByReason.get(reason)?.deadline ?? dueAt + maxPostponeMs;
     requestsByReason.set(reason, {
@@ -30,8 +36,17 @@ export const createVectorSchedule = ({random, getUptimeMs}) => {
     }
   };
 
-  const recordVectorSent = answeredRequests => {
+  /** A short vector postpones the periodic one, so one vector per period is sent in full. */
+  const needsFullVector = (dueRequest, memberCount) =>
+    dueRequest.reason === 'periodic' ||
+    FULL_VECTOR_REASONS.some(reason => requestsByReason.has(reason)) ||
+    getUptimeMs() - lastFullSentAt > getPeriodMs(memberCount);
+
+  const recordVectorSent = (answeredRequests, {isFull}) => {
     lastSentAt = getUptimeMs();
+    if (isFull) {
+      lastFullSentAt = lastSentAt;
+    }
     removeRequests(answeredRequests);
   };
 
@@ -39,6 +54,7 @@ export const createVectorSchedule = ({random, getUptimeMs}) => {
     addRequest,
     listRequests: () => [...requestsByReason.values()],
     getDelayMs,
+    needsFullVector,
     removeRequests,
     recordVectorSent,
   };

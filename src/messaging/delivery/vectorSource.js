@@ -13,7 +13,6 @@ import {TrafficClass} from '../outbox/trafficClasses';
 import {buildVector} from './vectorBuilder';
 import {createVectorSchedule} from './vectorSchedule';
 
-const FULL_VECTOR_REASONS = ['contact', 'periodic'];
 const CHANGED_GAP_REASONS = ['gap', 'fragment'];
 const GAP_REASONS = [...CHANGED_GAP_REASONS, 'gapRetry'];
 // The retries are bounded, or two phones with unfillable gaps would never fall silent.
@@ -69,9 +68,10 @@ export const createVectorSource = ({keyring, budget, random, getUptimeMs}) => {
     const {packId} = membership;
     const state = getState(membership);
     const requests = state.schedule.listRequests();
-    const isFull =
-      FULL_VECTOR_REASONS.includes(dueRequest.reason) ||
-      requests.some(request => request.reason === 'contact');
+    const isFull = state.schedule.needsFullVector(
+      dueRequest,
+      countActiveMembers(transaction, packId),
+    );
     const built = buildVector(transaction, membership, {isFull, random});
 
     const isObsolete =
@@ -84,7 +84,7 @@ export const createVectorSource = ({keyring, budget, random, getUptimeMs}) => {
     }
 
     const recordSent = sentTransaction => {
-      state.schedule.recordVectorSent(requests);
+      state.schedule.recordVectorSent(requests, {isFull});
       markLogsReported(sentTransaction, packId, built.ackedLogs);
       requestVector(sentTransaction, packId, 'periodic');
       if (built.requestsRepair && state.gapRetryCount < MAX_GAP_RETRY_COUNT) {

@@ -2,31 +2,23 @@ import clamp from 'lodash/clamp';
 
 import {MINUTE_MS, SECOND_MS} from '../../timeUnits';
 
-const SMALL_PACK_SIZE = 4;
-
-const getExtraMemberCount = memberCount => Math.max(0, memberCount - SMALL_PACK_SIZE);
+// A few answers tell a returning member everything, however large the pack is.
+const ANSWERING_MEMBER_COUNT = 4;
 
 /** Members answer at random times within this window, so that their vectors rarely collide. */
 const getSpreadMs = memberCount => Math.max(2, 2 * memberCount - 3) * SECOND_MS;
 
-const getAckIntervalMs = memberCount =>
-  Math.min(24 * getExtraMemberCount(memberCount), 500) * SECOND_MS;
+/** In a larger pack, one ack covers all the messages of this interval. */
+const getAckIntervalMs = memberCount => clamp(24 * (memberCount - 4), 0, 500) * SECOND_MS;
 
-/** An ack waits for a pause of this length, so that one vector covers a whole conversation. */
-const getConversationPauseMs = memberCount =>
-  Math.min(6 * getExtraMemberCount(memberCount), 40) * SECOND_MS;
-
-const getPeriodMs = memberCount =>
+export const getPeriodMs = memberCount =>
   clamp(90 * SECOND_MS * memberCount, 10 * MINUTE_MS, 30 * MINUTE_MS);
 
 export const getSilenceThresholdMs = memberCount => 2 * getPeriodMs(memberCount);
 
 /** By this time after a message, every member who received it has sent an ack. */
 export const getAckTimeoutMs = memberCount =>
-  getAckIntervalMs(memberCount) +
-  getConversationPauseMs(memberCount) +
-  getSpreadMs(memberCount) +
-  10 * SECOND_MS;
+  getAckIntervalMs(memberCount) + getSpreadMs(memberCount) + 10 * SECOND_MS;
 
 /**
  * The reasons for sending a state vector. Each is a function of the member count that returns:
@@ -34,21 +26,24 @@ export const getAckTimeoutMs = memberCount =>
  * delayMs, spreadMs  the vector is due after `delayMs` plus a random part of `spreadMs`
  * maxPostponeMs      a repeated request restarts the delay, for at most this long in total
  * minIntervalMs      the least time since the previous vector
+ * probability        the chance that this phone answers at all
  */
 export const VECTOR_REASONS = {
   sos: memberCount => ({delayMs: SECOND_MS, spreadMs: getSpreadMs(memberCount)}),
   message: memberCount => ({
-    delayMs: 2 * SECOND_MS + getConversationPauseMs(memberCount),
+    delayMs: 2 * SECOND_MS,
     spreadMs: getSpreadMs(memberCount),
     maxPostponeMs: getAckIntervalMs(memberCount),
     minIntervalMs: getAckIntervalMs(memberCount),
   }),
+  // A gap that is new or has shrunk.
   gap: memberCount => ({
     delayMs: 6 * SECOND_MS,
     spreadMs: getSpreadMs(memberCount),
     maxPostponeMs: MINUTE_MS,
     minIntervalMs: getAckIntervalMs(memberCount) / 4,
   }),
+  // An incomplete message whose next fragment does not follow.
   fragment: memberCount => ({
     ...VECTOR_REASONS.gap(memberCount),
     delayMs: 12 * SECOND_MS,
@@ -58,11 +53,15 @@ export const VECTOR_REASONS = {
     delayMs: MINUTE_MS + getAckIntervalMs(memberCount) / 2,
     spreadMs: getSpreadMs(memberCount),
   }),
-  // Joining, reconnecting, or hearing a member who was silent or is unknown.
+  // Joining, reconnecting, a resend, or a message that waits for its sender's admission.
   contact: memberCount => ({
     delayMs: 2 * SECOND_MS,
     spreadMs: getSpreadMs(memberCount),
     minIntervalMs: Math.max(30 * SECOND_MS, getAckIntervalMs(memberCount)),
+  }),
+  silentMemberHeard: memberCount => ({
+    ...VECTOR_REASONS.contact(memberCount),
+    probability: ANSWERING_MEMBER_COUNT / memberCount,
   }),
   periodic: memberCount => ({
     delayMs: 0.7 * getPeriodMs(memberCount),

@@ -26,6 +26,6 @@ export const recordSenderHeard = (transaction, {packId, nodeId, lastHeardAt}, ho
 
   const silenceThresholdMs = getSilenceThresholdMs(countActiveMembers(transaction, packId));
   if (lastHeardAt !== null && transaction.now - lastHeardAt > silenceThresholdMs) {
-    requestVector(transaction, packId, 'contact');
+    requestVector(transaction, packId, 'silentMemberHeard');
   }
 };
