@@ -1,5 +1,27 @@
-import AppText from '../../components/AppText';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
-const LoadingScreen = () => <AppText>LoadingScreen</AppText>;
+import {palette} from '../../assets/palette';
+import Logo from './Logo';
+
+/** The logo is centered, as on the native launch screen that precedes this one. */
+const LoadingScreen = () => {
+  const {t} = useTranslation();
+  return (
+    <View style={styles.screen}>
+      <Logo size={120} />
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        color={palette.textSecondary}
+        style={styles.indicator}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, alignItems: 'center', justifyContent: 'center'},
+  indicator: {position: 'absolute', bottom: '25%'},
+});
 
 export default LoadingScreen;
