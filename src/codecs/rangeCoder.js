@@ -22,6 +22,12 @@ export const createBitModel = (onePct = 50, priorBitCount = 2) => ({
   oneCount: onePct * priorBitCount,
 });
 
+export const createBitModels = (onePcts, priorBitCount) =>
+  onePcts.map(onePct => createBitModel(onePct, priorBitCount));
+
+/** Returns how many more bits a 1 costs than a 0. It is inexact, so only encoders may act on it. */
+export const getExtraBitsForOne = ({zeroCount, oneCount}) => Math.log2(zeroCount / oneCount);
+
 const updateModel = (model, bit) => {
   if (bit) {
     model.oneCount += COUNT_PER_BIT;

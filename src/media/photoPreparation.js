@@ -31,9 +31,7 @@ export const createPhotoPreparation = ({
 
   /** Returns null if the user closes the gallery without a choice. */
   const pickPhoto = async () => {
-    const uri = await runWithErrorCode('PHOTO_UNREADABLE', 'pickImage', () =>
-      imagePicker.pickImage(),
-    );
+    const uri = await imagePicker.pickImage();
     return uri === null ? null : preparePhoto(uri);
   };
 

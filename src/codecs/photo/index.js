@@ -8,14 +8,17 @@ import {createRangeDecoder, createRangeEncoder} from '../rangeCoder';
 import {assertIntegerInRange} from '../validation';
 import {codeBitPlanes} from './bitPlanes';
 import {createChannels, mergeChannels, splitIntoChannels} from './channels';
+import {reduceRinging} from './deringing';
 import {downscaleToLimit} from './downscale';
 import {HEADER_BYTES, MAX_PHOTO_BYTES, readHeader, writeHeader} from './header';
-import {createSubbands, quantizeSubband, restoreSubband} from './subbands';
+import {restoreCoefficients} from './reconstruction';
+import {createSubbands, loadCoefficients} from './subbands';
+import {chooseStepIndex, getStep} from './thresholds';
 import {applyWavelet, invertWavelet} from './wavelet';
 
-export {MAX_PHOTO_BYTES, MAX_PHOTO_SIDE_PX, readHeader as getPhotoSize} from './header';
+export {MAX_PHOTO_BYTES, MAX_PHOTO_SIDE_PX} from './header';
 
-const MAX_SOURCE_SIDE_PX = 16384;
+const MAX_SOURCE_SIDE_PX = 32768;
 
 const assertImage = ({width, height, data}) => {
   assertIntegerInRange('width', width, 1, MAX_SOURCE_SIDE_PX);
@@ -37,22 +40,35 @@ export const encodePhoto = async (sourceImage, {yieldToEventLoop = noop} = {}) =
     await applyWavelet(channel, yieldToEventLoop);
   }
   const subbands = createSubbands(channels);
-  subbands.forEach(quantizeSubband);
+  for (const subband of subbands) {
+    loadCoefficients(subband);
+    await yieldToEventLoop();
+  }
+  const stepIndex = await chooseStepIndex(subbands, yieldToEventLoop);
 
   const encoder = createRangeEncoder(MAX_PHOTO_BYTES - HEADER_BYTES);
-  await codeBitPlanes(encoder, subbands, yieldToEventLoop);
-  return Uint8Array.from([...writeHeader(image), ...encoder.finishStream()]);
+  await codeBitPlanes(encoder, subbands, stepIndex, yieldToEventLoop);
+  return Uint8Array.from([...writeHeader({...image, stepIndex}), ...encoder.finishStream()]);
 };
 
 /** Decodes a stream, or any prefix that includes its header, to an opaque RGBA image. */
 export const decodePhoto = async (bytes, {yieldToEventLoop = noop} = {}) => {
-  const channels = createChannels(readHeader(bytes));
-  const subbands = createSubbands(channels);
-  await codeBitPlanes(createRangeDecoder(bytes.slice(HEADER_BYTES)), subbands, yieldToEventLoop);
+  const {width, height, stepIndex} = readHeader(bytes);
+  const channels = createChannels({width, height});
+  const decoder = createRangeDecoder(bytes.slice(HEADER_BYTES));
+  const maps = await codeBitPlanes(decoder, createSubbands(channels), stepIndex, yieldToEventLoop);
 
-  subbands.forEach(restoreSubband);
+  maps.forEach(restoreCoefficients);
+  await yieldToEventLoop();
   for (const channel of channels) {
     await invertWavelet(channel, yieldToEventLoop);
   }
+  const [luma] = channels;
+  await reduceRinging(luma, getStep(stepIndex), yieldToEventLoop);
   return mergeChannels(channels, yieldToEventLoop);
+};
+
+export const getPhotoSize = bytes => {
+  const {width, height} = readHeader(bytes);
+  return {width, height};
 };

@@ -1,99 +1,77 @@
 /**
  * A subband is the grid of wavelet coefficients that share a channel, a level and an orientation.
+ * The orientation is the direction of the edges that the coefficients respond to.
  */
 import {getLevelSpacings} from './wavelet';
 
-const AVERAGE = {name: 'average', offsetX: 0, offsetY: 0};
-const DETAILS = [
-  {name: 'vertical', offsetX: 1, offsetY: 0},
-  {name: 'horizontal', offsetX: 0, offsetY: 1},
-  {name: 'diagonal', offsetX: 1, offsetY: 1},
-];
+// The parities select the even (0) or odd (1) samples of a level. `alongX, alongY` points along the
+// edges, and (alongY, alongX) across them.
+const AVERAGE = {parityX: 0, parityY: 0, alongX: 1, alongY: 0, isDirectional: false};
+const VERTICAL = {parityX: 1, parityY: 0, alongX: 0, alongY: 1, isDirectional: true};
+const HORIZONTAL = {parityX: 0, parityY: 1, alongX: 1, alongY: 0, isDirectional: true};
+const DIAGONAL = {parityX: 1, parityY: 1, alongX: 1, alongY: 0, isDirectional: false};
 
+// Per axis and level, the transform leaves even samples too small and odd ones too large by this.
 const LIFTING_GAIN = 1.149604398;
-const BASE_STEP = 2;
-const LEVEL_STEP_RATIO = 1.1;
-const CHROMA_LEVEL_STEP_RATIO = 1.1;
-const CHROMA_STEP_RATIO = 0.5;
-const DIAGONAL_STEP_RATIO = 1;
 
-const getAxisGain = (size, level, offset) => {
-  const lowPassCount = Math.min(level + 1 - offset, Math.ceil(Math.log2(size)));
-  return LIFTING_GAIN ** (lowPassCount - offset);
-};
-
-const createSubband = (channel, level, {name, offsetX, offsetY}) => {
-  const spacing = 2 ** level;
-  const gain =
-    getAxisGain(channel.width, level, offsetX) * getAxisGain(channel.height, level, offsetY);
-  const ratio = channel.isChroma
-    ? CHROMA_STEP_RATIO * CHROMA_LEVEL_STEP_RATIO ** level
-    : LEVEL_STEP_RATIO ** level;
-  const width = Math.max(0, Math.ceil((channel.width - offsetX * spacing) / (2 * spacing)));
-  const height = Math.max(0, Math.ceil((channel.height - offsetY * spacing) / (2 * spacing)));
+const createSubband = (channel, spacing, depth, orientation) => {
+  const {parityX, parityY} = orientation;
+  const width = Math.ceil((channel.width - parityX * spacing) / (2 * spacing));
+  const height = Math.ceil((channel.height - parityY * spacing) / (2 * spacing));
   return {
     channel,
-    level,
-    orientation: name,
+    orientation,
+    spacing,
+    // 0 is the coarsest level. Subbands of equal depth have the same resolution in all channels.
+    depth,
     width,
     height,
-    start: (offsetY * channel.width + offsetX) * spacing,
-    stride: 2 * spacing,
-    step: (BASE_STEP * ratio * (name === 'diagonal' ? DIAGONAL_STEP_RATIO : 1)) / gain,
-    source: new Int32Array(width * height),
+    // Scales the coefficients so that equal errors in any subband cause equal errors in the image.
+    gain: LIFTING_GAIN ** (2 * (Math.log2(spacing) + 1 - parityX - parityY)),
+
+    // The encoder's input; zero in the decoder.
+    coefficients: new Float64Array(width * height),
+    peakMagnitude: 0,
   };
 };
 
+/** Returns the non-empty subbands of `channels`, coarsest first. */
 export const createSubbands = channels => {
-  const depth = band => getLevelSpacings(band.channel).length - band.level;
-  return channels
-    .flatMap(channel => {
-      const spacings = getLevelSpacings(channel);
-      return [
-        createSubband(channel, spacings.length - 1, AVERAGE),
-        ...spacings.flatMap((_, level) => DETAILS.map(o => createSubband(channel, level, o))),
-      ];
-    })
-    .filter(b => b.width * b.height > 0)
-    .sort((a, b) => depth(a) - depth(b));
-};
-
-export const quantizeSubband = ({channel, width, height, start, stride, step, source}) => {
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      source[y * width + x] = channel.samples[start + (y * channel.width + x) * stride] / step;
+  const levelCount = getLevelSpacings(channels[0]).length;
+  const subbands = [];
+  for (let depth = 0; depth < levelCount; depth++) {
+    const orientations = [...(depth === 0 ? [AVERAGE] : []), VERTICAL, HORIZONTAL, DIAGONAL];
+    for (const channel of channels) {
+      const spacing = getLevelSpacings(channel)[depth];
+      if (spacing !== undefined) {
+        subbands.push(
+          ...orientations.map(orientation => createSubband(channel, spacing, depth, orientation)),
+        );
+      }
     }
   }
+  return subbands.filter(subband => subband.coefficients.length > 0);
 };
 
-const FIRST_OFFSET = 0.42;
-const REFINED_OFFSET = 0.47;
-const ALONG = 0;
-const ACROSS = 0;
-const DIAG = 0;
-export const restoreSubband = band => {
-  const {channel, width, height, start, stride, step, values, codedPlanes} = band;
-  const add = (x, y, v) => {
-    if (x >= 0 && y >= 0 && x < width && y < height && values[y * width + x] === 0)
-      channel.samples[start + (y * channel.width + x) * stride] += v;
-  };
-  for (const index of band.significant) {
-    const x = index % width,
-      y = Math.floor(index / width);
-    const unit = codedPlanes[index];
-    const magnitude = Math.abs(values[index]);
-    const sign = Math.sign(values[index]) * step;
-    channel.samples[start + (y * channel.width + x) * stride] =
-      sign * (magnitude + unit * (magnitude === unit ? FIRST_OFFSET : REFINED_OFFSET));
-    const [wx, wy] = {
-      vertical: [ACROSS, ALONG],
-      horizontal: [ALONG, ACROSS],
-      diagonal: [DIAG, DIAG],
-      average: [0, 0],
-    }[band.orientation];
-    add(x - 1, y, wx * sign * unit);
-    add(x + 1, y, wx * sign * unit);
-    add(x, y - 1, wy * sign * unit);
-    add(x, y + 1, wy * sign * unit);
+/** Returns the index in `channel.samples` of the coefficient at `x, y`. */
+export const getSampleIndex = ({channel, spacing, orientation}, x, y) =>
+  spacing * ((2 * y + orientation.parityY) * channel.width + 2 * x + orientation.parityX);
+
+export const isInside = ({width, height}, x, y) => x >= 0 && y >= 0 && x < width && y < height;
+
+/** Fills `coefficients` and `peakMagnitude` from the transformed channel. */
+export const loadCoefficients = subband => {
+  const {channel, width, height, spacing, gain, coefficients} = subband;
+  let peakSquare = 0;
+  for (let y = 0; y < height; y++) {
+    const rowStart = getSampleIndex(subband, 0, y);
+    for (let x = 0; x < width; x++) {
+      const coefficient = gain * channel.samples[rowStart + 2 * spacing * x];
+      coefficients[y * width + x] = coefficient;
+      if (coefficient * coefficient > peakSquare) {
+        peakSquare = coefficient * coefficient;
+      }
+    }
   }
+  subband.peakMagnitude = Math.sqrt(peakSquare);
 };

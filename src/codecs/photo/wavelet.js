@@ -6,8 +6,8 @@
  */
 import {computeInBatches} from '../batches';
 
-const LUMA_SPACINGS = [1, 2, 4, 8, 16, 32];
-const CHROMA_SPACINGS = [1, 2, 4, 8, 16];
+const LUMA_SPACINGS = [16, 8, 4, 2, 1];
+const CHROMA_SPACINGS = [8, 4, 2, 1];
 const LINES_PER_BATCH = 96;
 
 // Each step adds `weight` times its two neighbors to every even (0) or odd (1) sample.
@@ -19,7 +19,7 @@ const FORWARD_STEPS = [
 ];
 const INVERSE_STEPS = FORWARD_STEPS.map(step => ({...step, weight: -step.weight})).reverse();
 
-/** Returns the distance between the samples of each level of `channel`, finest level first. */
+/** Returns the distance between the samples of each level of `channel`, coarsest level first. */
 export const getLevelSpacings = channel => (channel.isChroma ? CHROMA_SPACINGS : LUMA_SPACINGS);
 
 /** A line is mirrored at its ends: a missing neighbor is replaced by the other one. */
@@ -55,13 +55,13 @@ const transformLevel = async ({width, height, samples}, spacing, steps, yieldToE
 };
 
 export const applyWavelet = async (channel, yieldToEventLoop) => {
-  for (const spacing of getLevelSpacings(channel)) {
+  for (const spacing of [...getLevelSpacings(channel)].reverse()) {
     await transformLevel(channel, spacing, FORWARD_STEPS, yieldToEventLoop);
   }
 };
 
 export const invertWavelet = async (channel, yieldToEventLoop) => {
-  for (const spacing of [...getLevelSpacings(channel)].reverse()) {
+  for (const spacing of getLevelSpacings(channel)) {
     await transformLevel(channel, spacing, INVERSE_STEPS, yieldToEventLoop);
   }
 };

@@ -9,10 +9,11 @@ import {computeInBatches} from '../batches';
 import {BAND_COUNT} from './bands';
 import {computeDotProduct} from './vectors';
 
-export const BLOCK_FRAMES = 8;
-
+const BLOCK_FRAMES = 8;
 const BLOCKS_PER_BATCH = 10;
 const SILENT_ENVELOPE = new Array(BAND_COUNT).fill(0);
+
+export const BLOCK_COEFFICIENT_COUNT = BLOCK_FRAMES * BAND_COUNT;
 
 const createDctMatrix = size =>
   times(size, frequency => {

@@ -9,16 +9,11 @@ import {interpolateAt} from './vectors';
 const WINDOW_SAMPLES = 256;
 const BIN_COUNT = WINDOW_SAMPLES / 2;
 const BIN_HZ = VOICE_SAMPLE_RATE_HZ / WINDOW_SAMPLES;
-const UNVOICED_WIDTH_HZ = 120;
 // Limits the automatic gain, so that a silent recording is not amplified to a loud hiss.
 const MIN_PEAK_POWER = 1e6;
 const FRAMES_PER_BATCH = 25;
-const WINPOW = 1.5;
 
-const WINDOW = times(
-  WINDOW_SAMPLES,
-  index => Math.sin((Math.PI * (index + 0.5)) / WINDOW_SAMPLES) ** WINPOW,
-);
+const WINDOW = times(WINDOW_SAMPLES, index => Math.sin((Math.PI * (index + 0.5)) / WINDOW_SAMPLES));
 const BANDS = times(BAND_COUNT, bandIndex => ({
   centerHz: getBandHz(bandIndex),
   widthHz: getBandHz(bandIndex + 0.5) - getBandHz(bandIndex - 0.5),
@@ -46,7 +41,7 @@ const computeCumulativePowers = (fft, windowSamples) => {
 
 const computeBandPowers = (cumulativePowers, pitchIndex) => {
   // A band that is narrower than the pitch would fall between two harmonics.
-  const minWidthHz = pitchIndex === UNVOICED ? UNVOICED_WIDTH_HZ : getPitchHz(pitchIndex);
+  const minWidthHz = pitchIndex === UNVOICED ? 0 : getPitchHz(pitchIndex);
   const getPowerBelow = hz => interpolateAt(cumulativePowers, hz / BIN_HZ + 0.5);
   return BANDS.map(({centerHz, widthHz, emphasis}) => {
     const spanHz = Math.max(widthHz, minWidthHz);

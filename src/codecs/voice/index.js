@@ -4,6 +4,7 @@
  */
 import noop from 'lodash/noop';
 import {assertIntegerInRange} from '../validation';
+import {getEnvelopeAmplitude} from './bands';
 import {convertBlocksToEnvelopes, convertEnvelopesToBlocks} from './blockTransform';
 import {analyzeEnvelopes} from './envelopeAnalysis';
 import {applyHighPass} from './filters';
@@ -11,9 +12,9 @@ import {FRAME_MS, FRAME_SAMPLES, MAX_FRAME_COUNT} from './frames';
 import {readHeader} from './header';
 import {findPitchCandidates} from './pitchCandidates';
 import {choosePitchTrack} from './pitchTrack';
-import {readStream, writeStream} from './stream';
+import {writeStreamWithinBudget} from './rateControl';
+import {readStream} from './stream';
 import {synthesizeSpeech} from './synthesis';
-import {getEnvelopeAmplitude} from './bands';
 
 export {MAX_VOICE_DURATION_MS, VOICE_SAMPLE_RATE_HZ} from './frames';
 export {MAX_VOICE_BYTES} from './header';
@@ -32,7 +33,8 @@ export const encodeVoice = async (samples, {yieldToEventLoop = noop} = {}) => {
   await yieldToEventLoop();
   const envelopes = await analyzeEnvelopes(speech, pitchTrack, yieldToEventLoop);
   const blocks = await convertEnvelopesToBlocks(envelopes, yieldToEventLoop);
-  return writeStream({pitchTrack, blocks, envelopes}, yieldToEventLoop);
+  const peakLoudnesses = envelopes.map(envelope => Math.max(...envelope));
+  return writeStreamWithinBudget({pitchTrack, peakLoudnesses, blocks}, yieldToEventLoop);
 };
 
 const decodeFrames = async (bytes, yieldToEventLoop) => {
@@ -43,8 +45,8 @@ const decodeFrames = async (bytes, yieldToEventLoop) => {
 
 /** Returns an Int16Array at VOICE_SAMPLE_RATE_HZ, a whole number of frames long. */
 export const decodeVoice = async (bytes, {yieldToEventLoop = noop} = {}) => {
-  const {pitchTrack, envelopes} = await decodeFrames(bytes, yieldToEventLoop);
-  return synthesizeSpeech(envelopes, pitchTrack, yieldToEventLoop);
+  const frames = await decodeFrames(bytes, yieldToEventLoop);
+  return synthesizeSpeech(frames, yieldToEventLoop);
 };
 
 /** Returns the relative amplitude of each frame. It skips synthesis, most of the decoding time. */

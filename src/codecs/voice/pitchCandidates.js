@@ -8,7 +8,7 @@ import {FRAME_SAMPLES, VOICE_SAMPLE_RATE_HZ} from './frames';
 import {getPitchIndex} from './pitchScale';
 
 // The lowest harmonics are enough, so the search uses every fourth sample. Lags count those samples.
-const LOW_PASS_HZ = 650;
+const LOW_PASS_HZ = 600;
 const DECIMATION = 4;
 const MIN_LAG = 4;
 const MAX_LAG = 34;

@@ -2,7 +2,7 @@
 import clamp from 'lodash/clamp';
 
 export const UNVOICED = 0;
-export const PITCH_STEPS_PER_OCTAVE = 16;
+export const PITCH_STEPS_PER_OCTAVE = 24;
 export const MAX_PITCH_INDEX = 3 * PITCH_STEPS_PER_OCTAVE;
 
 const MIN_PITCH_HZ = 60;
