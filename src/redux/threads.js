@@ -1,14 +1,96 @@
+import {createSlice} from '@reduxjs/toolkit';
+import filter from 'lodash/filter';
+import minBy from 'lodash/minBy';
+import reject from 'lodash/reject';
+import sortBy from 'lodash/sortBy';
+import unionBy from 'lodash/unionBy';
+
 import {createThunk} from './createThunk';
-import {addPage, addThread, selectMessage, selectThread} from './messages';
+import {
+  addPage,
+  addThread,
+  hideThread,
+  removePackMessages,
+  selectMessage,
+  selectThread,
+  updateMessages,
+} from './messages';
+import {selectPack} from './packs';
 
 // A `thread` is {packId, threadId}.
+
+const removeUnseenMessages = (state, localIds) => {
+  const isRemoved = ({localId}) => localIds.includes(localId);
+  if (state.unseenMessages.some(isRemoved)) {
+    state.unseenMessages = reject(state.unseenMessages, isRemoved);
+  }
+};
+
+/**
+ * Showing a thread marks all of it as read. Each of those messages then stays unseen until it has
+ * been scrolled into view, whether or not its page is loaded.
+ */
+export const threadsSlice = createSlice({
+  name: 'threads',
+  initialState: {
+    // [{packId, threadId, localId, sortKey}], in timeline order
+    unseenMessages: [],
+    // The localId of the first message that was unread when the visible thread was opened
+    firstUnreadId: null,
+  },
+  reducers: {
+    addUnseenMessages: (state, {payload: {thread, messages, isOpening}}) => {
+      const newMessages = messages.map(({localId, sortKey}) => ({...thread, localId, sortKey}));
+      const allMessages = unionBy(newMessages, state.unseenMessages, 'localId');
+      state.unseenMessages = sortBy(allMessages, ['sortKey', 'localId']);
+      if (isOpening) {
+        state.firstUnreadId = minBy(newMessages, 'sortKey')?.localId ?? null;
+      }
+    },
+    markMessagesSeen: (state, {payload: localIds}) => removeUnseenMessages(state, localIds),
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(hideThread, state => {
+        state.firstUnreadId = null;
+      })
+      .addCase(updateMessages, (state, {payload: {localIds, messages}}) => {
+        const deletedIds = localIds.filter((_, index) => !messages[index]);
+        removeUnseenMessages(state, deletedIds);
+      })
+      .addCase(removePackMessages, (state, {payload: packId}) => {
+        state.unseenMessages = reject(state.unseenMessages, {packId});
+      }),
+});
+
+export const {markMessagesSeen} = threadsSlice.actions;
+
+/** Returns a new array on every call, so compare it with `shallowEqual`. */
+export const selectUnseenIds = (state, thread) =>
+  filter(state.threads.unseenMessages, thread).map(message => message.localId);
+
+/** `isOpening` is false for messages that arrive while the user is looking at the thread. */
+export const markThreadRead = createThunk(async ({messaging, dispatch}, thread, {isOpening}) => {
+  const messages = await messaging.markThreadRead(thread);
+  dispatch(threadsSlice.actions.addUnseenMessages({thread, messages, isOpening}));
+});
 
 /** Loads the newest page, or the page before those already loaded. Changes then arrive by event. */
 export const loadNextPage = createThunk(async ({messaging, dispatch, getState}, thread) => {
   const {isLoaded, localIds} = selectThread(getState(), thread);
   const cursor = isLoaded ? selectMessage(getState(), localIds[0]) : null;
   dispatch(addThread(thread));
-  dispatch(addPage({thread, ...(await messaging.listMessages({...thread, cursor}))}));
+  const page = await messaging.listMessages({...thread, cursor});
+  // The user may have left the pack while the page was loading.
+  if (selectPack(getState(), thread.packId)) {
+    dispatch(addPage({thread, ...page}));
+  }
+});
+
+export const loadPagesUntilMessage = createThunk(async ({dispatch, getState}, thread, localId) => {
+  while (!selectMessage(getState(), localId) && selectThread(getState(), thread).hasOlder) {
+    await dispatch(loadNextPage(thread));
+  }
 });
 
 /** Takes {packId, threadId, content, replyToLocalId} and resolves with the new localId. */
