@@ -1,5 +1,26 @@
 import {createThunk} from './createThunk';
-import {activatePack, setPack} from './packs';
+import {activatePack, selectMember, selectPacks, setPack} from './packs';
+
+// The roster appends this to a callsign that two members have.
+const DUPLICATE_SUFFIX = / \(\d+\)$/;
+
+/** The user's callsign in the newest pack, or '' without a pack. */
+export const selectLatestCallsign = state => {
+  const pack = selectPacks(state).at(-1);
+  const ownMember = selectMember(state, pack?.id, pack?.ownNodeId);
+  return ownMember?.callsign.replace(DUPLICATE_SUFFIX, '') ?? '';
+};
+
+/** Returns 'keysMissing', 'refused' or 'left', or null if this phone is a working member. */
+export const getMembershipProblem = ({hasKeys, ownStatus}) => {
+  if (!hasKeys) {
+    return 'keysMissing';
+  }
+  return ownStatus === 'active' ? null : ownStatus;
+};
+
+export const canManageMembers = pack =>
+  pack.ownRole === 'commander' && getMembershipProblem(pack) === null;
 
 const openNewPack = createThunk(async ({messaging, dispatch}, packId) => {
   dispatch(setPack(await messaging.getPack(packId)));

@@ -1,5 +1,68 @@
-import AppText from '../../components/AppText';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
 
-const WelcomeScreen = () => <AppText>WelcomeScreen</AppText>;
+import Button from '../../components/Button';
+import Header from '../../components/Header';
+import Screen from '../../components/Screen';
+import StatusLine from '../../components/StatusLine';
+import {useCommand} from '../../components/useCommand';
+import {useMemberLabel} from '../../components/useMemberLabel';
+import {Route} from '../../navigation/routes';
+import {getWelcomeQrTexts} from '../../redux/membership';
+import {selectActivePack, selectActivePackId, selectMember} from '../../redux/packs';
+import StepHeading from '../qr/StepHeading';
+import WelcomeCard from './WelcomeCard';
+
+/** The stored welcome of a member whom this phone has admitted. */
+const WelcomeScreen = ({navigation, route}) => {
+  const {nodeId} = route.params;
+  const {t} = useTranslation();
+  const {runCommand} = useCommand();
+  const packId = useSelector(selectActivePackId);
+  const packName = useSelector(state => selectActivePack(state)?.name);
+  const isHeard = useSelector(state => Boolean(selectMember(state, packId, nodeId)?.lastHeardAt));
+  const {callsign} = useMemberLabel(packId, nodeId);
+  const [qrTexts, setQrTexts] = useState(null);
+
+  useEffect(() => {
+    runCommand(getWelcomeQrTexts({packId, nodeId}), {onSuccess: setQrTexts});
+  }, [nodeId, packId, runCommand]);
+
+  return (
+    <Screen
+      header={<Header title={t('admission.welcomeHeader')} />}
+      footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}>
+      <StepHeading
+        stepNumber={2}
+        title={t('admission.welcomeTitle', {callsign})}
+        message={t('admission.welcomeMessage')}
+      />
+      {qrTexts && (
+        <>
+          <WelcomeCard qrTexts={qrTexts} packName={packName} />
+          <View style={styles.status}>
+            <StatusLine
+              aria-live="polite"
+              isOk={isHeard}
+              text={t(isHeard ? 'admission.joinerHeard' : 'admission.joinerNotHeard', {callsign})}
+            />
+            <Button
+              icon="account-plus"
+              label={t('admission.addAnother')}
+              variant="text"
+              onPress={() => navigation.replace(Route.ADD_MEMBER)}
+            />
+          </View>
+        </>
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  status: {alignItems: 'center'},
+});
 
 export default WelcomeScreen;

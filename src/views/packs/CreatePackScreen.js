@@ -1,5 +1,64 @@
-import AppText from '../../components/AppText';
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 
-const CreatePackScreen = () => <AppText>CreatePackScreen</AppText>;
+import {palette} from '../../assets/palette';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Header from '../../components/Header';
+import NameField from '../../components/NameField';
+import Screen from '../../components/Screen';
+import {useCommand} from '../../components/useCommand';
+import {openHomeTab} from '../../navigation/routes';
+import {MAX_CALLSIGN_LENGTH, MAX_PACK_NAME_LENGTH} from '../../protocol/limits';
+import {findNameError} from '../../protocol/userText';
+import {createPack, selectLatestCallsign} from '../../redux/membership';
+import CallsignField from './CallsignField';
+
+const CreatePackScreen = ({navigation}) => {
+  const {t} = useTranslation();
+  const {runCommand, isPending} = useCommand();
+  const latestCallsign = useSelector(selectLatestCallsign);
+  const [name, setName] = useState('');
+  const [callsign, setCallsign] = useState(latestCallsign);
+  const [isSubmitted, setSubmitted] = useState(false);
+  const callsignInput = useRef(null);
+
+  const submitForm = () => {
+    setSubmitted(true);
+    const error =
+      findNameError(name, MAX_PACK_NAME_LENGTH) ?? findNameError(callsign, MAX_CALLSIGN_LENGTH);
+    if (!error && !isPending) {
+      runCommand(createPack({name, callsign}), {onSuccess: () => openHomeTab(navigation)});
+    }
+  };
+
+  return (
+    <Screen
+      header={<Header title={t('packs.create')} />}
+      footer={<Button label={t('packs.create')} isLoading={isPending} onPress={submitForm} />}>
+      <AppText color={palette.textSecondary}>{t('packs.createIntro')}</AppText>
+      <NameField
+        autoFocus
+        label={t('packs.name')}
+        hint={t('packs.nameHint')}
+        value={name}
+        maxNameLength={MAX_PACK_NAME_LENGTH}
+        isSubmitted={isSubmitted}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onChangeText={setName}
+        onSubmitEditing={() => callsignInput.current.focus()}
+      />
+      <CallsignField
+        ref={callsignInput}
+        value={callsign}
+        isSubmitted={isSubmitted}
+        onChangeText={setCallsign}
+        onSubmitEditing={submitForm}
+      />
+    </Screen>
+  );
+};
 
 export default CreatePackScreen;

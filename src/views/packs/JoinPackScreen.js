@@ -1,5 +1,68 @@
-import AppText from '../../components/AppText';
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 
-const JoinPackScreen = () => <AppText>JoinPackScreen</AppText>;
+import Header from '../../components/Header';
+import Screen from '../../components/Screen';
+import {useBackButton} from '../../components/useBackButton';
+import {useCommand} from '../../components/useCommand';
+import {openHomeTab} from '../../navigation/routes';
+import {createJoinCard, getJoinCard, selectLatestCallsign} from '../../redux/membership';
+import CallsignStep from './CallsignStep';
+import JoinCardStep from './JoinCardStep';
+import WelcomeScanStep from './WelcomeScanStep';
+
+const JoinPackScreen = ({navigation}) => {
+  const {t} = useTranslation();
+  const {runCommand, isPending} = useCommand();
+  const isFocused = useIsFocused();
+  const latestCallsign = useSelector(selectLatestCallsign);
+  const [card, setCard] = useState(null);
+  // 'loading', 'card', 'callsign' or 'scan'
+  const [step, setStep] = useState('loading');
+
+  useEffect(() => {
+    runCommand(getJoinCard(), {onSuccess: setCard}).then(() => setStep('card'));
+  }, [runCommand]);
+
+  const showCard = newCard => {
+    setCard(newCard);
+    setStep('card');
+  };
+  const createCard = input => runCommand(createJoinCard(input), {onSuccess: showCard});
+
+  const returnsToCard = card !== null && step !== 'card';
+  const goBack = () => (returnsToCard ? setStep('card') : navigation.goBack());
+  useBackButton(goBack, isFocused && returnsToCard);
+
+  const header = <Header title={t('packs.join')} onBack={goBack} />;
+  if (step === 'loading') {
+    return <Screen header={header} />;
+  }
+  if (step === 'scan') {
+    return <WelcomeScanStep header={header} onJoined={() => openHomeTab(navigation)} />;
+  }
+  if (step === 'callsign' || card === null) {
+    return (
+      <CallsignStep
+        header={header}
+        initialCallsign={card?.callsign ?? latestCallsign}
+        isPending={isPending}
+        onSubmit={callsign => createCard({callsign})}
+      />
+    );
+  }
+  return (
+    <JoinCardStep
+      header={header}
+      card={card}
+      isPending={isPending}
+      onCreateCard={createCard}
+      onChangeCallsign={() => setStep('callsign')}
+      onScanWelcome={() => setStep('scan')}
+    />
+  );
+};
 
 export default JoinPackScreen;

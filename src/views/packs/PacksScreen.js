@@ -1,5 +1,85 @@
-import AppText from '../../components/AppText';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 
-const PacksScreen = () => <AppText>PacksScreen</AppText>;
+import {palette} from '../../assets/palette';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Header from '../../components/Header';
+import IconButton from '../../components/IconButton';
+import Screen from '../../components/Screen';
+import Section from '../../components/Section';
+import StatusMessage from '../../components/StatusMessage';
+import {useCommand} from '../../components/useCommand';
+import {openHomeTab, Route} from '../../navigation/routes';
+import {MAX_MEMBER_COUNT} from '../../protocol/limits';
+import {activatePack, selectPacks} from '../../redux/packs';
+import PackRow from './PackRow';
+
+/** Also takes the place of the Home tabs while the phone has no pack. */
+const PacksScreen = ({navigation, route}) => {
+  const {t} = useTranslation();
+  const {runCommand} = useCommand();
+  const packs = useSelector(selectPacks);
+
+  const openPack = pack => {
+    runCommand(activatePack(pack.id));
+    openHomeTab(navigation);
+  };
+
+  const header = (
+    <Header
+      title={t('packs.title')}
+      hasBackButton={route.name !== Route.HOME && navigation.canGoBack()}
+      action={
+        <IconButton
+          icon="cog-outline"
+          label={t('tabs.settings')}
+          onPress={() => navigation.navigate(Route.SETTINGS)}
+        />
+      }
+    />
+  );
+  const footer = (
+    <>
+      <Button
+        icon="plus"
+        label={t('packs.create')}
+        onPress={() => navigation.navigate(Route.CREATE_PACK)}
+      />
+      <Button
+        icon="qrcode"
+        label={t('packs.join')}
+        variant="secondary"
+        onPress={() => navigation.navigate(Route.JOIN_PACK)}
+      />
+    </>
+  );
+
+  if (packs.length === 0) {
+    return (
+      <Screen header={header} footer={footer}>
+        <StatusMessage
+          icon="account-group"
+          title={t('packs.emptyTitle')}
+          message={t('packs.emptyMessage', {maxCount: MAX_MEMBER_COUNT})}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header} footer={footer}>
+      <Section>
+        {packs.map(pack => (
+          <PackRow key={pack.id} pack={pack} onPress={() => openPack(pack)} />
+        ))}
+      </Section>
+      {packs.length > 1 && (
+        <AppText variant="caption" color={palette.textSecondary} isCentered>
+          {t('packs.allReceiving')}
+        </AppText>
+      )}
+    </Screen>
+  );
+};
 
 export default PacksScreen;

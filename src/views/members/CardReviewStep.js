@@ -1,0 +1,60 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {palette} from '../../assets/palette';
+import {radius} from '../../assets/theme';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import IconTile from '../../components/IconTile';
+import Screen from '../../components/Screen';
+import StepHeading from '../qr/StepHeading';
+
+const CardReviewStep = ({header, packName, callsign, isPending, onAccept, onReject}) => {
+  const {t} = useTranslation();
+  const footer = (
+    <>
+      <Button icon="check" label={t('admission.accept')} isLoading={isPending} onPress={onAccept} />
+      <Button
+        label={t('admission.reject')}
+        variant="secondary"
+        disabled={isPending}
+        onPress={onReject}
+      />
+    </>
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <StepHeading
+        stepNumber={1}
+        title={t('admission.reviewTitle', {pack: packName})}
+        message={t('admission.reviewMessage')}
+      />
+      <View style={styles.card}>
+        <IconTile icon="account" size={96} />
+        <View style={styles.texts}>
+          <AppText variant="display" isCentered>
+            {callsign}
+          </AppText>
+          <AppText color={palette.textSecondary} isCentered>
+            {t('admission.reviewRole')}
+          </AppText>
+        </View>
+      </View>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    padding: 16,
+    gap: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    backgroundColor: palette.surface,
+  },
+  texts: {alignSelf: 'stretch', gap: 4},
+});
+
+export default CardReviewStep;

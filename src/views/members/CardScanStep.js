@@ -1,0 +1,31 @@
+import {useTranslation} from 'react-i18next';
+
+import {inspectJoinCard} from '../../redux/membership';
+import ScannerStep from '../qr/ScannerStep';
+import StepHeading from '../qr/StepHeading';
+import {useScanCommand} from '../qr/useScanCommand';
+
+/** `onCardScanned` gets {nodeId, callsign, isAdmitted, qrText} of a card that is not refused. */
+const CardScanStep = ({header, packId, onCardScanned}) => {
+  const {t} = useTranslation();
+  const {scanCode, scanError} = useScanCommand({
+    createCommand: qrText => inspectJoinCard({packId, qrText}),
+    onSuccess: (card, qrText) => onCardScanned({...card, qrText}),
+  });
+  return (
+    <ScannerStep
+      header={header}
+      heading={
+        <StepHeading
+          stepNumber={1}
+          title={t('admission.scanTitle')}
+          message={t('admission.scanMessage')}
+        />
+      }
+      scanError={scanError}
+      onCodeScanned={scanCode}
+    />
+  );
+};
+
+export default CardScanStep;

@@ -1,0 +1,92 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {palette} from '../../assets/palette';
+import ActionRow from '../../components/ActionRow';
+import AppText from '../../components/AppText';
+import ConfirmDialog from '../../components/ConfirmDialog';
+import Sheet from '../../components/Sheet';
+import {useCommand} from '../../components/useCommand';
+import {Route} from '../../navigation/routes';
+import {isCommander, isLastCommander} from '../../protocol/roster';
+import {changeMember} from '../../redux/membership';
+import MemberSummaryRow from './MemberSummaryRow';
+
+const CHANGES = {
+  promote: {type: 'promote', icon: 'star-outline'},
+  demote: {type: 'demote', icon: 'star-off-outline'},
+  demoteSelf: {type: 'demote', icon: 'star-off-outline'},
+  markLeft: {type: 'markLeft', icon: 'account-remove-outline', isDestructive: true},
+};
+
+const listChangeNames = (pack, member) => {
+  if (member.nodeId === pack.ownNodeId) {
+    return ['demoteSelf'];
+  }
+  return [isCommander(member) ? 'demote' : 'promote', 'markLeft'];
+};
+
+/** A commander's sheet of actions on `member`, which gives way to the confirmation dialog. */
+const MemberActions = ({pack, member, onClose}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {runCommand, isPending} = useCommand();
+  const [changeName, setChangeName] = useState(null);
+  const {nodeId, callsign} = member;
+
+  if (changeName) {
+    const {type, icon, isDestructive} = CHANGES[changeName];
+    const applyChange = () =>
+      runCommand(changeMember({packId: pack.id, nodeId, type}), {onSuccess: onClose});
+    return (
+      <ConfirmDialog
+        icon={icon}
+        title={t(`members.changes.${changeName}.title`, {callsign})}
+        message={t(`members.changes.${changeName}.message`, {callsign})}
+        confirmLabel={t(`members.changes.${changeName}.confirm`)}
+        isDestructive={isDestructive}
+        isPending={isPending}
+        onConfirm={applyChange}
+        onCancel={onClose}
+      />
+    );
+  }
+
+  const showWelcome = () => {
+    onClose();
+    navigation.navigate(Route.WELCOME, {nodeId});
+  };
+
+  const isOnlyCommander = isLastCommander(pack.members, member);
+  return (
+    <Sheet onClose={onClose}>
+      <MemberSummaryRow pack={pack} member={member} />
+      {member.canShowWelcome && (
+        <ActionRow icon="qrcode" label={t('members.showWelcome')} onPress={showWelcome} />
+      )}
+      {listChangeNames(pack, member).map(name => (
+        <ActionRow
+          key={name}
+          icon={CHANGES[name].icon}
+          label={t(`members.changes.${name}.action`)}
+          isDestructive={CHANGES[name].isDestructive}
+          disabled={isOnlyCommander}
+          onPress={() => setChangeName(name)}
+        />
+      ))}
+      {isOnlyCommander && (
+        <AppText variant="caption" color={palette.textSecondary} style={styles.reason}>
+          {t('errors.LAST_COMMANDER')}
+        </AppText>
+      )}
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  reason: {paddingLeft: 52, paddingRight: 16},
+});
+
+export default MemberActions;

@@ -1,0 +1,99 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import {palette} from '../../assets/palette';
+import {radius} from '../../assets/theme';
+import AppText from '../../components/AppText';
+import Avatar from '../../components/Avatar';
+import IconButton from '../../components/IconButton';
+import Touchable from '../../components/Touchable';
+import UnreadBadge from '../../components/UnreadBadge';
+import MemberCourse from './MemberCourse';
+import RoleBadge from './RoleBadge';
+import {useMemberSubtitle} from './useMemberSubtitle';
+
+// In a narrower window, or with larger text, the course moves below the callsign.
+const MIN_WIDE_LAYOUT_WIDTH = 350;
+
+/** An active member. The rows of the virtualized list together look like one card. */
+const MemberRow = props => {
+  const {packId, member, isOwn, unreadCount, ownFix, isFirst, isLast, onOpen, onManage} = props;
+  const {nodeId, callsign, role, fix} = member;
+  const {t} = useTranslation();
+  const {width, fontScale} = useWindowDimensions();
+  const subtitle = useMemberSubtitle(member, isOwn);
+
+  const isWide = width / fontScale >= MIN_WIDE_LAYOUT_WIDTH;
+  const course = !isOwn && ownFix && fix && (
+    <MemberCourse ownFix={ownFix} memberFix={fix} isInline={!isWide} />
+  );
+  const summaryStyle = [styles.summary, !onManage && styles.summaryAtEdge];
+  const summary = (
+    <>
+      <View>
+        <Avatar packId={packId} nodeId={nodeId} />
+        {!isWide && <UnreadBadge count={unreadCount} style={styles.avatarBadge} />}
+      </View>
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <AppText variant="bodyBold" style={styles.callsign}>
+            {callsign}
+          </AppText>
+          <RoleBadge memberRole={role} />
+        </View>
+        <AppText variant="caption" color={subtitle.color}>
+          {subtitle.text}
+        </AppText>
+        {!isWide && course}
+      </View>
+      {isWide && <UnreadBadge count={unreadCount} />}
+      {isWide && course}
+    </>
+  );
+
+  return (
+    <View testID="member-row" style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+      {isOwn ? (
+        <View style={summaryStyle}>{summary}</View>
+      ) : (
+        <Touchable
+          accessibilityHint={t('members.openThreadHint')}
+          style={summaryStyle}
+          onPress={() => onOpen(nodeId)}>
+          {summary}
+        </Touchable>
+      )}
+      {onManage && (
+        <IconButton
+          icon="dots-vertical"
+          label={t('members.manage', {callsign})}
+          color={palette.textSecondary}
+          onPress={() => onManage(nodeId)}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', backgroundColor: palette.surface},
+  first: {borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card},
+  last: {borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card},
+  summary: {
+    flex: 1,
+    minHeight: 64,
+    paddingLeft: 16,
+    paddingVertical: 10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+  },
+  summaryAtEdge: {paddingRight: 16},
+  avatarBadge: {position: 'absolute', top: -6, right: -6},
+  texts: {flex: 1, paddingLeft: 4},
+  titleLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
+  callsign: {maxWidth: '100%'},
+});
+
+export default memo(MemberRow);

@@ -1,0 +1,51 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {palette} from '../../assets/palette';
+import {radius} from '../../assets/theme';
+import AppText from '../../components/AppText';
+import Icon from '../../components/Icon';
+import {getMembershipProblem} from '../../redux/membership';
+import LegacyBadge from '../packs/LegacyBadge';
+
+/** Explains a problem with this phone's membership, or else the limits of a legacy pack. */
+const PackNotice = ({pack}) => {
+  const {t} = useTranslation();
+  const problem = getMembershipProblem(pack);
+  if (!problem && !pack.isLegacy) {
+    return null;
+  }
+
+  const {marker, title, message, backgroundColor} = problem
+    ? {
+        marker: <Icon name="alert-circle-outline" color={palette.warning} />,
+        title: t(`packs.problems.${problem}.title`),
+        message: t(`packs.problems.${problem}.message`),
+        backgroundColor: palette.warningContainer,
+      }
+    : {
+        marker: <LegacyBadge />,
+        title: t('members.legacyTitle'),
+        message: t('members.legacyHint'),
+        backgroundColor: palette.surface,
+      };
+  return (
+    <View style={[styles.card, {backgroundColor}]}>
+      <View style={styles.titleLine}>
+        {marker}
+        <AppText role="heading" variant="bodyBold" style={styles.title}>
+          {title}
+        </AppText>
+      </View>
+      <AppText color={palette.textSecondary}>{message}</AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {marginTop: 16, padding: 16, gap: 8, borderRadius: radius.card},
+  titleLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8},
+  title: {flexShrink: 1},
+});
+
+export default PackNotice;

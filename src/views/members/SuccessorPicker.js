@@ -1,0 +1,52 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
+
+import {palette} from '../../assets/palette';
+import {radius} from '../../assets/theme';
+import AppText from '../../components/AppText';
+import Icon from '../../components/Icon';
+import {listOtherActiveMembers} from './memberLists';
+import MemberSummaryRow from './MemberSummaryRow';
+
+const SuccessorPicker = ({pack, selectedNodeId, onSelect}) => {
+  const {t} = useTranslation();
+
+  const renderOption = member => {
+    const isSelected = member.nodeId === selectedNodeId;
+    return (
+      <MemberSummaryRow
+        key={member.nodeId}
+        role="radio"
+        aria-checked={isSelected}
+        pack={pack}
+        member={member}
+        badges={null}
+        trailing={
+          <Icon
+            name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+            color={isSelected ? palette.primaryText : palette.textSecondary}
+          />
+        }
+        style={styles.option}
+        onPress={() => onSelect(member.nodeId)}
+      />
+    );
+  };
+
+  return (
+    <>
+      <AppText variant="bodyBold">{t('leaving.successorTitle')}</AppText>
+      <ScrollView role="radiogroup" nestedScrollEnabled style={styles.options}>
+        {listOtherActiveMembers(pack).map(renderOption)}
+      </ScrollView>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  // Three and a half rows, so that the dialog's buttons stay near and the list looks scrollable.
+  options: {maxHeight: 224, borderRadius: radius.button, backgroundColor: palette.background},
+  option: {paddingHorizontal: 12},
+});
+
+export default SuccessorPicker;

@@ -1,0 +1,28 @@
+import {useTranslation} from 'react-i18next';
+
+import {palette} from '../../assets/palette';
+import {useFormatters} from '../../components/useFormatters';
+import {useNow} from '../../components/useNow';
+import {HOUR_MS} from '../../timeUnits';
+
+// A phone in range sends a state vector at least twice in this time, whatever the pack's size.
+const SILENCE_WARNING_MS = HOUR_MS;
+
+/** Returns the {text, color} below a callsign: when the member was last heard, or "You". */
+export const useMemberSubtitle = ({lastHeardAt}, isOwn) => {
+  const {t} = useTranslation();
+  const {formatAge, formatDuration} = useFormatters();
+  const silenceMs = useNow() - lastHeardAt;
+
+  if (isOwn) {
+    return {text: t('common.you'), color: palette.textSecondary};
+  }
+  if (lastHeardAt === null) {
+    return {text: t('members.neverHeard'), color: palette.warning};
+  }
+  if (silenceMs >= SILENCE_WARNING_MS) {
+    const text = t('members.notHeardFor', {duration: formatDuration(silenceMs)});
+    return {text, color: palette.warning};
+  }
+  return {text: t('members.heard', {age: formatAge(silenceMs)}), color: palette.textSecondary};
+};

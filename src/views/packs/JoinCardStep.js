@@ -1,0 +1,101 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {palette} from '../../assets/palette';
+import {TOUCH_TARGET_SIZE} from '../../assets/theme';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Icon from '../../components/Icon';
+import Screen from '../../components/Screen';
+import StatusMessage from '../../components/StatusMessage';
+import {useNow} from '../../components/useNow';
+import {useFormatters} from '../../components/useFormatters';
+import {SECOND_MS} from '../../timeUnits';
+import QrCard from '../qr/QrCard';
+import StepHeading from '../qr/StepHeading';
+
+const JoinCardStep = ({header, card, isPending, onCreateCard, onChangeCallsign, onScanWelcome}) => {
+  const {t} = useTranslation();
+  const {formatCountdown} = useFormatters();
+  const {callsign, expiresAt, qrText} = card;
+  const remainingMs = expiresAt - useNow(SECOND_MS);
+  const isExpired = remainingMs <= 0;
+
+  const footer = (
+    <>
+      {isExpired && (
+        <Button
+          icon="refresh"
+          label={t('joining.renewCard')}
+          isLoading={isPending}
+          onPress={() => onCreateCard({callsign})}
+        />
+      )}
+      <Button
+        icon="qrcode-scan"
+        label={t('joining.scanWelcome')}
+        variant={isExpired ? 'secondary' : 'primary'}
+        onPress={onScanWelcome}
+      />
+    </>
+  );
+
+  const renderExpiredCard = () => (
+    <>
+      <StepHeading stepNumber={1} />
+      <StatusMessage
+        icon="timer-off-outline"
+        color={palette.warning}
+        title={t('joining.expiredTitle')}
+        message={t('joining.expiredMessage')}
+      />
+    </>
+  );
+
+  const renderValidCard = () => (
+    <>
+      <StepHeading
+        stepNumber={1}
+        title={t('joining.cardTitle')}
+        message={t('joining.cardMessage')}
+      />
+      <QrCard qrTexts={[qrText]} label={t('joining.cardLabel')} caption={callsign} />
+      <View style={styles.countdown}>
+        <Icon name="timer-outline" size={16} color={palette.textSecondary} />
+        <AppText variant="caption" color={palette.textSecondary} style={styles.countdownText}>
+          {t('joining.expiresIn', {countdown: formatCountdown(remainingMs)})}
+        </AppText>
+      </View>
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      {isExpired ? renderExpiredCard() : renderValidCard()}
+      <View style={styles.options}>
+        <Button
+          label={t('joining.changeCallsign')}
+          variant="text"
+          style={styles.option}
+          onPress={onChangeCallsign}
+        />
+        <Button
+          label={t('joining.makeNewCard')}
+          variant="text"
+          disabled={isPending}
+          style={styles.option}
+          onPress={() => onCreateCard({callsign, needsNewKey: true})}
+        />
+      </View>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  countdown: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6},
+  countdownText: {flexShrink: 1, fontVariant: ['tabular-nums']},
+  options: {marginVertical: -12, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center'},
+  option: {minHeight: TOUCH_TARGET_SIZE, flexShrink: 1},
+});
+
+export default JoinCardStep;

@@ -1,0 +1,43 @@
+import {useTranslation} from 'react-i18next';
+
+import {palette} from '../../assets/palette';
+import Icon from '../../components/Icon';
+import IconTile from '../../components/IconTile';
+import ListRow from '../../components/ListRow';
+import UnreadBadge from '../../components/UnreadBadge';
+import {getMembershipProblem} from '../../redux/membership';
+import {getUnreadCount} from '../../redux/packs';
+import RoleBadge from '../members/RoleBadge';
+import LegacyBadge from './LegacyBadge';
+
+const PackRow = ({pack, isSelected, onPress}) => {
+  const {t} = useTranslation();
+  const problem = getMembershipProblem(pack);
+  return (
+    <ListRow
+      aria-selected={isSelected}
+      leading={<IconTile icon="account-group" size={44} />}
+      title={pack.name}
+      badges={pack.isLegacy ? <LegacyBadge /> : !problem && <RoleBadge memberRole={pack.ownRole} />}
+      subtitle={
+        problem
+          ? t(`packs.problems.${problem}.title`)
+          : t('common.memberCount', {count: pack.memberCount})
+      }
+      subtitleColor={problem ? palette.warning : palette.textSecondary}
+      trailing={
+        <>
+          <UnreadBadge count={getUnreadCount(pack)} />
+          {isSelected ? (
+            <Icon name="check" size={20} color={palette.primaryText} />
+          ) : (
+            <Icon name="chevron-right" size={20} color={palette.textSecondary} />
+          )}
+        </>
+      }
+      onPress={onPress}
+    />
+  );
+};
+
+export default PackRow;

@@ -1,0 +1,47 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+
+import {radius} from '../../assets/theme';
+import Banner from '../../components/Banner';
+import {useErrorText} from '../../components/useErrorText';
+import {useFormatters} from '../../components/useFormatters';
+import {isSameDay} from '../../locales/formatters';
+
+const ScanErrorBanner = ({error}) => {
+  const {t} = useTranslation();
+  const {formatDay, formatTime} = useFormatters();
+  const errorText = useErrorText(error);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(errorText);
+  }, [errorText]);
+
+  // A wrong clock on either phone makes a new card look expired, which the two times reveal.
+  const describeExpiry = ({expiresAt, now}) => {
+    const formatMoment = time =>
+      isSameDay(expiresAt, now)
+        ? formatTime(time)
+        : t('admission.timeWithDay', {time: formatTime(time), day: formatDay(time, now)});
+    return t('admission.expiredTimes', {
+      expiryTime: formatMoment(expiresAt),
+      ownTime: formatMoment(now),
+    });
+  };
+
+  return (
+    <View style={styles.container}>
+      <Banner
+        icon="alert-circle-outline"
+        title={errorText}
+        message={error.code === 'CARD_EXPIRED' ? describeExpiry(error.details) : null}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: {borderRadius: radius.button, overflow: 'hidden'},
+});
+
+export default ScanErrorBanner;

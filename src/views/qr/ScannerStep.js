@@ -1,0 +1,101 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {palette} from '../../assets/palette';
+import {radius} from '../../assets/theme';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Screen from '../../components/Screen';
+import {useServices} from '../../components/ServicesContext';
+import StatusMessage from '../../components/StatusMessage';
+import {useCommand} from '../../components/useCommand';
+import {openAppSettings} from '../../redux/permissions';
+import CornerMarkers from './CornerMarkers';
+import ScanErrorBanner from './ScanErrorBanner';
+import {useCamera} from './useCamera';
+
+/** A screen that scans QR codes. It shows `scanError` and `progress` below the running camera. */
+const ScannerStep = ({header, heading, scanError, progress, onCodeScanned}) => {
+  const {t} = useTranslation();
+  const {QrScannerView} = useServices().nativeViews;
+  const {runCommand} = useCommand();
+  const {status, reportFailure, restartCamera} = useCamera();
+  const isFocused = useIsFocused();
+  const isForeground = useSelector(state => state.app.isForeground);
+
+  if (status === 'denied') {
+    const openSettings = () => runCommand(openAppSettings());
+    return (
+      <Screen
+        header={header}
+        footer={<Button label={t('common.openSettings')} onPress={openSettings} />}>
+        <StatusMessage
+          icon="camera-off"
+          title={t('permissions.camera.title')}
+          message={t('permissions.camera.reason')}
+        />
+      </Screen>
+    );
+  }
+
+  if (status === 'failed') {
+    return (
+      <Screen
+        header={header}
+        footer={<Button label={t('common.tryAgain')} onPress={restartCamera} />}>
+        <StatusMessage
+          icon="camera-off"
+          color={palette.warning}
+          title={t('scanner.failedTitle')}
+          message={t('scanner.failedMessage')}
+        />
+      </Screen>
+    );
+  }
+
+  const hint = (
+    <AppText variant="caption" color={palette.textSecondary} isCentered maxFontSizeMultiplier={1.4}>
+      {t('scanner.hint')}
+    </AppText>
+  );
+  const footer = (
+    <View style={styles.feedback}>
+      {scanError ? <ScanErrorBanner error={scanError} /> : (progress ?? hint)}
+    </View>
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      {heading}
+      <View style={styles.viewfinder}>
+        {status === 'ready' && (
+          <QrScannerView
+            style={StyleSheet.absoluteFill}
+            isActive={isFocused && isForeground}
+            onCodeScanned={onCodeScanned}
+            onError={reportFailure}
+          />
+        )}
+        <CornerMarkers />
+      </View>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  viewfinder: {
+    flexGrow: 1,
+    paddingTop: 24,
+    // Free for any controls of the scanner view.
+    paddingBottom: 120,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    overflow: 'hidden',
+    backgroundColor: palette.black,
+  },
+  feedback: {minHeight: 56, justifyContent: 'center'},
+});
+
+export default ScannerStep;
