@@ -85,10 +85,10 @@ export const listUnreadCounts = (transaction, packId) =>
     [packId],
   );
 
-/** Returns the number of messages that were unread. */
+/** Returns the {localId, sortKey} of the messages that were unread. */
 export const markMessagesRead = (transaction, {packId, threadId}) =>
   transaction.execute(
     `UPDATE messages INDEXED BY unreadMessages SET isUnread = 0
-     WHERE packId = ? AND threadId = ? AND isUnread = 1 RETURNING localId`,
+     WHERE packId = ? AND threadId = ? AND isUnread = 1 RETURNING localId, sortKey`,
     [packId, threadId],
-  ).length;
+  );

@@ -14,9 +14,11 @@ const sendMessage = (transaction, membership, request) =>
   queueContent(transaction, membership, request).localId;
 
 const markThreadRead = (transaction, thread) => {
-  if (markMessagesRead(transaction, thread) > 0) {
+  const readMessages = markMessagesRead(transaction, thread);
+  if (readMessages.length > 0) {
     transaction.emit('packChanged', thread.packId);
   }
+  return readMessages;
 };
 
 /** A `durationMs` of null stops live sharing. */

@@ -10,6 +10,7 @@ import {permissionsSlice} from './permissions';
 import {radioSlice} from './radio';
 import {settingsSlice} from './settings';
 import {sosSlice} from './sos';
+import {threadsSlice} from './threads';
 
 export const resetState = createAction('resetState');
 
@@ -24,6 +25,7 @@ const reduceSlices = combineSlices(
   radioSlice,
   settingsSlice,
   sosSlice,
+  threadsSlice,
 );
 
 /** Thunks get `modules` as their extra argument. */

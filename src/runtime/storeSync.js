@@ -1,9 +1,11 @@
+import isEqual from 'lodash/isEqual';
 import min from 'lodash/min';
 
 import {removePackMessages, selectWatchedThread, updateMessages} from '../redux/messages';
 import {setOutbox} from '../redux/outbox';
 import {getThreadUnreadCount, removePack, selectPack, setPack} from '../redux/packs';
 import {loadSosEvents} from '../redux/sos';
+import {markThreadRead} from '../redux/threads';
 import {observeDeadline, observeStore} from './observeStore';
 
 /** Returns `requestReload(key)`. Keys that are requested together reach `reload(keys)` together. */
@@ -22,12 +24,12 @@ const createBatchedReload = (reload, reportFailure) => {
   };
 };
 
-const selectUnreadWatchedThread = state => {
+const selectWatchedUnread = state => {
   const thread = selectWatchedThread(state);
   const pack = thread && selectPack(state, thread.packId);
   const unreadCount = pack ? getThreadUnreadCount(pack, thread.threadId) : 0;
   // The pack is part of the value, so each reload that still has unread messages marks them.
-  return unreadCount > 0 ? {thread, pack} : null;
+  return {thread, unreadPack: unreadCount > 0 ? pack : null};
 };
 
 const selectLiveSharingEnd = state =>
@@ -87,9 +89,10 @@ export const syncStoreWithMessaging = ({store, messaging, scheduler, clock, repo
   const timing = {store, scheduler, clock};
   observeDeadline(timing, state => state.outbox.budget?.nextReleaseAt ?? null, reloadOutbox);
   observeDeadline(timing, selectLiveSharingEnd, endExpiredLiveSharing);
-  observeStore(store, selectUnreadWatchedThread, unread => {
-    if (unread) {
-      messaging.markThreadRead(unread.thread).catch(reportFailure);
+  observeStore(store, selectWatchedUnread, ({thread, unreadPack}, previous) => {
+    if (unreadPack) {
+      const isOpening = !isEqual(thread, previous.thread);
+      dispatch(markThreadRead(thread, {isOpening})).catch(reportFailure);
     }
   });
 

@@ -11,6 +11,9 @@ const getSpreadMs = memberCount => Math.max(2, 2 * memberCount - 3) * SECOND_MS;
 /** In a larger pack, one ack covers all the messages of this interval. */
 const getAckIntervalMs = memberCount => clamp(24 * (memberCount - 4), 0, 500) * SECOND_MS;
 
+/** Above eight members an ack waits for a pause, so that one vector covers a conversation. */
+const getConversationPauseMs = memberCount => clamp(10 * (memberCount - 8), 0, 40) * SECOND_MS;
+
 export const getPeriodMs = memberCount =>
   clamp(90 * SECOND_MS * memberCount, 10 * MINUTE_MS, 30 * MINUTE_MS);
 
@@ -18,7 +21,10 @@ export const getSilenceThresholdMs = memberCount => 2 * getPeriodMs(memberCount)
 
 /** By this time after a message, every member who received it has sent an ack. */
 export const getAckTimeoutMs = memberCount =>
-  getAckIntervalMs(memberCount) + getSpreadMs(memberCount) + 10 * SECOND_MS;
+  getAckIntervalMs(memberCount) +
+  getConversationPauseMs(memberCount) +
+  getSpreadMs(memberCount) +
+  10 * SECOND_MS;
 
 /**
  * The reasons for sending a state vector. Each is a function of the member count that returns:
@@ -31,7 +37,7 @@ export const getAckTimeoutMs = memberCount =>
 export const VECTOR_REASONS = {
   sos: memberCount => ({delayMs: SECOND_MS, spreadMs: getSpreadMs(memberCount)}),
   message: memberCount => ({
-    delayMs: 2 * SECOND_MS,
+    delayMs: 2 * SECOND_MS + getConversationPauseMs(memberCount),
     spreadMs: getSpreadMs(memberCount),
     maxPostponeMs: getAckIntervalMs(memberCount),
     minIntervalMs: getAckIntervalMs(memberCount),
