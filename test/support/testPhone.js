@@ -30,6 +30,8 @@ export const startTestPhone = async ({services, radio, callsign, createInstance}
 
   const getMessage = async localId => (await phone.messaging.getMessages([localId]))[0];
 
+  const getSos = async () => (await phone.messaging.listSosEvents())[0];
+
   Object.assign(phone, {
     start,
     stop: () => phone.runtime.stop(),
@@ -45,6 +47,12 @@ export const startTestPhone = async ({services, radio, callsign, createInstance}
     changeMember: (type, {nodeId}) =>
       phone.messaging.changeMember({packId: phone.packId, type, nodeId}),
     startSos: () => phone.messaging.startSos({packId: phone.packId}),
+    getSos,
+    confirmSos: async () => phone.messaging.confirmSos((await getSos()).localId),
+    setFix: position => {
+      services.location.setPosition(position);
+      return phone.core.locationTracker.loadLastKnownFix();
+    },
     endSos: () => phone.messaging.endSos({packId: phone.packId}),
   });
   await start();

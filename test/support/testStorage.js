@@ -1,0 +1,39 @@
+import {transmissionTable} from '../../src/database/transmissions';
+import {BUDGET_MS, BUDGET_WINDOW_MS} from '../../src/radio/airtimeBudget';
+
+/** Returns the rows of every table, by table name. */
+export const dumpTables = ({services: {database}}) => {
+  const tables = database.execute("SELECT name FROM sqlite_schema WHERE type = 'table'");
+  return Object.fromEntries(
+    tables.map(({name}) => [name, database.execute(`SELECT * FROM ${name}`)]),
+  );
+};
+
+/** Restarts `phone` with `usedMs` of its budget spent, all of which is released in `releaseInMs`. */
+export const setUsedBudget = async (phone, {usedMs = BUDGET_MS, releaseInMs}) => {
+  const {database, clock} = phone.services;
+  await phone.stop();
+  transmissionTable.deleteRows(database, {});
+  const sentAt = clock.getTime() + releaseInMs - BUDGET_WINDOW_MS;
+  transmissionTable.insertRow(database, {sentAt, airtimeMs: usedMs});
+  await phone.start();
+};
+
+/** Makes every write fail as SQLite does on a full disk. Returns an undo function. */
+export const fillDisk = ({services: {database}}) => {
+  const {execute} = database;
+  database.execute = (sql, parameters) => {
+    if (/^\s*(INSERT|UPDATE|DELETE|CREATE|ALTER)/.test(sql)) {
+      throw new Error('database or disk is full');
+    }
+    return execute(sql, parameters);
+  };
+  return () => Object.assign(database, {execute});
+};
+
+/** Makes `service[methodName]` reject. Returns an undo function. */
+export const breakMethod = (service, methodName) => {
+  const method = service[methodName];
+  service[methodName] = () => Promise.reject(new Error(`${methodName} failed`));
+  return () => Object.assign(service, {[methodName]: method});
+};

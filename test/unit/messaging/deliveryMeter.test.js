@@ -1,0 +1,109 @@
+import {MessageKind} from '../../../src/protocol/messageKinds';
+import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
+import {PHOTO_CONTENT} from '../../support/testContents';
+import {loseFrames} from '../../support/testFrames';
+import {createTestPack} from '../../support/testWorld';
+
+test.each([1, 2, 3])(
+  'a text in an idle pack of 4 reaches 3/3 within 10 s (seed %i)',
+  async seed => {
+    const {
+      phones: [ana],
+      advanceTime,
+    } = await createTestPack({memberCount: 4, seed});
+    const localId = await ana.sendText('At the hut');
+
+    await advanceTime(10 * SECOND_MS);
+
+    expect(await ana.getMeter(localId)).toEqual({ackCount: 3, recipientCount: 3});
+  },
+);
+
+test('counts repeated acks once and names the member who has not confirmed', async () => {
+  const {
+    phones: [ana, , , dario],
+    advanceTime,
+  } = await createTestPack({memberCount: 4});
+  dario.radio.setInRange(false);
+  const localId = await ana.sendText('At the hut');
+
+  await advanceTime(30 * MINUTE_MS);
+
+  const deliveries = await ana.messaging.listDeliveries(localId);
+  expect(await ana.getMeter(localId)).toEqual({ackCount: 2, recipientCount: 3});
+  expect(deliveries.filter(({ackedAt}) => ackedAt === null)).toMatchObject([
+    {nodeId: dario.nodeId},
+  ]);
+});
+
+test('a text without an ack for 10 minutes has not failed, and a later ack counts', async () => {
+  const {
+    phones: [ana, ...others],
+    advanceTime,
+  } = await createTestPack({memberCount: 4});
+  others.forEach(phone => phone.radio.setPower(false));
+  const localId = await ana.sendText('Anyone?');
+  await advanceTime(10 * MINUTE_MS);
+  expect(await ana.getMessage(localId)).toMatchObject({status: 'sent', meter: {ackCount: 0}});
+
+  others[0].radio.setPower(true);
+  await advanceTime(MINUTE_MS);
+
+  expect(await ana.getMeter(localId)).toEqual({ackCount: 1, recipientCount: 3});
+});
+
+test('a later joiner is not a recipient', async () => {
+  const world = await createTestPack({memberCount: 2});
+  const [ana] = world.phones;
+  const localId = await ana.sendText('Before Cleo');
+  await world.advanceTime(MINUTE_MS);
+
+  const cleo = await world.addPhone();
+  await world.joinPack(cleo, ana);
+  await world.advanceTime(30 * MINUTE_MS);
+
+  expect(await ana.getMeter(localId)).toEqual({ackCount: 1, recipientCount: 1});
+  expect(await cleo.listTexts()).toEqual([]);
+});
+
+test('a member who has left is no longer counted', async () => {
+  const {
+    phones: [ana, , cleo],
+    advanceTime,
+  } = await createTestPack({memberCount: 3});
+  cleo.radio.setInRange(false);
+  const localId = await ana.sendText('At the hut');
+  await advanceTime(MINUTE_MS);
+
+  await ana.changeMember('markLeft', cleo);
+
+  expect(await ana.getMeter(localId)).toEqual({ackCount: 1, recipientCount: 1});
+});
+
+test('a photo with a missing fragment is not confirmed', async () => {
+  const {
+    phones: [ana, ben],
+    advanceTime,
+  } = await createTestPack({memberCount: 2});
+  await loseFrames(ben, frame => frame.fragmentIndex === 4);
+  const localId = await ana.sendContent(PHOTO_CONTENT);
+
+  await advanceTime(30 * MINUTE_MS);
+
+  expect(await ana.getMeter(localId)).toEqual({ackCount: 0, recipientCount: 1});
+});
+
+test('the resend recovers a lost ack within a minute', async () => {
+  const {
+    phones: [ana],
+    advanceTime,
+  } = await createTestPack({memberCount: 2});
+  const stopLosing = await loseFrames(ana, frame => frame.kind === MessageKind.ACK);
+  const localId = await ana.sendText('At the hut');
+  await advanceTime(8 * SECOND_MS);
+
+  stopLosing();
+  await advanceTime(MINUTE_MS);
+
+  expect(await ana.getMeter(localId)).toEqual({ackCount: 1, recipientCount: 1});
+});

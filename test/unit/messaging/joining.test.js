@@ -1,0 +1,152 @@
+import {bytesToHex} from '@noble/hashes/utils.js';
+
+import {MINUTE_MS} from '../../../src/timeUnits';
+import {createTestPack} from '../../support/testWorld';
+
+const createJoiner = async (callsign = 'Noor') => {
+  const world = await createTestPack({memberCount: 2});
+  const [ana, ben] = world.phones;
+  const joiner = await world.addPhone();
+  const {qrText} = await joiner.messaging.createJoinCard({callsign});
+  const admitCard = (text = qrText) =>
+    ana.messaging.admitMember({packId: ana.packId, qrText: text});
+  return {world, ana, ben, joiner, qrText, admitCard};
+};
+
+const getRoster = async phone =>
+  (await phone.getPack()).members.map(({nodeId, callsign, role, status}) => ({
+    nodeId,
+    callsign,
+    role,
+    status,
+  }));
+
+test('a joiner gets the same roster as everyone else', async () => {
+  const {world, ana, ben, joiner} = await createJoiner();
+  await ana.changeMember('promote', ben);
+  await world.advanceTime(MINUTE_MS);
+  await ben.changeMember('demote', ana);
+
+  await world.joinPack(joiner, ben);
+  await world.advanceTime(MINUTE_MS);
+
+  expect(await getRoster(joiner)).toEqual(await getRoster(ana));
+  expect(await getRoster(joiner)).toMatchObject([
+    {role: 'member'},
+    {role: 'commander'},
+    {role: 'member'},
+  ]);
+});
+
+test('no secret key is in the database file', async () => {
+  const {world, ana, joiner} = await createJoiner();
+  await world.joinPack(joiner, ana);
+  const {secureStorage, database} = joiner.services;
+  await world.advanceTime(MINUTE_MS);
+
+  const secret = await secureStorage.getSecret(`pack.${joiner.packId}.${joiner.nodeId}`);
+  const fileHex = bytesToHex(database.exportFile());
+
+  expect(fileHex.includes(bytesToHex(secret.slice(0, 32)))).toBe(false);
+  expect(fileHex.includes(bytesToHex(secret.slice(32, 64)))).toBe(false);
+});
+
+test.each([
+  ['a foreign code', () => 'https://example.com', 'CODE_FOREIGN'],
+  ['a truncated card', qrText => qrText.slice(0, -8), 'CODE_DAMAGED'],
+  ['a card of a later version', qrText => qrText.replace(':1:', ':2:'), 'CODE_NEEDS_UPDATE'],
+])('refuses %s', async (_, alterText, code) => {
+  const {qrText, admitCard} = await createJoiner();
+
+  await expect(admitCard(alterText(qrText))).rejects.toMatchObject({code});
+});
+
+test('refuses a card after 10 minutes', async () => {
+  const {world, admitCard} = await createJoiner();
+
+  await world.advanceTime(10 * MINUTE_MS);
+
+  await expect(admitCard()).rejects.toMatchObject({code: 'CARD_EXPIRED'});
+});
+
+test('refuses a callsign that differs from a member’s only in spaces and letter case', async () => {
+  const {admitCard} = await createJoiner('  bEN ');
+
+  await expect(admitCard()).rejects.toMatchObject({code: 'CALLSIGN_TAKEN'});
+});
+
+test('a plain member cannot admit', async () => {
+  const {ben, qrText} = await createJoiner();
+
+  await expect(ben.messaging.admitMember({packId: ben.packId, qrText})).rejects.toMatchObject({
+    code: 'NOT_COMMANDER',
+  });
+});
+
+test('scanning the same card again gives the same welcome', async () => {
+  const {admitCard} = await createJoiner();
+
+  const firstWelcome = await admitCard();
+
+  expect(await admitCard()).toEqual(firstWelcome);
+});
+
+test('a welcome opens after a restart and a new card', async () => {
+  const {world, ana, joiner, admitCard} = await createJoiner();
+  const welcome = await admitCard();
+  await world.advanceTime(20 * MINUTE_MS);
+
+  await joiner.restart();
+  await joiner.messaging.createJoinCard({callsign: 'Other'});
+
+  expect(await joiner.messaging.scanWelcome(welcome)).toMatchObject({packId: ana.packId});
+});
+
+test('a welcome does not open on another phone with a card of the same callsign', async () => {
+  const {world, admitCard} = await createJoiner();
+  const stranger = await world.addPhone();
+  await stranger.messaging.createJoinCard({callsign: 'Noor'});
+
+  await expect(stranger.messaging.scanWelcome(await admitCard())).rejects.toMatchObject({
+    code: 'WELCOME_NOT_FOR_THIS_PHONE',
+  });
+});
+
+test('a welcome does not resume a membership that was left', async () => {
+  const {ana, joiner, admitCard} = await createJoiner();
+  const welcome = await admitCard();
+  await joiner.messaging.scanWelcome(welcome);
+
+  await joiner.messaging.leavePack({packId: ana.packId});
+
+  await expect(joiner.messaging.scanWelcome(welcome)).rejects.toMatchObject({
+    code: 'WELCOME_NOT_FOR_THIS_PHONE',
+  });
+});
+
+test('the parts of a large welcome open in any order, and only when all are scanned', async () => {
+  const {world, ana, joiner, admitCard} = await createJoiner();
+  await world.fillPack(ana, 63);
+  const [firstPart, ...otherParts] = await admitCard();
+  expect(await joiner.messaging.scanWelcome(otherParts)).toMatchObject({
+    packId: null,
+    partCount: otherParts.length + 1,
+  });
+
+  await joiner.messaging.scanWelcome([...otherParts.toReversed(), firstPart]);
+
+  expect(await joiner.messaging.listPacks()).toMatchObject([{name: 'Ridge', memberCount: 64}]);
+});
+
+test('a text from a member whose admission is still missing is shown, and the admission follows', async () => {
+  const {world, ana, ben, joiner} = await createJoiner();
+  ana.radio.setPower(false);
+  await world.joinPack(joiner, ana);
+  await joiner.sendText('Hello');
+  await world.advanceTime(1500);
+  expect([await ben.listTexts(), (await ben.getPack()).memberCount]).toEqual([['Hello'], 2]);
+
+  await world.advanceTime(2 * MINUTE_MS);
+
+  expect((await ben.getPack()).memberCount).toBe(3);
+});

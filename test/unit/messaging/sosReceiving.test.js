@@ -1,0 +1,146 @@
+import {MessageKind} from '../../../src/protocol/messageKinds';
+import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
+import {HUT_POSITION, SADDLE_POSITION} from '../../support/testContents';
+import {injectMessage, listSentFrames} from '../../support/testFrames';
+import {createTestPack} from '../../support/testWorld';
+
+/** Ana's SOS is confirmed by Ben while Cleo's radio is off. */
+const createConfirmedSos = async () => {
+  const world = await createTestPack({memberCount: 3});
+  const [ana, ben, cleo] = world.phones;
+  cleo.radio.setPower(false);
+  await ana.startSos();
+  await world.advanceTime(5 * SECOND_MS);
+  await ben.confirmSos();
+  await world.advanceTime(MINUTE_MS);
+  return {world, ana, ben, cleo};
+};
+
+test('two attempts are one SOS at the second position, even if the first is replayed', async () => {
+  const {
+    phones: [ana, ben],
+    advanceTime,
+  } = await createTestPack({memberCount: 2});
+  await ana.setFix(HUT_POSITION);
+  await ana.startSos();
+  await advanceTime(10 * SECOND_MS);
+  await ana.setFix(SADDLE_POSITION);
+  await advanceTime(25 * SECOND_MS);
+
+  const [firstAttempt] = await listSentFrames(ana, MessageKind.SOS);
+  ben.services.radioLink.injectFrame(firstAttempt.bytes);
+
+  expect(await ben.messaging.listSosEvents()).toMatchObject([
+    {attemptCount: 2, fix: SADDLE_POSITION},
+  ]);
+});
+
+test('sends no sosAck before a person confirms', async () => {
+  const {
+    phones: [ana, ben],
+    advanceTime,
+  } = await createTestPack({memberCount: 2});
+
+  await ana.startSos();
+  await advanceTime(5 * MINUTE_MS);
+
+  expect(await listSentFrames(ben, MessageKind.SOS_ACK)).toEqual([]);
+});
+
+test('a silenced SOS stays silent on later attempts', async () => {
+  const {
+    phones: [ana, ben],
+    advanceTime,
+  } = await createTestPack({memberCount: 2});
+  await ana.startSos();
+  await advanceTime(5 * SECOND_MS);
+
+  await ben.messaging.silenceSos((await ben.getSos()).localId);
+  await advanceTime(MINUTE_MS);
+
+  expect(await ben.getSos()).toMatchObject({isAlarming: false, attemptCount: 3});
+});
+
+test('confirming one of two simultaneous SOS leaves the other active', async () => {
+  const {
+    phones: [ana, ben, cleo],
+    advanceTime,
+  } = await createTestPack({memberCount: 3});
+  await Promise.all([ana.startSos(), ben.startSos()]);
+  await advanceTime(2 * MINUTE_MS);
+
+  await cleo.confirmSos();
+
+  expect(await cleo.messaging.listSosEvents()).toMatchObject([
+    {state: 'confirmed'},
+    {state: 'active', isAlarming: true},
+  ]);
+});
+
+test('a confirmation counts as delivered only once the sender’s phone has acked it', async () => {
+  const {
+    phones: [ana, ben],
+    advanceTime,
+  } = await createTestPack({memberCount: 3});
+  await ana.startSos();
+  await advanceTime(10 * SECOND_MS);
+  ana.radio.setInRange(false);
+  await ben.confirmSos();
+  await advanceTime(MINUTE_MS);
+  expect((await ben.getSos()).ownConfirmationStatus).toBe('sent');
+
+  ana.radio.setInRange(true);
+  await advanceTime(MINUTE_MS);
+
+  expect((await ben.getSos()).ownConfirmationStatus).toBe('delivered');
+});
+
+test('reaches a member who returns after it was confirmed', async () => {
+  const {world, cleo} = await createConfirmedSos();
+
+  cleo.radio.setPower(true);
+  await world.advanceTime(MINUTE_MS);
+
+  expect(await cleo.getSos()).toMatchObject({isAlarming: true, state: 'confirmed'});
+});
+
+test('reaches a member who joins after the repeats have stopped', async () => {
+  const {world, ana} = await createConfirmedSos();
+  const dario = await world.addPhone();
+
+  await world.joinPack(dario, ana);
+  await world.advanceTime(MINUTE_MS);
+
+  expect(await dario.getSos()).toMatchObject({isAlarming: true, senderNodeId: ana.nodeId});
+});
+
+test('never alarms a member who returns after it was ended', async () => {
+  const {world, ana, cleo} = await createConfirmedSos();
+  await ana.endSos();
+  await world.advanceTime(MINUTE_MS);
+  const openEvents = [];
+  cleo.messaging.on('sosChanged', async () =>
+    openEvents.push(...(await cleo.messaging.listSosEvents())),
+  );
+
+  ana.radio.setPower(false);
+  cleo.radio.setPower(true);
+  await world.advanceTime(2 * MINUTE_MS);
+
+  expect((await cleo.listMessages())[0].content.sos.state).toBe('cancelled');
+  expect(openEvents).toEqual([]);
+});
+
+test('another member cannot end it', async () => {
+  const {ana, ben, cleo} = await createConfirmedSos();
+
+  await injectMessage(ben, {
+    senderNodeId: cleo.nodeId,
+    msgId: 1,
+    replyNodeId: ana.nodeId,
+    replyMsgId: 1,
+    content: {type: 'sosEnd'},
+  });
+
+  expect(await ben.getSos()).toMatchObject({state: 'confirmed'});
+});

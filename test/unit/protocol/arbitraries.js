@@ -1,0 +1,127 @@
+import {ed25519} from '@noble/curves/ed25519.js';
+import {base64} from '@scure/base';
+import fc from 'fast-check';
+import chunk from 'lodash/chunk';
+import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
+
+import {getNodeId} from '../../../src/protocol/keys';
+import {MAX_SEQUENCE} from '../../../src/protocol/messageId';
+import {STICKER_TYPES} from '../../../src/protocol/stickers';
+
+const createRecord = model => fc.record(model, {noNullPrototype: true});
+const createBytes = (minLength, maxLength) => fc.uint8Array({minLength, maxLength});
+const createContent = (type, model) => createRecord({type: fc.constant(type), ...model});
+const createDegrees = limit =>
+  fc.integer({min: -limit * 1e6, max: limit * 1e6}).map(units => units / 1e6);
+
+const PUBLIC_KEYS = range(4).map(seed => ed25519.getPublicKey(new Uint8Array(32).fill(seed)));
+
+const uint32 = fc.nat(2 ** 32 - 1);
+const sequence = fc.integer({min: 1, max: MAX_SEQUENCE});
+const time = uint32.map(seconds => seconds * 1000);
+const name = fc.constantFrom('Ana', 'Zoé', '🐐🐐', "O'Neil", '{{x}}', '\u200fנועה', 'WWWWWWWWWWWW');
+const publicKey = fc.constantFrom(...PUBLIC_KEYS);
+const packId = fc.constantFrom('0000000000000000', '0123456789abcdef');
+const coordinates = {latitude: createDegrees(90), longitude: createDegrees(180)};
+const position = createRecord({...coordinates, accuracyM: uint32, fixAgeSeconds: uint32});
+const mediaData = createBytes(1, 1400).map(bytes => base64.encode(bytes));
+
+export const frameFields = createRecord({
+  packId,
+  msgId: uint32,
+  senderNodeId: uint32,
+  kind: fc.nat(255),
+  fragmentIndex: fc.nat(15),
+  isRepair: fc.boolean(),
+  isDirect: fc.boolean(),
+  isAckRequested: fc.boolean(),
+  data: createBytes(1, 152),
+}).map(fields => ({...fields, fragmentCount: fields.fragmentIndex + 1}));
+
+export const envelope = fc
+  .tuple(time, fc.option(fc.tuple(uint32, uint32)), createBytes(1, 200))
+  .map(([sentAt, reply, body]) => ({
+    sentAt,
+    replyNodeId: reply?.[0] ?? null,
+    replyMsgId: reply?.[1] ?? null,
+    body,
+  }));
+
+export const content = fc.oneof(
+  createContent('text', {
+    text: fc.string({unit: 'binary', maxLength: 12}).map(text => `<${text}>`.normalize('NFC')),
+  }),
+  createContent('voice', {data: mediaData}),
+  createContent('photo', {data: mediaData}),
+  createContent('sticker', {
+    sticker: fc.constantFrom(...STICKER_TYPES),
+    argument: fc.nat(2 ** 24 - 1),
+  }),
+  createContent('morse', {code: fc.constantFrom('.', '--- -.-', '... / ---')}),
+  createContent('position', {position}),
+  createContent('rallyPoint', {name, ...coordinates}),
+  createContent('sos', {
+    attempt: uint32,
+    elapsedSeconds: uint32,
+    isEnded: fc.boolean(),
+    position: fc.option(position),
+  }),
+  createContent('sosEnd'),
+  createContent('sosAck'),
+);
+
+const heldRanges = fc
+  .uniqueArray(fc.integer({min: 2, max: MAX_SEQUENCE}), {maxLength: 6})
+  .map(bounds => chunk(sortBy(bounds), 2).map(([first, last = first]) => [first, last]));
+const logIdentity = {nodeId: uint32, stream: fc.nat(1)};
+const entry = fc.oneof(
+  createRecord({
+    ...logIdentity,
+    heldRanges: sequence.map(last => [[1, last]]),
+    requestFrom: fc.constant(1),
+    partials: fc.constant([]),
+  }),
+  createRecord({
+    ...logIdentity,
+    heldRanges,
+    requestFrom: sequence,
+    partials: fc.array(createRecord({sequence, missingMask: fc.nat(0xffff)}), {maxLength: 2}),
+  }),
+);
+
+export const stateVector = createRecord({
+  isExhaustive: fc.boolean(),
+  entries: fc.array(entry, {maxLength: 4}),
+});
+
+export const joinCard = createRecord({publicKey, expiresAt: time, callsign: name}).map(card => ({
+  ...card,
+  nodeId: getNodeId(card.publicKey),
+}));
+
+const operationIdentity = {signerNodeId: uint32, sequence: fc.nat(1024), counter: uint32};
+const operation = fc.oneof(
+  createRecord({
+    ...operationIdentity,
+    type: fc.constantFrom('create', 'admit'),
+    publicKey,
+    callsign: name,
+  }).map(fields => ({...fields, targetNodeId: getNodeId(fields.publicKey)})),
+  createRecord({
+    ...operationIdentity,
+    type: fc.constantFrom('promote', 'demote', 'leave', 'markLeft'),
+    targetNodeId: uint32,
+    publicKey: fc.constant(null),
+    callsign: fc.constant(null),
+  }),
+);
+
+export const welcome = createRecord({
+  packId,
+  packKey: publicKey,
+  packName: name,
+  operations: fc.array(operation, {maxLength: 3}),
+  historyStarts: fc.array(createRecord({nodeId: uint32, sequence}), {maxLength: 3}),
+  admission: createRecord({senderNodeId: uint32, msgId: uint32, payload: createBytes(1, 200)}),
+});

@@ -1,0 +1,69 @@
+import {REPAIR_WINDOW_MS} from '../../../src/protocol/limits';
+import {
+  addHeldSequence,
+  addKnownSequence,
+  createLogState,
+  expireGaps,
+  getGaps,
+  limitRanges,
+} from '../../../src/protocol/logState';
+import {Stream} from '../../../src/protocol/messageId';
+
+const createLog = (heldSequences, stream = Stream.MESSAGE) =>
+  heldSequences.reduce(addHeldSequence, {...createLogState(), stream});
+
+const requestGapsFor = (log, durationMs) => expireGaps(expireGaps(log, 0), durationMs);
+
+test('merges sequence numbers that arrive out of order', () => {
+  expect(createLog([3, 1, 7, 2]).heldRanges).toEqual([
+    [1, 3],
+    [7, 7],
+  ]);
+});
+
+test('finds the gaps below and above the highest held number', () => {
+  const log = addKnownSequence(createLog([2, 5]), 7);
+
+  expect(getGaps(log)).toEqual([
+    [1, 1],
+    [3, 4],
+    [6, 7],
+  ]);
+});
+
+test('keeps a gap until the repair window has passed', () => {
+  const log = requestGapsFor(createLog([1, 3]), REPAIR_WINDOW_MS - 1);
+
+  expect(getGaps(log)).toEqual([[2, 2]]);
+});
+
+test('abandons a gap after the repair window without reporting it as held', () => {
+  const log = requestGapsFor(createLog([1, 3]), REPAIR_WINDOW_MS);
+
+  expect(getGaps(log)).toEqual([]);
+  expect(log.heldRanges).toEqual([
+    [1, 1],
+    [3, 3],
+  ]);
+});
+
+test('never abandons a gap in a role log', () => {
+  const log = requestGapsFor(createLog([1, 3], Stream.ROLE), 10 * REPAIR_WINDOW_MS);
+
+  expect(getGaps(log)).toEqual([[2, 2]]);
+});
+
+test('still finds new gaps after a false claim of a huge number has expired', () => {
+  const log = requestGapsFor(addKnownSequence(createLog([1]), 2 ** 29), REPAIR_WINDOW_MS);
+
+  expect(getGaps(addHeldSequence(log, 3))).toEqual([[2, 2]]);
+});
+
+test('does not request the ranges that a limit has dropped', () => {
+  const log = limitRanges(createLog([1, 3, 5, 7]), 2);
+
+  expect(getGaps(log)).toEqual([
+    [4, 4],
+    [6, 6],
+  ]);
+});
