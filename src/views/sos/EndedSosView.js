@@ -1,0 +1,31 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {palette} from '../../assets/palette';
+import Button from '../../components/Button';
+import SosLayout from './SosLayout';
+import SosRow from './SosRow';
+import {useEndedSosStatus} from './useEndedSosStatus';
+
+const EndedSosView = ({sos, header}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {title, detail, explanation, isEndQueued} = useEndedSosStatus(sos);
+  return (
+    <SosLayout
+      isEnded
+      header={header}
+      emblem={isEndQueued ? 'problem' : 'ended'}
+      title={title}
+      footer={<Button label={t('common.close')} onPress={() => navigation.goBack()} />}>
+      <SosRow
+        icon={isEndQueued ? 'clock-outline' : 'information-outline'}
+        iconColor={isEndQueued ? palette.warning : palette.text}
+        title={detail}
+        subtitle={explanation}
+      />
+    </SosLayout>
+  );
+};
+
+export default EndedSosView;

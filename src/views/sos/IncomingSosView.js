@@ -1,0 +1,76 @@
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+
+import {palette} from '../../assets/palette';
+import {useFormatters} from '../../components/useFormatters';
+import {useMemberLabel} from '../../components/useMemberLabel';
+import {useNow} from '../../components/useNow';
+import {useTrackedFix} from '../../components/useOwnFix';
+import {selectMember, selectPack} from '../../redux/packs';
+import ConfirmerRow from './ConfirmerRow';
+import CoordinatesRow from './CoordinatesRow';
+import DistanceRow from './DistanceRow';
+import IncomingSosActions from './IncomingSosActions';
+import SosLayout from './SosLayout';
+import SosRow from './SosRow';
+
+const CONFIRMATION_ICONS = {
+  none: {icon: 'account-clock'},
+  queued: {icon: 'clock-outline', iconColor: palette.warning},
+  sent: {icon: 'check'},
+  delivered: {icon: 'check-all', iconColor: palette.success},
+};
+
+/** Another member's SOS that has not ended. The own location is tracked while `isVisible`. */
+const IncomingSosView = ({sos, header, isVisible, onConfirmed}) => {
+  const {packId, senderNodeId} = sos;
+  const {t} = useTranslation();
+  const {formatAge} = useFormatters();
+  const now = useNow();
+  const {callsign} = useMemberLabel(packId, senderNodeId);
+  const packName = useSelector(state => selectPack(state, packId)?.name);
+  const ownNodeId = useSelector(state => selectPack(state, packId)?.ownNodeId);
+  const lastSharedFix = useSelector(state => selectMember(state, packId, senderNodeId)?.fix);
+  const senderFix = sos.fix ?? lastSharedFix ?? null;
+  const hasPosition = senderFix !== null;
+  const ownFix = useTrackedFix(isVisible && hasPosition);
+
+  const confirmationStatus = sos.ownConfirmationStatus ?? 'none';
+  const otherConfirmerNodeIds = sos.confirmerNodeIds.filter(nodeId => nodeId !== ownNodeId);
+  return (
+    <SosLayout
+      header={header}
+      emblem="alert"
+      title={t('sos.incoming.title', {callsign})}
+      subtitle={t('sos.incoming.origin', {pack: packName, age: formatAge(now - sos.startedAt)})}
+      footer={<IncomingSosActions sos={sos} hasPosition={hasPosition} onConfirmed={onConfirmed} />}>
+      {!sos.fix && (
+        <SosRow
+          icon="map-marker-off"
+          iconColor={palette.warning}
+          title={t('sos.position.missing')}
+          subtitle={t('sos.position.askSender', {callsign})}
+        />
+      )}
+      {hasPosition && (
+        <>
+          <DistanceRow ownFix={ownFix} targetFix={senderFix} />
+          <CoordinatesRow
+            fix={senderFix}
+            subtitleKey={sos.fix ? 'sos.position.sender' : 'sos.position.lastShared'}
+          />
+        </>
+      )}
+      <SosRow
+        {...CONFIRMATION_ICONS[confirmationStatus]}
+        title={t(`sos.confirmation.${confirmationStatus}.title`)}
+        subtitle={t(`sos.confirmation.${confirmationStatus}.message`, {callsign})}
+      />
+      {otherConfirmerNodeIds.map(nodeId => (
+        <ConfirmerRow key={nodeId} packId={packId} nodeId={nodeId} />
+      ))}
+    </SosLayout>
+  );
+};
+
+export default IncomingSosView;
