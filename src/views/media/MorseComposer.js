@@ -1,3 +1,119 @@
-const MorseComposer = ({children = null}) => children;
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, TextInput, View} from 'react-native';
+
+import {palette} from '../../assets/palette';
+import {TOUCH_TARGET_SIZE, typography} from '../../assets/theme';
+import AppText from '../../components/AppText';
+import IconButton from '../../components/IconButton';
+import AlphabetPicker from './AlphabetPicker';
+import {deleteLastLetterOrWordGap} from './morseDraft';
+import MorseDraftPreview from './MorseDraftPreview';
+import MorseKey from './MorseKey';
+import {useMorseAlphabet} from './useMorseAlphabet';
+import {useMorseDraft} from './useMorseDraft';
+
+const MorseComposer = ({onSend, onClose}) => {
+  const {t} = useTranslation();
+  const [alphabetId, setAlphabetId] = useMorseAlphabet();
+  const draft = useMorseDraft(alphabetId);
+  const {code, errorText, isTyped} = draft;
+  // Each deletion remounts the key, which cancels the gaps that its last press has scheduled.
+  const [deletionCount, setDeletionCount] = useState(0);
+  const [isSending, setSending] = useState(false);
+
+  const deleteLast = () => {
+    draft.setKeyedCode(deleteLastLetterOrWordGap);
+    setDeletionCount(deletionCount + 1);
+  };
+
+  const sendDraft = async () => {
+    setSending(true);
+    await onSend({type: 'morse', code}, {onSuccess: draft.clearDraft});
+    setSending(false);
+  };
+
+  return (
+    <View style={styles.composer}>
+      <View style={styles.titleBar}>
+        <IconButton icon="close" label={t('morse.close')} onPress={onClose} />
+        <AppText role="heading" variant="heading" numberOfLines={1} style={styles.title}>
+          {t('morse.title')}
+        </AppText>
+        <AlphabetPicker code={code} alphabetId={alphabetId} onChange={setAlphabetId} />
+        <IconButton
+          icon={isTyped ? 'gesture-tap-button' : 'keyboard-outline'}
+          label={t(isTyped ? 'morse.useKey' : 'morse.useKeyboard')}
+          onPress={draft.toggleInputMethod}
+        />
+      </View>
+      <MorseDraftPreview
+        code={code}
+        alphabetId={alphabetId}
+        errorText={errorText}
+        placeholder={t(isTyped ? 'morse.textPlaceholder' : 'morse.keyPlaceholder')}
+      />
+      <View style={styles.inputRow}>
+        {isTyped ? (
+          <TextInput
+            autoFocus
+            aria-label={t('morse.input')}
+            value={draft.typedText}
+            placeholder={t('morse.inputPlaceholder')}
+            placeholderTextColor={palette.textSecondary}
+            selectionColor={palette.primary}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            keyboardAppearance="dark"
+            maxFontSizeMultiplier={1.4}
+            style={styles.input}
+            onChangeText={draft.setTypedText}
+          />
+        ) : (
+          <MorseKey key={deletionCount} onEdit={draft.setKeyedCode} />
+        )}
+        <View style={styles.buttons}>
+          {!isTyped && (
+            <IconButton
+              icon="backspace-outline"
+              label={t('morse.deleteLast')}
+              backgroundColor={palette.surfaceVariant}
+              disabled={code === ''}
+              onPress={deleteLast}
+            />
+          )}
+          <IconButton
+            icon="send"
+            label={t('morse.send')}
+            color={palette.onPrimary}
+            backgroundColor={palette.primary}
+            disabled={code === '' || errorText !== null || isSending}
+            onPress={sendDraft}
+          />
+        </View>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  composer: {width: '100%'},
+  titleBar: {flexDirection: 'row', alignItems: 'center', gap: 4},
+  title: {flex: 1},
+  inputRow: {marginTop: 8, flexDirection: 'row', gap: 8},
+  buttons: {gap: 8},
+  input: {
+    flex: 1,
+    minWidth: 0,
+    height: TOUCH_TARGET_SIZE,
+    paddingHorizontal: 16,
+    borderRadius: TOUCH_TARGET_SIZE / 2,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    backgroundColor: palette.surfaceVariant,
+    color: palette.text,
+    fontSize: typography.body.fontSize,
+  },
+});
 
 export default MorseComposer;

@@ -1,5 +1,13 @@
-import AppText from '../../components/AppText';
+import {View} from 'react-native';
 
-const PhotoContent = () => <AppText>PhotoContent</AppText>;
+import {contentStyles} from './contentStyles';
+import PhotoThumbnail from './PhotoThumbnail';
+
+// The list recycles bubbles. The key keeps one message's picture from the next.
+const PhotoContent = ({message, onLongPress}) => (
+  <View style={contentStyles.fullWidth}>
+    <PhotoThumbnail key={message.localId} message={message} onLongPress={onLongPress} />
+  </View>
+);
 
 export default PhotoContent;

@@ -1,5 +1,12 @@
-import AppText from '../../components/AppText';
+import {useSelector} from 'react-redux';
 
-const PhotoViewerScreen = () => <AppText>PhotoViewerScreen</AppText>;
+import {selectMessage} from '../../redux/messages';
+import PhotoViewer from './PhotoViewer';
+
+const PhotoViewerScreen = ({route}) => {
+  const message = useSelector(state => selectMessage(state, route.params.localId));
+  // The message disappears with its pack, and the navigator then closes this screen.
+  return message && <PhotoViewer message={message} />;
+};
 
 export default PhotoViewerScreen;

@@ -1,5 +1,106 @@
-import AppText from '../../components/AppText';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 
-const SendPhotoScreen = () => <AppText>SendPhotoScreen</AppText>;
+import AppError from '../../AppError';
+import {palette} from '../../assets/palette';
+import Button from '../../components/Button';
+import StatusMessage from '../../components/StatusMessage';
+import {useCommand} from '../../components/useCommand';
+import {useErrorText} from '../../components/useErrorText';
+import {pickPhoto, preparePhoto} from '../../redux/media';
+import CameraStep from './CameraStep';
+import PhotoStep from './PhotoStep';
+import PreviewStep from './PreviewStep';
+
+const SendPhotoScreen = ({navigation, route}) => {
+  const {thread, replyToLocalId, source} = route.params;
+  const {t} = useTranslation();
+  const {runCommand, isPending} = useCommand();
+  const [photo, setPhoto] = useState(null);
+  const [error, setError] = useState(null);
+  const errorText = useErrorText(error);
+  const usesCamera = source === 'camera';
+
+  const showError = newError => {
+    setPhoto(null);
+    setError(newError);
+  };
+
+  const openCamera = () => {
+    setPhoto(null);
+    setError(null);
+  };
+
+  const openGallery = ({onCancel} = {}) =>
+    runCommand(pickPhoto(), {
+      onSuccess: pickedPhoto => (pickedPhoto ? setPhoto(pickedPhoto) : onCancel?.()),
+      onError: showError,
+    });
+
+  const openInitialSource = useEffectEvent(() => {
+    if (!usesCamera) {
+      openGallery({onCancel: () => navigation.goBack()});
+    }
+  });
+  useEffect(() => openInitialSource(), []);
+
+  if (isPending) {
+    return (
+      <PhotoStep>
+        <StatusMessage
+          isLoading
+          icon="image-size-select-small"
+          title={t('photo.preparingTitle')}
+          message={t('photo.preparingMessage')}
+        />
+      </PhotoStep>
+    );
+  }
+  if (photo) {
+    return (
+      <PreviewStep
+        photo={photo}
+        thread={thread}
+        replyToLocalId={replyToLocalId}
+        retryLabel={t(usesCamera ? 'photo.retake' : 'photo.chooseAnother')}
+        onRetry={usesCamera ? openCamera : () => openGallery()}
+      />
+    );
+  }
+
+  const galleryButton = (
+    <Button
+      label={t('photo.choose')}
+      icon="image-outline"
+      variant={usesCamera ? 'secondary' : 'primary'}
+      onPress={() => openGallery()}
+    />
+  );
+  if (usesCamera && !error) {
+    return (
+      <CameraStep
+        galleryButton={galleryButton}
+        onCapture={uri => runCommand(preparePhoto(uri), {onSuccess: setPhoto, onError: showError})}
+        onError={({message}) => showError(new AppError('CAMERA_FAILED', message))}
+      />
+    );
+  }
+  return (
+    <PhotoStep
+      footer={
+        <>
+          {usesCamera && <Button label={t('common.tryAgain')} onPress={openCamera} />}
+          {galleryButton}
+        </>
+      }>
+      <StatusMessage
+        icon="image-off-outline"
+        color={error ? palette.warning : palette.primaryText}
+        title={t('photo.noneTitle')}
+        message={errorText}
+      />
+    </PhotoStep>
+  );
+};
 
 export default SendPhotoScreen;

@@ -1,5 +1,27 @@
-import AppText from '../../components/AppText';
+import {StyleSheet, View} from 'react-native';
 
-const VoiceContent = () => <AppText>VoiceContent</AppText>;
+import IconTile from '../../components/IconTile';
+import ArrivalProgress from './ArrivalProgress';
+import {contentStyles} from './contentStyles';
+import VoicePlayer from './VoicePlayer';
+
+// The list recycles bubbles. The key keeps one message's waveform and playback from the next.
+const VoiceContent = ({message, onLongPress}) => (
+  <View style={contentStyles.fullWidth}>
+    {message.status === 'pending' ? (
+      <View style={styles.pendingRow}>
+        <IconTile icon="microphone" size={40} />
+        <ArrivalProgress message={message} style={styles.progress} />
+      </View>
+    ) : (
+      <VoicePlayer key={message.localId} message={message} onLongPress={onLongPress} />
+    )}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  pendingRow: {flexDirection: 'row', alignItems: 'center', gap: 10},
+  progress: {flex: 1},
+});
 
 export default VoiceContent;

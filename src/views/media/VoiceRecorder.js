@@ -1,3 +1,85 @@
-const VoiceRecorder = ({children = null}) => children;
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import {useDispatch} from 'react-redux';
+
+import {applyOpacity, palette} from '../../assets/palette';
+import {TOUCH_TARGET_SIZE} from '../../assets/theme';
+import Icon from '../../components/Icon';
+import {usePermission} from '../../components/usePermission';
+import {showNotice} from '../../redux/app';
+import HoldButton from './HoldButton';
+import RecordingBar from './RecordingBar';
+import {useVoiceRecording} from './useVoiceRecording';
+
+const CANCEL_DISTANCE = 80;
+
+/** The push-to-talk button, preceded by its status bar while it records. */
+const VoiceRecorder = ({onSend, onRecordingChange}) => {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const {isGranted, runWithPermission, permissionDialog} = usePermission('microphone');
+  const {recording, isEncoding, startNote, endNote, discardNote, setCancelArmed} =
+    useVoiceRecording({onSend, onRecordingChange});
+  const touchStartXRef = useRef(0);
+
+  const startIfPermitted = () => {
+    if (isGranted) {
+      startNote();
+    } else {
+      // The system dialog ends the gesture, so the user has to press again.
+      runWithPermission(() => dispatch(showNotice({key: 'voice.holdHint'})));
+    }
+  };
+
+  const handleTouchStart = event => {
+    touchStartXRef.current = event.nativeEvent.pageX;
+    startIfPermitted();
+  };
+
+  const handleTouchMove = event =>
+    setCancelArmed(touchStartXRef.current - event.nativeEvent.pageX > CANCEL_DISTANCE);
+
+  const actions = recording
+    ? [
+        {name: 'activate', label: t('voice.finish'), run: endNote},
+        {name: 'cancel', label: t('voice.cancel'), run: discardNote},
+      ]
+    : [{name: 'activate', label: t('voice.start'), run: startIfPermitted}];
+
+  return (
+    <>
+      {recording && <RecordingBar recording={recording} />}
+      <HoldButton
+        label={t('voice.record')}
+        actions={actions}
+        style={[styles.button, recording && styles.recordingButton]}
+        onStart={handleTouchStart}
+        onMove={handleTouchMove}
+        onRelease={endNote}
+        onInterrupt={discardNote}>
+        {isEncoding ? (
+          <ActivityIndicator color={palette.onPrimary} />
+        ) : (
+          <Icon name="microphone" color={palette.onPrimary} />
+        )}
+      </HoldButton>
+      {permissionDialog}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    borderRadius: TOUCH_TARGET_SIZE / 2,
+    backgroundColor: palette.primary,
+  },
+  recordingButton: {
+    backgroundColor: palette.primaryText,
+    boxShadow: `0 0 0 6px ${applyOpacity(palette.primary, 0.35)}`,
+  },
+});
 
 export default VoiceRecorder;

@@ -1,0 +1,77 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {palette} from '../../assets/palette';
+import {radius} from '../../assets/theme';
+import AppText from '../../components/AppText';
+import IconButton from '../../components/IconButton';
+import {playMorse} from '../../redux/media';
+import EndAlignedLine from './EndAlignedLine';
+import {trimTrailingGap} from './morseDraft';
+import MorseSignals from './MorseSignals';
+import MorseText from './MorseText';
+import {usePlayback} from './usePlayback';
+
+const MAX_FONT_SCALE = 1.2;
+
+/** The draft's signals and live decoding, or `errorText`, or `placeholder` while it is empty. */
+const MorseDraftPreview = ({code, alphabetId, errorText, placeholder}) => {
+  const {t} = useTranslation();
+  // A gap that the key's timeout appends must not count as a new sound.
+  const {isPlaying, progress, togglePlayback} = usePlayback(playMorse, trimTrailingGap(code));
+
+  if (errorText || code === '') {
+    return (
+      <View style={styles.card}>
+        <AppText
+          variant="caption"
+          color={errorText ? palette.danger : palette.textSecondary}
+          aria-live="polite"
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.note}>
+          {errorText ?? placeholder}
+        </AppText>
+      </View>
+    );
+  }
+  return (
+    <View style={styles.card}>
+      <View style={styles.lines}>
+        <EndAlignedLine>
+          <MorseSignals code={code} progress={progress} />
+        </EndAlignedLine>
+        <EndAlignedLine>
+          <MorseText
+            code={code}
+            alphabetId={alphabetId}
+            aria-live="polite"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          />
+        </EndAlignedLine>
+      </View>
+      <IconButton
+        icon={isPlaying ? 'stop' : 'play'}
+        label={t(isPlaying ? 'media.stop' : 'morse.playDraft')}
+        color={palette.primaryText}
+        onPress={togglePlayback}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: 60,
+    paddingLeft: 16,
+    paddingVertical: 6,
+    borderRadius: radius.card,
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: palette.surface,
+  },
+  note: {flex: 1, paddingRight: 16},
+  lines: {flex: 1, gap: 2},
+});
+
+export default MorseDraftPreview;

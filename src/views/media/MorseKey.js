@@ -1,0 +1,92 @@
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {palette} from '../../assets/palette';
+import {radius} from '../../assets/theme';
+import {classifyKeyPress, getKeyTimeouts} from '../../codecs/morse';
+import AppText from '../../components/AppText';
+import {useServices} from '../../components/ServicesContext';
+import HeldSignal from './HeldSignal';
+import HoldButton from './HoldButton';
+import {endLetter, endWord} from './morseDraft';
+import MorseSignal from './MorseSignal';
+
+const IDLE_KEY = {pressedAt: null, releasedAt: null};
+
+/** Turns presses into signals and pauses into gaps. `onEdit` takes a function of the draft. */
+const MorseKey = ({onEdit}) => {
+  const {t} = useTranslation();
+  const {clock} = useServices();
+  const wordsPerMinute = useSelector(state => state.settings.morseWordsPerMinute);
+  const [{pressedAt, releasedAt}, setKeyState] = useState(IDLE_KEY);
+  const isPressed = pressedAt !== null;
+
+  useEffect(() => {
+    if (releasedAt === null) {
+      return undefined;
+    }
+    const {letterTimeoutMs, wordTimeoutMs} = getKeyTimeouts(wordsPerMinute);
+    const timerIds = [
+      clock.setTimeout(() => onEdit(endLetter), letterTimeoutMs),
+      clock.setTimeout(() => onEdit(endWord), wordTimeoutMs),
+    ];
+    return () => timerIds.forEach(timerId => clock.clearTimeout(timerId));
+  }, [clock, onEdit, releasedAt, wordsPerMinute]);
+
+  const addSignal = signal => onEdit(draft => draft + signal);
+
+  const releaseKey = () => {
+    const now = clock.getTime();
+    addSignal(classifyKeyPress(now - pressedAt, wordsPerMinute));
+    setKeyState({...IDLE_KEY, releasedAt: now});
+  };
+
+  // Choosing an action takes longer than the timeouts, so the gaps are actions too.
+  const actions = [
+    {name: 'activate', label: t('morse.addDot'), run: () => addSignal('.')},
+    {name: 'addDash', label: t('morse.addDash'), run: () => addSignal('-')},
+    {name: 'endLetter', label: t('morse.endLetter'), run: () => onEdit(endLetter)},
+    {name: 'endWord', label: t('morse.endWord'), run: () => onEdit(endWord)},
+  ];
+
+  return (
+    <HoldButton
+      label={t('morse.key')}
+      actions={actions}
+      style={[styles.key, isPressed && styles.pressedKey]}
+      onStart={() => setKeyState({...IDLE_KEY, pressedAt: clock.getTime()})}
+      onRelease={releaseKey}
+      onInterrupt={() => setKeyState(IDLE_KEY)}>
+      {isPressed ? (
+        <HeldSignal pressedAt={pressedAt} wordsPerMinute={wordsPerMinute} />
+      ) : (
+        <>
+          <View style={styles.signals}>
+            <MorseSignal signal="." size={12} color={palette.primaryText} />
+            <MorseSignal signal="-" size={12} color={palette.primaryText} />
+          </View>
+          <AppText variant="captionBold" maxFontSizeMultiplier={1.2} isCentered>
+            {t('morse.keyHint')}
+          </AppText>
+        </>
+      )}
+    </HoldButton>
+  );
+};
+
+const styles = StyleSheet.create({
+  key: {
+    flex: 1,
+    height: 104,
+    paddingHorizontal: 12,
+    borderRadius: radius.sheet,
+    gap: 12,
+    backgroundColor: palette.primaryContainer,
+  },
+  pressedKey: {backgroundColor: palette.primaryText},
+  signals: {flexDirection: 'row', gap: 8},
+});
+
+export default MorseKey;

@@ -1,0 +1,21 @@
+import {StyleSheet, View} from 'react-native';
+
+import {palette} from '../../assets/palette';
+import AppText from '../../components/AppText';
+import IconTile from '../../components/IconTile';
+
+const UnreadableMedia = ({icon, text}) => (
+  <View style={styles.row}>
+    <IconTile icon={icon} color={palette.textSecondary} size={40} />
+    <AppText variant="caption" style={styles.text}>
+      {text}
+    </AppText>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  row: {paddingVertical: 4, flexDirection: 'row', alignItems: 'center', gap: 10},
+  text: {flex: 1},
+});
+
+export default UnreadableMedia;

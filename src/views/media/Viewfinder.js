@@ -1,0 +1,59 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {palette} from '../../assets/palette';
+import {radius} from '../../assets/theme';
+import Button from '../../components/Button';
+import {useServices} from '../../components/ServicesContext';
+import {useCommand} from '../../components/useCommand';
+import {capturePhoto} from '../../redux/media';
+import PhotoStep from './PhotoStep';
+
+const Viewfinder = ({onCapture, onError}) => {
+  const {t} = useTranslation();
+  const {CameraView} = useServices().nativeViews;
+  const {runCommand, isPending} = useCommand();
+  const isFocused = useIsFocused();
+  const isForeground = useSelector(state => state.app.isForeground);
+  const cameraRef = useRef(null);
+
+  const takePhoto = () =>
+    runCommand(capturePhoto(cameraRef.current), {onSuccess: onCapture, onError});
+
+  return (
+    <PhotoStep
+      footer={
+        <Button
+          label={t('photo.capture')}
+          icon="camera"
+          isLoading={isPending}
+          onPress={takePhoto}
+        />
+      }>
+      <View style={styles.frame}>
+        <CameraView
+          ref={cameraRef}
+          isActive={isFocused && isForeground}
+          style={StyleSheet.absoluteFill}
+          onError={onError}
+        />
+      </View>
+    </PhotoStep>
+  );
+};
+
+const styles = StyleSheet.create({
+  // The shape of the captured photo, so that the viewfinder crops nothing.
+  frame: {
+    aspectRatio: 3 / 4,
+    marginVertical: 'auto',
+    borderRadius: radius.sheet,
+    overflow: 'hidden',
+    backgroundColor: palette.black,
+  },
+});
+
+export default Viewfinder;

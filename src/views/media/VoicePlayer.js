@@ -1,0 +1,53 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {palette} from '../../assets/palette';
+import AppText from '../../components/AppText';
+import {useFormatters} from '../../components/useFormatters';
+import {getVoiceSummary, playVoice} from '../../redux/media';
+import PlayButton from './PlayButton';
+import {SILENT_LEVELS} from './silentLevels';
+import UnreadableMedia from './UnreadableMedia';
+import {useDecodedMedia} from './useDecodedMedia';
+import {usePlayback} from './usePlayback';
+import Waveform from './Waveform';
+
+/** A complete voice note. Its duration counts down while it plays. */
+const VoicePlayer = ({message: {content, isOwn}, onLongPress}) => {
+  const {t} = useTranslation();
+  const {formatCountdown} = useFormatters();
+  const {result: summary, isUnreadable} = useDecodedMedia(getVoiceSummary, content.data);
+  const playback = usePlayback(playVoice, content.data);
+
+  if (isUnreadable) {
+    return <UnreadableMedia icon="microphone-off" text={t('voice.unreadable')} />;
+  }
+  const levels = summary?.waveform ?? SILENT_LEVELS;
+  const playedFraction = playback.progress ?? 0;
+  return (
+    <View style={styles.row}>
+      <PlayButton label={t('voice.play')} playback={playback} onLongPress={onLongPress} />
+      <Waveform
+        levels={levels}
+        activeCount={Math.ceil(playedFraction * levels.length)}
+        height={26}
+        style={styles.waveform}
+      />
+      <AppText
+        variant="caption"
+        color={isOwn ? palette.onOutgoingBubble : palette.textSecondary}
+        maxFontSizeMultiplier={1.3}
+        style={styles.duration}>
+        {summary && formatCountdown((1 - playedFraction) * summary.durationMs)}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  waveform: {flex: 1},
+  duration: {minWidth: 28, textAlign: 'right', fontVariant: ['tabular-nums']},
+});
+
+export default VoicePlayer;

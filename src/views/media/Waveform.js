@@ -1,0 +1,38 @@
+import {View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
+
+import {applyOpacity, palette} from '../../assets/palette';
+
+const BAR_PITCH = 4;
+const BAR_WIDTH = 2.6;
+const STROKE_PROPS = {strokeWidth: BAR_WIDTH, strokeLinecap: 'round'};
+
+/** Draws `levels`, each from 0 to 1, as bars. The first `activeCount` are highlighted. */
+const Waveform = ({levels, activeCount, height, style}) => {
+  const barPaths = levels.map((level, index) => {
+    const length = Math.max(1, level * (height - BAR_WIDTH));
+    return `M${(index + 0.5) * BAR_PITCH} ${(height - length) / 2}v${length}`;
+  });
+  return (
+    <View aria-hidden style={style}>
+      <Svg
+        width="100%"
+        height={height}
+        viewBox={`0 0 ${levels.length * BAR_PITCH} ${height}`}
+        preserveAspectRatio="none">
+        <Path
+          d={barPaths.slice(0, activeCount).join('')}
+          stroke={palette.primaryText}
+          {...STROKE_PROPS}
+        />
+        <Path
+          d={barPaths.slice(activeCount).join('')}
+          stroke={applyOpacity(palette.text, 0.45)}
+          {...STROKE_PROPS}
+        />
+      </Svg>
+    </View>
+  );
+};
+
+export default Waveform;

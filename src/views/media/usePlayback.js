@@ -1,0 +1,32 @@
+import {useEffect, useEffectEvent, useState} from 'react';
+
+import {useCommand} from '../../components/useCommand';
+import {stopPlayback} from '../../redux/media';
+
+/**
+ * Plays `sound` with the thunk `playSound(sound, callbacks)`, until the sound changes or the
+ * component unmounts. `progress` is a fraction from 0 to 1, or null when nothing is playing.
+ */
+export const usePlayback = (playSound, sound) => {
+  const {runCommand} = useCommand();
+  const [progress, setProgress] = useState(null);
+  const isPlaying = progress !== null;
+
+  const stopOwnPlayback = useEffectEvent(() => {
+    if (isPlaying) {
+      runCommand(stopPlayback());
+    }
+  });
+  useEffect(() => () => stopOwnPlayback(), [sound]);
+
+  const togglePlayback = () => {
+    if (isPlaying) {
+      runCommand(stopPlayback());
+      return;
+    }
+    setProgress(0);
+    runCommand(playSound(sound, {onProgress: setProgress, onEnd: () => setProgress(null)}));
+  };
+
+  return {isPlaying, progress, togglePlayback};
+};
