@@ -1,3 +1,75 @@
+import {MINUTE_MS, SECOND_MS} from '../timeUnits';
 import {createThunk} from './createThunk';
+import {selectOwnFix, trackLocation} from './location';
+import {selectIsGranted} from './permissions';
+import {sendMessage} from './threads';
 
-export const placeRallyPointHere = createThunk(async () => {});
+const MAX_CURRENT_FIX_AGE_MS = MINUTE_MS;
+const RALLY_POINT_FIX_TIMEOUT_MS = 15 * SECOND_MS;
+
+/** Only a current fix may be sent as the place where the user is now. */
+export const isFixCurrent = (fix, now) =>
+  fix !== null && now - fix.fixedAt < MAX_CURRENT_FIX_AGE_MS;
+
+/** Returns this phone's fix if it is current, and otherwise null. */
+export const getCurrentFix = createThunk(({clock, getState}) => {
+  const fix = selectOwnFix(getState());
+  return isFixCurrent(fix, clock.getTime()) ? fix : null;
+});
+
+/** Tracks the location until it has a current fix. Resolves with null after `timeoutMs`. */
+const waitForCurrentFix = createThunk(
+  async ({locationTracker, scheduler, clock, dispatch}, timeoutMs) => {
+    let stopFunctions;
+    const currentFix = await new Promise(resolve => {
+      const handleFix = fix => {
+        if (isFixCurrent(fix, clock.getTime())) {
+          resolve(fix);
+        }
+      };
+      stopFunctions = [
+        locationTracker.on('fix', handleFix),
+        scheduler.scheduleTask(() => resolve(null), timeoutMs),
+        dispatch(trackLocation()),
+      ];
+    });
+    stopFunctions.forEach(stop => stop());
+    return currentFix;
+  },
+);
+
+export const sendPosition = (thread, fix) =>
+  sendMessage({...thread, content: {type: 'position', fix}});
+
+export const placeRallyPoint = (thread, {name, latitude, longitude}) =>
+  sendMessage({...thread, content: {type: 'rallyPoint', name, latitude, longitude}});
+
+/** Takes {packId, threadId, name}. Does nothing if no current fix is available soon. */
+export const placeRallyPointHere = createThunk(async ({dispatch, getState}, {name, ...thread}) => {
+  if (!selectIsGranted(getState(), 'location')) {
+    return;
+  }
+  const fix =
+    dispatch(getCurrentFix()) ?? (await dispatch(waitForCurrentFix(RALLY_POINT_FIX_TIMEOUT_MS)));
+  if (fix) {
+    await dispatch(placeRallyPoint(thread, {...fix, name}));
+  }
+});
+
+/** Takes {packId, localId}. The other members keep the rally point. */
+export const removeRallyPoint = createThunk(({messaging}, rallyPoint) =>
+  messaging.removeRallyPoint(rallyPoint),
+);
+
+/** Takes {packId, durationMs}. A `durationMs` of null stops live sharing. */
+export const setLiveSharing = createThunk(({messaging}, request) =>
+  messaging.setLiveSharing(request),
+);
+
+/** Resolves with false if location is switched off for the whole phone. */
+export const checkLocationEnabled = createThunk(({location}) => location.isLocationEnabled());
+
+/** Reports the phone's heading in degrees until the returned function is called. */
+export const watchHeading = createThunk(({location}, onHeading) =>
+  location.watchHeading(onHeading),
+);

@@ -1,0 +1,59 @@
+// Bounds are {west, south, east, north} in degrees. Across the antimeridian, `west` exceeds `east`.
+import clamp from 'lodash/clamp';
+
+import {getCourse} from './geodesy';
+import {getMetersPerPixel, getWorldSizePx} from './mercator';
+import {unprojectFromScreen} from './viewport';
+
+/** Returns one or two bounds, none of which crosses the antimeridian. */
+export const splitAtAntimeridian = ({west, south, east, north}) =>
+  west <= east
+    ? [{west, south, east, north}]
+    : [
+        {west, south, east: 180, north},
+        {west: -180, south, east, north},
+      ];
+
+export const doBoundsIntersect = (firstBounds, secondBounds) =>
+  splitAtAntimeridian(firstBounds).some(first =>
+    splitAtAntimeridian(secondBounds).some(
+      second =>
+        first.west < second.east &&
+        second.west < first.east &&
+        first.south < second.north &&
+        second.south < first.north,
+    ),
+  );
+
+/** Returns what `viewport` shows, enlarged so that each side is at least `minSideM` long. */
+export const getVisibleBounds = (viewport, minSideM = 0) => {
+  const minSidePx = minSideM / getMetersPerPixel(viewport);
+  // Bounds that went all the way around would have the same west and east.
+  const maxSidePx = getWorldSizePx(viewport.zoom) - 1;
+  const width = clamp(viewport.width, minSidePx, maxSidePx);
+  const height = clamp(viewport.height, minSidePx, maxSidePx);
+  const enlargedViewport = {...viewport, width, height};
+  const northWest = unprojectFromScreen(enlargedViewport, {x: 0, y: 0});
+  const southEast = unprojectFromScreen(enlargedViewport, {x: width, y: height});
+  return {
+    west: northWest.longitude,
+    south: southEast.latitude,
+    east: southEast.longitude,
+    north: northWest.latitude,
+  };
+};
+
+export const listCorners = ({west, south, east, north}) => [
+  {latitude: south, longitude: west},
+  {latitude: north, longitude: east},
+];
+
+/** The width is measured at the middle latitude. */
+export const measureBounds = ({west, south, east, north}) => {
+  const middle = (south + north) / 2;
+  const measureDiagonal = bounds => getCourse(...listCorners(bounds)).distanceM;
+  return {
+    widthM: measureDiagonal({west, east, south: middle, north: middle}),
+    heightM: measureDiagonal({west, east: west, south, north}),
+  };
+};

@@ -1,0 +1,80 @@
+// A camera is {latitude, longitude, zoom}. A viewport is a camera with a `width` and a `height`.
+import clamp from 'lodash/clamp';
+
+import {getWorldSizePx, projectToWorld, unprojectFromWorld} from './mercator';
+
+export const MIN_ZOOM = 1;
+export const MAX_ZOOM = 17;
+const MAX_FIT_ZOOM = 14.5;
+// Labels stand above their points, and the map's buttons are on the right.
+const FIT_PADDING_PX = {left: 60, right: 92, top: 76, bottom: 56};
+// A fitted camera moves in steps, so that GPS noise does not shake the map.
+const FIT_ZOOM_STEP = 0.125;
+const FIT_CENTER_STEP_PX = 16;
+
+/** In world units, the short way around the globe. */
+const getWorldOffset = (origin, point) => {
+  const [start, end] = [origin, point].map(projectToWorld);
+  const x = end.x - start.x;
+  return {x: x - Math.round(x), y: end.y - start.y};
+};
+
+export const projectToScreen = (viewport, point) => {
+  const {x, y} = getWorldOffset(viewport, point);
+  const worldSizePx = getWorldSizePx(viewport.zoom);
+  return {x: viewport.width / 2 + x * worldSizePx, y: viewport.height / 2 + y * worldSizePx};
+};
+
+export const unprojectFromScreen = (viewport, {x, y}) => {
+  const center = projectToWorld(viewport);
+  const worldSizePx = getWorldSizePx(viewport.zoom);
+  return unprojectFromWorld({
+    x: center.x + (x - viewport.width / 2) / worldSizePx,
+    y: center.y + (y - viewport.height / 2) / worldSizePx,
+  });
+};
+
+/** Returns the camera after the map is dragged by `x` and `y` pixels. */
+export const panCamera = (viewport, {x, y}) => ({
+  ...unprojectFromScreen(viewport, {x: viewport.width / 2 - x, y: viewport.height / 2 - y}),
+  zoom: viewport.zoom,
+});
+
+/** Returns the camera after zooming by `zoomChange` levels. The screen point `focus` stays put. */
+export const zoomCamera = (viewport, zoomChange, focus) => {
+  const {width, height} = viewport;
+  const {x, y} = focus ?? {x: width / 2, y: height / 2};
+  const zoom = clamp(viewport.zoom + zoomChange, MIN_ZOOM, MAX_ZOOM);
+  const focusedViewport = {...unprojectFromScreen(viewport, {x, y}), zoom, width, height};
+  return panCamera(focusedViewport, {x: x - width / 2, y: y - height / 2});
+};
+
+const getExtent = values => {
+  const [min, max] = [Math.min(...values), Math.max(...values)];
+  return {middle: (min + max) / 2, length: max - min};
+};
+
+/** Returns the camera that shows all `points`, of which there is at least one. */
+export const fitCamera = (points, {width, height}) => {
+  const {left, right, top, bottom} = FIT_PADDING_PX;
+  const offsets = points.map(point => getWorldOffset(points[0], point));
+  const extentX = getExtent(offsets.map(({x}) => x));
+  const extentY = getExtent(offsets.map(({y}) => y));
+
+  const fittingWorldSizePx = Math.min(
+    Math.max(width - left - right, width / 3) / extentX.length,
+    Math.max(height - top - bottom, height / 3) / extentY.length,
+  );
+  const exactZoom = Math.log2(fittingWorldSizePx / getWorldSizePx(0));
+  const zoom = clamp(Math.floor(exactZoom / FIT_ZOOM_STEP) * FIT_ZOOM_STEP, MIN_ZOOM, MAX_FIT_ZOOM);
+
+  const worldSizePx = getWorldSizePx(zoom);
+  const centerStep = FIT_CENTER_STEP_PX / worldSizePx;
+  const roundToStep = value => Math.round(value / centerStep) * centerStep;
+  const origin = projectToWorld(points[0]);
+  const center = unprojectFromWorld({
+    x: roundToStep(origin.x + extentX.middle + (right - left) / 2 / worldSizePx),
+    y: roundToStep(origin.y + extentY.middle + (bottom - top) / 2 / worldSizePx),
+  });
+  return {...center, zoom};
+};

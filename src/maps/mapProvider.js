@@ -1,0 +1,45 @@
+/**
+ * The contracts of the `mapProvider` service and of `nativeViews.MapView`.
+ *
+ * @typedef {object} OfflinePack One rectangle of map data, from zoom 0 to `maxZoom`.
+ * @property {string} name
+ * @property {{west, south, east, north}} bounds Never crosses the antimeridian.
+ * @property {number} maxZoom
+ *
+ * @typedef {object} MapProvider It uses the network only while `downloadPack` is pending.
+ * @property {() => Promise<void>} start Resolves once a MapView may be mounted. Idempotent.
+ * @property {(pack: OfflinePack, options: {onProgress, signal}) => Promise<void>} downloadPack
+ *   Starts or resumes a download, one at a time, and calls `onProgress({fraction, sizeBytes})`.
+ *   Resolves when the pack is complete, and rejects with an AppError of MapErrorCode otherwise.
+ *   It has no timeout. The AbortSignal `signal` ends it at once: with DOWNLOAD_STOPPED, unless
+ *   the pack turns out to be complete.
+ * @property {(name: string) => Promise<void>} deletePack Also resolves if there is no such pack.
+ * @property {() => Promise<void>} deleteAllPacks Also deletes cached data.
+ *
+ * @typedef {object} MapPin A React element that stays at a coordinate.
+ * @property {string} id
+ * @property {{latitude, longitude}} point
+ * @property {number} anchorY The element's part at `point`, from 0 (top) to 1 (bottom).
+ * @property {boolean} [isInFront] Draws it above the pins that lack this flag.
+ * @property {React.ReactElement} element
+ *
+ * @typedef {object} MapViewProps A MapView fills its parent, with north at the top.
+ * @property {{latitude, longitude, zoom, width, height}} viewport
+ * @property {MapPin[]} pins
+ * @property {{latitude, longitude, accuracyM} | null} ownFix Its accuracy is drawn as a circle.
+ * @property {number} bottomInset The covered height, above which the attribution must stay.
+ * @property {(camera) => void} onCameraChange Called when a pan or zoom by the user has ended.
+ * @property {(point) => void} onLongPress
+ * @property {() => void} onLoadFailure Called if the downloaded data cannot be displayed.
+ */
+
+export const MapErrorCode = {
+  TOKEN_MISSING: 'MAP_TOKEN_MISSING',
+  ACCESS_REFUSED: 'MAP_ACCESS_REFUSED',
+  TOO_LARGE: 'MAP_TOO_LARGE',
+  LIMIT_REACHED: 'MAP_LIMIT_REACHED',
+  STORAGE_FULL: 'MAP_STORAGE_FULL',
+  DOWNLOAD_STOPPED: 'MAP_DOWNLOAD_STOPPED',
+  DOWNLOAD_INCOMPLETE: 'MAP_DOWNLOAD_INCOMPLETE',
+  DOWNLOAD_FAILED: 'MAP_DOWNLOAD_FAILED',
+};

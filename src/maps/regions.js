@@ -1,0 +1,45 @@
+import AppError from '../AppError';
+import {splitAtAntimeridian} from './geometry/bounds';
+import countryBounds from './geometry/countryBounds.json';
+import {
+  AREA_MAX_ZOOM,
+  COUNTRY_MAX_ZOOM,
+  exceedsTilePackLimit,
+  MAX_TILE_PACK_COUNT,
+} from './geometry/tilePacks';
+import {MapErrorCode} from './mapProvider';
+
+export const defineCountryRegion = countryCode => ({
+  id: `country-${countryCode}`,
+  countryCode,
+  ...countryBounds[countryCode],
+  maxZoom: COUNTRY_MAX_ZOOM,
+});
+
+export const defineAreaRegion = ({name, bounds: {west, south, east, north}}) => ({
+  id: `area-${[west, south, east, north].map(degrees => degrees.toFixed(4)).join('_')}`,
+  name,
+  west,
+  south,
+  east,
+  north,
+  maxZoom: AREA_MAX_ZOOM,
+});
+
+/** A region that crosses the antimeridian needs two of the provider's packs. */
+export const listOfflinePacks = region =>
+  splitAtAntimeridian(region).map((bounds, index) => ({
+    name: `${region.id}-${index}`,
+    bounds,
+    maxZoom: region.maxZoom,
+  }));
+
+export const assertWithinTilePackLimit = (newRegion, storedRegions) => {
+  const message = `region ${newRegion.id} exceeds the limit of ${MAX_TILE_PACK_COUNT} tile packs`;
+  if (exceedsTilePackLimit([newRegion])) {
+    throw new AppError(MapErrorCode.TOO_LARGE, `${message} by itself`);
+  }
+  if (exceedsTilePackLimit([...storedRegions, newRegion])) {
+    throw new AppError(MapErrorCode.LIMIT_REACHED, `${message} with the stored regions`);
+  }
+};

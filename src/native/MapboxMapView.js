@@ -1,0 +1,75 @@
+import {Camera, CircleLayer, MapView, MarkerView, ShapeSource} from '@rnmapbox/maps';
+import {StyleSheet} from 'react-native';
+
+import {palette} from '../assets/palette';
+import {getMetersPerPixel} from '../maps/geometry/mercator';
+import {MAX_ZOOM, MIN_ZOOM} from '../maps/geometry/viewport';
+import {STYLE_URL} from './mapboxDownload';
+import {convertToPoint, convertToPosition, useCameraSync, useStyleWatch} from './mapboxViewHooks';
+
+const ORNAMENT_MARGIN = 8;
+const LOGO_WIDTH = 88;
+
+/** The radius doubles with each zoom level, so the circle keeps its size on the ground. */
+const getAccuracyStyle = ({latitude, accuracyM}) => {
+  const radiusStops = [MIN_ZOOM, MAX_ZOOM].flatMap(zoom => [
+    zoom,
+    accuracyM / getMetersPerPixel({latitude, zoom}),
+  ]);
+  return {
+    circleRadius: ['interpolate', ['exponential', 2], ['zoom'], ...radiusStops],
+    circleColor: palette.primary,
+    circleOpacity: 0.14,
+  };
+};
+
+const renderPin = ({id, point, anchorY, isInFront, element}) => (
+  <MarkerView
+    key={id}
+    coordinate={convertToPosition(point)}
+    anchor={{x: 0.5, y: anchorY}}
+    allowOverlap
+    isSelected={isInFront}>
+    {element}
+  </MarkerView>
+);
+
+/** The MapView of maps/mapProvider.js. Mapbox's own location components are never used. */
+const MapboxMapView = props => {
+  const {viewport, pins, ownFix, bottomInset, onCameraChange, onLongPress, onLoadFailure} = props;
+  const {cameraRef, defaultSettings, handleCameraChanged} = useCameraSync(viewport, onCameraChange);
+  const styleHandlers = useStyleWatch(onLoadFailure);
+  const bottom = bottomInset + ORNAMENT_MARGIN;
+
+  return (
+    <MapView
+      style={StyleSheet.absoluteFill}
+      styleURL={STYLE_URL}
+      projection="mercator"
+      rotateEnabled={false}
+      pitchEnabled={false}
+      scaleBarEnabled={false}
+      logoEnabled
+      logoPosition={{bottom, left: ORNAMENT_MARGIN}}
+      attributionEnabled
+      attributionPosition={{bottom, left: ORNAMENT_MARGIN + LOGO_WIDTH}}
+      onCameraChanged={handleCameraChanged}
+      onLongPress={({geometry}) => onLongPress(convertToPoint(geometry.coordinates))}
+      {...styleHandlers}>
+      <Camera
+        ref={cameraRef}
+        defaultSettings={defaultSettings}
+        minZoomLevel={MIN_ZOOM}
+        maxZoomLevel={MAX_ZOOM}
+      />
+      {ownFix && (
+        <ShapeSource id="ownFix" shape={{type: 'Point', coordinates: convertToPosition(ownFix)}}>
+          <CircleLayer id="ownAccuracy" style={getAccuracyStyle(ownFix)} />
+        </ShapeSource>
+      )}
+      {pins.map(renderPin)}
+    </MapView>
+  );
+};
+
+export default MapboxMapView;

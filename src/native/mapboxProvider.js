@@ -1,0 +1,105 @@
+import {
+  clearData,
+  offlineManager,
+  setAccessToken,
+  setConnected,
+  setTelemetryEnabled,
+  TileStore,
+} from '@rnmapbox/maps';
+import once from 'lodash/once';
+
+import AppError from '../AppError';
+import {MapErrorCode} from '../maps/mapProvider';
+import {runPackDownload} from './mapboxDownload';
+
+// The SDK's errors have only a message.
+const CODE_PATTERNS = [
+  [MapErrorCode.LIMIT_REACHED, /beyond the maximum allowed/i],
+  [MapErrorCode.STORAGE_FULL, /disk (is )?full|no space left|disk quota/i],
+  [
+    MapErrorCode.ACCESS_REFUSED,
+    /(HTTP|status|code):? (401|403|429)\b|unauthorized|not authorized|forbidden|invalid token/i,
+  ],
+];
+
+const convertToAppError = error => {
+  if (error instanceof AppError) {
+    return error;
+  }
+  const [code] = CODE_PATTERNS.find(([, pattern]) => pattern.test(error.message)) ?? [];
+  return new AppError(code ?? MapErrorCode.DOWNLOAD_FAILED, error.message);
+};
+
+/** A quota of 0 evicts the tiles that no pack uses, and fails every download. Null removes it. */
+const setDiskQuota = async quotaBytes => {
+  const tileStore = await TileStore.shared();
+  await tileStore.setOption('disk-quota', 'Maps', quotaBytes);
+};
+
+/** Makes no Mapbox call, because without a token some of them crash the app on Android. */
+const createTokenlessProvider = () => {
+  const rejectCall = async () => {
+    throw new AppError(MapErrorCode.TOKEN_MISSING, 'accessToken is empty');
+  };
+  return {
+    start: rejectCall,
+    downloadPack: rejectCall,
+    deletePack: async () => {},
+    deleteAllPacks: async () => {},
+  };
+};
+
+const createMapboxProvider = accessToken => {
+  let isDownloading = false;
+  let hasUnusedTiles = false;
+
+  // On Android the telemetry setting constructs a map, which must already be offline.
+  const start = once(async () => {
+    await setAccessToken(accessToken);
+    await setConnected(false);
+    setTelemetryEnabled(false);
+  });
+
+  const evictUnusedTiles = async () => {
+    if (hasUnusedTiles && !isDownloading) {
+      hasUnusedTiles = false;
+      await setDiskQuota(0);
+    }
+  };
+
+  const downloadPack = async (pack, options) => {
+    isDownloading = true;
+    try {
+      await start();
+      await setDiskQuota(null);
+      await setConnected(true);
+      await runPackDownload(pack, options);
+    } catch (error) {
+      throw convertToAppError(error);
+    } finally {
+      isDownloading = false;
+      await setConnected(false);
+      await evictUnusedTiles();
+    }
+  };
+
+  const deletePack = async name => {
+    await start();
+    await offlineManager.deletePack(name);
+    hasUnusedTiles = true;
+    await evictUnusedTiles();
+  };
+
+  const deleteAllPacks = async () => {
+    await start();
+    await offlineManager.resetDatabase();
+    await setDiskQuota(0);
+    await clearData();
+  };
+
+  return {start, downloadPack, deletePack, deleteAllPacks};
+};
+
+/** Returns the MapProvider of maps/mapProvider.js. */
+export const createMapProvider = ({accessToken = ''}) =>
+  accessToken.trim() === '' ? createTokenlessProvider() : createMapboxProvider(accessToken.trim());

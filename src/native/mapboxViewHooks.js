@@ -1,0 +1,78 @@
+import isEqual from 'lodash/isEqual';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
+
+import {wrapLongitude} from '../maps/geometry/mercator';
+import {SECOND_MS} from '../timeUnits';
+
+const CAMERA_ANIMATION_MS = 250;
+const CAMERA_SETTLE_MS = 150;
+const STYLE_TIMEOUT_MS = 5 * SECOND_MS;
+
+export const convertToPosition = ({latitude, longitude}) => [longitude, latitude];
+
+export const convertToPoint = ([longitude, latitude]) => ({
+  latitude,
+  longitude: wrapLongitude(longitude),
+});
+
+const convertToCameraStop = camera => ({
+  centerCoordinate: convertToPosition(camera),
+  zoomLevel: camera.zoom,
+});
+
+/** Moves Mapbox's camera to `camera`, and reports where the user's gestures leave it. */
+export const useCameraSync = ({latitude, longitude, zoom}, onCameraChange) => {
+  // Mapbox reads these once, when its camera mounts after the first layout.
+  const defaultSettings = convertToCameraStop({latitude, longitude, zoom});
+  const cameraRef = useRef(null);
+  // Non-null from the start of a gesture until the map has come to rest.
+  const settleTimerRef = useRef(null);
+  const reportedCameraRef = useRef(null);
+
+  useEffect(() => {
+    const camera = {latitude, longitude, zoom};
+    const isAlreadyThere = isEqual(camera, reportedCameraRef.current);
+    reportedCameraRef.current = null;
+    if (!isAlreadyThere && settleTimerRef.current === null) {
+      const stop = {...convertToCameraStop(camera), animationDuration: CAMERA_ANIMATION_MS};
+      cameraRef.current?.setCamera(stop);
+    }
+  }, [latitude, longitude, zoom]);
+
+  useEffect(() => () => clearTimeout(settleTimerRef.current), []);
+
+  const handleCameraChanged = ({properties, gestures}) => {
+    if (!gestures.isGestureActive && settleTimerRef.current === null) {
+      return;
+    }
+    clearTimeout(settleTimerRef.current);
+    settleTimerRef.current = setTimeout(() => {
+      settleTimerRef.current = null;
+      reportedCameraRef.current = {...convertToPoint(properties.center), zoom: properties.zoom};
+      onCameraChange(reportedCameraRef.current);
+    }, CAMERA_SETTLE_MS);
+  };
+
+  return {cameraRef, defaultSettings, handleCameraChanged};
+};
+
+/** Every missing tile is a loading error too, so only one without a loaded style is a failure. */
+export const useStyleWatch = onLoadFailure => {
+  const [hasError, setHasError] = useState(false);
+  const [isStyleLoaded, setStyleLoaded] = useState(false);
+  const reportFailure = useEffectEvent(onLoadFailure);
+
+  useEffect(() => {
+    if (!hasError || isStyleLoaded) {
+      return undefined;
+    }
+    const timerId = setTimeout(() => reportFailure(), STYLE_TIMEOUT_MS);
+    return () => clearTimeout(timerId);
+  }, [hasError, isStyleLoaded]);
+
+  return {
+    onMapLoadingError: () => setHasError(true),
+    onDidFinishLoadingStyle: () => setStyleLoaded(true),
+    onDidFinishLoadingMap: () => setStyleLoaded(true),
+  };
+};
