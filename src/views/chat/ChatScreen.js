@@ -1,5 +1,18 @@
-import AppText from '../../components/AppText';
+import {useSelector} from 'react-redux';
 
-const ChatScreen = () => <AppText>ChatScreen</AppText>;
+import {PACK_THREAD_ID} from '../../protocol/threads';
+import {selectActivePackId} from '../../redux/packs';
+import PackHeader from '../home/PackHeader';
+import ThreadView from './ThreadView';
+
+const ChatScreen = () => {
+  const packId = useSelector(selectActivePackId);
+  return (
+    <>
+      <PackHeader />
+      {packId && <ThreadView key={packId} packId={packId} threadId={PACK_THREAD_ID} />}
+    </>
+  );
+};
 
 export default ChatScreen;

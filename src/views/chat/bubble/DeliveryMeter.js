@@ -1,0 +1,30 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {palette} from '../../../assets/palette';
+import AppText from '../../../components/AppText';
+import StatusLabel from '../StatusLabel';
+import MeterSegments from './MeterSegments';
+
+const DeliveryMeter = ({meter}) => {
+  const {t} = useTranslation();
+  if (meter.recipientCount === 0) {
+    const text = t('chat.delivery.noRecipients');
+    return <StatusLabel icon="account-off-outline" text={text} color={palette.onOutgoingBubble} />;
+  }
+  return (
+    <View role="img" aria-label={t('chat.delivery.summary', meter)} style={styles.meter}>
+      <MeterSegments meter={meter} />
+      <AppText variant="small" color={palette.onOutgoingBubble} style={styles.count}>
+        {`${meter.ackCount}/${meter.recipientCount}`}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  meter: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  count: {fontWeight: '700', fontVariant: ['tabular-nums']},
+});
+
+export default DeliveryMeter;

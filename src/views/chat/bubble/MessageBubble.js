@@ -1,0 +1,101 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {palette} from '../../../assets/palette';
+import {radius} from '../../../assets/theme';
+import Touchable from '../../../components/Touchable';
+import PositionContent from '../../map/PositionContent';
+import MorseContent from '../../media/MorseContent';
+import PhotoContent from '../../media/PhotoContent';
+import VoiceContent from '../../media/VoiceContent';
+import SosContent from '../../sos/SosContent';
+import Quote from '../Quote';
+import MessageStatus from './MessageStatus';
+import SenderName from './SenderName';
+import StickerContent from './StickerContent';
+import TextContent from './TextContent';
+import UnavailableContent from './UnavailableContent';
+
+const CONTENT_COMPONENTS = {
+  text: TextContent,
+  sticker: StickerContent,
+  voice: VoiceContent,
+  photo: PhotoContent,
+  morse: MorseContent,
+  position: PositionContent,
+  rallyPoint: PositionContent,
+  sos: SosContent,
+  unreadable: UnavailableContent,
+  unsupported: UnavailableContent,
+};
+
+/**
+ * The whole bubble is the touch target. Since it contains buttons, it is not one for screen
+ * readers, which find its tap and long press on the last line.
+ */
+const MessageBubble = ({message, showsSender, onOpenActions, onOpenDelivery, onOpenQuote}) => {
+  const {localId, packId, quote} = message;
+  const {t} = useTranslation();
+  const Content = CONTENT_COMPONENTS[message.content.type];
+  const isSent = message.status === 'sent';
+
+  const openActions = () => onOpenActions(localId);
+  const openDetails = isSent ? () => onOpenDelivery(localId) : openActions;
+
+  return (
+    <Touchable
+      role="none"
+      accessible={false}
+      tabIndex={-1}
+      style={[styles.bubble, message.isOwn ? styles.outgoing : styles.incoming]}
+      onPress={message.isOwn ? openDetails : undefined}
+      onLongPress={openActions}>
+      {showsSender && <SenderName packId={packId} nodeId={message.senderNodeId} />}
+      {quote && (
+        <Touchable
+          role={quote.content ? 'button' : 'none'}
+          accessibilityHint={quote.content ? t('chat.quote.hint') : undefined}
+          style={styles.quote}
+          onPress={quote.content ? () => onOpenQuote(quote.localId) : undefined}
+          onLongPress={openActions}>
+          <Quote message={{...quote, packId}} />
+        </Touchable>
+      )}
+      {/* The list recycles bubbles. The key keeps a content's state with its own message. */}
+      <Content key={localId} message={message} onLongPress={openActions} />
+      <Touchable
+        accessibilityHint={t(isSent ? 'chat.delivery.title' : 'chat.actions.open')}
+        accessibilityActions={[{name: 'longpress', label: t('chat.actions.open')}]}
+        style={styles.statusLine}
+        onAccessibilityAction={openActions}
+        onPress={openDetails}
+        onLongPress={openActions}>
+        <MessageStatus message={message} />
+      </Touchable>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  bubble: {
+    flexShrink: 1,
+    minWidth: 72,
+    paddingHorizontal: 12,
+    paddingTop: 8,
+    paddingBottom: 6,
+    borderRadius: radius.card,
+    gap: 2,
+  },
+  incoming: {borderBottomLeftRadius: radius.bubbleCorner, backgroundColor: palette.surfaceVariant},
+  outgoing: {borderBottomRightRadius: radius.bubbleCorner, backgroundColor: palette.outgoingBubble},
+  quote: {marginTop: 4, marginBottom: 2},
+  statusLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 6,
+  },
+});
+
+export default MessageBubble;

@@ -1,0 +1,30 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {palette} from '../../../assets/palette';
+import AppText from '../../../components/AppText';
+import {useMemberLabel} from '../../../components/useMemberLabel';
+
+const SenderName = ({packId, nodeId}) => {
+  const {t} = useTranslation();
+  const {callsign, color, hasLeft} = useMemberLabel(packId, nodeId);
+  return (
+    <View style={styles.line}>
+      <AppText variant="captionBold" color={color} numberOfLines={1} style={styles.callsign}>
+        {callsign}
+      </AppText>
+      {hasLeft && (
+        <AppText variant="small" color={palette.textSecondary}>
+          {t('chat.formerMember')}
+        </AppText>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  line: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8},
+  callsign: {flexShrink: 1},
+});
+
+export default SenderName;

@@ -1,0 +1,79 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, TextInput, View} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {palette} from '../../../assets/palette';
+import {TOUCH_TARGET_SIZE, typography} from '../../../assets/theme';
+import AppText from '../../../components/AppText';
+import IconButton from '../../../components/IconButton';
+import {selectMember, selectPack} from '../../../redux/packs';
+
+const MAX_FONT_SCALE = 1.4;
+
+const selectThreadName = (state, {packId, threadId}) =>
+  selectMember(state, packId, threadId)?.callsign ?? selectPack(state, packId)?.name;
+
+const MessageInput = ({thread, value, isInvalid, onOpenStickers, ...inputProps}) => {
+  const {t} = useTranslation();
+  const name = useSelector(state => selectThreadName(state, thread));
+  return (
+    <View style={[styles.field, isInvalid && styles.invalid]}>
+      <View style={styles.textArea}>
+        {/* The input's own placeholder would wrap a long name onto a second line. */}
+        {value === '' && (
+          <AppText
+            aria-hidden
+            color={palette.textSecondary}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.placeholder}>
+            {t('chat.composer.placeholder', {name})}
+          </AppText>
+        )}
+        <TextInput
+          aria-label={t('chat.composer.input')}
+          multiline
+          value={value}
+          keyboardAppearance="dark"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          selectionColor={palette.primary}
+          style={styles.input}
+          {...inputProps}
+        />
+      </View>
+      <IconButton
+        icon="sticker-outline"
+        label={t('chat.composer.stickers')}
+        color={palette.textSecondary}
+        onPress={onOpenStickers}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  field: {
+    flex: 1,
+    borderRadius: TOUCH_TARGET_SIZE / 2,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    backgroundColor: palette.surfaceVariant,
+  },
+  invalid: {outlineStyle: 'solid', outlineWidth: 2, outlineColor: palette.danger},
+  textArea: {flex: 1, justifyContent: 'center'},
+  placeholder: {position: 'absolute', left: 18, right: 0, pointerEvents: 'none'},
+  input: {
+    ...typography.body,
+    minHeight: TOUCH_TARGET_SIZE,
+    maxHeight: 136,
+    paddingLeft: 18,
+    paddingRight: 0,
+    paddingTop: 13,
+    paddingBottom: 13,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    color: palette.text,
+  },
+});
+
+export default MessageInput;

@@ -1,0 +1,44 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {palette} from '../../../assets/palette';
+import {radius} from '../../../assets/theme';
+import AppText from '../../../components/AppText';
+import IconTile from '../../../components/IconTile';
+import {useMemberLabel} from '../../../components/useMemberLabel';
+
+const REASONS = {
+  keysMissing: {textKey: 'errors.PACK_KEYS_MISSING', icon: 'key-remove'},
+  refused: {textKey: 'chat.readOnly.refused', icon: 'account-group'},
+  memberLeft: {textKey: 'chat.readOnly.memberLeft', icon: 'account-minus'},
+};
+
+/** Takes the place of the composer, and says why nothing can be sent. */
+const ReadOnlyNotice = ({thread, reason}) => {
+  const {t} = useTranslation();
+  const {callsign} = useMemberLabel(thread.packId, thread.threadId);
+  const {textKey, icon} = REASONS[reason];
+  return (
+    <View style={styles.notice}>
+      <IconTile icon={icon} color={palette.warning} size={40} />
+      <AppText variant="caption" maxFontSizeMultiplier={1.4} style={styles.explanation}>
+        {t(textKey, {callsign})}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: {
+    margin: 12,
+    padding: 12,
+    borderRadius: radius.card,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    backgroundColor: palette.surface,
+  },
+  explanation: {flex: 1},
+});
+
+export default ReadOnlyNotice;

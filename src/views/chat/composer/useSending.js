@@ -1,0 +1,43 @@
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useCommand} from '../../../components/useCommand';
+import {getTextByteCount} from '../../../protocol/userText';
+import {placeRallyPointHere} from '../../../redux/positions';
+import {sendMessage} from '../../../redux/threads';
+
+/** The composer's ways to queue a message. `draft` is the result of `useDraft`. */
+export const useSending = ({thread, replyToLocalId, draft}) => {
+  const {t} = useTranslation();
+  const {runCommand} = useCommand();
+  // A ref, because the second tap of a double tap can come before the next render.
+  const isSendingDraftRef = useRef(false);
+
+  const sendContent = (content, {onSuccess} = {}) =>
+    runCommand(sendMessage({...thread, content, replyToLocalId}), {onSuccess});
+
+  // What the user typed while the message was being stored stays in the input.
+  const removeSentText = sentText => {
+    const latestText = draft.getLatestText();
+    draft.setText(latestText.startsWith(sentText) ? latestText.slice(sentText.length) : '');
+    draft.flushDraft();
+  };
+
+  const sendDraft = async () => {
+    const text = draft.getLatestText();
+    if (isSendingDraftRef.current || getTextByteCount(text) === 0) {
+      return;
+    }
+    isSendingDraftRef.current = true;
+    await sendContent({type: 'text', text}, {onSuccess: () => removeSentText(text)});
+    isSendingDraftRef.current = false;
+  };
+
+  const placeRallyPoint = () =>
+    runCommand(placeRallyPointHere({...thread, name: t('stickers.rallyPoint')}));
+
+  const sendSticker = content =>
+    sendContent(content, {onSuccess: content.sticker === 'rallyPoint' ? placeRallyPoint : null});
+
+  return {sendContent, sendDraft, sendSticker};
+};

@@ -1,0 +1,28 @@
+import {StyleSheet} from 'react-native';
+
+import {palette} from '../../../assets/palette';
+import AppText from '../../../components/AppText';
+import {useFormatters} from '../../../components/useFormatters';
+import {useNow} from '../../../components/useNow';
+import {MINUTE_MS} from '../../../timeUnits';
+
+const DaySeparator = ({time}) => {
+  const {formatDay} = useFormatters();
+  const now = useNow(MINUTE_MS);
+  return (
+    <AppText
+      role="heading"
+      variant="small"
+      color={palette.textSecondary}
+      isCentered
+      style={styles.day}>
+      {formatDay(time, now)}
+    </AppText>
+  );
+};
+
+const styles = StyleSheet.create({
+  day: {paddingTop: 16, fontWeight: '500'},
+});
+
+export default DaySeparator;

@@ -1,0 +1,70 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {palette} from '../../../assets/palette';
+import {useMemberLabel} from '../../../components/useMemberLabel';
+import QueuedStatus from '../bubble/QueuedStatus';
+import StatusLabel from '../StatusLabel';
+
+const EVENT_ICONS = {
+  admit: 'account-plus',
+  promote: 'star',
+  demote: 'star-off',
+  demoteSelf: 'star-off',
+  leave: 'account-minus',
+  leaveWithSuccessor: 'account-minus',
+  markLeft: 'account-minus',
+  sosAck: 'check-circle',
+  sosEnd: 'shield-check',
+};
+
+const describeEvent = ({content, quote, senderNodeId}) => {
+  if (content.type === 'sosAck') {
+    return {eventName: 'sosAck', targetNodeId: quote?.senderNodeId};
+  }
+  if (content.type === 'sosEnd') {
+    return {eventName: 'sosEnd', targetNodeId: senderNodeId};
+  }
+  const {operationType, targetNodeId} = content;
+  const specialNames =
+    targetNodeId === senderNodeId ? {demote: 'demoteSelf'} : {leave: 'leaveWithSuccessor'};
+  return {eventName: specialNames[operationType] ?? operationType, targetNodeId};
+};
+
+const getPerspective = (actor, target) => {
+  if (actor.isOwn) {
+    return 'byYou';
+  }
+  return target.isOwn ? 'toYou' : 'others';
+};
+
+const SystemLine = ({message}) => {
+  const {t} = useTranslation();
+  const {eventName, targetNodeId} = describeEvent(message);
+  const actor = useMemberLabel(message.packId, message.senderNodeId);
+  const target = useMemberLabel(message.packId, targetNodeId);
+  const text = t(`chat.system.${eventName}.${getPerspective(actor, target)}`, {
+    actor: actor.callsign,
+    target: target.callsign,
+  });
+  return (
+    <View style={styles.line}>
+      <StatusLabel icon={EVENT_ICONS[eventName]} text={text} color={palette.textSecondary} />
+      {message.status === 'queued' && <QueuedStatus message={message} color={palette.warning} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  line: {
+    paddingHorizontal: 24,
+    paddingTop: 10,
+    paddingBottom: 2,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: 8,
+  },
+});
+
+export default SystemLine;

@@ -1,0 +1,50 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {applyOpacity, palette} from '../../../assets/palette';
+import {TOUCH_TARGET_SIZE} from '../../../assets/theme';
+import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
+import IconButton from '../../../components/IconButton';
+import Touchable from '../../../components/Touchable';
+
+const UnseenAboveChip = ({count, onPress, onDismiss}) => {
+  const {t} = useTranslation();
+  return (
+    <View style={styles.chip}>
+      <Touchable style={styles.jumpButton} onPress={onPress}>
+        <Icon name="arrow-up" size={20} color={palette.primaryText} />
+        <AppText
+          variant="captionBold"
+          aria-live="polite"
+          maxFontSizeMultiplier={1.3}
+          style={styles.label}>
+          {t('chat.unseenAbove', {count})}
+        </AppText>
+      </Touchable>
+      <IconButton
+        icon="close"
+        label={t('chat.markAsRead')}
+        color={palette.textSecondary}
+        onPress={onDismiss}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  chip: {
+    position: 'absolute',
+    top: 8,
+    maxWidth: '92%',
+    alignSelf: 'center',
+    flexDirection: 'row',
+    borderRadius: TOUCH_TARGET_SIZE / 2,
+    backgroundColor: palette.outline,
+    boxShadow: `0 2px 10px ${applyOpacity(palette.black, 0.6)}`,
+  },
+  jumpButton: {flexShrink: 1, paddingLeft: 16, flexDirection: 'row', alignItems: 'center', gap: 8},
+  label: {flexShrink: 1},
+});
+
+export default UnseenAboveChip;

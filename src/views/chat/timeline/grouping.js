@@ -1,0 +1,20 @@
+import {isSameDay} from '../../../locales/formatters';
+import {MINUTE_MS} from '../../../timeUnits';
+
+const SYSTEM_CONTENT_TYPES = ['role', 'sosAck', 'sosEnd'];
+const MAX_GROUP_GAP_MS = 5 * MINUTE_MS;
+
+export const isSystemMessage = message => SYSTEM_CONTENT_TYPES.includes(message.content.type);
+
+/** Unlike `sentAt`, this follows the order of the timeline when a sender's clock is wrong. */
+export const getTimelineTime = ({sortKey, storedAt}) => Math.min(sortKey, storedAt);
+
+export const isFirstOfDay = (previousMessage, message) =>
+  !previousMessage || !isSameDay(getTimelineTime(previousMessage), getTimelineTime(message));
+
+/** A group is a run of bubbles from one sender. Either message is null at an end of the list. */
+export const isSameGroup = (previousMessage, message) =>
+  [previousMessage, message].every(item => item && !isSystemMessage(item)) &&
+  previousMessage.senderNodeId === message.senderNodeId &&
+  message.sortKey - previousMessage.sortKey < MAX_GROUP_GAP_MS &&
+  !isFirstOfDay(previousMessage, message);
