@@ -1,4 +1,4 @@
-const SLICE_MS = 10;
+const SLICE_MS = 8;
 
 /**
  * Returns the `yieldToEventLoop` option of one codec job. A timer costs up to a display frame, so

@@ -53,15 +53,13 @@ const computeBandPowers = (cumulativePowers, pitchIndex) => {
 /** Returns the envelope of each frame, relative to the loudest band of the note. */
 export const analyzeEnvelopes = async (samples, pitchTrack, yieldToEventLoop) => {
   const fft = new Fft(WINDOW_SAMPLES);
-  const powersByFrame = await computeInBatches(
-    {count: pitchTrack.length, batchSize: FRAMES_PER_BATCH, yieldToEventLoop},
-    frameIndex => {
-      const cumulativePowers = computeCumulativePowers(fft, extractWindow(samples, frameIndex));
-      return computeBandPowers(cumulativePowers, pitchTrack[frameIndex]);
-    },
-  );
+  const batches = {count: pitchTrack.length, batchSize: FRAMES_PER_BATCH, yieldToEventLoop};
+  const powersByFrame = await computeInBatches(batches, frameIndex => {
+    const cumulativePowers = computeCumulativePowers(fft, extractWindow(samples, frameIndex));
+    return computeBandPowers(cumulativePowers, pitchTrack[frameIndex]);
+  });
   const peakPower = Math.max(MIN_PEAK_POWER, ...powersByFrame.map(powers => Math.max(...powers)));
-  return powersByFrame.map(powers =>
-    powers.map(power => convertPowerToLoudness(power / peakPower)),
+  return computeInBatches(batches, frameIndex =>
+    powersByFrame[frameIndex].map(power => convertPowerToLoudness(power / peakPower)),
   );
 };

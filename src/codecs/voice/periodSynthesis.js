@@ -58,12 +58,18 @@ export const createPeriodSynthesizer = () => {
   };
 };
 
-/** Returns the waveform after `cycles` repetitions of `period`; `cycles` may be fractional. */
-export const readPeriod = (period, cycles) => {
-  const position = cycles * PERIOD_POINTS;
-  const index = Math.floor(position);
-  // The mask wraps an index into the period, also a negative one.
-  const before = period[2 * (index & (PERIOD_POINTS - 1))];
-  const after = period[2 * ((index + 1) & (PERIOD_POINTS - 1))];
-  return before + (position - index) * (after - before);
+/** Adds repetitions of `period`, multiplied by `fade`, to the start of `output`. */
+export const addRepeatedPeriod = (output, {period, fade, startCycles, cyclesPerSample}) => {
+  const {length} = fade;
+  const pointsPerSample = cyclesPerSample * PERIOD_POINTS;
+  const wrapMask = PERIOD_POINTS - 1;
+  let position = (startCycles - Math.floor(startCycles)) * PERIOD_POINTS;
+  for (let index = 0; index < length; index++) {
+    // On Hermes, `| 0` is much faster than a call of Math.floor.
+    const pointIndex = position | 0;
+    const before = period[2 * (pointIndex & wrapMask)];
+    const after = period[2 * ((pointIndex + 1) & wrapMask)];
+    output[index] += fade[index] * (before + (position - pointIndex) * (after - before));
+    position += pointsPerSample;
+  }
 };

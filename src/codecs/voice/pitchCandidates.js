@@ -2,6 +2,7 @@
  * Voiced speech repeats once per pitch period, so it correlates with a copy of itself that lags by
  * that period. Every peak of the correlation is a candidate; pitchTrack.js chooses among them.
  */
+import clamp from 'lodash/clamp';
 import {computeInBatches} from '../batches';
 import {applyLowPass} from './filters';
 import {FRAME_SAMPLES, VOICE_SAMPLE_RATE_HZ} from './frames';
@@ -15,6 +16,8 @@ const MAX_LAG = 34;
 const CORRELATION_SAMPLES = 48;
 const PADDING_SAMPLES = 64;
 const MIN_CORRELATION = 0.2;
+// A narrower peak than this comes from frequencies too high to interpolate.
+const MIN_PEAK_COSINE = -0.8;
 const FRAMES_PER_BATCH = 40;
 
 const decimate = (samples, frameCount) => {
@@ -50,12 +53,17 @@ const correlate = (samples, energies, center, lag) => {
   return productSum / Math.sqrt(energy * laggedEnergy + 1);
 };
 
-/** Locates a peak between whole lags, at the top of the parabola through three correlations. */
+/**
+ * Locates a peak between whole lags, at the top of the cosine through three correlations. A parabola
+ * would underestimate the narrow peaks of open vowels, and the track would drop an octave.
+ */
 const refinePeak = (lag, before, peak, after) => {
-  const lagOffset = (before - after) / (2 * (before - 2 * peak + after));
+  const anglePerLag = Math.acos(Math.max(MIN_PEAK_COSINE, (before + after) / (2 * peak)));
+  const offsetAngle = Math.atan2(after - before, 2 * peak * Math.sin(anglePerLag));
+  const exactLag = lag + clamp(offsetAngle / (anglePerLag + Number.EPSILON), -0.5, 0.5);
   return {
-    pitchIndex: getPitchIndex(VOICE_SAMPLE_RATE_HZ / (DECIMATION * (lag + lagOffset))),
-    correlation: Math.min(1, peak - ((before - after) * lagOffset) / 4),
+    pitchIndex: getPitchIndex(VOICE_SAMPLE_RATE_HZ / (DECIMATION * exactLag)),
+    correlation: Math.min(1, peak / Math.cos(offsetAngle)),
   };
 };
 
@@ -80,6 +88,7 @@ export const findPitchCandidates = async (samples, frameCount, yieldToEventLoop)
   await yieldToEventLoop();
   const decimated = decimate(lowPassed, frameCount);
   const energies = accumulateEnergy(decimated);
+  await yieldToEventLoop();
   return computeInBatches(
     {count: frameCount, batchSize: FRAMES_PER_BATCH, yieldToEventLoop},
     frameIndex => findPeaks(decimated, energies, getFrameCenter(frameIndex)),
