@@ -1,0 +1,144 @@
+import {hexToBytes} from '@noble/hashes/utils.js';
+
+import {encodeJoinCard} from '../../src/protocol/joinCard';
+import {DAY_MS, MINUTE_MS} from '../../src/timeUnits';
+import {APP_PHONE} from '../support/appPhone';
+import {
+  openCardScanner,
+  openJoinCard,
+  readQrCode,
+  renderPackTab,
+} from '../support/membershipScreens';
+import {renderPhones} from '../support/renderPhones';
+import {createTestPack} from '../support/testWorld';
+
+// Two public keys with the same nodeId, found by a birthday search.
+const COLLIDING_PUBLIC_KEYS = [
+  '868ed4b96570a2c73836ebf5a3b15b386c0b4c92433ff6add3521eed9452b6c6',
+  '5ac4a584cc2167fff56ed8eca41465b47e2f3af450bf3d440bcd33c5773aa75c',
+].map(hexToBytes);
+
+const formatTime = time => new Date(time).toTimeString().slice(0, 5);
+
+const renderAddMember = async ({memberCount = 1} = {}) => {
+  const world = await createTestPack({memberCount: 1, type: APP_PHONE});
+  const [ana] = world.phones;
+  await world.fillPack(ana, memberCount);
+  const view = await renderPackTab(world);
+  await view.pressButton('Add member');
+  return {world, ana, view};
+};
+
+const acceptCard = async (view, cardText) => {
+  await view.scanCode(cardText);
+  await view.pressButton('Accept');
+};
+
+test('check 5: a pack of 64 blocks the next joiner before the camera opens', async () => {
+  const {world, view} = await renderAddMember({memberCount: 63});
+  await acceptCard(view, world.createCardText('Ben'));
+
+  await view.pressButton('Add another member');
+
+  expect(view.getByText(/pack is full/)).toBeOnTheScreen();
+  expect(view.queryByTestId('qr-scanner')).toBeNull();
+});
+
+test('adds nobody when the card is rejected', async () => {
+  const {world, view} = await renderAddMember();
+  await view.scanCode(world.createCardText('Ben'));
+  expect(view.getByText('Ben')).toBeOnTheScreen();
+
+  await view.pressButton('Reject');
+
+  expect(view.getByText('Members · 1 of 64')).toBeOnTheScreen();
+});
+
+test.each([
+  ['foreign', () => 'WIFI:S:Hut;;', /^This is not a Ridgecall code/],
+  ['truncated', cardText => cardText.slice(0, -8), /^This code is incomplete/],
+  ['expired', cardText => cardText, /^This card has expired/],
+])('explains a code that is %s and keeps scanning', async (_, alterText, expectedMessage) => {
+  const {world, view} = await renderAddMember();
+  const oldCardText = world.createCardText('Ben');
+  await view.advanceTime(10 * MINUTE_MS);
+
+  await view.scanCode(alterText(oldCardText));
+
+  expect(view.getByText(expectedMessage)).toBeOnTheScreen();
+  await view.scanCode(world.createCardText('Ben'));
+  expect(view.getByRole('button', {name: 'Accept'})).toBeOnTheScreen();
+});
+
+test("shows both phones' times for an expired card", async () => {
+  const {world, view} = await renderAddMember();
+  const cardText = world.createCardText('Ben');
+  const expiryTime = formatTime(world.clock.getTime() + 10 * MINUTE_MS);
+  await view.advanceTime(14 * MINUTE_MS);
+
+  await view.scanCode(cardText);
+
+  const ownTime = formatTime(world.clock.getTime());
+  expect(view.getByText(new RegExp(`at ${expiryTime} .* says ${ownTime}`))).toBeOnTheScreen();
+});
+
+test('adds the days to the times when a clock is a day off', async () => {
+  const {world, ana, view} = await renderAddMember();
+  ana.services.clock.shiftTime(DAY_MS);
+
+  await view.scanCode(world.createCardText('Ben'));
+
+  expect(view.getByText(/\(Yesterday\).*\(Today\)/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['outer spaces', '  Zoë '],
+  ['another letter case', 'ZOË'],
+  ['decomposed Unicode', 'Zoe\u0308'],
+])('recognizes a taken callsign that is typed with %s', async (_, typedCallsign) => {
+  const world = await createTestPack({memberCount: 1, type: APP_PHONE, callsign: 'Zoë'});
+  await world.addPhone({type: APP_PHONE});
+  const [commanderView, joinerView] = await renderPhones(world, world.phones);
+  await openJoinCard(joinerView, typedCallsign);
+  await openCardScanner(commanderView);
+
+  await commanderView.scanCode(readQrCode(joinerView));
+
+  expect(commanderView.getByText(/is already called Zoë\./i)).toBeOnTheScreen();
+});
+
+test("asks for a new card when its nodeId equals a member's", async () => {
+  const {world, view} = await renderAddMember();
+  const expiresAt = world.clock.getTime() + MINUTE_MS;
+  const [firstKey, secondKey] = COLLIDING_PUBLIC_KEYS;
+  await acceptCard(view, encodeJoinCard({publicKey: firstKey, callsign: 'Ben', expiresAt}));
+  await view.pressButton('Add another member');
+
+  await view.scanCode(encodeJoinCard({publicKey: secondKey, callsign: 'Cleo', expiresAt}));
+
+  expect(view.getByText(/same number as a member. Ask Cleo to make a new card/)).toBeOnTheScreen();
+});
+
+test('shows the same welcome at once for a card that is already admitted', async () => {
+  const {world, view} = await renderAddMember();
+  const cardText = world.createCardText('Ben');
+  await acceptCard(view, cardText);
+  const welcomeText = readQrCode(view);
+  await view.pressButton('Add another member');
+
+  await view.scanCode(cardText);
+
+  expect(readQrCode(view)).toBe(welcomeText);
+});
+
+test('shows the same welcome again from the member list', async () => {
+  const {world, view} = await renderAddMember();
+  await acceptCard(view, world.createCardText('Ben'));
+  const welcomeText = readQrCode(view);
+  await view.pressButton('Done');
+
+  await view.pressButton('Manage Ben');
+  await view.pressButton('Show welcome');
+
+  expect(readQrCode(view)).toBe(welcomeText);
+});

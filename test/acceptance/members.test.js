@@ -1,0 +1,209 @@
+import {HOUR_MS, MINUTE_MS} from '../../src/timeUnits';
+import {APP_PHONE} from '../support/appPhone';
+import {
+  deletePackKeys,
+  getMemberRow,
+  openPackTab,
+  renderPackTab,
+} from '../support/membershipScreens';
+import {renderPhones} from '../support/renderPhones';
+import {createLegacyTestPack, createTestPack} from '../support/testWorld';
+
+const OWN_POSITION = {latitude: 46, longitude: 8};
+
+const createAppPack = memberCount => createTestPack({memberCount, type: APP_PHONE});
+
+/** Ben shares a position 1.1 km north of OWN_POSITION. */
+const createPackWithPosition = async () => {
+  const world = await createAppPack(2);
+  const fix = {latitude: 46.01, longitude: 8, accuracyM: 6, fixedAt: world.clock.getTime()};
+  await world.phones[1].sendContent({type: 'position', fix});
+  await world.advanceTime(MINUTE_MS);
+  return world;
+};
+
+describe('roles', () => {
+  test("check 10: the receivers' Pack screens show a promoted member as commander", async () => {
+    const world = await createAppPack(3);
+    const views = await renderPhones(world, world.phones);
+    for (const view of views) {
+      await openPackTab(view);
+      expect(getMemberRow(view, 'Ben').getByText('Member')).toBeOnTheScreen();
+    }
+    const [anaView] = views;
+
+    await anaView.pressButton('Manage Ben');
+    await anaView.pressButton('Promote to commander');
+    await anaView.pressButton('Promote');
+    await anaView.advanceTime(MINUTE_MS);
+
+    for (const view of views) {
+      expect(getMemberRow(view, 'Ben').getByText('Commander')).toBeOnTheScreen();
+    }
+  });
+
+  test('check 11: a legacy pack shows the hint and no role actions', async () => {
+    const world = await createLegacyTestPack({memberCount: 2, type: APP_PHONE});
+
+    const view = await renderPackTab(world);
+
+    expect(view.getByText('legacy')).toBeOnTheScreen();
+    expect(view.getByText(/create a new pack to manage members/)).toBeOnTheScreen();
+    expect(view.getByText('Ben')).toBeOnTheScreen();
+    expect(view.queryAllByText(/^(Commander|Member)$/)).toEqual([]);
+    expect(view.queryAllByRole('button', {name: /^(Manage|Add member)/})).toEqual([]);
+  });
+
+  test('demotes another commander', async () => {
+    const world = await createAppPack(2);
+    await world.phones[0].changeMember('promote', world.phones[1]);
+    const view = await renderPackTab(world);
+
+    await view.pressButton('Manage Ben');
+    await view.pressButton('Demote to member');
+    await view.pressButton('Demote');
+
+    expect(getMemberRow(view, 'Ben').getByText('Member')).toBeOnTheScreen();
+  });
+
+  test('takes the actions from a commander who demotes themselves', async () => {
+    const world = await createAppPack(2);
+    await world.phones[0].changeMember('promote', world.phones[1]);
+    const view = await renderPackTab(world);
+
+    await view.pressButton('Manage Ana');
+    await view.pressButton('Demote yourself');
+    await view.pressButton('Demote');
+
+    expect(getMemberRow(view, 'Ana').getByText('Member')).toBeOnTheScreen();
+    expect(view.queryAllByRole('button', {name: /^(Manage|Add member)/})).toEqual([]);
+  });
+
+  test('tells the last commander why they cannot demote themselves', async () => {
+    const view = await renderPackTab(await createAppPack(2));
+
+    await view.pressButton('Manage Ana');
+
+    expect(view.getByRole('button', {name: 'Demote yourself'})).toBeDisabled();
+    expect(view.getByText(/^A pack needs a commander/)).toBeOnTheScreen();
+  });
+
+  test('says that marking as left locks nobody out, and then lists a former member', async () => {
+    const view = await renderPackTab(await createAppPack(2));
+    await view.pressButton('Manage Ben');
+    await view.pressButton('Mark as left');
+    expect(view.getByText(/It locks nobody out/)).toBeOnTheScreen();
+
+    await view.pressButton('Mark as left');
+
+    expect(view.getByText('Members · 1 of 64')).toBeOnTheScreen();
+    expect(view.getByRole('button', {name: /^Ben/})).toHaveTextContent(/No longer in the pack/);
+  });
+});
+
+describe('the list', () => {
+  test('tells recently heard, silent and never heard members apart', async () => {
+    const world = await createAppPack(3);
+    const [ana, ben, cleo] = world.phones;
+    await world.fillPack(ana, 4);
+    cleo.radio.setInRange(false);
+    await world.advanceTime(HOUR_MS);
+    await ben.sendText('At the hut');
+    await world.advanceTime(MINUTE_MS / 2);
+
+    const view = await renderPackTab(world);
+
+    expect(getMemberRow(view, 'Ben').getByText('Heard just now')).toBeOnTheScreen();
+    expect(getMemberRow(view, 'Cleo').getByText('Not heard for 1 hour')).toBeOnTheScreen();
+    expect(getMemberRow(view, 'Hiker 4').getByText('Not heard yet')).toBeOnTheScreen();
+  });
+
+  test('shows distance and direction only once this phone has a fix', async () => {
+    const world = await createPackWithPosition();
+    const view = await renderPackTab(world);
+    expect(view.queryByText(/km$/)).toBeNull();
+
+    await view.runAction(() => world.phones[0].services.location.setPosition(OWN_POSITION));
+
+    expect(getMemberRow(view, 'Ben').getByText('1.1 km')).toBeOnTheScreen();
+    expect(getMemberRow(view, 'Ben').getByLabelText('North')).toBeOnTheScreen();
+  });
+
+  test('shows the age of a stale position', async () => {
+    const world = await createPackWithPosition();
+    world.phones[0].services.location.setPosition(OWN_POSITION);
+    await world.advanceTime(44 * MINUTE_MS);
+
+    const view = await renderPackTab(world);
+
+    expect(getMemberRow(view, 'Ben').getByText('45 min ago')).toBeOnTheScreen();
+  });
+
+  test('keeps the unread direct message of a former member reachable', async () => {
+    const world = await createAppPack(2);
+    const [ana, ben] = world.phones;
+    await ben.sendText('Heading down', {to: ana});
+    await world.advanceTime(MINUTE_MS);
+    await ben.messaging.leavePack({packId: ben.packId});
+    await world.advanceTime(MINUTE_MS);
+    const view = await renderPackTab(world);
+    expect(view.getByRole('button', {name: /^Ben/})).toHaveTextContent(/No longer in the pack1$/);
+
+    await view.pressButton(/^Ben/);
+
+    expect(view.getByText('Heading down')).toBeOnTheScreen();
+  });
+
+  test('renders only the rows near the screen of a full pack', async () => {
+    const world = await createAppPack(1);
+    await world.fillPack(world.phones[0], 64);
+
+    const view = await renderPackTab(world);
+
+    expect(view.getByText('Members · 64 of 64')).toBeOnTheScreen();
+    expect(view.getAllByTestId('member-row').length).toBeLessThan(32);
+  });
+});
+
+describe('own membership', () => {
+  test('explains having been marked as left', async () => {
+    const world = await createAppPack(2);
+    const [ana, ben] = world.phones;
+    await ana.changeMember('markLeft', ben);
+    await world.advanceTime(MINUTE_MS);
+
+    const view = await renderPackTab(world, ben);
+
+    expect(view.getByText('You were marked as left')).toBeOnTheScreen();
+  });
+
+  test('explains missing keys and offers no member actions', async () => {
+    const world = await createAppPack(2);
+    await deletePackKeys(world.phones[0]);
+
+    const view = await renderPackTab(world);
+
+    expect(view.getByText("The pack's keys are missing")).toBeOnTheScreen();
+    expect(view.queryAllByRole('button', {name: /^(Manage|Add member)/})).toEqual([]);
+  });
+
+  test('tells the later of two concurrent 64th joiners that the pack is full', async () => {
+    const world = await createTestPack({memberCount: 1});
+    const [ana] = world.phones;
+    await world.fillPack(ana, 62);
+    const ben = await world.addPhone();
+    await world.joinPack(ben, ana);
+    await ana.changeMember('promote', ben);
+    await world.advanceTime(2 * HOUR_MS);
+    const cleo = await world.addPhone({type: APP_PHONE});
+    const dario = await world.addPhone({type: APP_PHONE});
+
+    await world.joinPack(cleo, ana);
+    await world.joinPack(dario, ben);
+    await world.advanceTime(5 * MINUTE_MS);
+
+    // Operations with equal counters apply in the order of their signers' ids.
+    const view = await renderPackTab(world, ana.nodeId < ben.nodeId ? dario : cleo);
+    expect(view.getByText('This pack is full')).toBeOnTheScreen();
+  });
+});
