@@ -19,6 +19,9 @@ import {selectPack} from './packs';
 
 // A `thread` is {packId, threadId}.
 
+// More than a screenful, so that scrolling to a message does not load a page that displaces it.
+const MIN_PRECEDING_COUNT = 40;
+
 const removeUnseenMessages = (state, localIds) => {
   const isRemoved = ({localId}) => localIds.includes(localId);
   if (state.unseenMessages.some(isRemoved)) {
@@ -88,7 +91,9 @@ export const loadNextPage = createThunk(async ({messaging, dispatch, getState}, 
 });
 
 export const loadPagesUntilMessage = createThunk(async ({dispatch, getState}, thread, localId) => {
-  while (!selectMessage(getState(), localId) && selectThread(getState(), thread).hasOlder) {
+  const needsPage = ({localIds, hasOlder}) =>
+    hasOlder && localIds.indexOf(localId) < MIN_PRECEDING_COUNT;
+  while (needsPage(selectThread(getState(), thread))) {
     await dispatch(loadNextPage(thread));
   }
 });

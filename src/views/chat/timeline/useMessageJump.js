@@ -4,6 +4,8 @@ import {useServices} from '../../../components/ServicesContext';
 import {useCommand} from '../../../components/useCommand';
 import {loadPagesUntilMessage} from '../../../redux/threads';
 
+// After a page is prepended, FlashList corrects its offset and ignores scroll events for 100 ms.
+const SCROLL_DELAY_MS = 120;
 const HIGHLIGHT_DURATION_MS = 2000;
 
 /** `jumpToMessage(localId)` loads the message's page, scrolls to it and highlights it. */
@@ -23,9 +25,13 @@ export const useMessageJump = ({listRef, thread}) => {
     if (!target) {
       return undefined;
     }
-    listRef.current.scrollToItem({item: target.localId, viewPosition: 0.3, animated: true});
-    const timerId = clock.setTimeout(() => setTarget(null), HIGHLIGHT_DURATION_MS);
-    return () => clock.clearTimeout(timerId);
+    const scrollToTarget = () =>
+      listRef.current.scrollToItem({item: target.localId, viewPosition: 0.3, animated: false});
+    const timerIds = [
+      clock.setTimeout(scrollToTarget, SCROLL_DELAY_MS),
+      clock.setTimeout(() => setTarget(null), HIGHLIGHT_DURATION_MS),
+    ];
+    return () => timerIds.forEach(timerId => clock.clearTimeout(timerId));
   }, [clock, listRef, target]);
 
   return {jumpToMessage, highlightedId: target?.localId};

@@ -1,0 +1,225 @@
+import {fireEvent} from '@testing-library/react-native';
+
+import {memberTable} from '../../../src/database/members';
+import {SECOND_MS} from '../../../src/timeUnits';
+import {openThread} from '../../support/appPhone';
+import {fillDisk} from '../../support/testStorage';
+import {createChatWorld, DELIVERY_TIME_MS, renderChat, renderChats, startChat} from './chatSteps';
+
+const startTwoChats = async () => {
+  const world = await createChatWorld(2);
+  return renderChats(world, world.phones);
+};
+
+describe('text', () => {
+  test.each([
+    ['"я" × 80', 'я'.repeat(80)],
+    ['"😀" × 40', '😀'.repeat(40)],
+    ['"a" × 160', 'a'.repeat(160)],
+  ])('%s arrives intact', async (_, text) => {
+    const [senderChat, receiverChat] = await startTwoChats();
+
+    await senderChat.sendText(text);
+    await senderChat.advanceTime(DELIVERY_TIME_MS);
+
+    expect(receiverChat.getByText(text)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['"я" × 81', 'я'.repeat(81), '162/160'],
+    ['"a" × 157 + "😀"', `${'a'.repeat(157)}😀`, '161/160'],
+  ])('%s is blocked and not truncated', async (_, text, expectedCounter) => {
+    const {chat, ana} = await startChat(1);
+
+    await chat.sendText(text);
+
+    expect(chat.getByText(expectedCounter)).toBeOnTheScreen();
+    expect(chat.getByText(/Too long for the radio/)).toBeOnTheScreen();
+    expect(chat.getInput()).toHaveDisplayValue(text);
+    expect(await ana.listTexts()).toEqual([]);
+  });
+
+  test('of only white space cannot be sent', async () => {
+    const {chat} = await startChat(1);
+
+    await chat.typeText('Message', ' \n ');
+
+    expect(chat.queryByRole('button', {name: 'Send'})).not.toBeOnTheScreen();
+  });
+
+  test('is sent once by a double tap', async () => {
+    const {chat, ana} = await startChat(1);
+    await chat.typeText('Message', 'Once');
+    const sendButton = chat.getByRole('button', {name: 'Send'});
+
+    await chat.runAction(() => {
+      fireEvent.press(sendButton);
+      fireEvent.press(sendButton);
+    });
+
+    expect(await ana.listTexts()).toEqual(['Once']);
+  });
+
+  test('that is typed while the previous one is being stored stays in the input', async () => {
+    const {chat} = await startChat(1);
+    await chat.typeText('Message', 'First');
+
+    await chat.runAction(() => {
+      fireEvent.press(chat.getByRole('button', {name: 'Send'}));
+      fireEvent.changeText(chat.getInput(), 'FirstSe');
+    });
+
+    expect(chat.getInput()).toHaveDisplayValue('Se');
+  });
+
+  test('stays in the input if sending fails', async () => {
+    const {chat, ana} = await startChat(1);
+    fillDisk(ana);
+
+    await chat.sendText('Do not lose this');
+
+    expect(chat.getByText(/storage is full/)).toBeOnTheScreen();
+    expect(chat.getInput()).toHaveDisplayValue('Do not lose this');
+  });
+});
+
+describe('a draft', () => {
+  const getStoredDraft = phone => phone.messaging.getDraft(phone.getThread());
+
+  test('belongs to its thread', async () => {
+    const {chat, ana, ben} = await startChat(2);
+    await chat.typeText('Message', 'Half a thought');
+
+    await chat.runAction(() => openThread(ana, ben));
+    expect(chat.getInput()).toHaveDisplayValue('');
+    await chat.pressButton('Back');
+
+    expect(chat.getInput()).toHaveDisplayValue('Half a thought');
+  });
+
+  test('survives closing its thread', async () => {
+    const {chat, ana, ben} = await startChat(2);
+    await chat.runAction(() => openThread(ana, ben));
+    await chat.typeText('Message', 'Half a thought');
+
+    await chat.pressButton('Back');
+    await chat.runAction(() => openThread(ana, ben));
+
+    expect(chat.getInput()).toHaveDisplayValue('Half a thought');
+  });
+
+  test('survives a restart', async () => {
+    const world = await createChatWorld(1);
+    const [ana] = world.phones;
+    const firstChat = await renderChat(world, ana);
+    await firstChat.typeText('Message', 'Half a thought');
+
+    await firstChat.runAction(ana.restart);
+    const secondChat = await renderChat(world, ana);
+
+    expect(secondChat.getInput()).toHaveDisplayValue('Half a thought');
+  });
+
+  test.each([
+    ['typing pauses', ({chat}) => chat.advanceTime(SECOND_MS)],
+    ['the input loses focus', ({chat}) => chat.runAction(() => fireEvent(chat.getInput(), 'blur'))],
+    ['another tab opens', ({chat}) => chat.pressTab('Pack')],
+    [
+      'the app goes to the background',
+      ({chat, ana}) => chat.runAction(() => ana.services.appState.setForeground(false)),
+    ],
+  ])('is stored when %s', async (_, triggerSave) => {
+    const {chat, ana} = await startChat(1);
+    await chat.typeText('Message', 'Half a thought');
+    expect(await getStoredDraft(ana)).toBe('');
+
+    await triggerSave({chat, ana});
+
+    expect(await getStoredDraft(ana)).toBe('Half a thought');
+  });
+
+  test('is deleted as soon as it is sent', async () => {
+    const {chat, ana} = await startChat(1);
+    await chat.typeText('Message', 'A whole thought');
+    await chat.advanceTime(SECOND_MS);
+
+    await chat.pressButton('Send');
+
+    expect(chat.getInput()).toHaveDisplayValue('');
+    expect(await getStoredDraft(ana)).toBe('');
+  });
+
+  test('that cannot be stored raises no notice', async () => {
+    const {chat, ana} = await startChat(1);
+    fillDisk(ana);
+
+    await chat.typeText('Message', 'Half a thought');
+    await chat.advanceTime(SECOND_MS);
+
+    expect(chat.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+});
+
+describe('stickers', () => {
+  test('a sticker reaches the other member', async () => {
+    const [senderChat, receiverChat] = await startTwoChats();
+
+    await senderChat.pressButton('Stickers');
+    await senderChat.pressButton('Coming to you');
+    await senderChat.advanceTime(DELIVERY_TIME_MS);
+
+    expect(receiverChat.getByText('Coming to you')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['10 min', 'Wait 10 min'],
+    ['Send without a time', 'Wait'],
+  ])('the wait option "%s" arrives as "%s"', async (optionName, expectedLabel) => {
+    const [senderChat, receiverChat] = await startTwoChats();
+    await senderChat.pressButton('Stickers');
+
+    await senderChat.pressButton('Wait');
+    await senderChat.pressButton(optionName);
+    await senderChat.advanceTime(DELIVERY_TIME_MS);
+
+    expect(receiverChat.getByText(expectedLabel)).toBeOnTheScreen();
+  });
+});
+
+describe('a notice replaces the composer', () => {
+  test('when the other member of a direct thread has left', async () => {
+    const {chat, ana, ben} = await startChat(2);
+    await chat.runAction(() => openThread(ana, ben));
+
+    await ben.messaging.leavePack({packId: ben.packId});
+    await chat.advanceTime(DELIVERY_TIME_MS);
+
+    expect(chat.getByText(/^Ben has left the pack/)).toBeOnTheScreen();
+    expect(chat.queryByLabelText('Message')).not.toBeOnTheScreen();
+  });
+
+  test('when the pack was full at the admission', async () => {
+    const world = await createChatWorld(2);
+    const [, ben] = world.phones;
+    memberTable.updateRows(ben.services.database, {nodeId: ben.nodeId}, {status: 'refused'});
+    await ben.restart();
+
+    const chat = await renderChat(world, ben);
+
+    expect(chat.getByText(/The pack was already full/)).toBeOnTheScreen();
+    expect(chat.queryByLabelText('Message')).not.toBeOnTheScreen();
+  });
+
+  test('when the keys of the pack are missing', async () => {
+    const world = await createChatWorld(1);
+    const [ana] = world.phones;
+    const {secureStorage} = ana.services;
+    await Promise.all((await secureStorage.listSecretNames()).map(secureStorage.deleteSecret));
+    await ana.restart();
+
+    const chat = await renderChat(world, ana);
+
+    expect(chat.getByText(/no longer has the keys/)).toBeOnTheScreen();
+    expect(chat.queryByLabelText('Message')).not.toBeOnTheScreen();
+  });
+});
