@@ -1,51 +1,50 @@
-import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 
 import {palette} from '../../assets/palette';
 import Button from '../../components/Button';
 import StatusMessage from '../../components/StatusMessage';
 import {useCommand} from '../../components/useCommand';
-import {openAppSettings, requestPermission, selectIsGranted} from '../../redux/permissions';
+import {openAppSettings} from '../../redux/permissions';
+import {useCamera} from '../qr/useCamera';
 import PhotoStep from './PhotoStep';
 import Viewfinder from './Viewfinder';
 
-/** Asks for the camera permission, then shows the viewfinder or explains the refusal. */
-const CameraStep = ({galleryButton, onCapture, onError}) => {
+const PROBLEM_KEYS = {
+  denied: {
+    title: 'permissions.camera.title',
+    message: 'permissions.camera.reason',
+    action: 'common.openSettings',
+  },
+  failed: {title: 'photo.noneTitle', message: 'errors.CAMERA_FAILED', action: 'common.tryAgain'},
+};
+
+/** The viewfinder, or the reason why there is none with `galleryButton` as the alternative. */
+const CameraStep = ({galleryButton, onCapture}) => {
   const {t} = useTranslation();
   const {runCommand} = useCommand();
-  const isGranted = useSelector(state => selectIsGranted(state, 'camera'));
-  const [isAnswered, setAnswered] = useState(isGranted);
+  const {status, reportFailure, restartCamera} = useCamera();
 
-  const askForPermission = useEffectEvent(async () => {
-    if (!isGranted) {
-      await runCommand(requestPermission('camera'));
-      setAnswered(true);
-    }
-  });
-  useEffect(() => {
-    askForPermission();
-  }, []);
-
-  if (isGranted) {
-    return <Viewfinder onCapture={onCapture} onError={onError} />;
+  if (status === 'ready') {
+    return <Viewfinder onCapture={onCapture} onError={reportFailure} />;
   }
-  if (!isAnswered) {
+  if (status === 'requesting') {
     return <PhotoStep />;
   }
+  const keys = PROBLEM_KEYS[status];
+  const solveProblem = status === 'denied' ? () => runCommand(openAppSettings()) : restartCamera;
   return (
     <PhotoStep
       footer={
         <>
-          <Button label={t('common.openSettings')} onPress={() => runCommand(openAppSettings())} />
+          <Button label={t(keys.action)} onPress={solveProblem} />
           {galleryButton}
         </>
       }>
       <StatusMessage
         icon="camera-off"
         color={palette.warning}
-        title={t('permissions.camera.title')}
-        message={t('permissions.camera.reason')}
+        title={t(keys.title)}
+        message={t(keys.message)}
       />
     </PhotoStep>
   );

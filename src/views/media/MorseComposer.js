@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
@@ -6,6 +7,7 @@ import {palette} from '../../assets/palette';
 import {TOUCH_TARGET_SIZE, typography} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
+import {useBackButton} from '../../components/useBackButton';
 import AlphabetPicker from './AlphabetPicker';
 import {deleteLastLetterOrWordGap} from './morseDraft';
 import MorseDraftPreview from './MorseDraftPreview';
@@ -21,6 +23,7 @@ const MorseComposer = ({onSend, onClose}) => {
   // Each deletion remounts the key, which cancels the gaps that its last press has scheduled.
   const [deletionCount, setDeletionCount] = useState(0);
   const [isSending, setSending] = useState(false);
+  useBackButton(onClose, useIsFocused());
 
   const deleteLast = () => {
     draft.setKeyedCode(deleteLastLetterOrWordGap);
@@ -34,7 +37,7 @@ const MorseComposer = ({onSend, onClose}) => {
   };
 
   return (
-    <View style={styles.composer}>
+    <View>
       <View style={styles.titleBar}>
         <IconButton icon="close" label={t('morse.close')} onPress={onClose} />
         <AppText role="heading" variant="heading" numberOfLines={1} style={styles.title}>
@@ -97,7 +100,6 @@ const MorseComposer = ({onSend, onClose}) => {
 };
 
 const styles = StyleSheet.create({
-  composer: {width: '100%'},
   titleBar: {flexDirection: 'row', alignItems: 'center', gap: 4},
   title: {flex: 1},
   inputRow: {marginTop: 8, flexDirection: 'row', gap: 8},

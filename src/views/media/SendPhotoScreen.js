@@ -1,7 +1,6 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import AppError from '../../AppError';
 import {palette} from '../../assets/palette';
 import Button from '../../components/Button';
 import StatusMessage from '../../components/StatusMessage';
@@ -81,7 +80,6 @@ const SendPhotoScreen = ({navigation, route}) => {
       <CameraStep
         galleryButton={galleryButton}
         onCapture={uri => runCommand(preparePhoto(uri), {onSuccess: setPhoto, onError: showError})}
-        onError={({message}) => showError(new AppError('CAMERA_FAILED', message))}
       />
     );
   }

@@ -5,7 +5,6 @@ import ArrivalProgress from './ArrivalProgress';
 import {contentStyles} from './contentStyles';
 import VoicePlayer from './VoicePlayer';
 
-// The list recycles bubbles. The key keeps one message's waveform and playback from the next.
 const VoiceContent = ({message, onLongPress}) => (
   <View style={contentStyles.fullWidth}>
     {message.status === 'pending' ? (
@@ -14,7 +13,7 @@ const VoiceContent = ({message, onLongPress}) => (
         <ArrivalProgress message={message} style={styles.progress} />
       </View>
     ) : (
-      <VoicePlayer key={message.localId} message={message} onLongPress={onLongPress} />
+      <VoicePlayer message={message} onLongPress={onLongPress} />
     )}
   </View>
 );

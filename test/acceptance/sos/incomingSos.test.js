@@ -1,0 +1,241 @@
+import {SOS_REPEAT_INTERVAL_MS} from '../../../src/protocol/limits';
+import {MessageKind} from '../../../src/protocol/messageKinds';
+import {deleteAllData} from '../../../src/redux/app';
+import {MINUTE_MS} from '../../../src/timeUnits';
+import {listSentFrames} from '../../support/testFrames';
+import {confirmFirstSos, holdSosButton, renderSosPack, runAndDeliver} from './sosTestPack';
+
+const OWN_POSITION = {latitude: 46, longitude: 8};
+const FIRST_POSITION = {latitude: 46.01, longitude: 8};
+const SECOND_POSITION = {latitude: 46.02, longitude: 8};
+const SILENCE_LABEL = 'Silence without confirming';
+
+const movePhone = (phone, position) => {
+  phone.services.location.setPosition(position);
+  return phone.core.locationTracker.loadLastKnownFix();
+};
+
+const receiveSos = async ({position = OWN_POSITION, senderPosition = FIRST_POSITION} = {}) => {
+  const pack = await renderSosPack({position});
+  await movePhone(pack.ben, senderPosition);
+  await runAndDeliver(pack.view, pack.ben.startSos);
+  return pack;
+};
+
+const receiveSosInOtherPack = async () => {
+  const pack = await renderSosPack();
+  await pack.view.runAction(() => pack.world.formPack([pack.ana], 'Valley'));
+  await movePhone(pack.ben, FIRST_POSITION);
+  await runAndDeliver(pack.view, pack.ben.startSos);
+  return pack;
+};
+
+const listSentConfirmations = phone => listSentFrames(phone, MessageKind.SOS_ACK);
+
+describe('the alarm', () => {
+  test('names the sender, the pack and the age, also for a pack that is not active', async () => {
+    const {view} = await receiveSosInOtherPack();
+
+    await view.advanceTime(2 * MINUTE_MS);
+
+    expect(view.getByText('Ben needs help')).toBeOnTheScreen();
+    expect(view.getByText('SOS in Ridge, started 2 min ago')).toBeOnTheScreen();
+  });
+
+  test('gives the distance and bearing', async () => {
+    const {view} = await receiveSos();
+
+    expect(view.getByText('1.1 km')).toBeOnTheScreen();
+    expect(view.getByText('North · 0°')).toBeOnTheScreen();
+  });
+
+  test('gives no distance without an own fix', async () => {
+    const {view} = await receiveSos({position: null});
+
+    expect(view.getByText('Distance unknown')).toBeOnTheScreen();
+  });
+
+  test('gives the age of the fix, not of the attempt', async () => {
+    const {view} = await receiveSos();
+
+    await view.advanceTime(3 * MINUTE_MS);
+
+    expect(view.getByText('Within 6 m · 3 min ago')).toBeOnTheScreen();
+  });
+
+  test('copies the coordinates', async () => {
+    const {view, ana} = await receiveSos();
+
+    await view.pressButton(/46.01000 N/);
+
+    expect(ana.services.clipboard.getCopiedText()).toBe('46.01000 N, 8.00000 E');
+  });
+
+  test('flags an SOS without a position and offers no map', async () => {
+    const {view} = await receiveSos({senderPosition: null});
+
+    expect(view.getByText('SOS without a position')).toBeOnTheScreen();
+    expect(view.queryByText('Show on map')).not.toBeOnTheScreen();
+  });
+
+  test("falls back to the sender's last shared position", async () => {
+    const {world, view, ben} = await renderSosPack();
+    const fix = {...FIRST_POSITION, accuracyM: 8, fixedAt: world.clock.getTime() - 40 * MINUTE_MS};
+    await runAndDeliver(view, () => ben.sendContent({type: 'position', fix}));
+
+    await runAndDeliver(view, ben.startSos);
+
+    expect(view.getByText('Last shared position, within 8 m · 40 min ago')).toBeOnTheScreen();
+  });
+
+  test('can be silenced without confirming', async () => {
+    const {view, ana} = await receiveSos();
+
+    await view.pressButton(SILENCE_LABEL);
+
+    expect(ana.services.vibration.isVibrating()).toBe(false);
+    expect(await listSentConfirmations(ana)).toEqual([]);
+  });
+
+  test("opens the map of the SOS's pack", async () => {
+    const {view} = await receiveSosInOtherPack();
+
+    await view.pressButton('Show on map');
+
+    expect(view.getByRole('tab', {name: 'Map'})).toBeSelected();
+    expect(view.getByText('Ridge')).toBeOnTheScreen();
+  });
+
+  test('shows two simultaneous SOS one after the other', async () => {
+    const {view, cleo} = await receiveSos();
+    await runAndDeliver(view, cleo.startSos);
+
+    await view.pressButton('Confirm');
+
+    expect(view.getByText('Cleo needs help')).toBeOnTheScreen();
+  });
+
+  test('returns to an own SOS that it interrupted', async () => {
+    const {view, ben} = await renderSosPack();
+    await holdSosButton(view);
+    await view.advanceTime(SOS_REPEAT_INTERVAL_MS / 2);
+    await runAndDeliver(view, ben.startSos);
+
+    await view.pressButton('Confirm');
+    await view.pressButton('Back');
+
+    expect(view.getByText('Cancel SOS')).toBeOnTheScreen();
+  });
+
+  test('gives way to an ended bubble when the sender cancels', async () => {
+    const {view, ben} = await receiveSos();
+
+    await runAndDeliver(view, ben.endSos);
+
+    expect(view.queryByText('Ben needs help')).not.toBeOnTheScreen();
+    expect(view.getByText('Ended by Ben')).toBeOnTheScreen();
+  });
+});
+
+describe('a second attempt with another position', () => {
+  const receiveSecondAttempt = async ({view, ben}) => {
+    await movePhone(ben, SECOND_POSITION);
+    await view.advanceTime(SOS_REPEAT_INTERVAL_MS);
+  };
+
+  test('replaces the position', async () => {
+    const pack = await receiveSos();
+
+    await receiveSecondAttempt(pack);
+
+    expect(pack.view.getByText('46.02000 N, 8.00000 E')).toBeOnTheScreen();
+  });
+
+  test('raises no second alarm', async () => {
+    const pack = await receiveSos();
+    await pack.view.pressButton(SILENCE_LABEL);
+
+    await receiveSecondAttempt(pack);
+
+    expect(pack.view.queryByText(SILENCE_LABEL)).not.toBeOnTheScreen();
+  });
+
+  test('sends no confirmation before a tap', async () => {
+    const pack = await receiveSos();
+
+    await receiveSecondAttempt(pack);
+
+    expect(await listSentConfirmations(pack.ana)).toEqual([]);
+  });
+});
+
+describe('the own confirmation', () => {
+  test('is shown as unsent while the radio is off', async () => {
+    const {view, ana} = await receiveSos();
+    await view.runAction(() => ana.radio.setPower(false));
+
+    await view.pressButton('Confirm');
+
+    expect(view.getByText('Your confirmation is not sent yet')).toBeOnTheScreen();
+  });
+
+  test('is shown as only sent while the sender is out of range', async () => {
+    const {view, ben} = await receiveSos();
+    ben.radio.setInRange(false);
+
+    await view.pressButton('Confirm');
+    await view.advanceTime(3 * MINUTE_MS);
+
+    expect(view.getByText('It may not have reached Ben yet.')).toBeOnTheScreen();
+  });
+
+  test("is shown as arrived after the sender's ack", async () => {
+    const {view} = await receiveSos();
+
+    await view.pressButton('Confirm');
+    await view.advanceTime(3 * MINUTE_MS);
+
+    expect(view.getByText('Your confirmation arrived')).toBeOnTheScreen();
+  });
+});
+
+describe('the screen of an incoming SOS', () => {
+  test.each([
+    ['banner', 'SOS from Ben in Ridge'],
+    ['bubble', 'Ben needs help'],
+  ])('opens from its %s', async (_, text) => {
+    const {view} = await receiveSos();
+    await view.pressButton(SILENCE_LABEL);
+
+    await view.pressElement(view.getByText(text));
+
+    expect(view.getByRole('button', {name: 'Confirm'})).toBeOnTheScreen();
+  });
+
+  test('names the other members who confirmed', async () => {
+    const {view, cleo} = await receiveSos();
+
+    await runAndDeliver(view, () => confirmFirstSos(cleo));
+
+    expect(view.getByText('Confirmed by Cleo')).toBeOnTheScreen();
+  });
+
+  test('says when the sender ends the SOS', async () => {
+    const {view, ben} = await receiveSos();
+    await view.pressButton('Confirm');
+    await view.advanceTime(MINUTE_MS);
+
+    await runAndDeliver(view, ben.endSos);
+
+    expect(view.getByRole('heading', {name: 'SOS ended'})).toBeOnTheScreen();
+  });
+
+  test('closes when all data is deleted', async () => {
+    const {view, ana} = await receiveSos();
+    await view.pressButton('Confirm');
+
+    await view.runAction(() => ana.runtime.store.dispatch(deleteAllData()));
+
+    expect(view.getByText('Pair radio')).toBeOnTheScreen();
+  });
+});

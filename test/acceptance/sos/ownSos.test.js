@@ -1,0 +1,292 @@
+import {fireEvent} from '@testing-library/react-native';
+import {Platform} from 'react-native';
+
+import AppError from '../../../src/AppError';
+import {SOS_REPEAT_INTERVAL_MS} from '../../../src/protocol/limits';
+import {SECOND_MS} from '../../../src/timeUnits';
+import {SOS_HOLD_MS} from '../../../src/views/sos/SosHoldProgress';
+import {APP_PHONE, openThread} from '../../support/appPhone';
+import {renderPhones} from '../../support/renderPhones';
+import {HUT_POSITION} from '../../support/testContents';
+import {createTestPack} from '../../support/testWorld';
+import {
+  confirmFirstSos,
+  DELIVERY_MS,
+  holdSosButton,
+  renderSosPack,
+  runAndDeliver,
+} from './sosTestPack';
+
+const HUT_COORDINATES = '46.37821 N, 13.83664 E';
+
+const startOwnSos = async options => {
+  const pack = await renderSosPack(options);
+  await holdSosButton(pack.view);
+  return pack;
+};
+
+const startSosWithRadioOff = async () => {
+  const pack = await renderSosPack();
+  await pack.view.runAction(() => pack.ana.radio.setPower(false));
+  await holdSosButton(pack.view);
+  return pack;
+};
+
+const cancelSos = async view => {
+  await view.pressButton('Cancel SOS');
+  await view.pressButton('Cancel SOS');
+};
+
+test('check 9: an SOS repeats every 30 s until a member comes into range and confirms', async () => {
+  const world = await createTestPack({memberCount: 2, type: APP_PHONE});
+  const [ana, ben] = world.phones;
+  ben.radio.setInRange(false);
+  openThread(ana);
+  const [anaView, benView] = await renderPhones(world, world.phones);
+
+  await holdSosButton(anaView);
+  expect(anaView.getByText('Sending, attempt 1')).toBeOnTheScreen();
+  await anaView.advanceTime(SOS_REPEAT_INTERVAL_MS);
+  expect(anaView.getByText('Sending, attempt 2')).toBeOnTheScreen();
+  await anaView.advanceTime(SOS_REPEAT_INTERVAL_MS);
+  expect(anaView.getByText('Sending, attempt 3')).toBeOnTheScreen();
+
+  ben.radio.setInRange(true);
+  await benView.advanceTime(SOS_REPEAT_INTERVAL_MS + 5 * SECOND_MS);
+  await benView.pressButton('Confirm');
+  await anaView.advanceTime(DELIVERY_MS);
+
+  expect(anaView.getByText('SOS confirmed')).toBeOnTheScreen();
+  expect(anaView.getByText('Confirmed by Ben')).toBeOnTheScreen();
+});
+
+describe('the SOS button', () => {
+  test('shows the hold progress while it is held', async () => {
+    const {view} = await renderSosPack();
+
+    await view.runAction(() => fireEvent(view.getByLabelText('SOS'), 'pressIn'));
+
+    expect(view.getByText('Keep holding')).toBeOnTheScreen();
+  });
+
+  test('explains itself and starts nothing when released early', async () => {
+    const {view, ana} = await renderSosPack();
+
+    await holdSosButton(view, SOS_HOLD_MS - 1);
+    await view.advanceTime(SECOND_MS);
+
+    expect(view.getByText(/hold SOS until the ring is full/)).toBeOnTheScreen();
+    expect(await ana.messaging.listSosEvents()).toEqual([]);
+  });
+
+  test('starts an SOS from its screen reader action', async () => {
+    const {view} = await renderSosPack();
+    const event = {nativeEvent: {actionName: 'sendSos'}};
+
+    await view.runAction(() => fireEvent(view.getByLabelText('SOS'), 'accessibilityAction', event));
+
+    expect(view.getByRole('heading', {name: 'Sending, attempt 1'})).toBeOnTheScreen();
+  });
+
+  test('leads back to an open SOS with a tap', async () => {
+    const {view} = await startOwnSos();
+    await view.pressButton('Back');
+
+    await holdSosButton(view, 0);
+
+    expect(view.getByText('Cancel SOS')).toBeOnTheScreen();
+  });
+});
+
+describe('while sending', () => {
+  test('counts down to the next attempt', async () => {
+    const {view} = await startOwnSos();
+
+    await view.advanceTime(12 * SECOND_MS);
+
+    expect(view.getByText('Next attempt in 18 seconds')).toBeOnTheScreen();
+  });
+
+  test('does not present the phones reached as confirmations', async () => {
+    const {view} = await startOwnSos();
+
+    await view.advanceTime(DELIVERY_MS);
+
+    expect(view.getByText('Reached 2 of 2 phones')).toBeOnTheScreen();
+    expect(view.getByText('Nobody has confirmed yet')).toBeOnTheScreen();
+  });
+
+  test('says when the pack has nobody else', async () => {
+    const {world, view, ana} = await renderSosPack();
+    await view.runAction(() => world.formPack([ana], 'Solo'));
+
+    await holdSosButton(view);
+
+    expect(view.getByText('You are alone in this pack')).toBeOnTheScreen();
+  });
+
+  test('has a banner that leads back from the chat', async () => {
+    const {view} = await startOwnSos();
+    await view.pressButton('Write a message');
+
+    await view.pressElement(view.getByText('Your SOS in Ridge'));
+
+    expect(view.getByText('Cancel SOS')).toBeOnTheScreen();
+  });
+
+  test('opens the dialer with 112', async () => {
+    const {view, ana} = await startOwnSos();
+
+    await view.pressButton('Try calling 112');
+
+    expect(ana.services.dialer.getDialedNumber()).toBe('112');
+  });
+
+  test('names the number on a device without a dialer', async () => {
+    const {view, ana} = await startOwnSos();
+    ana.services.dialer.openDialer = phoneNumber =>
+      Promise.reject(new AppError('DIALER_UNAVAILABLE', 'no dialer', {phoneNumber}));
+
+    await view.pressButton('Try calling 112');
+
+    expect(view.getByText(/Dial 112 on another phone/)).toBeOnTheScreen();
+  });
+});
+
+describe('the position', () => {
+  test('is shown with its accuracy and age', async () => {
+    const {view} = await startOwnSos({position: HUT_POSITION});
+
+    expect(view.getByText(HUT_COORDINATES)).toBeOnTheScreen();
+    expect(view.getByText('Your position, within 6 m · just now')).toBeOnTheScreen();
+  });
+
+  test('is not waited for when there is no fix yet', async () => {
+    const {view} = await startOwnSos();
+
+    expect(view.getByText('Sending, attempt 1')).toBeOnTheScreen();
+    expect(view.getByText('No position yet')).toBeOnTheScreen();
+  });
+
+  test('is marked as unsent until an attempt has carried it', async () => {
+    const {view, ana} = await startOwnSos();
+
+    await view.runAction(() => ana.services.location.setPosition(HUT_POSITION));
+    expect(view.getByText(/It has not been sent yet/)).toBeOnTheScreen();
+    await view.advanceTime(SOS_REPEAT_INTERVAL_MS);
+
+    expect(view.getByText('Your position, within 6 m · just now')).toBeOnTheScreen();
+  });
+
+  test('is flagged as missing when location is denied', async () => {
+    const {view} = await startOwnSos({position: HUT_POSITION, locationPermission: 'denied'});
+
+    expect(view.getByText('Sending, attempt 1')).toBeOnTheScreen();
+    expect(view.getByText('SOS without a position')).toBeOnTheScreen();
+  });
+
+  test('can be allowed from the SOS screen', async () => {
+    const {view, ana} = await startOwnSos({position: HUT_POSITION, locationPermission: 'denied'});
+    ana.services.permissions.setStatus('location', 'granted');
+
+    await view.pressButton(/Allow location/);
+
+    expect(view.getByText(HUT_COORDINATES)).toBeOnTheScreen();
+  });
+
+  test.each([
+    {os: 'ios', locationPermission: 'denied', warningCount: 1},
+    {os: 'ios', locationPermission: 'granted', warningCount: 0},
+    {os: 'android', locationPermission: 'denied', warningCount: 0},
+  ])(
+    'being $locationPermission on $os gives $warningCount warning of slower repeats',
+    async ({os, locationPermission, warningCount}) => {
+      const {view} = await renderSosPack({locationPermission});
+      const platform = jest.replaceProperty(Platform, 'OS', os);
+
+      await holdSosButton(view).finally(platform.restore);
+
+      expect(view.queryAllByText(/about every 60 seconds/)).toHaveLength(warningCount);
+    },
+  );
+});
+
+describe('with a radio problem', () => {
+  test('says that nothing was sent while the radio is off', async () => {
+    const {view} = await startSosWithRadioOff();
+
+    await view.advanceTime(2 * SOS_REPEAT_INTERVAL_MS);
+
+    expect(view.getByText('Not sent yet')).toBeOnTheScreen();
+    expect(view.getByText('Radio not connected')).toBeOnTheScreen();
+  });
+
+  test('counts the first attempt once the radio is back', async () => {
+    const {view, ana} = await startSosWithRadioOff();
+
+    await runAndDeliver(view, () => ana.radio.setPower(true));
+
+    expect(view.getByText('Sending, attempt 1')).toBeOnTheScreen();
+  });
+
+  test('stops claiming to send when the radio disconnects', async () => {
+    const {view, ana} = await startOwnSos();
+
+    await view.runAction(() => ana.radio.setPower(false));
+
+    expect(view.getByText('Sending is interrupted')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['RADIO_DUTY_CYCLE', 'The radio refuses to send'],
+    ['RADIO_QUEUE_FULL', 'Waiting for the radio'],
+    ['RADIO_WRITE_FAILED', 'Radio not connected'],
+  ])('explains the refusal %s', async (errorCode, explanation) => {
+    const {view, ana} = await renderSosPack();
+    ana.services.radioLink.refuseWrites(errorCode);
+
+    await holdSosButton(view);
+    await view.advanceTime(3 * SECOND_MS);
+
+    expect(view.getByText('Not sent yet')).toBeOnTheScreen();
+    expect(view.getByText(explanation)).toBeOnTheScreen();
+  });
+});
+
+describe('cancelling', () => {
+  test('needs a confirmation', async () => {
+    const {view} = await startOwnSos();
+
+    await view.pressButton('Cancel SOS');
+    await view.pressButton('Keep SOS on');
+    await view.advanceTime(SOS_REPEAT_INTERVAL_MS);
+
+    expect(view.getByText('Sending, attempt 2')).toBeOnTheScreen();
+  });
+
+  test('says when the all-clear was sent', async () => {
+    const {view} = await startOwnSos();
+
+    await cancelSos(view);
+
+    expect(view.getByText('SOS cancelled')).toBeOnTheScreen();
+    expect(view.getByText('The all-clear was sent')).toBeOnTheScreen();
+  });
+
+  test('says that the pack has not been told while the radio is off', async () => {
+    const {view, ana} = await startOwnSos();
+    await view.runAction(() => ana.radio.setPower(false));
+
+    await cancelSos(view);
+
+    expect(view.getByText('Your pack has not been told yet')).toBeOnTheScreen();
+  });
+
+  test('says that nobody was alerted if no attempt was sent', async () => {
+    const {view} = await startSosWithRadioOff();
+
+    await cancelSos(view);
+
+    expect(view.getByText('Nobody was alerted')).toBeOnTheScreen();
+  });
+});
