@@ -1,3 +1,2 @@
-const FakeMapView = () => null;
-
-export default FakeMapView;
+/** The stand-in for Mapbox's view is the terrain drawing that the demo uses. */
+export {default} from '../../src/views/map/DrawnTerrainView';

@@ -10,7 +10,7 @@ import {
 import {MapErrorCode} from './mapProvider';
 
 export const defineCountryRegion = countryCode => ({
-  id: `country-${countryCode}`,
+  id: countryCode,
   countryCode,
   ...countryBounds[countryCode],
   maxZoom: COUNTRY_MAX_ZOOM,

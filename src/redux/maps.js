@@ -29,8 +29,7 @@ export const selectNewestReadyRegion = state => selectRegions(state).findLast(is
 export const selectReadyRegionIn = (state, bounds) =>
   selectRegions(state).find(region => isReady(region) && doBoundsIntersect(region, bounds)) ?? null;
 
-export const selectCanMountMapView = state =>
-  state.maps.isProviderStarted && selectActiveRegionId(state) === null;
+export const selectIsProviderStarted = state => state.maps.isProviderStarted;
 
 export const downloadCountry = createThunk(({maps}, countryCode) =>
   maps.downloadCountry(countryCode),

@@ -1,15 +1,22 @@
 import {MINUTE_MS, SECOND_MS} from '../timeUnits';
+import {showFailure} from './app';
 import {createThunk} from './createThunk';
 import {selectOwnFix, trackLocation} from './location';
 import {selectIsGranted} from './permissions';
 import {sendMessage} from './threads';
 
 const MAX_CURRENT_FIX_AGE_MS = MINUTE_MS;
+// Longer than the longest live sharing interval.
+const STALE_FIX_AGE_MS = 20 * MINUTE_MS;
 const RALLY_POINT_FIX_TIMEOUT_MS = 15 * SECOND_MS;
+const LOCATION_POLL_INTERVAL_MS = 5 * SECOND_MS;
 
 /** Only a current fix may be sent as the place where the user is now. */
 export const isFixCurrent = (fix, now) =>
   fix !== null && now - fix.fixedAt < MAX_CURRENT_FIX_AGE_MS;
+
+/** A stale fix is shown muted. One of unknown age counts as stale. */
+export const isFixStale = ({fixedAt}, now) => fixedAt === null || now - fixedAt >= STALE_FIX_AGE_MS;
 
 /** Returns this phone's fix if it is current, and otherwise null. */
 export const getCurrentFix = createThunk(({clock, getState}) => {
@@ -66,8 +73,16 @@ export const setLiveSharing = createThunk(({messaging}, request) =>
   messaging.setLiveSharing(request),
 );
 
-/** Resolves with false if location is switched off for the whole phone. */
-export const checkLocationEnabled = createThunk(({location}) => location.isLocationEnabled());
+/** Reports whether the phone's location is switched on, until the returned function is called. */
+export const watchLocationEnabled = createThunk(({location, clock, dispatch}, onStatus) => {
+  let timerId;
+  const pollStatus = () => {
+    timerId = clock.setTimeout(pollStatus, LOCATION_POLL_INTERVAL_MS);
+    location.isLocationEnabled().then(onStatus, error => dispatch(showFailure(error)));
+  };
+  pollStatus();
+  return () => clock.clearTimeout(timerId);
+});
 
 /** Reports the phone's heading in degrees until the returned function is called. */
 export const watchHeading = createThunk(({location}, onHeading) =>

@@ -25,6 +25,17 @@ export const doBoundsIntersect = (firstBounds, secondBounds) =>
     ),
   );
 
+export const containsBounds = (outerBounds, innerBounds) =>
+  splitAtAntimeridian(innerBounds).every(inner =>
+    splitAtAntimeridian(outerBounds).some(
+      outer =>
+        outer.west <= inner.west &&
+        inner.east <= outer.east &&
+        outer.south <= inner.south &&
+        inner.north <= outer.north,
+    ),
+  );
+
 /** Returns what `viewport` shows, enlarged so that each side is at least `minSideM` long. */
 export const getVisibleBounds = (viewport, minSideM = 0) => {
   const minSidePx = minSideM / getMetersPerPixel(viewport);

@@ -1,5 +1,58 @@
-import AppText from '../../components/AppText';
+import {useIsFocused} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
 
-const CompassScreen = () => <AppText>CompassScreen</AppText>;
+import {palette} from '../../assets/palette';
+import AppText from '../../components/AppText';
+import Header from '../../components/Header';
+import Screen from '../../components/Screen';
+import Section from '../../components/Section';
+import StatusMessage from '../../components/StatusMessage';
+import Compass from './compass/Compass';
+import {findOwnMarker} from './markers/markers';
+import MarkerSummary from './markers/MarkerSummary';
+import OwnFixNote from './markers/OwnFixNote';
+import {useMarkers} from './markers/useMarkers';
+import LocationBanner from './sharing/LocationBanner';
+import {useLocationStatus} from './sharing/useLocationStatus';
+
+/** Follows the marker `markerId` as it moves. `focus` is the Map tab's parameter. */
+const CompassScreen = ({route}) => {
+  const {t} = useTranslation();
+  const {markerId, focus} = route.params;
+  const locationStatus = useLocationStatus(useIsFocused());
+  const markers = useMarkers(focus);
+  const target = markers.find(marker => marker.id === markerId);
+  const ownMarker = findOwnMarker(markers);
+  const header = <Header title={t('map.compass.title')} />;
+
+  if (!target) {
+    return (
+      <Screen header={header}>
+        <StatusMessage
+          icon="map-marker-off"
+          title={t('map.compass.goneTitle')}
+          message={t('map.compass.goneMessage')}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header}>
+      <Section isPadded>
+        <MarkerSummary marker={target} />
+        <OwnFixNote ownMarker={ownMarker} />
+      </Section>
+      <Compass ownFix={ownMarker} target={target} />
+      {locationStatus === 'ready' ? (
+        <AppText variant="caption" color={palette.textSecondary} isCentered>
+          {t('map.compass.hint')}
+        </AppText>
+      ) : (
+        <LocationBanner status={locationStatus} />
+      )}
+    </Screen>
+  );
+};
 
 export default CompassScreen;

@@ -1,5 +1,66 @@
-import AppText from '../../components/AppText';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-const CountrySearchScreen = () => <AppText>CountrySearchScreen</AppText>;
+import Header from '../../components/Header';
+import StatusMessage from '../../components/StatusMessage';
+import {createCountrySearch} from '../../locales/countryNames';
+import countryBounds from '../../maps/geometry/countryBounds.json';
+import {downloadCountry} from '../../redux/maps';
+import CountryRow from './offline/CountryRow';
+import SearchField from './offline/SearchField';
+import {useRegionDownload} from './offline/useRegionDownload';
+
+const CountrySearchScreen = ({navigation}) => {
+  const {t, i18n} = useTranslation();
+  const {bottom} = useSafeAreaInsets();
+  const {startDownload, limitDialog} = useRegionDownload();
+  const [query, setQuery] = useState('');
+  const searchCountries = useMemo(
+    () => createCountrySearch(Object.keys(countryBounds), i18n.language),
+    [i18n.language],
+  );
+
+  // A second press must not close a second screen.
+  const closeScreen = () => navigation.isFocused() && navigation.goBack();
+
+  const renderCountry = ({item: {countryCode, name}}) => (
+    <CountryRow
+      countryCode={countryCode}
+      name={name}
+      onPress={() => startDownload(downloadCountry(countryCode), closeScreen)}
+    />
+  );
+
+  return (
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.screen}>
+      <Header title={t('offlineMaps.addCountry')} />
+      <SearchField label={t('offlineMaps.search.label')} value={query} onChangeText={setQuery} />
+      <FlatList
+        data={searchCountries(query)}
+        keyExtractor={country => country.countryCode}
+        renderItem={renderCountry}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={[styles.list, {paddingBottom: bottom}]}
+        ListEmptyComponent={
+          <StatusMessage
+            icon="map-search-outline"
+            title={t('offlineMaps.search.noMatchTitle')}
+            message={t('offlineMaps.search.noMatchMessage')}
+          />
+        }
+      />
+      {limitDialog}
+    </KeyboardAvoidingView>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+  list: {flexGrow: 1},
+});
 
 export default CountrySearchScreen;

@@ -1,5 +1,62 @@
-import AppText from '../../components/AppText';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
-const PositionContent = () => <AppText>PositionContent</AppText>;
+import {palette} from '../../assets/palette';
+import AppText from '../../components/AppText';
+import Icon from '../../components/Icon';
+import IconTile from '../../components/IconTile';
+import Touchable from '../../components/Touchable';
+import {useFormatters} from '../../components/useFormatters';
+import {formatDecimalDegrees} from '../../maps/geometry/geodesy';
+import {openHomeTab, Route} from '../../navigation/routes';
+
+const getFocus = ({content, senderNodeId: nodeId, sentAt}) => {
+  const {fix, name, latitude, longitude} = content;
+  return fix ? {nodeId, ...fix} : {nodeId, name, latitude, longitude, fixedAt: sentAt};
+};
+
+/** The chat bubble's content for a position or a rally point. A press shows it on the map. */
+const PositionContent = ({message, onLongPress}) => {
+  const {t} = useTranslation();
+  const {formatDistance} = useFormatters();
+  const navigation = useNavigation();
+  const focus = getFocus(message);
+  const isRallyPoint = message.content.type === 'rallyPoint';
+  const secondaryColor = message.isOwn ? palette.onOutgoingBubble : palette.textSecondary;
+
+  return (
+    <Touchable
+      accessibilityHint={t('map.showOnMap')}
+      style={styles.content}
+      onPress={() => openHomeTab(navigation, Route.MAP_TAB, {focus: getFocus(message)})}
+      onLongPress={onLongPress}>
+      <View style={styles.line}>
+        <IconTile
+          icon={isRallyPoint ? 'flag-variant' : 'map-marker-radius'}
+          color={isRallyPoint ? palette.warning : palette.primaryText}
+        />
+        <View style={styles.texts}>
+          <AppText variant="heading">{isRallyPoint ? focus.name : t('content.position')}</AppText>
+          <AppText variant="caption" color={secondaryColor}>
+            {isRallyPoint
+              ? t('stickers.rallyPoint')
+              : t('map.marker.accuracy', {distance: formatDistance(focus.accuracyM)})}
+          </AppText>
+        </View>
+        <Icon name="chevron-right" size={20} color={secondaryColor} />
+      </View>
+      <AppText variant="caption" color={secondaryColor}>
+        {formatDecimalDegrees(focus)}
+      </AppText>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {maxWidth: 240, gap: 6},
+  line: {flexDirection: 'row', alignItems: 'center', gap: 10},
+  texts: {flexGrow: 1, flexShrink: 1},
+});
 
 export default PositionContent;

@@ -1,0 +1,107 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Directions, Gesture, GestureDetector} from 'react-native-gesture-handler';
+import {useDispatch} from 'react-redux';
+
+import {palette} from '../../assets/palette';
+import {radius} from '../../assets/theme';
+import Button from '../../components/Button';
+import IconButton from '../../components/IconButton';
+import IconTile from '../../components/IconTile';
+import Touchable from '../../components/Touchable';
+import {showNotice} from '../../redux/app';
+import MarkerSummary from './markers/MarkerSummary';
+import SummaryRow, {SUMMARY_ICON_SIZE} from './markers/SummaryRow';
+import LocationBanner from './sharing/LocationBanner';
+import {canLocate} from './sharing/useLocationStatus';
+import {useSharePosition} from './useSharePosition';
+
+/** The panel below the map: the selected `marker`, if any, and the main action. */
+const MapPanel = ({thread, marker, ownMarker, locationStatus, onOpenMarker, onOpenActions}) => {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const {sharePosition, sharingDialogs} = useSharePosition(thread, {
+    onQueued: () => dispatch(showNotice({key: 'map.positionQueued'})),
+  });
+  const swipeUp = Gesture.Fling()
+    .runOnJS(true)
+    .direction(Directions.UP)
+    .onStart(() => (marker ? onOpenMarker(marker) : onOpenActions()));
+
+  const renderStatus = () => {
+    if (!canLocate(locationStatus)) {
+      return <LocationBanner status={locationStatus} />;
+    }
+    if (!marker) {
+      const leading = (
+        <IconTile
+          icon="map-marker-question-outline"
+          color={palette.textSecondary}
+          size={SUMMARY_ICON_SIZE}
+        />
+      );
+      return (
+        <SummaryRow
+          leading={leading}
+          title={t('map.empty.title')}
+          caption={t('map.empty.message')}
+        />
+      );
+    }
+    return (
+      <Touchable accessibilityHint={t('map.marker.openHint')} onPress={() => onOpenMarker(marker)}>
+        <MarkerSummary marker={marker} ownMarker={ownMarker} />
+      </Touchable>
+    );
+  };
+
+  return (
+    <GestureDetector gesture={swipeUp}>
+      <View collapsable={false} style={styles.panel}>
+        <View style={styles.handle} />
+        {renderStatus()}
+        <View style={styles.buttons}>
+          <Button
+            icon="map-marker-radius"
+            label={t('map.sharePosition')}
+            disabled={!canLocate(locationStatus)}
+            style={styles.shareButton}
+            onPress={sharePosition}
+          />
+          <IconButton
+            icon="dots-horizontal"
+            label={t('map.controls.more')}
+            backgroundColor={palette.surfaceVariant}
+            style={styles.moreButton}
+            onPress={onOpenActions}
+          />
+        </View>
+        {sharingDialogs}
+      </View>
+    </GestureDetector>
+  );
+};
+
+const styles = StyleSheet.create({
+  panel: {
+    marginTop: -radius.sheet,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    gap: 10,
+    backgroundColor: palette.surface,
+  },
+  handle: {
+    width: 36,
+    height: 4,
+    borderRadius: 2,
+    alignSelf: 'center',
+    backgroundColor: palette.outline,
+  },
+  buttons: {flexDirection: 'row', gap: 8},
+  shareButton: {flex: 1},
+  moreButton: {width: 56, height: 'auto', borderRadius: radius.button},
+});
+
+export default MapPanel;

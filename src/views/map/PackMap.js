@@ -1,0 +1,65 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+
+import {radius} from '../../assets/theme';
+import {getVisibleBounds} from '../../maps/geometry/bounds';
+import {Route} from '../../navigation/routes';
+import MapControls from './overlays/MapControls';
+import MapStatus from './overlays/MapStatus';
+
+// A closer view still downloads enough for a day's walk.
+const MIN_AREA_SIDE_M = 10_000;
+// The map continues behind the rounded corners of the panel below it.
+const BOTTOM_INSET = radius.sheet;
+
+/** The map and what floats above it. `camera` and `baseMap` are the results of their hooks. */
+const PackMap = ({camera, baseMap, pins, ownFix, isWaitingForFix, isPlaceKnown, onLongPress}) => {
+  const navigation = useNavigation();
+  const {viewport} = camera;
+  const {MapView, problem} = baseMap;
+
+  const openOfflineMaps = () => {
+    const areaBounds = isPlaceKnown ? getVisibleBounds(viewport, MIN_AREA_SIDE_M) : null;
+    navigation.navigate(Route.OFFLINE_MAPS, {areaBounds});
+  };
+
+  return (
+    <View style={styles.map} onLayout={camera.handleLayout}>
+      <MapView
+        viewport={viewport}
+        pins={pins}
+        ownFix={ownFix}
+        bottomInset={BOTTOM_INSET}
+        onCameraChange={camera.setCamera}
+        onLongPress={onLongPress}
+        onLoadFailure={baseMap.reportLoadFailure}
+      />
+      <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+        <MapStatus
+          camera={viewport}
+          isWaitingForFix={isWaitingForFix}
+          baseMapProblem={problem}
+          onProblemPress={problem === 'broken' ? baseMap.repairMap : openOfflineMaps}
+        />
+        <MapControls
+          camera={camera}
+          hasOwnFix={ownFix !== null}
+          onOpenOfflineMaps={openOfflineMaps}
+        />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  map: {flex: 1, overflow: 'hidden'},
+  overlay: {
+    bottom: BOTTOM_INSET,
+    padding: 12,
+    flexDirection: 'row',
+    gap: 8,
+    pointerEvents: 'box-none',
+  },
+});
+
+export default PackMap;

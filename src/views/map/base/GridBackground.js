@@ -1,0 +1,27 @@
+import {StyleSheet, View} from 'react-native';
+
+import {applyOpacity, palette} from '../../../assets/palette';
+import {listGridLines} from '../../../maps/geometry/scale';
+
+const GridBackground = ({viewport}) => {
+  const {columns, rows} = listGridLines(viewport);
+  return (
+    <View style={styles.ground}>
+      {columns.map((left, index) => (
+        <View key={index} style={[styles.line, styles.column, {left}]} />
+      ))}
+      {rows.map((top, index) => (
+        <View key={index} style={[styles.line, styles.row, {top}]} />
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  ground: {flex: 1, backgroundColor: palette.outline},
+  line: {position: 'absolute', backgroundColor: applyOpacity(palette.textSecondary, 0.16)},
+  column: {top: 0, bottom: 0, width: 1},
+  row: {left: 0, right: 0, height: 1},
+});
+
+export default GridBackground;

@@ -1,0 +1,9 @@
+import GridBackground from './GridBackground';
+import PannableMap from './PannableMap';
+
+/** The MapView for places without a downloaded map. */
+const GridMapView = props => (
+  <PannableMap {...props} Background={GridBackground} testID="map-grid" />
+);
+
+export default GridMapView;

@@ -1,0 +1,104 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {palette} from '../../../assets/palette';
+import AppText from '../../../components/AppText';
+import {useFormatters} from '../../../components/useFormatters';
+import {getCourse, getTurnDegrees} from '../../../maps/geometry/geodesy';
+import {selectIsGranted} from '../../../redux/permissions';
+import {watchHeading} from '../../../redux/positions';
+import CompassDial from './CompassDial';
+
+const MAX_AHEAD_DEGREES = 15;
+const MIN_BEHIND_DEGREES = 150;
+
+const getTurnName = turnDegrees => {
+  if (Math.abs(turnDegrees) <= MAX_AHEAD_DEGREES) {
+    return 'ahead';
+  }
+  if (Math.abs(turnDegrees) >= MIN_BEHIND_DEGREES) {
+    return 'behind';
+  }
+  return turnDegrees > 0 ? 'right' : 'left';
+};
+
+/** Returns null until the phone has reported a heading. One without a sensor never does. */
+const useHeadingDegrees = () => {
+  const dispatch = useDispatch();
+  const isFocused = useIsFocused();
+  const canWatch = useSelector(
+    state => state.app.isForeground && selectIsGranted(state, 'location'),
+  );
+  const [headingDegrees, setHeadingDegrees] = useState(null);
+  const isWatching = isFocused && canWatch;
+  useEffect(
+    () => (isWatching ? dispatch(watchHeading(setHeadingDegrees)) : undefined),
+    [dispatch, isWatching],
+  );
+  return headingDegrees;
+};
+
+/** Points from `ownFix`, which may be null, to `target`. */
+const Compass = ({ownFix, target}) => {
+  const {t} = useTranslation();
+  const {formatDistance, formatBearing} = useFormatters();
+  const headingDegrees = useHeadingDegrees();
+  const course = ownFix && getCourse(ownFix, target);
+  // Within the error of the two fixes, the bearing is noise.
+  const hasBearing = course && course.distanceM > ownFix.accuracyM + (target.accuracyM ?? 0);
+
+  const renderCourse = () => {
+    const turnName = hasBearing
+      ? getTurnName(getTurnDegrees(headingDegrees, course.bearingDegrees))
+      : 'near';
+    return (
+      <>
+        <View style={styles.texts}>
+          <AppText variant="display" style={styles.distance}>
+            {formatDistance(course.distanceM)}
+          </AppText>
+          {hasBearing && (
+            <AppText color={palette.textSecondary} isCentered>
+              {formatBearing(course.bearingDegrees)}
+            </AppText>
+          )}
+        </View>
+        {hasBearing && headingDegrees === null ? (
+          <AppText color={palette.warning} isCentered>
+            {t('map.compass.noHeading')}
+          </AppText>
+        ) : (
+          <AppText
+            variant="heading"
+            color={turnName === 'ahead' ? palette.success : palette.primaryText}
+            isCentered
+            aria-live="polite">
+            {t(`map.compass.${turnName}`)}
+          </AppText>
+        )}
+      </>
+    );
+  };
+
+  return (
+    <View style={styles.compass}>
+      <CompassDial
+        headingDegrees={headingDegrees ?? 0}
+        bearingDegrees={hasBearing ? course.bearingDegrees : null}
+        centerIcon={course ? 'map-marker-radius' : 'crosshairs-question'}
+      />
+      {course && renderCourse()}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  compass: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 16},
+  texts: {alignItems: 'center'},
+  distance: {fontSize: 44, lineHeight: 52},
+});
+
+export default Compass;

@@ -1,0 +1,34 @@
+import {Pressable, StyleSheet, View} from 'react-native';
+
+import {applyOpacity, palette} from '../../../assets/palette';
+import {TOUCH_TARGET_SIZE} from '../../../assets/theme';
+import {useMarkerStyle} from './useMarkerStyle';
+
+/** The exact place of a marker. Screen readers and keyboards reach the marker by its label. */
+const MarkerDot = ({marker, onPress}) => {
+  const {color} = useMarkerStyle(marker);
+  const isSos = marker.kind === 'sos';
+  return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      style={[styles.target, isSos && styles.sosHalo]}
+      onPress={onPress}>
+      <View style={[styles.dot, {backgroundColor: color}, isSos && styles.sosDot]} />
+    </Pressable>
+  );
+};
+
+const styles = StyleSheet.create({
+  target: {
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  sosHalo: {borderRadius: TOUCH_TARGET_SIZE / 2, backgroundColor: applyOpacity(palette.sos, 0.28)},
+  dot: {width: 16, height: 16, borderRadius: 10, borderWidth: 3, borderColor: palette.surface},
+  sosDot: {width: 20, height: 20, borderColor: palette.white, backgroundColor: palette.sos},
+});
+
+export default MarkerDot;

@@ -1,0 +1,59 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {palette} from '../../../assets/palette';
+import {radius} from '../../../assets/theme';
+import Icon from '../../../components/Icon';
+import ListRow from '../../../components/ListRow';
+import {useCommand} from '../../../components/useCommand';
+import {useFormatters} from '../../../components/useFormatters';
+import {useNow} from '../../../components/useNow';
+import {formatDecimalDegrees, formatUtm} from '../../../maps/geometry/geodesy';
+import {copyText} from '../../../redux/app';
+import {selectMember} from '../../../redux/packs';
+
+/** A marker's coordinates, which a press copies, and when its member was last heard. */
+const MarkerFacts = ({marker}) => {
+  const {t} = useTranslation();
+  const {formatAge} = useFormatters();
+  const {runCommand} = useCommand();
+  const now = useNow();
+  const isOtherMember = !marker.isOwn && marker.kind !== 'rallyPoint';
+  const lastHeardAt = useSelector(
+    state => selectMember(state, marker.packId, marker.nodeId)?.lastHeardAt ?? null,
+  );
+
+  const renderCoordinates = (text, formatName) =>
+    text && (
+      <ListRow
+        title={text}
+        subtitle={formatName}
+        trailing={<Icon name="content-copy" size={20} color={palette.primaryText} />}
+        accessibilityHint={t('map.marker.copyHint')}
+        style={styles.row}
+        onPress={() => runCommand(copyText(text))}
+      />
+    );
+
+  return (
+    <View style={styles.card}>
+      {renderCoordinates(formatDecimalDegrees(marker), t('map.marker.decimalDegrees'))}
+      {renderCoordinates(formatUtm(marker), t('map.marker.utm'))}
+      {isOtherMember && lastHeardAt !== null && (
+        <ListRow
+          title={formatAge(now - lastHeardAt)}
+          subtitle={t('map.marker.lastHeard')}
+          style={styles.row}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {paddingVertical: 4, borderRadius: radius.card, backgroundColor: palette.surfaceVariant},
+  row: {minHeight: 56, paddingVertical: 8},
+});
+
+export default MarkerFacts;

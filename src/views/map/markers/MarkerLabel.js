@@ -1,0 +1,57 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {palette} from '../../../assets/palette';
+import {TOUCH_TARGET_SIZE} from '../../../assets/theme';
+import AppText from '../../../components/AppText';
+import Touchable from '../../../components/Touchable';
+import {LABEL_OFFSET_PX, MAX_LABEL_ROW_COUNT} from '../../../maps/geometry/labelLayout';
+import {floatingStyle, MAX_MAP_FONT_SCALE} from '../overlays/floatingStyle';
+import MarkerLabelRow from './MarkerLabelRow';
+
+/** Names one marker, or several that are close together, on the `side` above or below the dot. */
+const MarkerLabel = ({markers, side, isSelected, onPress}) => {
+  const {t} = useTranslation();
+  const rowCount = markers.length > MAX_LABEL_ROW_COUNT ? MAX_LABEL_ROW_COUNT - 1 : markers.length;
+  const hiddenCount = markers.length - rowCount;
+  const isSos = markers.every(marker => marker.kind === 'sos');
+  return (
+    <Touchable
+      accessibilityHint={t('map.marker.openHint')}
+      style={[styles.target, styles[side]]}
+      onPress={onPress}>
+      <View style={[styles.label, isSos && styles.sos, isSelected && !isSos && styles.selected]}>
+        {markers.slice(0, rowCount).map(marker => (
+          <MarkerLabelRow key={marker.id} marker={marker} />
+        ))}
+        {hiddenCount > 0 && (
+          <AppText
+            variant="caption"
+            color={palette.textSecondary}
+            maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}
+            style={styles.more}>
+            {t('map.marker.moreCount', {count: hiddenCount})}
+          </AppText>
+        )}
+      </View>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  target: {minHeight: TOUCH_TARGET_SIZE},
+  above: {paddingBottom: LABEL_OFFSET_PX, justifyContent: 'flex-end'},
+  below: {paddingTop: LABEL_OFFSET_PX},
+  label: {
+    ...floatingStyle,
+    padding: 1,
+    borderRadius: 16,
+    borderWidth: 2,
+    borderColor: palette.surface,
+  },
+  sos: {backgroundColor: palette.sos, borderColor: palette.sos},
+  selected: {borderColor: palette.primary},
+  more: {paddingHorizontal: 8, paddingVertical: 2},
+});
+
+export default MarkerLabel;

@@ -1,0 +1,33 @@
+import {StyleSheet, View} from 'react-native';
+
+import {palette} from '../../../assets/palette';
+import AppText from '../../../components/AppText';
+import {MAX_MAP_FONT_SCALE} from '../overlays/floatingStyle';
+
+export const SUMMARY_ICON_SIZE = 44;
+
+/** Like ListRow, but without padding and with a limited height, because it stands below the map. */
+const SummaryRow = ({leading, title, caption, isWarning, children}) => (
+  <View style={styles.row}>
+    {leading}
+    <View style={styles.texts}>
+      <AppText variant="bodyBold" numberOfLines={1} maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}>
+        {title}
+      </AppText>
+      <AppText
+        variant="caption"
+        color={isWarning ? palette.warning : palette.textSecondary}
+        maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}>
+        {caption}
+      </AppText>
+    </View>
+    {children}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  row: {minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 12},
+  texts: {flex: 1},
+});
+
+export default SummaryRow;

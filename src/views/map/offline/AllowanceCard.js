@@ -1,0 +1,36 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {palette} from '../../../assets/palette';
+import AppText from '../../../components/AppText';
+import ProgressBar from '../../../components/ProgressBar';
+import Section from '../../../components/Section';
+import {countTilePacks, MAX_TILE_PACK_COUNT} from '../../../maps/geometry/tilePacks';
+
+/** How much of the provider's tile-pack limit `regions` use. */
+const AllowanceCard = ({regions}) => {
+  const {t} = useTranslation();
+  const fraction = countTilePacks(regions) / MAX_TILE_PACK_COUNT;
+  const label = t('offlineMaps.allowance');
+  return (
+    <Section isPadded>
+      <View style={styles.line}>
+        <AppText style={styles.label}>{label}</AppText>
+        <AppText variant="bodyBold">
+          {t('units.percent', {value: Math.ceil(100 * fraction)})}
+        </AppText>
+      </View>
+      <ProgressBar fraction={fraction} label={label} color={palette.secondary} />
+      <AppText variant="caption" color={palette.textSecondary}>
+        {t('offlineMaps.areaHint')}
+      </AppText>
+    </Section>
+  );
+};
+
+const styles = StyleSheet.create({
+  line: {flexDirection: 'row', gap: 12},
+  label: {flex: 1},
+});
+
+export default AllowanceCard;

@@ -1,0 +1,54 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {palette} from '../../../assets/palette';
+import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
+import ListRow from '../../../components/ListRow';
+import {selectRegions} from '../../../redux/maps';
+
+const CountryRow = ({countryCode, name, ...rowProps}) => {
+  const {t} = useTranslation();
+  const isAdded = useSelector(state =>
+    selectRegions(state).some(
+      region => region.countryCode === countryCode && region.state !== 'failed',
+    ),
+  );
+  const codeTile = (
+    <View aria-hidden style={styles.codeTile}>
+      <AppText variant="captionBold" color={palette.textSecondary} allowFontScaling={false}>
+        {countryCode}
+      </AppText>
+    </View>
+  );
+  return (
+    <ListRow
+      leading={codeTile}
+      title={name}
+      subtitle={isAdded && t('offlineMaps.search.added')}
+      trailing={
+        <Icon
+          name={isAdded ? 'check' : 'download'}
+          color={isAdded ? palette.success : palette.primaryText}
+        />
+      }
+      style={styles.row}
+      {...rowProps}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {minHeight: 56, paddingVertical: 8, paddingRight: 28},
+  codeTile: {
+    width: 40,
+    height: 40,
+    borderRadius: 12,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: palette.surface,
+  },
+});
+
+export default CountryRow;

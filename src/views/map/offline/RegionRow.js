@@ -1,0 +1,87 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {palette} from '../../../assets/palette';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import ConfirmDialog from '../../../components/ConfirmDialog';
+import IconButton from '../../../components/IconButton';
+import IconTile from '../../../components/IconTile';
+import ListRow from '../../../components/ListRow';
+import ProgressBar from '../../../components/ProgressBar';
+import {useCommand} from '../../../components/useCommand';
+import {getCountryName} from '../../../locales/countryNames';
+import {deleteRegion, retryRegion} from '../../../redux/maps';
+import {useRegionStatus} from './useRegionStatus';
+
+/** With `onShow`, pressing a ready region shows it on the map. */
+const RegionRow = ({region, onShow}) => {
+  const {t, i18n} = useTranslation();
+  const {runCommand, isPending} = useCommand();
+  const {status, text, icon, color} = useRegionStatus(region);
+  const [isConfirmingDeletion, setConfirmingDeletion] = useState(false);
+  const name = region.countryCode ? getCountryName(region.countryCode, i18n.language) : region.name;
+  const canShow = onShow && status === 'ready';
+
+  return (
+    <View>
+      <View style={styles.line}>
+        <ListRow
+          leading={<IconTile icon={icon} color={color} size={40} />}
+          title={name}
+          subtitle={text}
+          subtitleColor={status === 'failed' ? color : undefined}
+          style={styles.summary}
+          {...(canShow && {accessibilityHint: t('map.showOnMap'), onPress: () => onShow(region)})}
+        />
+        <IconButton
+          icon="trash-can-outline"
+          label={t('offlineMaps.deleteLabel', {name})}
+          color={palette.textSecondary}
+          onPress={() => setConfirmingDeletion(true)}
+        />
+      </View>
+      {status === 'downloading' && (
+        <View style={styles.details}>
+          <ProgressBar fraction={region.progressPct / 100} label={name} />
+          <AppText variant="caption" color={palette.textSecondary}>
+            {t('offlineMaps.keepOpen')}
+          </AppText>
+        </View>
+      )}
+      {status === 'failed' && (
+        <View style={styles.details}>
+          <AppText color={palette.textSecondary}>{t(`errors.${region.failureCode}`)}</AppText>
+          <Button
+            variant="secondary"
+            icon="refresh"
+            label={t('common.tryAgain')}
+            accessibilityHint={name}
+            onPress={() => runCommand(retryRegion(region.id))}
+          />
+        </View>
+      )}
+      {isConfirmingDeletion && (
+        <ConfirmDialog
+          isDestructive
+          icon="trash-can-outline"
+          title={t('offlineMaps.deleteTitle', {name})}
+          message={t('offlineMaps.deleteMessage')}
+          confirmLabel={t('common.delete')}
+          isPending={isPending}
+          onConfirm={() => runCommand(deleteRegion(region.id))}
+          onCancel={() => setConfirmingDeletion(false)}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  line: {paddingRight: 8, flexDirection: 'row', alignItems: 'center'},
+  summary: {flex: 1, minHeight: 72, paddingRight: 0},
+  details: {paddingHorizontal: 16, paddingBottom: 16, gap: 10},
+});
+
+export default RegionRow;

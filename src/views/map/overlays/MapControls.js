@@ -1,0 +1,65 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {TOUCH_TARGET_SIZE} from '../../../assets/theme';
+import IconButton from '../../../components/IconButton';
+import {MAX_ZOOM, MIN_ZOOM, zoomCamera} from '../../../maps/geometry/viewport';
+import {floatingStyle} from './floatingStyle';
+
+// A lower map has no room for four buttons above each other.
+const MIN_COLUMN_HEIGHT = 260;
+
+/** The map's right column. `camera` is the result of useMapCamera. */
+const MapControls = ({camera, hasOwnFix, onOpenOfflineMaps}) => {
+  const {t} = useTranslation();
+  const {viewport} = camera;
+  const direction = viewport.height < MIN_COLUMN_HEIGHT && styles.row;
+  const offersOwnPosition = hasOwnFix && !camera.isFollowingOwnFix;
+
+  return (
+    <View style={styles.column}>
+      <View style={[styles.group, direction]}>
+        <IconButton
+          icon="download"
+          label={t('offlineMaps.title')}
+          style={floatingStyle}
+          onPress={onOpenOfflineMaps}
+        />
+        <IconButton
+          icon={offersOwnPosition ? 'crosshairs-gps' : 'fit-to-screen-outline'}
+          label={t(offersOwnPosition ? 'map.controls.showOwnPosition' : 'map.controls.showPack')}
+          style={floatingStyle}
+          onPress={offersOwnPosition ? camera.followOwnFix : camera.fitPack}
+        />
+      </View>
+      <View style={[styles.zoomButtons, direction]}>
+        <IconButton
+          icon="plus"
+          label={t('map.controls.zoomIn')}
+          disabled={viewport.zoom >= MAX_ZOOM}
+          onPress={() => camera.setCamera(zoomCamera(viewport, 1))}
+        />
+        <IconButton
+          icon="minus"
+          label={t('map.controls.zoomOut')}
+          disabled={viewport.zoom <= MIN_ZOOM}
+          onPress={() => camera.setCamera(zoomCamera(viewport, -1))}
+        />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  column: {
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: 8,
+    pointerEvents: 'box-none',
+  },
+  group: {gap: 8},
+  zoomButtons: {...floatingStyle, borderRadius: TOUCH_TARGET_SIZE / 2},
+  row: {flexDirection: 'row-reverse'},
+});
+
+export default MapControls;

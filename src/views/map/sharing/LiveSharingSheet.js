@@ -1,0 +1,86 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {palette} from '../../../assets/palette';
+import {radius} from '../../../assets/theme';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import Icon from '../../../components/Icon';
+import Sheet from '../../../components/Sheet';
+import Touchable from '../../../components/Touchable';
+import {useCommand} from '../../../components/useCommand';
+import {useFormatters} from '../../../components/useFormatters';
+import {selectActivePack} from '../../../redux/packs';
+import {setLiveSharing} from '../../../redux/positions';
+import {HOUR_MS, MINUTE_MS} from '../../../timeUnits';
+
+const DURATIONS_MS = [30 * MINUTE_MS, HOUR_MS, 4 * HOUR_MS, 8 * HOUR_MS];
+
+const LiveSharingSheet = ({onClose}) => {
+  const {t} = useTranslation();
+  const {formatDuration} = useFormatters();
+  const {runCommand, isPending} = useCommand();
+  const pack = useSelector(selectActivePack);
+  const [durationMs, setDurationMs] = useState(HOUR_MS);
+  if (!pack) {
+    return null;
+  }
+
+  const renderOption = optionMs => {
+    const isSelected = optionMs === durationMs;
+    const color = isSelected ? palette.primaryText : palette.textSecondary;
+    return (
+      <Touchable
+        key={optionMs}
+        role="radio"
+        aria-checked={isSelected}
+        style={[styles.option, isSelected && styles.selectedOption]}
+        onPress={() => setDurationMs(optionMs)}>
+        <Icon name={isSelected ? 'radiobox-marked' : 'radiobox-blank'} size={20} color={color} />
+        <AppText>{formatDuration(optionMs)}</AppText>
+      </Touchable>
+    );
+  };
+
+  const interval = formatDuration(pack.liveSharingIntervalMs);
+  return (
+    <Sheet title={t('map.liveSharing.title')} onClose={onClose}>
+      <View style={styles.content}>
+        <AppText color={palette.textSecondary}>
+          {t('map.liveSharing.explanation', {pack: pack.name, interval})}
+        </AppText>
+        <View role="radiogroup" style={styles.options}>
+          {DURATIONS_MS.map(renderOption)}
+        </View>
+        <Button
+          icon="access-point"
+          label={t('map.liveSharing.start')}
+          isLoading={isPending}
+          onPress={() =>
+            runCommand(setLiveSharing({packId: pack.id, durationMs}), {onSuccess: onClose})
+          }
+        />
+      </View>
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: 16, gap: 16},
+  options: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+  option: {
+    flexGrow: 1,
+    minWidth: '48%',
+    padding: 16,
+    borderRadius: radius.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    backgroundColor: palette.surfaceVariant,
+  },
+  selectedOption: {backgroundColor: palette.primaryContainer},
+});
+
+export default LiveSharingSheet;

@@ -1,0 +1,63 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {palette} from '../../../assets/palette';
+import {TOUCH_TARGET_SIZE} from '../../../assets/theme';
+import AppText from '../../../components/AppText';
+import Banner from '../../../components/Banner';
+import Touchable from '../../../components/Touchable';
+import {useCommand} from '../../../components/useCommand';
+import {useFormatters} from '../../../components/useFormatters';
+import {useNow} from '../../../components/useNow';
+import {selectOwnFix} from '../../../redux/location';
+import {isFixCurrent, setLiveSharing} from '../../../redux/positions';
+import {selectIsRadioConnected} from '../../../redux/radio';
+import {MAX_MAP_FONT_SCALE} from '../overlays/floatingStyle';
+
+const selectSharingStatus = (state, now) => {
+  if (!selectIsRadioConnected(state)) {
+    return 'waitingForRadio';
+  }
+  return isFixCurrent(selectOwnFix(state), now) ? 'running' : 'waitingForFix';
+};
+
+const PackSharingBanner = ({pack}) => {
+  const {t} = useTranslation();
+  const {formatTime, formatDuration} = useFormatters();
+  const {runCommand, isPending} = useCommand();
+  const now = useNow();
+  const status = useSelector(state => selectSharingStatus(state, now));
+  const interval = formatDuration(pack.liveSharingIntervalMs);
+
+  const stopButton = (
+    <Touchable
+      aria-label={t('map.liveSharing.stopLabel', {pack: pack.name})}
+      disabled={isPending}
+      style={styles.stopButton}
+      onPress={() => runCommand(setLiveSharing({packId: pack.id, durationMs: null}))}>
+      <AppText
+        variant="bodyBold"
+        color={palette.primaryText}
+        maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}>
+        {t('map.liveSharing.stop')}
+      </AppText>
+    </Touchable>
+  );
+
+  return (
+    <Banner
+      tone="neutral"
+      icon="access-point"
+      title={t('map.liveSharing.until', {time: formatTime(pack.liveSharingUntil)})}
+      message={t(`map.liveSharing.${status}`, {pack: pack.name, interval})}
+      action={stopButton}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  stopButton: {minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: 12, justifyContent: 'center'},
+});
+
+export default PackSharingBanner;
