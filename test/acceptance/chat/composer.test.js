@@ -3,6 +3,7 @@ import {fireEvent} from '@testing-library/react-native';
 import {memberTable} from '../../../src/database/members';
 import {SECOND_MS} from '../../../src/timeUnits';
 import {openThread} from '../../support/appPhone';
+import {HUT_POSITION} from '../../support/testContents';
 import {fillDisk} from '../../support/testStorage';
 import {createChatWorld, DELIVERY_TIME_MS, renderChat, renderChats, startChat} from './chatSteps';
 
@@ -183,6 +184,34 @@ describe('stickers', () => {
     await senderChat.advanceTime(DELIVERY_TIME_MS);
 
     expect(receiverChat.getByText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  test("the rally point sticker also places a rally point at the sender's position", async () => {
+    const {chat, ana, ben} = await startChat(2);
+    ana.services.location.setPosition(HUT_POSITION);
+
+    await chat.pressButton('Stickers');
+    await chat.pressButton('Rally point');
+    await chat.advanceTime(DELIVERY_TIME_MS);
+
+    expect((await ben.getPack()).rallyPoints).toMatchObject([HUT_POSITION]);
+  });
+});
+
+test('a position from the attachment menu can be a reply', async () => {
+  const {chat, ana, ben} = await startChat(2);
+  ana.services.location.setPosition(HUT_POSITION);
+  await ben.sendText('Where are you?');
+  await chat.advanceTime(DELIVERY_TIME_MS);
+
+  await chat.runMessageAction('Where are you?', 'Reply');
+  await chat.pressButton('Attach');
+  await chat.pressButton('My position');
+  await chat.advanceTime(DELIVERY_TIME_MS);
+
+  expect((await ben.listMessages()).at(-1)).toMatchObject({
+    content: {type: 'position'},
+    quote: {content: {text: 'Where are you?'}},
   });
 });
 

@@ -1,7 +1,6 @@
 import {fireEvent, within} from '@testing-library/react-native';
 
 import {DAY_MS, HOUR_MS, SECOND_MS} from '../../../src/timeUnits';
-import {openThread} from '../../support/appPhone';
 import {injectMessage} from '../../support/testFrames';
 import {breakMethod} from '../../support/testStorage';
 import {createChatWorld, DELIVERY_TIME_MS, renderChat, renderChats, startChat} from './chatSteps';

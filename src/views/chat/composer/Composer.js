@@ -29,7 +29,7 @@ const Composer = ({thread, replyToLocalId, onEndReply}) => {
   const [isRecording, setRecording] = useState(false);
   const draft = useDraft(thread);
   const {sendContent, sendDraft, sendSticker} = useSending({thread, replyToLocalId, draft});
-  const {sharePosition, sharingDialogs} = useSharePosition(thread);
+  const {sharePosition, sharingDialogs} = useSharePosition({...thread, replyToLocalId});
 
   useOwnMessageListener(thread, onEndReply);
   useEffect(() => {
