@@ -2,8 +2,8 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {applyOpacity} from '../../assets/palette';
+import PulseRing from '../radio/pairing/PulseRing';
 import SosDisc from './SosDisc';
-import SosPulse from './SosPulse';
 
 const MIN_SIZE = 88;
 const MAX_SIZE = 232;
@@ -18,7 +18,7 @@ const SosEmblem = ({color, icon, isPulsing}) => {
   return (
     <View style={styles.frame} onLayout={event => setSize(event.nativeEvent.layout.height)}>
       <View style={getRingStyle(1, 0.16)}>
-        {isPulsing && <SosPulse />}
+        {isPulsing && <PulseRing />}
         <View style={getRingStyle(0.81, 0.22)}>
           <SosDisc size={size * 0.62} color={color} icon={icon} />
         </View>

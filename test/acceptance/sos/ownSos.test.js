@@ -9,13 +9,7 @@ import {APP_PHONE, openThread} from '../../support/appPhone';
 import {renderPhones} from '../../support/renderPhones';
 import {HUT_POSITION} from '../../support/testContents';
 import {createTestPack} from '../../support/testWorld';
-import {
-  confirmFirstSos,
-  DELIVERY_MS,
-  holdSosButton,
-  renderSosPack,
-  runAndDeliver,
-} from './sosTestPack';
+import {DELIVERY_MS, holdSosButton, renderSosPack, runAndDeliver} from './sosTestPack';
 
 const HUT_COORDINATES = '46.37821 N, 13.83664 E';
 
