@@ -1,3 +1,19 @@
-const RadioBanner = ({children = null}) => children;
+import {shallowEqual, useSelector} from 'react-redux';
+
+import {selectAirtimeDelay, selectConnectionStatus} from '../../redux/pairing';
+import AirtimeBanner from './AirtimeBanner';
+import ConnectionBanner from './ConnectionBanner';
+
+/** Says why messages cannot be sent at the moment. Renders nothing if they can. */
+const RadioBanner = () => {
+  const status = useSelector(selectConnectionStatus);
+  const airtimeDelay = useSelector(selectAirtimeDelay, shallowEqual);
+  const waitingCount = useSelector(state => state.outbox.entries.length);
+
+  if (status !== 'connected') {
+    return <ConnectionBanner status={status} waitingCount={waitingCount} />;
+  }
+  return airtimeDelay && <AirtimeBanner delay={airtimeDelay} waitingCount={waitingCount} />;
+};
 
 export default RadioBanner;

@@ -1,5 +1,59 @@
-import AppText from '../../components/AppText';
+import {useTranslation} from 'react-i18next';
+import {Platform, View} from 'react-native';
+import {useSelector} from 'react-redux';
 
-const AlertsScreen = () => <AppText>AlertsScreen</AppText>;
+import {palette} from '../../assets/palette';
+import Header from '../../components/Header';
+import Screen from '../../components/Screen';
+import StatusMessage from '../../components/StatusMessage';
+import {selectAlertProblems} from '../../redux/permissions';
+import ConnectionProblem from '../radio/ConnectionProblem';
+import TipList from '../radio/TipList';
+import {getAlertLevel} from './alertLevel';
+import AlertProblem from './AlertProblem';
+
+const ICONS_BY_LEVEL = {
+  on: {icon: 'bell-check-outline', color: palette.success},
+  limited: {icon: 'bell-alert-outline', color: palette.warning},
+  off: {icon: 'bell-off-outline', color: palette.warning},
+};
+
+// The app cannot read these system settings, so it can only name them.
+const IOS_TIPS = [
+  {icon: 'volume-off', textKey: 'settings.alerts.mutedTip'},
+  {icon: 'moon-waning-crescent', textKey: 'settings.alerts.focusTip'},
+];
+const ANDROID_TIPS = [
+  {icon: 'minus-circle-outline', textKey: 'settings.alerts.doNotDisturbTip'},
+  {icon: 'volume-high', textKey: 'settings.alerts.alarmVolumeTip'},
+];
+const RADIO_TIP = {icon: 'radio-handheld', textKey: 'settings.alerts.radioTip'};
+
+const AlertsScreen = () => {
+  const {t} = useTranslation();
+  const problems = useSelector(selectAlertProblems);
+  const level = getAlertLevel(problems);
+  const systemTips = Platform.OS === 'ios' ? IOS_TIPS : ANDROID_TIPS;
+
+  return (
+    <Screen header={<Header title={t('settings.alerts.title')} />}>
+      <View>
+        <StatusMessage
+          {...ICONS_BY_LEVEL[level]}
+          title={t(`settings.alerts.${level}.title`)}
+          message={t(`settings.alerts.${level}.message`)}
+        />
+      </View>
+      {problems.map(problem => (
+        <AlertProblem key={problem} problem={problem} />
+      ))}
+      <ConnectionProblem />
+      <TipList
+        title={t('settings.alerts.tipsTitle')}
+        tips={[...systemTips, RADIO_TIP].map(({icon, textKey}) => ({icon, text: t(textKey)}))}
+      />
+    </Screen>
+  );
+};
 
 export default AlertsScreen;

@@ -1,5 +1,22 @@
-import AppText from '../../components/AppText';
+import {useTranslation} from 'react-i18next';
 
-const BandScreen = () => <AppText>BandScreen</AppText>;
+import NoticePage from './NoticePage';
+
+const BandScreen = () => {
+  const {t} = useTranslation();
+  return (
+    <NoticePage
+      title={t('settings.band.title')}
+      icon="access-point"
+      headline={t('settings.band.headline')}
+      summary={t('settings.band.summary')}
+      tips={[
+        {icon: 'earth', text: t('settings.band.abroad')},
+        {icon: 'timer-sand', text: t('settings.band.limit')},
+        {icon: 'lifebuoy', text: t('settings.band.sos')},
+      ]}
+    />
+  );
+};
 
 export default BandScreen;

@@ -1,5 +1,22 @@
-import AppText from '../../components/AppText';
+import {useTranslation} from 'react-i18next';
 
-const DisclaimerScreen = () => <AppText>DisclaimerScreen</AppText>;
+import NoticePage from './NoticePage';
+
+const DisclaimerScreen = () => {
+  const {t} = useTranslation();
+  return (
+    <NoticePage
+      title={t('settings.disclaimer.title')}
+      icon="information-outline"
+      headline={t('settings.disclaimer.headline')}
+      summary={t('settings.disclaimer.summary')}
+      tips={[
+        {icon: 'phone', text: t('settings.disclaimer.call')},
+        {icon: 'image-filter-hdr', text: t('settings.disclaimer.range')},
+        {icon: 'satellite-variant', text: t('settings.disclaimer.backup')},
+      ]}
+    />
+  );
+};
 
 export default DisclaimerScreen;

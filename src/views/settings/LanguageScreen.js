@@ -1,5 +1,70 @@
-import AppText from '../../components/AppText';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
 
-const LanguageScreen = () => <AppText>LanguageScreen</AppText>;
+import {palette} from '../../assets/palette';
+import AppText from '../../components/AppText';
+import Header from '../../components/Header';
+import Icon from '../../components/Icon';
+import ListRow from '../../components/ListRow';
+import Screen from '../../components/Screen';
+import Section from '../../components/Section';
+import {useServices} from '../../components/ServicesContext';
+import {useCommand} from '../../components/useCommand';
+import {LANGUAGE_NAMES, resolveLanguage} from '../../locales/i18n';
+import {saveSetting} from '../../redux/settings';
+
+const LanguageScreen = () => {
+  const {t} = useTranslation();
+  const {appInfo} = useServices();
+  const {runCommand} = useCommand();
+  const selectedLanguage = useSelector(state => state.settings.language);
+
+  const phoneOption = {
+    language: null,
+    title: t('settings.language.followPhone'),
+    subtitle: LANGUAGE_NAMES[resolveLanguage(appInfo.getLocale())],
+  };
+  const options = Object.entries(LANGUAGE_NAMES).map(([language, title]) => ({language, title}));
+
+  const renderOption = ({language, title, subtitle}) => {
+    const isSelected = language === selectedLanguage;
+    const mark = isSelected ? (
+      <Icon name="radiobox-marked" color={palette.primaryText} />
+    ) : (
+      <Icon name="radiobox-blank" color={palette.textSecondary} />
+    );
+    return (
+      <ListRow
+        key={language}
+        role="radio"
+        aria-checked={isSelected}
+        title={title}
+        subtitle={subtitle}
+        trailing={mark}
+        style={styles.option}
+        onPress={() => runCommand(saveSetting('language', language))}
+      />
+    );
+  };
+
+  return (
+    <Screen header={<Header title={t('settings.language.title')} />}>
+      <View role="radiogroup" style={styles.group}>
+        <Section>{renderOption(phoneOption)}</Section>
+        <Section>{options.map(renderOption)}</Section>
+      </View>
+      <AppText variant="caption" color={palette.textSecondary} style={styles.note}>
+        {t('settings.language.note')}
+      </AppText>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  group: {gap: 16},
+  option: {minHeight: 56},
+  note: {paddingHorizontal: 4},
+});
 
 export default LanguageScreen;

@@ -1,5 +1,60 @@
-import AppText from '../../components/AppText';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 
-const SettingsScreen = () => <AppText>SettingsScreen</AppText>;
+import {palette} from '../../assets/palette';
+import ActionRow from '../../components/ActionRow';
+import AppText from '../../components/AppText';
+import Header from '../../components/Header';
+import Screen from '../../components/Screen';
+import Section from '../../components/Section';
+import {useServices} from '../../components/ServicesContext';
+import {Route} from '../../navigation/routes';
+import HomeHeader from '../home/HomeHeader';
+import AlertsBanner from './AlertsBanner';
+import AppSection from './AppSection';
+import DeleteAllDataDialog from './DeleteAllDataDialog';
+import LinkRow from './LinkRow';
+import RadioSection from './RadioSection';
+
+const SettingsScreen = ({route}) => {
+  const {t} = useTranslation();
+  const {appInfo} = useServices();
+  const [isDialogOpen, setDialogOpen] = useState(false);
+
+  const isTab = route.name === Route.SETTINGS_TAB;
+  const SettingsHeader = isTab ? HomeHeader : Header;
+  return (
+    <Screen isTab={isTab} header={<SettingsHeader title={t('tabs.settings')} />}>
+      <AlertsBanner />
+      <RadioSection />
+      <AppSection />
+      <Section title={t('settings.sections.safety')}>
+        <LinkRow icon="access-point" label={t('settings.band.title')} routeName={Route.BAND} />
+        <LinkRow
+          icon="information-outline"
+          label={t('settings.disclaimer.title')}
+          routeName={Route.DISCLAIMER}
+        />
+        <ActionRow
+          icon="trash-can-outline"
+          label={t('settings.deleteAll.action')}
+          isDestructive
+          onPress={() => setDialogOpen(true)}
+        />
+      </Section>
+      <Section title={t('settings.sections.about')}>
+        <LinkRow
+          icon="text-box-outline"
+          label={t('settings.licences.title')}
+          routeName={Route.LICENCES}
+        />
+      </Section>
+      <AppText variant="caption" color={palette.textSecondary} isCentered>
+        {t('settings.version', {version: appInfo.getVersion()})}
+      </AppText>
+      {isDialogOpen && <DeleteAllDataDialog onClose={() => setDialogOpen(false)} />}
+    </Screen>
+  );
+};
 
 export default SettingsScreen;

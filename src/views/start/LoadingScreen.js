@@ -9,7 +9,7 @@ const LoadingScreen = () => {
   const {t} = useTranslation();
   return (
     <View style={styles.screen}>
-      <Logo size={120} />
+      <Logo size={136} />
       <ActivityIndicator
         aria-label={t('common.loading')}
         color={palette.textSecondary}

@@ -1,0 +1,52 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {palette} from '../../assets/palette';
+import AppText from '../../components/AppText';
+import Icon from '../../components/Icon';
+import {selectIsBatteryLow} from '../../redux/radio';
+
+// The icon font has battery-10 to battery-90, and plain "battery" for a full one.
+const getLevelIcon = batteryPct => {
+  const roundedPct = Math.max(10, Math.round(batteryPct / 10) * 10);
+  return roundedPct < 100 ? `battery-${roundedPct}` : 'battery';
+};
+
+const BatteryLevel = ({batteryPct, isCharging}) => {
+  const {t} = useTranslation();
+  const isLow = useSelector(selectIsBatteryLow);
+
+  if (isCharging) {
+    return (
+      <View style={styles.level}>
+        <Icon name="battery-charging" size={20} color={palette.success} />
+        <AppText variant="captionBold">{t('radio.battery.charging')}</AppText>
+      </View>
+    );
+  }
+  if (batteryPct === null) {
+    return null;
+  }
+  return (
+    <View
+      accessible
+      aria-label={t('radio.battery.level', {value: batteryPct})}
+      style={styles.level}>
+      <Icon
+        name={getLevelIcon(batteryPct)}
+        size={20}
+        color={isLow ? palette.warning : palette.textSecondary}
+      />
+      <AppText variant="bodyBold" color={isLow ? palette.warning : palette.text}>
+        {t('units.percent', {value: batteryPct})}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  level: {flexDirection: 'row', alignItems: 'center', gap: 4},
+});
+
+export default BatteryLevel;

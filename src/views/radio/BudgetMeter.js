@@ -1,0 +1,51 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {palette} from '../../assets/palette';
+import AppText from '../../components/AppText';
+import ProgressBar from '../../components/ProgressBar';
+import {useFormatters} from '../../components/useFormatters';
+import {useNow} from '../../components/useNow';
+import {HOUR_MS, SECOND_MS} from '../../timeUnits';
+
+const describeCapacity = ({textCount, photoCount}, t) =>
+  t(photoCount > 0 ? 'radio.budget.textsAndPhotos' : 'radio.budget.textsOnly', {
+    texts: t('radio.budget.textCount', {count: textCount}),
+    photos: t('radio.budget.photoCount', {count: photoCount}),
+  });
+
+const BudgetMeter = ({budget}) => {
+  const {t} = useTranslation();
+  const {formatCountdown} = useFormatters();
+  const {remainingMs, totalMs, textCount, textSendableAt} = budget;
+  const isExhausted = textCount === 0;
+  const now = useNow(isExhausted ? SECOND_MS : HOUR_MS);
+
+  return (
+    <View style={styles.meter}>
+      <View style={styles.titleLine}>
+        <AppText style={styles.title}>{t('radio.budget.title')}</AppText>
+        <AppText variant="bodyBold">
+          {t('radio.budget.seconds', {
+            remaining: Math.floor(remainingMs / SECOND_MS),
+            total: totalMs / SECOND_MS,
+          })}
+        </AppText>
+      </View>
+      <ProgressBar fraction={remainingMs / totalMs} label={t('radio.budget.title')} />
+      <AppText variant="caption" color={isExhausted ? palette.warning : palette.textSecondary}>
+        {isExhausted
+          ? t('radio.budget.exhausted', {countdown: formatCountdown(textSendableAt - now)})
+          : describeCapacity(budget, t)}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  meter: {paddingHorizontal: 16, paddingBottom: 16, gap: 6},
+  titleLine: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 12},
+  title: {flexGrow: 1, flexShrink: 1},
+});
+
+export default BudgetMeter;

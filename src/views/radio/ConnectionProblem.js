@@ -1,0 +1,46 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+
+import {useCommand} from '../../components/useCommand';
+import {Route} from '../../navigation/routes';
+import {selectConnectionStatus} from '../../redux/pairing';
+import {openAppSettings} from '../../redux/permissions';
+import ProblemCard from './ProblemCard';
+
+/** Explains why the radio is not connected, with the fix. Renders nothing while it is connected. */
+const ConnectionProblem = () => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {runCommand} = useCommand();
+  const radio = useSelector(state => state.radio.radio);
+  const status = useSelector(selectConnectionStatus);
+
+  if (status === 'connected') {
+    return null;
+  }
+  const openPairing = () => navigation.navigate(Route.PAIRING, {radio});
+  const adviceByStatus = {
+    none: {
+      message: t('radio.advice.none'),
+      fix: {label: t('start.pairRadio'), onPress: openPairing},
+    },
+    connecting: {message: t('radio.advice.connecting')},
+    bluetoothOff: {message: t('errors.BLUETOOTH_OFF')},
+    bluetoothDenied: {
+      message: t('errors.BLUETOOTH_DENIED'),
+      fix: {label: t('common.openSettings'), onPress: () => runCommand(openAppSettings())},
+    },
+    needsSetup: {
+      message: t('radio.advice.needsSetup'),
+      fix: {label: t('radio.pairAgain'), onPress: openPairing},
+    },
+    firmwareTooOld: {
+      message: t('errors.RADIO_FIRMWARE_TOO_OLD', {firmwareVersion: radio?.firmwareVersion}),
+      fix: {label: t('radio.showUpdateSteps'), onPress: openPairing},
+    },
+  };
+  return <ProblemCard title={t('common.radioNotConnected')} {...adviceByStatus[status]} />;
+};
+
+export default ConnectionProblem;

@@ -1,0 +1,42 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {palette} from '../../assets/palette';
+import AppText from '../../components/AppText';
+import Section from '../../components/Section';
+import {selectIsBatteryLow} from '../../redux/radio';
+import BudgetMeter from './BudgetMeter';
+import RadioSummary from './RadioSummary';
+
+/** The paired radio with its connection, battery and airtime budget. */
+const RadioCard = ({title, radio, onPress}) => {
+  const {t} = useTranslation();
+  const isBatteryLow = useSelector(selectIsBatteryLow);
+  const budget = useSelector(state => state.outbox.budget);
+  return (
+    <Section title={title}>
+      <RadioSummary radio={radio} onPress={onPress} />
+      {isBatteryLow && !radio.isCharging && (
+        <AppText variant="caption" color={palette.warning} style={styles.warning}>
+          {t('radio.battery.low')}
+        </AppText>
+      )}
+      {budget && <BudgetMeter budget={budget} />}
+    </Section>
+  );
+};
+
+const styles = StyleSheet.create({
+  warning: {
+    marginHorizontal: 16,
+    marginBottom: 16,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderRadius: 12,
+    overflow: 'hidden',
+    backgroundColor: palette.warningContainer,
+  },
+});
+
+export default RadioCard;

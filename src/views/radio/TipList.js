@@ -1,0 +1,31 @@
+import {StyleSheet, View} from 'react-native';
+
+import {palette} from '../../assets/palette';
+import AppText from '../../components/AppText';
+import Icon from '../../components/Icon';
+import Section from '../../components/Section';
+
+/** A card of sentences. Each of `tips` is {icon, text}, optionally with a title and a color. */
+const TipList = ({title, tips}) => (
+  <Section title={title}>
+    <View style={styles.list}>
+      {tips.map(tip => (
+        <View key={tip.icon} style={styles.row}>
+          <Icon name={tip.icon} size={22} color={tip.color ?? palette.primaryText} />
+          <View style={styles.texts}>
+            {tip.title && <AppText variant="bodyBold">{tip.title}</AppText>}
+            <AppText color={tip.title ? palette.textSecondary : palette.text}>{tip.text}</AppText>
+          </View>
+        </View>
+      ))}
+    </View>
+  </Section>
+);
+
+const styles = StyleSheet.create({
+  list: {padding: 16, gap: 16},
+  row: {flexDirection: 'row', gap: 12},
+  texts: {flex: 1, gap: 2},
+});
+
+export default TipList;

@@ -1,0 +1,23 @@
+import {useTranslation} from 'react-i18next';
+
+import {palette} from '../../../assets/palette';
+import {useErrorText} from '../../../components/useErrorText';
+import DecisionPage from './DecisionPage';
+
+const FailureStep = ({flow: {failure, operationStep, returnToScan}}) => {
+  const {t} = useTranslation();
+  const errorText = useErrorText(failure.error);
+  return (
+    <DecisionPage
+      icon="alert-circle-outline"
+      color={palette.warning}
+      title={t(`pairing.failureTitles.${operationStep}`)}
+      message={errorText}
+      proceedLabel={t('common.tryAgain')}
+      onProceed={failure.retryOperation}
+      onChooseAnother={returnToScan}
+    />
+  );
+};
+
+export default FailureStep;

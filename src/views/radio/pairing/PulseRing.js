@@ -1,0 +1,33 @@
+import {useEffect} from 'react';
+import {StyleSheet} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+
+import {palette} from '../../../assets/palette';
+
+const PERIOD_MS = 1800;
+const ENDLESS_REPEAT_COUNT = -1;
+
+/** A disc that repeatedly grows to fill its parent and fades out. */
+const PulseRing = () => {
+  const progress = useSharedValue(0);
+  useEffect(() => {
+    progress.set(withRepeat(withTiming(1, {duration: PERIOD_MS}), ENDLESS_REPEAT_COUNT));
+  }, [progress]);
+
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: 0.3 * (1 - progress.get()),
+    transform: [{scale: 0.5 + 0.5 * progress.get()}],
+  }));
+  return <Animated.View style={[StyleSheet.absoluteFill, styles.ring, animatedStyle]} />;
+};
+
+const styles = StyleSheet.create({
+  ring: {borderRadius: 999, backgroundColor: palette.primary},
+});
+
+export default PulseRing;

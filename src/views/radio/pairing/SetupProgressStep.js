@@ -1,0 +1,51 @@
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+
+import {palette} from '../../../assets/palette';
+import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
+import Screen from '../../../components/Screen';
+import Section from '../../../components/Section';
+import RadioActivity from './RadioActivity';
+
+const STAGES = ['writing', 'restarting', 'verifying'];
+
+const SetupProgressStep = ({flow: {setupStage}}) => {
+  const {t} = useTranslation();
+  const currentIndex = STAGES.indexOf(setupStage);
+
+  const renderStage = (stage, index) => (
+    <View key={stage} accessible aria-busy={index === currentIndex} style={styles.stage}>
+      {index < currentIndex && <Icon name="check-circle" color={palette.success} />}
+      {index === currentIndex && (
+        <ActivityIndicator color={palette.primary} style={styles.indicator} />
+      )}
+      {index > currentIndex && <Icon name="circle-outline" color={palette.textSecondary} />}
+      <AppText
+        variant={index === currentIndex ? 'bodyBold' : 'body'}
+        color={index > currentIndex ? palette.textSecondary : palette.text}
+        style={styles.label}>
+        {t(`pairing.setup.stages.${stage}`)}
+      </AppText>
+    </View>
+  );
+
+  return (
+    <Screen>
+      <RadioActivity
+        icon="radio-handheld"
+        title={t('pairing.setup.title')}
+        message={t('pairing.setup.message')}
+      />
+      <Section isPadded>{STAGES.map(renderStage)}</Section>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  stage: {minHeight: 32, flexDirection: 'row', alignItems: 'center', gap: 12},
+  indicator: {width: 24},
+  label: {flex: 1},
+});
+
+export default SetupProgressStep;

@@ -1,0 +1,68 @@
+import isEqual from 'lodash/isEqual';
+import {useEffect, useReducer, useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {useServices} from '../../../components/ServicesContext';
+import {getErrorCode} from '../../../redux/app';
+import {startRadioScan} from '../../../redux/pairing';
+import {SECOND_MS} from '../../../timeUnits';
+
+const SCAN_TIMEOUT_MS = 10 * SECOND_MS;
+const STRONG_SIGNAL_DBM = -65;
+const FAIR_SIGNAL_DBM = -80;
+
+const getSignalLevel = rssi => {
+  if (rssi >= STRONG_SIGNAL_DBM) {
+    return 'strong';
+  }
+  return rssi >= FAIR_SIGNAL_DBM ? 'fair' : 'weak';
+};
+
+/** Keeps the order of discovery, so that no row moves just before a tap. */
+const mergeResult = (radios, {id, name, rssi}) => {
+  const result = {id, name, signalLevel: getSignalLevel(rssi)};
+  const previous = radios.find(radio => radio.id === id);
+  if (!previous) {
+    return [...radios, result];
+  }
+  // A radio advertises several times a second. The same array causes no re-render.
+  return isEqual(previous, result)
+    ? radios
+    : radios.map(radio => (radio === previous ? result : radio));
+};
+
+/**
+ * Scans while `isEnabled` in the foreground. `radios` holds {id, name, signalLevel}.
+ * `hasTimedOut` is set after SCAN_TIMEOUT_MS, but the scan continues.
+ */
+export const useRadioScan = isEnabled => {
+  const dispatch = useDispatch();
+  const {clock} = useServices();
+  const isForeground = useSelector(state => state.app.isForeground);
+  const [restartCount, restartScan] = useReducer(count => count + 1, 0);
+  const [radios, setRadios] = useState([]);
+  const [errorCode, setErrorCode] = useState(null);
+  const [hasTimedOut, setHasTimedOut] = useState(false);
+
+  useEffect(() => {
+    if (!isEnabled || !isForeground) {
+      return undefined;
+    }
+    setRadios([]);
+    setErrorCode(null);
+    setHasTimedOut(false);
+    const timerId = clock.setTimeout(() => setHasTimedOut(true), SCAN_TIMEOUT_MS);
+    const stopScan = dispatch(
+      startRadioScan({
+        onRadio: result => setRadios(current => mergeResult(current, result)),
+        onError: error => setErrorCode(getErrorCode(error)),
+      }),
+    );
+    return () => {
+      clock.clearTimeout(timerId);
+      stopScan();
+    };
+  }, [clock, dispatch, isEnabled, isForeground, restartCount]);
+
+  return {radios, errorCode, hasTimedOut, restartScan};
+};

@@ -1,0 +1,56 @@
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+
+import {palette} from '../../assets/palette';
+import Section from '../../components/Section';
+import {LANGUAGE_NAMES} from '../../locales/i18n';
+import {Route} from '../../navigation/routes';
+import {selectAlertProblems} from '../../redux/permissions';
+import {getAlertLevel} from './alertLevel';
+import LinkRow from './LinkRow';
+import OfflineMapsRow from './OfflineMapsRow';
+
+const AppSection = () => {
+  const {t, i18n} = useTranslation();
+  const wordsPerMinute = useSelector(state => state.settings.morseWordsPerMinute);
+  const waitingCount = useSelector(state => state.outbox.entries.length);
+  const alertLevel = getAlertLevel(useSelector(selectAlertProblems));
+
+  return (
+    <Section title={t('settings.sections.app')}>
+      <LinkRow
+        icon="tray-arrow-up"
+        label={t('settings.outbox.title')}
+        value={
+          waitingCount > 0
+            ? t('settings.outbox.waiting', {count: waitingCount})
+            : t('settings.outbox.empty')
+        }
+        valueColor={waitingCount > 0 ? palette.warning : palette.textSecondary}
+        routeName={Route.OUTBOX}
+      />
+      <LinkRow
+        icon="translate"
+        label={t('settings.language.title')}
+        value={LANGUAGE_NAMES[i18n.language]}
+        routeName={Route.LANGUAGE}
+      />
+      <LinkRow
+        icon="dots-horizontal"
+        label={t('settings.morse.title')}
+        value={t('settings.morse.speed', {count: wordsPerMinute})}
+        routeName={Route.MORSE_SPEED}
+      />
+      <LinkRow
+        icon={alertLevel === 'off' ? 'bell-off-outline' : 'bell-outline'}
+        label={t('settings.alerts.title')}
+        value={t(`settings.alerts.${alertLevel}.value`)}
+        valueColor={alertLevel === 'on' ? palette.textSecondary : palette.warning}
+        routeName={Route.ALERTS}
+      />
+      <OfflineMapsRow />
+    </Section>
+  );
+};
+
+export default AppSection;

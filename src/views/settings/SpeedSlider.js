@@ -1,0 +1,53 @@
+import Slider from '@react-native-community/slider';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {palette} from '../../assets/palette';
+import {TOUCH_TARGET_SIZE} from '../../assets/theme';
+import IconButton from '../../components/IconButton';
+
+const MIN_WORDS_PER_MINUTE = 5;
+const MAX_WORDS_PER_MINUTE = 30;
+
+/** A slider between two step buttons, which are easier to use in gloves. */
+const SpeedSlider = ({wordsPerMinute, onChange}) => {
+  const {t} = useTranslation();
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon="minus"
+        label={t('settings.morse.slower')}
+        backgroundColor={palette.surfaceVariant}
+        disabled={wordsPerMinute <= MIN_WORDS_PER_MINUTE}
+        onPress={() => onChange(wordsPerMinute - 1)}
+      />
+      <Slider
+        accessibilityLabel={t('settings.morse.title')}
+        minimumValue={MIN_WORDS_PER_MINUTE}
+        maximumValue={MAX_WORDS_PER_MINUTE}
+        step={1}
+        value={wordsPerMinute}
+        tapToSeek
+        minimumTrackTintColor={palette.primary}
+        maximumTrackTintColor={palette.textSecondary}
+        thumbTintColor={palette.primary}
+        style={styles.slider}
+        onValueChange={onChange}
+      />
+      <IconButton
+        icon="plus"
+        label={t('settings.morse.faster')}
+        backgroundColor={palette.surfaceVariant}
+        disabled={wordsPerMinute >= MAX_WORDS_PER_MINUTE}
+        onPress={() => onChange(wordsPerMinute + 1)}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  slider: {flex: 1, height: TOUCH_TARGET_SIZE},
+});
+
+export default SpeedSlider;

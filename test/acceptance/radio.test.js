@@ -1,0 +1,196 @@
+import {MINUTE_MS, SECOND_MS} from '../../src/timeUnits';
+import {REBOOT_DELAY_MS} from '../fakes/mesh/radio';
+import {openTab} from '../support/openScreens';
+import {PHOTO_CONTENT} from '../support/testContents';
+import {setUsedBudget} from '../support/testStorage';
+
+const openRadioScreen = async options => {
+  const {world, phone, view} = await openTab('Settings', options);
+  await view.pressButton(/Meshtastic_a000/);
+  return {world, phone, view};
+};
+
+const acceptSetup = async (view, consentLabel) => {
+  await view.pressButton('I understand');
+  await view.pressButton(consentLabel);
+  await view.advanceTime(REBOOT_DELAY_MS);
+};
+
+const changePin = async (view, pinText) => {
+  await view.pressButton(/Change PIN/);
+  await view.typeText('New PIN', pinText);
+  await view.pressButton('Save PIN');
+  await view.advanceTime(REBOOT_DELAY_MS);
+};
+
+describe('the radio banner', () => {
+  test('names the cause and counts the waiting messages', async () => {
+    const {phone, view} = await openTab('Settings');
+
+    await view.runAction(() => phone.radio.setPower(false));
+    await view.runAction(() => phone.sendText('At the fork'));
+
+    expect(view.getByText('Radio not connected')).toBeOnTheScreen();
+    expect(view.getByText('Reconnecting. 1 message is waiting.')).toBeOnTheScreen();
+  });
+
+  test('leads to the Outbox when a message waits', async () => {
+    const {phone, view} = await openTab('Settings');
+    await view.runAction(() => phone.radio.setPower(false));
+    await view.runAction(() => phone.sendText('At the fork'));
+
+    await view.pressButton(/Radio not connected/);
+
+    expect(view.getByText('At the fork')).toBeOnTheScreen();
+  });
+
+  test('leads to the fix when no message waits', async () => {
+    const {phone, view} = await openTab('Settings');
+    await view.runAction(() => phone.services.radioLink.setBluetoothState('off'));
+
+    await view.pressButton(/Radio not connected/);
+
+    expect(view.getByText(/Turn on Bluetooth/)).toBeOnTheScreen();
+  });
+
+  test('sets up a paired radio that has lost its settings, without a scan', async () => {
+    const {phone, view} = await openTab('Settings');
+    await phone.services.radioLink.writeSetup('repeater');
+    await view.advanceTime(REBOOT_DELAY_MS);
+
+    await view.pressButton(/Radio not connected/);
+    await acceptSetup(view, 'Set up radio');
+
+    expect(view.getByText('Connected')).toBeOnTheScreen();
+    expect(view.queryByText('Radio not connected')).toBeNull();
+  });
+
+  test('counts down while the budget is exhausted', async () => {
+    const {phone, view} = await openTab('Settings', {
+      preparePhone: commander => setUsedBudget(commander, {releaseInMs: 4 * MINUTE_MS}),
+    });
+
+    await view.runAction(() => phone.sendText('At the fork'));
+    await view.advanceTime(SECOND_MS);
+
+    expect(view.getByText('Sending resumes in 3:59. 1 message is waiting.')).toBeOnTheScreen();
+  });
+
+  test('does not call the budget used up when only a photo has to wait', async () => {
+    const {phone, view} = await openTab('Settings', {
+      preparePhone: commander => setUsedBudget(commander, {usedMs: 30_000, releaseInMs: MINUTE_MS}),
+    });
+
+    await view.runAction(() => phone.sendContent(PHOTO_CONTENT));
+
+    expect(view.getByText('Sending time is short')).toBeOnTheScreen();
+  });
+
+  test('counts down to the next try when the firmware refuses to send', async () => {
+    const {phone, view} = await openTab('Settings');
+    phone.services.radioLink.refuseWrites('RADIO_DUTY_CYCLE');
+
+    await view.runAction(() => phone.sendText('At the fork'));
+
+    expect(view.getByText('Next try in 1:00. 1 message is waiting.')).toBeOnTheScreen();
+  });
+});
+
+describe('the radio screen', () => {
+  test('pairing a different radio keeps the messages, the nodeId and the role', async () => {
+    const {world, phone, view} = await openRadioScreen();
+    await view.runAction(() => phone.sendText('Old radio'));
+    await view.advanceTime(10 * SECOND_MS);
+    world.mesh.addRadio({id: 'b111', role: null});
+
+    await view.pressButton('Pair a different radio');
+    await view.pressButton(/Meshtastic_b111/);
+    await acceptSetup(view, 'Set up radio');
+    await view.runAction(() => phone.sendText('New radio'));
+    await view.advanceTime(10 * SECOND_MS);
+
+    expect(view.getByText('Meshtastic_b111')).toBeOnTheScreen();
+    expect(await phone.getPack()).toMatchObject({ownNodeId: phone.nodeId, ownRole: 'commander'});
+    expect(await phone.listTexts()).toEqual(['Old radio', 'New radio']);
+    expect(await world.phones[1].listTexts()).toEqual(['Old radio', 'New radio']);
+  });
+
+  test('shows the safety notice only for the first radio', async () => {
+    const {world, view} = await openRadioScreen();
+    world.mesh.addRadio({id: 'b111'});
+    await view.pressButton('Pair a different radio');
+    await view.pressButton(/Meshtastic_b111/);
+    await view.pressButton('I understand');
+
+    await view.pressButton('Pair a different radio');
+    await view.pressButton(/Meshtastic_a000/);
+
+    expect(view.getByRole('button', {name: 'Forget this radio'})).toBeOnTheScreen();
+  });
+
+  test('forgets the radio after a confirmation', async () => {
+    const {phone, view} = await openRadioScreen();
+
+    await view.pressButton('Forget this radio');
+    await view.pressButton('Forget radio');
+
+    expect(view.getByText('No radio paired')).toBeOnTheScreen();
+    expect(phone.radio.isConnectable()).toBe(true);
+  });
+
+  test('replaces the factory PIN with one that is typed with a space', async () => {
+    const {phone, view} = await openRadioScreen();
+
+    await changePin(view, '482 913');
+
+    expect(phone.radio.getState().hasFactoryPin).toBe(false);
+    expect(view.queryByText('Still the factory PIN')).toBeNull();
+  });
+
+  test.each([
+    ['4829', 'Enter 6 digits. The first cannot be 0.'],
+    ['123456', 'That is the factory PIN. Choose another.'],
+  ])('refuses the PIN %s with its reason', async (pinText, expectedReason) => {
+    const {view} = await openRadioScreen();
+
+    await changePin(view, pinText);
+
+    expect(view.getByText(expectedReason)).toBeOnTheScreen();
+  });
+});
+
+describe('a repeater', () => {
+  const setUpRepeater = async () => {
+    const {world, view} = await openRadioScreen();
+    const spareRadio = world.mesh.addRadio({id: 'b111', role: null});
+    await view.pressButton('Set up a repeater');
+    await view.pressButton(/Meshtastic_b111/);
+    await acceptSetup(view, 'Set up repeater');
+    return {view, spareRadio};
+  };
+
+  test('is set up from a spare radio', async () => {
+    const {view, spareRadio} = await setUpRepeater();
+
+    expect(view.getByText('The repeater is ready')).toBeOnTheScreen();
+    expect(spareRadio.getState().role).toBe('repeater');
+  });
+
+  test('can have its factory PIN changed', async () => {
+    const {view, spareRadio} = await setUpRepeater();
+
+    await changePin(view, '482913');
+
+    expect(spareRadio.getState().hasFactoryPin).toBe(false);
+    expect(view.queryByText(/factory PIN/)).toBeNull();
+  });
+
+  test('does not replace the paired radio', async () => {
+    const {view} = await setUpRepeater();
+
+    await view.pressButton('Done');
+
+    expect(view.getByText('Meshtastic_a000')).toBeOnTheScreen();
+    expect(view.getByText('Connected')).toBeOnTheScreen();
+  });
+});
