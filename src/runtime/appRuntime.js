@@ -10,6 +10,7 @@ import {setRadioState} from '../redux/radio';
 import {createStore} from '../redux/store';
 import {startBackgroundPolicy} from './backgroundPolicy';
 import {createCore} from './core';
+import {startFailureAlerts} from './failureAlerts';
 import {createLifecycle} from './lifecycle';
 import {startMessageNotifications} from './messageNotifications';
 import {observeStore} from './observeStore';
@@ -65,6 +66,7 @@ export const createAppRuntime = services => {
   startMessageNotifications(context);
   startSosAlerts(context);
   startRadioAlerts(context);
+  startFailureAlerts(context);
   startBackgroundPolicy(context);
   modules.lifecycle = createLifecycle({services, core, maps, media, store, loadMessagingState});
 

@@ -84,7 +84,6 @@ export const syncStoreWithMessaging = ({store, messaging, scheduler, clock, repo
   messaging.on('messageChanged', handleMessageChange);
   messaging.on('outboxChanged', reloadOutbox);
   messaging.on('sosChanged', reloadSosEvents);
-  messaging.on('failure', reportFailure);
 
   const timing = {store, scheduler, clock};
   observeDeadline(timing, state => state.outbox.budget?.nextReleaseAt ?? null, reloadOutbox);

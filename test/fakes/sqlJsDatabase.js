@@ -1,3 +1,4 @@
+import zipObject from 'lodash/zipObject';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 const assertBindable = parameter => {
@@ -14,7 +15,8 @@ export const createSqlJsDatabase = fileBytes => {
 
   const getStatement = sql => {
     if (!statementsBySql.has(sql)) {
-      statementsBySql.set(sql, connection.prepare(sql));
+      const statement = connection.prepare(sql);
+      statementsBySql.set(sql, {statement, columnNames: statement.getColumnNames()});
     }
     return statementsBySql.get(sql);
   };
@@ -24,15 +26,19 @@ export const createSqlJsDatabase = fileBytes => {
       throw new Error('database is not open');
     }
     parameters.forEach(assertBindable);
-    const statement = getStatement(sql);
+    const {statement, columnNames} = getStatement(sql);
     const rows = [];
     try {
       statement.bind(parameters);
       while (statement.step()) {
-        rows.push(statement.getAsObject());
+        rows.push(zipObject(columnNames, statement.get()));
       }
     } finally {
       statement.reset();
+    }
+    // A schema change makes the cached column names stale.
+    if (sql.startsWith('ALTER')) {
+      statementsBySql.clear();
     }
     return rows;
   };

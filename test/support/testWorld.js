@@ -10,7 +10,7 @@ import {createVirtualClock} from '../fakes/virtualClock';
 import {startTestPhone} from './testPhone';
 
 const CALLSIGNS = ['Ana', 'Ben', 'Cleo', 'Dario', 'Edda', 'Finn', 'Greta', 'Hugo'];
-const CORE_PHONE = {createServices: createCoreServices, createInstance: createCore};
+export const CORE_PHONE = {createServices: createCoreServices, createInstance: createCore};
 
 /** A lossless simulated mesh in virtual time. Keys and jitter repeat for the same `seed`. */
 export const createTestWorld = ({seed = 1} = {}) => {

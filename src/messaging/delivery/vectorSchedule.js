@@ -1,4 +1,4 @@
-import {getPeriodMs, VECTOR_REASONS} from './vectorTiming';
+import {getMaxFullVectorIntervalMs, VECTOR_REASONS} from './vectorTiming';
 
 const FULL_VECTOR_REASONS = ['contact', 'silentMemberHeard'];
 
@@ -36,11 +36,11 @@ export const createVectorSchedule = ({random, getUptimeMs}) => {
     }
   };
 
-  /** A short vector postpones the periodic one, so one vector per period is sent in full. */
+  /** A short vector postpones the periodic one, so in a busy pack some acks are sent in full. */
   const needsFullVector = (dueRequest, memberCount) =>
     dueRequest.reason === 'periodic' ||
     FULL_VECTOR_REASONS.some(reason => requestsByReason.has(reason)) ||
-    getUptimeMs() - lastFullSentAt > getPeriodMs(memberCount);
+    getUptimeMs() - lastFullSentAt > getMaxFullVectorIntervalMs(memberCount);
 
   const recordVectorSent = (answeredRequests, {isFull}) => {
     lastSentAt = getUptimeMs();

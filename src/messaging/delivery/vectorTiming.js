@@ -14,8 +14,10 @@ const getAckIntervalMs = memberCount => clamp(24 * (memberCount - 4), 0, 500) * 
 /** Above eight members an ack waits for a pause, so that one vector covers a conversation. */
 const getConversationPauseMs = memberCount => clamp(10 * (memberCount - 8), 0, 40) * SECOND_MS;
 
-export const getPeriodMs = memberCount =>
+const getPeriodMs = memberCount =>
   clamp(90 * SECOND_MS * memberCount, 10 * MINUTE_MS, 30 * MINUTE_MS);
+
+export const getMaxFullVectorIntervalMs = memberCount => 2.5 * getPeriodMs(memberCount);
 
 export const getSilenceThresholdMs = memberCount => 2 * getPeriodMs(memberCount);
 

@@ -1,3 +1,5 @@
+import isMatch from 'lodash/isMatch';
+
 import {listMembers, memberTable} from '../../database/members';
 import {messageTable} from '../../database/messages';
 import {packTable, roleOperationTable} from '../../database/packs';
@@ -13,7 +15,9 @@ const saveMembers = (transaction, packId, members, storedMembers) => {
     const storedMember = storedMembers.find(member => member.nodeId === nodeId);
     const joinedAt = storedMember?.joinedAt ?? transaction.now;
     const row = {packId, nodeId, joinIndex, callsign, publicKey, role, status, joinedAt};
-    memberTable.upsertRow(transaction, row);
+    if (!isMatch(storedMember, {joinIndex, callsign, role, status})) {
+      memberTable.upsertRow(transaction, row);
+    }
   });
 
   // An operation that arrives late can void an admission. The key stays known.

@@ -1,0 +1,162 @@
+import noop from 'lodash/noop';
+
+import {deleteAllData} from '../../../src/redux/app';
+import {refreshPermissions} from '../../../src/redux/permissions';
+import {saveSetting} from '../../../src/redux/settings';
+import {startSos} from '../../../src/redux/sos';
+import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
+import {APP_PHONE} from '../../support/appPhone';
+import {HUT_POSITION, SADDLE_POSITION} from '../../support/testContents';
+import {dumpTables} from '../../support/testStorage';
+import {createTestPack} from '../../support/testWorld';
+
+const createLocatedPhone = async () => {
+  const {
+    phones: [ana, ben],
+    advanceTime,
+  } = await createTestPack({memberCount: 2, type: APP_PHONE});
+  ana.services.location.setPosition(HUT_POSITION);
+  return {ana, ben, advanceTime, dispatch: ana.runtime.store.dispatch, ...ana.services};
+};
+
+const getHeldResources = ({services: {location, backgroundService}}) => ({
+  subscriptionCount: location.getSubscriptionCount(),
+  hasWakeLock: backgroundService.getState().trackingService !== null,
+});
+const HELD = {subscriptionCount: 1, hasWakeLock: true};
+const RELEASED = {subscriptionCount: 0, hasWakeLock: false};
+
+/** Lets time pass with no timer firing, then wakes the app with a frame of another pack. */
+const wakeUpAfter = ({services: {clock, radioLink}}, durationMs) => {
+  clock.shiftTime(durationMs);
+  radioLink.injectFrame(new Uint8Array(60));
+};
+
+test('the radio service runs until the radio is forgotten', async () => {
+  const {ana, backgroundService} = await createLocatedPhone();
+  expect(backgroundService.getState().radioService).toMatchObject({title: 'Radio connected'});
+
+  await ana.core.radio.forgetRadio();
+
+  expect(backgroundService.getState().radioService).toBeNull();
+});
+
+test('an SOS repeats with fresh fixes while the screen is locked', async () => {
+  const {ana, ben, advanceTime, dispatch, appState, location} = await createLocatedPhone();
+  await dispatch(startSos(ana.packId));
+
+  appState.setForeground(false);
+  location.setPosition(SADDLE_POSITION);
+  await advanceTime(35 * SECOND_MS);
+
+  expect(location.isWatchingInBackground()).toBe(true);
+  expect(await ben.getSos()).toMatchObject({attemptCount: 2, fix: SADDLE_POSITION});
+});
+
+test('with location denied an SOS goes out without coordinates', async () => {
+  const {ana, ben, advanceTime, dispatch, permissions} = await createLocatedPhone();
+  await ana.setFix(HUT_POSITION);
+  permissions.setStatus('location', 'blocked');
+  await dispatch(refreshPermissions());
+
+  await dispatch(startSos(ana.packId));
+  await advanceTime(MINUTE_MS);
+
+  expect(await ben.getSos()).toMatchObject({isAlarming: true, fix: null});
+});
+
+test('an SOS does not wait for a location service that never answers', async () => {
+  const {ana, ben, advanceTime, dispatch, location} = await createLocatedPhone();
+  location.getLastKnownFix = () => new Promise(noop);
+
+  dispatch(startSos(ana.packId));
+  await advanceTime(2 * SECOND_MS);
+
+  expect(await ben.getSos()).toMatchObject({attemptCount: 1});
+});
+
+test('ending an SOS releases the location and the wake lock', async () => {
+  const {ana, advanceTime, dispatch} = await createLocatedPhone();
+  await dispatch(startSos(ana.packId));
+  expect(getHeldResources(ana)).toEqual(HELD);
+
+  await ana.endSos();
+  await advanceTime(0);
+
+  expect(getHeldResources(ana)).toEqual(RELEASED);
+});
+
+describe('when the clock jumps forward and no timer fires', () => {
+  test('the next wake-up sends the overdue SOS attempt', async () => {
+    const {ana, advanceTime, dispatch} = await createLocatedPhone();
+    await dispatch(startSos(ana.packId));
+    await advanceTime(10 * SECOND_MS);
+
+    wakeUpAfter(ana, MINUTE_MS);
+    await advanceTime(0);
+
+    expect(await ana.getSos()).toMatchObject({attemptCount: 2});
+  });
+
+  test('the next wake-up sends the overdue ack', async () => {
+    const {ana, ben, advanceTime} = await createLocatedPhone();
+    const localId = await ben.sendText('At the hut');
+    await advanceTime(SECOND_MS);
+
+    wakeUpAfter(ana, MINUTE_MS);
+    await advanceTime(SECOND_MS);
+
+    expect(await ben.getMeter(localId)).toEqual({ackCount: 1, recipientCount: 1});
+  });
+
+  test('the next wake-up ends expired live sharing', async () => {
+    const {ana, advanceTime} = await createLocatedPhone();
+    await ana.messaging.setLiveSharing({packId: ana.packId, durationMs: HOUR_MS});
+    await advanceTime(MINUTE_MS);
+    expect(getHeldResources(ana)).toEqual(HELD);
+
+    wakeUpAfter(ana, HOUR_MS);
+    await advanceTime(0);
+
+    expect(getHeldResources(ana)).toEqual(RELEASED);
+  });
+});
+
+describe('deleting all data during an SOS', () => {
+  const deleteBusyPhone = async () => {
+    const context = await createLocatedPhone();
+    const {ana, ben, advanceTime, dispatch} = context;
+    await dispatch(saveSetting('morseWordsPerMinute', 20));
+    await dispatch(startSos(ana.packId));
+    await advanceTime(5 * SECOND_MS);
+    await ben.sendText('Coming');
+    await advanceTime(5 * SECOND_MS);
+    await dispatch(deleteAllData());
+    return context;
+  };
+
+  test('empties the database, the keychain, the settings and the notifications', async () => {
+    const {ana, secureStorage, settingsStorage, notifications} = await deleteBusyPhone();
+
+    expect(Object.values(dumpTables(ana)).flat()).toEqual([]);
+    expect(await secureStorage.listSecretNames()).toEqual([]);
+    expect(await settingsStorage.getItem('morseWordsPerMinute')).toBeNull();
+    expect(notifications.listShown()).toEqual([]);
+  });
+
+  test('stops the background work', async () => {
+    const {ana, backgroundService} = await deleteBusyPhone();
+
+    expect(getHeldResources(ana)).toEqual(RELEASED);
+    expect(backgroundService.getState().radioService).toBeNull();
+  });
+
+  test('stops transmitting', async () => {
+    const {advanceTime, radioLink} = await deleteBusyPhone();
+    const frameCount = radioLink.getWrittenFrames().length;
+
+    await advanceTime(HOUR_MS);
+
+    expect(radioLink.getWrittenFrames()).toHaveLength(frameCount);
+  });
+});
