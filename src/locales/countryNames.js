@@ -9,8 +9,11 @@ import castArray from 'lodash/castArray';
 import deburr from 'lodash/deburr';
 import minBy from 'lodash/minBy';
 import partition from 'lodash/partition';
+import reject from 'lodash/reject';
 
 const LOCALES = {de, en, es, fr, it, pl, uk};
+// Their shorter names are ambiguous (Congo) or cover only a part (Great Britain).
+const FORMAL_NAME_CODES = ['CD', 'CG', 'GB'];
 const NON_LETTERS = /\P{L}/gu;
 
 /** A country's formal name, its common names and its abbreviations. */
@@ -24,8 +27,8 @@ const getSearchKey = text => deburr(text).normalize('NFD').replace(NON_LETTERS, 
 /** Returns the common name of the country with the ISO 3166-1 alpha-2 `countryCode`. */
 export const getCountryName = (countryCode, language) => {
   const names = listNames(countryCode, language);
-  const fullNames = names.filter(name => !isAbbreviation(name));
-  return minBy(fullNames, 'length') ?? names[0];
+  const shortestName = minBy(reject(names, isAbbreviation), 'length');
+  return !shortestName || FORMAL_NAME_CODES.includes(countryCode) ? names[0] : shortestName;
 };
 
 /**

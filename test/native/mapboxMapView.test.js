@@ -1,0 +1,126 @@
+import './mocks/mapbox';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Text} from 'react-native';
+
+import MapboxMapView from '../../src/native/MapboxMapView';
+
+const VIEWPORT = {latitude: -49.3, longitude: -73, zoom: 13, width: 390, height: 500};
+const PIN = {id: 'pin', point: VIEWPORT, anchorY: 1, element: <Text>Ben</Text>};
+const SETTLE_MS = 10_000;
+
+jest.useFakeTimers();
+
+const renderMap = () => {
+  const events = {cameraStops: [], cameras: [], longPresses: [], loadFailures: []};
+  const createElement = viewport => (
+    <MapboxMapView
+      viewport={viewport}
+      pins={[PIN]}
+      ownFix={{latitude: 0, longitude: 0, accuracyM: 60}}
+      bottomInset={24}
+      onCameraChange={camera => events.cameras.push(camera)}
+      onLongPress={point => events.longPresses.push(point)}
+      onLoadFailure={() => events.loadFailures.push('failure')}
+    />
+  );
+  render(createElement(VIEWPORT), {
+    createNodeMock: () => ({setCamera: stop => events.cameraStops.push(stop)}),
+  });
+  return {...events, setCamera: camera => screen.rerender(createElement({...VIEWPORT, ...camera}))};
+};
+
+const emitCameraChange = (center, isGestureActive) =>
+  fireEvent(screen.root, 'cameraChanged', {
+    properties: {center, zoom: 12},
+    gestures: {isGestureActive},
+  });
+
+const advanceTimers = () => act(() => jest.advanceTimersByTime(SETTLE_MS));
+
+test('keeps the logo and the attribution above the covered part', () => {
+  renderMap();
+
+  expect(screen.root.props).toMatchObject({
+    logoEnabled: true,
+    logoPosition: {bottom: 32},
+    attributionEnabled: true,
+    attributionPosition: {bottom: 32},
+  });
+});
+
+test('places a pin longitude first, and never lets Mapbox hide it', () => {
+  renderMap();
+
+  expect(screen.root.findByType('RNMBXMarkerView').props).toMatchObject({
+    coordinate: [-73, -49.3],
+    allowOverlap: true,
+  });
+});
+
+test('draws the accuracy to scale', () => {
+  renderMap();
+
+  const {circleRadius} = screen.root.findByType('RNMBXCircleLayer').props.style;
+
+  // At zoom 17 a pixel is 0.597 m on the equator.
+  expect(circleRadius.slice(-2)).toEqual([17, expect.closeTo(100.5, 1)]);
+});
+
+test('moves to a new viewport', () => {
+  const {cameraStops, setCamera} = renderMap();
+
+  setCamera({latitude: 46, longitude: 8, zoom: 14});
+
+  expect(cameraStops.at(-1)).toMatchObject({centerCoordinate: [8, 46], zoomLevel: 14});
+});
+
+test('reports where a gesture comes to rest, also beyond the antimeridian', () => {
+  const {cameras} = renderMap();
+
+  emitCameraChange([179, -17], true);
+  emitCameraChange([181, -17], false);
+  advanceTimers();
+
+  expect(cameras).toEqual([{latitude: -17, longitude: -179, zoom: 12}]);
+});
+
+test('does not report a movement that the user did not make', () => {
+  const {cameras} = renderMap();
+
+  emitCameraChange([0, 0], false);
+  advanceTimers();
+
+  expect(cameras).toEqual([]);
+});
+
+test('does not move to the camera that it reported', () => {
+  const {cameras, cameraStops, setCamera} = renderMap();
+  emitCameraChange([8, 46], true);
+  advanceTimers();
+  const stopCount = cameraStops.length;
+
+  setCamera(cameras[0]);
+
+  expect(cameraStops).toHaveLength(stopCount);
+});
+
+test('reports the place of a long press', () => {
+  const {longPresses} = renderMap();
+
+  fireEvent(screen.root, 'longPress', {geometry: {type: 'Point', coordinates: [-73, -49.3]}});
+
+  expect(longPresses).toEqual([{latitude: -49.3, longitude: -73}]);
+});
+
+test.each([
+  ['reports a style that does not load', ['mapLoadingError'], 1],
+  ['ignores a missing tile', ['didFinishLoadingStyle', 'mapLoadingError'], 0],
+  ["ignores the failure of iOS's initial style", ['mapLoadingError', 'didFinishLoadingStyle'], 0],
+])('%s', (title, eventNames, expectedFailureCount) => {
+  const {loadFailures} = renderMap();
+
+  eventNames.forEach(eventName => fireEvent(screen.root, eventName));
+  advanceTimers();
+
+  expect(loadFailures).toHaveLength(expectedFailureCount);
+});
