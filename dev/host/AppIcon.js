@@ -1,0 +1,17 @@
+import {Image, StyleSheet, View} from 'react-native';
+
+import logo from '../../src/assets/logo.svg';
+import {palette} from '../../src/assets/palette';
+
+const AppIcon = () => (
+  <View aria-hidden style={styles.tile}>
+    <Image source={logo} style={styles.logo} />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  tile: {padding: 6, borderRadius: 12, backgroundColor: palette.background},
+  logo: {width: 28, height: 28, top: -1},
+});
+
+export default AppIcon;

@@ -1,0 +1,37 @@
+import {StyleSheet} from 'react-native';
+
+import {palette} from '../../src/assets/palette';
+import AppText from '../../src/components/AppText';
+import Icon from '../../src/components/Icon';
+import Touchable from '../../src/components/Touchable';
+
+const Chip = ({label, icon, isSelected, color = palette.text, ...touchableProps}) => {
+  const contentColor = isSelected ? palette.primaryText : color;
+  return (
+    <Touchable style={[styles.chip, isSelected && styles.selected]} {...touchableProps}>
+      {icon && <Icon name={icon} size={18} color={contentColor} />}
+      {label && (
+        <AppText variant="captionBold" color={contentColor}>
+          {label}
+        </AppText>
+      )}
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  chip: {
+    flexGrow: 1,
+    minHeight: 44,
+    paddingHorizontal: 12,
+    borderRadius: 12,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    backgroundColor: palette.surfaceVariant,
+  },
+  selected: {backgroundColor: palette.primaryContainer},
+});
+
+export default Chip;

@@ -1,0 +1,114 @@
+import {useState} from 'react';
+import {StyleSheet, TextInput, View} from 'react-native';
+
+import {palette} from '../../src/assets/palette';
+import {TOUCH_TARGET_SIZE} from '../../src/assets/theme';
+import IconButton from '../../src/components/IconButton';
+import Section from '../../src/components/Section';
+import {getOwnCallsign} from '../host/labels';
+import Chip from './Chip';
+import ChipGroup from './ChipGroup';
+import Note from './Note';
+import SwitchRow from './SwitchRow';
+import {useMemberStatus} from './useMemberStatus';
+import {usePanelAction} from './usePanelAction';
+
+const MESSAGES = [
+  {label: 'Photo', icon: 'image-outline', send: (member, options) => member.sendPhoto(options)},
+  {label: 'Voice note', icon: 'microphone', send: (member, options) => member.sendVoice(options)},
+  {
+    label: 'Sticker',
+    icon: 'sticker-outline',
+    send: (member, options) => member.sendSticker('stop', options),
+  },
+  {
+    label: 'Morse',
+    icon: 'dots-horizontal',
+    send: (member, options) => member.sendMorse('OK', options),
+  },
+  {label: 'Position', icon: 'map-marker', send: (member, options) => member.sharePosition(options)},
+];
+
+const MemberActions = ({member, phone}) => {
+  const status = useMemberStatus(member);
+  const {runAction, failureNote} = usePanelAction();
+  const [text, setText] = useState('');
+  const [isDirect, setDirect] = useState(false);
+  const title = `Send as ${member.callsign}`;
+
+  if (!status?.pack) {
+    return (
+      status && (
+        <Section title={title} isPadded>
+          <Note>{member.callsign} is not in a pack.</Note>
+        </Section>
+      )
+    );
+  }
+
+  const phonePack = phone.getPack();
+  const peerCallsign = phonePack?.id === status.pack.id ? getOwnCallsign(phonePack) : undefined;
+  const options = {to: isDirect ? peerCallsign : undefined};
+  const hasText = text.trim() !== '';
+  const sendText = () =>
+    hasText && runAction(() => member.sendText(text, options).then(() => setText('')));
+
+  return (
+    <Section title={title} isPadded>
+      <View style={styles.composer}>
+        <TextInput
+          aria-label="Message"
+          placeholder="Message"
+          placeholderTextColor={palette.textSecondary}
+          value={text}
+          style={styles.input}
+          onChangeText={setText}
+          onSubmitEditing={sendText}
+        />
+        <IconButton
+          icon="send"
+          label="Send"
+          color={palette.onPrimary}
+          backgroundColor={palette.primary}
+          disabled={!hasText}
+          onPress={sendText}
+        />
+      </View>
+      <ChipGroup>
+        {MESSAGES.map(({label, icon, send}) => (
+          <Chip
+            key={label}
+            label={label}
+            icon={icon}
+            onPress={() => runAction(() => send(member, options))}
+          />
+        ))}
+        <Chip
+          label={status.hasOwnSos ? 'End SOS' : 'Raise SOS'}
+          icon="alarm-light-outline"
+          color={palette.danger}
+          onPress={() => runAction(status.hasOwnSos ? member.endSos : member.startSos)}
+        />
+      </ChipGroup>
+      {peerCallsign && (
+        <SwitchRow label={`Only to ${peerCallsign}`} value={isDirect} onChange={setDirect} />
+      )}
+      {failureNote}
+    </Section>
+  );
+};
+
+const styles = StyleSheet.create({
+  composer: {flexDirection: 'row', gap: 8},
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: 16,
+    borderRadius: TOUCH_TARGET_SIZE / 2,
+    backgroundColor: palette.surfaceVariant,
+    color: palette.text,
+    fontSize: 16,
+  },
+});
+
+export default MemberActions;

@@ -1,0 +1,56 @@
+import {version} from '../../package.json';
+import AppError from '../../src/AppError';
+import {createFakeMapProvider} from '../maps/fakeMapProvider';
+import FakeMapView from '../maps/FakeMapView';
+import {createDeviceServices, followControl} from '../simulation/deviceServices';
+import {createAudioPlayer} from './audioPlayer';
+import {createAudioRecorder} from './audioRecorder';
+import CameraView from './CameraView';
+import {createImageServices} from './imageServices';
+import QrScannerView from './QrScannerView';
+import {createSystemServices} from './systemServices';
+
+const selectBluetoothState = ({permissions, bluetoothState}) =>
+  permissions.bluetooth === 'blocked' ? 'unauthorized' : bluetoothState;
+
+const throwLocalError = error => {
+  throw error.code ? new AppError(error.code, error.message) : error;
+};
+
+/** An iframe has its own constructors, so values from the host fail `instanceof` until copied. */
+const copyHostResults = ({database, secureStorage, radioLink}) => ({
+  database: {
+    ...database,
+    execute: (sql, parameters) => window.structuredClone(database.execute(sql, parameters)),
+  },
+  secureStorage: {
+    ...secureStorage,
+    getSecret: async name => window.structuredClone(await secureStorage.getSecret(name)),
+  },
+  radioLink: {
+    ...radioLink,
+    writeFrame: (frame, options) => radioLink.writeFrame(frame, options).catch(throwLocalError),
+  },
+});
+
+/** The services that `createAppRuntime` needs, with stand-ins for all hardware. */
+export const createPhoneServices = (preview, phone) => {
+  const {device} = phone;
+  const deviceServices = createDeviceServices(preview, device);
+  const {clock, radioLink} = deviceServices;
+  const mapProvider = createFakeMapProvider({clock});
+  followControl(device, selectBluetoothState, radioLink.setBluetoothState);
+  followControl(device, controls => controls.mapScript, mapProvider.setScript);
+
+  return {
+    ...deviceServices,
+    ...copyHostResults(deviceServices),
+    ...createSystemServices({phone, clock}),
+    ...createImageServices(phone),
+    audioRecorder: createAudioRecorder(clock),
+    audioPlayer: createAudioPlayer(clock),
+    mapProvider,
+    appInfo: {getVersion: () => version, getLocale: () => navigator.language},
+    nativeViews: {MapView: FakeMapView, QrScannerView, CameraView},
+  };
+};

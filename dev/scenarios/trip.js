@@ -1,0 +1,104 @@
+import {createMaps} from '../../src/maps/maps';
+import {SECOND_MS} from '../../src/timeUnits';
+import {createFakeMapProvider} from '../maps/fakeMapProvider';
+import {BASE_POSITION, offsetPosition} from '../simulation/positions';
+import {
+  advanceToTime,
+  getLocalTime,
+  joinPack,
+  markThreadRead,
+  PHONE_CALLSIGNS,
+  startMembers,
+} from './scenarioSteps';
+
+const CAR_PARK_POSITION = offsetPosition(BASE_POSITION, 3200, 205);
+const HUT_POSITION = offsetPosition(BASE_POSITION, 1550, 8);
+const POSITIONS = {
+  Lena: BASE_POSITION,
+  Mara: {...offsetPosition(BASE_POSITION, 1200, 38), accuracyM: 8},
+  Jonas: offsetPosition(BASE_POSITION, 910, 322),
+  Ilka: offsetPosition(BASE_POSITION, 640, 225),
+  Teo: {...offsetPosition(BASE_POSITION, 1100, 115), accuracyM: 14},
+};
+
+/** Sends one live position, which moves the member's pin and adds nothing to the chat. */
+const shareLivePosition = async ({core, messaging, getThread}) => {
+  await core.locationTracker.loadLastKnownFix();
+  await messaging.setLiveSharing({...(await getThread()), durationMs: 30 * SECOND_MS});
+};
+
+const listEvents = ({Lena, Mara, Jonas, Ilka, Teo, Noor, Piet}) => ({
+  '07:53': () => Lena.changeMember('promote', 'Mara'),
+  '07:55': () => Lena.sendText('Morning, all. A quick SOS drill before we set off.'),
+  '07:56': () => Lena.startSos(),
+  '07:57': () => Mara.confirmSos(),
+  '07:58': () => Lena.endSos(),
+  '07:59': () => Piet.startSos(),
+  '08:00': () => Lena.confirmSos(),
+  '08:01': () => Piet.endSos(),
+  '08:03': () => Lena.sendContent({type: 'rallyPoint', name: 'Car park', ...CAR_PARK_POSITION}),
+  '08:05': () => Lena.sendMorse('GO'),
+  '08:06': () => Piet.sendMorse('OK'),
+  '08:14': () => Lena.sendPhoto(),
+  '08:20': () => Lena.sendText('Can you lead the fast group?', {to: 'Mara'}),
+  '08:21': () => Mara.sendText('Sure. We will wait at the bridge.', {to: 'Lena'}),
+  '08:22': () => markThreadRead(Lena, 'Mara'),
+  '08:26': () => Lena.sendVoice(),
+  '08:33': () => Teo.sendText('Taking the east gully. I may lose you behind the ridge.'),
+  '08:34': () => Teo.sharePosition(),
+  '08:35': () => Lena.sendSticker('ok'),
+  '08:38': () => Teo.radio.setInRange(false),
+  '08:52': () => Noor.sendText('Is there water before the saddle?'),
+  '08:54': () => Lena.sendReply('Yes, a spring just after the larches.'),
+  '08:55': () => Noor.sendReply('Perfect, thanks!'),
+  '09:02': () => Piet.sendContent({type: 'sticker', sticker: 'wait', argument: 10}),
+  '09:05': () => Lena.sharePosition(),
+  '09:08': () => Mara.sendContent({type: 'rallyPoint', name: 'Hut', ...HUT_POSITION}),
+  '09:12': () => Jonas.sendPhoto(),
+  '09:20': () => Mara.sendVoice(),
+  '09:31': () => Lena.sendText('Bridge is out. Take the upper path.'),
+  '09:33': () => Ilka.sendText('My knee is playing up a little.', {to: 'Lena'}),
+  '09:34': () => Ilka.sendText('Do you have the tape?', {to: 'Lena'}),
+  '09:35': () => shareLivePosition(Jonas),
+  '09:37': () => Ilka.sendSticker('comingToYou'),
+  '09:38': () => shareLivePosition(Mara),
+  '09:39': () => Lena.sendText('Meet at the hut at noon'),
+  '09:40': () => shareLivePosition(Ilka),
+});
+
+const downloadMap = async ({core, services: {clock}}) => {
+  const maps = createMaps({...core, clock, mapProvider: createFakeMapProvider({clock})});
+  await maps.start();
+  await maps.downloadCountry('SI');
+};
+
+const preparePhone = async member => {
+  const {id: packId, rallyPoints} = await member.getPack();
+  const {localId} = rallyPoints.find(({name}) => name === 'Car park');
+  await member.messaging.removeRallyPoint({packId, localId});
+  await markThreadRead(member);
+};
+
+export const buildTrip = async simulation => {
+  const {clock} = simulation;
+  const members = await startMembers(simulation, ['Mara', 'Jonas', 'Ilka', 'Teo']);
+  const {Lena, Mara, Jonas, Ilka, Teo, Noor, Piet} = members;
+  for (const [callsign, position] of Object.entries(POSITIONS)) {
+    members[callsign].device.setControls({position});
+  }
+
+  await Lena.messaging.createPack({name: 'Ridge', callsign: Lena.callsign});
+  for (const joiner of [Mara, Jonas, Ilka, Teo, Noor, Piet]) {
+    await joinPack(joiner, Lena);
+  }
+  const phoneOwners = PHONE_CALLSIGNS.map(callsign => members[callsign]);
+  await Promise.all(phoneOwners.map(downloadMap));
+
+  for (const [timeOfDay, runEvent] of Object.entries(listEvents(members))) {
+    await advanceToTime(clock, getLocalTime(timeOfDay));
+    await runEvent();
+  }
+  await advanceToTime(clock, getLocalTime('09:41'));
+
+  await Promise.all(phoneOwners.map(preparePhone));
+};

@@ -1,0 +1,40 @@
+import isEqual from 'lodash/isEqual';
+
+import {createFakeLocation} from '../../test/fakes/fakeLocation';
+import {createFakePermissions} from '../../test/fakes/fakePermissions';
+import {createFakeRadioLink} from '../../test/fakes/mesh/fakeRadioLink';
+import {createOffsetClock} from '../../test/fakes/virtualClock';
+
+/** Calls `applyValue` with the selected value of the device's controls, now and on each change. */
+export const followControl = (device, selectValue, applyValue) => {
+  let value = selectValue(device.getControls());
+  applyValue(value);
+  device.onControlsChange(controls => {
+    if (!isEqual(value, selectValue(controls))) {
+      value = selectValue(controls);
+      applyValue(value);
+    }
+  });
+};
+
+/** The services that `createCore` needs, on the storage and controls of `device`. */
+export const createDeviceServices = ({mesh, clock: sharedClock, random}, device) => {
+  const {database, secureStorage, settingsStorage, nearbyRadioIds} = device;
+  const clock = createOffsetClock(sharedClock);
+  const location = createFakeLocation({clock});
+  followControl(device, ({hasFix, position}) => (hasFix ? position : null), location.setPosition);
+  followControl(device, controls => controls.headingDegrees, location.setHeading);
+
+  const radioLink = createFakeRadioLink({mesh, clock: sharedClock, nearbyRadioIds});
+  const permissions = createFakePermissions();
+  return {
+    clock,
+    random,
+    database,
+    secureStorage,
+    settingsStorage,
+    radioLink,
+    location,
+    permissions,
+  };
+};

@@ -1,0 +1,14 @@
+const PHONE_RADIO_IDS = ['4f2a', '91c7', 'd03e'];
+const FIRST_MEMBER_RADIO_NUMBER = 0xb100;
+
+export const MAX_PHONE_COUNT = PHONE_RADIO_IDS.length;
+
+/** Every phone also finds these factory radios: a spare, an outdated one and another model. */
+export const SHARED_RADIOS = [
+  {id: '7b15', role: null, rssi: -66, model: 'WISMESH_TAG'},
+  {id: 'a6e0', role: null, rssi: -78, firmwareVersion: '2.5.15'},
+  {id: '38cd', role: null, rssi: -89, model: 'OTHER'},
+];
+
+export const getRadioId = deviceIndex =>
+  PHONE_RADIO_IDS[deviceIndex] ?? (FIRST_MEMBER_RADIO_NUMBER + deviceIndex).toString(16);

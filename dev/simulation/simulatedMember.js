@@ -1,0 +1,89 @@
+import {convertTextToCode} from '../../src/codecs/morse';
+import {SAMPLE_PHOTO_DATA, SAMPLE_VOICE_DATA} from '../../src/demo/sampleMedia';
+import {PACK_THREAD_ID} from '../../src/protocol/threads';
+import {createCore} from '../../src/runtime/core';
+import {pairRadio} from '../../test/fakes/coreServices';
+import {createDeviceServices} from './deviceServices';
+
+/** Stores the device's own radio as its paired radio. It leaves the database untouched. */
+export const pairDevice = async (simulation, device) => {
+  const core = createCore(createDeviceServices(simulation, device));
+  await pairRadio(core, simulation.mesh.getRadio(device.radioId));
+  await core.radio.stop();
+};
+
+/**
+ * Runs the app's core on `device`, without a screen. Its actions apply to its newest pack.
+ * Each `options` is {to, replyToLocalId}; with the callsign `to`, the message is direct.
+ */
+export const startSimulatedMember = async (simulation, device) => {
+  const services = createDeviceServices(simulation, device);
+  const core = createCore(services);
+  const {messaging} = core;
+  messaging.on('failure', error => window.reportError(error));
+  await core.start();
+
+  const getPack = async () => (await messaging.listPacks()).at(-1) ?? null;
+
+  const getThread = async callsign => {
+    const pack = await getPack();
+    const peer = pack.members.findLast(member => member.callsign === callsign);
+    return {packId: pack.id, threadId: callsign ? peer.nodeId : PACK_THREAD_ID};
+  };
+
+  const sendContent = async (content, {to, replyToLocalId} = {}) =>
+    messaging.sendMessage({...(await getThread(to)), content, replyToLocalId});
+
+  const sendText = (text, options) => sendContent({type: 'text', text}, options);
+
+  /** Quotes the newest message of the pack chat. */
+  const sendReply = async text => {
+    const {messages} = await messaging.listMessages({...(await getThread()), limit: 1});
+    return sendText(text, {replyToLocalId: messages[0].localId});
+  };
+
+  const sharePosition = async options =>
+    sendContent({type: 'position', fix: await services.location.getLastKnownFix()}, options);
+
+  const startSos = async () => {
+    await core.locationTracker.loadLastKnownFix();
+    return messaging.startSos(await getThread());
+  };
+
+  const confirmSos = async () => {
+    for (const sos of (await messaging.listSosEvents()).filter(({isOwn}) => !isOwn)) {
+      await messaging.confirmSos(sos.localId);
+    }
+  };
+
+  /** `type` is 'promote', 'demote' or 'markLeft'. */
+  const changeMember = async (type, callsign) => {
+    const {packId, threadId: nodeId} = await getThread(callsign);
+    await messaging.changeMember({packId, type, nodeId});
+  };
+
+  return {
+    callsign: device.callsign,
+    device,
+    radio: simulation.mesh.getRadio(device.radioId),
+    services,
+    core,
+    messaging,
+    getPack,
+    getThread,
+    sendContent,
+    sendText,
+    sendReply,
+    sendPhoto: options => sendContent({type: 'photo', data: SAMPLE_PHOTO_DATA}, options),
+    sendVoice: options => sendContent({type: 'voice', data: SAMPLE_VOICE_DATA}, options),
+    sendSticker: (sticker, options) => sendContent({type: 'sticker', sticker}, options),
+    sendMorse: (text, options) =>
+      sendContent({type: 'morse', code: convertTextToCode(text, 'en').code}, options),
+    sharePosition,
+    startSos,
+    endSos: async () => messaging.endSos(await getThread()),
+    confirmSos,
+    changeMember,
+    leavePack: async () => messaging.leavePack(await getThread()),
+  };
+};

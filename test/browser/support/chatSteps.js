@@ -1,0 +1,81 @@
+import {BUDGET_MS, BUDGET_WINDOW_MS} from '../../../src/radio/airtimeBudget';
+import {injectMessage} from '../../support/testFrames';
+
+const LONG_PRESS_MS = 800;
+
+/** Seals the frame in Node, with the key of the phone in the browser. */
+const receiveMessage = async (preview, fields) => {
+  const {packId, nodeId, time, secret} = await preview.runInPhone(async ({getPack, services}) => {
+    const {id, ownNodeId} = getPack();
+    const bytes = await services.secureStorage.getSecret(`pack.${id}.${ownNodeId}`);
+    return {packId: id, nodeId: ownNodeId, time: services.clock.getTime(), secret: [...bytes]};
+  });
+  const frames = [];
+  const services = {
+    clock: {getTime: () => time},
+    secureStorage: {getSecret: () => Uint8Array.from(secret)},
+    radioLink: {injectFrame: frame => frames.push([...frame])},
+  };
+  const sentAt = time - (fields.ageMs ?? 0);
+  await injectMessage({packId, nodeId, services}, {sentAt, ...fields});
+  await preview.runInPhone(
+    (phone, [frame]) => phone.services.radioLink.injectFrame(Uint8Array.from(frame)),
+    frames,
+  );
+};
+
+/** Opens the preview on the pack chat, and adds the steps of the chat to its controls. */
+export const openChat = async (openPreview, options) => {
+  const preview = await openPreview({scenario: 'trip', ...options});
+  const [phone] = preview.phones;
+  await preview.openThread();
+
+  // A stacked screen and a dialog come after the screen that they cover.
+  const getButton = name => phone.getByRole('button', {name, exact: true}).last();
+  const pressButton = name => getButton(name).click();
+  const input = phone.getByRole('textbox', {name: 'Message', exact: true}).last();
+  const timeline = phone.getByTestId('timeline').last();
+
+  const restartAfterSql = async sql => {
+    await preview.runInPhone(async ({runtime, services}, statement) => {
+      await runtime.stop();
+      await runtime.core.connection.runTransaction(() => services.database.execute(statement));
+      await runtime.start();
+    }, sql);
+    await preview.openThread();
+  };
+
+  return {
+    ...preview,
+    phone,
+    input,
+    timeline,
+    getButton,
+    pressButton,
+    restartAfterSql,
+    receiveMessage: fields => receiveMessage(preview, fields),
+    sendText: async text => {
+      await input.fill(text);
+      await pressButton('Send');
+    },
+    longPressText: text => timeline.getByText(text).last().click({delay: LONG_PRESS_MS}),
+    closeSheet: () => getButton('Close').click({position: {x: 20, y: 70}}),
+    scrollBy: top => timeline.evaluate((element, offset) => (element.scrollTop += offset), top),
+    setRadioPower: isPowered =>
+      preview.runInPhone(({getRadio}, value) => getRadio().setPower(value), isPowered),
+    /** Calls a method of dev/simulation/simulatedMember.js. */
+    runAsMember: (...call) =>
+      preview.runInHost(
+        ({getMember}, [callsign, methodName, ...values]) =>
+          getMember(callsign)[methodName](...values),
+        call,
+      ),
+    exhaustBudget: async releaseInMs => {
+      const now = await preview.runInHost(({clock}) => clock.getTime());
+      const sentAt = now + releaseInMs - BUDGET_WINDOW_MS;
+      await restartAfterSql(
+        `INSERT INTO transmissions (sentAt, airtimeMs) VALUES (${sentAt}, ${BUDGET_MS})`,
+      );
+    },
+  };
+};
