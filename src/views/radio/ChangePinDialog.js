@@ -28,8 +28,9 @@ const ChangePinDialog = ({onChanged, onClose}) => {
     onClose();
   };
 
-  const savePin = () =>
+  const savePin = () => {
     runCommand(changeRadioPin(pinText), {onSuccess: handleSuccess, onError: setError});
+  };
 
   return (
     <ConfirmDialog

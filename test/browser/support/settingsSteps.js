@@ -1,0 +1,36 @@
+import {expect} from '@playwright/test';
+
+export const SMALL_PHONE = {width: 320, height: 640, fontScale: 2};
+
+/** Opens the preview on the Start screen, and adds the steps of a single phone to its controls. */
+export const openStart = async (openPreview, options) => {
+  const preview = await openPreview(options);
+  const [phone] = preview.phones;
+
+  // A stacked screen and a dialog come after the screen that they cover.
+  const pressButton = name => phone.getByRole('button', {name}).last().click();
+
+  return {
+    ...preview,
+    phone,
+    pressButton,
+    /** Captures the phone once it shows `expectedText`. */
+    captureState: async (name, expectedText) => {
+      await expect(phone.getByText(expectedText).last()).toBeVisible();
+      await preview.capture(name);
+    },
+    openSettings: async () => {
+      await pressButton('Continue');
+      await phone.getByRole('tab', {name: 'Settings'}).click();
+    },
+    /** Calls a method of test/fakes/mesh/radio.js on the phone's radio. */
+    callRadio: (...call) =>
+      preview.runInPhone(({getRadio}, [methodName, value]) => getRadio()[methodName](value), call),
+    /** Calls a method of test/fakes/mesh/fakeRadioLink.js. */
+    callRadioLink: (...call) =>
+      preview.runInPhone(
+        ({services}, [methodName, value]) => services.radioLink[methodName](value),
+        call,
+      ),
+  };
+};
