@@ -7,9 +7,7 @@ import Icon from '../../components/Icon';
 import {useFormatters} from '../../components/useFormatters';
 import {useNow} from '../../components/useNow';
 import {getCourse} from '../../maps/geometry/geodesy';
-import {MINUTE_MS} from '../../timeUnits';
-
-const STALE_FIX_AGE_MS = 15 * MINUTE_MS;
+import {isFixStale} from '../../redux/positions';
 
 /** The distance to a member, and the direction with north at the top, as on the map. */
 const MemberCourse = ({ownFix, memberFix, isInline}) => {
@@ -19,8 +17,8 @@ const MemberCourse = ({ownFix, memberFix, isInline}) => {
   const {distanceM, bearingDegrees} = getCourse(ownFix, memberFix);
 
   // A course is as old as the older of its two fixes.
-  const ageMs = memberFix.fixedAt && now - Math.min(ownFix.fixedAt, memberFix.fixedAt);
-  const isStale = ageMs === null || ageMs >= STALE_FIX_AGE_MS;
+  const isStale = isFixStale(ownFix, now) || isFixStale(memberFix, now);
+  const ageMs = now - Math.min(ownFix.fixedAt, memberFix.fixedAt);
   return (
     <View style={isInline ? styles.inline : styles.stacked}>
       <View style={styles.course}>
@@ -44,7 +42,7 @@ const MemberCourse = ({ownFix, memberFix, isInline}) => {
       </View>
       {isStale && (
         <AppText variant="small" color={palette.warning}>
-          {ageMs === null ? t('members.unknownPositionAge') : formatAge(ageMs)}
+          {memberFix.fixedAt === null ? t('members.unknownPositionAge') : formatAge(ageMs)}
         </AppText>
       )}
     </View>
