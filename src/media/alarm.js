@@ -9,7 +9,7 @@ const PERIOD_MS = sum(SOS_TIMINGS) + PAUSE_MS;
 // Phone speakers are loud, and ears sensitive, near this frequency.
 const ALARM_TONE = {frequencyHz: 2000, volume: 1};
 
-/** Repeats SOS as tone and vibration. It pauses while a message that the user started is playing. */
+/** Repeats SOS as tone and vibration. It pauses while the user plays a message. */
 export const createAlarm = ({soundOutput, vibration, clock}) => {
   const alarmSound = {isAlarm: true, getWav: once(() => createToneWav(SOS_TIMINGS, ALARM_TONE))};
   let timerId = null;

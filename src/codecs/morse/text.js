@@ -15,7 +15,7 @@ const normalizeText = text =>
     .replace(/[“”„«»]/g, '"')
     .replace(/[‐–—−]/g, '-');
 
-/** Returns the Morse letters of `character`, or null. A foreign accent is dropped: ê is sent as E. */
+/** Returns the Morse letters of `character`, or null. A foreign accent is dropped: ê becomes E. */
 const findLetters = (character, {signalsByCharacter}) => {
   const spelling = signalsByCharacter.has(character) ? character : deburr(character);
   const letters = [...spelling].map(baseCharacter => signalsByCharacter.get(baseCharacter));

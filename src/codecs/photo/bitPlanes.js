@@ -41,7 +41,7 @@ const codeCandidates = (plane, map) => {
   }
 };
 
-/** Counts the isolated coefficients before the next one that reaches `cutoff`; null if none does. */
+/** Counts the isolated coefficients before the next that reaches `cutoff`; null if none does. */
 const measureGap = ({subband, activities}, startIndex, cutoff) => {
   const {coefficients, peakMagnitude} = subband;
   const endIndex = peakMagnitude < cutoff ? 0 : coefficients.length;

@@ -1,5 +1,5 @@
 /**
- * Missing coefficients leave faint ripples (ringing) beside edges, and soften the edges. This filter
+ * Missing coefficients leave faint ripples (ringing) beside edges, and soften them. This filter
  * pulls adjacent samples together where they differ little, and pushes them apart at an edge.
  */
 import {computeInBatches} from '../batches';

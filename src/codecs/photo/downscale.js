@@ -3,7 +3,7 @@ import {MAX_PHOTO_SIDE_PX} from './header';
 
 const SOURCE_PIXELS_PER_BATCH = 8192;
 
-/** Returns the mean RGBA of a rectangle. Colors are weighted by alpha, so hidden ones do not leak. */
+/** Returns the mean RGBA of a rectangle. Weighting by alpha keeps invisible colors out. */
 const averagePixels = ({width, data}, left, top, right, bottom) => {
   let red = 0;
   let green = 0;

@@ -1,5 +1,5 @@
 /**
- * The envelope of a frame is its loudness in each of BAND_COUNT frequency bands; it tells one speech
+ * The envelope of a frame is its loudness in BAND_COUNT frequency bands; it tells one speech
  * sound from another. Bands follow the mel scale: narrow at low frequencies, as in the ear.
  */
 import sum from 'lodash/sum';

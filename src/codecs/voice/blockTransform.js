@@ -1,5 +1,5 @@
 /**
- * The two-dimensional discrete cosine transform (DCT) of a block of envelopes, as JPEG applies it to
+ * The two-dimensional discrete cosine transform (DCT) of a block of envelopes, as in JPEG for
  * pixels. Envelopes change smoothly over time and frequency, so few coefficients are far from zero.
  */
 import chunk from 'lodash/chunk';

@@ -8,7 +8,7 @@ import {applyLowPass} from './filters';
 import {FRAME_SAMPLES, VOICE_SAMPLE_RATE_HZ} from './frames';
 import {getPitchIndex} from './pitchScale';
 
-// The lowest harmonics are enough, so the search uses every fourth sample. Lags count those samples.
+// The lowest harmonics are enough, so the search uses every fourth sample. Lags count those.
 const LOW_PASS_HZ = 600;
 const DECIMATION = 4;
 const MIN_LAG = 4;
@@ -54,8 +54,8 @@ const correlate = (samples, energies, center, lag) => {
 };
 
 /**
- * Locates a peak between whole lags, at the top of the cosine through three correlations. A parabola
- * would underestimate the narrow peaks of open vowels, and the track would drop an octave.
+ * Locates a peak between whole lags, at the top of the cosine through three correlations.
+ * A parabola would underestimate the narrow peaks of open vowels, and cause octave errors.
  */
 const refinePeak = (lag, before, peak, after) => {
   const anglePerLag = Math.acos(Math.max(MIN_PEAK_COSINE, (before + after) / (2 * peak)));

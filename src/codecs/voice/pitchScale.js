@@ -1,4 +1,4 @@
-// A pitch is stored as an index on a musical scale. A frame without pitch, such as "s", is unvoiced.
+// A pitch is an index on a musical scale. A frame without pitch, such as "s", is unvoiced.
 import clamp from 'lodash/clamp';
 
 export const UNVOICED = 0;

@@ -9,8 +9,8 @@ const UNVOICED_COST = 0.55;
 const VOICING_CHANGE_COST = 0.25;
 const JUMP_COST_PER_OCTAVE = 0.7;
 // A signal also repeats at twice its period, so the higher of two equal peaks is preferred.
-const CORRELATION_WEIGHT = 0.8;
-const CORRELATION_WEIGHT_PER_OCTAVE = 0.08;
+const CORRELATION_WEIGHT = 0.77;
+const CORRELATION_WEIGHT_PER_OCTAVE = 0.1;
 
 const getCandidateCost = ({pitchIndex, correlation}) => {
   const octave = pitchIndex / PITCH_STEPS_PER_OCTAVE;
