@@ -11,7 +11,7 @@ export const Route = {
 
   HOME: 'Home',
   CHAT_TAB: 'ChatTab',
-  /** {focus: {nodeId} | {sosLocalId} | {latitude, longitude, name}} */
+  /** {focus: {nodeId} | {sosLocalId} | {bounds} | a position or rally point with its nodeId} */
   MAP_TAB: 'MapTab',
   PACK_TAB: 'PackTab',
   SETTINGS_TAB: 'SettingsTab',
@@ -26,7 +26,9 @@ export const Route = {
   PHOTO_VIEWER: 'PhotoViewer',
   /** {thread, replyToLocalId, source: 'camera' | 'gallery'} */
   SEND_PHOTO: 'SendPhoto',
+  /** {markerId, focus} */
   COMPASS: 'Compass',
+  /** {areaBounds}, optional */
   OFFLINE_MAPS: 'OfflineMaps',
   COUNTRY_SEARCH: 'CountrySearch',
   /** {localId} */

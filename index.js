@@ -1,0 +1,68 @@
+// Hermes has neither crypto.getRandomValues nor Intl.PluralRules.
+import 'react-native-get-random-values';
+import 'intl-pluralrules';
+
+import {registerRootComponent} from 'expo';
+
+import App from './App';
+import {createAppInfo} from './src/native/appInfo';
+import {createAppState} from './src/native/appState';
+import {createAudioPlayer} from './src/native/audioPlayer';
+import {createAudioRecorder} from './src/native/audioRecorder';
+import {createBackgroundService} from './src/native/backgroundService';
+import {createBluetoothTransport} from './src/native/bluetoothTransport';
+import CameraView from './src/native/CameraView';
+import {createClipboard} from './src/native/clipboard';
+import {createClock} from './src/native/clock';
+import {createDatabase} from './src/native/database';
+import {createDialer} from './src/native/dialer';
+import {createFileCache} from './src/native/fileCache';
+import {createImagePicker} from './src/native/imagePicker';
+import {createImageResizer} from './src/native/imageResizer';
+import {createLocation} from './src/native/location';
+import MapboxMapView from './src/native/MapboxMapView';
+import {createMapProvider} from './src/native/mapboxProvider';
+import {createNotifications} from './src/native/notifications';
+import {createPermissions} from './src/native/permissions';
+import QrScannerView from './src/native/QrScannerView';
+import {createRandom} from './src/native/random';
+import {createSecureStorage} from './src/native/secureStorage';
+import {createSettingsStorage} from './src/native/settingsStorage';
+import {createVibration} from './src/native/vibration';
+import {createMeshtasticLink} from './src/radio/meshtastic/meshtasticLink';
+import {createAppRuntime} from './src/runtime/appRuntime';
+
+const clock = createClock();
+const random = createRandom();
+
+const runtime = createAppRuntime({
+  clock,
+  random,
+  appInfo: createAppInfo(),
+  appState: createAppState(),
+  audioPlayer: createAudioPlayer(),
+  audioRecorder: createAudioRecorder(),
+  backgroundService: createBackgroundService(),
+  clipboard: createClipboard(),
+  database: createDatabase(),
+  dialer: createDialer(),
+  fileCache: createFileCache(),
+  imagePicker: createImagePicker(),
+  imageResizer: createImageResizer(),
+  location: createLocation(),
+  notifications: createNotifications(),
+  permissions: createPermissions(),
+  secureStorage: createSecureStorage(),
+  settingsStorage: createSettingsStorage(),
+  vibration: createVibration(),
+  mapProvider: createMapProvider({accessToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN}),
+  radioLink: createMeshtasticLink({transport: createBluetoothTransport(), clock, random}),
+  nativeViews: {CameraView, MapView: MapboxMapView, QrScannerView},
+});
+
+// It starts here and not in a component, because iOS can launch the app without a screen.
+runtime.start();
+
+const Root = () => <App runtime={runtime} />;
+
+registerRootComponent(Root);
