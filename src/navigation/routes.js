@@ -2,7 +2,7 @@ import {CommonActions, StackActions} from '@react-navigation/native';
 
 export const Route = {
   START: 'Start',
-  /** {role: 'member' | 'repeater'} */
+  /** {role: 'member' | 'repeater', radio}. With `radio`, {id, name}, it connects without a scan. */
   PAIRING: 'Pairing',
   RADIO: 'Radio',
   PACKS: 'Packs',

@@ -1,0 +1,161 @@
+// These vectors pin the formats of docs/protocol.md. Released phones depend on every byte.
+import {createCipheriv} from 'node:crypto';
+
+import {ed25519} from '@noble/curves/ed25519.js';
+import {bytesToHex, concatBytes, hexToBytes} from '@noble/hashes/utils.js';
+
+import {derivePairwiseKey, openDirectPayload} from '../../../src/protocol/directMessage';
+import {encodeEnvelope} from '../../../src/protocol/envelope';
+import {openFrame} from '../../../src/protocol/frame';
+import {encodeJoinCard} from '../../../src/protocol/joinCard';
+import {getNodeId} from '../../../src/protocol/keys';
+import {encodeContent} from '../../../src/protocol/messageContent';
+import {signOperation} from '../../../src/protocol/roleOperation';
+import {encodeStateVector} from '../../../src/protocol/stateVector';
+import {decodeWelcomePart, openWelcome} from '../../../src/protocol/welcome';
+
+const PACK_ID = '0102030405060708';
+const POSITION = {latitude: 1, longitude: -1, accuracyM: 8, fixAgeSeconds: 300};
+const POSITION_HEX = '40420f00 c0bdf0ff 08 ac02';
+
+const parseHex = spacedHex => hexToBytes(spacedHex.replaceAll(' ', ''));
+
+const createIdentity = seedByte => ed25519.keygen(new Uint8Array(32).fill(seedByte));
+
+/** Encrypts with Node's own ChaCha20-Poly1305, independently of the code under test. */
+const sealWithNode = (key, plaintext, associatedData) => {
+  const nonce = new Uint8Array(12).fill(9);
+  const cipher = createCipheriv('chacha20-poly1305', key, nonce, {authTagLength: 16});
+  cipher.setAAD(associatedData);
+  return concatBytes(nonce, cipher.update(plaintext), cipher.final(), cipher.getAuthTag());
+};
+
+test('frame', () => {
+  const packKey = new Uint8Array(32).fill(7);
+  const header = parseHex(`01 ${PACK_ID} 05000040 d4c3b2a1 0a`);
+  const frame = concatBytes(header, sealWithNode(packKey, parseHex('22 05 aabb'), header));
+
+  expect(openFrame(frame, () => packKey)).toEqual({
+    packId: PACK_ID,
+    msgId: 2 ** 30 + 5,
+    senderNodeId: 0xa1b2c3d4,
+    kind: 10,
+    fragmentIndex: 2,
+    fragmentCount: 3,
+    isRepair: true,
+    isDirect: false,
+    isAckRequested: true,
+    data: parseHex('aabb'),
+  });
+});
+
+test('envelope of a reply', () => {
+  const envelope = {
+    sentAt: 0x6b000000 * 1000,
+    replyNodeId: 2,
+    replyMsgId: 300,
+    body: parseHex('aa'),
+  };
+
+  expect(encodeEnvelope(envelope)).toEqual(parseHex('01 0000006b 02000000 ac02 aa'));
+});
+
+test.each([
+  [{type: 'text', text: 'Hé'}, 1, '48 c3a9'],
+  [{type: 'voice', data: 'AQI='}, 2, '0102'],
+  [{type: 'photo', data: 'AQI='}, 3, '0102'],
+  [{type: 'sticker', sticker: 'wait', argument: 15}, 4, '06 0f0000'],
+  [{type: 'position', position: POSITION}, 5, POSITION_HEX],
+  [{type: 'rallyPoint', name: 'Hut', ...POSITION}, 5, '40420f00 c0bdf0ff 00 00 03 487574'],
+  [
+    {type: 'sos', attempt: 3, elapsedSeconds: 60, position: POSITION},
+    7,
+    `01 03 3c ${POSITION_HEX}`,
+  ],
+  [{type: 'sos', attempt: 1, elapsedSeconds: 0, isEnded: true}, 7, '02 01 00'],
+  [{type: 'sosEnd'}, 7, '04'],
+  [{type: 'sosAck'}, 8, '00'],
+])('body of %j', (content, kind, bodyHex) => {
+  expect(encodeContent(content)).toEqual({kind, body: parseHex(bodyHex)});
+});
+
+test('state vector', () => {
+  const entries = [
+    {nodeId: 1, stream: 1, heldRanges: [[1, 7]], requestFrom: 1, partials: []},
+    {
+      nodeId: 2,
+      stream: 0,
+      heldRanges: [
+        [3, 4],
+        [8, 8],
+      ],
+      requestFrom: 3,
+      partials: [{sequence: 6, missingMask: 0b101}],
+    },
+  ];
+
+  expect(encodeStateVector({isExhaustive: true, entries})).toEqual(
+    parseHex('01  01000000 1f  02000000 0c 02 0301 0400 01 0605'),
+  );
+});
+
+test('nodeId', () => {
+  expect(getNodeId(createIdentity(1).publicKey)).toBe(0x980f7534);
+});
+
+test('direct payload', () => {
+  const key = parseHex('d9579ebbfa8305d5e13b995978e89c1fb382ddcac623976b77ea4421786a5331');
+  const box = sealWithNode(
+    key,
+    parseHex('aabb'),
+    parseHex(`${PACK_ID} 01000000 02000000 05000000 01`),
+  );
+  const binding = {packId: PACK_ID, senderNodeId: 1, recipientNodeId: 2, msgId: 5, kind: 1};
+
+  const pairwiseKey = derivePairwiseKey(createIdentity(2), createIdentity(1).publicKey);
+
+  expect(openDirectPayload(concatBytes(parseHex('02000000'), box), pairwiseKey, binding)).toEqual(
+    parseHex('aabb'),
+  );
+});
+
+test('role message', () => {
+  const operation = {type: 'promote', counter: 4, targetNodeId: 2};
+  const binding = {packId: PACK_ID, senderNodeId: 1, msgId: 2 ** 30 + 3};
+
+  const body = signOperation(operation, createIdentity(1).secretKey, binding);
+
+  expect(bytesToHex(body)).toBe(
+    '020402000000a2d402f574b4c2631d4882ed9068cf0fe39cb73b81dd566024bb7fdfc2d3b34cb3b40358' +
+      '915a521709a29044474ebc43e6205888ce786f9a2a7de010521cf201',
+  );
+});
+
+test('join card', () => {
+  const card = {
+    publicKey: createIdentity(2).publicKey,
+    expiresAt: 0x6b000000 * 1000,
+    callsign: 'Noor',
+  };
+
+  expect(encodeJoinCard(card)).toBe(
+    'RIDGECALL:1:CARD:QE4XODVIPULV6VVDKRTMGTD6ZTFY3CURWTXDPIS56YHVXD6JWOKAAAAANMCE433POLV5VAPI',
+  );
+});
+
+test('welcome', () => {
+  const qrText =
+    'RIDGECALL:1:WELCOME:B4WO5FDKHAB5KAIA6X5S6FZBTJAF3QAV6QJCGKHJPMDOU3CMYKIPO5A5IBEWPJ7M' +
+    'LDLK5IJUTF5PK4NHR7KU2VFGXKBVCYYGO5UMHOOZLTXOJFIKGSQKSQTK32F47LNY7ALQP5JBA6T23YVNAFWR' +
+    'NSKFA2RCUBXMRCS5Q42K3ESBOME6JTJT2VJHATUL5CCXHBQ7IPCR3BNMPHUQWGB6647EVLLIGJDMEEPGLZRG' +
+    'WZ65CR2INLUW7DZVKBWE5FCCALOAL4HEGUEB4UEKOHSIO7OPVHVEEPYLZA';
+
+  expect(openWelcome([decodeWelcomePart(qrText)], createIdentity(2))).toMatchObject({
+    packId: PACK_ID,
+    packName: 'Ridge',
+    packKey: new Uint8Array(32).fill(7),
+    operations: [{type: 'create', callsign: 'Lena', publicKey: createIdentity(1).publicKey}],
+    historyStarts: [{nodeId: 1, sequence: 9}],
+    admission: {senderNodeId: 1, msgId: 2 ** 30 + 1, payload: parseHex('aa')},
+  });
+});
