@@ -13,6 +13,9 @@ const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 export const BOX_OVERHEAD_BYTES = NONCE_BYTES + TAG_BYTES;
 
+// The default window of 6 builds a table on first use that stalls Hermes three times as long.
+ed25519.Point.BASE.precompute(3);
+
 export const generatePackId = () => bytesToHex(randomBytes(PACK_ID_BYTES));
 
 export const generatePackKey = () => randomBytes(KEY_BYTES);
