@@ -13,11 +13,8 @@ export const createSavedPreview = ({scenarioName, phoneCount}) => {
   };
 
   // One synchronous write for all devices, so that their logs and acks stay consistent.
-  const saveSnapshot = preview =>
-    localStorage.setItem(
-      storageKey,
-      JSON.stringify({...preview.getSnapshot(), savedAt: Date.now()}),
-    );
+  const saveSnapshot = snapshot =>
+    localStorage.setItem(storageKey, JSON.stringify({...snapshot, savedAt: Date.now()}));
 
   const openPreview = async () => {
     if (!Object.hasOwn(SCENARIOS, scenarioName)) {
@@ -25,10 +22,12 @@ export const createSavedPreview = ({scenarioName, phoneCount}) => {
       throw new RangeError(`scenario must be one of ${names}, got "${scenarioName}"`);
     }
     const snapshot = loadSnapshot() ?? (await buildScenario(scenarioName));
+    saveSnapshot(snapshot);
     const preview = await startPreview({snapshot, phoneCount});
+    const savePreview = () => saveSnapshot(preview.getSnapshot());
     const {signal} = savingController;
-    window.addEventListener('pagehide', () => saveSnapshot(preview), {signal});
-    document.addEventListener('visibilitychange', () => saveSnapshot(preview), {signal});
+    window.addEventListener('pagehide', savePreview, {signal});
+    document.addEventListener('visibilitychange', savePreview, {signal});
     return preview;
   };
 

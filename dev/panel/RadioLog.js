@@ -25,7 +25,7 @@ const RadioLog = ({preview}) => (
   <Section title="Sniffed radio log" isPadded>
     <Note>
       {preview.radioLog.length > 0
-        ? 'What anyone with a receiver sees: a header, then ciphertext.'
+        ? 'What anyone with a receiver sees. The content is encrypted.'
         : 'Nothing has been sent since the page loaded. Send a message to see its packets.'}
     </Note>
     <View role="list" style={styles.rows}>
@@ -45,7 +45,7 @@ const RadioLog = ({preview}) => (
               </View>
               <View style={styles.summary}>
                 <Note variant="small" numberOfLines={1} style={styles.bytes}>
-                  {hex.encode(frame)}
+                  {hex.encode(frame.subarray(KIND_BYTE_INDEX + 1))}
                 </Note>
                 <Note variant="small">
                   {frame.length} B · {Math.round(airtimeMs)} ms

@@ -29,6 +29,7 @@ const copyHostResults = ({database, secureStorage, radioLink}) => ({
   },
   radioLink: {
     ...radioLink,
+    // The link runs in this iframe. Only a refused frame's error comes from the host's mesh.
     writeFrame: (frame, options) => radioLink.writeFrame(frame, options).catch(throwLocalError),
   },
 });

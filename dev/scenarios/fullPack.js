@@ -2,7 +2,7 @@ import {encodeJoinCard} from '../../src/protocol/joinCard';
 import {generateIdentity} from '../../src/protocol/keys';
 import {JOIN_CARD_LIFETIME_MS} from '../../src/protocol/limits';
 import {decodeWelcomePart, openWelcome} from '../../src/protocol/welcome';
-import {MINUTE_MS, SECOND_MS} from '../../src/timeUnits';
+import {SECOND_MS} from '../../src/timeUnits';
 import {CALLSIGNS} from '../simulation/callsigns';
 import {getInitialPosition} from '../simulation/positions';
 import {advanceToTime, getLocalTime, joinPack, markThreadRead, startMembers} from './scenarioSteps';
@@ -27,13 +27,12 @@ const MESSAGE_INTERVAL_MS = 30 * SECOND_MS;
 const SILENT_MEMBER_COUNT = 5;
 const POSITION_COUNT = 24;
 
-/** Admits `callsigns` from their cards. Their frames go straight to each of `receivers`. */
-const admitScriptedMembers = async ({commander, callsigns, receivers, clock}) => {
+const deliverFrame = (receivers, frame) =>
+  receivers.forEach(({services}) => services.radioLink.injectFrame(frame));
+
+const admitScriptedMembers = async ({clock, commander, callsigns}) => {
   const {packId} = await commander.getThread();
   const expiresAt = clock.getTime() + JOIN_CARD_LIFETIME_MS;
-  const deliverFrame = frame =>
-    receivers.forEach(({services}) => services.radioLink.injectFrame(frame));
-
   const members = [];
   let packKey = null;
   for (const callsign of callsigns) {
@@ -41,64 +40,59 @@ const admitScriptedMembers = async ({commander, callsigns, receivers, clock}) =>
     const qrText = encodeJoinCard({...identity, callsign, expiresAt});
     const qrTexts = await commander.messaging.admitMember({packId, qrText});
     packKey ??= openWelcome(qrTexts.map(decodeWelcomePart), identity).packKey;
-    members.push(createScriptedMember({...identity, packId, packKey, clock, deliverFrame}));
+    members.push(createScriptedMember({packId, packKey, nodeId: identity.nodeId, clock}));
   }
   return members;
 };
 
-/** Four members run the real core. Starting all 64 would take far too long. */
-export const buildFullPack = async simulation => {
-  const {clock, mesh} = simulation;
-  const members = await startMembers(simulation, ['Mara']);
-  const {Lena, Mara, Noor, Piet} = members;
-  const receivers = Object.values(members);
-
-  await Lena.messaging.createPack({name: 'Alpine club', callsign: Lena.callsign});
-  const {ownNodeId} = await Lena.getPack();
-  const callsigns = CALLSIGNS.filter(callsign => !members[callsign]);
-  const scriptedMembers = await admitScriptedMembers({
-    commander: Lena,
-    callsigns,
-    receivers,
-    clock,
-  });
-  const speakers = scriptedMembers.slice(0, -SILENT_MEMBER_COUNT);
-  for (const joiner of [Mara, Noor, Piet]) {
-    await joinPack(joiner, Lena);
-  }
-
-  let ownMessageCount = 0;
+const playConversation = async ({clock, commander, speakers, receivers}) => {
   let reportCount = 0;
-  const playDay = async () => {
-    for (const waypoint of WAYPOINTS) {
-      await Lena.sendText(`Next stop: ${waypoint}.`);
-      ownMessageCount += 1;
-      for (const report of REPORTS) {
-        await clock.advanceTime(MESSAGE_INTERVAL_MS);
-        speakers[reportCount % speakers.length].sendText(report.replace('{waypoint}', waypoint));
-        reportCount += 1;
-      }
+  for (const waypoint of WAYPOINTS) {
+    await commander.sendText(`Next stop: ${waypoint}.`);
+    for (const report of REPORTS) {
+      await clock.advanceTime(MESSAGE_INTERVAL_MS);
+      const speaker = speakers[reportCount % speakers.length];
+      deliverFrame(receivers, speaker.sealText(report.replace('{waypoint}', waypoint)));
+      reportCount += 1;
     }
-    speakers.forEach(speaker => speaker.sendAck(ownNodeId, ownMessageCount));
-    await clock.advanceTime(MINUTE_MS);
-  };
-  const setRadioPower = isPowered => mesh.getRadios().forEach(radio => radio.setPower(isPowered));
-
-  // The 63 admissions use most of an hour's budget.
-  await advanceToTime(clock, getLocalTime('09:05', {daysAgo: 1}));
-  await playDay();
-  setRadioPower(false);
-  await advanceToTime(clock, getLocalTime('09:02'));
-  setRadioPower(true);
-  await playDay();
-  speakers
-    .slice(0, POSITION_COUNT)
-    .forEach((speaker, index) =>
-      speaker.sendLivePosition(getInitialPosition(receivers.length + index)),
-    );
-  await advanceToTime(clock, getLocalTime('09:41'));
-
-  for (const member of receivers) {
-    await markThreadRead(member);
   }
+};
+
+/** With the radios off, no timer has to be simulated on the way to `time`. */
+const skipToTime = async ({clock, mesh}, time) => {
+  mesh.getRadios().forEach(radio => radio.setPower(false));
+  await advanceToTime(clock, time);
+  mesh.getRadios().forEach(radio => radio.setPower(true));
+};
+
+/** Four members run the real core. The other 60 are scripted, which keeps the start quick. */
+export const buildFullPack = async simulation => {
+  const {clock} = simulation;
+  const members = await startMembers(simulation, ['Mara']);
+  const receivers = Object.values(members);
+  const [commander, ...joiners] = receivers;
+
+  await commander.messaging.createPack({name: 'Alpine club', callsign: commander.callsign});
+  const callsigns = CALLSIGNS.filter(callsign => !members[callsign]);
+  const scriptedMembers = await admitScriptedMembers({clock, commander, callsigns});
+  const speakers = scriptedMembers.slice(0, -SILENT_MEMBER_COUNT);
+  // The admissions use most of an hour's budget. Later joiners get them with their welcome.
+  await advanceToTime(clock, getLocalTime('09:05', {daysAgo: 1}));
+  for (const joiner of joiners) {
+    await joinPack(joiner, commander);
+  }
+
+  await playConversation({clock, commander, speakers, receivers});
+  await skipToTime(simulation, getLocalTime('09:02'));
+  await playConversation({clock, commander, speakers, receivers});
+
+  const {ownNodeId} = await commander.getPack();
+  for (const speaker of speakers) {
+    deliverFrame([commander], speaker.sealAck(ownNodeId, 2 * WAYPOINTS.length));
+  }
+  speakers.slice(0, POSITION_COUNT).forEach((speaker, index) => {
+    deliverFrame(receivers, speaker.sealLivePosition(getInitialPosition(receivers.length + index)));
+  });
+  await advanceToTime(clock, getLocalTime('09:41'));
+  await Promise.all(receivers.map(member => markThreadRead(member)));
 };

@@ -1,15 +1,16 @@
-import {getThreadKey, PACK_THREAD_ID} from '../../src/protocol/threads';
-import {SECOND_MS} from '../../src/timeUnits';
+import {isActive} from '../../src/protocol/roster';
+import {PACK_THREAD_ID} from '../../src/protocol/threads';
+import {MINUTE_MS, SECOND_MS} from '../../src/timeUnits';
 
 // Longer than a small pack needs for its acks, so the meter fills before the reply arrives.
 const REPLY_DELAY_MS = 9 * SECOND_MS;
-const PACK_REPLY_INTERVAL_MS = 60 * SECOND_MS;
-const SOS_CONFIRMATION_DELAY_MS = 20 * SECOND_MS;
+const MIN_PACK_REPLY_INTERVAL_MS = MINUTE_MS;
+const MIN_SOS_CONFIRMATION_DELAY_MS = 20 * SECOND_MS;
 
 const TEXT_REPLIES = [
   {pattern: /^(hello|hi|hey|morning|test)\b|radio check/i, texts: ['Hello! Loud and clear.']},
   {pattern: /\?/, texts: ['Not sure yet. I will tell you at the next stop.', 'Let me check.']},
-  {pattern: /./, texts: ['Copy that.', 'Got it, thanks.', 'Understood.']},
+  {pattern: /^/, texts: ['Copy that.', 'Got it, thanks.', 'Understood.']},
 ];
 const STICKER_REPLIES = {
   stop: 'ok',
@@ -24,81 +25,88 @@ const STICKER_REPLIES = {
  * `isPhoneSender({packId, senderNodeId})` is true, and so never to each other.
  */
 export const createAutomaticReplies = ({clock, random, isPhoneSender}) => {
-  const receiversByThreadKey = new Map();
-  const lastReplyAtByThreadKey = new Map();
+  // By packId for a pack chat and by member for direct messages: {startedAt, receptions}.
+  const replyWindows = new Map();
   let isEnabled = true;
 
   const pickItem = items => items[Math.floor(random.getFloat() * items.length)];
 
-  const sendReply = (member, {text, type, sticker}, options) => {
-    if (type === 'position' || /\bwhere\b/i.test(text)) {
+  const scheduleAction = (action, delayMs) =>
+    clock.setTimeout(() => isEnabled && action(), delayMs);
+
+  const answerText = (member, text, options) => {
+    if (/\bwhere\b/i.test(text)) {
       return member.sharePosition(options);
     }
-    const replies = {
-      text: () => {
-        const {texts} = TEXT_REPLIES.find(({pattern}) => pattern.test(text));
-        return member.sendText(pickItem(texts), options);
-      },
+    const {texts} = TEXT_REPLIES.find(({pattern}) => pattern.test(text));
+    return member.sendText(pickItem(texts), options);
+  };
+
+  const answerMessage = async ({member, message: {packId, threadId, senderNodeId, content}}) => {
+    const pack = await member.messaging.getPack(packId);
+    const sender = pack?.members.find(({nodeId}) => nodeId === senderNodeId);
+    if (!isActive(sender)) {
+      return;
+    }
+    const options = threadId === PACK_THREAD_ID ? {} : {to: sender.callsign};
+    const sticker = STICKER_REPLIES[content.sticker];
+    const repliesByType = {
+      text: () => answerText(member, content.text, options),
       photo: () => member.sendText('Got the photo, thanks!', options),
       voice: () => member.sendText('Heard you, loud and clear.', options),
       morse: () => member.sendMorse('OK', options),
-      sticker: () =>
-        STICKER_REPLIES[sticker] && member.sendSticker(STICKER_REPLIES[sticker], options),
+      position: () => member.sharePosition(options),
+      sticker: () => sticker && member.sendSticker(sticker, options),
     };
-    return replies[type]?.();
+    await repliesByType[content.type]?.();
   };
 
-  const answerMessage = async ({member, message}) => {
-    const pack = await member.getPack();
-    const peer = pack?.members.find(({nodeId}) => nodeId === message.threadId);
-    if (isEnabled && pack && peer?.status !== 'left') {
-      await sendReply(member, message.content, {to: peer?.callsign});
-    }
-  };
-
-  // One receiver answers for the whole thread.
-  const scheduleReply = (member, message) => {
+  /** The first reception in a thread opens a window. One reception of each window is answered. */
+  const recordReception = (member, message) => {
     const isDirect = message.threadId !== PACK_THREAD_ID;
-    const threadKey = isDirect ? member.device.radioId : getThreadKey(message);
-    const idleMs = clock.getTime() - (lastReplyAtByThreadKey.get(threadKey) ?? 0);
-    if (!isDirect && idleMs < PACK_REPLY_INTERVAL_MS) {
+    const key = isDirect ? member : message.packId;
+    const windowMs = isDirect ? REPLY_DELAY_MS : MIN_PACK_REPLY_INTERVAL_MS;
+    const openWindow = replyWindows.get(key);
+    if (openWindow && clock.getTime() - openWindow.startedAt < windowMs) {
+      openWindow.receptions.push({member, message});
       return;
     }
-    if (!receiversByThreadKey.has(threadKey)) {
-      receiversByThreadKey.set(threadKey, []);
-      clock.setTimeout(() => {
-        answerMessage(pickItem(receiversByThreadKey.get(threadKey)));
-        receiversByThreadKey.delete(threadKey);
-        lastReplyAtByThreadKey.set(threadKey, clock.getTime());
-      }, REPLY_DELAY_MS);
-    }
-    receiversByThreadKey.get(threadKey).push({member, message});
+    const receptions = [{member, message}];
+    replyWindows.set(key, {startedAt: clock.getTime(), receptions});
+    scheduleAction(() => answerMessage(pickItem(receptions)), REPLY_DELAY_MS);
   };
 
-  const confirmUnansweredSos = async member => {
-    const sosEvents = await member.messaging.listSosEvents();
+  const confirmUnansweredSos = async ({messaging}) => {
+    const sosEvents = await messaging.listSosEvents();
     const sos = sosEvents.find(event => event.state === 'active' && isPhoneSender(event));
-    if (isEnabled && sos) {
-      await member.messaging.confirmSos(sos.localId);
+    if (sos) {
+      await messaging.confirmSos(sos.localId);
     }
   };
 
-  const handleMessage = async (member, localId) => {
-    const [message] = await member.messaging.getMessages([localId]);
-    if (!isEnabled || !message || !isPhoneSender(message)) {
-      return;
-    }
-    if (message.content.type === 'sos') {
-      const delayMs = SOS_CONFIRMATION_DELAY_MS * (1 + random.getFloat());
-      clock.setTimeout(() => confirmUnansweredSos(member), delayMs);
-    } else {
-      scheduleReply(member, message);
+  const addMember = member => {
+    member.messaging.on('messageReceived', async localId => {
+      const [message] = await member.messaging.getMessages([localId]);
+      if (message && isPhoneSender(message)) {
+        recordReception(member, message);
+      }
+    });
+    member.messaging.on('sosChanged', () => {
+      const delayMs = MIN_SOS_CONFIRMATION_DELAY_MS * (1 + random.getFloat());
+      scheduleAction(() => confirmUnansweredSos(member), delayMs);
+    });
+  };
+
+  const shareFirstPosition = async member => {
+    if (await member.getPack()) {
+      await member.sharePosition();
     }
   };
 
   return {
-    addMember: member =>
-      member.messaging.on('messageReceived', localId => handleMessage(member, localId)),
+    addMember,
+    /** Puts a member who has just met a phone on that phone's map. */
+    introduceMember: member => scheduleAction(() => shareFirstPosition(member), REPLY_DELAY_MS),
     isEnabled: () => isEnabled,
     setEnabled: value => {
       isEnabled = value;

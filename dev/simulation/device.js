@@ -10,6 +10,9 @@ import {createSqlJsDatabase} from '../../test/fakes/sqlJsDatabase';
 import {BASE_POSITION} from './positions';
 import {SHARED_RADIOS} from './radios';
 
+// Without these, most of a scenario's SQL time is spent in sql.js's emulated file system.
+const IN_MEMORY_PRAGMAS = ['journal_mode = MEMORY', 'locking_mode = EXCLUSIVE'];
+
 const DEFAULT_CONTROLS = {
   bluetoothState: 'on',
   // By permission name: 'granted' (the default), 'denied' (not asked yet) or 'blocked'.
@@ -36,6 +39,7 @@ export const createDevice = async snapshot => {
   // The database stays open, even after a deletion, because only an open one can be exported.
   const database = createSqlJsDatabase(databaseFile && inflate(base64.decode(databaseFile)));
   await database.open();
+  IN_MEMORY_PRAGMAS.forEach(pragma => database.execute(`PRAGMA ${pragma}`));
 
   const setControls = changes => {
     const permissions = {...controls.permissions, ...changes.permissions};
@@ -47,7 +51,7 @@ export const createDevice = async snapshot => {
     radioId,
     callsign,
     controls,
-    databaseFile: base64.encode(deflate(database.exportFile())),
+    databaseFile: base64.encode(deflate(database.exportFile(), {level: 1})),
     secrets: [...secretsByName].map(([name, bytes]) => [name, base64.encode(bytes)]),
     settings: [...settingsByKey],
   });

@@ -45,7 +45,12 @@ export const startPreview = async ({snapshot, phoneCount}) => {
     await pairDevice(simulation, device);
     return runMember(device);
   };
-  const joining = createSimulatedJoining({members, phones, startMember});
+  const joining = createSimulatedJoining({
+    members,
+    phones,
+    startMember,
+    onJoin: automaticReplies.introduceMember,
+  });
 
   const createCardText = (callsign, lifetimeMs = JOIN_CARD_LIFETIME_MS) =>
     encodeJoinCard({...generateIdentity(), callsign, expiresAt: clock.getTime() + lifetimeMs});

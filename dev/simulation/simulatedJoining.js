@@ -11,9 +11,10 @@ const findAsync = async (items, isMatch) => {
 
 /**
  * Plays the other side of the QR exchange for a phone, whose `messaging` each function receives.
- * `startMember(callsign)` adds a simulated member without a pack to `members`.
+ * `startMember(callsign)` adds a simulated member without a pack to `members`, and
+ * `onJoin(member)` reports the simulated member of each completed exchange.
  */
-export const createSimulatedJoining = ({members, phones, startMember}) => {
+export const createSimulatedJoining = ({members, phones, startMember, onJoin}) => {
   const pickCallsign = usedCallsigns => {
     const usedKeys = [...usedCallsigns, ...members.map(member => member.callsign)].map(getNameKey);
     const freeCallsign = CALLSIGNS.slice(1).find(name => !usedKeys.includes(getNameKey(name)));
@@ -21,7 +22,7 @@ export const createSimulatedJoining = ({members, phones, startMember}) => {
   };
 
   /** Reuses a member who has no pack, such as one whose card was rejected. */
-  const prepareJoiner = async usedCallsigns => {
+  const getFreeMember = async usedCallsigns => {
     const isAvailable = async member =>
       !usedCallsigns.includes(member.callsign) && !(await member.getPack());
     return (await findAsync(members, isAvailable)) ?? startMember(pickCallsign(usedCallsigns));
@@ -33,11 +34,16 @@ export const createSimulatedJoining = ({members, phones, startMember}) => {
   const createCardText = async ({messaging, callsign}) =>
     (await messaging.createJoinCard({callsign, needsNewKey: true})).qrText;
 
+  const completeJoin = async (joiner, qrTexts) => {
+    await joiner.messaging.scanWelcome(qrTexts);
+    onJoin(joiner);
+  };
+
   const admitNewMember = async (commanderMessaging, packId) => {
-    const joiner = await prepareJoiner(await listCallsigns(commanderMessaging));
+    const joiner = await getFreeMember(await listCallsigns(commanderMessaging));
     const qrText = await createCardText(joiner);
     const qrTexts = await commanderMessaging.admitMember({packId, qrText});
-    await joiner.messaging.scanWelcome(qrTexts);
+    await completeJoin(joiner, qrTexts);
     return joiner;
   };
 
@@ -55,17 +61,23 @@ export const createSimulatedJoining = ({members, phones, startMember}) => {
 
   /** Returns the texts of a joiner's card. The joiner opens its welcome once it is admitted. */
   const createJoinerCodes = async messaging => {
-    const joiner = await prepareJoiner(await listCallsigns(messaging));
+    const joiner = await getFreeMember(await listCallsigns(messaging));
     const qrText = await createCardText(joiner);
     const {nodeId} = decodeJoinCard(qrText);
     const unsubscribe = messaging.on('rosterChanged', async packId => {
       const qrTexts = await messaging.getWelcomeQrTexts({packId, nodeId});
       if (qrTexts) {
         unsubscribe();
-        await joiner.messaging.scanWelcome(qrTexts);
+        await completeJoin(joiner, qrTexts);
       }
     });
     return [qrText];
+  };
+
+  const startCommander = async (packName, usedCallsigns) => {
+    const commander = await getFreeMember(usedCallsigns);
+    await commander.messaging.createPack({name: packName, callsign: commander.callsign});
+    return commander;
   };
 
   /** Returns the texts of a commander's welcome for the phone's current card. */
@@ -76,15 +88,15 @@ export const createSimulatedJoining = ({members, phones, startMember}) => {
       const pack = await member.getPack();
       return pack?.ownRole === 'commander' && !ownPacks.some(({id}) => id === pack.id);
     };
-    const commander = await findAsync(members, leadsAnotherPack);
-    if (commander) {
-      return commander.messaging.admitMember({packId: (await commander.getPack()).id, qrText});
-    }
-
-    const creator = await prepareJoiner([callsign]);
-    const name = PACK_NAMES[ownPacks.length % PACK_NAMES.length];
-    const packId = await creator.messaging.createPack({name, callsign: creator.callsign});
-    return creator.messaging.admitMember({packId, qrText});
+    const packName = PACK_NAMES[ownPacks.length % PACK_NAMES.length];
+    const commander =
+      (await findAsync(members, leadsAnotherPack)) ?? (await startCommander(packName, [callsign]));
+    const qrTexts = await commander.messaging.admitMember({
+      ...(await commander.getThread()),
+      qrText,
+    });
+    onJoin(commander);
+    return qrTexts;
   };
 
   return {addMember, createJoinerCodes, createWelcomeCodes};

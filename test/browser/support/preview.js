@@ -2,6 +2,7 @@ import {expect, test as baseTest} from '@playwright/test';
 
 import {emulateFontScale} from './fontScale';
 import {createPreviewControls} from './previewControls';
+import {createScenarioCache} from './scenarioCache';
 
 // Room for the panel and for each frame, so that no phone is scaled down.
 const PANEL_WIDTH = 400;
@@ -26,6 +27,8 @@ const addStyleSheet = css => {
 };
 
 export const test = baseTest.extend({
+  scenarioCache: [createScenarioCache(), {scope: 'worker'}],
+
   /** The console errors and uncaught exceptions so far. Any that remain fail the test. */
   pageErrors: async ({browser}, provideFixture) => {
     const pageErrors = [];
@@ -34,8 +37,8 @@ export const test = baseTest.extend({
     expect(pageErrors, 'console errors and uncaught exceptions').toEqual([]);
   },
 
-  /** Opens the preview with empty storage. docs/development.md lists the options. */
-  openPreview: async ({browser, pageErrors}, provideFixture) => {
+  /** Opens a scenario in a new browser context. docs/development.md lists the options. */
+  openPreview: async ({browser, pageErrors, scenarioCache}, provideFixture) => {
     const openPreview = async ({
       scenario = 'fresh',
       phoneCount = 1,
@@ -47,7 +50,8 @@ export const test = baseTest.extend({
       hasOverlays = false,
     } = {}) => {
       const viewport = getViewport({phoneCount, width, height});
-      const context = await browser.newContext({viewport, locale});
+      const storageState = scenarioCache.getStorageState(scenario);
+      const context = await browser.newContext({viewport, locale, storageState});
       const page = await context.newPage();
       page.on('pageerror', error => pageErrors.push(error.stack || error.message));
       page.on('console', message => message.type() === 'error' && pageErrors.push(message.text()));
@@ -69,6 +73,7 @@ export const test = baseTest.extend({
       });
       const query = new URLSearchParams({scenario, phones: phoneCount, size: `${width}x${height}`});
       await preview.loadPage(`/?${query}`);
+      await scenarioCache.saveScenario(scenario, context);
       return preview;
     };
     await provideFixture(openPreview);
