@@ -1,19 +1,23 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import {useMemberLabel} from '../../components/useMemberLabel';
 import {useLastHeard} from './useLastHeard';
 
+// On a narrower phone the callsign needs the avatar's space.
+const MIN_WINDOW_WIDTH_FOR_AVATAR = 360;
+
 /** The header title of a direct thread. */
 const MemberTitle = ({packId, nodeId}) => {
   const {t} = useTranslation();
   const {callsign, hasLeft} = useMemberLabel(packId, nodeId);
   const lastHeard = useLastHeard(packId, nodeId);
+  const hasAvatar = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_AVATAR;
   return (
     <View style={styles.title}>
-      <Avatar packId={packId} nodeId={nodeId} />
+      {hasAvatar && <Avatar packId={packId} nodeId={nodeId} />}
       <View style={styles.texts}>
         <AppText role="heading" variant="title" numberOfLines={1}>
           {callsign}

@@ -38,13 +38,13 @@ const OutboxScreen = ({navigation}) => {
     <Screen header={<Header title={t('outbox.title')} />} footer={isDisconnected && radioButton}>
       {entries.length === 0 ? (
         <StatusMessage
-          icon="tray"
+          icon="send-check"
           title={t('outbox.emptyTitle')}
           message={t('outbox.emptyMessage')}
         />
       ) : (
         <>
-          <AppText color={palette.textSecondary}>
+          <AppText color={palette.textSecondary} maxFontSizeMultiplier={1.3}>
             {t('outbox.summary', {count: entries.length})}
           </AppText>
           <View role="list" style={styles.list}>

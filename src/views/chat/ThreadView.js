@@ -70,7 +70,8 @@ const ThreadView = ({packId, threadId, bottomInset = 0}) => {
 };
 
 const styles = StyleSheet.create({
-  thread: {flex: 1},
+  // If the keyboard leaves less room than the composer needs, its last row stays visible.
+  thread: {flex: 1, justifyContent: 'flex-end', overflow: 'hidden'},
 });
 
 export default ThreadView;

@@ -250,7 +250,7 @@ describe('outbox', () => {
     await chat.runMessageAction('On the ridge', 'Show in outbox');
     await chat.advanceTime(MINUTE_MS);
 
-    expect(chat.getByText('Not enough sending time left. Sends in 3:00.')).toBeOnTheScreen();
+    expect(chat.getByText('Waiting for sending time · 3:00')).toBeOnTheScreen();
   });
 
   test('is empty after its only message is cancelled', async () => {

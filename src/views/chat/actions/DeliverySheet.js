@@ -32,7 +32,7 @@ const DeliverySheet = ({message: {localId, packId, meter}, onClose}) => {
             {hasRecipients ? t('chat.delivery.summary', meter) : t('chat.delivery.noRecipients')}
           </AppText>
           {hasRecipients && <MeterSegments meter={meter} isWide />}
-          <AppText variant="caption" color={palette.textSecondary}>
+          <AppText variant="caption" color={palette.textSecondary} maxFontSizeMultiplier={1.4}>
             {t(hasRecipients ? 'chat.delivery.note' : 'chat.delivery.noRecipientsNote')}
           </AppText>
         </View>

@@ -33,11 +33,22 @@ const CONTENT_COMPONENTS = {
  * The whole bubble is the touch target. Since it contains buttons, it is not one for screen
  * readers, which find its tap and long press on the last line.
  */
-const MessageBubble = ({message, showsSender, onOpenActions, onOpenDelivery, onOpenQuote}) => {
+const MessageBubble = ({
+  message,
+  showsSender,
+  startsGroup,
+  isHighlighted,
+  onOpenActions,
+  onOpenDelivery,
+  onOpenQuote,
+}) => {
   const {localId, packId, quote} = message;
   const {t} = useTranslation();
   const Content = CONTENT_COMPONENTS[message.content.type];
   const isSent = message.status === 'sent';
+  const sideStyles = message.isOwn
+    ? [styles.outgoing, !startsGroup && styles.outgoingContinuation]
+    : [styles.incoming, !startsGroup && styles.incomingContinuation];
 
   const openActions = () => onOpenActions(localId);
   const openDetails = isSent ? () => onOpenDelivery(localId) : openActions;
@@ -47,7 +58,7 @@ const MessageBubble = ({message, showsSender, onOpenActions, onOpenDelivery, onO
       role="none"
       accessible={false}
       tabIndex={-1}
-      style={[styles.bubble, message.isOwn ? styles.outgoing : styles.incoming]}
+      style={[styles.bubble, sideStyles, isHighlighted && styles.highlighted]}
       onPress={message.isOwn ? openDetails : undefined}
       onLongPress={openActions}>
       {showsSender && <SenderName packId={packId} nodeId={message.senderNodeId} />}
@@ -88,6 +99,9 @@ const styles = StyleSheet.create({
   },
   incoming: {borderBottomLeftRadius: radius.bubbleCorner, backgroundColor: palette.surfaceVariant},
   outgoing: {borderBottomRightRadius: radius.bubbleCorner, backgroundColor: palette.outgoingBubble},
+  incomingContinuation: {borderTopLeftRadius: radius.bubbleCorner},
+  outgoingContinuation: {borderTopRightRadius: radius.bubbleCorner},
+  highlighted: {boxShadow: `inset 0 0 0 2px ${palette.primaryText}`},
   quote: {marginTop: 4, marginBottom: 2},
   statusLine: {
     flexDirection: 'row',

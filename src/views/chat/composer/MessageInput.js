@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {StyleSheet, TextInput, useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {palette} from '../../../assets/palette';
@@ -9,6 +9,7 @@ import IconButton from '../../../components/IconButton';
 import {selectMember, selectPack} from '../../../redux/packs';
 
 const MAX_FONT_SCALE = 1.4;
+const MAX_WINDOW_HEIGHT_FRACTION = 0.22;
 
 const selectThreadName = (state, {packId, threadId}) =>
   selectMember(state, packId, threadId)?.callsign ?? selectPack(state, packId)?.name;
@@ -16,6 +17,7 @@ const selectThreadName = (state, {packId, threadId}) =>
 const MessageInput = ({thread, value, isInvalid, onOpenStickers, ...inputProps}) => {
   const {t} = useTranslation();
   const name = useSelector(state => selectThreadName(state, thread));
+  const maxHeight = MAX_WINDOW_HEIGHT_FRACTION * useWindowDimensions().height;
   return (
     <View style={[styles.field, isInvalid && styles.invalid]}>
       <View style={styles.textArea}>
@@ -37,7 +39,7 @@ const MessageInput = ({thread, value, isInvalid, onOpenStickers, ...inputProps})
           keyboardAppearance="dark"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           selectionColor={palette.primary}
-          style={styles.input}
+          style={[styles.input, {maxHeight}]}
           {...inputProps}
         />
       </View>
@@ -65,7 +67,6 @@ const styles = StyleSheet.create({
   input: {
     ...typography.body,
     minHeight: TOUCH_TARGET_SIZE,
-    maxHeight: 136,
     paddingLeft: 18,
     paddingRight: 0,
     paddingTop: 13,

@@ -23,7 +23,7 @@ const VIEWABILITY_CONFIG = {viewAreaCoveragePercentThreshold: 10};
 const MessageList = ({thread, localIds, header, onStartReached, onOpenActions, onOpenDelivery}) => {
   const store = useStore();
   const listRef = useRef(null);
-  const {isAtEnd, scrollToEnd, handleScroll} = useEndAnchor({listRef, thread});
+  const {isAtEnd, scrollToEnd, restoreEndPosition, handleScroll} = useEndAnchor({listRef, thread});
   const {jumpToMessage, highlightedId} = useMessageJump({listRef, thread});
   const unseen = useUnseenMessages({listRef, thread, localIds});
 
@@ -48,7 +48,7 @@ const MessageList = ({thread, localIds, header, onStartReached, onOpenActions, o
   );
 
   return (
-    <View style={styles.container}>
+    <View style={styles.container} onLayout={restoreEndPosition}>
       <FlashList
         ref={listRef}
         testID="timeline"
@@ -83,7 +83,7 @@ const MessageList = ({thread, localIds, header, onStartReached, onOpenActions, o
 
 const styles = StyleSheet.create({
   container: {flex: 1},
-  header: {paddingHorizontal: 16, paddingTop: 48, paddingBottom: 16},
+  header: {paddingHorizontal: 16, paddingTop: 96, paddingBottom: 16},
 });
 
 export default MessageList;

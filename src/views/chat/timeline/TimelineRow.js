@@ -2,7 +2,6 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
 
-import {applyOpacity, palette} from '../../../assets/palette';
 import Avatar from '../../../components/Avatar';
 import {PACK_THREAD_ID} from '../../../protocol/threads';
 import {selectMessage} from '../../../redux/messages';
@@ -30,7 +29,7 @@ const selectRow = (state, localIds) => {
   };
 };
 
-const TimelineRow = ({previousId, localId, nextId, isHighlighted, ...bubbleProps}) => {
+const TimelineRow = ({previousId, localId, nextId, ...bubbleProps}) => {
   const row = useSelector(state => selectRow(state, [previousId, localId, nextId]), shallowEqual);
   if (!row) {
     return null;
@@ -44,7 +43,6 @@ const TimelineRow = ({previousId, localId, nextId, isHighlighted, ...bubbleProps
         styles.bubbleLine,
         message.isOwn ? styles.outgoing : styles.incoming,
         startsGroup && styles.groupStart,
-        isHighlighted && styles.highlighted,
       ]}>
       {needsSender && (
         <View style={styles.avatarColumn}>
@@ -53,7 +51,12 @@ const TimelineRow = ({previousId, localId, nextId, isHighlighted, ...bubbleProps
           )}
         </View>
       )}
-      <MessageBubble message={message} showsSender={needsSender && startsGroup} {...bubbleProps} />
+      <MessageBubble
+        message={message}
+        showsSender={needsSender && startsGroup}
+        startsGroup={startsGroup}
+        {...bubbleProps}
+      />
     </View>
   );
 
@@ -71,7 +74,6 @@ const styles = StyleSheet.create({
   incoming: {paddingLeft: 12, paddingRight: 40},
   outgoing: {paddingLeft: 56, paddingRight: 12, justifyContent: 'flex-end'},
   groupStart: {marginTop: 8},
-  highlighted: {backgroundColor: applyOpacity(palette.primary, 0.22)},
   avatarColumn: {width: AVATAR_SIZE},
 });
 
