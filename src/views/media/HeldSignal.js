@@ -8,7 +8,7 @@ const REDRAW_INTERVAL_MS = 25;
 /** The signal that releasing the Morse key would add: a dot that becomes a dash. */
 const HeldSignal = ({pressedAt, wordsPerMinute}) => {
   const signal = classifyKeyPress(useNow(REDRAW_INTERVAL_MS) - pressedAt, wordsPerMinute);
-  return <MorseSignal signal={signal} size={24} color={palette.onPrimary} />;
+  return <MorseSignal signal={signal} size={20} color={palette.onPrimary} />;
 };
 
 export default HeldSignal;

@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
@@ -7,8 +6,8 @@ import {palette} from '../../assets/palette';
 import {TOUCH_TARGET_SIZE, typography} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
-import {useBackButton} from '../../components/useBackButton';
 import AlphabetPicker from './AlphabetPicker';
+import CloseMorseButton from './CloseMorseButton';
 import {deleteLastLetterOrWordGap} from './morseDraft';
 import MorseDraftPreview from './MorseDraftPreview';
 import MorseKey from './MorseKey';
@@ -23,9 +22,8 @@ const MorseComposer = ({onSend, onClose}) => {
   // Each deletion remounts the key, which cancels the gaps that its last press has scheduled.
   const [deletionCount, setDeletionCount] = useState(0);
   const [isSending, setSending] = useState(false);
-  useBackButton(onClose, useIsFocused());
 
-  const deleteLast = () => {
+  const handleDelete = () => {
     draft.setKeyedCode(deleteLastLetterOrWordGap);
     setDeletionCount(deletionCount + 1);
   };
@@ -39,7 +37,7 @@ const MorseComposer = ({onSend, onClose}) => {
   return (
     <View>
       <View style={styles.titleBar}>
-        <IconButton icon="close" label={t('morse.close')} onPress={onClose} />
+        <CloseMorseButton hasDraft={code !== ''} onClose={onClose} />
         <AppText role="heading" variant="heading" numberOfLines={1} style={styles.title}>
           {t('morse.title')}
         </AppText>
@@ -82,7 +80,7 @@ const MorseComposer = ({onSend, onClose}) => {
               label={t('morse.deleteLast')}
               backgroundColor={palette.surfaceVariant}
               disabled={code === ''}
-              onPress={deleteLast}
+              onPress={handleDelete}
             />
           )}
           <IconButton

@@ -18,15 +18,17 @@ const MorseContent = ({message, onLongPress}) => {
   return (
     <View style={styles.column}>
       <MorseSignals code={code} progress={playback.progress} />
-      <MorseText code={code} alphabetId={alphabetId} />
-      <View style={styles.controls}>
-        <PlayButton label={t('morse.play')} playback={playback} onLongPress={onLongPress} />
-        <AlphabetPicker
-          code={code}
-          alphabetId={alphabetId}
-          onChange={setAlphabetId}
-          onLongPress={onLongPress}
-        />
+      <View style={styles.textLine}>
+        <MorseText code={code} alphabetId={alphabetId} />
+        <View style={styles.controls}>
+          <AlphabetPicker
+            code={code}
+            alphabetId={alphabetId}
+            onChange={setAlphabetId}
+            onLongPress={onLongPress}
+          />
+          <PlayButton label={t('morse.play')} playback={playback} onLongPress={onLongPress} />
+        </View>
       </View>
     </View>
   );
@@ -34,7 +36,9 @@ const MorseContent = ({message, onLongPress}) => {
 
 const styles = StyleSheet.create({
   column: {maxWidth: CONTENT_WIDTH, paddingTop: 4, gap: 2},
-  controls: {flexDirection: 'row', justifyContent: 'space-between', gap: 16},
+  // The controls move below a text that leaves no room for them.
+  textLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 16},
+  controls: {marginLeft: 'auto', flexDirection: 'row', gap: 8},
 });
 
 export default MorseContent;

@@ -85,7 +85,8 @@ const styles = StyleSheet.create({
     gap: 12,
     backgroundColor: palette.primaryContainer,
   },
-  pressedKey: {backgroundColor: palette.primaryText},
+  // The held signal is at the top edge, where the thumb does not cover it.
+  pressedKey: {paddingTop: 12, justifyContent: 'flex-start', backgroundColor: palette.primaryText},
   signals: {flexDirection: 'row', gap: 8},
 });
 

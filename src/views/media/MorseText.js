@@ -10,7 +10,7 @@ const MorseText = ({code, alphabetId, ...textProps}) => (
 );
 
 const styles = StyleSheet.create({
-  text: {letterSpacing: 1.5},
+  text: {flexShrink: 1, letterSpacing: 1.5},
 });
 
 export default MorseText;

@@ -29,24 +29,26 @@ const PhotoContent = ({message, onLongPress}) => {
     return <UnreadableMedia icon="image-off" text={t('photo.unreadable')} />;
   }
   return (
-    <View style={[contentStyles.fullWidth, styles.frame]}>
-      {image ? (
-        <Touchable
-          aria-label={t('photo.open')}
-          style={StyleSheet.absoluteFill}
-          onPress={() => navigation.navigate(Route.PHOTO_VIEWER, {localId: message.localId})}
-          onLongPress={onLongPress}>
-          <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
-            <ProgressiveImage uri={image.uri} blurRadius={BACKDROP_BLUR_RADIUS} />
+    <View style={contentStyles.fullWidth}>
+      <View style={styles.frame}>
+        {image ? (
+          <Touchable
+            aria-label={t('photo.open')}
+            style={StyleSheet.absoluteFill}
+            onPress={() => navigation.navigate(Route.PHOTO_VIEWER, {localId: message.localId})}
+            onLongPress={onLongPress}>
+            <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
+              <ProgressiveImage uri={image.uri} blurRadius={BACKDROP_BLUR_RADIUS} />
+            </View>
+            <ProgressiveImage uri={image.uri} resizeMode="contain" />
+          </Touchable>
+        ) : (
+          <View style={styles.placeholder}>
+            <Icon name="image-outline" size={40} color={palette.textSecondary} />
           </View>
-          <ProgressiveImage uri={image.uri} resizeMode="contain" />
-        </Touchable>
-      ) : (
-        <View style={styles.placeholder}>
-          <Icon name="image-outline" size={40} color={palette.textSecondary} />
-        </View>
-      )}
-      {isPending && <ArrivalProgress message={message} style={styles.progress} />}
+        )}
+        {isPending && <ArrivalProgress message={message} style={styles.progress} />}
+      </View>
     </View>
   );
 };

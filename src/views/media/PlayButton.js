@@ -26,7 +26,7 @@ const PlayButton = ({label, playback: {isPlaying, togglePlayback}, onLongPress})
 };
 
 const styles = StyleSheet.create({
-  button: {padding: DISC_INSET, marginLeft: -DISC_INSET},
+  button: {padding: DISC_INSET, marginHorizontal: -DISC_INSET},
   disc: {
     width: DISC_SIZE,
     height: DISC_SIZE,

@@ -11,16 +11,22 @@ import {sendMessage} from '../../redux/threads';
 import PhotoCost from './PhotoCost';
 import PhotoStep from './PhotoStep';
 
-// Keeps the cost of a portrait photo in view.
-const MAX_HEIGHT_FRACTION = 0.4;
+// The space for the margins, and for the header, the cost and the buttons, which stay in view.
+const RESERVED_SIZE = {width: 32, height: 460};
+const MIN_HEIGHT = 96;
+
+const fitToWindow = (image, windowSize) => {
+  const maxWidth = windowSize.width - RESERVED_SIZE.width;
+  const maxHeight = Math.max(MIN_HEIGHT, windowSize.height - RESERVED_SIZE.height);
+  const scale = Math.min(maxWidth / image.width, maxHeight / image.height);
+  return {width: image.width * scale, height: image.height * scale};
+};
 
 const PreviewStep = ({photo: {content, preview}, thread, replyToLocalId, retryLabel, onRetry}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {runCommand, isPending} = useCommand();
-  const {height: windowHeight} = useWindowDimensions();
-  const aspectRatio = preview.width / preview.height;
-  const maxWidth = windowHeight * MAX_HEIGHT_FRACTION * aspectRatio;
+  const imageSize = fitToWindow(preview, useWindowDimensions());
 
   const sendPhoto = () =>
     runCommand(sendMessage({...thread, content, replyToLocalId}), {
@@ -40,9 +46,13 @@ const PreviewStep = ({photo: {content, preview}, thread, replyToLocalId, retryLa
           accessible
           aria-label={t('photo.preview')}
           source={{uri: preview.uri}}
-          style={[styles.image, {aspectRatio, maxWidth}]}
+          style={[styles.image, imageSize]}
         />
-        <AppText variant="caption" color={palette.textSecondary} isCentered>
+        <AppText
+          variant="caption"
+          color={palette.textSecondary}
+          maxFontSizeMultiplier={1.3}
+          isCentered>
           {t('photo.previewHint')}
         </AppText>
       </View>
@@ -53,7 +63,7 @@ const PreviewStep = ({photo: {content, preview}, thread, replyToLocalId, retryLa
 
 const styles = StyleSheet.create({
   figure: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 12},
-  image: {width: '100%', borderRadius: radius.card},
+  image: {borderRadius: radius.card},
 });
 
 export default PreviewStep;

@@ -87,7 +87,7 @@ const SendPhotoScreen = ({navigation, route}) => {
     <PhotoStep
       footer={
         <>
-          {usesCamera && <Button label={t('common.tryAgain')} onPress={openCamera} />}
+          {usesCamera && <Button label={t('photo.retake')} icon="camera" onPress={openCamera} />}
           {galleryButton}
         </>
       }>

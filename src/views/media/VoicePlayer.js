@@ -30,7 +30,7 @@ const VoicePlayer = ({message: {content, isOwn}, onLongPress}) => {
       <Waveform
         levels={levels}
         activeCount={Math.ceil(playedFraction * levels.length)}
-        height={26}
+        height={30}
         style={styles.waveform}
       />
       <AppText

@@ -13,9 +13,8 @@ const EndedSosView = ({sos, header}) => {
   const {title, detail, explanation, isEndQueued} = useEndedSosStatus(sos);
   return (
     <SosLayout
-      isEnded
       header={header}
-      emblem={isEndQueued ? 'problem' : 'ended'}
+      tone={isEndQueued ? 'problem' : 'ended'}
       title={title}
       footer={<Button label={t('common.close')} onPress={() => navigation.goBack()} />}>
       <SosRow

@@ -49,7 +49,6 @@ const IncomingSosActions = ({sos, hasPosition, onConfirmed}) => {
       {sos.isAlarming && (
         <Button
           label={t('sos.incoming.silence')}
-          icon="bell-off-outline"
           variant="text"
           isLoading={silencing.isPending}
           onPress={silenceAlarm}

@@ -40,7 +40,7 @@ const IncomingSosView = ({sos, header, isVisible, onConfirmed}) => {
   return (
     <SosLayout
       header={header}
-      emblem="alert"
+      tone="alert"
       title={t('sos.incoming.title', {callsign})}
       subtitle={t('sos.incoming.origin', {pack: packName, age: formatAge(now - sos.startedAt)})}
       footer={<IncomingSosActions sos={sos} hasPosition={hasPosition} onConfirmed={onConfirmed} />}>

@@ -14,7 +14,7 @@ import SosLayout from './SosLayout';
 import SosRow from './SosRow';
 import {useOwnSosStatus} from './useOwnSosStatus';
 
-const EMBLEMS_BY_STATUS = {
+const TONES_BY_STATUS = {
   unsent: 'problem',
   paused: 'problem',
   sending: 'alert',
@@ -33,7 +33,7 @@ const OwnSosView = ({sos, header}) => {
   return (
     <SosLayout
       header={header}
-      emblem={EMBLEMS_BY_STATUS[status]}
+      tone={TONES_BY_STATUS[status]}
       title={title}
       subtitle={detail}
       note={t('sos.disclaimer')}

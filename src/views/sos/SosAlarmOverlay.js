@@ -19,18 +19,9 @@ const SosAlarmOverlay = ({sos}) => {
 
   return (
     <View role="alertdialog" aria-modal style={StyleSheet.absoluteFill}>
-      <IncomingSosView
-        sos={sos}
-        header={<View style={styles.headerSpace} />}
-        isVisible
-        onConfirmed={openSosScreen}
-      />
+      <IncomingSosView sos={sos} isVisible onConfirmed={openSosScreen} />
     </View>
   );
 };
-
-const styles = StyleSheet.create({
-  headerSpace: {height: 16},
-});
 
 export default SosAlarmOverlay;

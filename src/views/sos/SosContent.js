@@ -12,11 +12,12 @@ import {selectOpenSos} from './useSos';
 
 /** The content of an SOS bubble. While the SOS is in the store, it opens the SOS screen. */
 const SosContent = ({message, onLongPress}) => {
-  const {sos} = message.content;
   const {t} = useTranslation();
   const navigation = useNavigation();
+  // An ack of the own confirmation updates the SOS in the store, but not this message.
+  const openSos = useSelector(state => selectOpenSos(state, message.localId));
+  const sos = openSos ?? message.content.sos;
   const {callsign} = useMemberLabel(sos.packId, sos.senderNodeId);
-  const canOpen = useSelector(state => selectOpenSos(state, sos.localId) !== null);
 
   if (sos.state === 'cancelled') {
     return <EndedSosSummary sos={sos} />;
@@ -29,7 +30,7 @@ const SosContent = ({message, onLongPress}) => {
       detail={t(`sos.confirmation.${sos.ownConfirmationStatus ?? 'none'}.title`)}
     />
   );
-  if (!canOpen) {
+  if (!openSos) {
     return summary;
   }
   return (

@@ -5,24 +5,26 @@ import {applyOpacity} from '../../assets/palette';
 import PulseRing from '../radio/pairing/PulseRing';
 import SosDisc from './SosDisc';
 
-const MIN_SIZE = 88;
+const MIN_SIZE = 64;
 const MAX_SIZE = 232;
 
 /** A disc inside two rings. It takes only the height that the rest of the screen leaves free. */
 const SosEmblem = ({color, icon, isPulsing}) => {
-  const [size, setSize] = useState(MIN_SIZE);
+  const [size, setSize] = useState(0);
   const getRingStyle = (scale, opacity) => [
     styles.ring,
     {width: size * scale, height: size * scale, backgroundColor: applyOpacity(color, opacity)},
   ];
   return (
     <View style={styles.frame} onLayout={event => setSize(event.nativeEvent.layout.height)}>
-      <View style={getRingStyle(1, 0.16)}>
-        {isPulsing && <PulseRing />}
-        <View style={getRingStyle(0.81, 0.22)}>
-          <SosDisc size={size * 0.62} color={color} icon={icon} />
+      {size >= MIN_SIZE && (
+        <View style={getRingStyle(1, 0.16)}>
+          {isPulsing && <PulseRing />}
+          <View style={getRingStyle(0.81, 0.22)}>
+            <SosDisc size={size * 0.62} color={color} icon={icon} />
+          </View>
         </View>
-      </View>
+      )}
     </View>
   );
 };
@@ -30,7 +32,6 @@ const SosEmblem = ({color, icon, isPulsing}) => {
 const styles = StyleSheet.create({
   frame: {
     flexGrow: 1,
-    minHeight: MIN_SIZE,
     maxHeight: MAX_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 8,
     pointerEvents: 'none',
-    backgroundColor: applyOpacity(palette.sosBackground, 0.94),
+    backgroundColor: applyOpacity(palette.sosBackground, 0.98),
   },
   gauge: {
     width: RING_SIZE,

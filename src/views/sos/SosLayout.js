@@ -7,32 +7,35 @@ import AppText from '../../components/AppText';
 import SosBackdrop from './SosBackdrop';
 import SosEmblem from './SosEmblem';
 
-const EMBLEMS = {
-  alert: {color: palette.sos, isPulsing: true},
-  problem: {color: palette.warning, icon: 'alert'},
-  confirmed: {color: palette.success, icon: 'check-bold'},
-  ended: {color: palette.textSecondary, icon: 'alarm-light-off'},
+const TONES = {
+  alert: {color: palette.sos, glowOpacity: 0.42, backgroundColor: palette.sosBackground},
+  problem: {color: palette.warning, glowOpacity: 0.18, icon: 'alert'},
+  confirmed: {color: palette.success, glowOpacity: 0.18, icon: 'check-bold'},
+  ended: {color: palette.textSecondary, glowOpacity: 0.06, icon: 'alarm-light-off'},
 };
 
-/**
- * The frame of every full-screen SOS view. `emblem` is a key of EMBLEMS, and `children` are the
- * rows of the card. The background is red until `isEnded`.
- */
-const SosLayout = ({header, emblem, isEnded, title, subtitle, children, note, footer}) => {
+/** The frame of every full-screen SOS view. `tone` is a key of TONES; `children` are card rows. */
+const SosLayout = ({header, tone, title, subtitle, children, note, footer}) => {
   const {top, bottom} = useSafeAreaInsets();
+  const {color, glowOpacity, icon, backgroundColor = palette.background} = TONES[tone];
   return (
-    <View style={[styles.screen, isEnded && styles.endedScreen]}>
-      {!isEnded && <SosBackdrop color={palette.sos} opacity={0.5} />}
-      <View style={[styles.safeArea, {paddingTop: top, paddingBottom: bottom}]}>
+    <View style={[styles.fill, {backgroundColor}]}>
+      <SosBackdrop color={color} opacity={glowOpacity} />
+      <View style={[styles.fill, {paddingTop: top, paddingBottom: bottom}]}>
         {header}
         <ScrollView contentContainerStyle={styles.content}>
-          <SosEmblem {...EMBLEMS[emblem]} />
+          <SosEmblem color={color} icon={icon} isPulsing={tone === 'alert'} />
           <View style={styles.titles}>
-            <AppText role="heading" aria-live="assertive" variant="display" isCentered>
+            <AppText
+              role="heading"
+              aria-live="assertive"
+              variant="display"
+              maxFontSizeMultiplier={1.1}
+              isCentered>
               {title}
             </AppText>
             {subtitle && (
-              <AppText maxFontSizeMultiplier={1.5} isCentered>
+              <AppText maxFontSizeMultiplier={1.3} isCentered>
                 {subtitle}
               </AppText>
             )}
@@ -51,15 +54,19 @@ const SosLayout = ({header, emblem, isEnded, title, subtitle, children, note, fo
 };
 
 const styles = StyleSheet.create({
-  screen: {flex: 1, backgroundColor: palette.sosBackground},
-  endedScreen: {backgroundColor: palette.background},
-  safeArea: {flex: 1},
-  content: {flexGrow: 1, paddingHorizontal: 20, paddingVertical: 4, gap: 16},
+  fill: {flex: 1},
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: 20,
+    paddingVertical: 4,
+    justifyContent: 'center',
+    gap: 16,
+  },
   titles: {gap: 4},
   card: {
     paddingVertical: 4,
     borderRadius: radius.card,
-    backgroundColor: applyOpacity(palette.white, 0.09),
+    backgroundColor: applyOpacity(palette.white, 0.08),
   },
   note: {marginTop: 'auto'},
   footer: {paddingHorizontal: 20, paddingVertical: 12, gap: 10},

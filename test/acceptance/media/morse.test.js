@@ -128,6 +128,16 @@ describe('typed Morse', () => {
     expect(anaView.getByLabelText(INPUT)).toHaveDisplayValue('');
   });
 
+  test('is not discarded without a question', async () => {
+    const {anaView} = await openMorseMode();
+    await typeDraft(anaView, 'ok');
+
+    await anaView.pressButton('Close Morse mode');
+    await anaView.pressButton('Keep writing');
+
+    expect(anaView.getByLabelText(INPUT)).toHaveDisplayValue('ok');
+  });
+
   test('can be continued with the key', async () => {
     const {anaView} = await openMorseMode();
     await typeDraft(anaView, 'hu');
@@ -174,6 +184,7 @@ describe('playback', () => {
     await anaView.pressButton('Play the draft');
 
     await anaView.pressButton('Close Morse mode');
+    await anaView.pressButton('Discard');
 
     expect(ana.services.vibration.isVibrating()).toBe(false);
   });

@@ -85,7 +85,7 @@ describe('recording', () => {
 
     await holdAndRelease(anaView, MICROPHONE, 100);
 
-    expect(anaView.getByText(/Hold the button while you talk/)).toBeOnTheScreen();
+    expect(anaView.getByText(/Hold the microphone button while you talk/)).toBeOnTheScreen();
     expect(await ana.listMessages()).toEqual([]);
   });
 

@@ -1,0 +1,109 @@
+import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
+import {openChat} from '../support/chatSteps';
+import {holdSosButton, startHold} from '../support/holdSteps';
+import {test} from '../support/preview';
+
+const DELIVERY_MS = 20 * SECOND_MS;
+const SMALL_PHONE = {width: 320, height: 568, fontScale: 2};
+
+const setInRange = (chat, isInRange) =>
+  chat.runInPhone(({getRadio}, value) => getRadio().setInRange(value), isInRange);
+
+const runAndDeliver = async (chat, callsign, methodName) => {
+  await chat.runAsMember(callsign, methodName);
+  await chat.advanceTime(DELIVERY_MS);
+};
+
+test('own SOS', async ({openPreview}) => {
+  const chat = await openChat(openPreview);
+  await chat.pressButton('SOS');
+  await chat.capture('sos/short-tap');
+
+  await chat.pauseTime();
+  await startHold(chat.page, chat.getButton('SOS'));
+  await chat.phone.getByText('Keep holding').waitFor();
+  await chat.advanceTime(SECOND_MS);
+  await chat.capture('sos/holding');
+  await chat.page.mouse.up();
+  await chat.resumeTime();
+
+  await setInRange(chat, false);
+  await holdSosButton(chat.page, chat.phone);
+  await chat.advanceTime(70 * SECOND_MS);
+  await chat.capture('sos/sending');
+
+  await setInRange(chat, true);
+  await chat.advanceTime(MINUTE_MS);
+  await chat.capture('sos/phones-reached');
+  await chat.pressButton('Back');
+  await chat.capture('sos/own-banner');
+
+  await chat.pressButton('SOS');
+  await runAndDeliver(chat, 'Mara', 'confirmSos');
+  await runAndDeliver(chat, 'Jonas', 'confirmSos');
+  await chat.capture('sos/confirmed');
+  await chat.pressButton('End SOS');
+  await chat.capture('sos/end-dialog');
+  await chat.pressButton('End SOS');
+  await chat.capture('sos/ended');
+});
+
+test('own SOS with problems', async ({openPreview}) => {
+  const chat = await openChat(openPreview);
+  await chat.setControls({hasFix: false, permissions: {location: 'blocked'}});
+  await chat.setRadioPower(false);
+  await holdSosButton(chat.page, chat.phone);
+  await chat.capture('sos/radio-not-connected');
+
+  await chat.setRadioPower(true);
+  await chat.advanceTime(DELIVERY_MS);
+  await chat.capture('sos/location-denied');
+  await chat.setControls({permissions: {location: 'granted'}});
+  await chat.capture('sos/no-fix');
+
+  await chat.runInPhone(({services}) => services.radioLink.refuseWrites('RADIO_DUTY_CYCLE'));
+  await chat.advanceTime(MINUTE_MS);
+  await chat.capture('sos/radio-refusing');
+
+  await chat.pressButton('Cancel SOS');
+  await chat.capture('sos/cancel-dialog');
+  await chat.pressButton('Cancel SOS');
+  await chat.capture('sos/cancelled-unsent');
+  await chat.pressButton('Close');
+  await chat.capture('sos/cancelled-bubble');
+});
+
+test('incoming SOS', async ({openPreview}) => {
+  const chat = await openChat(openPreview);
+  await runAndDeliver(chat, 'Mara', 'startSos');
+  await chat.advanceTime(2 * MINUTE_MS);
+  await chat.capture('sos/incoming');
+
+  await chat.pressButton('Confirm');
+  await runAndDeliver(chat, 'Jonas', 'confirmSos');
+  await chat.advanceTime(2 * MINUTE_MS);
+  await chat.capture('sos/incoming-confirmed');
+  await chat.pressButton('Back');
+
+  await chat.runInHost(({getMember}) => getMember('Noor').device.setControls({hasFix: false}));
+  await runAndDeliver(chat, 'Noor', 'startSos');
+  await chat.capture('sos/incoming-without-position');
+  await chat.pressButton('Silence without confirming');
+  await chat.capture('sos/incoming-banners');
+
+  await chat.phone.getByText('SOS from Noor in Ridge').click();
+  await runAndDeliver(chat, 'Noor', 'endSos');
+  await chat.capture('sos/incoming-ended');
+});
+
+test('SOS on a small phone with large text', async ({openPreview}) => {
+  const chat = await openChat(openPreview, SMALL_PHONE);
+  await holdSosButton(chat.page, chat.phone);
+  await chat.capture('sos/sending-large-text');
+  await chat.pressButton('Back');
+
+  await runAndDeliver(chat, 'Mara', 'startSos');
+  await chat.capture('sos/incoming-large-text');
+  await chat.pressButton('Silence without confirming');
+  await chat.capture('sos/banners-large-text');
+});
