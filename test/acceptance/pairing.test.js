@@ -61,6 +61,14 @@ describe('the scan', () => {
     expect(view.getByText(RADIO_NAME)).toBeOnTheScreen();
   });
 
+  test('lists the strongest radio first', async () => {
+    const {world, view} = await openPairing({radioState: {rssi: -90}});
+
+    await view.runAction(() => world.mesh.addRadio({id: 'b111', rssi: -40}));
+
+    expect(view.getAllByText(/Meshtastic/)[0]).toHaveTextContent('Meshtastic_b111');
+  });
+
   test('lists the signal strength, and the firmware version of an earlier connection', async () => {
     const {view} = await openPairing({radioState: {rssi: -90}});
     await view.pressButton(RADIO_NAME);

@@ -21,7 +21,9 @@ const BatteryLevel = ({batteryPct, isCharging}) => {
     return (
       <View style={styles.level}>
         <Icon name="battery-charging" size={20} color={palette.success} />
-        <AppText variant="captionBold">{t('radio.battery.charging')}</AppText>
+        <AppText variant="captionBold" maxFontSizeMultiplier={1.5}>
+          {t('radio.battery.charging')}
+        </AppText>
       </View>
     );
   }
@@ -38,7 +40,10 @@ const BatteryLevel = ({batteryPct, isCharging}) => {
         size={20}
         color={isLow ? palette.warning : palette.textSecondary}
       />
-      <AppText variant="bodyBold" color={isLow ? palette.warning : palette.text}>
+      <AppText
+        variant="bodyBold"
+        maxFontSizeMultiplier={1.3}
+        color={isLow ? palette.warning : palette.text}>
         {t('units.percent', {value: batteryPct})}
       </AppText>
     </View>

@@ -1,3 +1,4 @@
+import floor from 'lodash/floor';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -8,9 +9,12 @@ import {useFormatters} from '../../components/useFormatters';
 import {useNow} from '../../components/useNow';
 import {HOUR_MS, SECOND_MS} from '../../timeUnits';
 
+// The count is for a text of typical length, so a large one is not shown to the last digit.
+const roundEstimate = count => (count < 20 ? count : floor(count, -1));
+
 const describeCapacity = ({textCount, photoCount}, t) =>
   t(photoCount > 0 ? 'radio.budget.textsAndPhotos' : 'radio.budget.textsOnly', {
-    texts: t('radio.budget.textCount', {count: textCount}),
+    texts: t('radio.budget.textCount', {count: roundEstimate(textCount)}),
     photos: t('radio.budget.photoCount', {count: photoCount}),
   });
 

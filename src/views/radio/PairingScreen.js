@@ -1,4 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import Header from '../../components/Header';
@@ -32,25 +33,32 @@ const STEP_VIEWS = {
 };
 const STEPS_AFTER_SUCCESS = [...PERMISSION_STEPS, Step.REPEATER_READY];
 
+const finishPairing = navigation => {
+  const previousRoute = navigation.getState().routes.at(-2);
+  if (previousRoute?.name === Route.START) {
+    navigation.replace(Route.PACKS);
+  } else {
+    navigation.goBack();
+  }
+};
+
 /** Route params: `role`, and `radio` ({id, name}) to connect to it without a scan. */
 const PairingScreen = ({navigation, route}) => {
   const {t} = useTranslation();
   const isFocused = useIsFocused();
   const {role = 'member', radio: initialRadio} = route.params ?? {};
+  const flow = usePairingFlow({role, initialRadio});
 
-  const finishPairing = () => {
-    const previousRoute = navigation.getState().routes.at(-2);
-    if (previousRoute?.name === Route.START) {
-      navigation.replace(Route.PACKS);
-    } else {
-      navigation.goBack();
+  // An SOS can open another screen during a set-up. That screen must not be the one that closes.
+  useEffect(() => {
+    if (flow.isFinished && isFocused) {
+      finishPairing(navigation);
     }
-  };
-  const flow = usePairingFlow({role, initialRadio, onFinish: finishPairing});
+  }, [flow.isFinished, isFocused, navigation]);
 
   const handleBack = () => {
     if (STEPS_AFTER_SUCCESS.includes(flow.step)) {
-      finishPairing();
+      finishPairing(navigation);
     } else if (flow.step === Step.SCAN || flow.radio === initialRadio) {
       navigation.goBack();
     } else {

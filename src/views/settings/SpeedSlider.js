@@ -2,7 +2,7 @@ import Slider from '@react-native-community/slider';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../assets/palette';
+import {applyOpacity, palette} from '../../assets/palette';
 import {TOUCH_TARGET_SIZE} from '../../assets/theme';
 import IconButton from '../../components/IconButton';
 
@@ -29,7 +29,7 @@ const SpeedSlider = ({wordsPerMinute, onChange}) => {
         value={wordsPerMinute}
         tapToSeek
         minimumTrackTintColor={palette.primary}
-        maximumTrackTintColor={palette.textSecondary}
+        maximumTrackTintColor={applyOpacity(palette.text, 0.35)}
         thumbTintColor={palette.primary}
         style={styles.slider}
         onValueChange={onChange}

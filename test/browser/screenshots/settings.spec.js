@@ -1,8 +1,8 @@
+import {PACK_THREAD_ID} from '../../../src/protocol/threads';
 import {BUDGET_MS, BUDGET_WINDOW_MS} from '../../../src/radio/airtimeBudget';
 import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
 import {test} from '../support/preview';
 import {openStart, SMALL_PHONE} from '../support/settingsSteps';
-import {PACK_THREAD_ID} from '../../../src/protocol/threads';
 
 const queueText = app =>
   app.runInPhone(

@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
 
-export const SMALL_PHONE = {width: 320, height: 640, fontScale: 2};
+export const SMALL_PHONE = {width: 320, height: 568, fontScale: 2};
 
 /** Opens the preview on the Start screen, and adds the steps of a single phone to its controls. */
 export const openStart = async (openPreview, options) => {

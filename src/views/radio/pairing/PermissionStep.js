@@ -1,9 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 
+import {palette} from '../../../assets/palette';
 import Button from '../../../components/Button';
+import Icon from '../../../components/Icon';
+import ListRow from '../../../components/ListRow';
 import Screen from '../../../components/Screen';
-import StatusLine from '../../../components/StatusLine';
+import Section from '../../../components/Section';
 import StatusMessage from '../../../components/StatusMessage';
 import {useCommand} from '../../../components/useCommand';
 import {requestPermission} from '../../../redux/permissions';
@@ -32,9 +34,13 @@ const PermissionStep = ({flow: {step: permissionName, radio, completeStep}}) => 
   );
   return (
     <Screen footer={footer}>
-      <View style={styles.confirmation}>
-        <StatusLine isOk text={t('pairing.paired', {name: radio.name})} />
-      </View>
+      <Section>
+        <ListRow
+          leading={<Icon name="check-circle" color={palette.success} />}
+          title={t('pairing.paired')}
+          subtitle={radio.name}
+        />
+      </Section>
       <StatusMessage
         icon={ICONS_BY_PERMISSION[permissionName]}
         title={t(`pairing.${permissionName}.title`)}
@@ -43,9 +49,5 @@ const PermissionStep = ({flow: {step: permissionName, radio, completeStep}}) => 
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  confirmation: {alignItems: 'center'},
-});
 
 export default PermissionStep;

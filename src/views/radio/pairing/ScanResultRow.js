@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import {palette} from '../../../assets/palette';
+import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
-import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
+import RadioRow from '../RadioRow';
 
 const SIGNAL_ICONS = {
   strong: {name: 'signal-cellular-3', color: palette.success},
@@ -22,13 +22,11 @@ const ScanResultRow = ({radio: {id, name, signalLevel}, onPress}) => {
     ? t('pairing.scan.firmware', {firmwareVersion})
     : t('pairing.scan.firmwareUnknown');
   return (
-    <ListRow
-      leading={<IconTile icon="radio-handheld" size={44} />}
-      title={name}
-      subtitle={`${signalText} · ${firmwareText}`}
-      trailing={<Icon {...SIGNAL_ICONS[signalLevel]} />}
-      onPress={onPress}
-    />
+    <RadioRow name={name} trailing={<Icon {...SIGNAL_ICONS[signalLevel]} />} onPress={onPress}>
+      <AppText variant="caption" color={palette.textSecondary} maxFontSizeMultiplier={1.5}>
+        {`${signalText} · ${firmwareText}`}
+      </AppText>
+    </RadioRow>
   );
 };
 

@@ -22,6 +22,7 @@ const INITIAL_STATE = {
   setupStage: 'writing',
   // {error, retryOperation}
   failure: null,
+  isFinished: false,
 };
 
 const mergeChanges = (state, changes) => ({...state, ...changes});
@@ -33,11 +34,8 @@ const getVisibleStep = ({steps, operationStep, failure}, isPending) => {
   return isPending || steps[0] === Step.ADOPTION ? operationStep : steps[0];
 };
 
-/**
- * The state and the actions of the pairing flow, which starts with a scan or with `initialRadio`.
- * Calls `onFinish` after the last step.
- */
-export const usePairingFlow = ({role, initialRadio, onFinish}) => {
+/** The state and the actions of the pairing flow. It starts with a scan or with `initialRadio`. */
+export const usePairingFlow = ({role, initialRadio}) => {
   const {runCommand, isPending} = useCommand();
   // A release has no view, so it does not count toward `isPending`.
   const {runCommand: runRelease} = useCommand();
@@ -62,7 +60,7 @@ export const usePairingFlow = ({role, initialRadio, onFinish}) => {
 
   const enterSteps = steps => {
     if (steps.length === 0) {
-      onFinish();
+      updateState({isFinished: true});
       return;
     }
     updateState({steps});

@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import sortBy from 'lodash/sortBy';
 import {useEffect, useReducer, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
@@ -18,12 +19,13 @@ const getSignalLevel = rssi => {
   return rssi >= FAIR_SIGNAL_DBM ? 'fair' : 'weak';
 };
 
-/** Keeps the order of discovery, so that no row moves just before a tap. */
+/** Sorts by each radio's first RSSI, strongest first, so that a varying signal moves no row. */
 const mergeResult = (radios, {id, name, rssi}) => {
-  const result = {id, name, signalLevel: getSignalLevel(rssi)};
   const previous = radios.find(radio => radio.id === id);
+  const firstRssi = previous?.firstRssi ?? rssi;
+  const result = {id, name, firstRssi, signalLevel: getSignalLevel(rssi)};
   if (!previous) {
-    return [...radios, result];
+    return sortBy([...radios, result], radio => -radio.firstRssi);
   }
   // A radio advertises several times a second. The same array causes no re-render.
   return isEqual(previous, result)
