@@ -49,6 +49,21 @@ describe('a direct message', () => {
   });
 });
 
+test('an open thread and its sheet close without a failure when the pack is left', async () => {
+  const world = await createChatWorld(2);
+  const [ana, ben] = world.phones;
+  const chat = await renderChat(world, ben, ana);
+  await chat.sendText('Heading home');
+  await chat.typeText('Message', 'Unsaved draft');
+  await chat.pressText('0/1');
+
+  await chat.runAction(() => ben.messaging.leavePack({packId: ben.packId}));
+
+  expect(chat.queryByText('Delivery details')).not.toBeOnTheScreen();
+  expect(chat.queryByRole('alert')).not.toBeOnTheScreen();
+  expect(chat.getByRole('button', {name: 'Create pack'})).toBeOnTheScreen();
+});
+
 describe('a bubble', () => {
   test.each([
     ['Unknown sticker', MessageKind.STICKER, [200, 0, 0, 0]],
