@@ -12,20 +12,20 @@ import {createSeededRandom} from '../test/fakes/seededRandom';
 import {writeJsonFile} from './writeJsonFile';
 
 const OUTPUT_FILE = 'src/views/map/base/terrainTile.json';
-const SEED = Number(process.env.SEED ?? 7);
+const SEED = 11;
 const TILE_SIZE = 4096;
 const CELL_SIZE = 16;
 // Contours are traced across three by three tiles, so that those of the middle tile close.
 const GRID_SIZE = (3 * TILE_SIZE) / CELL_SIZE;
-const MAX_FREQUENCY = 12;
+const MAX_FREQUENCY = 17;
 const LEVEL_COUNT = 34;
 const INDEX_CONTOUR_INTERVAL = 5;
 const VERTICES_PER_CURVE = 5;
 const MIN_CURVE_COUNT = 6;
 const VALLEY_RGB = [196, 216, 180];
 const SUMMIT_RGB = [243, 238, 227];
-const CONTOUR_STYLE = {stroke: '#CBCDB2', strokeWidth: 0.8};
-const INDEX_CONTOUR_STYLE = {stroke: '#B9B99B', strokeWidth: 1.2};
+const CONTOUR_STYLE = {stroke: '#C4C5A8', strokeWidth: 0.9};
+const INDEX_CONTOUR_STYLE = {stroke: '#B3B193', strokeWidth: 1.3};
 const TRAIL_STYLE = {fill: 'none', stroke: '#A14A2A', strokeWidth: 2, dashLength: 5};
 
 /** Returns elevations from 0 to LEVEL_COUNT. Whole frequencies make them repeat with the tile. */
@@ -36,7 +36,7 @@ const createElevationGrid = () => {
     .filter(({frequency}) => inRange(frequency, 1.1, MAX_FREQUENCY))
     .map(wave => ({
       ...wave,
-      amplitude: random.getFloat() / (4 + wave.frequency ** 2.3),
+      amplitude: random.getFloat() / (4 + wave.frequency ** 2.4),
       phase: random.getFloat(),
     }));
   const getElevation = (x, y) =>

@@ -19,7 +19,7 @@
  * @typedef {object} MapPin A React element that stays at a coordinate.
  * @property {string} id
  * @property {{latitude, longitude}} point
- * @property {number} anchorY The element's part at `point`, from 0 (top) to 1 (bottom).
+ * @property {{x, y}} anchor The element's part at `point`, from 0 (top left) to 1.
  * @property {boolean} [isInFront] Draws it above the pins that lack this flag.
  * @property {React.ReactElement} element
  *

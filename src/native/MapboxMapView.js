@@ -23,11 +23,11 @@ const getAccuracyStyle = ({latitude, accuracyM}) => {
   };
 };
 
-const renderPin = ({id, point, anchorY, isInFront, element}) => (
+const renderPin = ({id, point, anchor, isInFront, element}) => (
   <MarkerView
     key={id}
     coordinate={convertToPosition(point)}
-    anchor={{x: 0.5, y: anchorY}}
+    anchor={anchor}
     allowOverlap
     isSelected={isInFront}>
     {element}

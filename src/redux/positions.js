@@ -1,8 +1,10 @@
+import {TrafficClass} from '../messaging/outbox/trafficClasses';
 import {MINUTE_MS, SECOND_MS} from '../timeUnits';
 import {showFailure} from './app';
 import {createThunk} from './createThunk';
 import {selectOwnFix, trackLocation} from './location';
 import {selectIsGranted} from './permissions';
+import {selectIsRadioConnected} from './radio';
 import {sendMessage} from './threads';
 
 const MAX_CURRENT_FIX_AGE_MS = MINUTE_MS;
@@ -10,6 +12,8 @@ const MAX_CURRENT_FIX_AGE_MS = MINUTE_MS;
 const STALE_FIX_AGE_MS = 20 * MINUTE_MS;
 const RALLY_POINT_FIX_TIMEOUT_MS = 15 * SECOND_MS;
 const LOCATION_POLL_INTERVAL_MS = 5 * SECOND_MS;
+// Rounded up, so that live sharing is never shown as running while it is paused.
+const POSITION_AIRTIME_MS = 500;
 
 /** Only a current fix may be sent as the place where the user is now. */
 export const isFixCurrent = (fix, now) =>
@@ -17,6 +21,20 @@ export const isFixCurrent = (fix, now) =>
 
 /** A stale fix is shown muted. One of unknown age counts as stale. */
 export const isFixStale = ({fixedAt}, now) => fixedAt === null || now - fixedAt >= STALE_FIX_AGE_MS;
+
+/** Returns 'running', or what live sharing is waiting for. */
+export const selectLiveSharingStatus = (state, now) => {
+  const {budget, radioProblem} = state.outbox;
+  const usedMs = budget ? budget.totalMs - budget.remainingMs : 0;
+  const isAffordable = usedMs + POSITION_AIRTIME_MS <= TrafficClass.LIVE_POSITION.limitMs;
+  if (!selectIsRadioConnected(state)) {
+    return 'waitingForRadio';
+  }
+  if (!isAffordable || radioProblem === 'dutyCycle') {
+    return 'waitingForBudget';
+  }
+  return isFixCurrent(selectOwnFix(state), now) ? 'running' : 'waitingForFix';
+};
 
 /** Returns this phone's fix if it is current, and otherwise null. */
 export const getCurrentFix = createThunk(({clock, getState}) => {

@@ -5,7 +5,7 @@ import {Text} from 'react-native';
 import MapboxMapView from '../../src/native/MapboxMapView';
 
 const VIEWPORT = {latitude: -49.3, longitude: -73, zoom: 13, width: 390, height: 500};
-const PIN = {id: 'pin', point: VIEWPORT, anchorY: 1, element: <Text>Ben</Text>};
+const PIN = {id: 'pin', point: VIEWPORT, anchor: {x: 0.5, y: 1}, element: <Text>Ben</Text>};
 const SETTLE_MS = 10_000;
 
 jest.useFakeTimers();

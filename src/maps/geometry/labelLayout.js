@@ -1,15 +1,22 @@
-import minBy from 'lodash/minBy';
-import sortBy from 'lodash/sortBy';
+import maxBy from 'lodash/maxBy';
+import sumBy from 'lodash/sumBy';
 
 /** A label of more markers than this uses its last row to count the rest. */
 export const MAX_LABEL_ROW_COUNT = 4;
 /** The distance from a point to the near edge of its label. */
 export const LABEL_OFFSET_PX = 11;
-export const LABEL_PADDING_PX = 4;
+/** The part of a label that faces its point, for each side in order of preference. */
+export const LABEL_ANCHORS = {
+  above: {x: 0.5, y: 1},
+  below: {x: 0.5, y: 0},
+  right: {x: 0, y: 0.5},
+  left: {x: 1, y: 0.5},
+};
 
+const LABEL_PADDING_PX = 4;
 const DOT_RADIUS_PX = 8;
-const MAX_GROUP_DISTANCE_PX = 20;
-const SIDES = ['above', 'below'];
+// A larger distance is used only if it gets more markers into a label.
+const GROUP_DISTANCES_PX = [24, 40, 64];
 
 const doRectanglesOverlap = (first, second) =>
   first.left < second.right &&
@@ -17,18 +24,23 @@ const doRectanglesOverlap = (first, second) =>
   first.top < second.bottom &&
   second.top < first.bottom;
 
-const getDotRectangle = ({x, y}) => ({
-  left: x - DOT_RADIUS_PX,
-  right: x + DOT_RADIUS_PX,
-  top: y - DOT_RADIUS_PX,
-  bottom: y + DOT_RADIUS_PX,
-});
+const listCoveredDots = ({left, top, right, bottom}, points) =>
+  points.filter(
+    ({x, y}) =>
+      y + DOT_RADIUS_PX > top &&
+      y - DOT_RADIUS_PX < bottom &&
+      x + DOT_RADIUS_PX > left &&
+      x - DOT_RADIUS_PX < right,
+  );
 
-const groupNearMarkers = markers => {
+const getOverflowPx = ({left, top, right, bottom}, {width, height}) =>
+  Math.max(0, -left, -top, right - width, bottom - height);
+
+const groupNearMarkers = (markers, maxDistancePx) => {
   const groups = [];
   for (const marker of markers) {
     const nearGroup = groups.find(
-      ([{x, y}]) => Math.hypot(marker.x - x, marker.y - y) <= MAX_GROUP_DISTANCE_PX,
+      group => Math.hypot(marker.x - group[0].x, marker.y - group[0].y) <= maxDistancePx,
     );
     if (nearGroup) {
       nearGroup.push(marker);
@@ -40,41 +52,66 @@ const groupNearMarkers = markers => {
 };
 
 const createLabel = (markers, side, rowHeight) => {
-  const [{x, y}] = markers;
   const rows = markers.slice(0, MAX_LABEL_ROW_COUNT);
   const width = Math.max(...rows.map(marker => marker.labelWidth));
   const height = rows.length * rowHeight + 2 * LABEL_PADDING_PX;
-  const top = side === 'above' ? y - LABEL_OFFSET_PX - height : y + LABEL_OFFSET_PX;
-  return {markers, side, left: x - width / 2, right: x + width / 2, top, bottom: top + height};
+  const getStart = (axis, length) =>
+    markers[0][axis] + LABEL_OFFSET_PX - LABEL_ANCHORS[side][axis] * (length + 2 * LABEL_OFFSET_PX);
+  const [left, top] = [getStart('x', width), getStart('y', height)];
+  return {markers, side, left, top, right: left + width, bottom: top + height};
 };
 
-/**
- * Returns labels, {markers, side, left, top, right, bottom}, of which no two overlap. A label
- * stands above or below its first marker. Markers share one if they are near or lack room.
- *
- * @param markers screen points with a `labelWidth`, the most important first
- * @param obstacles further screen points that labels avoid where they can
- */
-export const layOutLabels = (markers, {rowHeight, obstacles = []}) => {
-  const dots = [...markers, ...obstacles].map(getDotRectangle);
-  const countCoveredDots = label => dots.filter(dot => doRectanglesOverlap(dot, label)).length;
-  const groups = groupNearMarkers(markers);
-  const labels = [];
-  const findCollisionIndex = candidate =>
-    labels.findIndex(label => doRectanglesOverlap(label, candidate));
+/** Returns the label of `group` that hides the least, or null if it has room on no side. */
+const findBestLabel = (group, placedLabels, {points, rowHeight, mapSize}) => {
+  let best = {label: null, hiddenPx: Infinity};
+  for (const side of Object.keys(LABEL_ANCHORS)) {
+    const label = createLabel(group, side, rowHeight);
+    const coveredDots = listCoveredDots(label, points);
+    const hasRoom =
+      (group[0].isUrgent || coveredDots.every(dot => group.includes(dot))) &&
+      !placedLabels.some(placedLabel => doRectanglesOverlap(placedLabel, label));
+    const hiddenPx = getOverflowPx(label, mapSize) + DOT_RADIUS_PX * coveredDots.length;
+    if (hasRoom && hiddenPx < best.hiddenPx) {
+      best = {label, hiddenPx};
+    }
+    if (best.hiddenPx === 0) {
+      break;
+    }
+  }
+  return best.label;
+};
 
-  while (labels.length < groups.length) {
-    const candidates = SIDES.map(side => createLabel(groups[labels.length], side, rowHeight));
-    const freeCandidates = candidates.filter(candidate => findCollisionIndex(candidate) === -1);
-    if (freeCandidates.length > 0) {
-      labels.push(minBy(freeCandidates, countCoveredDots));
-    } else {
-      // The merged label is larger, so it and the labels after it are placed again.
-      const index = findCollisionIndex(candidates[0]);
-      const [group] = groups.splice(labels.length, 1);
-      groups[index] = sortBy([...groups[index], ...group], marker => markers.indexOf(marker));
-      labels.splice(index);
+const placeLabels = (groups, options) => {
+  const labels = [];
+  for (const group of groups) {
+    const label = findBestLabel(group, labels, options);
+    if (label) {
+      labels.push(label);
     }
   }
   return labels;
+};
+
+const countLabelledMarkers = labels => sumBy(labels, label => label.markers.length);
+
+/**
+ * Returns labels, {markers, side, left, top, right, bottom}, of which no two overlap. Near markers
+ * share a label, on one `side` of the first. In a crowd, a label is left out if it would hide
+ * another dot, unless its first marker `isUrgent`.
+ *
+ * @param markers screen points with a `labelWidth`, the most important first
+ * @param mapSize the {width, height} within which labels stay where they can
+ * @param obstacles screen points that have a dot but no label
+ */
+export const layOutLabels = (markers, {rowHeight, mapSize, obstacles = []}) => {
+  const points = [...markers, ...obstacles];
+  const layouts = [];
+  for (const distancePx of GROUP_DISTANCES_PX) {
+    const labels = placeLabels(groupNearMarkers(markers, distancePx), {points, rowHeight, mapSize});
+    if (countLabelledMarkers(labels) === markers.length) {
+      return labels;
+    }
+    layouts.push(labels);
+  }
+  return maxBy(layouts, countLabelledMarkers);
 };

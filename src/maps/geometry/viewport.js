@@ -6,8 +6,8 @@ import {getWorldSizePx, projectToWorld, unprojectFromWorld} from './mercator';
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 17;
 const MAX_FIT_ZOOM = 14.5;
-// Labels stand above their points, and the map's buttons are on the right.
-const FIT_PADDING_PX = {left: 60, right: 92, top: 76, bottom: 56};
+// Labels stand above their points, and the map's buttons are on the right and at the bottom.
+const FIT_PADDING_PX = {left: 64, right: 100, top: 72, bottom: 100};
 // A fitted camera moves in steps, so that GPS noise does not shake the map.
 const FIT_ZOOM_STEP = 0.125;
 const FIT_CENTER_STEP_PX = 16;

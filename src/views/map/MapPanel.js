@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {Directions, Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useDispatch} from 'react-redux';
 
@@ -10,6 +10,7 @@ import IconButton from '../../components/IconButton';
 import IconTile from '../../components/IconTile';
 import Touchable from '../../components/Touchable';
 import {showNotice} from '../../redux/app';
+import {PANEL_OVERLAP} from './mapTheme';
 import MarkerSummary from './markers/MarkerSummary';
 import SummaryRow, {SUMMARY_ICON_SIZE} from './markers/SummaryRow';
 import LocationBanner from './sharing/LocationBanner';
@@ -59,7 +60,7 @@ const MapPanel = ({thread, marker, ownMarker, locationStatus, onOpenMarker, onOp
     <GestureDetector gesture={swipeUp}>
       <View collapsable={false} style={styles.panel}>
         <View style={styles.handle} />
-        {renderStatus()}
+        <ScrollView alwaysBounceVertical={false}>{renderStatus()}</ScrollView>
         <View style={styles.buttons}>
           <Button
             icon="map-marker-radius"
@@ -84,7 +85,10 @@ const MapPanel = ({thread, marker, ownMarker, locationStatus, onOpenMarker, onOp
 
 const styles = StyleSheet.create({
   panel: {
-    marginTop: -radius.sheet,
+    // With large text on a small phone, the panel shrinks before the map does.
+    flexShrink: 100,
+    minHeight: 148,
+    marginTop: -PANEL_OVERLAP,
     paddingHorizontal: 16,
     paddingVertical: 8,
     borderTopLeftRadius: radius.sheet,

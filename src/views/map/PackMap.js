@@ -1,16 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
-import {radius} from '../../assets/theme';
 import {getVisibleBounds} from '../../maps/geometry/bounds';
 import {Route} from '../../navigation/routes';
+import {PANEL_OVERLAP} from './mapTheme';
 import MapControls from './overlays/MapControls';
 import MapStatus from './overlays/MapStatus';
 
 // A closer view still downloads enough for a day's walk.
 const MIN_AREA_SIDE_M = 10_000;
-// The map continues behind the rounded corners of the panel below it.
-const BOTTOM_INSET = radius.sheet;
+// Two rows of buttons. The map gets lower only once the panel has reached its own minimum.
+const MIN_HEIGHT = 128 + PANEL_OVERLAP;
 
 /** The map and what floats above it. `camera` and `baseMap` are the results of their hooks. */
 const PackMap = ({camera, baseMap, pins, ownFix, isWaitingForFix, isPlaceKnown, onLongPress}) => {
@@ -29,7 +29,7 @@ const PackMap = ({camera, baseMap, pins, ownFix, isWaitingForFix, isPlaceKnown, 
         viewport={viewport}
         pins={pins}
         ownFix={ownFix}
-        bottomInset={BOTTOM_INSET}
+        bottomInset={PANEL_OVERLAP}
         onCameraChange={camera.setCamera}
         onLongPress={onLongPress}
         onLoadFailure={baseMap.reportLoadFailure}
@@ -52,9 +52,9 @@ const PackMap = ({camera, baseMap, pins, ownFix, isWaitingForFix, isPlaceKnown, 
 };
 
 const styles = StyleSheet.create({
-  map: {flex: 1, overflow: 'hidden'},
+  map: {flexGrow: 1, flexShrink: 1, flexBasis: MIN_HEIGHT, overflow: 'hidden'},
   overlay: {
-    bottom: BOTTOM_INSET,
+    bottom: PANEL_OVERLAP,
     padding: 12,
     flexDirection: 'row',
     gap: 8,

@@ -10,10 +10,15 @@ const crowdArbitrary = fc.array(fc.tuple(fc.nat(390), fc.nat(500)), {
   size: 'max',
 });
 
-const layOutPoints = (points, obstacles) =>
+const OPTIONS = {rowHeight: 22, mapSize: {width: 1000, height: 1000}};
+
+/** Takes an offset from the center of the map. */
+const createPoint = ([x, y]) => ({x: 500 + x, y: 500 + y});
+
+const layOutPoints = (points, {obstacles = [], isUrgent} = {}) =>
   layOutLabels(
-    points.map(([x, y], id) => ({id, x, y, labelWidth: 100})),
-    {rowHeight: 22, obstacles},
+    points.map((point, id) => ({...createPoint(point), id, labelWidth: 100, isUrgent})),
+    {...OPTIONS, obstacles: obstacles.map(createPoint)},
   );
 
 test('puts the labels of distant markers above them', () => {
@@ -43,18 +48,43 @@ test('moves a label below its marker when the space above is taken', () => {
   expect(labels).toMatchObject([{side: 'above'}, {side: 'below'}]);
 });
 
+test('keeps a label inside the map', () => {
+  const labels = layOutPoints([[-490, 0]]);
+
+  expect(labels).toMatchObject([{side: 'right'}]);
+});
+
 test('keeps a label off the own position', () => {
-  const labels = layOutPoints([[0, 0]], [{x: 10, y: -25}]);
+  const labels = layOutPoints([[0, 0]], {obstacles: [[10, -25]]});
 
   expect(labels).toMatchObject([{side: 'below'}]);
 });
 
-test('labels every marker of a crowd exactly once', () => {
+test.each([
+  ['leaves out a label that would hide a dot on every side', false, 0],
+  ['labels an urgent marker although that hides a dot', true, 1],
+])('%s', (title, isUrgent, expectedLabelCount) => {
+  const obstacles = [-30, 30].flatMap(offset => [
+    [offset, 0],
+    [0, offset],
+  ]);
+
+  const labels = layOutPoints([[0, 0]], {obstacles, isUrgent});
+
+  expect(labels).toHaveLength(expectedLabelCount);
+});
+
+test('labels two markers wherever they stand', () => {
+  const pointsArbitrary = fc.array(fc.tuple(fc.nat(120), fc.nat(120)), {
+    minLength: 2,
+    maxLength: 2,
+  });
+
   assertProperty(
-    fc.property(crowdArbitrary, points => {
+    fc.property(pointsArbitrary, points => {
       const ids = layOutPoints(points).flatMap(label => label.markers.map(marker => marker.id));
 
-      expect(sortBy(ids)).toEqual([...points.keys()]);
+      expect(sortBy(ids)).toEqual([0, 1]);
     }),
   );
 });

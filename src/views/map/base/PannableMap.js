@@ -7,13 +7,13 @@ import AccuracyCircle from './AccuracyCircle';
 import {useMapGestures} from './useMapGestures';
 
 // A pin whose point is this far outside the map cannot reach into it.
-const PIN_REACH_PX = 160;
+const PIN_REACH_PX = 240;
 
 /** A MapView (see maps/mapProvider.js) without Mapbox. `Background` draws a `viewport`. */
 const PannableMap = ({Background, pins, ownFix, testID, ...gestureProps}) => {
   const {gesture, viewport} = useMapGestures(gestureProps);
 
-  const renderPin = ({id, point, anchorY, isInFront, element}) => {
+  const renderPin = ({id, point, anchor, isInFront, element}) => {
     const {x, y} = projectToScreen(viewport, point);
     const isVisible =
       inRange(x, -PIN_REACH_PX, viewport.width + PIN_REACH_PX) &&
@@ -21,8 +21,8 @@ const PannableMap = ({Background, pins, ownFix, testID, ...gestureProps}) => {
     const transform = [
       {translateX: x},
       {translateY: y},
-      {translateX: '-50%'},
-      {translateY: `${-100 * anchorY}%`},
+      {translateX: `${-100 * anchor.x}%`},
+      {translateY: `${-100 * anchor.y}%`},
     ];
     return (
       isVisible && (

@@ -8,8 +8,8 @@ import terrainTile from './terrainTile.json';
 const ORIGIN = {latitude: 46.37821, longitude: 13.83664};
 const MIN_TILE_SIZE_PX = 512;
 // At this zoom the tile has its minimum size. Further out, a larger landscape replaces it.
-const MIN_TILE_ZOOM = 12;
-const ZOOM_LEVELS_PER_LANDSCAPE = 3;
+const MIN_TILE_ZOOM = 11.5;
+const ZOOM_LEVELS_PER_LANDSCAPE = 2;
 // Drawing is slow and moving a drawing is fast, so it is redrawn only at these steps.
 const REDRAW_STEP_PX = 256;
 const REDRAW_ZOOM_STEP = 0.5;

@@ -6,10 +6,10 @@ import {TOUCH_TARGET_SIZE} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Touchable from '../../../components/Touchable';
 import {LABEL_OFFSET_PX, MAX_LABEL_ROW_COUNT} from '../../../maps/geometry/labelLayout';
-import {floatingStyle, MAX_MAP_FONT_SCALE} from '../overlays/floatingStyle';
+import {floatingStyle, MAX_MAP_FONT_SCALE} from '../mapTheme';
 import MarkerLabelRow from './MarkerLabelRow';
 
-/** Names one marker, or several that are close together, on the `side` above or below the dot. */
+/** Names one marker, or several that are close together, on one `side` of the dot. */
 const MarkerLabel = ({markers, side, isSelected, onPress}) => {
   const {t} = useTranslation();
   const rowCount = markers.length > MAX_LABEL_ROW_COUNT ? MAX_LABEL_ROW_COUNT - 1 : markers.length;
@@ -42,6 +42,8 @@ const styles = StyleSheet.create({
   target: {minHeight: TOUCH_TARGET_SIZE},
   above: {paddingBottom: LABEL_OFFSET_PX, justifyContent: 'flex-end'},
   below: {paddingTop: LABEL_OFFSET_PX},
+  right: {paddingLeft: LABEL_OFFSET_PX, justifyContent: 'center'},
+  left: {paddingRight: LABEL_OFFSET_PX, justifyContent: 'center'},
   label: {
     ...floatingStyle,
     padding: 1,

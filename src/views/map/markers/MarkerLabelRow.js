@@ -5,7 +5,7 @@ import {palette} from '../../../assets/palette';
 import {typography} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
-import {MAX_MAP_FONT_SCALE} from '../overlays/floatingStyle';
+import {MAX_MAP_FONT_SCALE} from '../mapTheme';
 import {useMarkerStyle} from './useMarkerStyle';
 
 const HORIZONTAL_PADDING = 8;

@@ -6,7 +6,7 @@ import Avatar from '../../../components/Avatar';
 import IconTile from '../../../components/IconTile';
 import {useFormatters} from '../../../components/useFormatters';
 import {getCourse} from '../../../maps/geometry/geodesy';
-import {MAX_MAP_FONT_SCALE} from '../overlays/floatingStyle';
+import {MAX_MAP_FONT_SCALE} from '../mapTheme';
 import SummaryRow, {SUMMARY_ICON_SIZE} from './SummaryRow';
 import {useMarkerStyle} from './useMarkerStyle';
 

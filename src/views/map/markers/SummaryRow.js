@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {palette} from '../../../assets/palette';
 import AppText from '../../../components/AppText';
-import {MAX_MAP_FONT_SCALE} from '../overlays/floatingStyle';
+import {MAX_MAP_FONT_SCALE} from '../mapTheme';
 
 export const SUMMARY_ICON_SIZE = 44;
 

@@ -1,9 +1,10 @@
 import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
 import {useWindowDimensions} from 'react-native';
 
-import {layOutLabels} from '../../../maps/geometry/labelLayout';
+import {LABEL_ANCHORS, layOutLabels} from '../../../maps/geometry/labelLayout';
 import {projectToScreen} from '../../../maps/geometry/viewport';
-import {MAX_MAP_FONT_SCALE} from '../overlays/floatingStyle';
+import {MAX_MAP_FONT_SCALE, PANEL_OVERLAP} from '../mapTheme';
 import MarkerDot from './MarkerDot';
 import MarkerLabel from './MarkerLabel';
 import {estimateRowHeight, estimateRowWidth} from './MarkerLabelRow';
@@ -16,23 +17,27 @@ export const usePins = ({markers, viewport, selectedId, onPress}) => {
     ...marker,
     ...projectToScreen(viewport, marker),
     labelWidth: estimateRowWidth(marker, fontScale),
+    isUrgent: marker.kind === 'sos',
   }));
   const [ownMarkers, labelledMarkers] = partition(screenMarkers, {kind: 'own'});
-  const labels = layOutLabels(labelledMarkers, {
+  const membersLast = sortBy(labelledMarkers, marker => marker.kind === 'member');
+  const labels = layOutLabels(membersLast, {
     rowHeight: estimateRowHeight(fontScale),
+    mapSize: {width: viewport.width, height: viewport.height - PANEL_OVERLAP},
     obstacles: ownMarkers,
   });
 
   const createDotPin = marker => {
     const Dot = marker.kind === 'own' ? OwnMarker : MarkerDot;
-    const element = <Dot marker={marker} onPress={() => onPress([marker])} />;
-    return {id: marker.id, point: marker, anchorY: 0.5, element};
+    const label = labels.find(({markers: group}) => group.includes(marker));
+    const element = <Dot marker={marker} onPress={() => onPress(label?.markers ?? [marker])} />;
+    return {id: marker.id, point: marker, anchor: {x: 0.5, y: 0.5}, element};
   };
 
   const createLabelPin = ({markers: group, side}) => ({
     id: `label/${group[0].id}`,
     point: group[0],
-    anchorY: side === 'above' ? 1 : 0,
+    anchor: LABEL_ANCHORS[side],
     isInFront: true,
     element: (
       <MarkerLabel
@@ -44,6 +49,7 @@ export const usePins = ({markers, viewport, selectedId, onPress}) => {
     ),
   });
 
-  // The most important dot is drawn last, on top of the others.
-  return [...markers.map(createDotPin).reverse(), ...labels.map(createLabelPin)];
+  // A later dot is drawn on top of an earlier one.
+  const dotMarkers = sortBy(screenMarkers, 'isUrgent');
+  return [...dotMarkers.map(createDotPin), ...labels.map(createLabelPin)];
 };

@@ -5,7 +5,7 @@ import {TOUCH_TARGET_SIZE} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
-import {floatingStyle, MAX_MAP_FONT_SCALE} from './floatingStyle';
+import {floatingStyle, MAX_MAP_FONT_SCALE} from '../mapTheme';
 
 /** A short status on the map. With `onPress` it is a button with `icon`, and otherwise it is busy. */
 const MapChip = ({icon, label, onPress}) => {

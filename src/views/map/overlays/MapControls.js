@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {TOUCH_TARGET_SIZE} from '../../../assets/theme';
 import IconButton from '../../../components/IconButton';
 import {MAX_ZOOM, MIN_ZOOM, zoomCamera} from '../../../maps/geometry/viewport';
-import {floatingStyle} from './floatingStyle';
+import {floatingStyle} from '../mapTheme';
 
 // A lower map has no room for four buttons above each other.
 const MIN_COLUMN_HEIGHT = 260;

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {palette} from '../../../assets/palette';
@@ -17,11 +17,13 @@ import {setLiveSharing} from '../../../redux/positions';
 import {HOUR_MS, MINUTE_MS} from '../../../timeUnits';
 
 const DURATIONS_MS = [30 * MINUTE_MS, HOUR_MS, 4 * HOUR_MS, 8 * HOUR_MS];
+const MIN_OPTION_WIDTH = 140;
 
 const LiveSharingSheet = ({onClose}) => {
   const {t} = useTranslation();
   const {formatDuration} = useFormatters();
   const {runCommand, isPending} = useCommand();
+  const {fontScale} = useWindowDimensions();
   const pack = useSelector(selectActivePack);
   const [durationMs, setDurationMs] = useState(HOUR_MS);
   if (!pack) {
@@ -36,7 +38,11 @@ const LiveSharingSheet = ({onClose}) => {
         key={optionMs}
         role="radio"
         aria-checked={isSelected}
-        style={[styles.option, isSelected && styles.selectedOption]}
+        style={[
+          styles.option,
+          {flexBasis: MIN_OPTION_WIDTH * fontScale},
+          isSelected && styles.selectedOption,
+        ]}
         onPress={() => setDurationMs(optionMs)}>
         <Icon name={isSelected ? 'radiobox-marked' : 'radiobox-blank'} size={20} color={color} />
         <AppText>{formatDuration(optionMs)}</AppText>
@@ -72,8 +78,8 @@ const styles = StyleSheet.create({
   options: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   option: {
     flexGrow: 1,
-    minWidth: '48%',
-    padding: 16,
+    paddingLeft: 16,
+    paddingVertical: 16,
     borderRadius: radius.button,
     flexDirection: 'row',
     alignItems: 'center',

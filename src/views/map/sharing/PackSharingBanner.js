@@ -10,25 +10,15 @@ import Touchable from '../../../components/Touchable';
 import {useCommand} from '../../../components/useCommand';
 import {useFormatters} from '../../../components/useFormatters';
 import {useNow} from '../../../components/useNow';
-import {selectOwnFix} from '../../../redux/location';
-import {isFixCurrent, setLiveSharing} from '../../../redux/positions';
-import {selectIsRadioConnected} from '../../../redux/radio';
-import {MAX_MAP_FONT_SCALE} from '../overlays/floatingStyle';
-
-const selectSharingStatus = (state, now) => {
-  if (!selectIsRadioConnected(state)) {
-    return 'waitingForRadio';
-  }
-  return isFixCurrent(selectOwnFix(state), now) ? 'running' : 'waitingForFix';
-};
+import {selectLiveSharingStatus, setLiveSharing} from '../../../redux/positions';
+import {MAX_MAP_FONT_SCALE} from '../mapTheme';
 
 const PackSharingBanner = ({pack}) => {
   const {t} = useTranslation();
-  const {formatTime, formatDuration} = useFormatters();
+  const {formatTime} = useFormatters();
   const {runCommand, isPending} = useCommand();
   const now = useNow();
-  const status = useSelector(state => selectSharingStatus(state, now));
-  const interval = formatDuration(pack.liveSharingIntervalMs);
+  const status = useSelector(state => selectLiveSharingStatus(state, now));
 
   const stopButton = (
     <Touchable
@@ -50,7 +40,7 @@ const PackSharingBanner = ({pack}) => {
       tone="neutral"
       icon="access-point"
       title={t('map.liveSharing.until', {time: formatTime(pack.liveSharingUntil)})}
-      message={t(`map.liveSharing.${status}`, {pack: pack.name, interval})}
+      message={t(`map.liveSharing.${status}`, {pack: pack.name})}
       action={stopButton}
     />
   );

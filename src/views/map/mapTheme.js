@@ -1,4 +1,5 @@
-import {applyOpacity, palette} from '../../../assets/palette';
+import {applyOpacity, palette} from '../../assets/palette';
+import {radius} from '../../assets/theme';
 
 /** The surface of everything that floats above the map. */
 export const floatingStyle = {
@@ -8,3 +9,6 @@ export const floatingStyle = {
 
 /** Text on and beside the map grows less, so that some map remains visible. */
 export const MAX_MAP_FONT_SCALE = 1.3;
+
+/** The map continues behind the rounded corners of the panel below it. */
+export const PANEL_OVERLAP = radius.sheet;

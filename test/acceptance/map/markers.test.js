@@ -1,0 +1,239 @@
+import {palette} from '../../../src/assets/palette';
+import {createPack} from '../../../src/redux/membership';
+import {setPack} from '../../../src/redux/packs';
+import {HOUR_MS, MINUTE_MS} from '../../../src/timeUnits';
+import {NORTH_POSITION, openMap, OWN_POSITION, TRANSFER_MS} from './mapSteps';
+
+const HUT = {type: 'rallyPoint', name: 'Hut', latitude: 46, longitude: 8.01};
+
+const openMapWithBen = async (options, fix = NORTH_POSITION) => {
+  const map = await openMap(options);
+  await map.receivePosition(map.ben, fix);
+  return map;
+};
+
+const openCompass = async (options, fix) => {
+  const map = await openMapWithBen(options, fix);
+  await map.view.pressButton('Ben · now');
+  await map.view.pressButton('Open compass');
+  return map;
+};
+
+describe('markers', () => {
+  test('explains a map without positions', async () => {
+    const {view} = await openMap({position: null});
+
+    expect(view.getByText('No positions yet')).toBeOnTheScreen();
+    expect(view.getByText('0 of 2 on the map')).toBeOnTheScreen();
+  });
+
+  test('counts this phone and the members with a position', async () => {
+    const {view} = await openMapWithBen({memberCount: 3});
+
+    expect(view.getByText('2 of 3 on the map')).toBeOnTheScreen();
+  });
+
+  test('shows no distance until this phone has a fix', async () => {
+    const {view, location} = await openMapWithBen({position: null});
+    expect(view.queryByText('1.1 km')).not.toBeOnTheScreen();
+
+    await view.runAction(() => location.setPosition(OWN_POSITION));
+
+    expect(view.getByText('1.1 km')).toBeOnTheScreen();
+    expect(view.getByText('North · 0°')).toBeOnTheScreen();
+  });
+
+  test('dates a pin by its fix, and "last heard" by the latest message', async () => {
+    const {world, view, ben, receiveContent, receivePosition} = await openMap({position: null});
+    const fixedAt = world.clock.getTime() - 40 * MINUTE_MS;
+
+    await receivePosition(ben, {...NORTH_POSITION, fixedAt});
+    await view.advanceTime(4 * MINUTE_MS);
+    await receiveContent(ben, {type: 'text', text: 'Still here'});
+    ben.radio.setPower(false);
+    await view.advanceTime(MINUTE_MS);
+    await view.pressButton('Ben');
+
+    expect(view.getByText('Ben · 45 min')).toBeOnTheScreen();
+    expect(view.getByText('1 min ago')).toBeOnTheScreen();
+  });
+
+  test('does not guess the age of a fix whose time is unknown', async () => {
+    const {view, ana} = await openMapWithBen();
+    const pack = await ana.getPack();
+    pack.members[1].fix.fixedAt = null;
+
+    await view.runAction(() => ana.runtime.store.dispatch(setPack(pack)));
+
+    expect(view.getByText('Ben · age unknown')).toBeOnTheScreen();
+  });
+
+  test('mutes a pin once it is stale', async () => {
+    const {view} = await openMapWithBen({position: null});
+    expect(view.getByText('Ben · now')).toHaveStyle({color: palette.text});
+
+    await view.advanceTime(21 * MINUTE_MS);
+
+    expect(view.getByText('Ben · 21 min')).toHaveStyle({color: palette.textSecondary});
+  });
+
+  test('names everyone who stands together, and lists them on a press', async () => {
+    const {world, view, receivePosition} = await openMapWithBen({memberCount: 3});
+    await receivePosition(world.phones[2], {...NORTH_POSITION, accuracyM: 12});
+
+    await view.pressButton('Cleo · now');
+
+    expect(view.getByRole('button', {name: 'Ben · now'})).toHaveTextContent(/Cleo · now/);
+    expect(view.getByText('just now · within 12 m')).toBeOnTheScreen();
+  });
+
+  test('shows a member across the antimeridian nearby', async () => {
+    const position = {latitude: -16.8, longitude: 179.995, accuracyM: 5};
+
+    const {view} = await openMapWithBen({position}, {...position, longitude: -179.995});
+
+    expect(view.getByText('Ben · now')).toBeOnTheScreen();
+    expect(view.getByText('1.1 km')).toBeOnTheScreen();
+    expect(view.getByText('East · 90°')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Decimal degrees', '45.00000 S, 69.00000 W'],
+    ['UTM', '19G 500000 5017050'],
+  ])('copies southern and western coordinates as %s', async (formatName, expectedText) => {
+    const fix = {latitude: -45, longitude: -69, accuracyM: 8};
+    const {view, ana} = await openMapWithBen({position: null}, fix);
+    await view.pressButton('Ben · now');
+
+    await view.pressButton(formatName);
+
+    expect(ana.services.clipboard.getCopiedText()).toBe(expectedText);
+  });
+
+  test('marks an SOS until it is ended', async () => {
+    const {view, ben} = await openMap();
+    ben.services.location.setPosition(NORTH_POSITION);
+    await ben.core.locationTracker.loadLastKnownFix();
+    await view.runAction(ben.startSos);
+    await view.advanceTime(TRANSFER_MS);
+    await view.pressButton('Show on map');
+    expect(view.getByText('SOS · Ben · now')).toBeOnTheScreen();
+
+    await view.runAction(ben.endSos);
+    await view.advanceTime(TRANSFER_MS);
+
+    expect(view.getByText('Ben · now')).toBeOnTheScreen();
+  });
+
+  test('removes a rally point after a confirmation', async () => {
+    const {view, ben, receiveContent} = await openMap();
+    await receiveContent(ben, HUT);
+    await view.pressButton('Hut');
+
+    await view.pressButton('Remove from my map');
+    await view.pressButton('Remove from my map');
+
+    expect(view.getByText('No positions yet')).toBeOnTheScreen();
+  });
+
+  test('says so when a distance is measured from an old fix', async () => {
+    const {view, location} = await openMapWithBen();
+
+    location.setPosition(null);
+    await view.advanceTime(10 * MINUTE_MS);
+    await view.pressButton('Ben · 10 min');
+
+    expect(view.getByText('Measured from where you were 10 min ago.')).toBeOnTheScreen();
+  });
+});
+
+describe('view', () => {
+  test('halves the scale with the zoom button', async () => {
+    const {view} = await openMap({position: null});
+    expect(view.getByLabelText('Scale: 200 m')).toBeOnTheScreen();
+
+    await view.pressButton('Zoom in');
+
+    expect(view.getByLabelText('Scale: 100 m')).toBeOnTheScreen();
+  });
+
+  test('returns to the pack after a pan', async () => {
+    const {view, fireGesture} = await openMapWithBen({position: null});
+    await fireGesture('map-pan', [{translationX: 0}, {translationX: 0}, {translationX: 2000}]);
+    expect(view.queryByText('Ben · now')).not.toBeOnTheScreen();
+
+    await view.pressButton('Show the whole pack');
+
+    expect(view.getByText('Ben · now')).toBeOnTheScreen();
+  });
+
+  test("closes a member's sheet when another pack becomes active", async () => {
+    const {view, ana} = await openMapWithBen();
+    await view.pressButton('Ben · now');
+
+    const input = {name: 'Valley', callsign: 'Ana'};
+    await view.runAction(() => ana.runtime.store.dispatch(createPack(input)));
+
+    expect(view.queryByText(/Ben/)).not.toBeOnTheScreen();
+  });
+
+  test('selects the rally point of a pressed bubble', async () => {
+    const {view, ben, receiveContent} = await openMapWithBen();
+    await receiveContent(ben, HUT);
+    await view.pressTab(/Chat/);
+
+    await view.pressButton('Hut');
+
+    expect(view.getByText('From Ben · just now')).toBeOnTheScreen();
+  });
+
+  test("shows a bubble's earlier position beside the member's pin", async () => {
+    const {world, view, ben, receivePosition} = await openMap();
+    await receivePosition(ben, {...NORTH_POSITION, fixedAt: world.clock.getTime() - HOUR_MS});
+    await receivePosition(ben, {...NORTH_POSITION, longitude: 8.003});
+    await view.pressTab(/Chat/);
+
+    await view.pressButton('46.01000 N, 8.00000 E');
+
+    expect(view.getByText('Ben · 1 h')).toBeOnTheScreen();
+    expect(view.getByText('Ben · now')).toBeOnTheScreen();
+  });
+});
+
+describe('compass', () => {
+  test('draws north 46 degrees to the right at a heading of 314 degrees', async () => {
+    const {view, location} = await openCompass({}, {...OWN_POSITION, longitude: 8.01});
+    const getLayer = name => view.getByTestId(`compass-${name}`, {includeHiddenElements: true});
+
+    await view.runAction(() => location.setHeading(314));
+
+    expect(getLayer('n')).toHaveStyle({transform: [{rotate: '46deg'}]});
+    expect(getLayer('arrow')).toHaveStyle({transform: [{rotate: '136deg'}]});
+    expect(view.getByText('Turn right')).toBeOnTheScreen();
+  });
+
+  test('follows a member who moves', async () => {
+    const {view, ben, receivePosition} = await openCompass();
+
+    await receivePosition(ben, {...NORTH_POSITION, latitude: 45.995});
+
+    expect(view.getByText('560 m')).toBeOnTheScreen();
+    expect(view.getByText('Behind you')).toBeOnTheScreen();
+  });
+
+  test('gives no direction within the error of the fixes', async () => {
+    const {view} = await openCompass({}, {...NORTH_POSITION, latitude: 46.0001});
+
+    expect(view.getByText('Too close for a direction. Look around.')).toBeOnTheScreen();
+  });
+
+  test('leaves no location or heading subscription once the Map tab is left', async () => {
+    const {view, location} = await openCompass();
+    expect(location.getSubscriptionCount()).toBe(2);
+
+    await view.pressButton('Back');
+    await view.pressTab(/Chat/);
+
+    expect(location.getSubscriptionCount()).toBe(0);
+  });
+});

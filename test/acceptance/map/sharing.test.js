@@ -1,0 +1,225 @@
+import {setOutbox} from '../../../src/redux/outbox';
+import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
+import {NORTH_POSITION, openMap, OWN_POSITION, TRANSFER_MS} from './mapSteps';
+
+const openMapWithoutPermission = () =>
+  openMap({prepareServices: ({permissions}) => permissions.setStatus('location', 'denied')});
+
+const getSharedFix = async (sender, receiver) =>
+  (await receiver.getPack()).members.find(member => member.nodeId === sender.nodeId).fix;
+
+describe('"Share my position"', () => {
+  test('sends the current fix to the pack', async () => {
+    const {view, listSentContents} = await openMap();
+
+    await view.pressButton('Share my position');
+
+    expect(await listSentContents()).toMatchObject([{type: 'position', fix: OWN_POSITION}]);
+  });
+
+  test('waits for a new fix instead of sending an old one', async () => {
+    const {view, location, listSentContents} = await openMap();
+    location.setPosition(null);
+    await view.advanceTime(5 * MINUTE_MS);
+
+    await view.pressButton('Share my position');
+    await view.runAction(() => location.setPosition(NORTH_POSITION));
+
+    expect(await listSentContents()).toMatchObject([{type: 'position', fix: NORTH_POSITION}]);
+  });
+
+  test('sends nothing once the wait is cancelled', async () => {
+    const {view, location, listSentContents} = await openMap({position: null});
+    await view.pressButton('Share my position');
+
+    await view.pressButton('Cancel');
+    await view.runAction(() => location.setPosition(OWN_POSITION));
+
+    expect(await listSentContents()).toEqual([]);
+  });
+
+  test('is disabled and explained with location denied', async () => {
+    const {view} = await openMapWithoutPermission();
+
+    expect(view.getByRole('button', {name: 'Share my position'})).toBeDisabled();
+    expect(view.getByText(/you cannot share your position/)).toBeOnTheScreen();
+  });
+
+  test('is enabled once location is allowed', async () => {
+    const {view, ana} = await openMapWithoutPermission();
+    ana.services.permissions.setStatus('location', 'granted');
+
+    await view.pressButton('Allow location');
+
+    expect(view.getByRole('button', {name: 'Share my position'})).toBeEnabled();
+  });
+
+  test('is disabled and explained with location switched off', async () => {
+    const {view, location} = await openMap({position: null});
+
+    location.isLocationEnabled = async () => false;
+    await view.advanceTime(5 * SECOND_MS);
+
+    expect(view.getByRole('button', {name: 'Share my position'})).toBeDisabled();
+    expect(view.getByText('Location is switched off')).toBeOnTheScreen();
+  });
+});
+
+describe('live sharing', () => {
+  const startLiveSharing = async options => {
+    const map = await openMap(options);
+    await map.chooseMapAction('Share live');
+    await map.view.pressElement(map.view.getByRole('radio', {name: '30 minutes'}));
+    await map.view.pressButton('Start sharing');
+    await map.view.advanceTime(TRANSFER_MS);
+    return map;
+  };
+
+  test('is off until the user starts it', async () => {
+    const {view, ana, ben} = await openMap();
+
+    await view.advanceTime(5 * MINUTE_MS);
+
+    expect(await getSharedFix(ana, ben)).toBeNull();
+  });
+
+  test('is disabled with location denied', async () => {
+    const {view} = await openMapWithoutPermission();
+
+    await view.pressButton('More map actions');
+
+    expect(view.getByRole('button', {name: 'Share live'})).toBeDisabled();
+  });
+
+  test("moves the pin on the others' phones", async () => {
+    const {view, ana, ben, location} = await startLiveSharing();
+
+    await view.runAction(() => location.setPosition(NORTH_POSITION));
+    await view.advanceTime(3 * MINUTE_MS);
+
+    expect(await getSharedFix(ana, ben)).toMatchObject(NORTH_POSITION);
+  });
+
+  test('stops from the banner on any tab', async () => {
+    const {view, ana, ben, location} = await startLiveSharing();
+    await view.pressTab('Settings');
+
+    await view.pressButton('Stop sharing live with Ridge');
+    await view.runAction(() => location.setPosition(NORTH_POSITION));
+    await view.advanceTime(3 * MINUTE_MS);
+
+    expect(await getSharedFix(ana, ben)).toMatchObject(OWN_POSITION);
+  });
+
+  test('ends after the chosen duration', async () => {
+    const {view} = await startLiveSharing({position: null});
+    await view.advanceTime(29 * MINUTE_MS);
+    expect(view.getByText(/Live until/)).toBeOnTheScreen();
+
+    await view.advanceTime(MINUTE_MS);
+
+    expect(view.queryByText(/Live until/)).not.toBeOnTheScreen();
+  });
+
+  test('says that it is paused without a fix', async () => {
+    const {view} = await startLiveSharing({position: null});
+
+    expect(view.getByText('Paused: no position')).toBeOnTheScreen();
+  });
+
+  test('says that it is paused without a radio', async () => {
+    const {view, ana} = await startLiveSharing();
+
+    await view.runAction(() => ana.radio.setPower(false));
+
+    expect(view.getByText('Paused: no radio')).toBeOnTheScreen();
+  });
+
+  test("says that it is paused in the budget's reserve", async () => {
+    const {view, ana} = await startLiveSharing();
+    const {dispatch, getState} = ana.runtime.store;
+    const {outbox} = getState();
+
+    const budget = {...outbox.budget, remainingMs: outbox.budget.totalMs / 4};
+    await view.runAction(() => dispatch(setOutbox({...outbox, budget})));
+
+    expect(view.getByText('Paused: low on sending time')).toBeOnTheScreen();
+  });
+});
+
+describe('rally points', () => {
+  const submitName = async (view, name) => {
+    await view.typeText('Name', name);
+    await view.pressButton('Send to the pack');
+  };
+
+  const sendRallySticker = async () => {
+    const map = await openMap({position: null});
+    await map.view.pressTab('Chat');
+    await map.view.pressButton('Stickers');
+    await map.view.pressButton('Rally point');
+    return map;
+  };
+
+  test('a long press places a named one where the finger is', async () => {
+    const {view, fireGesture, listSentContents} = await openMap();
+
+    await fireGesture('map-long-press', [{x: 0, y: 0}]);
+    await submitName(view, '  Old   hut ');
+
+    const [{name, latitude, longitude}] = await listSentContents();
+    expect(name).toBe('Old hut');
+    expect([latitude, longitude]).toEqual([expect.closeTo(46.007, 2), expect.closeTo(7.989, 2)]);
+  });
+
+  test('a long press on a grid without any position is explained', async () => {
+    const {view, fireGesture} = await openMap({position: null});
+
+    await fireGesture('map-long-press', [{x: 0, y: 0}]);
+
+    expect(view.getByText(/nothing to measure from/)).toBeOnTheScreen();
+  });
+
+  test('one can be placed without a gesture', async () => {
+    const {view, chooseMapAction, listSentContents} = await openMap();
+
+    await chooseMapAction('Rally point where I am');
+    await submitName(view, 'Fork');
+
+    expect(await listSentContents()).toMatchObject([{name: 'Fork', latitude: 46, longitude: 8}]);
+  });
+
+  test.each([
+    ['  ', 'Enter a name.'],
+    ['a'.repeat(21), 'Too long. The limit is 20.'],
+  ])('the name "%s" is refused', async (name, expectedError) => {
+    const {view, chooseMapAction} = await openMap();
+    await chooseMapAction("Rally point at the map's centre");
+
+    await submitName(view, name);
+
+    expect(view.getByText(expectedError)).toBeOnTheScreen();
+  });
+
+  test('the sticker places one if a fix arrives soon', async () => {
+    const {view, location, listSentContents} = await sendRallySticker();
+
+    await view.advanceTime(5 * SECOND_MS);
+    await view.runAction(() => location.setPosition(OWN_POSITION));
+
+    expect(await listSentContents()).toMatchObject([
+      {sticker: 'rallyPoint'},
+      {type: 'rallyPoint', latitude: 46, longitude: 8},
+    ]);
+  });
+
+  test('the sticker stops waiting for a fix', async () => {
+    const {view, location, listSentContents} = await sendRallySticker();
+
+    await view.advanceTime(MINUTE_MS);
+    await view.runAction(() => location.setPosition(OWN_POSITION));
+
+    expect(await listSentContents()).toMatchObject([{sticker: 'rallyPoint'}]);
+    expect(location.getSubscriptionCount()).toBe(0);
+  });
+});

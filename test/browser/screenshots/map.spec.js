@@ -1,0 +1,109 @@
+import {openMap} from '../support/mapSteps';
+import {SMALL_PHONE, WIDEST_CALLSIGN} from '../support/membership';
+import {test} from '../support/preview';
+
+test('base map', async ({openPreview}) => {
+  const map = await openMap(openPreview);
+  const {capture, pressButtons, phone} = map;
+  await capture('map/base-map');
+
+  await pressButtons(/^Mara · /);
+  await capture('map/member-sheet');
+  await map.setControls({headingDegrees: 314});
+  await pressButtons('Open compass');
+  await capture('map/compass');
+  await pressButtons('Back', /^Teo · /);
+  await capture('map/stale-member-sheet');
+  await map.pressBackdrop();
+  await pressButtons('Hut');
+  await capture('map/rally-point-sheet');
+  await pressButtons('Remove from my map');
+  await capture('map/remove-rally-point');
+  await pressButtons('Cancel');
+  await map.pressBackdrop();
+
+  await map.longPressAt(80, 240);
+  await phone.getByLabel('Name', {exact: true}).fill('Upper bridge');
+  await capture('map/naming-rally-point');
+  await pressButtons('Send to the pack', 'Zoom out', 'Zoom out');
+  await capture('map/zoomed-out');
+  await pressButtons('Show my position', 'Zoom in');
+  await map.dragMap([100, 300], [160, 420]);
+  await capture('map/zoomed-in');
+
+  await pressButtons('Show my position', 'Show the whole pack', 'More map actions');
+  await capture('map/actions');
+  await pressButtons(/^Show as a list/);
+  await capture('map/list');
+  await map.pressBackdrop();
+  await pressButtons('More map actions', /^Share live/);
+  await capture('map/live-sharing-sheet');
+  await pressButtons('Start sharing');
+  await capture('map/live-sharing');
+  await pressButtons(/^Stop sharing live/, 'Share my position');
+  await capture('map/position-shared');
+
+  await map.runInHost(({getMember}) => getMember('Ilka').sharePosition());
+  await map.advanceTime(10_000);
+  await phone.getByRole('tab', {name: 'Chat'}).click();
+  await capture('map/bubbles');
+  await map.runInHost(({getMember}) => getMember('Jonas').startSos());
+  await pressButtons('Show on map', 'Zoom out');
+  await capture('map/sos-marker');
+});
+
+test('grid', async ({openPreview}) => {
+  const map = await openMap(openPreview);
+  const {capture, pressButtons, setControls} = map;
+  await pressButtons('Offline maps', 'Delete Slovenia', 'Delete', 'Back');
+  await capture('map/grid');
+
+  await setControls({hasFix: false});
+  await map.advanceTime(120_000);
+  await capture('map/waiting-for-fix');
+  await pressButtons('Share my position');
+  await capture('map/waiting-to-share');
+  await pressButtons('Cancel');
+
+  await map.runInPhone(({services}) => {
+    services.location.isLocationEnabled = async () => false;
+  });
+  await map.advanceTime(5000);
+  await capture('map/location-off');
+  await setControls({permissions: {location: 'blocked'}});
+  await capture('map/location-denied');
+  await pressButtons('Hut', 'Open compass');
+  await capture('map/compass-location-denied');
+});
+
+test('no positions', async ({openPreview}) => {
+  const {capture} = await openMap(openPreview, {scenario: 'alone'});
+  await capture('map/no-positions');
+});
+
+test('members standing together', async ({openPreview}) => {
+  const {capture, pressButtons} = await openMap(openPreview, {scenario: 'full-pack'});
+  await capture('map/full-pack');
+  await pressButtons('Zoom out', 'Zoom out');
+  await capture('map/group');
+  await pressButtons(/\+\d+ more/);
+  await capture('map/group-sheet');
+});
+
+test('small phone with large text', async ({openPreview}) => {
+  const map = await openMap(openPreview, {...SMALL_PHONE, fontScale: 2});
+  const {capture, pressButtons} = map;
+  await capture('map/small');
+  await pressButtons(/^Mara.*within/);
+  await capture('map/small-member-sheet');
+  await pressButtons('Open compass');
+  await capture('map/small-compass');
+  await pressButtons('Back', 'More map actions', /^Rally point at/);
+  await map.phone.getByLabel('Name', {exact: true}).fill(WIDEST_CALLSIGN);
+  await capture('map/small-naming-rally-point');
+  await pressButtons('Send to the pack', 'More map actions', /^Share live/);
+  await capture('map/small-live-sharing-sheet');
+  await pressButtons('Start sharing');
+  await map.setControls({permissions: {location: 'blocked'}});
+  await capture('map/small-location-denied');
+});
