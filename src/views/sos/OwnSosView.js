@@ -60,7 +60,7 @@ const OwnSosView = ({sos, header}) => {
         <SosRow
           icon="account-clock"
           title={t('sos.confirmers.noneTitle')}
-          subtitle={t('sos.confirmers.noneMessage')}
+          subtitle={status === 'sending' && t('sos.confirmers.noneMessage')}
         />
       )}
       {status !== 'unsent' && <ReachRow sos={sos} />}

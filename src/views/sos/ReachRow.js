@@ -5,32 +5,29 @@ import {palette} from '../../assets/palette';
 import {selectPack} from '../../redux/packs';
 import SosRow from './SosRow';
 
-/** Counts the phones that acked an own SOS, which they do with nobody looking. */
-const ReachRow = ({sos: {packId, reachedCount, recipientCount}}) => {
-  const {t} = useTranslation();
-  const isAlone = useSelector(state => selectPack(state, packId)?.memberCount === 1);
+const REACH_ICONS = {
+  alone: {icon: 'account-alert', iconColor: palette.warning},
+  none: {icon: 'cellphone-off'},
+  some: {icon: 'cellphone-wireless'},
+};
 
-  if (isAlone) {
-    return (
-      <SosRow
-        icon="account-alert"
-        iconColor={palette.warning}
-        title={t('sos.reach.aloneTitle')}
-        subtitle={t('sos.reach.aloneMessage')}
-      />
-    );
+const selectReach = (state, {packId, reachedCount}) => {
+  if (selectPack(state, packId)?.memberCount === 1) {
+    return 'alone';
   }
-  return reachedCount === 0 ? (
+  return reachedCount === 0 ? 'none' : 'some';
+};
+
+/** Counts the phones that acked an own SOS. Unlike a confirmation, an ack is automatic. */
+const ReachRow = ({sos}) => {
+  const {reachedCount, recipientCount} = sos;
+  const {t} = useTranslation();
+  const reach = useSelector(state => selectReach(state, sos));
+  return (
     <SosRow
-      icon="cellphone-off"
-      title={t('sos.reach.noneTitle')}
-      subtitle={t('sos.reach.noneMessage')}
-    />
-  ) : (
-    <SosRow
-      icon="cellphone-wireless"
-      title={t('sos.reach.title', {reachedCount, count: recipientCount})}
-      subtitle={t('sos.reach.message')}
+      {...REACH_ICONS[reach]}
+      title={t(`sos.reach.${reach}.title`, {reachedCount, count: recipientCount})}
+      subtitle={t(`sos.reach.${reach}.message`)}
     />
   );
 };

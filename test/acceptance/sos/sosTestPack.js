@@ -33,6 +33,12 @@ export const holdSosButton = async (view, durationMs = SOS_HOLD_MS) => {
   await view.pressElement(button);
 };
 
+export const startOwnSos = async options => {
+  const pack = await renderSosPack(options);
+  await holdSosButton(pack.view);
+  return pack;
+};
+
 /** Runs `action` on another phone and waits for its frames to arrive. */
 export const runAndDeliver = async (view, action) => {
   await view.runAction(action);
