@@ -3,10 +3,9 @@ import times from 'lodash/times';
 import {getBitLength} from '../integerCoding';
 import {createBitModel, createBitModels} from '../rangeCoder';
 import {getSign} from './significanceMaps';
+import {LEVEL_COUNT} from './wavelet';
 
 export const MAX_PLANE_COUNT = 14;
-
-const LEVEL_COUNT = 5;
 
 // Initial percentages of 1 bits, counted on sample photos.
 const LUMA_SIGNIFICANCE_PCTS = [1, 1, 2, 3, 6, 9, 13, 16, 29, 44, 53, 60, 65, 70];

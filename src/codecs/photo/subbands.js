@@ -2,7 +2,7 @@
  * A subband is the grid of wavelet coefficients that share a channel, a level and an orientation.
  * The orientation is the direction of the edges that the coefficients respond to.
  */
-import {getLevelSpacings} from './wavelet';
+import {LEVEL_COUNT, getLevelSpacings} from './wavelet';
 
 // The parities select the even (0) or odd (1) samples of a level. `alongX, alongY` points along the
 // edges, and (alongY, alongX) across them.
@@ -37,9 +37,8 @@ const createSubband = (channel, spacing, depth, orientation) => {
 
 /** Returns the non-empty subbands of `channels`, coarsest first. */
 export const createSubbands = channels => {
-  const levelCount = getLevelSpacings(channels[0]).length;
   const subbands = [];
-  for (let depth = 0; depth < levelCount; depth++) {
+  for (let depth = 0; depth < LEVEL_COUNT; depth++) {
     const orientations = [...(depth === 0 ? [AVERAGE] : []), VERTICAL, HORIZONTAL, DIAGONAL];
     for (const channel of channels) {
       const spacing = getLevelSpacings(channel)[depth];

@@ -10,6 +10,8 @@ const LUMA_SPACINGS = [16, 8, 4, 2, 1];
 const CHROMA_SPACINGS = [8, 4, 2, 1];
 const LINES_PER_BATCH = 96;
 
+export const LEVEL_COUNT = LUMA_SPACINGS.length;
+
 // Each step adds `weight` times its two neighbors to every even (0) or odd (1) sample.
 const FORWARD_STEPS = [
   {parity: 1, weight: -1.586134342},

@@ -66,12 +66,11 @@ const trackLevel = ({averageLevels, blockLevels}, index, level) => {
 
 /** Rounds `steps`, but down to 0 where level 1 would cost more bits than it is worth. */
 const chooseLevel = (steps, aboveZeroModel) => {
-  const level = Math.floor(steps + ROUNDING_OFFSET);
-  if (level !== 1) {
-    return level;
+  if (steps < 1 - ROUNDING_OFFSET) {
+    return 0;
   }
   const bitCount = getExtraBitsForOne(aboveZeroModel) + SIGN_AND_LEVEL_BITS;
-  return steps < 0.5 + CUTOFF_PER_BIT * bitCount ? 0 : 1;
+  return steps < 0.5 + CUTOFF_PER_BIT * bitCount ? 0 : Math.floor(steps + ROUNDING_OFFSET);
 };
 
 const codeSignedLevel = (coder, state, index, steps) => {

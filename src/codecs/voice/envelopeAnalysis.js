@@ -23,7 +23,11 @@ const BANDS = times(BAND_COUNT, bandIndex => ({
 /** Returns the samples around a frame, faded in and out. */
 const extractWindow = (samples, frameIndex) => {
   const start = (frameIndex + 0.5) * FRAME_SAMPLES - WINDOW_SAMPLES / 2;
-  return WINDOW.map((weight, index) => weight * (samples[start + index] ?? 0));
+  const windowSamples = new Float64Array(WINDOW_SAMPLES);
+  for (let index = 0; index < WINDOW_SAMPLES; index++) {
+    windowSamples[index] = WINDOW[index] * (samples[start + index] ?? 0);
+  }
+  return windowSamples;
 };
 
 /** Element `bin` is the total power of the frequency bins below `bin`. */
@@ -31,10 +35,12 @@ const computeCumulativePowers = (fft, windowSamples) => {
   const spectrum = new Float64Array(2 * WINDOW_SAMPLES);
   fft.realTransform(spectrum, windowSamples);
   const powers = new Float64Array(BIN_COUNT + 1);
+  let totalPower = 0;
   for (let bin = 0; bin < BIN_COUNT; bin++) {
     const real = spectrum[2 * bin];
     const imaginary = spectrum[2 * bin + 1];
-    powers[bin + 1] = powers[bin] + real * real + imaginary * imaginary;
+    totalPower += real * real + imaginary * imaginary;
+    powers[bin + 1] = totalPower;
   }
   return powers;
 };

@@ -65,7 +65,6 @@ export const addRepeatedPeriod = (output, {period, fade, startCycles, cyclesPerS
   const wrapMask = PERIOD_POINTS - 1;
   let position = (startCycles - Math.floor(startCycles)) * PERIOD_POINTS;
   for (let index = 0; index < length; index++) {
-    // On Hermes, `| 0` is much faster than a call of Math.floor.
     const pointIndex = position | 0;
     const before = period[2 * (pointIndex & wrapMask)];
     const after = period[2 * ((pointIndex + 1) & wrapMask)];

@@ -11,6 +11,7 @@ const STEP_INDICES_PER_OCTAVE = 32;
 
 const getStep = stepIndex => MIN_STEP * 2 ** (stepIndex / STEP_INDICES_PER_OCTAVE);
 
+/** `pitchTrack` and `peakLoudnesses` have one element per frame. */
 export const writeStream = async (
   {pitchTrack, peakLoudnesses, blocks},
   stepIndex,

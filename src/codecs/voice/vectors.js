@@ -13,6 +13,7 @@ export const interpolateAt = (values, position) => {
   if (position <= 0 || position >= lastIndex) {
     return values[position <= 0 ? 0 : lastIndex];
   }
-  const index = Math.floor(position);
+  // On Hermes, `| 0` is much faster than a call of Math.floor.
+  const index = position | 0;
   return values[index] + (position - index) * (values[index + 1] - values[index]);
 };
