@@ -1,8 +1,7 @@
+import clamp from 'lodash/clamp';
 import maxBy from 'lodash/maxBy';
 import sumBy from 'lodash/sumBy';
 
-/** A label of more markers than this uses its last row to count the rest. */
-export const MAX_LABEL_ROW_COUNT = 4;
 /** The distance from a point to the near edge of its label. */
 export const LABEL_OFFSET_PX = 11;
 /** The part of a label that faces its point, for each side in order of preference. */
@@ -13,6 +12,7 @@ export const LABEL_ANCHORS = {
   left: {x: 1, y: 0.5},
 };
 
+const ROW_LIMIT = {min: 2, max: 4, mapHeightFraction: 1 / 3};
 const LABEL_PADDING_PX = 4;
 const DOT_RADIUS_PX = 8;
 // A larger distance is used only if it gets more markers into a label.
@@ -51,21 +51,30 @@ const groupNearMarkers = (markers, maxDistancePx) => {
   return groups;
 };
 
-const createLabel = (markers, side, rowHeight) => {
-  const rows = markers.slice(0, MAX_LABEL_ROW_COUNT);
+const createLabel = (markers, side, {rowHeight, mapSize}) => {
+  const fittingRowCount = Math.floor((ROW_LIMIT.mapHeightFraction * mapSize.height) / rowHeight);
+  const rows = markers.slice(0, clamp(fittingRowCount, ROW_LIMIT.min, ROW_LIMIT.max));
   const width = Math.max(...rows.map(marker => marker.labelWidth));
   const height = rows.length * rowHeight + 2 * LABEL_PADDING_PX;
   const getStart = (axis, length) =>
     markers[0][axis] + LABEL_OFFSET_PX - LABEL_ANCHORS[side][axis] * (length + 2 * LABEL_OFFSET_PX);
   const [left, top] = [getStart('x', width), getStart('y', height)];
-  return {markers, side, left, top, right: left + width, bottom: top + height};
+  return {
+    markers,
+    side,
+    rowCount: rows.length,
+    left,
+    top,
+    right: left + width,
+    bottom: top + height,
+  };
 };
 
 /** Returns the label of `group` that hides the least, or null if it has room on no side. */
 const findBestLabel = (group, placedLabels, {points, rowHeight, mapSize}) => {
   let best = {label: null, hiddenPx: Infinity};
   for (const side of Object.keys(LABEL_ANCHORS)) {
-    const label = createLabel(group, side, rowHeight);
+    const label = createLabel(group, side, {rowHeight, mapSize});
     const coveredDots = listCoveredDots(label, points);
     const hasRoom =
       (group[0].isUrgent || coveredDots.every(dot => group.includes(dot))) &&
@@ -95,9 +104,9 @@ const placeLabels = (groups, options) => {
 const countLabelledMarkers = labels => sumBy(labels, label => label.markers.length);
 
 /**
- * Returns labels, {markers, side, left, top, right, bottom}, of which no two overlap. Near markers
- * share a label, on one `side` of the first. In a crowd, a label is left out if it would hide
- * another dot, unless its first marker `isUrgent`.
+ * Returns labels, {markers, side, rowCount, left, top, right, bottom}, of which no two overlap.
+ * Near markers share a label, on one `side` of the first. In a crowd, a label is left out if it
+ * would hide another dot, unless its first marker `isUrgent`.
  *
  * @param markers screen points with a `labelWidth`, the most important first
  * @param mapSize the {width, height} within which labels stay where they can

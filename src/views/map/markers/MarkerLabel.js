@@ -5,15 +5,16 @@ import {palette} from '../../../assets/palette';
 import {TOUCH_TARGET_SIZE} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Touchable from '../../../components/Touchable';
-import {LABEL_OFFSET_PX, MAX_LABEL_ROW_COUNT} from '../../../maps/geometry/labelLayout';
+import {LABEL_OFFSET_PX} from '../../../maps/geometry/labelLayout';
 import {floatingStyle, MAX_MAP_FONT_SCALE} from '../mapTheme';
 import MarkerLabelRow from './MarkerLabelRow';
 
 /** Names one marker, or several that are close together, on one `side` of the dot. */
-const MarkerLabel = ({markers, side, isSelected, onPress}) => {
+const MarkerLabel = ({markers, side, rowCount, isSelected, onPress}) => {
   const {t} = useTranslation();
-  const rowCount = markers.length > MAX_LABEL_ROW_COUNT ? MAX_LABEL_ROW_COUNT - 1 : markers.length;
-  const hiddenCount = markers.length - rowCount;
+  // If there are more markers than rows, the last row counts the rest.
+  const namedCount = markers.length > rowCount ? rowCount - 1 : rowCount;
+  const hiddenCount = markers.length - namedCount;
   const isSos = markers.every(marker => marker.kind === 'sos');
   return (
     <Touchable
@@ -21,7 +22,7 @@ const MarkerLabel = ({markers, side, isSelected, onPress}) => {
       style={[styles.target, styles[side]]}
       onPress={onPress}>
       <View style={[styles.label, isSos && styles.sos, isSelected && !isSos && styles.selected]}>
-        {markers.slice(0, rowCount).map(marker => (
+        {markers.slice(0, namedCount).map(marker => (
           <MarkerLabelRow key={marker.id} marker={marker} />
         ))}
         {hiddenCount > 0 && (

@@ -54,8 +54,10 @@ export const findFocusedMarker = (markers, focus) =>
     if ('sosLocalId' in focus) {
       return marker.sosLocalId === focus.sosLocalId;
     }
-    const isFromSender = marker.nodeId === (focus.nodeId ?? marker.nodeId);
-    return isFromSender && ('latitude' in focus ? isAtPoint(marker, focus) : !marker.name);
+    if (marker.nodeId !== focus.nodeId) {
+      return false;
+    }
+    return 'latitude' in focus ? isAtPoint(marker, focus) : marker.kind !== 'rallyPoint';
   });
 
 /** A point from the chat that is not on the map: an earlier position or a removed rally point. */

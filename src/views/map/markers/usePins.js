@@ -34,7 +34,7 @@ export const usePins = ({markers, viewport, selectedId, onPress}) => {
     return {id: marker.id, point: marker, anchor: {x: 0.5, y: 0.5}, element};
   };
 
-  const createLabelPin = ({markers: group, side}) => ({
+  const createLabelPin = ({markers: group, side, rowCount}) => ({
     id: `label/${group[0].id}`,
     point: group[0],
     anchor: LABEL_ANCHORS[side],
@@ -43,6 +43,7 @@ export const usePins = ({markers, viewport, selectedId, onPress}) => {
       <MarkerLabel
         markers={group}
         side={side}
+        rowCount={rowCount}
         isSelected={group.some(marker => marker.id === selectedId)}
         onPress={() => onPress(group)}
       />
