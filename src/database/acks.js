@@ -1,6 +1,8 @@
 import {createMsgId, MAX_SEQUENCE, Stream} from '../protocol/messageId';
 import {defineTable, queryRows} from './table';
 
+const MAX_MESSAGE_LOG_MSG_ID = createMsgId(Stream.MESSAGE, MAX_SEQUENCE);
+
 export const ackTable = defineTable('acks');
 
 /** Records the awaited acks of `nodeId` in a msgId range, and returns their messages' localIds. */
@@ -38,5 +40,28 @@ export const countUnconfirmedMessages = (transaction, packId) =>
      UNION
      SELECT localId FROM messages INDEXED BY queuedMessages
      WHERE packId = ? AND status = 'queued' AND msgId IS NULL`,
-    [packId, createMsgId(Stream.MESSAGE, MAX_SEQUENCE), packId],
+    [packId, MAX_MESSAGE_LOG_MSG_ID, packId],
   ).length;
+
+const HAS_NO_ACK = `ackedAt IS NULL AND NOT EXISTS (
+  SELECT 1 FROM acks AS other WHERE other.localId = acks.localId AND other.ackedAt IS NOT NULL
+)`;
+
+/** Returns the sent messages for `nodeId` that no recipient has acked. */
+export const listUnackedMessages = (transaction, {packId, nodeId}) =>
+  queryRows(
+    transaction,
+    `SELECT messages.* FROM acks CROSS JOIN messages USING (localId)
+     WHERE acks.packId = ? AND nodeId = ? AND acks.msgId <= ? AND ${HAS_NO_ACK} AND status = 'sent'`,
+    [packId, nodeId, MAX_MESSAGE_LOG_MSG_ID],
+  );
+
+/** Returns the localIds of the own messages, of either log, that no active recipient has acked. */
+export const listUnackedLocalIds = (transaction, packId) =>
+  transaction
+    .execute(
+      `SELECT DISTINCT localId FROM acks JOIN members USING (packId, nodeId)
+       WHERE packId = ? AND ${HAS_NO_ACK} AND status = 'active' ORDER BY localId`,
+      [packId],
+    )
+    .map(row => row.localId);

@@ -53,22 +53,26 @@ export const findAdjacentSortKeys = (transaction, {packId, senderNodeId, threadI
   };
 };
 
-/**
- * Returns the complete messages of a msgId range that were stored after `storedAfter`, and the
- * own ones that no recipient has acked. SOS messages come first.
- */
+/** Returns the complete messages of a msgId range, SOS first. `storedAfter` may be null. */
 export const listRepairableMessages = (transaction, query) => {
   const {packId, senderNodeId, firstMsgId, lastMsgId, storedAfter, limit} = query;
+  // A range can span the whole history, of which few messages are recent.
+  const indexClause = storedAfter === null ? '' : 'INDEXED BY messagesByAge';
   return queryRows(
     transaction,
-    `SELECT * FROM messages
+    `SELECT * FROM messages ${indexClause}
      WHERE packId = ? AND senderNodeId = ? AND msgId BETWEEN ? AND ?
-       AND status IN ('sent', 'received')
-       AND (storedAt > ? OR (
-         SELECT COUNT(*) > 0 AND COUNT(ackedAt) = 0 FROM acks WHERE acks.localId = messages.localId
-       ))
+       AND storedAt > ? AND status IN ('sent', 'received')
      ORDER BY kind IN (?, ?) DESC, msgId LIMIT ?`,
-    [packId, senderNodeId, firstMsgId, lastMsgId, storedAfter, ...SOS_KINDS, limit],
+    [
+      packId,
+      senderNodeId,
+      firstMsgId,
+      lastMsgId,
+      storedAfter ?? Number.MIN_SAFE_INTEGER,
+      ...SOS_KINDS,
+      limit,
+    ],
   );
 };
 

@@ -1,12 +1,12 @@
-/** Returns a function that gives the elapsed time. Setting the clock back does not reduce it. */
-export const createUptimeReader = clock => {
+/** Returns a time that follows the clock forward, also through a suspension, but never backward. */
+export const createMonotonicTimeReader = clock => {
   let previousTime = clock.getTime();
-  let uptimeMs = 0;
+  let monotonicTime = 0;
   return () => {
     const time = clock.getTime();
-    uptimeMs += Math.max(0, time - previousTime);
+    monotonicTime += Math.max(0, time - previousTime);
     previousTime = time;
-    return uptimeMs;
+    return monotonicTime;
   };
 };
 

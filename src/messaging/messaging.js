@@ -3,7 +3,7 @@ import {createNanoEvents} from 'nanoevents';
 import {createCommands} from './commands';
 import {createRepairSource} from './delivery/repairSource';
 import {createVectorSource} from './delivery/vectorSource';
-import {createUptimeReader} from './elapsedTime';
+import {createMonotonicTimeReader} from './elapsedTime';
 import {createInbox} from './inbox/inbox';
 import {createKeyring} from './keyring';
 import {requestVector} from './messageLog';
@@ -14,7 +14,6 @@ import {createOutboxSource} from './outbox/outboxSource';
 import {createRadioGate} from './outbox/radioGate';
 import {createTransmitter} from './outbox/transmitter';
 import {createQueries} from './queries/queries';
-import {sendMissingSosPositions} from './sos/sosCommands';
 import {createSosSource} from './sos/sosSource';
 import {createTransactionRunner} from './transactionRunner';
 
@@ -32,15 +31,15 @@ export const createMessaging = dependencies => {
   const {getLatestFix} = locationTracker;
   const events = createNanoEvents();
   const reportFailure = error => events.emit('failure', error);
-  const getUptimeMs = createUptimeReader(clock);
+  const getMonotonicTime = createMonotonicTimeReader(clock);
   const runTransaction = createTransactionRunner({connection, clock, events});
 
   const keyring = createKeyring({secureStorage, runTransaction, reportFailure});
   const inbox = createInbox({keyring, runTransaction});
   const budget = createBudgetTracker(clock);
-  const radioGate = createRadioGate({radio, clock, getUptimeMs});
-  const vectorSource = createVectorSource({keyring, budget, random, getUptimeMs});
-  const repairSource = createRepairSource({keyring, random, getUptimeMs});
+  const radioGate = createRadioGate({radio, clock, getMonotonicTime});
+  const vectorSource = createVectorSource({keyring, budget, random, getMonotonicTime});
+  const repairSource = createRepairSource({keyring, random, getMonotonicTime});
   const sources = [
     createSosSource({keyring, getLatestFix}),
     createOutboxSource({keyring}),
@@ -62,9 +61,10 @@ export const createMessaging = dependencies => {
   events.on('vectorRequested', vectorSource.addRequest);
   events.on('repairRequested', repairSource.scheduleRepairs);
   events.on('messageSent', repairSource.scheduleResend);
-  events.on('fragmentHeard', repairSource.suppressRepair);
-  for (const eventName of ['vectorRequested', 'repairRequested', 'outboxChanged']) {
-    events.on(eventName, transmitter.wakeUp);
+  events.on('sosAckMissed', repairSource.scheduleSosAckRepeat);
+  events.on('fragmentReceived', repairSource.suppressRepair);
+  for (const eventName of ['vectorRequested', 'repairRequested', 'sosAckMissed', 'outboxChanged']) {
+    events.on(eventName, transmitter.scheduleTransmission);
   }
 
   const handleConnect = async () => {
@@ -77,11 +77,6 @@ export const createMessaging = dependencies => {
     });
   };
 
-  const handleFix = async fix => {
-    transmitter.wakeUp();
-    await runTransaction(transaction => sendMissingSosPositions(transaction, keyring, fix));
-  };
-
   let unsubscribers = [];
 
   const start = async () => {
@@ -91,7 +86,7 @@ export const createMessaging = dependencies => {
       radio.on('frame', event => inbox.receiveFrame(event).catch(reportFailure)),
       radio.on('connect', () => handleConnect().catch(reportFailure)),
       radio.on('disconnect', () => events.emit('outboxChanged')),
-      locationTracker.on('fix', fix => handleFix(fix).catch(reportFailure)),
+      locationTracker.on('fix', transmitter.scheduleTransmission),
     ];
     transmitter.start();
   };

@@ -8,12 +8,19 @@ export const convertToFix = (position, {sentAt, isTimeUnknown, storedAt}) => {
   return {latitude, longitude, accuracyM, fixedAt};
 };
 
-/** Stores `fix` as the member's position, unless a newer one is stored. */
-export const recordPosition = (transaction, {packId, senderNodeId: nodeId}, fix) => {
-  const storedFixedAt = positionTable.findRow(transaction, {packId, nodeId})?.fixedAt ?? 0;
+export const replacePosition = (transaction, {packId, senderNodeId: nodeId}, fix) => {
+  const {latitude, longitude, accuracyM, fixedAt} = fix;
+  positionTable.upsertRow(transaction, {packId, nodeId, latitude, longitude, accuracyM, fixedAt});
+  transaction.emit('packChanged', packId);
+  transaction.emit('sosChanged');
+};
+
+/** Stores `fix` as the position of the message's sender, unless a newer one is stored. */
+export const recordPosition = (transaction, message, fix) => {
+  const filter = {packId: message.packId, nodeId: message.senderNodeId};
+  const storedFixedAt = positionTable.findRow(transaction, filter)?.fixedAt ?? 0;
   const isStoredNewer = storedFixedAt > (fix.fixedAt ?? 0) && storedFixedAt <= transaction.now;
   if (!isStoredNewer) {
-    positionTable.upsertRow(transaction, {packId, nodeId, ...fix});
-    transaction.emit('packChanged', packId);
+    replacePosition(transaction, message, fix);
   }
 };

@@ -13,7 +13,7 @@ const isAheadOfClock = (time, now) => time > now + MAX_CLOCK_LEAD_MS;
 export const isLateArrival = (sentAt, receivedAt) => receivedAt - sentAt > LATE_THRESHOLD_MS;
 
 /** An own message is dated after the newest entry, so that a reply sorts after its question. */
-export const placeOwnMessage = (transaction, thread) => {
+export const getOwnSortFields = (transaction, thread) => {
   const {now} = transaction;
   const sortKey = Math.max(now, Math.ceil(getNewestSortKey(transaction, thread)) + SECOND_MS);
   return {sortKey, sentAt: isAheadOfClock(sortKey, now) ? now : sortKey};
@@ -37,7 +37,7 @@ const keepSenderOrder = (sortKey, {previousSortKey = -Infinity, nextSortKey = In
  * A message sorts by its timestamp. It goes to the end instead if either clock is suspect,
  * so that a phone whose clock is slow cannot hide a new message in the history.
  */
-export const placeIncomingMessage = (transaction, message, {sentAt: claimedAt, isRepair}) => {
+export const getIncomingSortFields = (transaction, message, {sentAt: claimedAt, isRepair}) => {
   const {now} = transaction;
   const {sentAt, isTimeUnknown} = resolveSentAt({sentAt: claimedAt, isRepair, now});
   const newestSortKey = getNewestSortKey(transaction, message);

@@ -26,6 +26,9 @@ const TASK_OPTIONS = {
   showsBackgroundLocationIndicator: true,
 };
 
+// iOS marks invalid coordinates with a negative accuracy.
+const isValidPosition = ({coords}) => coords.accuracy >= 0;
+
 const toFix = ({coords, timestamp}) => ({
   latitude: coords.latitude,
   longitude: coords.longitude,
@@ -40,7 +43,7 @@ const toHeadingDegrees = ({trueHeading, magHeading}) =>
 const getLastKnownFix = async () => {
   const {granted} = await Location.getForegroundPermissionsAsync();
   const position = granted ? await Location.getLastKnownPositionAsync() : null;
-  return position ? toFix(position) : null;
+  return position && isValidPosition(position) ? toFix(position) : null;
 };
 
 /** Both platforms pause this subscription in the background. */
@@ -121,7 +124,7 @@ export const createLocation = () => {
 
   const watchFixes = (onFix, {inBackground = false} = {}) => {
     const watchPositions = inBackground ? watchInBackground : watchInForeground;
-    return watchPositions(position => onFix(toFix(position)));
+    return watchPositions(position => isValidPosition(position) && onFix(toFix(position)));
   };
 
   return {

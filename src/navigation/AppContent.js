@@ -10,7 +10,7 @@ const AppContent = ({createDemo}) => {
   const status = useSelector(state => state.app.status);
   const startId = useSelector(state => state.app.startId);
   const isDemoOpen = useSelector(state => state.app.isDemoOpen);
-  const hasOpenSos = useSelector(state => state.sos.length > 0);
+  const hasOpenSos = useSelector(state => state.sos.some(sos => !sos.isStale));
 
   if (status === 'loading') {
     return <LoadingScreen />;

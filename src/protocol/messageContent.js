@@ -27,6 +27,9 @@ import {encodeText} from './userText';
  * `data` is the codec's stream in base64.
  */
 
+/** These appear as system lines in the chat, and never count as unread. */
+export const SYSTEM_CONTENT_TYPES = ['role', 'sosAck', 'sosEnd'];
+
 const assertByteCount = (bytes, maxByteCount) => {
   assertInRange('body length', bytes.length, 1, maxByteCount);
   return bytes;

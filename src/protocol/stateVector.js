@@ -2,7 +2,7 @@ import {BinaryWriter} from '@bufbuild/protobuf/wire';
 
 import {assertInRange, decodeOrNull, writeList} from './binary';
 import {isFragmentMissing} from './fragments';
-import {MAX_SEQUENCE} from './messageId';
+import {getSequence, getStream, MAX_SEQUENCE} from './messageId';
 import {includesValue} from './ranges';
 
 /**
@@ -102,7 +102,13 @@ export const findEntry = (vector, {nodeId, stream}) => {
   return {nodeId, stream, heldRanges: [], requestFrom: 1, partials: []};
 };
 
-export const holdsFragment = (entry, sequence, fragmentIndex) => {
+/** Returns whether `vector` reports that fragment of that log message as held. */
+export const holdsMessageFragment = (vector, {message: {senderNodeId, msgId}, fragmentIndex}) => {
+  const entry = findEntry(vector, {nodeId: senderNodeId, stream: getStream(msgId)});
+  if (!entry) {
+    return false;
+  }
+  const sequence = getSequence(msgId);
   const partial = entry.partials.find(item => item.sequence === sequence);
   return partial
     ? !isFragmentMissing(partial.missingMask, fragmentIndex)

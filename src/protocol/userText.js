@@ -3,12 +3,14 @@ import {assertInRange, encodeUtf8} from './binary';
 import {MAX_TEXT_BYTES} from './limits';
 
 const SPACES_AND_CONTROLS = /[\s\p{Cc}]+/gu;
+// In a name, these would reverse the rest of any sentence that contains it.
+const DIRECTION_OVERRIDES = /[\u202a-\u202e\u2066-\u2069]/g;
 const INVISIBLE_CHARACTERS = /\p{Default_Ignorable_Code_Point}/gu;
 
 const isBlank = text => text.replace(INVISIBLE_CHARACTERS, '').trim() === '';
 
 export const normalizeName = input =>
-  input.replace(SPACES_AND_CONTROLS, ' ').trim().normalize('NFC');
+  input.replace(DIRECTION_OVERRIDES, '').replace(SPACES_AND_CONTROLS, ' ').trim().normalize('NFC');
 
 /** Counts code points, which bounds the encoded size at four bytes each. */
 export const getNameLength = input => [...normalizeName(input)].length;

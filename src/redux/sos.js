@@ -13,6 +13,8 @@ export const sosSlice = createSlice({
   initialState: [],
   reducers: {
     setSosEvents: (state, {payload}) => keepUnchanged(state, payload),
+    stopAlarm: (state, {payload: localId}) =>
+      state.map(sos => (sos.localId === localId ? {...sos, isAlarming: false} : sos)),
   },
 });
 
@@ -39,7 +41,9 @@ export const endSos = createThunk(({messaging}, packId) => messaging.endSos({pac
 
 export const confirmSos = createThunk(({messaging}, localId) => messaging.confirmSos(localId));
 
-/** Stops the alarm on this phone and tells the sender nothing. */
-export const silenceSos = createThunk(({messaging}, localId) => messaging.silenceSos(localId));
+/** Stops the alarm on this phone, even if that cannot be stored, and tells the sender nothing. */
+export const silenceSos = createThunk(({messaging, dispatch}, localId) =>
+  messaging.silenceSos(localId).finally(() => dispatch(sosSlice.actions.stopAlarm(localId))),
+);
 
 export const dialEmergencyNumber = createThunk(({dialer}) => dialer.openDialer(EMERGENCY_NUMBER));

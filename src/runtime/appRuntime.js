@@ -2,7 +2,7 @@ import {createDemoRuntime} from '../demo/demoRuntime';
 import {createI18n, resolveLanguage} from '../locales/i18n';
 import {createMaps} from '../maps/maps';
 import {createMedia} from '../media/media';
-import {setForeground, showFailure} from '../redux/app';
+import {restartApp, setForeground, showFailure} from '../redux/app';
 import {setOwnFix} from '../redux/location';
 import {setMapsState} from '../redux/maps';
 import {refreshPermissions, selectIsGranted} from '../redux/permissions';
@@ -16,6 +16,7 @@ import {startMessageNotifications} from './messageNotifications';
 import {observeStore} from './observeStore';
 import {startRadioAlerts} from './radioAlerts';
 import {startSosAlerts} from './sosAlerts';
+import {startLiveSharingExpiry, startReadMarking} from './storeReactions';
 import {syncStoreWithMessaging} from './storeSync';
 
 const syncLanguage = ({store, i18n, appInfo, notifications, reportFailure}) => {
@@ -44,6 +45,9 @@ const syncDeviceState = context => {
     dispatch(setForeground(isForeground));
     scheduler.runDueTasks();
     dispatch(refreshPermissions()).catch(reportFailure);
+    if (isForeground && store.getState().app.status === 'failed') {
+      dispatch(restartApp());
+    }
   });
 };
 
@@ -68,6 +72,9 @@ export const createAppRuntime = services => {
   startRadioAlerts(context);
   startFailureAlerts(context);
   startBackgroundPolicy(context);
+  startReadMarking(context);
+  startLiveSharingExpiry(context);
+  // The lifecycle needs the store and thunks need the lifecycle, so it joins `modules` last.
   modules.lifecycle = createLifecycle({services, core, maps, media, store, loadMessagingState});
 
   return {

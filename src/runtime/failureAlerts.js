@@ -1,28 +1,32 @@
 import {getErrorCode} from '../redux/app';
 import {observeStore} from './observeStore';
 
-/** Shows messaging failures. A locked phone also gets one notification until the app is opened. */
+const selectIsForeground = state => state.app.isForeground;
+
+/** Shows messaging failures. A locked phone gets one notification per cause until it is opened. */
 export const startFailureAlerts = ({store, messaging, notifications, i18n, reportFailure}) => {
-  let hasNotified = false;
-  const selectIsForeground = state => state.app.isForeground;
+  const notifiedCodes = new Set();
 
-  observeStore(store, selectIsForeground, () => {
-    hasNotified = false;
-  });
-
-  messaging.on('failure', error => {
-    reportFailure(error);
-    if (hasNotified || selectIsForeground(store.getState())) {
+  const notifyOfFailure = code => {
+    if (code === null || notifiedCodes.has(code) || selectIsForeground(store.getState())) {
       return;
     }
-    hasNotified = true;
+    notifiedCodes.add(code);
+    const isSos = code === 'SOS_NOT_STORED';
     const notification = {
-      id: 'failure',
-      channel: 'radio',
-      title: i18n.t('notifications.failureTitle'),
-      body: i18n.t(`errors.${getErrorCode(error)}`),
+      id: `failure/${code}`,
+      channel: isSos ? 'urgent' : 'radio',
+      title: i18n.t(isSos ? 'content.sos' : 'notifications.failureTitle'),
+      body: i18n.t(`errors.${code}`),
       data: {},
     };
     notifications.showNotification(notification).catch(reportFailure);
+  };
+
+  observeStore(store, selectIsForeground, () => notifiedCodes.clear());
+  observeStore(store, state => state.app.failureCode, notifyOfFailure);
+  messaging.on('failure', error => {
+    reportFailure(error);
+    notifyOfFailure(getErrorCode(error));
   });
 };

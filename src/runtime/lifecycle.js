@@ -3,7 +3,7 @@ import {Mutex} from 'async-mutex';
 import noop from 'lodash/noop';
 
 import AppError from '../AppError';
-import {getErrorCode, setAppStatus, setForeground} from '../redux/app';
+import {getErrorCode, setAppStatus, setForeground, showFailure} from '../redux/app';
 import {refreshPermissions} from '../redux/permissions';
 import {loadSettings} from '../redux/settings';
 import {resetState} from '../redux/store';
@@ -44,7 +44,7 @@ export const createLifecycle = ({services, core, maps, media, store, loadMessagi
       await wipeStoredData();
     }
     await dispatch(loadSettings());
-    await dispatch(refreshPermissions());
+    await dispatch(refreshPermissions()).catch(error => dispatch(showFailure(error)));
     await core.start({beforeRadioStart: loadMessagingState});
     await maps.start();
     // This rejects if location access was revoked, in which case no updates are running.

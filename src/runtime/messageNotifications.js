@@ -1,10 +1,20 @@
+import difference from 'lodash/difference';
+
 import {summarizeContent} from '../locales/contentSummary';
 import {URGENT_STICKER_TYPES} from '../protocol/stickers';
 import {getThreadKey, PACK_THREAD_ID} from '../protocol/threads';
 import {setDemoOpen, setRequestedThread} from '../redux/app';
 import {selectWatchedThread} from '../redux/messages';
-import {selectMember, selectPack} from '../redux/packs';
+import {selectMember, selectPack, selectPacks} from '../redux/packs';
 import {observeStore} from './observeStore';
+
+/** The threads that may have a notification: each pack chat and each unread direct thread. */
+const selectThreadKeys = state =>
+  selectPacks(state).flatMap(({id: packId, unreadCountByThreadId}) =>
+    [PACK_THREAD_ID, ...Object.keys(unreadCountByThreadId)].map(threadId =>
+      getThreadKey({packId, threadId}),
+    ),
+  );
 
 /** One notification per thread, none for the thread on screen. Pressing one opens its thread. */
 export const startMessageNotifications = ({
@@ -46,6 +56,13 @@ export const startMessageNotifications = ({
   observeStore(store, selectWatchedThread, thread => {
     if (thread) {
       notifications.cancelNotification(getThreadKey(thread)).catch(reportFailure);
+    }
+  });
+
+  // Leaving a pack must not leave its messages on the lock screen.
+  observeStore(store, selectThreadKeys, (threadKeys, previousKeys) => {
+    for (const threadKey of difference(previousKeys, threadKeys)) {
+      notifications.cancelNotification(threadKey).catch(reportFailure);
     }
   });
 

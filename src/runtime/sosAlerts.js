@@ -8,6 +8,8 @@ import {selectAlarmingSos} from '../redux/sos';
 import {observeStore} from './observeStore';
 
 const SILENCING_PROBLEMS = ['notificationsDenied', 'sosChannelBlocked'];
+// A notification can be dismissed, and iOS stops sounding one after five minutes.
+const ATTEMPTS_PER_ALARM = 8;
 
 const getNotificationId = sos => `sos/${sos.localId}`;
 
@@ -17,8 +19,12 @@ const selectPlaysAlarm = state =>
   (state.app.isForeground ||
     selectAlertProblems(state).some(problem => SILENCING_PROBLEMS.includes(problem)));
 
-const selectNotifiedEvents = state =>
-  state.app.isForeground ? [] : state.sos.filter(sos => sos.isAlarming);
+const selectAlarms = state => ({
+  isForeground: state.app.isForeground,
+  events: state.sos.filter(sos => sos.isAlarming),
+});
+
+const getAlarmKey = sos => `${sos.localId}/${Math.floor(sos.attemptCount / ATTEMPTS_PER_ALARM)}`;
 
 /** Sounds an incoming SOS until the user confirms or silences it, or its sender ends it. */
 export const startSosAlerts = ({store, media, notifications, i18n, reportFailure}) => {
@@ -42,11 +48,14 @@ export const startSosAlerts = ({store, media, notifications, i18n, reportFailure
     (playsAlarm ? media.startAlarm() : media.stopAlarm()).catch(reportFailure),
   );
 
-  observeStore(store, selectNotifiedEvents, (events, previousEvents) => {
-    for (const sos of differenceBy(events, previousEvents, 'localId')) {
+  observeStore(store, selectAlarms, ({isForeground, events}, previous) => {
+    const notifiedEvents = isForeground ? [] : events;
+    const shownEvents = previous.isForeground ? [] : previous.events;
+    for (const sos of differenceBy(notifiedEvents, shownEvents, getAlarmKey)) {
       notifications.showNotification(createNotification(sos)).catch(reportFailure);
     }
-    for (const sos of differenceBy(previousEvents, events, 'localId')) {
+    // `events` is included because an earlier process may have shown their notifications.
+    for (const sos of differenceBy([...previous.events, ...events], notifiedEvents, 'localId')) {
       notifications.cancelNotification(getNotificationId(sos)).catch(reportFailure);
     }
   });

@@ -1,12 +1,8 @@
-import isEqual from 'lodash/isEqual';
-import min from 'lodash/min';
-
-import {removePackMessages, selectWatchedThread, updateMessages} from '../redux/messages';
+import {removePackMessages, updateMessages} from '../redux/messages';
 import {setOutbox} from '../redux/outbox';
-import {getThreadUnreadCount, removePack, selectPack, setPack} from '../redux/packs';
+import {removePack, setPack} from '../redux/packs';
 import {loadSosEvents} from '../redux/sos';
-import {markThreadRead} from '../redux/threads';
-import {observeDeadline, observeStore} from './observeStore';
+import {observeDeadline} from './observeStore';
 
 /** Returns `requestReload(key)`. Keys that are requested together reach `reload(keys)` together. */
 const createBatchedReload = (reload, reportFailure) => {
@@ -23,17 +19,6 @@ const createBatchedReload = (reload, reportFailure) => {
     pendingKeys.add(key);
   };
 };
-
-const selectWatchedUnread = state => {
-  const thread = selectWatchedThread(state);
-  const pack = thread && selectPack(state, thread.packId);
-  const unreadCount = pack ? getThreadUnreadCount(pack, thread.threadId) : 0;
-  // The pack is part of the value, so each reload that still has unread messages marks them.
-  return {thread, unreadPack: unreadCount > 0 ? pack : null};
-};
-
-const selectLiveSharingEnd = state =>
-  min(Object.values(state.packs).map(pack => pack.liveSharingUntil)) ?? null;
 
 /** Turns messaging events into Redux actions. Returns a function that loads the initial state. */
 export const syncStoreWithMessaging = ({store, messaging, scheduler, clock, reportFailure}) => {
@@ -54,7 +39,11 @@ export const syncStoreWithMessaging = ({store, messaging, scheduler, clock, repo
 
   const reloadOutbox = createBatchedReload(loadOutbox, reportFailure);
   const reloadMessage = createBatchedReload(loadMessages, reportFailure);
-  const reloadSosEvents = createBatchedReload(() => dispatch(loadSosEvents()), reportFailure);
+  // The outbox goes first, so that an ended SOS is never shown without its queued all-clear.
+  const reloadSosEvents = createBatchedReload(
+    () => loadOutbox().then(() => dispatch(loadSosEvents())),
+    reportFailure,
+  );
 
   const reloadMeters = packId => {
     Object.values(getState().messages.byId)
@@ -70,15 +59,6 @@ export const syncStoreWithMessaging = ({store, messaging, scheduler, clock, repo
     }
   };
 
-  const endExpiredLiveSharing = () => {
-    const endTime = selectLiveSharingEnd(getState());
-    Object.values(getState().packs)
-      .filter(pack => pack.liveSharingUntil === endTime)
-      .forEach(({id}) =>
-        messaging.setLiveSharing({packId: id, durationMs: null}).catch(reportFailure),
-      );
-  };
-
   messaging.on('packChanged', createBatchedReload(loadPacks, reportFailure));
   messaging.on('rosterChanged', reloadMeters);
   messaging.on('messageChanged', handleMessageChange);
@@ -87,13 +67,6 @@ export const syncStoreWithMessaging = ({store, messaging, scheduler, clock, repo
 
   const timing = {store, scheduler, clock};
   observeDeadline(timing, state => state.outbox.budget?.nextReleaseAt ?? null, reloadOutbox);
-  observeDeadline(timing, selectLiveSharingEnd, endExpiredLiveSharing);
-  observeStore(store, selectWatchedUnread, ({thread, unreadPack}, previous) => {
-    if (unreadPack) {
-      const isOpening = !isEqual(thread, previous.thread);
-      dispatch(markThreadRead(thread, {isOpening})).catch(reportFailure);
-    }
-  });
 
   return async () => {
     (await messaging.listPacks()).forEach(pack => dispatch(setPack(pack)));

@@ -71,6 +71,7 @@ export const CREATE_MESSAGING_SCHEMA = [
     UNIQUE (packId, senderNodeId, msgId)
   )`,
   'CREATE INDEX messagesByTimeline ON messages (packId, threadId, sortKey)',
+  'CREATE INDEX messagesByAge ON messages (packId, senderNodeId, storedAt)',
   'CREATE INDEX unreadMessages ON messages (packId, threadId) WHERE isUnread = 1',
   "CREATE INDEX queuedMessages ON messages (localId) WHERE status = 'queued'",
   "CREATE INDEX pendingMessages ON messages (packId, senderNodeId, msgId) WHERE status = 'pending'",
@@ -107,8 +108,7 @@ export const CREATE_MESSAGING_SCHEMA = [
     lastAttemptAt INTEGER,
     fixedAt INTEGER,
     isEnded INTEGER NOT NULL DEFAULT 0,
-    isSilenced INTEGER NOT NULL DEFAULT 0,
-    isFreshFixSent INTEGER NOT NULL DEFAULT 0
+    isSilenced INTEGER NOT NULL DEFAULT 0
   )`,
 
   `CREATE TABLE drafts (

@@ -1,5 +1,4 @@
-import {getSequence, getStream} from '../../protocol/messageId';
-import {findEntry, holdsFragment} from '../../protocol/stateVector';
+import {holdsMessageFragment} from '../../protocol/stateVector';
 import {MINUTE_MS, SECOND_MS} from '../../timeUnits';
 import {getRepairClass} from '../outbox/trafficClasses';
 
@@ -7,47 +6,39 @@ const INITIAL_BACKOFF_MS = 30 * SECOND_MS;
 const MAX_BACKOFF_MS = 30 * MINUTE_MS;
 const BACKOFF_FACTOR = 3;
 
-const isFragmentHeld = (vector, {message, fragmentIndex}) => {
-  const entry = findEntry(vector, {nodeId: message.senderNodeId, stream: getStream(message.msgId)});
-  return entry !== null && holdsFragment(entry, getSequence(message.msgId), fragmentIndex);
-};
-
-const hasNewUrgentFragment = (fragments, offeredFragments) =>
+const hasNewUrgentFragment = (fragments, previousFragments) =>
   fragments.some(
     ({message}) =>
       getRepairClass(message).isUrgent &&
-      !offeredFragments.some(offered => offered.message.localId === message.localId),
+      !previousFragments.some(previous => previous.message.localId === message.localId),
   );
 
 /** Limits the repairs for a requester who does not receive them, as on a one-way link. */
-export const createRepairBackoff = getUptimeMs => {
-  const offersByRequester = new Map();
+export const createRepairBackoff = getMonotonicTime => {
+  const backoffByRequester = new Map();
 
   /** Returns whether to answer the request, and if so starts the next backoff. */
   const admitRequest = ({packId, requesterNodeId, vector, fragments}) => {
     const requesterKey = `${packId}/${requesterNodeId}`;
-    const lastOffer = offersByRequester.get(requesterKey);
+    const backoff = backoffByRequester.get(requesterKey);
     const isReset =
-      !lastOffer ||
-      lastOffer.fragments.some(fragment => isFragmentHeld(vector, fragment)) ||
-      hasNewUrgentFragment(fragments, lastOffer.fragments);
+      !backoff ||
+      backoff.fragments.some(fragment => holdsMessageFragment(vector, fragment)) ||
+      hasNewUrgentFragment(fragments, backoff.fragments);
     if (isReset) {
-      offersByRequester.delete(requesterKey);
+      backoffByRequester.delete(requesterKey);
     }
-    if (fragments.length === 0 || (!isReset && getUptimeMs() < lastOffer.expiresAt)) {
+    if (fragments.length === 0 || (!isReset && getMonotonicTime() < backoff.expiresAt)) {
       return false;
     }
 
-    const backoffMs = isReset
+    const durationMs = isReset
       ? INITIAL_BACKOFF_MS
-      : Math.min(lastOffer.backoffMs * BACKOFF_FACTOR, MAX_BACKOFF_MS);
-    offersByRequester.set(requesterKey, {
-      fragments,
-      backoffMs,
-      expiresAt: getUptimeMs() + backoffMs,
-    });
+      : Math.min(backoff.durationMs * BACKOFF_FACTOR, MAX_BACKOFF_MS);
+    const expiresAt = getMonotonicTime() + durationMs;
+    backoffByRequester.set(requesterKey, {fragments, durationMs, expiresAt});
     return true;
   };
 
-  return {admitRequest, clearOffers: () => offersByRequester.clear()};
+  return {admitRequest, clearBackoffs: () => backoffByRequester.clear()};
 };

@@ -1,5 +1,6 @@
 import {getDeliveryMeter} from '../../database/acks';
 import {messageTable} from '../../database/messages';
+import {holdsMessageFragment} from '../../protocol/stateVector';
 import {SECOND_MS} from '../../timeUnits';
 import {sealMessageFragment} from '../messageLog';
 import {getRepairClass} from '../outbox/trafficClasses';
@@ -10,6 +11,8 @@ const SENDER_DELAY_MS = 2 * SECOND_MS;
 // Other holders leave this much time for each frame that the original sender may repair.
 const FRAME_SLOT_MS = 6 * SECOND_MS;
 const SPREAD_PER_MEMBER_MS = 3 * SECOND_MS;
+// All confirmers hear an SOS attempt at once, and simultaneous answers would collide.
+const SOS_ACK_SPREAD_MS = 8 * SECOND_MS;
 
 const getFragmentKey = ({packId, senderNodeId, msgId}, fragmentIndex) =>
   `${packId}/${senderNodeId}/${msgId}/${fragmentIndex}`;
@@ -19,26 +22,44 @@ const isUnacknowledged = (transaction, message) => {
   return ackCount === 0 && recipientCount > 0;
 };
 
-/** The frame source for repairs, and for the one resend of a message that nobody has acked. */
-export const createRepairSource = ({keyring, random, getUptimeMs}) => {
+/** The frame source for everything that is sent again: repairs, resends and confirmations. */
+export const createRepairSource = ({keyring, random, getMonotonicTime}) => {
   const repairsByKey = new Map();
-  const backoff = createRepairBackoff(getUptimeMs);
+  const backoff = createRepairBackoff(getMonotonicTime);
+
+  // The requester may have received a repair that this phone could not hear.
+  const cancelSatisfiedRepairs = ({requesterNodeId, vector}) => {
+    for (const [key, repair] of repairsByKey) {
+      const isSatisfied =
+        holdsMessageFragment(vector, repair) && repair.requesterNodeIds?.delete(requesterNodeId);
+      if (isSatisfied && repair.requesterNodeIds.size === 0) {
+        repairsByKey.delete(key);
+      }
+    }
+  };
 
   const scheduleRepairs = request => {
+    cancelSatisfiedRepairs(request);
     if (!backoff.admitRequest(request)) {
       return;
     }
-    const ownNodeId = keyring.getMembership(request.packId).nodeId;
     const jitterMs = random.getFloat() * SPREAD_PER_MEMBER_MS * request.memberCount;
 
     request.fragments.forEach(({message, fragmentIndex}, index) => {
       const key = getFragmentKey(message, fragmentIndex);
-      const isOwn = message.senderNodeId === ownNodeId;
+      const isOwn = message.senderNodeId === request.ownNodeId;
       const delayMs = SENDER_DELAY_MS + (isOwn ? 0 : (index + 1) * FRAME_SLOT_MS + jitterMs);
       if (!repairsByKey.has(key)) {
-        repairsByKey.set(key, {message, fragmentIndex, dueAt: getUptimeMs() + delayMs});
+        const dueAt = getMonotonicTime() + delayMs;
+        repairsByKey.set(key, {message, fragmentIndex, dueAt, requesterNodeIds: new Set()});
       }
+      repairsByKey.get(key).requesterNodeIds.add(request.requesterNodeId);
     });
+  };
+
+  const scheduleSosAckRepeat = message => {
+    const dueAt = getMonotonicTime() + random.getFloat() * SOS_ACK_SPREAD_MS;
+    repairsByKey.set(`sosAck/${message.localId}`, {message, fragmentIndex: 0, dueAt});
   };
 
   // The first fragment is enough: a member who lacks the others then requests them.
@@ -47,7 +68,7 @@ export const createRepairSource = ({keyring, random, getUptimeMs}) => {
       message,
       fragmentIndex: 0,
       isAckRequested: true,
-      dueAt: getUptimeMs() + getAckTimeoutMs(memberCount),
+      dueAt: getMonotonicTime() + getAckTimeoutMs(memberCount),
     });
   };
 
@@ -71,14 +92,21 @@ export const createRepairSource = ({keyring, random, getUptimeMs}) => {
   const listCandidates = transaction =>
     [...repairsByKey].map(([key, repair]) => ({
       trafficClass: getRepairClass(repair.message),
-      delayMs: repair.dueAt - getUptimeMs(),
+      delayMs: repair.dueAt - getMonotonicTime(),
       prepareFrame: () => prepareRepair(transaction, key, repair),
     }));
 
   const clearRepairs = () => {
     repairsByKey.clear();
-    backoff.clearOffers();
+    backoff.clearBackoffs();
   };
 
-  return {scheduleRepairs, scheduleResend, suppressRepair, clearRepairs, listCandidates};
+  return {
+    scheduleRepairs,
+    scheduleResend,
+    scheduleSosAckRepeat,
+    suppressRepair,
+    clearRepairs,
+    listCandidates,
+  };
 };

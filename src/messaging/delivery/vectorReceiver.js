@@ -49,12 +49,10 @@ export const receiveVector = (transaction, {packId, nodeId: ownNodeId}, frame) =
     }
   }
 
-  const otherLogs = logs.filter(log => log.nodeId !== frame.senderNodeId);
+  const request = {packId, ownNodeId, requesterNodeId: frame.senderNodeId, vector};
   transaction.emit('repairRequested', {
-    packId,
-    requesterNodeId: frame.senderNodeId,
+    ...request,
     memberCount: countActiveMembers(transaction, packId),
-    vector,
-    fragments: listRequestedFragments(transaction, otherLogs, vector),
+    fragments: listRequestedFragments(transaction, logs, request),
   });
 };

@@ -2,8 +2,8 @@ import {getMaxFullVectorIntervalMs, VECTOR_REASONS} from './vectorTiming';
 
 const FULL_VECTOR_REASONS = ['contact', 'silentMemberHeard'];
 
-/** When one pack's next state vector is due, and why. Times are uptime in milliseconds. */
-export const createVectorSchedule = ({random, getUptimeMs}) => {
+/** When one pack's next state vector is due, and why. Times are monotonic milliseconds. */
+export const createVectorSchedule = ({random, getMonotonicTime}) => {
   const requestsByReason = new Map();
   let lastSentAt = -Infinity;
   let lastFullSentAt = -Infinity;
@@ -14,7 +14,7 @@ export const createVectorSchedule = ({random, getUptimeMs}) => {
     if (random.getFloat() >= probability) {
       return;
     }
-    const dueAt = getUptimeMs() + delayMs + random.getFloat() * spreadMs;
+    const dueAt = getMonotonicTime() + delayMs + random.getFloat() * spreadMs;
     const deadline = requestsByReason.get(reason)?.deadline ?? dueAt + maxPostponeMs;
     requestsByReason.set(reason, {
       reason,
@@ -25,7 +25,8 @@ export const createVectorSchedule = ({random, getUptimeMs}) => {
   };
 
   const getDelayMs = (request, extraIntervalMs) =>
-    Math.max(request.dueAt, lastSentAt + request.minIntervalMs + extraIntervalMs) - getUptimeMs();
+    Math.max(request.dueAt, lastSentAt + request.minIntervalMs + extraIntervalMs) -
+    getMonotonicTime();
 
   /** A request that was renewed since `requests` was listed is kept. */
   const removeRequests = requests => {
@@ -40,10 +41,10 @@ export const createVectorSchedule = ({random, getUptimeMs}) => {
   const needsFullVector = (dueRequest, memberCount) =>
     dueRequest.reason === 'periodic' ||
     FULL_VECTOR_REASONS.some(reason => requestsByReason.has(reason)) ||
-    getUptimeMs() - lastFullSentAt > getMaxFullVectorIntervalMs(memberCount);
+    getMonotonicTime() - lastFullSentAt > getMaxFullVectorIntervalMs(memberCount);
 
   const recordVectorSent = (answeredRequests, {isFull}) => {
-    lastSentAt = getUptimeMs();
+    lastSentAt = getMonotonicTime();
     if (isFull) {
       lastFullSentAt = lastSentAt;
     }

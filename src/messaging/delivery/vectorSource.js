@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 
+import {listUnackedLocalIds} from '../../database/acks';
 import {getLog, listLogs, saveLog} from '../../database/logs';
 import {countActiveMembers} from '../../database/members';
 import {packTable} from '../../database/packs';
@@ -7,7 +8,7 @@ import {REPAIR_WINDOW_MS} from '../../protocol/limits';
 import {MessageKind} from '../../protocol/messageKinds';
 import {encodeStateVector} from '../../protocol/stateVector';
 import {DEFERRABLE_BUDGET_MS} from '../../radio/airtimeBudget';
-import {MINUTE_MS} from '../../timeUnits';
+import {DAY_MS, MINUTE_MS} from '../../timeUnits';
 import {requestVector, sealTransientFrame} from '../messageLog';
 import {TrafficClass} from '../outbox/trafficClasses';
 import {buildVector} from './vectorBuilder';
@@ -19,11 +20,20 @@ const GAP_REASONS = [...CHANGED_GAP_REASONS, 'gapRetry'];
 const MAX_GAP_RETRY_COUNT = 2;
 // In the reserve, acks slow down so that they leave the rest of the budget to the user's texts.
 const RESERVE_EXTRA_INTERVAL_MS = 5 * MINUTE_MS;
+// Periodic vectors go on for this long while an own message has reached nobody.
+const UNACKED_ACTIVITY_WINDOW_MS = 14 * DAY_MS;
 
-const isPackDormant = (transaction, packId) =>
-  transaction.now - packTable.findRow(transaction, {id: packId}).lastActivityAt > REPAIR_WINDOW_MS;
+const isPackInactive = (transaction, packId) => {
+  const idleMs = transaction.now - packTable.findRow(transaction, {id: packId}).lastActivityAt;
+  if (idleMs <= REPAIR_WINDOW_MS) {
+    return false;
+  }
+  return (
+    idleMs > UNACKED_ACTIVITY_WINDOW_MS || listUnackedLocalIds(transaction, packId).length === 0
+  );
+};
 
-const isAlone = (transaction, {packId, nodeId}) =>
+const hasNoPeers = (transaction, {packId, nodeId}) =>
   countActiveMembers(transaction, packId) <= 1 &&
   listLogs(transaction, packId).every(log => log.nodeId === nodeId || log.isReported);
 
@@ -41,12 +51,12 @@ const markLogsReported = (transaction, packId, ackedLogs) => {
 };
 
 /** The frame source for state vectors. Any vector answers every request that is waiting. */
-export const createVectorSource = ({keyring, budget, random, getUptimeMs}) => {
+export const createVectorSource = ({keyring, budget, random, getMonotonicTime}) => {
   const statesByMembership = new WeakMap();
 
   const getState = membership => {
     if (!statesByMembership.has(membership)) {
-      const schedule = createVectorSchedule({random, getUptimeMs});
+      const schedule = createVectorSchedule({random, getMonotonicTime});
       statesByMembership.set(membership, {schedule, gapRetryCount: 0});
     }
     return statesByMembership.get(membership);
@@ -72,12 +82,12 @@ export const createVectorSource = ({keyring, budget, random, getUptimeMs}) => {
       dueRequest,
       countActiveMembers(transaction, packId),
     );
-    const built = buildVector(transaction, membership, {isFull, random});
+    const builtVector = buildVector(transaction, membership, {isFull, random});
 
     const isObsolete =
-      isAlone(transaction, membership) ||
-      (GAP_REASONS.includes(dueRequest.reason) && !built.requestsRepair) ||
-      (dueRequest.reason === 'periodic' && isPackDormant(transaction, packId));
+      hasNoPeers(transaction, membership) ||
+      (GAP_REASONS.includes(dueRequest.reason) && !builtVector.requestsRepair) ||
+      (dueRequest.reason === 'periodic' && isPackInactive(transaction, packId));
     if (isObsolete) {
       state.schedule.removeRequests([dueRequest]);
       return null;
@@ -85,16 +95,16 @@ export const createVectorSource = ({keyring, budget, random, getUptimeMs}) => {
 
     const recordSent = sentTransaction => {
       state.schedule.recordVectorSent(requests, {isFull});
-      markLogsReported(sentTransaction, packId, built.ackedLogs);
+      markLogsReported(sentTransaction, packId, builtVector.ackedLogs);
       requestVector(sentTransaction, packId, 'periodic');
-      if (built.requestsRepair && state.gapRetryCount < MAX_GAP_RETRY_COUNT) {
+      if (builtVector.requestsRepair && state.gapRetryCount < MAX_GAP_RETRY_COUNT) {
         state.gapRetryCount += 1;
         requestVector(sentTransaction, packId, 'gapRetry');
       }
     };
-    const payload = encodeStateVector(built.vector);
+    const payload = encodeStateVector(builtVector.vector);
     const frame = sealTransientFrame(transaction, membership, {kind: MessageKind.ACK, payload});
-    return {frame, hopLimit: built.hopLimit, recordSent};
+    return {frame, hopLimit: builtVector.hopLimit, recordSent};
   };
 
   const createCandidate = (transaction, membership, request) => {

@@ -1,7 +1,7 @@
 import {listPendingMessages, listReplies, messageTable} from '../../database/messages';
 import {rallyPointTable} from '../../database/positions';
 import {hasGaps} from '../../protocol/logState';
-import {decodeContent} from '../../protocol/messageContent';
+import {decodeContent, SYSTEM_CONTENT_TYPES} from '../../protocol/messageContent';
 import {getSequence} from '../../protocol/messageId';
 import {includesValue} from '../../protocol/ranges';
 import {applyRoleMessage} from '../membership/rosterStore';
@@ -14,10 +14,8 @@ import {
 } from '../messageLog';
 import {convertToFix, recordPosition} from '../positions';
 import {receiveSos, receiveSosAck, receiveSosEnd} from '../sos/incomingSos';
-import {placeIncomingMessage} from '../timeline';
+import {getIncomingSortFields} from '../timeline';
 import {openMessage} from './openMessage';
-
-const SYSTEM_CONTENT_TYPES = ['role', 'sosAck', 'sosEnd'];
 
 const CONTENT_HANDLERS = {
   position: (transaction, message, {position}) =>
@@ -39,7 +37,7 @@ const storeOpenedMessage = (transaction, pendingMessage, {threadId, envelope, is
   const content = decodeContent({kind: pendingMessage.kind, body});
   const isUnread = !SYSTEM_CONTENT_TYPES.includes(content.type);
   const message = updateMessage(transaction, pendingMessage, {
-    ...placeIncomingMessage(transaction, {...pendingMessage, threadId}, {sentAt, isRepair}),
+    ...getIncomingSortFields(transaction, {...pendingMessage, threadId}, {sentAt, isRepair}),
     threadId,
     body,
     replyNodeId,
@@ -47,12 +45,12 @@ const storeOpenedMessage = (transaction, pendingMessage, {threadId, envelope, is
     isUnread,
   });
 
-  CONTENT_HANDLERS[content.type]?.(transaction, message, content);
+  CONTENT_HANDLERS[content.type]?.(transaction, message, content, {isRepair});
   for (const reply of listReplies(transaction, message)) {
     transaction.emit('messageChanged', reply.localId);
   }
   transaction.emit('packChanged', message.packId);
-  if (isUnread) {
+  if (isUnread || content.type === 'sosEnd') {
     transaction.emit('messageReceived', message.localId);
   }
   return content;

@@ -1,7 +1,9 @@
+import AppError from '../../AppError';
 import {openFrame} from '../../protocol/frame';
 import {MAX_ROLE_OPERATIONS_PER_SIGNER} from '../../protocol/limits';
 import {getSequence, getStream, Stream} from '../../protocol/messageId';
 import {MessageKind, SOS_KINDS} from '../../protocol/messageKinds';
+import {isOpenSosFrame} from '../sos/incomingSos';
 import {receiveLogFrame} from './logFrames';
 import {recordSenderHeard, registerSender} from './senders';
 import {receiveTransientFrame} from './transientFrames';
@@ -49,9 +51,11 @@ export const createInbox = ({keyring, runTransaction}) => {
       // The user may have left the pack while this transaction waited.
       const membership = keyring.findMembership(fields.packId);
       if (membership) {
-        transaction.emit('fragmentHeard', fields);
+        transaction.emit('fragmentReceived', fields);
         storeFrame(transaction, membership, {...fields, hopCount});
       }
+    }).catch(error => {
+      throw isOpenSosFrame(fields) ? new AppError('SOS_NOT_STORED', error.message) : error;
     });
   };
 

@@ -14,7 +14,7 @@ import {isMediaKind, MessageKind} from '../../protocol/messageKinds';
 import {PACK_THREAD_ID} from '../../protocol/threads';
 import {getMessageLog, requestVector, updateMessage} from '../messageLog';
 import {isOpenSosFrame, receiveSosRepeat} from '../sos/incomingSos';
-import {placeIncomingMessage} from '../timeline';
+import {getIncomingSortFields} from '../timeline';
 import {completeMessage} from './completeMessage';
 
 /** Returns null for a message from before this phone joined. An open SOS extends the history. */
@@ -62,8 +62,8 @@ const showIncompleteMedia = (transaction, membership, message, {isRepair}) => {
   const threadId = message.isDirect ? message.senderNodeId : PACK_THREAD_ID;
   const envelope = message.isDirect ? null : decodeEnvelope(prefix);
   const timestamp = {sentAt: envelope?.sentAt ?? transaction.now, isRepair};
-  const placement = placeIncomingMessage(transaction, {...message, threadId}, timestamp);
-  updateMessage(transaction, message, {...placement, threadId, isUnread: true});
+  const sortFields = getIncomingSortFields(transaction, {...message, threadId}, timestamp);
+  updateMessage(transaction, message, {...sortFields, threadId, isUnread: true});
   transaction.emit('packChanged', message.packId);
 };
 

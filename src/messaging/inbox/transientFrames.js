@@ -4,7 +4,7 @@ import {decodeContent} from '../../protocol/messageContent';
 import {getSequence} from '../../protocol/messageId';
 import {MessageKind} from '../../protocol/messageKinds';
 import {receiveVector} from '../delivery/vectorReceiver';
-import {convertToFix, recordPosition} from '../positions';
+import {convertToFix, replacePosition} from '../positions';
 import {resolveSentAt} from '../timeline';
 
 const receiveLivePosition = (transaction, frame) => {
@@ -13,7 +13,7 @@ const receiveLivePosition = (transaction, frame) => {
   const content = decodeContent({kind: frame.kind, body: envelope?.body});
   if (content.type === 'position') {
     const time = resolveSentAt({sentAt: envelope.sentAt, isRepair: frame.isRepair, now});
-    recordPosition(transaction, frame, convertToFix(content.position, {...time, storedAt: now}));
+    replacePosition(transaction, frame, convertToFix(content.position, {...time, storedAt: now}));
   }
 };
 

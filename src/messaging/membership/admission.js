@@ -58,11 +58,12 @@ const listHistoryStarts = (transaction, packId) => {
   );
   return listLogs(transaction, packId)
     .filter(log => log.stream === Stream.MESSAGE)
-    .map(({nodeId, heldRanges}) => {
+    .map(({nodeId, heldRanges, historyStart}) => {
+      const nextSequence = Math.max(historyStart, getHighestValue(heldRanges) + 1);
       const sosSequences = openSosList
         .filter(sos => sos.senderNodeId === nodeId)
         .map(sos => getSequence(sos.msgId));
-      return {nodeId, sequence: Math.min(getHighestValue(heldRanges) + 1, ...sosSequences)};
+      return {nodeId, sequence: Math.min(nextSequence, ...sosSequences)};
     });
 };
 

@@ -1,9 +1,9 @@
 import range from 'lodash/range';
 
 import AppError from '../../AppError';
-import {countUnconfirmedMessages} from '../../database/acks';
+import {countUnconfirmedMessages, listUnackedLocalIds} from '../../database/acks';
 import {listMembers} from '../../database/members';
-import {listQueuedMessages} from '../../database/messages';
+import {messageTable} from '../../database/messages';
 import {departureFrameTable, packTable} from '../../database/packs';
 import {MessageKind} from '../../protocol/messageKinds';
 import {isActive, isLastCommander} from '../../protocol/roster';
@@ -26,10 +26,10 @@ export const getLeaveStatus = (transaction, packId) => ({
   unconfirmedCount: countUnconfirmedMessages(transaction, packId),
 });
 
-/** Seals the unsent role messages now, because the keys are deleted before they can be sent. */
+/** Seals the role messages that only this phone holds, because the keys are about to be deleted. */
 const storeDepartureFrames = (transaction, membership) => {
-  const roleMessages = listQueuedMessages(transaction).filter(
-    message => message.packId === membership.packId && message.kind === MessageKind.ROLE,
+  const roleMessages = listUnackedLocalIds(transaction, membership.packId).flatMap(localId =>
+    messageTable.listRows(transaction, {localId, kind: MessageKind.ROLE}),
   );
   for (const message of roleMessages) {
     for (const fragmentIndex of range(message.fragmentCount)) {

@@ -3,12 +3,14 @@ import isMatch from 'lodash/isMatch';
 import {listMembers, memberTable} from '../../database/members';
 import {messageTable} from '../../database/messages';
 import {packTable, roleOperationTable} from '../../database/packs';
+import {listOpenSos} from '../../database/sosEvents';
 import {createMsgId, getSequence, Stream} from '../../protocol/messageId';
 import {decodeSignedOperation} from '../../protocol/roleOperation';
 import {computeLegacyRoster, computeRoster} from '../../protocol/roster';
 import {PACK_THREAD_ID} from '../../protocol/threads';
 import {updateMessage} from '../messageLog';
 import {failMessagesToFormerMembers} from '../outbox/outboxCommands';
+import {markSosEnded} from '../sos/sosState';
 
 const saveMembers = (transaction, packId, members, storedMembers) => {
   members.forEach(({nodeId, callsign, publicKey, role, status}, joinIndex) => {
@@ -58,16 +60,26 @@ export const refreshRoster = (transaction, packId) => {
   transaction.emit('rosterChanged', packId);
 };
 
+// A member can leave only after ending their SOS, but that end may never have been sent.
+const endSosOfSender = (transaction, {packId, senderNodeId}) =>
+  listOpenSos(transaction)
+    .filter(sos => sos.packId === packId && sos.senderNodeId === senderNodeId)
+    .forEach(sos => markSosEnded(transaction, sos));
+
 /** `message` is an own role message, or one whose signature has been verified. */
 export const applyRoleMessage = (transaction, message) => {
   const {packId, senderNodeId: signerNodeId} = message;
   const sequence = getSequence(message.msgId);
   const operation = decodeSignedOperation(message.body);
+  // It stays hidden unless `refreshRoster` finds that it has an effect.
   updateMessage(transaction, message, {threadId: null});
 
   // An operation that came with the welcome is already stored.
   if (operation && !roleOperationTable.findRow(transaction, {packId, signerNodeId, sequence})) {
     roleOperationTable.insertRow(transaction, {packId, signerNodeId, sequence, ...operation});
     refreshRoster(transaction, packId);
+  }
+  if (operation?.type === 'leave') {
+    endSosOfSender(transaction, message);
   }
 };

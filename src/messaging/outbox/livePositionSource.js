@@ -8,15 +8,45 @@ import {createPosition} from '../../protocol/positionBody';
 import {MINUTE_MS, SECOND_MS} from '../../timeUnits';
 import {getRemainingMs} from '../elapsedTime';
 import {sealTransientFrame} from '../messageLog';
+import {replacePosition} from '../positions';
+import {findOwnOpenSos, listConfirmations, reportSosChange} from '../sos/sosState';
 import {TrafficClass} from './trafficClasses';
 
 /** At the shortest interval, live sharing uses about a quarter of the budget. */
 export const getLiveSharingIntervalMs = memberCount =>
   clamp(15 * SECOND_MS * memberCount, 2 * MINUTE_MS, 15 * MINUTE_MS);
 
+const SOS_POSITION_INTERVAL_MS = 2 * MINUTE_MS;
+
+const findConfirmedOwnSos = (transaction, packId) => {
+  const sos = findOwnOpenSos(transaction, packId);
+  return sos && listConfirmations(transaction, sos).length > 0 ? sos : null;
+};
+
+/** A confirmation stops the repeats of an SOS, so its position then travels as live sharing. */
+const findSharingPace = (transaction, pack) => {
+  if (findConfirmedOwnSos(transaction, pack.id)) {
+    return {trafficClass: TrafficClass.SOS, intervalMs: SOS_POSITION_INTERVAL_MS};
+  }
+  if (pack.liveSharingUntil > transaction.now) {
+    const intervalMs = getLiveSharingIntervalMs(countActiveMembers(transaction, pack.id));
+    return {trafficClass: TrafficClass.LIVE_POSITION, intervalMs};
+  }
+  return null;
+};
+
 /** The frame source for live sharing. It sends only a fix that it has not sent before. */
 export const createLivePositionSource = ({keyring, getLatestFix}) => {
   const lastSentByPackId = new Map();
+
+  const recordFixSent = (transaction, packId, fix) => {
+    lastSentByPackId.set(packId, {sentAt: transaction.now, fixedAt: fix.fixedAt});
+    const sos = findConfirmedOwnSos(transaction, packId);
+    if (sos) {
+      replacePosition(transaction, sos, fix);
+      reportSosChange(transaction, sos);
+    }
+  };
 
   const preparePosition = (transaction, packId, fix) => {
     const {now} = transaction;
@@ -24,29 +54,27 @@ export const createLivePositionSource = ({keyring, getLatestFix}) => {
     const payload = encodeEnvelope({sentAt: now, body});
     return {
       frame: sealTransientFrame(transaction, keyring.getMembership(packId), {kind, payload}),
-      recordSent: () => lastSentByPackId.set(packId, {sentAt: now, fixedAt: fix.fixedAt}),
+      recordSent: sentTransaction => recordFixSent(sentTransaction, packId, fix),
     };
   };
 
-  const listCandidates = transaction => {
-    const {now} = transaction;
-    const fix = getLatestFix();
-    if (!fix) {
+  const listPackCandidates = (transaction, pack, fix) => {
+    const lastSent = lastSentByPackId.get(pack.id) ?? {sentAt: null, fixedAt: null};
+    const pace = keyring.findMembership(pack.id) && findSharingPace(transaction, pack);
+    if (!pace || lastSent.fixedAt === fix.fixedAt) {
       return [];
     }
-    return packTable
-      .listRows(transaction)
-      .filter(pack => pack.liveSharingUntil > now && keyring.findMembership(pack.id))
-      .filter(pack => lastSentByPackId.get(pack.id)?.fixedAt !== fix.fixedAt)
-      .map(pack => ({
-        trafficClass: TrafficClass.LIVE_POSITION,
-        delayMs: getRemainingMs({
-          startedAt: lastSentByPackId.get(pack.id)?.sentAt ?? null,
-          intervalMs: getLiveSharingIntervalMs(countActiveMembers(transaction, pack.id)),
-          now,
-        }),
-        prepareFrame: () => preparePosition(transaction, pack.id, fix),
-      }));
+    const {trafficClass, intervalMs} = pace;
+    const delayMs = getRemainingMs({startedAt: lastSent.sentAt, intervalMs, now: transaction.now});
+    return [
+      {trafficClass, delayMs, prepareFrame: () => preparePosition(transaction, pack.id, fix)},
+    ];
+  };
+
+  const listCandidates = transaction => {
+    const fix = getLatestFix();
+    const packs = fix ? packTable.listRows(transaction) : [];
+    return packs.flatMap(pack => listPackCandidates(transaction, pack, fix));
   };
 
   return {listCandidates};

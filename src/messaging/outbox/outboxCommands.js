@@ -7,7 +7,7 @@ import {createPosition} from '../../protocol/positionBody';
 import {isActive} from '../../protocol/roster';
 import {PACK_THREAD_ID} from '../../protocol/threads';
 import {deleteMessage, updateMessage} from '../messageLog';
-import {placeOwnMessage} from '../timeline';
+import {getOwnSortFields} from '../timeline';
 
 const hasRecipientLeft = (transaction, {packId, threadId}) =>
   threadId !== PACK_THREAD_ID &&
@@ -15,10 +15,10 @@ const hasRecipientLeft = (transaction, {packId, threadId}) =>
 
 /** `getColumns(sentAt)` returns the message's kind and body, and any further columns. */
 export const queueMessage = (transaction, {packId, nodeId}, threadId, getColumns) => {
-  const placement = placeOwnMessage(transaction, {packId, threadId});
+  const sortFields = getOwnSortFields(transaction, {packId, threadId});
   const message = messageTable.insertRow(transaction, {
-    ...placement,
-    ...getColumns(placement.sentAt),
+    ...sortFields,
+    ...getColumns(sortFields.sentAt),
     packId,
     threadId,
     senderNodeId: nodeId,

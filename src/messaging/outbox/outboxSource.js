@@ -13,10 +13,12 @@ import {getMessageClass} from './trafficClasses';
 const isOpenSos = message =>
   message.kind === MessageKind.SOS && decodeContent(message).isEnded === false;
 
-/** Returns the queued messages in sending order. An open SOS is sent by its own source. */
-export const listOutboxMessages = transaction =>
+/** Returns the sendable messages in sending order. An open SOS is sent by its own source. */
+export const listOutboxMessages = (transaction, keyring) =>
   sortBy(
-    listQueuedMessages(transaction).filter(message => !isOpenSos(message)),
+    listQueuedMessages(transaction).filter(
+      message => keyring.findMembership(message.packId) && !isOpenSos(message),
+    ),
     message => getMessageClass(message).priority,
   );
 
@@ -25,10 +27,11 @@ export const getUnsentAirtimeMs = message =>
     ? getPayloadAirtimeMs(message.payload.length - message.sentFragmentCount * FRAGMENT_BYTES)
     : estimateAirtimeMs(message);
 
-const recordFragmentSent = (transaction, message) => {
-  const sentFragmentCount = message.sentFragmentCount + 1;
-  const isComplete = sentFragmentCount === message.fragmentCount;
-  updateMessage(transaction, message, {sentFragmentCount, status: isComplete ? 'sent' : 'queued'});
+const recordFragmentSent = (transaction, queuedMessage) => {
+  const sentFragmentCount = queuedMessage.sentFragmentCount + 1;
+  const isComplete = sentFragmentCount === queuedMessage.fragmentCount;
+  const status = isComplete ? 'sent' : 'queued';
+  const message = updateMessage(transaction, queuedMessage, {sentFragmentCount, status});
   if (isComplete) {
     const memberCount = countActiveMembers(transaction, message.packId);
     transaction.emit('messageSent', {message, memberCount});
@@ -49,13 +52,11 @@ const prepareNextFragment = (transaction, membership, queuedMessage) => {
 /** The frame source for the user's queued messages. */
 export const createOutboxSource = ({keyring}) => ({
   listCandidates: transaction =>
-    listOutboxMessages(transaction)
-      .filter(message => keyring.findMembership(message.packId))
-      .map(message => ({
-        trafficClass: getMessageClass(message),
-        airtimeMs: getUnsentAirtimeMs(message),
-        delayMs: 0,
-        prepareFrame: () =>
-          prepareNextFragment(transaction, keyring.getMembership(message.packId), message),
-      })),
+    listOutboxMessages(transaction, keyring).map(message => ({
+      trafficClass: getMessageClass(message),
+      airtimeMs: getUnsentAirtimeMs(message),
+      delayMs: 0,
+      prepareFrame: () =>
+        prepareNextFragment(transaction, keyring.getMembership(message.packId), message),
+    })),
 });

@@ -13,7 +13,7 @@ const RETRY_DELAY_MS = 5 * SECOND_MS;
 const DUTY_CYCLE_RETRY_DELAY_MS = MINUTE_MS;
 
 /** Writes frames to the radio, and knows how long each traffic class must wait before the next. */
-export const createRadioGate = ({radio, clock, getUptimeMs}) => {
+export const createRadioGate = ({radio, clock, getMonotonicTime}) => {
   let state;
 
   const resetState = () => {
@@ -24,7 +24,7 @@ export const createRadioGate = ({radio, clock, getUptimeMs}) => {
   const setQueueLength = queueLength => {
     state.queueLength = queueLength;
     if (queueLength >= MAX_RADIO_QUEUE_LENGTH) {
-      state.readyAt = getUptimeMs() + QUEUE_POLL_INTERVAL_MS;
+      state.readyAt = getMonotonicTime() + QUEUE_POLL_INTERVAL_MS;
     }
   };
 
@@ -34,19 +34,19 @@ export const createRadioGate = ({radio, clock, getUptimeMs}) => {
     }
     const delayMs = error.code === 'RADIO_DUTY_CYCLE' ? DUTY_CYCLE_RETRY_DELAY_MS : RETRY_DELAY_MS;
     state.refusal = {code: error.code, retryAt: clock.getTime() + delayMs};
-    state.readyAt = getUptimeMs() + delayMs;
+    state.readyAt = getMonotonicTime() + delayMs;
     if (isUrgent) {
-      state.urgentReadyAt = getUptimeMs() + RETRY_DELAY_MS;
+      state.urgentReadyAt = getMonotonicTime() + RETRY_DELAY_MS;
     }
   };
 
   const getWaitMs = ({isUrgent, isPaced}) => {
     const normalReadyAt = Math.max(state.readyAt, isPaced ? state.pacedReadyAt : 0);
-    return Math.max(0, (isUrgent ? state.urgentReadyAt : normalReadyAt) - getUptimeMs());
+    return Math.max(0, (isUrgent ? state.urgentReadyAt : normalReadyAt) - getMonotonicTime());
   };
 
   const pollQueueIfDue = async () => {
-    if (state.queueLength >= MAX_RADIO_QUEUE_LENGTH && getUptimeMs() >= state.readyAt) {
+    if (state.queueLength >= MAX_RADIO_QUEUE_LENGTH && getMonotonicTime() >= state.readyAt) {
       await radio.readQueueLength().then(setQueueLength, error => recordRefusal(error, false));
     }
   };
@@ -61,7 +61,7 @@ export const createRadioGate = ({radio, clock, getUptimeMs}) => {
       return false;
     }
     state.refusal = null;
-    state.pacedReadyAt = getUptimeMs() + PACING_FACTOR * getAirtimeMs(frame.length);
+    state.pacedReadyAt = getMonotonicTime() + PACING_FACTOR * getAirtimeMs(frame.length);
     return true;
   };
 

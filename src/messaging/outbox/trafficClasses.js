@@ -1,6 +1,9 @@
 import {isMediaKind, MessageKind, SOS_KINDS} from '../../protocol/messageKinds';
 import {BUDGET_MS, DEFERRABLE_BUDGET_MS} from '../../radio/airtimeBudget';
 
+// Repairs of own texts may use the reserve, but leave this much of it for new ones.
+const NEW_TEXT_RESERVE_MS = 4000;
+
 /**
  * priority  lower values are sent first
  * limitMs   the class waits while it would raise the hour's airtime above this
@@ -13,6 +16,7 @@ export const TrafficClass = {
   TEXT: {priority: 2, limitMs: BUDGET_MS},
   ACK: {priority: 3, limitMs: BUDGET_MS},
   ROLE_REPAIR: {priority: 4, limitMs: BUDGET_MS, isPaced: true},
+  OWN_TEXT_REPAIR: {priority: 5, limitMs: BUDGET_MS - NEW_TEXT_RESERVE_MS, isPaced: true},
   TEXT_REPAIR: {priority: 5, limitMs: DEFERRABLE_BUDGET_MS, isPaced: true},
   LIVE_POSITION: {priority: 6, limitMs: DEFERRABLE_BUDGET_MS, isPaced: true},
   MEDIA_REPAIR: {priority: 7, limitMs: DEFERRABLE_BUDGET_MS, isPaced: true},
@@ -34,12 +38,15 @@ export const getMessageClass = ({kind, msgId}) => {
   return isMediaKind(kind) && msgId !== null ? {...trafficClass, limitMs: BUDGET_MS} : trafficClass;
 };
 
-export const getRepairClass = ({kind}) => {
+export const getRepairClass = ({kind, status}) => {
   if (SOS_KINDS.includes(kind)) {
     return TrafficClass.SOS;
   }
   if (kind === MessageKind.ROLE) {
     return TrafficClass.ROLE_REPAIR;
   }
-  return isMediaKind(kind) ? TrafficClass.MEDIA_REPAIR : TrafficClass.TEXT_REPAIR;
+  if (isMediaKind(kind)) {
+    return TrafficClass.MEDIA_REPAIR;
+  }
+  return status === 'sent' ? TrafficClass.OWN_TEXT_REPAIR : TrafficClass.TEXT_REPAIR;
 };

@@ -11,7 +11,7 @@ const FULL_FRAME_AIRTIME_MS = getAirtimeMs(MAX_FRAME_BYTES);
 const FAILURE_RETRY_DELAY_MS = 30 * SECOND_MS;
 
 /**
- * Sends one frame at a time: the candidate of the highest priority that is due and affordable.
+ * Sends one frame at a time: the candidate of the highest priority that is due and within budget.
  *
  * Each of `sources` has `listCandidates(transaction)`. A candidate has:
  *   trafficClass
@@ -26,7 +26,7 @@ export const createTransmitter = dependencies => {
   const {sources, radio, radioGate, budget, scheduler, runTransaction, reportFailure} =
     dependencies;
   let isStarted = false;
-  let isWakeRequested = false;
+  let isStepRequested = false;
   let activeLoop = null;
   let cancelTimer = null;
 
@@ -36,28 +36,36 @@ export const createTransmitter = dependencies => {
   const planNextFrame = transaction => {
     const candidates = sources.flatMap(source => source.listCandidates(transaction));
     const [dueCandidates, laterCandidates] = partition(candidates, ({delayMs}) => delayMs <= 0);
-    // Only the first candidate under each limit competes, so a short frame never overtakes.
-    const contenders = uniqBy(
+    // Among candidates with the same budget limit only the first is eligible. Otherwise short
+    // frames would keep using the airtime that a longer, more important one is waiting for.
+    const eligibleCandidates = uniqBy(
       sortBy(dueCandidates, 'trafficClass.priority'),
       'trafficClass.limitMs',
     );
 
-    const winner = contenders.find(candidate => getWaitMs(candidate) === 0);
-    if (winner) {
-      return {delayMs: 0, trafficClass: winner.trafficClass, prepared: winner.prepareFrame()};
+    const selectedCandidate = eligibleCandidates.find(candidate => getWaitMs(candidate) === 0);
+    if (selectedCandidate) {
+      return {
+        delayMs: 0,
+        trafficClass: selectedCandidate.trafficClass,
+        preparedFrame: selectedCandidate.prepareFrame(),
+      };
     }
-    const delaysMs = [...contenders.map(getWaitMs), ...laterCandidates.map(({delayMs}) => delayMs)];
+    const delaysMs = [
+      ...eligibleCandidates.map(getWaitMs),
+      ...laterCandidates.map(({delayMs}) => delayMs),
+    ];
     return {delayMs: min(delaysMs) ?? Infinity};
   };
 
-  const sendFrame = async (prepared, trafficClass) => {
-    const isAccepted = await radioGate.writeFrame(prepared, trafficClass);
+  const sendFrame = async (preparedFrame, trafficClass) => {
+    const isAccepted = await radioGate.writeFrame(preparedFrame, trafficClass);
     await runTransaction(transaction => {
       if (isAccepted && !trafficClass.isUrgent) {
-        budget.chargeAirtime(transaction, getAirtimeMs(prepared.frame.length));
+        budget.chargeAirtime(transaction, getAirtimeMs(preparedFrame.frame.length));
       }
       if (isAccepted) {
-        prepared.recordSent(transaction);
+        preparedFrame.recordSent(transaction);
       }
       transaction.emit('outboxChanged');
     });
@@ -70,14 +78,14 @@ export const createTransmitter = dependencies => {
     }
     try {
       await radioGate.pollQueueIfDue();
-      const {delayMs, trafficClass, prepared} = await runTransaction(planNextFrame);
-      if (prepared) {
-        await sendFrame(prepared, trafficClass);
+      const {delayMs, trafficClass, preparedFrame} = await runTransaction(planNextFrame);
+      if (preparedFrame) {
+        await sendFrame(preparedFrame, trafficClass);
       }
       return delayMs;
     } catch (error) {
       reportFailure(error);
-      isWakeRequested = false;
+      isStepRequested = false;
       return FAILURE_RETRY_DELAY_MS;
     }
   };
@@ -85,19 +93,19 @@ export const createTransmitter = dependencies => {
   const runLoop = async () => {
     let delayMs;
     do {
-      isWakeRequested = false;
+      isStepRequested = false;
       delayMs = await runStep();
-    } while (isStarted && (delayMs === 0 || isWakeRequested));
+    } while (isStarted && (delayMs === 0 || isStepRequested));
 
     activeLoop = null;
     if (isStarted && delayMs !== Infinity) {
-      cancelTimer = scheduler.scheduleTask(wakeUp, delayMs);
+      cancelTimer = scheduler.scheduleTask(scheduleTransmission, delayMs);
     }
   };
 
   /** Call it whenever a source may have a new or earlier candidate. */
-  const wakeUp = () => {
-    isWakeRequested = true;
+  const scheduleTransmission = () => {
+    isStepRequested = true;
     if (isStarted && !activeLoop) {
       cancelTimer?.();
       activeLoop = runLoop();
@@ -106,7 +114,7 @@ export const createTransmitter = dependencies => {
 
   const start = () => {
     isStarted = true;
-    wakeUp();
+    scheduleTransmission();
   };
 
   const stop = async () => {
@@ -115,5 +123,5 @@ export const createTransmitter = dependencies => {
     await activeLoop;
   };
 
-  return {start, stop, wakeUp};
+  return {start, stop, scheduleTransmission};
 };

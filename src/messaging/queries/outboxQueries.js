@@ -22,14 +22,14 @@ const getRadioProblem = ({radio, radioGate}) => {
 const describeBudget = (budget, now) => {
   const usedMs = budget.getUsedMs();
   const textAirtimeMs = getBodyAirtimeMs(TYPICAL_TEXT_BYTES);
-  const countAffordable = (airtimeMs, {limitMs}) =>
+  const countWithinBudget = (airtimeMs, {limitMs}) =>
     Math.max(0, Math.floor((limitMs - usedMs) / airtimeMs));
   const [oldestTransmission] = budget.listTransmissions();
   return {
     totalMs: BUDGET_MS,
     remainingMs: Math.max(0, BUDGET_MS - usedMs),
-    textCount: countAffordable(textAirtimeMs, TrafficClass.TEXT),
-    photoCount: countAffordable(getBodyAirtimeMs(MAX_MEDIA_BYTES), TrafficClass.PHOTO),
+    textCount: countWithinBudget(textAirtimeMs, TrafficClass.TEXT),
+    photoCount: countWithinBudget(getBodyAirtimeMs(MAX_MEDIA_BYTES), TrafficClass.PHOTO),
     textSendableAt: now + budget.getWaitMs(textAirtimeMs, TrafficClass.TEXT),
     nextReleaseAt: oldestTransmission ? oldestTransmission.sentAt + BUDGET_WINDOW_MS : null,
   };
@@ -37,16 +37,16 @@ const describeBudget = (budget, now) => {
 
 /**
  * Returns the budget and the queued messages in sending order. An entry's `reason` is
- * 'disconnected', 'dutyCycle', 'budget', 'sending' or 'inLine'. For 'dutyCycle' and 'budget',
+ * 'disconnected', 'dutyCycle', 'budget', 'sending' or 'waiting'. For 'dutyCycle' and 'budget',
  * `sendableAt` is the time of the next try.
  */
-export const getOutbox = (transaction, {budget, radio, radioGate}) => {
+export const getOutbox = (transaction, {keyring, budget, radio, radioGate}) => {
   const {now} = transaction;
   const radioProblem = getRadioProblem({radio, radioGate});
   const radioRetryAt = radioProblem === 'dutyCycle' ? radioGate.getRefusal().retryAt : null;
 
   let queuedAirtimeMs = 0;
-  const entries = listOutboxMessages(transaction).map((row, index) => {
+  const entries = listOutboxMessages(transaction, keyring).map((row, index) => {
     queuedAirtimeMs += getUnsentAirtimeMs(row);
     const budgetWaitMs = budget.getWaitMs(queuedAirtimeMs, getMessageClass(row));
     const message = describeMessage(transaction, row);
@@ -56,7 +56,7 @@ export const getOutbox = (transaction, {budget, radio, radioGate}) => {
     if (budgetWaitMs > 0) {
       return {message, reason: 'budget', sendableAt: now + budgetWaitMs};
     }
-    return {message, reason: index === 0 ? 'sending' : 'inLine', sendableAt: null};
+    return {message, reason: index === 0 ? 'sending' : 'waiting', sendableAt: null};
   });
 
   return {entries, radioProblem, radioRetryAt, budget: describeBudget(budget, now)};

@@ -35,7 +35,9 @@ export const createQueries = ({runTransaction, keyring, budget, radio, radioGate
     listDeliveries: createQuery(listDeliveries),
     getDraft: createQuery(getDraft),
     listSosEvents: createQuery(listSosEvents),
-    getOutbox: createQuery(transaction => getOutbox(transaction, {budget, radio, radioGate})),
+    getOutbox: createQuery(transaction =>
+      getOutbox(transaction, {keyring, budget, radio, radioGate}),
+    ),
     estimateCost,
   };
 };

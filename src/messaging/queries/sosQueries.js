@@ -50,6 +50,7 @@ export const describeSos = (transaction, sos) => {
     isOwn: sos.isOwn,
     state: getState(sos, confirmations),
     isAlarming: !sos.isOwn && !sos.isEnded && !sos.isSilenced,
+    isStale: !sos.isOwn && transaction.now - sos.storedAt > REPAIR_WINDOW_MS,
     startedAt: sos.startedAt,
     attemptCount: sos.attemptCount,
     lastAttemptAt: sos.lastAttemptAt,
@@ -61,8 +62,6 @@ export const describeSos = (transaction, sos) => {
   };
 };
 
-/** Returns the SOS events of all packs that have not ended, except old ones that the user has seen. */
+/** Returns the SOS events of all packs that have not ended. */
 export const listSosEvents = transaction =>
-  listOpenSos(transaction)
-    .filter(sos => !sos.isSilenced || transaction.now - sos.lastAttemptAt < REPAIR_WINDOW_MS)
-    .map(sos => describeSos(transaction, sos));
+  listOpenSos(transaction).map(sos => describeSos(transaction, sos));

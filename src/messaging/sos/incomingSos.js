@@ -5,7 +5,7 @@ import {decodeEnvelope} from '../../protocol/envelope';
 import {decodeContent} from '../../protocol/messageContent';
 import {SECOND_MS} from '../../timeUnits';
 import {getMessageLog, requestVector, updateMessage} from '../messageLog';
-import {convertToFix, recordPosition} from '../positions';
+import {convertToFix, recordPosition, replacePosition} from '../positions';
 import {resolveSentAt} from '../timeline';
 import {findConfirmation, markSosEnded, reportSosChange, updateSosEvent} from './sosState';
 
@@ -24,7 +24,7 @@ const findRepliedSos = (transaction, reply) => {
 const isEndOf = (reply, sos) =>
   reply.senderNodeId === sos.senderNodeId && decodeContent(reply).type === 'sosEnd';
 
-const recordAttempt = (transaction, message, {attempt, position}, time) => {
+const recordAttempt = (transaction, message, {attempt, position}, {isRepair, ...time}) => {
   const fix = position && convertToFix(position, {...time, storedAt: transaction.now});
   updateSosEvent(transaction, message, {
     attemptCount: attempt,
@@ -32,16 +32,17 @@ const recordAttempt = (transaction, message, {attempt, position}, time) => {
     fixedAt: fix?.fixedAt ?? null,
   });
   if (fix) {
-    recordPosition(transaction, message, fix);
+    // An attempt that is not a repair has the newest fix, whatever the sender's clock says.
+    const storePosition = isRepair ? recordPosition : replacePosition;
+    storePosition(transaction, message, fix);
   }
 };
 
 // Another attempt means that the confirmation or the ack may have been lost.
 const answerRepeat = (transaction, membership, sos, attempt) => {
   const confirmation = findConfirmation(transaction, sos, membership.nodeId);
-  if (confirmation) {
-    updateMessage(transaction, confirmation, {status: 'queued', sentFragmentCount: 0});
-    transaction.emit('outboxChanged');
+  if (confirmation?.status === 'sent') {
+    transaction.emit('sosAckMissed', confirmation);
   }
   if (isPowerOfTwo(attempt)) {
     saveLog(transaction, {...getMessageLog(transaction, sos), isReported: false});
@@ -54,10 +55,10 @@ export const isOpenSosFrame = frame => {
   return content.type === 'sos' && !content.isEnded;
 };
 
-export const receiveSos = (transaction, message, content) => {
+export const receiveSos = (transaction, message, content, {isRepair}) => {
   const startedAt = Math.min(message.sentAt, transaction.now) - content.elapsedSeconds * SECOND_MS;
   sosEventTable.insertRow(transaction, {localId: message.localId, startedAt});
-  recordAttempt(transaction, message, content, message);
+  recordAttempt(transaction, message, content, {...message, isRepair});
 
   const hasEnd = listReplies(transaction, message).some(reply => isEndOf(reply, message));
   if (content.isEnded || hasEnd) {
@@ -82,8 +83,12 @@ export const receiveSosRepeat = (transaction, membership, message, frame) => {
 
   const {isRepair} = frame;
   const time = resolveSentAt({sentAt: envelope.sentAt, isRepair, now: transaction.now});
-  updateMessage(transaction, sos, {payload: frame.data, body: envelope.body});
-  recordAttempt(transaction, sos, content, time);
+  updateMessage(transaction, sos, {
+    payload: frame.data,
+    body: envelope.body,
+    storedAt: transaction.now,
+  });
+  recordAttempt(transaction, sos, content, {...time, isRepair});
   if (!isRepair) {
     answerRepeat(transaction, membership, sos, content.attempt);
   }

@@ -1,20 +1,14 @@
-import {findSos, listOpenSos, sosEventTable} from '../../database/sosEvents';
+import {findSos, sosEventTable} from '../../database/sosEvents';
 import {PACK_THREAD_ID} from '../../protocol/threads';
-import {MINUTE_MS} from '../../timeUnits';
 import {updateMessage} from '../messageLog';
 import {queueContent} from '../outbox/outboxCommands';
 import {
   findConfirmation,
   findOwnOpenSos,
-  listConfirmations,
   markSosEnded,
   reportSosChange,
   updateSosEvent,
 } from './sosState';
-
-const FRESH_FIX_MAX_AGE_MS = 2 * MINUTE_MS;
-
-export const isFreshFix = (fix, now) => fix !== null && now - fix.fixedAt <= FRESH_FIX_MAX_AGE_MS;
 
 const queueReply = (transaction, membership, sos, type) =>
   queueContent(transaction, membership, {
@@ -60,21 +54,5 @@ export const confirmSos = (transaction, keyring, localId) => {
   silenceSos(transaction, localId);
   if (!sos.isOwn && !findConfirmation(transaction, sos, membership.nodeId)) {
     queueReply(transaction, membership, sos, 'sosAck');
-  }
-};
-
-/** A confirmation stops the repeats, so a first fresh fix after it goes out as a position message. */
-export const sendMissingSosPositions = (transaction, keyring, fix) => {
-  const needsPosition = sos =>
-    sos.isOwn && !sos.isFreshFixSent && listConfirmations(transaction, sos).length > 0;
-  if (!isFreshFix(fix, transaction.now)) {
-    return;
-  }
-  for (const sos of listOpenSos(transaction).filter(needsPosition)) {
-    queueContent(transaction, keyring.getMembership(sos.packId), {
-      threadId: PACK_THREAD_ID,
-      content: {type: 'position', fix},
-    });
-    updateSosEvent(transaction, sos, {isFreshFixSent: true});
   }
 };

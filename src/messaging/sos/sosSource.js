@@ -1,4 +1,4 @@
-import {listOpenSos} from '../../database/sosEvents';
+import {findSos, listOpenSos} from '../../database/sosEvents';
 import {encodeEnvelope} from '../../protocol/envelope';
 import {SOS_REPEAT_INTERVAL_MS} from '../../protocol/limits';
 import {Stream} from '../../protocol/messageId';
@@ -9,8 +9,12 @@ import {getRemainingMs} from '../elapsedTime';
 import {allocateLogMsgId, sealMessageFragment, updateMessage} from '../messageLog';
 import {addRecipients} from '../outbox/messageSealing';
 import {TrafficClass} from '../outbox/trafficClasses';
-import {isFreshFix} from './sosCommands';
 import {listConfirmations, updateSosEvent} from './sosState';
+
+const assignMsgId = (transaction, membership, sos, attemptColumns) => {
+  const msgId = allocateLogMsgId(transaction, membership, Stream.MESSAGE);
+  return updateMessage(transaction, sos, {...attemptColumns, msgId, fragmentCount: 1});
+};
 
 const prepareAttempt = (transaction, {membership, sos, fix}) => {
   const {now} = transaction;
@@ -20,25 +24,24 @@ const prepareAttempt = (transaction, {membership, sos, fix}) => {
     elapsedSeconds: Math.max(0, Math.floor((now - sos.startedAt) / SECOND_MS)),
     position: fix && createPosition(fix, now),
   });
-  const message = updateMessage(transaction, sos, {
-    msgId: sos.msgId ?? allocateLogMsgId(transaction, membership, Stream.MESSAGE),
-    body,
-    payload: encodeEnvelope({sentAt: now, body}),
-    fragmentCount: 1,
-    storedAt: now,
-  });
+  const attemptColumns = {body, payload: encodeEnvelope({sentAt: now, body}), storedAt: now};
+  const message =
+    sos.msgId === null ? assignMsgId(transaction, membership, sos, attemptColumns) : sos;
   addRecipients(transaction, message);
-  updateSosEvent(transaction, sos, {fixedAt: fix?.fixedAt ?? null});
 
+  // The screens show the stored attempt, so it is stored only once the radio has accepted it.
   const recordSent = sentTransaction => {
-    updateMessage(sentTransaction, message, {status: 'sent', sentFragmentCount: 1});
-    updateSosEvent(sentTransaction, sos, {
-      attemptCount: attempt,
-      lastAttemptAt: now,
-      isFreshFixSent: isFreshFix(fix, now),
-    });
+    updateSosEvent(sentTransaction, sos, {attemptCount: attempt, lastAttemptAt: now});
+    if (!findSos(sentTransaction, sos.localId)?.isEnded) {
+      updateMessage(sentTransaction, sos, {
+        ...attemptColumns,
+        status: 'sent',
+        sentFragmentCount: 1,
+      });
+      updateSosEvent(sentTransaction, sos, {fixedAt: fix?.fixedAt ?? null});
+    }
   };
-  return {frame: sealMessageFragment(membership, message, 0), recordSent};
+  return {frame: sealMessageFragment(membership, {...message, ...attemptColumns}, 0), recordSent};
 };
 
 /** The frame source that repeats each own SOS until it is confirmed or ended. */

@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
-import {MAX_FRAME_BYTES} from '../../protocol/limits';
-import {DEFAULT_HOP_LIMIT, MAX_HOP_LIMIT} from '../radioLink';
+import {DEFAULT_HOP_LIMIT, MAX_FRAME_BYTES} from '../../protocol/limits';
+import {MAX_HOP_LIMIT} from '../radioLink';
 import {AdminMessage} from './configMessages';
 import {BROADCAST_ADDRESS, PORT, PRIORITY, Telemetry} from './messages';
 import {encodeMessage} from './protobufCodec';

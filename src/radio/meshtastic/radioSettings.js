@@ -3,7 +3,7 @@ import findKey from 'lodash/findKey';
 import isEqual from 'lodash/isEqual';
 import isMatch from 'lodash/isMatch';
 import AppError from '../../AppError';
-import {DEFAULT_HOP_LIMIT} from '../radioLink';
+import {DEFAULT_HOP_LIMIT} from '../../protocol/limits';
 import {
   CHANNEL_ROLE,
   DEVICE_ROLE,

@@ -20,7 +20,7 @@ const REASON_ICONS = {
   budget: {icon: 'timer-sand', color: palette.warning},
   dutyCycle: {icon: 'pause-circle-outline', color: palette.warning},
   sending: {icon: 'access-point', color: palette.success},
-  inLine: {icon: 'clock-outline', color: palette.textSecondary},
+  waiting: {icon: 'clock-outline', color: palette.textSecondary},
 };
 
 const OutboxEntry = ({entry: {message, reason, sendableAt}, onCancel}) => {

@@ -1,5 +1,8 @@
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 
+import {palette} from '../../assets/palette';
+import AppText from '../../components/AppText';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import {useCommand} from '../../components/useCommand';
 import {deleteAllData} from '../../redux/app';
@@ -7,6 +10,7 @@ import {deleteAllData} from '../../redux/app';
 const DeleteAllDataDialog = ({onClose}) => {
   const {t} = useTranslation();
   const {runCommand, isPending} = useCommand();
+  const hasOwnSos = useSelector(state => state.sos.some(sos => sos.isOwn));
   return (
     <ConfirmDialog
       icon="trash-can-outline"
@@ -16,8 +20,9 @@ const DeleteAllDataDialog = ({onClose}) => {
       isDestructive
       isPending={isPending}
       onConfirm={() => runCommand(deleteAllData())}
-      onCancel={onClose}
-    />
+      onCancel={onClose}>
+      {hasOwnSos && <AppText color={palette.warning}>{t('common.deletingKeepsSos')}</AppText>}
+    </ConfirmDialog>
   );
 };
 

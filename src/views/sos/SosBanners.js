@@ -14,10 +14,10 @@ const MAX_HEIGHT = 144;
 
 const selectPackNamesById = state => mapValues(state.packs, 'name');
 
-/** One banner for each open SOS of any pack: the own ones first, then the newest. */
+/** One banner for each recent open SOS of any pack: the own ones first, then the newest. */
 const SosBanners = () => {
   const navigation = useNavigation();
-  const sosEvents = useSelector(selectSosEvents);
+  const sosEvents = useSelector(selectSosEvents).filter(sos => !sos.isStale);
   const packNamesById = useSelector(selectPackNamesById, shallowEqual);
   if (sosEvents.length === 0) {
     return null;

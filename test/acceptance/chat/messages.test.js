@@ -171,7 +171,7 @@ describe("users' text stays text", () => {
     '{{target}}',
     '$t(tabs.map)',
     '$& $1',
-    '\u202eab\u200f',
+    '\u200fab\u200f',
   ];
 
   test.each([...SPECIAL_TEXTS, 'a\u0000b'])('in the message %j and its quote', async text => {

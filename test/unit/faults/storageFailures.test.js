@@ -1,5 +1,6 @@
 import {MessageKind} from '../../../src/protocol/messageKinds';
 import {deleteAllData, restartApp} from '../../../src/redux/app';
+import {selectAlarmingSos, silenceSos} from '../../../src/redux/sos';
 import {MINUTE_MS} from '../../../src/timeUnits';
 import {APP_PHONE} from '../../support/appPhone';
 import {listSentFrames} from '../../support/testFrames';
@@ -59,6 +60,37 @@ describe('with a full disk', () => {
     expect(ben.services.notifications.listHistory()).toMatchObject([
       {body: expect.stringContaining('storage is full')},
     ]);
+  });
+
+  test('an SOS that cannot be stored is still announced', async () => {
+    const {
+      phones: [ana, ben],
+      advanceTime,
+    } = await createAppPack();
+    ben.services.appState.setForeground(false);
+    fillDisk(ben);
+
+    await ana.startSos();
+    await advanceTime(10_000);
+
+    expect(ben.services.notifications.listShown()).toMatchObject([
+      {channel: 'urgent', title: 'SOS'},
+    ]);
+  });
+
+  test('an alarm can still be silenced', async () => {
+    const {
+      phones: [ana, ben],
+      advanceTime,
+    } = await createAppPack();
+    await ana.startSos();
+    await advanceTime(10_000);
+    const {dispatch, getState} = ben.runtime.store;
+    fillDisk(ben);
+
+    await Promise.allSettled([dispatch(silenceSos(selectAlarmingSos(getState()).localId))]);
+
+    expect(selectAlarmingSos(getState())).toBeNull();
   });
 
   test('the missed text arrives once there is space', async () => {
@@ -121,6 +153,18 @@ describe.each([
     await ana.restart();
 
     expect(getAppState(ana)).toMatchObject({status: 'failed', failureCode});
+  });
+
+  test('raises a notification if the app was started in the background', async () => {
+    const {
+      phones: [ana],
+    } = await createAppPack();
+    ana.services.appState.setForeground(false);
+    breakMethod(ana.services[serviceName], methodName);
+
+    await ana.restart();
+
+    expect(ana.services.notifications.listShown()).toMatchObject([{id: `failure/${failureCode}`}]);
   });
 
   test('loses nothing once it works again', async () => {

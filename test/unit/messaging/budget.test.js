@@ -5,7 +5,7 @@ import {MessageKind} from '../../../src/protocol/messageKinds';
 import {getAirtimeMs} from '../../../src/radio/airtime';
 import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
 import {PHOTO_CONTENT, VOICE_CONTENT} from '../../support/testContents';
-import {listSentFrames} from '../../support/testFrames';
+import {listSentFrames, loseFrames} from '../../support/testFrames';
 import {setUsedBudget} from '../../support/testStorage';
 import {createTestPack} from '../../support/testWorld';
 
@@ -139,4 +139,18 @@ test('a duty-cycle refusal leaves a text queued and gives the time of the next t
   expect((await ana.messaging.getOutbox()).entries).toMatchObject([
     {reason: 'dutyCycle', sendableAt: clock.getTime() + MINUTE_MS},
   ]);
+});
+
+test('a lost own text is repaired from the reserve', async () => {
+  const {
+    phones: [ana, ben],
+    advanceTime,
+  } = await createTestPack({memberCount: 2});
+  await setUsedBudget(ana, {usedMs: 27_000, releaseInMs: HOUR_MS});
+  await loseFrames(ben, frame => frame.kind === MessageKind.TEXT && !frame.isRepair);
+
+  await ana.sendText('Need help');
+  await advanceTime(MINUTE_MS);
+
+  expect(await ben.listTexts()).toEqual(['Need help']);
 });

@@ -150,3 +150,18 @@ test('a text from a member whose admission is still missing is shown, and the ad
 
   expect((await ben.getPack()).memberCount).toBe(3);
 });
+
+test('a joiner gets no earlier history from a commander who joined late', async () => {
+  const {world, ana, joiner: lateCommander} = await createJoiner();
+  await ana.sendText('Before either joined');
+  await world.advanceTime(MINUTE_MS);
+  await world.joinPack(lateCommander, ana);
+  await ana.changeMember('promote', lateCommander);
+  await world.advanceTime(MINUTE_MS);
+
+  const joiner = await world.addPhone();
+  await world.joinPack(joiner, lateCommander);
+  await world.advanceTime(15 * MINUTE_MS);
+
+  expect(await joiner.listTexts()).toEqual([]);
+});

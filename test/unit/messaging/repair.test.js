@@ -222,3 +222,41 @@ test('a pack without messages for 48 hours transmits nothing', async () => {
 
   expect(await listSentFrames(ana)).toHaveLength(frameCount);
 });
+
+test('a text that reached nobody arrives after its gap was abandoned', async () => {
+  const {
+    phones: [ana, ben],
+    advanceTime,
+  } = await createTestPack({memberCount: 2});
+  const stopLosing = await loseFrames(ben, frame => frame.msgId === 1);
+  await ana.sendText('One');
+  await ana.sendText('Two');
+  await advanceTime(MINUTE_MS);
+  ben.radio.setInRange(false);
+  await advanceTime(2 * DAY_MS + HOUR_MS);
+
+  stopLosing();
+  ben.radio.setInRange(true);
+  await advanceTime(30 * MINUTE_MS);
+
+  expect(await ben.listTexts()).toEqual(['One', 'Two']);
+});
+
+test('a holder that hears no repair stops once the requester reports everything', async () => {
+  const {
+    phones: [ana, ben, cleo],
+    advanceTime,
+  } = await createTestPack({memberCount: 3});
+  ben.radio.setPower(false);
+  await ana.sendContent(PHOTO_CONTENT);
+  await advanceTime(2 * MINUTE_MS);
+  await loseFrames(cleo, frame => frame.isRepair);
+  cleo.services.radioLink.refuseWrites('RADIO_QUEUE_FULL');
+  ben.radio.setPower(true);
+  await advanceTime(2 * MINUTE_MS);
+
+  cleo.services.radioLink.refuseWrites(null);
+  await advanceTime(2 * MINUTE_MS);
+
+  expect(await listRepairs([cleo], MessageKind.PHOTO)).toEqual([]);
+});

@@ -236,3 +236,19 @@ test('a queued text goes to the pack that it was written in', async () => {
 
   expect([await ben.listTexts(), await cleo.listTexts()]).toEqual([['For Ridge'], []]);
 });
+
+test('a promotion that reached nobody is sent with the departure of its signer', async () => {
+  const {
+    phones: [ana, ben, cleo],
+    advanceTime,
+  } = await createTestPack({memberCount: 3});
+  ana.radio.setInRange(false);
+  await ana.changeMember('promote', cleo);
+  await advanceTime(MINUTE_MS);
+
+  ana.radio.setInRange(true);
+  await ana.messaging.leavePack({packId: ana.packId});
+  await advanceTime(5 * MINUTE_MS);
+
+  expect((await listRoles(ben)).slice(1)).toEqual(['member', 'commander']);
+});

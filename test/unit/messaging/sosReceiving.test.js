@@ -1,5 +1,5 @@
 import {MessageKind} from '../../../src/protocol/messageKinds';
-import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
+import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
 import {HUT_POSITION, SADDLE_POSITION} from '../../support/testContents';
 import {injectMessage, listSentFrames} from '../../support/testFrames';
 import {createTestPack} from '../../support/testWorld';
@@ -143,4 +143,50 @@ test('another member cannot end it', async () => {
   });
 
   expect(await ben.getSos()).toMatchObject({state: 'confirmed'});
+});
+
+test('stays open after Confirm although its sender’s clock is days slow', async () => {
+  const {
+    phones: [ana, ben],
+    advanceTime,
+  } = await createTestPack({memberCount: 2});
+  ana.services.clock.shiftTime(-3 * DAY_MS);
+  await ana.startSos();
+  await advanceTime(5 * SECOND_MS);
+
+  await ben.confirmSos();
+
+  expect(await ben.getSos()).toMatchObject({state: 'confirmed', isStale: false});
+});
+
+test('shows its own position, not an earlier one with a later timestamp', async () => {
+  const {
+    phones: [ana, ben],
+    advanceTime,
+    clock,
+  } = await createTestPack({memberCount: 2});
+  await ana.sendContent({
+    type: 'position',
+    fix: {...HUT_POSITION, accuracyM: 5, fixedAt: clock.getTime()},
+  });
+  await advanceTime(MINUTE_MS);
+
+  ana.services.clock.shiftTime(-HOUR_MS);
+  await ana.setFix(SADDLE_POSITION);
+  await ana.startSos();
+  await advanceTime(5 * SECOND_MS);
+
+  expect((await ben.getSos()).fix).toMatchObject(SADDLE_POSITION);
+});
+
+test('ends when its sender leaves before the all-clear could be sent', async () => {
+  const {world, ana, ben} = await createConfirmedSos();
+  ana.radio.setPower(false);
+  await ana.endSos();
+  await ana.messaging.leavePack({packId: ana.packId, successorNodeId: ben.nodeId});
+
+  ana.radio.setPower(true);
+  await world.advanceTime(MINUTE_MS);
+
+  expect(await ben.messaging.listSosEvents()).toEqual([]);
 });

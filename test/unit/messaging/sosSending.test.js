@@ -157,7 +157,7 @@ test('a lost confirmation is sent again after the next attempt', async () => {
   await advanceTime(24 * SECOND_MS);
 
   stopLosing();
-  await advanceTime(4 * SECOND_MS);
+  await advanceTime(12 * SECOND_MS);
 
   expect(await ana.getSos()).toMatchObject({state: 'confirmed', attemptCount: 2});
 });
@@ -175,4 +175,19 @@ test('an SOS that is cancelled before any attempt is never transmitted', async (
   await advanceTime(MINUTE_MS);
 
   expect(await listSentFrames(ana, MessageKind.SOS)).toEqual([]);
+});
+
+test('a position that the radio refused is not shown as sent', async () => {
+  const {
+    phones: [ana],
+    advanceTime,
+  } = await createTestPack({memberCount: 2});
+  await ana.startSos();
+  await advanceTime(10 * SECOND_MS);
+
+  ana.services.radioLink.refuseWrites('RADIO_DUTY_CYCLE');
+  await ana.setFix(HUT_POSITION);
+  await advanceTime(MINUTE_MS);
+
+  expect(await ana.getSos()).toMatchObject({attemptCount: 1, fix: null});
 });

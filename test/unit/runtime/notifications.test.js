@@ -107,7 +107,7 @@ test('several attempts of an SOS raise one alarm', async () => {
   expect(notifications.listHistory()).toMatchObject([{channel: 'sos', title: 'SOS from Ben'}]);
 });
 
-test('the SOS alarm stops when its sender ends it', async () => {
+test('an all-clear replaces the SOS alarm when its sender ends it', async () => {
   const {ben, advanceTime, notifications} = await createLockedPhone();
   await ben.startSos();
   await advanceTime(10 * SECOND_MS);
@@ -115,7 +115,7 @@ test('the SOS alarm stops when its sender ends it', async () => {
   await ben.endSos();
   await advanceTime(10 * SECOND_MS);
 
-  expect(notifications.listShown()).toEqual([]);
+  expect(notifications.listShown()).toMatchObject([{channel: 'message', body: 'End of SOS'}]);
 });
 
 test('a radio that stays disconnected is reported until it is back', async () => {
@@ -148,4 +148,25 @@ test('a battery that wavers around its threshold is reported once', async () => 
   }
 
   expect(notifications.listHistory()).toMatchObject([{title: 'Radio battery is low'}]);
+});
+
+test('an SOS that nobody answers alarms again every four minutes', async () => {
+  const {ben, advanceTime, notifications} = await createLockedPhone();
+
+  await ben.startSos();
+  await advanceTime(9 * MINUTE_MS);
+
+  expect(notifications.listHistory()).toHaveLength(3);
+});
+
+test('leaving a pack removes its notifications', async () => {
+  const {ana, ben, advanceTime, notifications} = await createLockedPhone();
+  await ben.sendText('At the hut');
+  await ben.sendText('Just for you', {to: ana});
+  await advanceTime(MINUTE_MS);
+
+  await ana.messaging.leavePack({packId: ana.packId, successorNodeId: ben.nodeId});
+  await advanceTime(0);
+
+  expect(notifications.listShown()).toEqual([]);
 });

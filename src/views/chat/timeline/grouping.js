@@ -1,7 +1,7 @@
 import {isSameDay} from '../../../locales/formatters';
+import {SYSTEM_CONTENT_TYPES} from '../../../protocol/messageContent';
 import {MINUTE_MS} from '../../../timeUnits';
 
-const SYSTEM_CONTENT_TYPES = ['role', 'sosAck', 'sosEnd'];
 const MAX_GROUP_GAP_MS = 5 * MINUTE_MS;
 
 export const isSystemMessage = message => SYSTEM_CONTENT_TYPES.includes(message.content.type);
