@@ -182,6 +182,29 @@ test.describe('stand-ins', () => {
     await expect(phones[0].getByText('2 members')).toBeVisible();
   });
 
+  test('the recorder records the sample clip without a microphone', async ({openPreview}) => {
+    const {page, phones, openThread, advanceTime} = await openPreview({scenario: 'legacy'});
+    await openThread();
+
+    await phones[0].getByRole('button', {name: 'Hold to talk'}).hover();
+    await page.mouse.down();
+    await phones[0].getByText(/^[1-7] s$/).waitFor();
+    await advanceTime(MINUTE_MS);
+
+    await expect(phones[0].getByRole('button', {name: 'Play voice note'})).toBeVisible();
+  });
+
+  test('the gallery offers the sample photo', async ({openPreview}) => {
+    const {phones, openThread, pickPhoto} = await openPreview({scenario: 'legacy'});
+    await openThread();
+    await clickButton(phones[0], 'Attach');
+    await clickButton(phones[0], 'Gallery');
+
+    await pickPhoto();
+
+    await expect(phones[0].getByLabel('Preview of the photo')).toBeVisible();
+  });
+
   test('a notification on the lock screen opens its thread', async ({openPreview}) => {
     const preview = await openPreview({scenario: 'legacy'});
     await preview.setControls({isLocked: true});
