@@ -1,5 +1,5 @@
 import {openMap} from '../support/mapSteps';
-import {SMALL_PHONE, WIDEST_CALLSIGN} from '../support/membership';
+import {SMALL_PHONE, WIDEST_CALLSIGN} from '../support/membershipSteps';
 import {test} from '../support/preview';
 
 test('base map', async ({openPreview}) => {

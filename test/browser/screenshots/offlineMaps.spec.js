@@ -1,5 +1,5 @@
 import {openMap} from '../support/mapSteps';
-import {SMALL_PHONE} from '../support/membership';
+import {SMALL_PHONE} from '../support/membershipSteps';
 import {test} from '../support/preview';
 
 const DOWNLOAD_MS = 10_000;

@@ -1,4 +1,4 @@
-import {pressButtons} from './membership';
+import {pressButtons} from './membershipSteps';
 
 /** Opens the preview on the Map tab, and adds the steps of the map to its controls. */
 export const openMap = async (openPreview, options) => {
