@@ -7,7 +7,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import IconTile from '../../components/IconTile';
 import Screen from '../../components/Screen';
-import StepHeading from '../qr/StepHeading';
+import StepContent from '../qr/StepContent';
 
 const CardReviewStep = ({header, packName, callsign, isPending, onAccept, onReject}) => {
   const {t} = useTranslation();
@@ -24,22 +24,22 @@ const CardReviewStep = ({header, packName, callsign, isPending, onAccept, onReje
   );
   return (
     <Screen header={header} footer={footer}>
-      <StepHeading
+      <StepContent
         stepNumber={1}
         title={t('admission.reviewTitle', {pack: packName})}
-        message={t('admission.reviewMessage')}
-      />
-      <View style={styles.card}>
-        <IconTile icon="account" size={96} />
-        <View style={styles.texts}>
-          <AppText variant="display" isCentered>
-            {callsign}
-          </AppText>
-          <AppText color={palette.textSecondary} isCentered>
-            {t('admission.reviewRole')}
-          </AppText>
+        message={t('admission.reviewMessage')}>
+        <View style={styles.card}>
+          <IconTile icon="account" size={96} />
+          <View style={styles.texts}>
+            <AppText variant="display" isCentered>
+              {callsign}
+            </AppText>
+            <AppText color={palette.textSecondary} isCentered>
+              {t('admission.reviewRole')}
+            </AppText>
+          </View>
         </View>
-      </View>
+      </StepContent>
     </Screen>
   );
 };

@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 
 import {inspectJoinCard} from '../../redux/membership';
 import ScannerStep from '../qr/ScannerStep';
-import StepHeading from '../qr/StepHeading';
 import {useScanCommand} from '../qr/useScanCommand';
 
 /** `onCardScanned` gets {nodeId, callsign, isAdmitted, qrText} of a card that is not refused. */
@@ -15,13 +14,7 @@ const CardScanStep = ({header, packId, onCardScanned}) => {
   return (
     <ScannerStep
       header={header}
-      heading={
-        <StepHeading
-          stepNumber={1}
-          title={t('admission.scanTitle')}
-          message={t('admission.scanMessage')}
-        />
-      }
+      step={{stepNumber: 1, title: t('admission.scanTitle'), message: t('admission.scanMessage')}}
       scanError={scanError}
       onCodeScanned={scanCode}
     />

@@ -11,7 +11,7 @@ import {getLeaveStatus} from '../../redux/membership';
 import {selectSosEvents} from '../../redux/sos';
 import LeavePackDialog from './LeavePackDialog';
 
-const LeavePackButton = ({pack}) => {
+const LeavePackButton = ({pack, variant}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {runCommand} = useCommand();
@@ -44,7 +44,7 @@ const LeavePackButton = ({pack}) => {
 
   return (
     <>
-      <Button label={t('leaving.leave')} variant="text" onPress={openDialog} />
+      <Button label={t('leaving.leave')} variant={variant} onPress={openDialog} />
       {leaveStatus && renderDialog()}
     </>
   );

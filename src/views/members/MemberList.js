@@ -2,10 +2,9 @@ import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../assets/palette';
-import AppText from '../../components/AppText';
+import Section from '../../components/Section';
 import {useTrackedFix} from '../../components/useOwnFix';
 import {Route} from '../../navigation/routes';
 import {MAX_MEMBER_COUNT} from '../../protocol/limits';
@@ -44,13 +43,9 @@ const MemberList = ({pack, header, footer, onManage}) => {
   const renderItem = ({item: {type, title, member, isFirst, isLast}}) => {
     if (type === 'title') {
       return (
-        <AppText
-          role="heading"
-          variant="captionBold"
-          color={palette.textSecondary}
-          style={styles.title}>
-          {title}
-        </AppText>
+        <View style={styles.title}>
+          <Section title={title} />
+        </View>
       );
     }
     const unreadCount = getThreadUnreadCount(pack, member.nodeId);
@@ -90,7 +85,7 @@ const MemberList = ({pack, header, footer, onManage}) => {
 
 const styles = StyleSheet.create({
   content: {paddingHorizontal: 16},
-  title: {paddingHorizontal: 4, paddingTop: 16, paddingBottom: 8},
+  title: {paddingTop: 16},
 });
 
 export default MemberList;

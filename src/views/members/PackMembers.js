@@ -7,7 +7,7 @@ import Button from '../../components/Button';
 import StatusMessage from '../../components/StatusMessage';
 import {Route} from '../../navigation/routes';
 import {isActive} from '../../protocol/roster';
-import {canManageMembers} from '../../redux/membership';
+import {canManageMembers, getMembershipProblem} from '../../redux/membership';
 import LeavePackButton from './LeavePackButton';
 import MemberActions from './MemberActions';
 import MemberList from './MemberList';
@@ -52,7 +52,7 @@ const PackMembers = ({pack}) => {
           onPress={() => navigation.navigate(Route.CREATE_PACK)}
         />
       )}
-      <LeavePackButton pack={pack} />
+      {!getMembershipProblem(pack) && <LeavePackButton pack={pack} variant="text" />}
     </View>
   );
 

@@ -7,6 +7,7 @@ import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import {getMembershipProblem} from '../../redux/membership';
 import LegacyBadge from '../packs/LegacyBadge';
+import LeavePackButton from './LeavePackButton';
 
 /** Explains a problem with this phone's membership, or else the limits of a legacy pack. */
 const PackNotice = ({pack}) => {
@@ -38,12 +39,13 @@ const PackNotice = ({pack}) => {
         </AppText>
       </View>
       <AppText color={palette.textSecondary}>{message}</AppText>
+      {problem && <LeavePackButton pack={pack} variant="translucent" />}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  card: {marginTop: 16, padding: 16, gap: 8, borderRadius: radius.card},
+  card: {marginTop: 16, padding: 16, gap: 12, borderRadius: radius.card},
   titleLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8},
   title: {flexShrink: 1},
 });

@@ -12,7 +12,7 @@ import {useMemberLabel} from '../../components/useMemberLabel';
 import {Route} from '../../navigation/routes';
 import {getWelcomeQrTexts} from '../../redux/membership';
 import {selectActivePack, selectActivePackId, selectMember} from '../../redux/packs';
-import StepHeading from '../qr/StepHeading';
+import StepContent from '../qr/StepContent';
 import WelcomeCard from './WelcomeCard';
 
 /** The stored welcome of a member whom this phone has admitted. */
@@ -34,29 +34,25 @@ const WelcomeScreen = ({navigation, route}) => {
     <Screen
       header={<Header title={t('admission.welcomeHeader')} />}
       footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}>
-      <StepHeading
+      <StepContent
         stepNumber={2}
         title={t('admission.welcomeTitle', {callsign})}
-        message={t('admission.welcomeMessage')}
-      />
-      {qrTexts && (
-        <>
-          <WelcomeCard qrTexts={qrTexts} packName={packName} />
-          <View style={styles.status}>
-            <StatusLine
-              aria-live="polite"
-              isOk={isHeard}
-              text={t(isHeard ? 'admission.joinerHeard' : 'admission.joinerNotHeard', {callsign})}
-            />
-            <Button
-              icon="account-plus"
-              label={t('admission.addAnother')}
-              variant="text"
-              onPress={() => navigation.replace(Route.ADD_MEMBER)}
-            />
-          </View>
-        </>
-      )}
+        message={t('admission.welcomeMessage')}>
+        {qrTexts && <WelcomeCard qrTexts={qrTexts} packName={packName} />}
+      </StepContent>
+      <View style={styles.status}>
+        <StatusLine
+          aria-live="polite"
+          isOk={isHeard}
+          text={t(isHeard ? 'admission.joinerHeard' : 'admission.joinerNotHeard', {callsign})}
+        />
+        <Button
+          icon="account-plus"
+          label={t('admission.addAnother')}
+          variant="text"
+          onPress={() => navigation.replace(Route.ADD_MEMBER)}
+        />
+      </View>
     </Screen>
   );
 };

@@ -5,7 +5,7 @@ import Button from '../../components/Button';
 import Screen from '../../components/Screen';
 import {MAX_CALLSIGN_LENGTH} from '../../protocol/limits';
 import {findNameError} from '../../protocol/userText';
-import StepHeading from '../qr/StepHeading';
+import StepContent from '../qr/StepContent';
 import CallsignField from './CallsignField';
 
 const CallsignStep = ({header, initialCallsign, isPending, onSubmit}) => {
@@ -30,18 +30,18 @@ const CallsignStep = ({header, initialCallsign, isPending, onSubmit}) => {
   );
   return (
     <Screen header={header} footer={footer}>
-      <StepHeading
+      <StepContent
         stepNumber={1}
         title={t('joining.callsignTitle')}
-        message={t('joining.callsignMessage')}
-      />
-      <CallsignField
-        autoFocus
-        value={callsign}
-        isSubmitted={isSubmitted}
-        onChangeText={setCallsign}
-        onSubmitEditing={submitCallsign}
-      />
+        message={t('joining.callsignMessage')}>
+        <CallsignField
+          autoFocus
+          value={callsign}
+          isSubmitted={isSubmitted}
+          onChangeText={setCallsign}
+          onSubmitEditing={submitCallsign}
+        />
+      </StepContent>
     </Screen>
   );
 };

@@ -1,5 +1,6 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {palette} from '../../assets/palette';
@@ -37,28 +38,36 @@ const CreatePackScreen = ({navigation}) => {
     <Screen
       header={<Header title={t('packs.create')} />}
       footer={<Button label={t('packs.create')} isLoading={isPending} onPress={submitForm} />}>
-      <AppText color={palette.textSecondary}>{t('packs.createIntro')}</AppText>
-      <NameField
-        autoFocus
-        label={t('packs.name')}
-        hint={t('packs.nameHint')}
-        value={name}
-        maxNameLength={MAX_PACK_NAME_LENGTH}
-        isSubmitted={isSubmitted}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onChangeText={setName}
-        onSubmitEditing={() => callsignInput.current.focus()}
-      />
-      <CallsignField
-        ref={callsignInput}
-        value={callsign}
-        isSubmitted={isSubmitted}
-        onChangeText={setCallsign}
-        onSubmitEditing={submitForm}
-      />
+      <View style={styles.form}>
+        <AppText color={palette.textSecondary} maxFontSizeMultiplier={1.4}>
+          {t('packs.createIntro')}
+        </AppText>
+        <NameField
+          autoFocus
+          label={t('packs.name')}
+          hint={t('packs.nameHint')}
+          value={name}
+          maxNameLength={MAX_PACK_NAME_LENGTH}
+          isSubmitted={isSubmitted}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onChangeText={setName}
+          onSubmitEditing={() => callsignInput.current.focus()}
+        />
+        <CallsignField
+          ref={callsignInput}
+          value={callsign}
+          isSubmitted={isSubmitted}
+          onChangeText={setCallsign}
+          onSubmitEditing={submitForm}
+        />
+      </View>
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  form: {gap: 24},
+});
 
 export default CreatePackScreen;

@@ -8,11 +8,11 @@ import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import Screen from '../../components/Screen';
 import StatusMessage from '../../components/StatusMessage';
-import {useNow} from '../../components/useNow';
 import {useFormatters} from '../../components/useFormatters';
+import {useNow} from '../../components/useNow';
 import {SECOND_MS} from '../../timeUnits';
 import QrCard from '../qr/QrCard';
-import StepHeading from '../qr/StepHeading';
+import StepContent from '../qr/StepContent';
 
 const JoinCardStep = ({header, card, isPending, onCreateCard, onChangeCallsign, onScanWelcome}) => {
   const {t} = useTranslation();
@@ -41,24 +41,18 @@ const JoinCardStep = ({header, card, isPending, onCreateCard, onChangeCallsign, 
   );
 
   const renderExpiredCard = () => (
-    <>
-      <StepHeading stepNumber={1} />
+    <StepContent stepNumber={1}>
       <StatusMessage
         icon="timer-off-outline"
         color={palette.warning}
         title={t('joining.expiredTitle')}
         message={t('joining.expiredMessage')}
       />
-    </>
+    </StepContent>
   );
 
   const renderValidCard = () => (
-    <>
-      <StepHeading
-        stepNumber={1}
-        title={t('joining.cardTitle')}
-        message={t('joining.cardMessage')}
-      />
+    <StepContent stepNumber={1} title={t('joining.cardTitle')} message={t('joining.cardMessage')}>
       <QrCard qrTexts={[qrText]} label={t('joining.cardLabel')} caption={callsign} />
       <View style={styles.countdown}>
         <Icon name="timer-outline" size={16} color={palette.textSecondary} />
@@ -66,7 +60,7 @@ const JoinCardStep = ({header, card, isPending, onCreateCard, onChangeCallsign, 
           {t('joining.expiresIn', {countdown: formatCountdown(remainingMs)})}
         </AppText>
       </View>
-    </>
+    </StepContent>
   );
 
   return (

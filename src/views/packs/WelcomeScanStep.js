@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 
 import {scanWelcome} from '../../redux/membership';
 import ScannerStep from '../qr/ScannerStep';
-import StepHeading from '../qr/StepHeading';
 import {useScanCommand} from '../qr/useScanCommand';
 import WelcomeProgress from './WelcomeProgress';
 
@@ -33,13 +32,7 @@ const WelcomeScanStep = ({header, onJoined}) => {
   return (
     <ScannerStep
       header={header}
-      heading={
-        <StepHeading
-          stepNumber={2}
-          title={t('joining.scanWelcome')}
-          message={t('joining.scanMessage')}
-        />
-      }
+      step={{stepNumber: 2, title: t('joining.scanWelcome'), message: t('joining.scanMessage')}}
       scanError={scanError}
       progress={progress && <WelcomeProgress {...progress} />}
       onCodeScanned={scanNewPart}

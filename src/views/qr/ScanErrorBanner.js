@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 
+import {palette} from '../../assets/palette';
 import {radius} from '../../assets/theme';
 import Banner from '../../components/Banner';
 import {useErrorText} from '../../components/useErrorText';
@@ -41,7 +42,12 @@ const ScanErrorBanner = ({error}) => {
 };
 
 const styles = StyleSheet.create({
-  container: {borderRadius: radius.button, overflow: 'hidden'},
+  container: {
+    paddingVertical: 4,
+    borderRadius: radius.button,
+    overflow: 'hidden',
+    backgroundColor: palette.warningContainer,
+  },
 });
 
 export default ScanErrorBanner;

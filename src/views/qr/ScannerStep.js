@@ -14,10 +14,14 @@ import {useCommand} from '../../components/useCommand';
 import {openAppSettings} from '../../redux/permissions';
 import CornerMarkers from './CornerMarkers';
 import ScanErrorBanner from './ScanErrorBanner';
+import StepContent from './StepContent';
 import {useCamera} from './useCamera';
 
-/** A screen that scans QR codes. It shows `scanError` and `progress` below the running camera. */
-const ScannerStep = ({header, heading, scanError, progress, onCodeScanned}) => {
+/**
+ * A screen that scans QR codes, and shows `scanError` or `progress` below the running camera.
+ * `step` is {stepNumber, title, message}.
+ */
+const ScannerStep = ({header, step, scanError, progress, onCodeScanned}) => {
   const {t} = useTranslation();
   const {QrScannerView} = useServices().nativeViews;
   const {runCommand} = useCommand();
@@ -67,18 +71,21 @@ const ScannerStep = ({header, heading, scanError, progress, onCodeScanned}) => {
   );
   return (
     <Screen header={header} footer={footer}>
-      {heading}
-      <View style={styles.viewfinder}>
-        {status === 'ready' && (
-          <QrScannerView
-            style={StyleSheet.absoluteFill}
-            isActive={isFocused && isForeground}
-            onCodeScanned={onCodeScanned}
-            onError={reportFailure}
-          />
-        )}
-        <CornerMarkers />
-      </View>
+      <StepContent {...step}>
+        <View style={styles.viewfinder}>
+          {status === 'ready' && (
+            <QrScannerView
+              style={StyleSheet.absoluteFill}
+              isActive={isFocused && isForeground}
+              onCodeScanned={onCodeScanned}
+              onError={reportFailure}
+            />
+          )}
+          <View style={styles.topSpace} />
+          <CornerMarkers />
+          <View style={styles.bottomSpace} />
+        </View>
+      </StepContent>
     </Screen>
   );
 };
@@ -86,16 +93,15 @@ const ScannerStep = ({header, heading, scanError, progress, onCodeScanned}) => {
 const styles = StyleSheet.create({
   viewfinder: {
     flexGrow: 1,
-    paddingTop: 24,
-    // Free for any controls of the scanner view.
-    paddingBottom: 120,
     alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radius.card,
     overflow: 'hidden',
     backgroundColor: palette.black,
   },
-  feedback: {minHeight: 56, justifyContent: 'center'},
+  topSpace: {flex: 1, minHeight: 24},
+  // Free for any controls of the scanner view.
+  bottomSpace: {flex: 1, minHeight: 120},
+  feedback: {minHeight: 64, justifyContent: 'center'},
 });
 
 export default ScannerStep;

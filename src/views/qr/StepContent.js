@@ -1,0 +1,50 @@
+import range from 'lodash/range';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import {palette} from '../../assets/palette';
+import AppText from '../../components/AppText';
+import SegmentBar from './SegmentBar';
+
+const STEP_COUNT = 2;
+// In a shorter window, or with larger text, instructions above a code would push it off the screen.
+const MIN_TALL_LAYOUT_HEIGHT = 620;
+
+/** `children` with the progress and instructions of a step: 1 is the card and 2 the welcome. */
+const StepContent = ({stepNumber, title, message, children}) => {
+  const {t} = useTranslation();
+  const {height, fontScale} = useWindowDimensions();
+  const isTall = height / fontScale >= MIN_TALL_LAYOUT_HEIGHT;
+
+  const instructions = title && (
+    <View style={styles.instructions}>
+      <AppText role="heading" variant="title">
+        {title}
+      </AppText>
+      <AppText color={palette.textSecondary} maxFontSizeMultiplier={1.6}>
+        {message}
+      </AppText>
+    </View>
+  );
+  return (
+    <>
+      <View style={styles.progress}>
+        <SegmentBar
+          segmentCount={STEP_COUNT}
+          filledIndices={range(stepNumber)}
+          label={t('joining.step', {number: stepNumber, total: STEP_COUNT})}
+        />
+      </View>
+      {isTall && instructions}
+      {children}
+      {!isTall && instructions}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  progress: {marginTop: -12},
+  instructions: {gap: 4, paddingBottom: 4},
+});
+
+export default StepContent;
