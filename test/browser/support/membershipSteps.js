@@ -1,0 +1,39 @@
+// Each `phone` is one of `preview.phones`. The `open` functions begin on the Start screen.
+
+export const WIDEST_CALLSIGN = 'WWWWWWWWWWWW';
+export const SMALL_PHONE = {width: 320, height: 568};
+
+/** A dialog's button comes after the screen's button of the same name. */
+export const getButton = (phone, name) => phone.getByRole('button', {name, exact: true}).last();
+
+export const pressButtons = async (phone, ...names) => {
+  for (const name of names) {
+    await getButton(phone, name).click();
+  }
+};
+
+export const openPackTab = async phone => {
+  await pressButtons(phone, 'Continue');
+  await phone.getByRole('tab', {name: 'Pack'}).click();
+};
+
+export const openJoinCard = async (phone, callsign) => {
+  await pressButtons(phone, 'Create or join a pack', 'Join pack');
+  await phone.getByLabel('Your callsign').fill(callsign);
+  await pressButtons(phone, 'Show my card');
+};
+
+/** Scans a card that belongs to no phone. A negative `lifetimeMs` makes an expired one. */
+export const scanCard = async (preview, callsign, lifetimeMs) => {
+  const createText = (host, card) => host.createCardText(card.callsign, card.lifetimeMs);
+  await preview.scanText(await preview.runInHost(createText, {callsign, lifetimeMs}));
+};
+
+/** The first phone admits members who have no phones. */
+export const admitMembers = (preview, callsigns) =>
+  preview.runInHost(async ({phones: [phone], createCardText}, names) => {
+    for (const name of names) {
+      const scan = {packId: phone.getPack().id, qrText: createCardText(name)};
+      await phone.runtime.core.messaging.admitMember(scan);
+    }
+  }, callsigns);
