@@ -67,7 +67,7 @@ export const SCENARIOS = {
   },
   trip: {
     title: 'Mountain trip',
-    description: 'Seven people and a morning’s conversation',
+    description: 'Seven people and a morning’s chat',
     icon: 'image-filter-hdr',
     hints: [
       'Press Continue, play Mara’s voice note and open the map.',

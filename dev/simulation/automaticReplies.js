@@ -87,7 +87,7 @@ export const createAutomaticReplies = ({clock, random, isPhoneSender}) => {
   const addMember = member => {
     member.messaging.on('messageReceived', async localId => {
       const [message] = await member.messaging.getMessages([localId]);
-      if (message && isPhoneSender(message)) {
+      if (message && !message.isLate && isPhoneSender(message)) {
         recordReception(member, message);
       }
     });
