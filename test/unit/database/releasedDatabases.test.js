@@ -1,0 +1,107 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import {hexToBytes} from '@noble/hashes/utils.js';
+import {base64} from '@scure/base';
+
+import {decodePhoto} from '../../../src/codecs/photo';
+import {decodeVoice} from '../../../src/codecs/voice';
+import {MessageKind} from '../../../src/protocol/messageKinds';
+import {MINUTE_MS} from '../../../src/timeUnits';
+import {createSqlJsDatabase} from '../../fakes/sqlJsDatabase';
+import {APP_PHONE} from '../../support/appPhone';
+import {HUT_POSITION} from '../../support/testContents';
+import {listSentFrames} from '../../support/testFrames';
+import {createTestWorld} from '../../support/testWorld';
+
+const readFixture = name => fs.readFileSync(path.join(__dirname, '../../../dev/fixtures', name));
+
+describe.each(['schema-2'])('the database %s', fixtureName => {
+  const restoreStorage = async services => {
+    services.database = createSqlJsDatabase(Uint8Array.from(readFixture(`${fixtureName}.sqlite`)));
+    const secrets = JSON.parse(readFixture(`${fixtureName}.keychain.json`));
+    for (const [name, hex] of Object.entries(secrets)) {
+      await services.secureStorage.setSecret(name, hexToBytes(hex));
+    }
+  };
+
+  const openFixture = async () => {
+    const world = createTestWorld();
+    const phone = await world.addPhone({type: APP_PHONE, prepareServices: restoreStorage});
+    const [pack] = await phone.messaging.listPacks();
+    await world.selectPack(phone, pack.id);
+    return {world, phone, pack};
+  };
+
+  test('has its pack, roles, position and rally point', async () => {
+    const {pack} = await openFixture();
+
+    expect(pack).toMatchObject({
+      name: 'Ridge',
+      isLegacy: false,
+      members: [
+        {callsign: 'Ana', role: 'commander'},
+        {callsign: 'Ben', role: 'commander', fix: HUT_POSITION},
+        {callsign: 'Cleo', role: 'member'},
+      ],
+      rallyPoints: [{name: 'Hut'}],
+    });
+  });
+
+  test('has every kind of message', async () => {
+    const {phone} = await openFixture();
+
+    expect(await phone.listMessages()).toMatchObject([
+      {content: {text: 'Grüezi, 山 ⛰️'}, meter: {ackCount: 2, recipientCount: 2}},
+      {content: {text: 'Hello'}, quote: {content: {text: 'Grüezi, 山 ⛰️'}}},
+      {content: {type: 'voice'}},
+      {content: {type: 'photo'}},
+      {content: {sticker: 'wait', argument: 15}},
+      {content: {code: '--- -.-'}},
+      {content: {fix: HUT_POSITION}},
+      {content: {type: 'rallyPoint'}},
+      {content: {sos: {state: 'cancelled', confirmerNodeIds: [phone.nodeId]}}},
+      {content: {type: 'sosAck'}},
+      {content: {type: 'sosEnd'}},
+      {content: {type: 'photo'}, status: 'pending'},
+      {content: {text: 'Still queued'}},
+    ]);
+  });
+
+  test('has a voice note and a photo that decode', async () => {
+    const {phone} = await openFixture();
+
+    const [, , voice, photo] = await phone.listMessages();
+
+    expect((await decodeVoice(base64.decode(voice.content.data))).length).toBeGreaterThan(32_000);
+    expect((await decodePhoto(base64.decode(photo.content.data))).width).toBe(256);
+  });
+
+  test('has its direct thread', async () => {
+    const {phone, pack} = await openFixture();
+
+    expect(await phone.listTexts(pack.members[1])).toEqual(['Just for you']);
+  });
+
+  test('has its draft', async () => {
+    const {phone} = await openFixture();
+
+    expect(await phone.messaging.getDraft(phone.getThread())).toBe('Half written');
+  });
+
+  test('has its offline map', async () => {
+    const {phone} = await openFixture();
+
+    expect(phone.runtime.store.getState().maps.regions).toMatchObject([
+      {countryCode: 'SI', state: 'ready'},
+    ]);
+  });
+
+  test('sends its queued text with the stored key and the next msgId', async () => {
+    const {world, phone} = await openFixture();
+
+    await world.advanceTime(MINUTE_MS);
+
+    expect((await listSentFrames(phone, MessageKind.TEXT))[0]).toMatchObject({msgId: 3});
+  });
+});
