@@ -42,6 +42,16 @@ describe('the Start screen', () => {
     expect(view.getByRole('button', {name: 'Create pack'})).toBeOnTheScreen();
   });
 
+  test('leads through Packs to Settings without tabs when there is no pack', async () => {
+    const view = await renderPhoneWithoutPack({isPaired: true});
+
+    await view.pressButton('Create or join a pack');
+    await view.pressButton('Settings');
+
+    expect(view.getByRole('button', {name: 'Delete all data'})).toBeOnTheScreen();
+    expect(view.queryByRole('tab')).toBeNull();
+  });
+
   test('is preceded by a loading indicator while the database opens', async () => {
     const {phone, view} = await renderPhoneWithPack();
     phone.services.database.open = () => new Promise(() => {});

@@ -42,7 +42,7 @@ const BatteryLevel = ({batteryPct, isCharging}) => {
       />
       <AppText
         variant="bodyBold"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.2}
         color={isLow ? palette.warning : palette.text}>
         {t('units.percent', {value: batteryPct})}
       </AppText>

@@ -5,7 +5,7 @@ import IconTile from '../../components/IconTile';
 import Touchable from '../../components/Touchable';
 
 // Radio names differ only in their last characters, which must stay visible on a small phone.
-const MAX_NAME_FONT_SCALE = 1.3;
+const MAX_NAME_FONT_SCALE = 1.2;
 
 /** A radio's `name` above `children`. `detail` stands beside them, or below if it does not fit. */
 const RadioRow = ({name, iconColor, children, detail, trailing, onPress}) => {
