@@ -11,7 +11,7 @@ import SosAlarmOverlay from '../views/sos/SosAlarmOverlay';
 import RootNavigator from './RootNavigator';
 
 /** The screens, and above them and their dialogs an incoming SOS and the notice bar. */
-const AppShell = ({initialRouteName}) => {
+const AppShell = ({initialRouteName, children}) => {
   const alarmingSos = useSelector(selectAlarmingSos);
   const isAlarming = alarmingSos !== null;
 
@@ -27,6 +27,7 @@ const AppShell = ({initialRouteName}) => {
         <View style={styles.fill} aria-hidden={isAlarming}>
           <PaperProvider theme={paperTheme}>
             <RootNavigator initialRouteName={initialRouteName} />
+            {children}
           </PaperProvider>
         </View>
         {isAlarming && <SosAlarmOverlay key={alarmingSos.localId} sos={alarmingSos} />}

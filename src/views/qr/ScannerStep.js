@@ -98,9 +98,9 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: palette.black,
   },
-  topSpace: {flex: 1, minHeight: 24},
+  topSpace: {flex: 1, minHeight: 24, pointerEvents: 'none'},
   // Free for any controls of the scanner view.
-  bottomSpace: {flex: 1, minHeight: 120},
+  bottomSpace: {flex: 1, minHeight: 120, pointerEvents: 'none'},
   feedback: {minHeight: 64, justifyContent: 'center'},
 });
 
