@@ -1,16 +1,21 @@
+import {Platform} from 'react-native';
 import BackgroundActions from 'react-native-background-actions';
 import notifee, {AndroidForegroundServiceType} from 'react-native-notify-kit';
 
+import {SECOND_MS} from '../timeUnits';
 import {
   ANDROID_ICON_COLOR,
   ANDROID_ICON_NAME,
   buildAndroidNotification,
   buildChannel,
 } from './notificationContent';
+import {waitWithTimeout} from './waitWithTimeout';
 
 // From Android 14, starting a foreground service without the runtime permission of its type
 // throws a SecurityException that neither library catches, so both services check it first.
+const ANDROID_14_API_LEVEL = 34;
 
+const TASK_START_TIMEOUT_MS = 10 * SECOND_MS;
 const CHANNEL_ID = 'service';
 const RADIO_SERVICE_OPTIONS = {
   asForegroundService: true,
@@ -24,13 +29,16 @@ const runUntilStopped = () => new Promise(() => {});
 const isGranted = async (permissions, name) =>
   (await permissions.checkPermission(name)) === 'granted';
 
+const canUseConnectedDeviceType = async permissions =>
+  Platform.Version < ANDROID_14_API_LEVEL || isGranted(permissions, 'bluetooth');
+
 /** Keeps the process and its timers running, without a wake lock. */
 export const createRadioService = ({appState, permissions}) => {
   let isRunning = false;
   notifee.registerForegroundService(runUntilStopped);
 
   const start = async ({title, body}) => {
-    if (!(await isGranted(permissions, 'bluetooth'))) {
+    if (!(await canUseConnectedDeviceType(permissions))) {
       return;
     }
     // Android terminates a process whose service notification has no channel.
@@ -60,6 +68,23 @@ export const createRadioService = ({appState, permissions}) => {
   return {start, stop};
 };
 
+/**
+ * Resolves with true once the service runs, or with false if the system has refused it. The library
+ * resolves earlier, and Android terminates a process that stops a service during its start.
+ */
+const startBackgroundTask = async options => {
+  let resolveTaskStart;
+  const taskStart = new Promise(resolve => {
+    resolveTaskStart = resolve;
+  });
+  const runTask = () => {
+    resolveTaskStart();
+    return runUntilStopped();
+  };
+  await BackgroundActions.start(runTask, options);
+  return waitWithTimeout(taskStart, TASK_START_TIMEOUT_MS);
+};
+
 /** Holds a wake lock and, with the type 'location', keeps location access in the background. */
 export const createTrackingService = ({appState, permissions}) => {
   let runningType = null;
@@ -68,7 +93,7 @@ export const createTrackingService = ({appState, permissions}) => {
     if (hasLocationPermission && (await isGranted(permissions, 'location'))) {
       return 'location';
     }
-    return (await isGranted(permissions, 'bluetooth')) ? 'connectedDevice' : null;
+    return (await canUseConnectedDeviceType(permissions)) ? 'connectedDevice' : null;
   };
 
   const stop = async () => {
@@ -82,7 +107,7 @@ export const createTrackingService = ({appState, permissions}) => {
     const needsStart = type !== null && type !== runningType && appState.isForeground();
     if (needsStart) {
       await stop();
-      await BackgroundActions.start(runUntilStopped, {
+      const hasStarted = await startBackgroundTask({
         taskName: 'tracking',
         taskTitle: title,
         taskDesc: body,
@@ -90,7 +115,7 @@ export const createTrackingService = ({appState, permissions}) => {
         color: ANDROID_ICON_COLOR,
         foregroundServiceType: [type],
       });
-      runningType = type;
+      runningType = hasStarted ? type : null;
     } else if (runningType) {
       await BackgroundActions.updateNotification({taskTitle: title, taskDesc: body});
     }

@@ -13,7 +13,7 @@ const IOS_SERVICE = {start: noop, stop: noop};
 
 /**
  * Returns a setter whose latest value is applied at once and on each return to the foreground,
- * because Android refuses some changes in the background. Applications do not overlap.
+ * because Android refuses some changes in the background. Calls of `applyValue` do not overlap.
  */
 const createReappliedSetter = (appState, applyValue) => {
   const mutex = new Mutex();
@@ -22,7 +22,8 @@ const createReappliedSetter = (appState, applyValue) => {
 
   appState.onForegroundChange(isForeground => {
     if (isForeground) {
-      applyLatestValue();
+      // No caller awaits this. After a failure, the next return to the foreground tries again.
+      applyLatestValue().catch(noop);
     }
   });
 

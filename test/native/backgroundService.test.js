@@ -37,6 +37,15 @@ describe('the radio service', () => {
     expect(device.services.radio).toBeNull();
   });
 
+  test('starts on Android 11 without the location permission, which only a scan needs', async () => {
+    device.apiLevel = 30;
+    setPermissionStatus(device, 'location', 'denied');
+
+    await service.startRadioService(RADIO_CONTENT);
+
+    expect(device.services.radio).toMatchObject(RADIO_CONTENT);
+  });
+
   test('starts in the foreground after a refusal in the background', async () => {
     setAppState('background');
     await service.startRadioService(RADIO_CONTENT);
@@ -50,6 +59,19 @@ describe('the radio service', () => {
     device.failures.displayNotification = new Error('Invalid notification');
 
     await expect(service.startRadioService(RADIO_CONTENT)).rejects.toThrow('Invalid notification');
+  });
+
+  test('starts after a failure on an earlier return to the foreground', async () => {
+    setAppState('background');
+    await service.startRadioService(RADIO_CONTENT);
+    device.failures.displayNotification = new Error('Service unavailable');
+    await returnToForeground();
+    delete device.failures.displayNotification;
+    setAppState('background');
+
+    await returnToForeground();
+
+    expect(device.services.radio).toMatchObject(RADIO_CONTENT);
   });
 
   test('stays stopped when the app returns to the foreground', async () => {
@@ -112,6 +134,14 @@ describe('the tracking service', () => {
     await returnToForeground();
 
     expect(device.services.trackingStartCount).toBe(1);
+  });
+
+  test('does not crash the process when it is stopped directly after its start', async () => {
+    await service.startTrackingService(TRACKING_OPTIONS);
+
+    await service.stopTrackingService();
+
+    expect(device.crashes).toEqual([]);
   });
 
   test('stops in the background', async () => {

@@ -53,7 +53,7 @@ const createInitialState = (os, apiLevel) => ({
     isSoundEnabled: true,
     isBatteryOptimized: false,
   },
-  services: {radio: null, tracking: null, trackingStartCount: 0},
+  services: {radio: null, tracking: null, trackingStartCount: 0, isTrackingStarting: false},
 });
 
 /** The state of the simulated phone, which all library mocks read and write. */

@@ -1,13 +1,17 @@
+import {setImmediate} from 'node:timers';
+
 import {hasPermission} from './systemPermissions';
 
+const ANDROID_14_API_LEVEL = 34;
 const PERMISSION_BY_SERVICE_TYPE = {connectedDevice: 'bluetooth', location: 'location'};
 
-/** Applies the restrictions of Android 14 on starting a foreground service. */
+/** Applies Android's restrictions on starting a foreground service. */
 export const startForegroundService = (device, type) => {
   if (device.appState !== 'active') {
     throw new Error('startForegroundService() not allowed due to mAllowStartForeground false');
   }
-  if (!hasPermission(device, PERMISSION_BY_SERVICE_TYPE[type])) {
+  const needsPermission = device.apiLevel >= ANDROID_14_API_LEVEL;
+  if (needsPermission && !hasPermission(device, PERMISSION_BY_SERVICE_TYPE[type])) {
     device.crashes.push(`SecurityException: Starting FGS with type ${type}`);
   }
 };
@@ -15,9 +19,13 @@ export const startForegroundService = (device, type) => {
 export const createBackgroundActionsMock = device => ({
   start: async (task, options) => {
     options.foregroundServiceType.forEach(type => startForegroundService(device, type));
-    device.services.tracking = options;
     device.services.trackingStartCount += 1;
-    task().then(() => {
+    device.services.isTrackingStarting = true;
+    // The call resolves before the system has created the service. This timer is never faked.
+    setImmediate(async () => {
+      device.services.isTrackingStarting = false;
+      device.services.tracking = options;
+      await task();
       device.services.tracking = null;
     });
   },
@@ -28,6 +36,9 @@ export const createBackgroundActionsMock = device => ({
     Object.assign(device.services.tracking, options);
   },
   stop: async () => {
+    if (device.services.isTrackingStarting) {
+      device.crashes.push('ForegroundServiceDidNotStartInTimeException');
+    }
     device.services.tracking = null;
   },
 });
