@@ -4,6 +4,7 @@ import {BleErrorCode} from 'react-native-ble-plx';
 import AppError from '../AppError';
 import {SECOND_MS} from '../timeUnits';
 import {convertBleError, isBondingError} from './bluetoothErrors';
+import {waitWithTimeout} from './waitWithTimeout';
 
 export const SERVICE_UUID = '6ba1b218-15a8-461f-9fa8-5dcae273eafd';
 const TO_RADIO_UUID = 'f75c76d2-129e-4dad-a1dd-7866124401e7';
@@ -12,12 +13,12 @@ const FROM_NUM_UUID = 'ed9da18c-a800-4f66-a670-aa7547e34453';
 
 const MTU_BYTES = 512;
 const CONNECT_TIMEOUT_MS = 15 * SECOND_MS;
+const DISCONNECT_TIMEOUT_MS = 5 * SECOND_MS;
 const MAX_BONDING_ATTEMPTS = 3;
 
 /** One GATT connection to a radio's Meshtastic service. It cannot be reopened. */
 export const createBluetoothConnection = (manager, radioId) => {
   let subscriptions = [];
-  let unreadMessage = null;
   let isClosed = false;
 
   const assertNotClosed = () => {
@@ -70,7 +71,7 @@ export const createBluetoothConnection = (manager, radioId) => {
     throw new AppError('RADIO_PIN_REJECTED', `bonding failed ${MAX_BONDING_ATTEMPTS} times`);
   };
 
-  const open = async ({isReconnection, onMessageAvailable, onDisconnect}) => {
+  const open = async ({isReconnection, onFirstMessage, onMessageAvailable, onDisconnect}) => {
     // Without a timeout, the system completes the request whenever the radio comes into range.
     const options = isReconnection ? {autoConnect: true} : {timeout: CONNECT_TIMEOUT_MS};
     await runOperation(() => manager.connectToDevice(radioId, options));
@@ -78,7 +79,9 @@ export const createBluetoothConnection = (manager, radioId) => {
     await runOperation(requestMtu);
     // On a connection that iOS has restored, this read returns the packet that woke the app.
     const firstMessage = await runOperation(readWithBonding);
-    unreadMessage = firstMessage.length > 0 ? firstMessage : null;
+    if (firstMessage.length > 0) {
+      onFirstMessage(firstMessage);
+    }
     assertNotClosed();
 
     const handleNotification = error => {
@@ -104,14 +107,12 @@ export const createBluetoothConnection = (manager, radioId) => {
     isClosed = true;
     subscriptions.forEach(subscription => subscription.remove());
     // This rejects if the radio is not connected, and on iOS after it cancels a pending attempt.
-    await manager.cancelDeviceConnection(radioId).catch(noop);
+    const cancellation = manager.cancelDeviceConnection(radioId).catch(noop);
+    // On iOS the library waits for the system's confirmation, without a timeout of its own.
+    await waitWithTimeout(cancellation, DISCONNECT_TIMEOUT_MS);
   };
 
-  const readMessage = async () => {
-    const message = unreadMessage ?? (await runOperation(readFromRadio));
-    unreadMessage = null;
-    return message;
-  };
+  const readMessage = () => runOperation(readFromRadio);
 
   const writeMessage = async bytes => {
     const value = base64.encode(bytes);

@@ -31,6 +31,9 @@ export const createTranscriptTransport = () => {
   return {
     connect: async (radioId, options) => {
       listeners = options;
+      if (unreadMessages.length > 0) {
+        listeners.onFirstMessage(hex.decode(unreadMessages.shift()));
+      }
     },
     disconnect: async () => {
       listeners = null;

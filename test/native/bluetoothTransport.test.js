@@ -16,7 +16,7 @@ jest.mock('react-native-ble-plx', () => {
 
 const {BlePlx: nativeModule} = NativeModules;
 
-const flushPromises = () => new Promise(resolve => setImmediate(resolve));
+const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 
 const createTestTransport = () => {
   const transport = createBluetoothTransport();
@@ -24,6 +24,7 @@ const createTestTransport = () => {
   const connect = ({isReconnection = false} = {}) =>
     transport.connect(RADIO_ID, {
       isReconnection,
+      onFirstMessage: bytes => events.push(bytes),
       onMessageAvailable: () => events.push('messageAvailable'),
       onDisconnect: () => events.push('disconnect'),
     });
@@ -35,6 +36,7 @@ const createTestTransport = () => {
   return {transport, events, connect, startScan};
 };
 
+jest.useFakeTimers();
 beforeEach(() => {
   Object.assign(nativeModule, createBleModuleStub());
 });
@@ -141,14 +143,20 @@ test.each([
   await expect(createTestTransport().connect()).rejects.toMatchObject({code});
 });
 
-test('returns the message of the bonding read first, then an empty one', async () => {
-  const {transport, connect} = createTestTransport();
+test('delivers the message of the bonding read although no other read follows', async () => {
+  const {connect, events} = createTestTransport();
   nativeModule.readCharacteristicForDevice.mockResolvedValueOnce({value: 'AQID'});
+
   await connect();
 
-  const messages = [await transport.readMessage(), await transport.readMessage()];
+  expect(events).toEqual([Uint8Array.of(1, 2, 3)]);
+});
 
-  expect(messages).toEqual([Uint8Array.of(1, 2, 3), new Uint8Array(0)]);
+test('reads an empty message from a radio that has none', async () => {
+  const {transport, connect} = createTestTransport();
+  await connect();
+
+  expect(await transport.readMessage()).toEqual(new Uint8Array(0));
 });
 
 test('writes a long message in one write with response', async () => {
@@ -208,6 +216,18 @@ test('does not connect while the previous disconnection is in progress', async (
   await flushPromises();
 
   expect(nativeModule.connectToDevice).toHaveBeenCalledTimes(1);
+});
+
+test('connects again after a disconnection that the system never confirms', async () => {
+  const {transport, connect} = createTestTransport();
+  await connect();
+  deferNextCall(nativeModule.cancelDeviceConnection);
+
+  transport.disconnect();
+  connect();
+  await jest.runAllTimersAsync();
+
+  expect(nativeModule.connectToDevice).toHaveBeenCalledTimes(2);
 });
 
 test('closes a connection that completes after its cancellation', async () => {

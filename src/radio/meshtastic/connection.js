@@ -74,6 +74,7 @@ export const createConnection = ({transport, clock, onMessage, onLoss}) => {
       transport
         .connect(radioId, {
           isReconnection,
+          onFirstMessage: handleBytes,
           onMessageAvailable: readUntilEmpty,
           onDisconnect: () => handleFailure('the transport disconnected'),
         })

@@ -20,6 +20,8 @@ import {createClient} from './client';
 /**
  * @typedef {object} ConnectOptions
  * @property {boolean} isReconnection As in RadioLink.
+ * @property {(bytes: Uint8Array) => void} onFirstMessage
+ *   Gets the FromRadio message, if any, that connecting has removed from the radio.
  * @property {() => void} onMessageAvailable
  * @property {() => void} onDisconnect
  */

@@ -67,6 +67,16 @@ test('emits a frame that precedes the config dump on a restored connection', asy
   expect(events.frame).toHaveLength(1);
 });
 
+test('emits the frame of the first read although the handshake then fails', async () => {
+  const {connect, transport, events} = createTestLink();
+  transport.pushMessages(directFrame);
+  transport.writeMessage = async () => transport.dropConnection();
+
+  await Promise.allSettled([connect(configuredDump)]);
+
+  expect(events.frame).toHaveLength(1);
+});
+
 test('reads again when a notification arrives during an empty read', async () => {
   const {transport, clock, events} = await createConnectedLink();
   await clock.advanceTime(0);
