@@ -2,6 +2,7 @@ import {device, resetDevice, setAppState, setPermissionStatus} from './mocks';
 import {createLocation} from '../../src/native/location';
 
 const POSITION = {coords: {latitude: 46, longitude: 8, accuracy: 4.2}, timestamp: 1000.4};
+const INVALID_POSITION = {coords: {latitude: 0, longitude: 0, accuracy: -1}, timestamp: 900};
 const FIX = {latitude: 46, longitude: 8, accuracyM: 5, fixedAt: 1000};
 const INTERVAL_MS = 5000;
 
@@ -26,6 +27,7 @@ describe('getLastKnownFix', () => {
   test.each([
     ['returns the cached position', 'granted', POSITION, FIX],
     ['returns null without a position', 'granted', null, null],
+    ['returns null for a negative accuracy', 'granted', INVALID_POSITION, null],
     ['returns null without the permission', 'denied', POSITION, null],
   ])('%s', async (title, status, position, expectedFix) => {
     const location = await createTestLocation('android');
@@ -55,6 +57,16 @@ describe('a foreground watch', () => {
 
     setPermissionStatus(device, 'location', 'granted');
     await jest.advanceTimersByTimeAsync(INTERVAL_MS);
+    device.events.emit('position', POSITION);
+
+    expect(values).toEqual([FIX]);
+  });
+
+  test('skips a position that iOS marks as invalid with a negative accuracy', async () => {
+    const location = await createTestLocation('ios');
+    const {values} = await collectValues(location.watchFixes);
+
+    device.events.emit('position', INVALID_POSITION);
     device.events.emit('position', POSITION);
 
     expect(values).toEqual([FIX]);
