@@ -3,7 +3,6 @@ import sum from 'lodash/sum';
 import {getMorseTimings} from '../codecs/morse';
 import {getVoiceDurationMs} from '../codecs/voice';
 import {createAlarm} from './alarm';
-import {createDecodeCache} from './decodeCache';
 import {createSoundOutput} from './soundOutput';
 import {createToneWav} from './tones';
 
@@ -16,12 +15,7 @@ const getFraction = (positionMs, durationMs) =>
  * `playVoice` and `playMorse` resolve once the sound has started. `onProgress` gets a fraction from
  * 0 to 1, and `onEnd` fires exactly once, also when the sound fails, is stopped or is replaced.
  */
-export const createPlayback = ({
-  audioPlayer,
-  vibration,
-  clock,
-  decodeCache = createDecodeCache({clock}),
-}) => {
+export const createPlayback = ({audioPlayer, vibration, clock, decodeCache}) => {
   const soundOutput = createSoundOutput({audioPlayer, vibration});
 
   const playVoice = (body, {onProgress = noop, onEnd} = {}) =>

@@ -3,6 +3,5 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 export const createSettingsStorage = () => ({
   getItem: key => AsyncStorage.getItem(key),
   setItem: (key, value) => AsyncStorage.setItem(key, value),
-  removeItem: key => AsyncStorage.removeItem(key),
   clearItems: () => AsyncStorage.clear(),
 });

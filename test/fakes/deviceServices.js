@@ -18,7 +18,6 @@ export const createFakeNotifications = () => {
   const events = createNanoEvents();
   const notificationsById = new Map();
   const history = [];
-  let channelNames = {};
   let alertProblems = [];
 
   const cancelNotification = async id => {
@@ -27,9 +26,7 @@ export const createFakeNotifications = () => {
   };
 
   return {
-    nameChannels: async names => {
-      channelNames = names;
-    },
+    nameChannels: async () => {},
     showNotification: async notification => {
       notificationsById.set(notification.id, notification);
       history.push(notification);
@@ -46,7 +43,6 @@ export const createFakeNotifications = () => {
 
     listShown: () => [...notificationsById.values()],
     listHistory: () => history,
-    getChannelNames: () => channelNames,
     setAlertProblems: problems => {
       alertProblems = problems;
     },

@@ -16,8 +16,5 @@ export const createMemorySettingsStorage = (items = new Map()) => ({
   setItem: async (key, value) => {
     items.set(key, value);
   },
-  removeItem: async key => {
-    items.delete(key);
-  },
   clearItems: async () => items.clear(),
 });

@@ -1,6 +1,6 @@
 import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 
-export const DEFAULT_START_TIME = Date.UTC(2027, 5, 12, 8);
+const DEFAULT_START_TIME = Date.UTC(2027, 5, 12, 8);
 
 const flushWithSetImmediate = () => new Promise(resolve => setImmediate(resolve));
 

@@ -67,8 +67,3 @@ export const decodePhoto = async (bytes, {yieldToEventLoop = noop} = {}) => {
   await reduceRinging(luma, getStep(stepIndex), yieldToEventLoop);
   return mergeChannels(channels, yieldToEventLoop);
 };
-
-export const getPhotoSize = bytes => {
-  const {width, height} = readHeader(bytes);
-  return {width, height};
-};

@@ -26,8 +26,5 @@ export const createAsyncStorageMock = device =>
     setItem: (key, value) => {
       device.settings.set(key, value);
     },
-    removeItem: key => {
-      device.settings.delete(key);
-    },
     clear: () => device.settings.clear(),
   });

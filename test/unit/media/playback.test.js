@@ -1,7 +1,6 @@
 import {hex} from '@scure/base';
 import chunk from 'lodash/chunk';
 import {encodeVoice} from '../../../src/codecs/voice';
-import {createPlayback} from '../../../src/media/playback';
 import {encodeWav} from '../../../src/media/wav';
 import {getWavDurationMs} from '../../fakes/mediaServices';
 import {SAMPLES_PER_MS, createSpeech} from '../../fixtures/codecs/signals';
@@ -24,14 +23,6 @@ test('writes a mono 16-bit WAV header before the samples', () => {
 });
 
 describe('voice', () => {
-  test('plays a note with only a player, a vibration and a clock', async () => {
-    const {audioPlayer, vibration, clock} = createTestMedia();
-
-    await createPlayback({audioPlayer, vibration, clock}).playVoice(voiceBody);
-
-    expect(audioPlayer.playedWavs.map(getWavDurationMs)).toEqual([1000]);
-  });
-
   test('reports progress as a fraction', async () => {
     const {media, clock} = createTestMedia();
     const onProgress = jest.fn();
@@ -42,15 +33,24 @@ describe('voice', () => {
     expect(onProgress).toHaveBeenLastCalledWith(0.4);
   });
 
-  test('ends once when it finishes and is then stopped', async () => {
+  test('reports its end when it finishes', async () => {
     const {media, clock} = createTestMedia();
     const onEnd = jest.fn();
+    await media.playVoice(voiceBody, {onEnd});
 
+    await clock.advanceTime(1000);
+
+    expect(onEnd).toHaveBeenCalledTimes(1);
+  });
+
+  test('reports no second end when it is stopped after it has finished', async () => {
+    const {media, clock} = createTestMedia();
+    const onEnd = jest.fn();
     await media.playVoice(voiceBody, {onEnd});
     await clock.advanceTime(1000);
-    expect(onEnd).toHaveBeenCalledTimes(1);
 
     await media.stopPlayback();
+
     expect(onEnd).toHaveBeenCalledTimes(1);
   });
 

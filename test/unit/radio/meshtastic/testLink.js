@@ -7,7 +7,7 @@ import {createVirtualClock} from '../../../fakes/virtualClock';
 import {FIRMWARE_2_8} from '../../../fixtures/radio/transcripts';
 import {recordEvents} from '../recordEvents';
 
-export const encodeFromRadio = message => hex.encode(encodeMessage(FromRadio, message));
+const encodeFromRadio = message => hex.encode(encodeMessage(FromRadio, message));
 export const decodeFromRadio = messageHex => decodeMessage(FromRadio, hex.decode(messageHex));
 export const decodeToRadio = messageHex => decodeMessage(ToRadio, hex.decode(messageHex));
 export const getPayload = requestHex => decodeToRadio(requestHex).packet.decoded.payload;
