@@ -1,4 +1,3 @@
-import {Mutex} from 'async-mutex';
 import {File, Paths} from 'expo-file-system';
 import Sound from 'react-native-nitro-sound';
 
@@ -8,10 +7,9 @@ const FILE_NAME = 'playback.wav';
 // iOS sends the end event up to this long before the sound ends.
 const END_DELAY_MS = 100;
 
+/** Calls must not overlap: on iOS, a stop that overtakes a pending start has no effect. */
 export const createAudioPlayer = () => {
   const file = new File(Paths.cache, FILE_NAME);
-  // On iOS, a stop that overtakes a pending start has no effect.
-  const mutex = new Mutex();
   let callbacks = {};
   let endTimerId;
 
@@ -49,8 +47,5 @@ export const createAudioPlayer = () => {
     }
   };
 
-  return {
-    playWav: (wavBytes, options) => mutex.runExclusive(() => playWav(wavBytes, options)),
-    stopPlayback: () => mutex.runExclusive(stopPlayback),
-  };
+  return {playWav, stopPlayback};
 };

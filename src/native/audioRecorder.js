@@ -1,16 +1,15 @@
-import {Mutex} from 'async-mutex';
 import {File, Paths} from 'expo-file-system';
 import clamp from 'lodash/clamp';
 import {decodeAudioData} from 'react-native-audio-api';
 import Sound from 'react-native-nitro-sound';
 
+import {VOICE_SAMPLE_RATE_HZ} from '../codecs/voice';
 import {deleteTemporaryFile} from './fileCache';
 
 // Android cannot record PCM, so both platforms record AAC. The decoder is selected by extension.
 const FILE_NAME = 'recording.m4a';
 const ENCODER_OPTIONS = {AudioSamplingRate: 16000, AudioChannels: 1, AudioEncodingBitRate: 32000};
 const IS_METERING_ENABLED = true;
-const OUTPUT_SAMPLE_RATE_HZ = 8000;
 const METER_RANGE_DB = 60;
 const MAX_INT16 = 32767;
 
@@ -28,15 +27,16 @@ const stopRecorder = () => {
 };
 
 const decodeRecording = async fileUri => {
-  const audioBuffer = await decodeAudioData(fileUri, OUTPUT_SAMPLE_RATE_HZ);
+  const audioBuffer = await decodeAudioData(fileUri, VOICE_SAMPLE_RATE_HZ);
   return Int16Array.from(audioBuffer.getChannelData(0), toInt16);
 };
 
-/** `stopRecording` returns no samples if the recording stopped before any audio arrived. */
+/**
+ * `stopRecording` returns no samples if the recording stopped before any audio arrived.
+ * Calls must not overlap: a stop that overtakes a pending start leaves the microphone on.
+ */
 export const createAudioRecorder = () => {
   const file = new File(Paths.cache, FILE_NAME);
-  // A stop that overtakes a pending start would leave the microphone on.
-  const mutex = new Mutex();
 
   const startRecording = async ({onProgress}) => {
     Sound.addRecordBackListener(({currentPosition, currentMetering}) =>
@@ -64,9 +64,5 @@ export const createAudioRecorder = () => {
     deleteTemporaryFile(file.uri);
   };
 
-  return {
-    startRecording: options => mutex.runExclusive(() => startRecording(options)),
-    stopRecording: () => mutex.runExclusive(stopRecording),
-    cancelRecording: () => mutex.runExclusive(cancelRecording),
-  };
+  return {startRecording, stopRecording, cancelRecording};
 };

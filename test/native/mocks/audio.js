@@ -9,12 +9,10 @@ export const createSoundMock = device => {
     unsubscribeByEvent[eventName] = listener && device.events.on(eventName, listener);
   };
 
-  const startRecorder = async path => {
+  const startRecorder = path => {
     if (!path.startsWith('/')) {
       throw new Error(`${path}: open failed: ENOENT`);
     }
-    // The recorder starts on another thread, where a later stop can overtake it.
-    await Promise.resolve();
     device.audio.recordingUri = `file://${path}`;
     device.files.set(device.audio.recordingUri, device.audio.microphoneSamples);
     return device.audio.recordingUri;
@@ -29,10 +27,8 @@ export const createSoundMock = device => {
     return recordingUri ?? 'recorder already stopped';
   };
 
-  const startPlayer = async uri => {
-    const bytes = device.files.get(uri);
-    await Promise.resolve();
-    device.audio.playingBytes = bytes;
+  const startPlayer = uri => {
+    device.audio.playingBytes = device.files.get(uri);
     return uri;
   };
 
