@@ -3,14 +3,11 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import {getMorseTimings} from '../src/codecs/morse';
+import {ALARM_PAUSE_MS, ALARM_TONE, SOS_TIMINGS} from '../src/media/alarm';
 import {createToneWav} from '../src/media/tones';
 import {PROJECT_ROOT} from './commands';
 
-const WORDS_PER_MINUTE = 10;
-const PAUSE_MS = 800;
-const PERIOD_TIMINGS = [...getMorseTimings('...---...', WORDS_PER_MINUTE), PAUSE_MS];
-const TONE = {frequencyHz: 2000, volume: 1};
+const PERIOD_TIMINGS = [...SOS_TIMINGS, ALARM_PAUSE_MS];
 
 // Android loops the sound. iOS plays it once, and only if it is shorter than 30 s.
 const PERIOD_COUNT_BY_FILE = {
@@ -20,5 +17,5 @@ const PERIOD_COUNT_BY_FILE = {
 
 for (const [file, periodCount] of Object.entries(PERIOD_COUNT_BY_FILE)) {
   const timings = new Array(periodCount).fill(PERIOD_TIMINGS).flat();
-  fs.writeFileSync(path.join(PROJECT_ROOT, file), createToneWav(timings, TONE));
+  fs.writeFileSync(path.join(PROJECT_ROOT, file), createToneWav(timings, ALARM_TONE));
 }

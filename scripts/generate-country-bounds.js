@@ -10,7 +10,7 @@ import partition from 'lodash/partition';
 import {feature as convertToGeoJson} from 'topojson-client';
 import atlas from 'world-atlas/countries-50m.json';
 
-import {writeJsonFile} from './writeJsonFile';
+import {writeFormattedFile} from './writeFormattedFile';
 
 const OUTPUT_FILE = 'src/maps/geometry/countryBounds.json';
 // Keeps Corsica and the Balearics, and drops Svalbard and the Canaries.
@@ -82,4 +82,4 @@ const featuresByCode = groupBy(features.filter(hasBounds), findCountryCode);
 const entries = Object.keys(featuresByCode)
   .sort()
   .map(code => [code, getCountryBounds(featuresByCode[code], MAX_GAP_DEGREES_BY_CODE[code])]);
-writeJsonFile(OUTPUT_FILE, Object.fromEntries(entries));
+writeFormattedFile(OUTPUT_FILE, JSON.stringify(Object.fromEntries(entries)));

@@ -5,13 +5,13 @@ import path from 'node:path';
 
 import {base64} from '@scure/base';
 import {decode as decodeJpeg} from 'jpeg-js';
-import {format, resolveConfig} from 'prettier';
 
 import {encodePhoto} from '../src/codecs/photo';
 import {encodeVoice} from '../src/codecs/voice';
 import {PROJECT_ROOT} from './commands';
+import {writeFormattedFile} from './writeFormattedFile';
 
-const OUTPUT_PATH = path.join(PROJECT_ROOT, 'src/demo/sampleMedia.js');
+const OUTPUT_FILE = 'src/demo/sampleMedia.js';
 const WAV_HEADER_BYTES = 44;
 
 const readAsset = name => fs.readFileSync(path.join(PROJECT_ROOT, 'dev/assets', name));
@@ -28,8 +28,7 @@ const generateSampleMedia = async () => {
     `export const SAMPLE_VOICE_DATA = '${base64.encode(voiceBody)}';`,
     `export const SAMPLE_MEDIA_CREDITS = ${readAsset('credits.json')};`,
   ].join('\n\n');
-  const formatOptions = {...(await resolveConfig(OUTPUT_PATH)), filepath: OUTPUT_PATH};
-  fs.writeFileSync(OUTPUT_PATH, await format(source, formatOptions));
+  await writeFormattedFile(OUTPUT_FILE, source);
 };
 
 generateSampleMedia();

@@ -9,7 +9,7 @@ import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
 import {createSeededRandom} from '../test/fakes/seededRandom';
-import {writeJsonFile} from './writeJsonFile';
+import {writeFormattedFile} from './writeFormattedFile';
 
 const OUTPUT_FILE = 'src/views/map/base/terrainTile.json';
 const SEED = 11;
@@ -162,11 +162,12 @@ const outermostFirst = sortBy(
 const contoursByLayer = groupBy(outermostFirst, ({depth, level, innerLevel}) =>
   [depth, level, innerLevel].join('/'),
 );
-writeJsonFile(OUTPUT_FILE, {
+const tile = {
   size: TILE_SIZE,
   backgroundColor: getBandColor(maxBy(closedContours, 'radius').outerLevel),
   layers: [
     ...Object.values(contoursByLayer).map(createContourLayer),
     {...TRAIL_STYLE, shapes: [createTrailShape()]},
   ],
-});
+};
+writeFormattedFile(OUTPUT_FILE, JSON.stringify(tile));

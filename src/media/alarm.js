@@ -3,11 +3,12 @@ import sum from 'lodash/sum';
 import {getMorseTimings} from '../codecs/morse';
 import {createToneWav} from './tones';
 
-const SOS_TIMINGS = getMorseTimings('...---...', 10);
-const PAUSE_MS = 800;
-const PERIOD_MS = sum(SOS_TIMINGS) + PAUSE_MS;
+const WORDS_PER_MINUTE = 10;
+export const SOS_TIMINGS = getMorseTimings('...---...', WORDS_PER_MINUTE);
+export const ALARM_PAUSE_MS = 800;
+const PERIOD_MS = sum(SOS_TIMINGS) + ALARM_PAUSE_MS;
 // Phone speakers are loud, and ears sensitive, near this frequency.
-const ALARM_TONE = {frequencyHz: 2000, volume: 1};
+export const ALARM_TONE = {frequencyHz: 2000, volume: 1};
 
 /** Repeats SOS as tone and vibration. It pauses while the user plays a message. */
 export const createAlarm = ({soundOutput, vibration, clock}) => {
