@@ -12,7 +12,7 @@ import {
 } from './regions';
 
 export const INITIAL_MAPS_STATE = {
-  // Rows of mapRegions, oldest first. `state` is 'downloading' (also in line), 'ready' or 'failed'.
+  // Rows of mapRegions, oldest first. `state` is 'downloading' (or queued), 'ready' or 'failed'.
   regions: [],
   // The region for which the provider is online. No MapView may be mounted meanwhile.
   activeRegionId: null,

@@ -124,7 +124,11 @@ export const createLocation = () => {
 
   const watchFixes = (onFix, {inBackground = false} = {}) => {
     const watchPositions = inBackground ? watchInBackground : watchInForeground;
-    return watchPositions(position => isValidPosition(position) && onFix(toFix(position)));
+    return watchPositions(position => {
+      if (isValidPosition(position)) {
+        onFix(toFix(position));
+      }
+    });
   };
 
   return {

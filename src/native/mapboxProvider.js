@@ -6,6 +6,7 @@ import {
   setTelemetryEnabled,
   TileStore,
 } from '@rnmapbox/maps';
+import findKey from 'lodash/findKey';
 import once from 'lodash/once';
 
 import AppError from '../AppError';
@@ -13,20 +14,18 @@ import {MapErrorCode} from '../maps/mapProvider';
 import {runPackDownload} from './mapboxDownload';
 
 // The SDK's errors have only a message.
-const CODE_PATTERNS = [
-  [MapErrorCode.LIMIT_REACHED, /beyond the maximum allowed/i],
-  [MapErrorCode.STORAGE_FULL, /disk (is )?full|no space left|disk quota/i],
-  [
-    MapErrorCode.ACCESS_REFUSED,
+const MESSAGE_PATTERNS_BY_CODE = {
+  [MapErrorCode.LIMIT_REACHED]: /beyond the maximum allowed/i,
+  [MapErrorCode.STORAGE_FULL]: /disk (is )?full|no space left|disk quota/i,
+  [MapErrorCode.ACCESS_REFUSED]:
     /(HTTP|status|code):? (401|403|429)\b|unauthorized|not authorized|forbidden|invalid token/i,
-  ],
-];
+};
 
 const convertToAppError = error => {
   if (error instanceof AppError) {
     return error;
   }
-  const [code] = CODE_PATTERNS.find(([, pattern]) => pattern.test(error.message)) ?? [];
+  const code = findKey(MESSAGE_PATTERNS_BY_CODE, pattern => pattern.test(error.message));
   return new AppError(code ?? MapErrorCode.DOWNLOAD_FAILED, error.message);
 };
 

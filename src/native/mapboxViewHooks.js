@@ -31,9 +31,9 @@ export const useCameraSync = ({latitude, longitude, zoom}, onCameraChange) => {
 
   useEffect(() => {
     const camera = {latitude, longitude, zoom};
-    const isAlreadyThere = isEqual(camera, reportedCameraRef.current);
+    const isReportedCamera = isEqual(camera, reportedCameraRef.current);
     reportedCameraRef.current = null;
-    if (!isAlreadyThere && settleTimerRef.current === null) {
+    if (!isReportedCamera && settleTimerRef.current === null) {
       const stop = {...convertToCameraStop(camera), animationDuration: CAMERA_ANIMATION_MS};
       cameraRef.current?.setCamera(stop);
     }

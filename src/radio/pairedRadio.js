@@ -32,7 +32,7 @@ export const createPairedRadio = ({radioLink, settingsStorage, scheduler, clock,
     const isDisconnecting = isConnected() && status !== 'connected';
     linkStatus = status;
     if (isDisconnecting) {
-      store.updatePairedRadio({});
+      store.updateLastSeenAt();
     }
     publishState();
   };

@@ -67,6 +67,7 @@ export const createRadioStore = ({settingsStorage, clock, onChange}) => {
     /** Also sets `lastSeenAt` to the current time. */
     updatePairedRadio: details =>
       cacheRecords({radio: createRadioRecord({...records.radio, ...details})}),
+    updateLastSeenAt: () => cacheRecords({radio: createRadioRecord(records.radio)}),
     updateKnownRadio: (radioId, {model, firmwareVersion}) =>
       cacheRecords({knownRadios: {...records.knownRadios, [radioId]: {model, firmwareVersion}}}),
   };

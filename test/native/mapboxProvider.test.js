@@ -51,11 +51,23 @@ describe('start', () => {
     provider = createMapProvider({accessToken});
 
     await Promise.all([provider.deletePack(NAME), provider.deleteAllPacks()]);
-    const download = await startDownload();
+    await Promise.allSettled([provider.start(), startDownload()]);
+
+    expect(mapbox.calls).toEqual([]);
+  });
+
+  test('does not start without a token', async () => {
+    provider = createMapProvider({});
 
     await expect(provider.start()).rejects.toMatchObject({code: 'MAP_TOKEN_MISSING'});
+  });
+
+  test('fails a download without a token', async () => {
+    provider = createMapProvider({});
+
+    const download = await startDownload();
+
     expect(download.outcome).toBe('MAP_TOKEN_MISSING');
-    expect(mapbox.calls).toEqual([]);
   });
 });
 

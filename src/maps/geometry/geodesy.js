@@ -17,9 +17,9 @@ export const getCourse = (origin, target) => {
 
 /** The international form that rescue services expect, whatever the app's language. */
 export const formatDecimalDegrees = ({latitude, longitude}) => {
-  const formatAngle = (degrees, [positiveSuffix, negativeSuffix]) =>
+  const formatAngle = (degrees, positiveSuffix, negativeSuffix) =>
     `${Math.abs(degrees).toFixed(5)} ${degrees < 0 ? negativeSuffix : positiveSuffix}`;
-  return `${formatAngle(latitude, 'NS')}, ${formatAngle(longitude, 'EW')}`;
+  return `${formatAngle(latitude, 'N', 'S')}, ${formatAngle(longitude, 'E', 'W')}`;
 };
 
 /** Returns zone, latitude band, easting and northing, or null near the poles, where UTM ends. */

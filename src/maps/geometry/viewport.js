@@ -40,7 +40,7 @@ export const panCamera = (viewport, {x, y}) => ({
   zoom: viewport.zoom,
 });
 
-/** Returns the camera after zooming by `zoomChange` levels. The screen point `focus` stays put. */
+/** Returns the camera after zooming by `zoomChange` levels. The screen point `focus` is fixed. */
 export const zoomCamera = (viewport, zoomChange, focus) => {
   const {width, height} = viewport;
   const {x, y} = focus ?? {x: width / 2, y: height / 2};

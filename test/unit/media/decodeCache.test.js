@@ -26,10 +26,15 @@ const decodeOtherPhotos = (cache, count, heightPx = 1) =>
   Promise.all(times(count, index => cache.getPhotoImage(Uint8Array.of(1, index, heightPx - 1, 0))));
 
 describe('voice summary', () => {
-  test('gives the duration and 40 bars that peak at 1', async () => {
-    const {durationMs, waveform} = await createTestCache().getVoiceSummary(voiceBody);
+  test('gives the duration', async () => {
+    const {durationMs} = await createTestCache().getVoiceSummary(voiceBody);
 
     expect(durationMs).toBe(2000);
+  });
+
+  test('gives 40 bars that peak at 1', async () => {
+    const {waveform} = await createTestCache().getVoiceSummary(voiceBody);
+
     expect(waveform).toHaveLength(40);
     expect(Math.max(...waveform)).toBe(1);
   });

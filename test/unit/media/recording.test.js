@@ -27,16 +27,16 @@ test('reports the elapsed time and the level', async () => {
   expect(onProgress).toHaveBeenLastCalledWith({elapsedMs: 300, level: expect.closeTo(0.59)});
 });
 
-test('reports the limit once, at 8.0 s', async () => {
+test.each([
+  [7999, 0],
+  [8000, 1],
+  [28000, 1],
+])('after %i ms, has reported the limit %i times', async (durationMs, expectedCount) => {
   const onLimitReached = jest.fn();
-  const {clock} = await recordFor(7999, {onLimitReached});
-  expect(onLimitReached).not.toHaveBeenCalled();
 
-  await clock.advanceTime(1);
-  expect(onLimitReached).toHaveBeenCalledTimes(1);
+  await recordFor(durationMs, {onLimitReached});
 
-  await clock.advanceTime(20000);
-  expect(onLimitReached).toHaveBeenCalledTimes(1);
+  expect(onLimitReached).toHaveBeenCalledTimes(expectedCount);
 });
 
 test('cuts a recording that stopped late to 8.0 s', async () => {

@@ -115,9 +115,14 @@ describe.each([
     return {clock, node};
   };
 
-  test('reboots the radio after it has resolved', async () => {
-    const {clock, node} = await writeToFactoryRadio();
+  test('resolves before the radio reboots', async () => {
+    const {node} = await writeToFactoryRadio();
+
     expect(node.disconnectCount).toBe(0);
+  });
+
+  test('reboots the radio', async () => {
+    const {clock, node} = await writeToFactoryRadio();
 
     await clock.advanceTime(REBOOT_DELAY_MS);
 
