@@ -1,5 +1,6 @@
 import {hex} from '@scure/base';
 import chunk from 'lodash/chunk';
+
 import {encodeVoice} from '../../../src/codecs/voice';
 import {encodeWav} from '../../../src/media/wav';
 import {getWavDurationMs} from '../../fakes/mediaServices';
@@ -23,6 +24,14 @@ test('writes a mono 16-bit WAV header before the samples', () => {
 });
 
 describe('voice', () => {
+  test('plays the whole note', async () => {
+    const {media, audioPlayer} = createTestMedia();
+
+    await media.playVoice(voiceBody);
+
+    expect(audioPlayer.playedWavs.map(getWavDurationMs)).toEqual([1000]);
+  });
+
   test('reports progress as a fraction', async () => {
     const {media, clock} = createTestMedia();
     const onProgress = jest.fn();
