@@ -1,7 +1,6 @@
 // Writes dev/fixtures/schema-N for the current schema. Run it once per released schema version:
 // npx tsx scripts/generate-database-fixture.js
 import fs from 'node:fs';
-
 import {bytesToHex} from '@noble/hashes/utils.js';
 
 import {MIGRATIONS} from '../src/database/migrations';

@@ -2,7 +2,6 @@
 // Usage: npx tsx scripts/generate-sample-media.js
 import fs from 'node:fs';
 import path from 'node:path';
-
 import {base64} from '@scure/base';
 import {decode as decodeJpeg} from 'jpeg-js';
 

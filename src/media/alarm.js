@@ -1,5 +1,6 @@
 import once from 'lodash/once';
 import sum from 'lodash/sum';
+
 import {getMorseTimings} from '../codecs/morse';
 import {createToneWav} from './tones';
 

@@ -1,4 +1,5 @@
 import {Mutex} from 'async-mutex';
+
 import {decodePhoto} from '../codecs/photo';
 import {
   VOICE_SAMPLE_RATE_HZ,

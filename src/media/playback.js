@@ -1,5 +1,6 @@
 import noop from 'lodash/noop';
 import sum from 'lodash/sum';
+
 import {getMorseTimings} from '../codecs/morse';
 import {getVoiceDurationMs} from '../codecs/voice';
 import {createAlarm} from './alarm';

@@ -3,6 +3,7 @@ import {concatBytes, utf8ToBytes} from '@noble/hashes/utils.js';
 import {base64} from '@scure/base';
 import {buf as computeCrc32} from 'crc-32';
 import {deflate} from 'pako';
+
 import {computeInBatches} from '../codecs/batches';
 
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);

@@ -1,4 +1,5 @@
 import {decode} from 'fast-png';
+
 import {computeInBatches} from '../codecs/batches';
 
 const OPAQUE = 255;

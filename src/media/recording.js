@@ -1,5 +1,6 @@
 import {Mutex} from 'async-mutex';
 import noop from 'lodash/noop';
+
 import {MAX_VOICE_DURATION_MS, VOICE_SAMPLE_RATE_HZ, encodeVoice} from '../codecs/voice';
 import {SECOND_MS} from '../timeUnits';
 import {runWithErrorCode} from './errorCodes';

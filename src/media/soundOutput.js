@@ -1,4 +1,5 @@
 import {Mutex} from 'async-mutex';
+
 import {runWithErrorCode} from './errorCodes';
 
 /**

@@ -1,5 +1,6 @@
 import memoize from 'lodash/memoize';
 import sum from 'lodash/sum';
+
 import {encodeWav} from './wav';
 
 const SAMPLE_RATE_HZ = 8000;

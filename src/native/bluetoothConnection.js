@@ -1,6 +1,7 @@
 import {base64} from '@scure/base';
 import noop from 'lodash/noop';
 import {BleErrorCode} from 'react-native-ble-plx';
+
 import AppError from '../AppError';
 import {SECOND_MS} from '../timeUnits';
 import {convertBleError, isBondingError} from './bluetoothErrors';

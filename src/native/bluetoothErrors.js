@@ -1,4 +1,5 @@
 import {BleAndroidErrorCode, BleATTErrorCode, BleErrorCode} from 'react-native-ble-plx';
+
 import AppError from '../AppError';
 
 // CBError.peerRemovedPairingInformation, which BleIOSErrorCode does not list.

@@ -1,6 +1,7 @@
 import noop from 'lodash/noop';
 import once from 'lodash/once';
 import {BleManager, ScanMode, State} from 'react-native-ble-plx';
+
 import {createBluetoothConnection, SERVICE_UUID} from './bluetoothConnection';
 import {convertBleError} from './bluetoothErrors';
 

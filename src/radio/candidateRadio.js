@@ -1,5 +1,6 @@
 import {Mutex} from 'async-mutex';
 import noop from 'lodash/noop';
+
 import AppError from '../AppError';
 import {MINUTE_MS, SECOND_MS} from '../timeUnits';
 import {SUPPORTED_FIRMWARE_RANGE} from './radioLink';

@@ -1,5 +1,6 @@
 import {Mutex} from 'async-mutex';
 import {createNanoEvents} from 'nanoevents';
+
 import AppError from '../AppError';
 import {createCandidateRadio} from './candidateRadio';
 import {createPairedRadio} from './pairedRadio';

@@ -1,4 +1,5 @@
 import satisfiesRange from 'semver/functions/satisfies';
+
 import {SUPPORTED_FIRMWARE_RANGE, SUPPORTED_MODELS} from './radioLink';
 
 /** Returns the RadioInfo `info` with `isFirmwareSupported` and `isModelSupported`. */

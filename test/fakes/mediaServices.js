@@ -1,4 +1,5 @@
 import {encode} from 'fast-png';
+
 import {createScene} from '../fixtures/codecs/images';
 import {SAMPLES_PER_MS, createSpeech, getSpeechVolume} from '../fixtures/codecs/signals';
 

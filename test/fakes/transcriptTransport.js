@@ -1,4 +1,5 @@
 import {hex} from '@scure/base';
+
 import {ToRadio} from '../../src/radio/meshtastic/messages';
 import {decodeMessage} from '../../src/radio/meshtastic/protobufCodec';
 

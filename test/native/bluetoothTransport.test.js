@@ -1,5 +1,6 @@
 import {DeviceEventEmitter, NativeModules} from 'react-native';
 import {BleManager} from 'react-native-ble-plx';
+
 import {createBluetoothTransport} from '../../src/native/bluetoothTransport';
 import {
   createBleModuleStub,

@@ -1,7 +1,8 @@
-import {device, resetDevice} from './mocks';
 import {render, screen} from '@testing-library/react-native';
 import encodeQR from 'qr';
 import {createRef} from 'react';
+
+import {device, resetDevice} from './mocks';
 import CameraView from '../../src/native/CameraView';
 import AndroidQrScannerView from '../../src/native/QrScannerView.android';
 import IosQrScannerView from '../../src/native/QrScannerView.ios';

@@ -1,7 +1,7 @@
-import './mocks/mapbox';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {Text} from 'react-native';
 
+import './mocks/mapbox';
 import MapboxMapView from '../../src/native/MapboxMapView';
 
 const VIEWPORT = {latitude: -49.3, longitude: -73, zoom: 13, width: 390, height: 500};

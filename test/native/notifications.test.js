@@ -1,5 +1,6 @@
-import {device, resetDevice, setAppState, setPermissionStatus} from './mocks';
 import {AndroidImportance, EventType} from 'react-native-notify-kit';
+
+import {device, resetDevice, setAppState, setPermissionStatus} from './mocks';
 import {createNotifications} from '../../src/native/notifications';
 
 const MESSAGE = {id: 'thread', channel: 'message', title: 'Mara', body: 'Hi', data: {packId: 'a1'}};

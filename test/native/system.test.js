@@ -1,5 +1,6 @@
-import {device, resetDevice, setAppState} from './mocks';
 import {Linking} from 'react-native';
+
+import {device, resetDevice, setAppState} from './mocks';
 import {createAppInfo} from '../../src/native/appInfo';
 import {createAppState} from '../../src/native/appState';
 import {createClipboard} from '../../src/native/clipboard';

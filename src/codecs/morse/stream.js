@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk';
+
 import {assertFormatVersion, assertIntegerInRange} from '../validation';
 import {formatCode, parseCode} from './code';
 

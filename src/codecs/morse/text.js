@@ -1,4 +1,5 @@
 import deburr from 'lodash/deburr';
+
 import {getAlphabet} from './alphabets';
 import {formatCode, parseCode} from './code';
 

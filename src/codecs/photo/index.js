@@ -4,6 +4,7 @@
  * decodes to a blurrier photo. docs/media-formats.md describes the format.
  */
 import noop from 'lodash/noop';
+
 import {createRangeDecoder, createRangeEncoder} from '../rangeCoder';
 import {assertIntegerInRange} from '../validation';
 import {codeBitPlanes} from './bitPlanes';

@@ -1,5 +1,6 @@
 // The probability models of the photo stream. Integers alone decide which one codes a bit.
 import times from 'lodash/times';
+
 import {getBitLength} from '../integerCoding';
 import {createBitModel, createBitModels} from '../rangeCoder';
 import {getSign} from './significanceMaps';

@@ -4,6 +4,7 @@
  * and from its neighbors in this block.
  */
 import times from 'lodash/times';
+
 import {computeInBatches} from '../batches';
 import {codeUnary, codeUniformBit, getBitLength} from '../integerCoding';
 import {createBitModel, createBitModels, getExtraBitsForOne} from '../rangeCoder';

@@ -5,6 +5,7 @@
 import chunk from 'lodash/chunk';
 import times from 'lodash/times';
 import unzip from 'lodash/unzip';
+
 import {computeInBatches} from '../batches';
 import {BAND_COUNT} from './bands';
 import {computeDotProduct} from './vectors';

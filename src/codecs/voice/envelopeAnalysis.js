@@ -1,5 +1,6 @@
 import Fft from 'fft.js';
 import times from 'lodash/times';
+
 import {computeInBatches} from '../batches';
 import {BAND_COUNT, BAND_EMPHASES, convertPowerToLoudness, getBandHz} from './bands';
 import {FRAME_SAMPLES, VOICE_SAMPLE_RATE_HZ} from './frames';

@@ -3,6 +3,7 @@
  * frame, and the decoder synthesizes speech from those. docs/media-formats.md describes the format.
  */
 import noop from 'lodash/noop';
+
 import {assertIntegerInRange} from '../validation';
 import {getEnvelopeAmplitude} from './bands';
 import {convertBlocksToEnvelopes, convertEnvelopesToBlocks} from './blockTransform';

@@ -6,6 +6,7 @@
  */
 import range from 'lodash/range';
 import times from 'lodash/times';
+
 import {BAND_COUNT, getBandHz, getBandPosition} from './bands';
 import {VOICE_SAMPLE_RATE_HZ} from './frames';
 import {computeDotProduct, interpolateAt} from './vectors';

@@ -3,6 +3,7 @@
  * the pitch) whose amplitudes follow the envelope. One FFT computes the whole sum.
  */
 import Fft from 'fft.js';
+
 import {convertEnvelopeToLogAmplitudes, getBandPosition} from './bands';
 import {computeBandPhases, createPhaseMatrix} from './minimumPhase';
 import {interpolateAt} from './vectors';

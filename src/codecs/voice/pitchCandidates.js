@@ -3,6 +3,7 @@
  * that period. Every peak of the correlation is a candidate; pitchTrack.js chooses among them.
  */
 import clamp from 'lodash/clamp';
+
 import {computeInBatches} from '../batches';
 import {applyLowPass} from './filters';
 import {FRAME_SAMPLES, VOICE_SAMPLE_RATE_HZ} from './frames';

@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp';
 import mapValues from 'lodash/mapValues';
+
 import {codeUnary} from '../integerCoding';
 import {createBitModel, createBitModels} from '../rangeCoder';
 import {MAX_PITCH_INDEX, UNVOICED} from './pitchScale';

@@ -3,6 +3,7 @@
  * lowest total cost, where weak correlations, pitch jumps and voicing changes each add cost.
  */
 import minBy from 'lodash/minBy';
+
 import {PITCH_STEPS_PER_OCTAVE, UNVOICED} from './pitchScale';
 
 const UNVOICED_COST = 0.55;

@@ -1,5 +1,6 @@
 // A larger rounding step gives a smaller and rougher stream. This searches for the step that fits.
 import clamp from 'lodash/clamp';
+
 import {MAX_FRAME_COUNT} from './frames';
 import {MAX_STEP_INDEX, MAX_VOICE_BYTES} from './header';
 import {writeStream} from './stream';

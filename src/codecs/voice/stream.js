@@ -1,4 +1,5 @@
 import times from 'lodash/times';
+
 import {createRangeDecoder, createRangeEncoder} from '../rangeCoder';
 import {codeBlocks} from './blockCoding';
 import {BLOCK_COEFFICIENT_COUNT, getBlockCount} from './blockTransform';

@@ -1,5 +1,6 @@
 // Repeats the period of each segment at its pitch, and cross-fades from one segment to the next.
 import times from 'lodash/times';
+
 import {computeInBatches} from '../batches';
 import {FRAME_SAMPLES, VOICE_SAMPLE_RATE_HZ} from './frames';
 import {addRepeatedPeriod, createPeriodSynthesizer} from './periodSynthesis';

@@ -1,4 +1,5 @@
 import {Mutex} from 'async-mutex';
+
 import AppError from '../../AppError';
 import {SECOND_MS} from '../../timeUnits';
 import {FromRadio, ToRadio} from './messages';

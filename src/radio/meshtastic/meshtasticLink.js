@@ -1,4 +1,5 @@
 import {createNanoEvents} from 'nanoevents';
+
 import AppError from '../../AppError';
 import {SECOND_MS} from '../../timeUnits';
 import {createClient} from './client';

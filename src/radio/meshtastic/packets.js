@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp';
+
 import {DEFAULT_HOP_LIMIT, MAX_FRAME_BYTES} from '../../protocol/limits';
 import {MAX_HOP_LIMIT} from '../radioLink';
 import {AdminMessage} from './configMessages';

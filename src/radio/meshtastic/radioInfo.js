@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp';
 import coerceVersion from 'semver/functions/coerce';
+
 import {FACTORY_PIN} from '../radioLink';
 import {PAIRING_MODE} from './configMessages';
 import {HARDWARE_MODEL} from './messages';

@@ -2,6 +2,7 @@ import {hex} from '@scure/base';
 import findKey from 'lodash/findKey';
 import isEqual from 'lodash/isEqual';
 import isMatch from 'lodash/isMatch';
+
 import AppError from '../../AppError';
 import {DEFAULT_HOP_LIMIT} from '../../protocol/limits';
 import {

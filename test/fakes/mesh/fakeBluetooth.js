@@ -1,4 +1,5 @@
 import {createNanoEvents} from 'nanoevents';
+
 import AppError from '../../../src/AppError';
 
 const ERROR_CODES_BY_BLUETOOTH_STATE = {

@@ -1,5 +1,6 @@
 import {Mutex} from 'async-mutex';
 import {createNanoEvents} from 'nanoevents';
+
 import AppError from '../../../src/AppError';
 import {MAX_FRAME_BYTES} from '../../../src/protocol/limits';
 import {FACTORY_PIN, MAX_HOP_LIMIT} from '../../../src/radio/radioLink';

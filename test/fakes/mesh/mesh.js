@@ -1,5 +1,6 @@
 import defaults from 'lodash/defaults';
 import {createNanoEvents} from 'nanoevents';
+
 import {createChannel} from './channel';
 import {createRadio} from './radio';
 import {createSimulationClock} from './simulationClock';

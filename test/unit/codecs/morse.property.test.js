@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+
 import {
   MORSE_ALPHABET_IDS,
   convertCodeToText,

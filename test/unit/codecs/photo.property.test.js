@@ -1,5 +1,6 @@
 import {hex} from '@scure/base';
 import fc from 'fast-check';
+
 import {decodePhoto, encodePhoto} from '../../../src/codecs/photo';
 import {decodeOrNull} from '../../fixtures/codecs/decodeOrNull';
 import {computeMeanError, createImage} from '../../fixtures/codecs/images';

@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy';
+
 import {decodePhoto, encodePhoto} from '../../../src/codecs/photo';
 import {
   computeMeanError,

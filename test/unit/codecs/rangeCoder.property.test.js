@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import times from 'lodash/times';
+
 import {codeExpGolomb} from '../../../src/codecs/integerCoding';
 import {
   createBitModel,

@@ -1,6 +1,7 @@
 // Stored messages and other phones hold version 1 streams. A decoder change that fails here needs a
 // new format version. An encoder change that fails only the "encodes" tests does not.
 import {hex} from '@scure/base';
+
 import {decodeMorse, encodeMorse} from '../../../src/codecs/morse';
 import {decodePhoto, encodePhoto} from '../../../src/codecs/photo';
 import {decodeVoice, encodeVoice} from '../../../src/codecs/voice';

@@ -1,5 +1,6 @@
 import {hex} from '@scure/base';
 import fc from 'fast-check';
+
 import {decodeVoice, encodeVoice, getVoiceDurationMs} from '../../../src/codecs/voice';
 import {decodeOrNull} from '../../fixtures/codecs/decodeOrNull';
 import {SAMPLES_PER_MS, createNoise, createVowel} from '../../fixtures/codecs/signals';

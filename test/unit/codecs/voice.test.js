@@ -1,6 +1,7 @@
 import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
 import sum from 'lodash/sum';
+
 import {decodeVoice, encodeVoice, getVoiceDurationMs} from '../../../src/codecs/voice';
 import {computeDotProduct} from '../../../src/codecs/voice/vectors';
 import {

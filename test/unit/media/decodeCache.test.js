@@ -1,4 +1,5 @@
 import times from 'lodash/times';
+
 import {encodePhoto} from '../../../src/codecs/photo';
 import {encodeVoice} from '../../../src/codecs/voice';
 import {MAX_CACHED_PHOTOS, createDecodeCache} from '../../../src/media/decodeCache';

@@ -1,6 +1,7 @@
 import {base64} from '@scure/base';
 import {decode, encode} from 'fast-png';
 import noop from 'lodash/noop';
+
 import {decodePhoto} from '../../../src/codecs/photo';
 import {decodePng} from '../../../src/media/pngDecoding';
 import {createScene} from '../../fixtures/codecs/images';

@@ -1,4 +1,5 @@
 import range from 'lodash/range';
+
 import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
 import {SLOT_MS} from '../../fakes/mesh/contention';
 import {createConstantRandom, createTestMesh, getTags} from './testMesh';

@@ -1,4 +1,5 @@
 import range from 'lodash/range';
+
 import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
 import {createSeededRandom} from '../../fakes/seededRandom';
 import {createVirtualClock} from '../../fakes/virtualClock';

@@ -1,4 +1,5 @@
 import range from 'lodash/range';
+
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
 import {createTestMesh, getTags} from './testMesh';
 

@@ -1,4 +1,5 @@
 import range from 'lodash/range';
+
 import {MINUTE_MS} from '../../../src/timeUnits';
 import {createChannel} from '../../fakes/mesh/channel';
 import {createRouter} from '../../fakes/mesh/router';

@@ -3,6 +3,7 @@ import {hex} from '@scure/base';
 import fc from 'fast-check';
 import isEqual from 'lodash/isEqual';
 import getValidVersion from 'semver/functions/valid';
+
 import {
   INITIAL_DEVICE_STATE,
   reduceDeviceState,

@@ -1,4 +1,5 @@
 import {hex} from '@scure/base';
+
 import AppError from '../../../../src/AppError';
 import {FIRMWARE_2_8, TRANSCRIPTS_BY_VERSION} from '../../../fixtures/radio/transcripts';
 import {

@@ -1,4 +1,5 @@
 import {hex} from '@scure/base';
+
 import {createMeshtasticLink} from '../../../../src/radio/meshtastic/meshtasticLink';
 import {FromRadio, ToRadio} from '../../../../src/radio/meshtastic/messages';
 import {decodeMessage, encodeMessage} from '../../../../src/radio/meshtastic/protobufCodec';
