@@ -1,17 +1,10 @@
 import {createInstance} from 'i18next';
 import merge from 'lodash/merge';
 
-import chat from './en/chat.json';
-import common from './en/common.json';
+import english from './en.json';
 import demo from './en/demo.json';
-import map from './en/map.json';
-import media from './en/media.json';
-import membership from './en/membership.json';
-import onboarding from './en/onboarding.json';
-import settings from './en/settings.json';
-import sos from './en/sos.json';
 
-const en = merge({}, common, onboarding, membership, chat, media, map, sos, settings, demo);
+const en = merge({}, english, demo);
 
 const DEFAULT_LANGUAGE = 'en';
 
