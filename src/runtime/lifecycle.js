@@ -15,6 +15,7 @@ const DELETION_MARKER_KEY = 'isDeletionPending';
 export const createLifecycle = ({services, core, maps, media, store, loadMessagingState}) => {
   const {settingsStorage, secureStorage} = services;
   const {dispatch} = store;
+  const reportFailure = error => dispatch(showFailure(error));
   const mutex = new Mutex();
 
   const deleteSecrets = async () => {
@@ -44,9 +45,11 @@ export const createLifecycle = ({services, core, maps, media, store, loadMessagi
       await wipeStoredData();
     }
     await dispatch(loadSettings());
-    await dispatch(refreshPermissions()).catch(error => dispatch(showFailure(error)));
+    await dispatch(refreshPermissions()).catch(reportFailure);
     await core.start({beforeRadioStart: loadMessagingState});
     await maps.start();
+    // A process that was killed during a photo or a recording has left its file behind.
+    await services.fileCache.clearCache().catch(reportFailure);
     // This rejects if location access was revoked, in which case no updates are running.
     await services.location.stopRestoredUpdates().catch(noop);
   };
@@ -54,6 +57,7 @@ export const createLifecycle = ({services, core, maps, media, store, loadMessagi
   const stopModules = async () => {
     await maps.stop();
     await core.stop();
+    await media.cancelRecording();
     await media.stopPlayback();
     media.clearDecodeCache();
     core.locationTracker.clearFix();

@@ -19,10 +19,7 @@ const selectPlaysAlarm = state =>
   (state.app.isForeground ||
     selectAlertProblems(state).some(problem => SILENCING_PROBLEMS.includes(problem)));
 
-const selectAlarms = state => ({
-  isForeground: state.app.isForeground,
-  events: state.sos.filter(sos => sos.isAlarming),
-});
+const selectAlarmingEvents = state => state.sos.filter(sos => sos.isAlarming);
 
 const getAlarmKey = sos => `${sos.localId}/${Math.floor(sos.attemptCount / ATTEMPTS_PER_ALARM)}`;
 
@@ -48,14 +45,12 @@ export const startSosAlerts = ({store, media, notifications, i18n, reportFailure
     (playsAlarm ? media.startAlarm() : media.stopAlarm()).catch(reportFailure),
   );
 
-  observeStore(store, selectAlarms, ({isForeground, events}, previous) => {
-    const notifiedEvents = isForeground ? [] : events;
-    const shownEvents = previous.isForeground ? [] : previous.events;
-    for (const sos of differenceBy(notifiedEvents, shownEvents, getAlarmKey)) {
+  // Also in the foreground: on Android only the notification sounds at alarm volume.
+  observeStore(store, selectAlarmingEvents, (events, previousEvents) => {
+    for (const sos of differenceBy(events, previousEvents, getAlarmKey)) {
       notifications.showNotification(createNotification(sos)).catch(reportFailure);
     }
-    // `events` is included because an earlier process may have shown their notifications.
-    for (const sos of differenceBy([...previous.events, ...events], notifiedEvents, 'localId')) {
+    for (const sos of differenceBy(previousEvents, events, 'localId')) {
       notifications.cancelNotification(getNotificationId(sos)).catch(reportFailure);
     }
   });

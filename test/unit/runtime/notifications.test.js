@@ -170,3 +170,13 @@ test('leaving a pack removes its notifications', async () => {
 
   expect(notifications.listShown()).toEqual([]);
 });
+
+test('an SOS sounds its notification in the foreground too', async () => {
+  const {ana, ben, advanceTime, notifications} = await createLockedPhone();
+  ana.services.appState.setForeground(true);
+
+  await ben.startSos();
+  await advanceTime(10 * SECOND_MS);
+
+  expect(notifications.listShown()).toMatchObject([{channel: 'sos'}]);
+});
