@@ -1,0 +1,166 @@
+import difference from 'lodash/difference';
+import partition from 'lodash/partition';
+
+import {createDemoMessaging} from '../../../src/demo/demoMessaging';
+import {SAMPLE_PACK_ID} from '../../../src/demo/sampleTrips';
+import {createI18n} from '../../../src/locales/i18n';
+import {PACK_THREAD_ID} from '../../../src/protocol/threads';
+import {HOUR_MS, MINUTE_MS} from '../../../src/timeUnits';
+import {createVirtualClock} from '../../fakes/virtualClock';
+import {HUT_POSITION, PHOTO_CONTENT, VOICE_CONTENT} from '../../support/testContents';
+import {setUsedBudget} from '../../support/testStorage';
+import {createTestPack} from '../../support/testWorld';
+
+const createDemo = (clock = createVirtualClock()) =>
+  createDemoMessaging({clock, i18n: createI18n()});
+
+/** Returns the messages of every thread of `pack`. */
+const listPackMessages = async (messaging, pack) => {
+  const threadIds = [PACK_THREAD_ID, ...pack.members.map(member => member.nodeId)];
+  const pages = await Promise.all(
+    threadIds.map(threadId => messaging.listMessages({packId: pack.id, threadId})),
+  );
+  return pages.flatMap(page => page.messages);
+};
+
+/** Returns everything that the queries of `messaging` answer, as arrays by kind of object. */
+const collectObjects = async messaging => {
+  const packs = await messaging.listPacks();
+  const members = packs.flatMap(pack => pack.members);
+  const messages = (await Promise.all(packs.map(pack => listPackMessages(messaging, pack)))).flat();
+  const contents = messages.map(message => message.content);
+  const sosEvents = contents.flatMap(content => content.sos ?? []);
+  const outbox = await messaging.getOutbox();
+  return {
+    pack: packs,
+    member: members,
+    rallyPoint: packs.flatMap(pack => pack.rallyPoints),
+    message: messages,
+    content: contents,
+    quote: messages.flatMap(message => message.quote ?? []),
+    meter: messages.flatMap(message => message.meter ?? []),
+    delivery: await messaging.listDeliveries(messages.findLast(({meter}) => meter).localId),
+    sos: sosEvents,
+    fix: [...members, ...contents, ...sosEvents].flatMap(owner => owner.fix ?? []),
+    outbox: [outbox],
+    outboxEntry: outbox.entries,
+    budget: [outbox.budget],
+    leaveStatus: [await messaging.getLeaveStatus(packs[0].id)],
+    joinCard: [await messaging.getJoinCard()],
+  };
+};
+
+/** Returns a real phone that has sent every type of content, and has one message queued. */
+const createBusyPhone = async () => {
+  const world = await createTestPack({memberCount: 2});
+  const [ana, ben] = world.phones;
+  const fix = {...HUT_POSITION, accuracyM: 5, fixedAt: world.clock.getTime()};
+  const replyToLocalId = await ana.sendContent({type: 'sticker', sticker: 'ok'});
+  const steps = [
+    () => ana.sendText('Hello', {replyToLocalId}),
+    () => ana.sendContent(PHOTO_CONTENT),
+    () => ana.sendContent(VOICE_CONTENT),
+    () => ana.sendContent({type: 'morse', code: '.-'}),
+    () => ben.sendContent({type: 'rallyPoint', name: 'Hut', ...HUT_POSITION}),
+    () => ben.sendContent({type: 'position', fix}),
+    () => ben.startSos(),
+    () => ana.confirmSos(),
+    () => ben.endSos(),
+    () => ana.radio.setPower(false),
+    () => ana.sendText('Queued'),
+    () => ana.messaging.createJoinCard({callsign: 'Ana'}),
+  ];
+  for (const runStep of steps) {
+    await world.advanceTime(MINUTE_MS);
+    await runStep();
+  }
+  return ana;
+};
+
+/** The distinct key lists of `objects`, each after the object's `type` if it has one. */
+const getShapes = objects =>
+  new Set(objects.map(object => [object.type, ...Object.keys(object).sort()].join(' ')));
+
+describe('compared with real messaging', () => {
+  let realPhone;
+  beforeAll(async () => {
+    realPhone = await createBusyPhone();
+  });
+
+  test.each([
+    'pack',
+    'member',
+    'rallyPoint',
+    'message',
+    'content',
+    'quote',
+    'meter',
+    'delivery',
+    'sos',
+    'fix',
+    'outbox',
+    'outboxEntry',
+    'budget',
+    'leaveStatus',
+    'joinCard',
+  ])('every %s has the same keys', async kind => {
+    const realObjects = await collectObjects(realPhone.messaging);
+
+    const demoObjects = await collectObjects(createDemo());
+
+    expect(demoObjects[kind]).not.toHaveLength(0);
+    expect(getShapes(demoObjects[kind])).toEqual(getShapes(realObjects[kind]));
+  });
+
+  test('no query or command is missing', () => {
+    const missingNames = difference(Object.keys(realPhone.messaging), Object.keys(createDemo()));
+
+    expect(missingNames).toEqual(['start', 'stop']);
+  });
+
+  test('a real commander refuses the sample card', async () => {
+    const {qrText} = await createDemo().getJoinCard();
+
+    const inspection = realPhone.messaging.inspectJoinCard({packId: realPhone.packId, qrText});
+
+    await expect(inspection).rejects.toMatchObject({code: 'CODE_FOREIGN'});
+  });
+
+  test('a real joiner refuses the sample welcome', async () => {
+    const qrTexts = await createDemo().getWelcomeQrTexts();
+
+    const scan = realPhone.messaging.scanWelcome(qrTexts);
+
+    await expect(scan).rejects.toMatchObject({code: 'CODE_FOREIGN'});
+  });
+});
+
+test('the sample budget promises what a real one of that size allows', async () => {
+  const {totalMs, remainingMs, textCount, photoCount} = (await createDemo().getOutbox()).budget;
+  const [ana] = (await createTestPack({memberCount: 1})).phones;
+
+  await setUsedBudget(ana, {usedMs: totalMs - remainingMs, releaseInMs: HOUR_MS});
+
+  expect((await ana.messaging.getOutbox()).budget).toMatchObject({textCount, photoCount});
+});
+
+test('the sample pack has each type of content in both directions', async () => {
+  const demo = createDemo();
+
+  const messages = await listPackMessages(demo, await demo.getPack(SAMPLE_PACK_ID));
+
+  const [ownTypes, incomingTypes] = partition(messages, 'isOwn').map(
+    group => new Set(group.map(message => message.content.type)),
+  );
+  expect(ownTypes).toEqual(incomingTypes);
+});
+
+test('the sample chat ends minutes before the demo is opened', async () => {
+  const clock = createVirtualClock();
+  await clock.advanceTime(1000 * HOUR_MS);
+  const thread = {packId: SAMPLE_PACK_ID, threadId: PACK_THREAD_ID};
+
+  const {messages} = await createDemo(clock).listMessages(thread);
+
+  expect(clock.getTime() - messages.at(-1).sentAt).toBe(7 * MINUTE_MS);
+});
