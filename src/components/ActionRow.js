@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 12,
   },
-  text: {flexShrink: 1},
+  text: {maxWidth: '100%'},
 });
 
 export default ActionRow;

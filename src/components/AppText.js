@@ -6,8 +6,17 @@ import {typography} from '../assets/theme';
 // Large text is already legible, so it grows less and leaves room for the text that is not.
 const MAX_SCALE_BY_VARIANT = {display: 1.3, title: 1.4, heading: 1.6};
 
-const AppText = ({variant = 'body', color = palette.text, isCentered, style, ...textProps}) => (
+/** React Native's Text ignores `aria-live`, so this maps it to the native prop. */
+const AppText = ({
+  variant = 'body',
+  color = palette.text,
+  isCentered,
+  style,
+  'aria-live': liveRegion,
+  ...textProps
+}) => (
   <Text
+    accessibilityLiveRegion={liveRegion}
     maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant] ?? 2}
     style={[typography[variant], {color}, isCentered && styles.centered, style]}
     {...textProps}

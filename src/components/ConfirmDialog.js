@@ -1,13 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
-import {Modal, Portal} from 'react-native-paper';
+import {Modal} from 'react-native-paper';
 
 import {palette} from '../assets/palette';
 import {radius} from '../assets/theme';
 import AppText from './AppText';
 import Button from './Button';
 import IconTile from './IconTile';
+import ModalPortal from './ModalPortal';
 
 /** A dialog that is open while it is mounted. Without `onConfirm` it has only the cancel button. */
 const ConfirmDialog = props => {
@@ -16,7 +17,7 @@ const ConfirmDialog = props => {
   const {t} = useTranslation();
   const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
   return (
-    <Portal>
+    <ModalPortal onClose={onCancel}>
       <Modal
         visible
         overlayAccessibilityLabel={t('common.close')}
@@ -51,7 +52,7 @@ const ConfirmDialog = props => {
           </View>
         </ScrollView>
       </Modal>
-    </Portal>
+    </ModalPortal>
   );
 };
 

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {palette} from '../assets/palette';
+import {closeScreen} from '../navigation/routes';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
@@ -22,7 +23,7 @@ const Header = ({title, children, action, hasBackButton = true, onBack, isRaised
           <IconButton
             icon="arrow-left"
             label={t('common.back')}
-            onPress={onBack ?? (() => navigation.goBack())}
+            onPress={onBack ?? (() => closeScreen(navigation))}
           />
         )}
         <View style={styles.title}>

@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
   },
   texts: {flex: 1},
   titleLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
-  title: {flexShrink: 1},
+  title: {maxWidth: '100%'},
 });
 
 export default ListRow;

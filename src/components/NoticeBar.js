@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 
@@ -11,6 +11,7 @@ import AppText from './AppText';
 import Icon from './Icon';
 import {useServices} from './ServicesContext';
 import Touchable from './Touchable';
+import {useAnnouncement} from './useAnnouncement';
 
 const MIN_DURATION_MS = 2000;
 const DURATION_PER_CHARACTER_MS = 70;
@@ -25,12 +26,12 @@ const NoticeBar = () => {
   const {top} = useSafeAreaInsets();
   const notice = useSelector(state => state.app.notice);
   const text = notice && t(notice.key, notice.values);
+  useAnnouncement(text);
 
   useEffect(() => {
     if (!notice) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(text);
     const durationMs = MIN_DURATION_MS + text.length * DURATION_PER_CHARACTER_MS;
     const timerId = clock.setTimeout(() => dispatch(hideNotice()), durationMs);
     return () => clock.clearTimeout(timerId);

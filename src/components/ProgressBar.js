@@ -13,6 +13,7 @@ const ProgressBar = ({
   const percent = Math.round(100 * clamp(fraction, 0, 1));
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,6 +1,7 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import KeyboardAvoidingArea from './KeyboardAvoidingArea';
 
 /**
  * A header, scrolling content and a footer that stays above the keyboard and the home bar.
@@ -8,16 +9,17 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
  */
 const Screen = ({header, footer, isTab, children}) => {
   const {bottom} = useSafeAreaInsets();
+  const bottomInset = isTab ? 0 : bottom;
   return (
-    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
-      <View style={[styles.fill, !isTab && {paddingBottom: bottom}]}>
+    <KeyboardAvoidingArea bottomInset={bottomInset} style={styles.fill}>
+      <View style={[styles.fill, {paddingBottom: bottomInset}]}>
         {header}
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingArea>
   );
 };
 

@@ -2,16 +2,20 @@ import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, Pressable, StyleSheet, View} from 'react-native';
-import {Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {applyOpacity, palette} from '../assets/palette';
 import {radius} from '../assets/theme';
 import AppText from './AppText';
+import ModalPortal from './ModalPortal';
 import {useBackButton} from './useBackButton';
 
 // Leaves a strip of the backdrop to tap on, however long the content is.
 const MIN_TOP_GAP = 56;
+
+// Screen readers announce the library's own background and handle as sliders, in English.
+const renderBackground = ({style}) => <View style={[style, styles.background]} />;
+const renderHandle = () => <View style={styles.handle} />;
 
 /** A modal bottom sheet that is open while it is mounted. Its content has no horizontal padding. */
 const Sheet = ({title, onClose, children}) => {
@@ -23,8 +27,12 @@ const Sheet = ({title, onClose, children}) => {
   }, []);
 
   return (
-    <Portal>
-      <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+    <ModalPortal onClose={onClose}>
+      <View
+        role="dialog"
+        aria-label={title}
+        style={StyleSheet.absoluteFill}
+        onAccessibilityEscape={onClose}>
         <Pressable
           role="button"
           aria-label={t('common.close')}
@@ -37,8 +45,8 @@ const Sheet = ({title, onClose, children}) => {
           accessibilityLabel={null}
           enablePanDownToClose
           topInset={top + MIN_TOP_GAP}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handle}
+          backgroundComponent={renderBackground}
+          handleComponent={renderHandle}
           onClose={onClose}>
           <BottomSheetScrollView contentContainerStyle={{paddingBottom: bottom + 16}}>
             {title && (
@@ -50,19 +58,26 @@ const Sheet = ({title, onClose, children}) => {
           </BottomSheetScrollView>
         </BottomSheet>
       </View>
-    </Portal>
+    </ModalPortal>
   );
 };
 
 const styles = StyleSheet.create({
   backdrop: {flex: 1, backgroundColor: applyOpacity(palette.black, 0.55)},
   background: {
-    borderRadius: 0,
+    pointerEvents: 'none',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: palette.surface,
   },
-  handle: {width: 36, backgroundColor: palette.outline},
+  handle: {
+    width: 36,
+    height: 4,
+    margin: 10,
+    borderRadius: 2,
+    alignSelf: 'center',
+    backgroundColor: palette.outline,
+  },
   title: {paddingHorizontal: 16, paddingBottom: 12},
 });
 

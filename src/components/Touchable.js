@@ -4,7 +4,8 @@ import {Pressable, StyleSheet} from 'react-native';
 const Touchable = ({style, disabled, ...pressableProps}) => (
   <Pressable
     role="button"
-    disabled={disabled}
+    // Android enables a disabled view again only for false, not for undefined.
+    disabled={Boolean(disabled)}
     style={({pressed}) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     {...pressableProps}
   />

@@ -1,17 +1,23 @@
 import {useEffect, useReducer} from 'react';
+import {useSelector} from 'react-redux';
 
+import {selectIsForeground} from '../redux/app';
 import {SECOND_MS} from '../timeUnits';
 import {useServices} from './ServicesContext';
 
-/** Returns the current time, and re-renders the component every `intervalMs`. */
+/** Returns the current time, and re-renders the component every `intervalMs` in the foreground. */
 export const useNow = (intervalMs = 20 * SECOND_MS) => {
   const {clock} = useServices();
+  const isForeground = useSelector(selectIsForeground);
   const [tickCount, countTick] = useReducer(count => count + 1, 0);
 
   useEffect(() => {
+    if (!isForeground) {
+      return undefined;
+    }
     const timerId = clock.setTimeout(countTick, intervalMs);
     return () => clock.clearTimeout(timerId);
-  }, [clock, intervalMs, tickCount]);
+  }, [clock, intervalMs, isForeground, tickCount]);
 
   return clock.getTime();
 };

@@ -1,22 +1,18 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {selectOwnFix, trackLocation} from '../redux/location';
 import {selectIsGranted} from '../redux/permissions';
+import {useIsScreenVisible} from './useIsScreenVisible';
 
-/** Returns this phone's fix or null, and keeps it current while `isNeeded` in the foreground. */
-export const useTrackedFix = isNeeded => {
+/** Returns this phone's fix or null, and keeps it current while `isNeeded` on a visible screen. */
+export const useOwnFix = (isNeeded = true) => {
   const dispatch = useDispatch();
-  const canTrack = useSelector(
-    state => state.app.isForeground && selectIsGranted(state, 'location'),
-  );
-  const isTracking = isNeeded && canTrack;
+  const isVisible = useIsScreenVisible();
+  const isGranted = useSelector(state => selectIsGranted(state, 'location'));
+  const isTracking = isNeeded && isVisible && isGranted;
 
   useEffect(() => (isTracking ? dispatch(trackLocation()) : undefined), [dispatch, isTracking]);
 
   return useSelector(selectOwnFix);
 };
-
-/** Like `useTrackedFix`, for as long as the calling screen is focused. */
-export const useOwnFix = () => useTrackedFix(useIsFocused());

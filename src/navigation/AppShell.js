@@ -1,10 +1,12 @@
 import {NavigationContainer} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
-import {PaperProvider} from 'react-native-paper';
 import {useSelector} from 'react-redux';
 
-import {navigationTheme, paperTheme} from '../assets/theme';
+import {navigationTheme} from '../assets/theme';
+import CoverableView from '../components/CoverableView';
+import {ScreenTopContext} from '../components/KeyboardAvoidingArea';
+import ModalHost from '../components/ModalHost';
 import NoticeBar from '../components/NoticeBar';
 import {selectAlarmingSos} from '../redux/sos';
 import SosAlarmOverlay from '../views/sos/SosAlarmOverlay';
@@ -13,6 +15,7 @@ import RootNavigator from './RootNavigator';
 /** The screens, and above them and their dialogs an incoming SOS and the notice bar. */
 const AppShell = ({initialRouteName, children}) => {
   const alarmingSos = useSelector(selectAlarmingSos);
+  const [screenTop, setScreenTop] = useState(0);
   const isAlarming = alarmingSos !== null;
 
   useEffect(() => {
@@ -22,16 +25,18 @@ const AppShell = ({initialRouteName, children}) => {
   }, [isAlarming]);
 
   return (
-    <View style={styles.fill}>
-      <NavigationContainer theme={navigationTheme}>
-        <View style={styles.fill} aria-hidden={isAlarming}>
-          <PaperProvider theme={paperTheme}>
-            <RootNavigator initialRouteName={initialRouteName} />
-            {children}
-          </PaperProvider>
-        </View>
-        {isAlarming && <SosAlarmOverlay key={alarmingSos.localId} sos={alarmingSos} />}
-      </NavigationContainer>
+    <View style={styles.fill} onLayout={event => setScreenTop(event.nativeEvent.layout.y)}>
+      <ScreenTopContext value={screenTop}>
+        <NavigationContainer theme={navigationTheme}>
+          <CoverableView isCovered={isAlarming}>
+            <ModalHost>
+              <RootNavigator initialRouteName={initialRouteName} />
+              {children}
+            </ModalHost>
+          </CoverableView>
+          {isAlarming && <SosAlarmOverlay key={alarmingSos.localId} sos={alarmingSos} />}
+        </NavigationContainer>
+      </ScreenTopContext>
       <NoticeBar />
     </View>
   );

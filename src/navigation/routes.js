@@ -44,6 +44,13 @@ export const Route = {
   LICENCES: 'Licences',
 };
 
+/** Closes the calling screen. After a double tap or a late callback, it closes no other screen. */
+export const closeScreen = navigation => {
+  if (navigation.isFocused()) {
+    navigation.goBack();
+  }
+};
+
 /** Closes every stacked screen and shows a Home tab. */
 export const openHomeTab = (navigation, tabName = Route.CHAT_TAB, params) => {
   const homeParams = {screen: tabName, params};

@@ -51,6 +51,8 @@ export const {
   setRequestedThread,
 } = appSlice.actions;
 
+export const selectIsForeground = state => state.app.isForeground;
+
 export const getErrorCode = error => (error instanceof AppError ? error.code : 'UNEXPECTED');
 
 export const showFailure = error =>

@@ -1,9 +1,9 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useDispatch, useSelector} from 'react-redux';
 
+import KeyboardAvoidingArea from '../../components/KeyboardAvoidingArea';
 import {isActive} from '../../protocol/roster';
 import {PACK_THREAD_ID} from '../../protocol/threads';
 import {hideThread, showThread} from '../../redux/messages';
@@ -47,11 +47,7 @@ const ThreadView = ({packId, threadId, bottomInset = 0}) => {
   );
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      automaticOffset
-      keyboardVerticalOffset={-bottomInset}
-      style={styles.thread}>
+    <KeyboardAvoidingArea bottomInset={bottomInset} style={styles.thread}>
       <Timeline thread={thread} onOpenActions={openActions} onOpenDelivery={openDelivery} />
       <View style={{paddingBottom: bottomInset}}>
         {readOnlyReason ? (
@@ -65,7 +61,7 @@ const ThreadView = ({packId, threadId, bottomInset = 0}) => {
         )}
       </View>
       {messageDialog}
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingArea>
   );
 };
 

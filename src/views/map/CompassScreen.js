@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {palette} from '../../assets/palette';
@@ -19,7 +18,7 @@ import {useLocationStatus} from './sharing/useLocationStatus';
 const CompassScreen = ({route}) => {
   const {t} = useTranslation();
   const {markerId, focus} = route.params;
-  const locationStatus = useLocationStatus(useIsFocused());
+  const locationStatus = useLocationStatus();
   const markers = useMarkers(focus);
   const target = markers.find(marker => marker.id === markerId);
   const ownMarker = findOwnMarker(markers);

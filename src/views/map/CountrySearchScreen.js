@@ -1,13 +1,14 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
-import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import Header from '../../components/Header';
+import KeyboardAvoidingArea from '../../components/KeyboardAvoidingArea';
 import StatusMessage from '../../components/StatusMessage';
 import {createCountrySearch} from '../../locales/countryNames';
 import countryBounds from '../../maps/geometry/countryBounds.json';
+import {closeScreen} from '../../navigation/routes';
 import {downloadCountry} from '../../redux/maps';
 import CountryRow from './offline/CountryRow';
 import SearchField from './offline/SearchField';
@@ -23,19 +24,16 @@ const CountrySearchScreen = ({navigation}) => {
     [i18n.language],
   );
 
-  // A second press must not close a second screen.
-  const closeScreen = () => navigation.isFocused() && navigation.goBack();
-
   const renderCountry = ({item: {countryCode, name}}) => (
     <CountryRow
       countryCode={countryCode}
       name={name}
-      onPress={() => startDownload(downloadCountry(countryCode), closeScreen)}
+      onPress={() => startDownload(downloadCountry(countryCode), () => closeScreen(navigation))}
     />
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.screen}>
+    <KeyboardAvoidingArea style={styles.screen}>
       <Header title={t('offlineMaps.addCountry')} />
       <SearchField label={t('offlineMaps.search.label')} value={query} onChangeText={setQuery} />
       <FlatList
@@ -54,7 +52,7 @@ const CountrySearchScreen = ({navigation}) => {
         }
       />
       {limitDialog}
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingArea>
   );
 };
 

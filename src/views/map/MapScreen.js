@@ -29,7 +29,7 @@ const MapScreen = ({navigation, route}) => {
   const focus = route.params?.focus;
   const packId = useSelector(selectActivePackId);
   const isFocused = useIsFocused();
-  const locationStatus = useLocationStatus(isFocused);
+  const locationStatus = useLocationStatus();
   const markers = useMarkers(focus);
   const ownMarker = findOwnMarker(markers);
   const camera = useMapCamera(markers, ownMarker);

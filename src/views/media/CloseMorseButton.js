@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -11,7 +10,7 @@ const CloseMorseButton = ({hasDraft, onClose}) => {
   const {t} = useTranslation();
   const [isDialogOpen, setDialogOpen] = useState(false);
   const requestClose = () => (hasDraft ? setDialogOpen(true) : onClose());
-  useBackButton(requestClose, useIsFocused());
+  useBackButton(requestClose);
   return (
     <>
       <IconButton icon="close" label={t('morse.close')} onPress={requestClose} />

@@ -1,6 +1,7 @@
-import {useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {Platform, StyleSheet, TextInput, View} from 'react-native';
 
 import {palette} from '../../assets/palette';
 import {TOUCH_TARGET_SIZE, typography} from '../../assets/theme';
@@ -16,12 +17,22 @@ import {useMorseDraft} from './useMorseDraft';
 
 const MorseComposer = ({onSend, onClose}) => {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const [alphabetId, setAlphabetId] = useMorseAlphabet();
   const draft = useMorseDraft(alphabetId);
   const {code, errorText, isTyped} = draft;
   // Each deletion remounts the key, which cancels the gaps that its last press has scheduled.
   const [deletionCount, setDeletionCount] = useState(0);
   const [isSending, setSending] = useState(false);
+
+  // The key reaches the left edge, where iOS would take a drifting thumb for a swipe back.
+  useEffect(() => {
+    if (Platform.OS !== 'ios') {
+      return undefined;
+    }
+    navigation.setOptions({gestureEnabled: false});
+    return () => navigation.setOptions({gestureEnabled: true});
+  }, [navigation]);
 
   const handleDelete = () => {
     draft.setKeyedCode(deleteLastLetterOrWordGap);

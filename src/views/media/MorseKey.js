@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -21,6 +21,8 @@ const MorseKey = ({onEdit}) => {
   const {clock} = useServices();
   const wordsPerMinute = useSelector(state => state.settings.morseWordsPerMinute);
   const [{pressedAt, releasedAt}, setKeyState] = useState(IDLE_KEY);
+  // The release of a short press can arrive before the press has been rendered.
+  const pressedAtRef = useRef(null);
   const isPressed = pressedAt !== null;
 
   useEffect(() => {
@@ -37,9 +39,13 @@ const MorseKey = ({onEdit}) => {
 
   const addSignal = signal => onEdit(draft => draft + signal);
 
+  const pressKey = () => {
+    pressedAtRef.current = clock.getTime();
+    setKeyState({...IDLE_KEY, pressedAt: pressedAtRef.current});
+  };
   const releaseKey = () => {
     const now = clock.getTime();
-    addSignal(classifyKeyPress(now - pressedAt, wordsPerMinute));
+    addSignal(classifyKeyPress(now - pressedAtRef.current, wordsPerMinute));
     setKeyState({...IDLE_KEY, releasedAt: now});
   };
 
@@ -56,7 +62,7 @@ const MorseKey = ({onEdit}) => {
       label={t('morse.key')}
       actions={actions}
       style={[styles.key, isPressed && styles.pressedKey]}
-      onStart={() => setKeyState({...IDLE_KEY, pressedAt: clock.getTime()})}
+      onStart={pressKey}
       onRelease={releaseKey}
       onInterrupt={() => setKeyState(IDLE_KEY)}>
       {isPressed ? (

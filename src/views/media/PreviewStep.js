@@ -7,6 +7,7 @@ import {radius} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import {useCommand} from '../../components/useCommand';
+import {closeScreen} from '../../navigation/routes';
 import {sendMessage} from '../../redux/threads';
 import PhotoCost from './PhotoCost';
 import PhotoStep from './PhotoStep';
@@ -30,7 +31,7 @@ const PreviewStep = ({photo: {content, preview}, thread, replyToLocalId, retryLa
 
   const sendPhoto = () =>
     runCommand(sendMessage({...thread, content, replyToLocalId}), {
-      onSuccess: () => navigation.goBack(),
+      onSuccess: () => closeScreen(navigation),
     });
 
   return (

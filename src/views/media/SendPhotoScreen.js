@@ -6,6 +6,7 @@ import Button from '../../components/Button';
 import StatusMessage from '../../components/StatusMessage';
 import {useCommand} from '../../components/useCommand';
 import {useErrorText} from '../../components/useErrorText';
+import {closeScreen} from '../../navigation/routes';
 import {pickPhoto, preparePhoto} from '../../redux/media';
 import CameraStep from './CameraStep';
 import PhotoStep from './PhotoStep';
@@ -38,7 +39,7 @@ const SendPhotoScreen = ({navigation, route}) => {
 
   const openInitialSource = useEffectEvent(() => {
     if (!usesCamera) {
-      openGallery({onCancel: () => navigation.goBack()});
+      openGallery({onCancel: () => closeScreen(navigation)});
     }
   });
   useEffect(() => openInitialSource(), []);

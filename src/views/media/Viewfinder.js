@@ -1,14 +1,13 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
 
 import {palette} from '../../assets/palette';
 import {radius} from '../../assets/theme';
 import Button from '../../components/Button';
 import {useServices} from '../../components/ServicesContext';
 import {useCommand} from '../../components/useCommand';
+import {useIsScreenVisible} from '../../components/useIsScreenVisible';
 import {capturePhoto} from '../../redux/media';
 import PhotoStep from './PhotoStep';
 
@@ -16,8 +15,7 @@ const Viewfinder = ({onCapture, onError}) => {
   const {t} = useTranslation();
   const {CameraView} = useServices().nativeViews;
   const {runCommand, isPending} = useCommand();
-  const isFocused = useIsFocused();
-  const isForeground = useSelector(state => state.app.isForeground);
+  const isVisible = useIsScreenVisible();
   const cameraRef = useRef(null);
 
   const takePhoto = () =>
@@ -36,7 +34,7 @@ const Viewfinder = ({onCapture, onError}) => {
       <View style={styles.frame}>
         <CameraView
           ref={cameraRef}
-          isActive={isFocused && isForeground}
+          isActive={isVisible}
           style={StyleSheet.absoluteFill}
           onError={onError}
         />

@@ -1,23 +1,26 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 
 import {useCommand} from '../../components/useCommand';
+import {useScreenBlur} from '../../components/useScreenBlur';
 import {stopPlayback} from '../../redux/media';
 
 /**
  * Plays `sound` with the thunk `playSound(sound, callbacks)`, until the sound changes or the
- * component unmounts. `progress` is a fraction from 0 to 1, or null when nothing is playing.
+ * user leaves. `progress` is a fraction from 0 to 1, or null when nothing is playing.
  */
 export const usePlayback = (playSound, sound) => {
   const {runCommand} = useCommand();
   const [progress, setProgress] = useState(null);
   const isPlaying = progress !== null;
 
-  const stopOwnPlayback = useEffectEvent(() => {
+  const stopOwnPlayback = () => {
     if (isPlaying) {
       runCommand(stopPlayback());
     }
-  });
-  useEffect(() => () => stopOwnPlayback(), [sound]);
+  };
+  useScreenBlur(stopOwnPlayback);
+  const handleSoundChange = useEffectEvent(stopOwnPlayback);
+  useEffect(() => () => handleSoundChange(), [sound]);
 
   const togglePlayback = () => {
     if (isPlaying) {

@@ -1,7 +1,8 @@
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch} from 'react-redux';
 
 import {useCommand} from '../../components/useCommand';
+import {useIsScreenVisible} from '../../components/useIsScreenVisible';
 import {showFailure, showNotice} from '../../redux/app';
 import {
   cancelRecording,
@@ -22,12 +23,12 @@ const extendLevels = (levels, {elapsedMs, level}) =>
 
 /**
  * Records a voice note and passes its content to `onSend`. `recording` is null or
- * {elapsedMs, levels, isCancelArmed}. Leaving the foreground or unmounting discards it.
+ * {elapsedMs, levels, isCancelArmed}. Leaving the screen or the foreground discards it.
  */
 export const useVoiceRecording = ({onSend, onRecordingChange}) => {
   const dispatch = useDispatch();
   const {runCommand, isPending} = useCommand();
-  const isForeground = useSelector(state => state.app.isForeground);
+  const isVisible = useIsScreenVisible();
   const [recording, setRecording] = useState(null);
   // The recorder's callbacks outlive the render that created them, so they read this ref.
   const recordingRef = useRef(null);
@@ -85,7 +86,7 @@ export const useVoiceRecording = ({onSend, onRecordingChange}) => {
       dispatch(showNotice({key: 'voice.interrupted'}));
     }
   });
-  useEffect(() => (isForeground ? () => interruptNote() : undefined), [isForeground]);
+  useEffect(() => (isVisible ? () => interruptNote() : undefined), [isVisible]);
 
   return {
     recording,

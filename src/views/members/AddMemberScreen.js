@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
@@ -10,7 +9,7 @@ import Screen from '../../components/Screen';
 import StatusMessage from '../../components/StatusMessage';
 import {useBackButton} from '../../components/useBackButton';
 import {useCommand} from '../../components/useCommand';
-import {Route} from '../../navigation/routes';
+import {closeScreen, Route} from '../../navigation/routes';
 import {MAX_MEMBER_COUNT} from '../../protocol/limits';
 import {showNotice} from '../../redux/app';
 import {admitMember} from '../../redux/membership';
@@ -22,14 +21,13 @@ const AddMemberScreen = ({navigation}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const {runCommand, isPending} = useCommand();
-  const isFocused = useIsFocused();
   const packId = useSelector(selectActivePackId);
   const packName = useSelector(state => selectActivePack(state)?.name);
   const isFull = useSelector(state => selectActivePack(state)?.memberCount >= MAX_MEMBER_COUNT);
   const [card, setCard] = useState(null);
 
-  const goBack = () => (card ? setCard(null) : navigation.goBack());
-  useBackButton(goBack, isFocused && card !== null);
+  const goBack = () => (card ? setCard(null) : closeScreen(navigation));
+  useBackButton(goBack, card !== null);
 
   const showWelcome = ({nodeId}) => navigation.replace(Route.WELCOME, {nodeId});
 
@@ -39,7 +37,7 @@ const AddMemberScreen = ({navigation}) => {
   // The scanner would read the rejected card again at once, so the screen closes.
   const rejectCard = () => {
     dispatch(showNotice({key: 'admission.rejected'}));
-    navigation.goBack();
+    closeScreen(navigation);
   };
 
   const header = <Header title={t('members.add')} onBack={goBack} />;

@@ -1,11 +1,11 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import Section from '../../components/Section';
-import {useTrackedFix} from '../../components/useOwnFix';
+import {useOwnFix} from '../../components/useOwnFix';
 import {Route} from '../../navigation/routes';
 import {MAX_MEMBER_COUNT} from '../../protocol/limits';
 import {getThreadUnreadCount} from '../../redux/packs';
@@ -33,7 +33,7 @@ const MemberList = ({pack, header, footer, onManage}) => {
   const navigation = useNavigation();
   const activeMembers = listActiveMembers(pack);
   const hasMemberFix = activeMembers.some(({nodeId, fix}) => fix && nodeId !== pack.ownNodeId);
-  const ownFix = useTrackedFix(useIsFocused() && hasMemberFix);
+  const ownFix = useOwnFix(hasMemberFix);
 
   const openThread = useCallback(
     nodeId => navigation.navigate(Route.DIRECT_THREAD, {nodeId}),

@@ -9,9 +9,9 @@ import Screen from '../../components/Screen';
 import StatusLine from '../../components/StatusLine';
 import {useCommand} from '../../components/useCommand';
 import {useMemberLabel} from '../../components/useMemberLabel';
-import {Route} from '../../navigation/routes';
+import {closeScreen, Route} from '../../navigation/routes';
 import {getWelcomeQrTexts} from '../../redux/membership';
-import {selectActivePack, selectActivePackId, selectMember} from '../../redux/packs';
+import {selectActivePackId, selectMember, selectPack} from '../../redux/packs';
 import StepContent from '../qr/StepContent';
 import WelcomeCard from './WelcomeCard';
 
@@ -20,8 +20,9 @@ const WelcomeScreen = ({navigation, route}) => {
   const {nodeId} = route.params;
   const {t} = useTranslation();
   const {runCommand} = useCommand();
-  const packId = useSelector(selectActivePackId);
-  const packName = useSelector(state => selectActivePack(state)?.name);
+  // When the active pack changes, the screen stays mounted until its transition has ended.
+  const [packId] = useState(useSelector(selectActivePackId));
+  const packName = useSelector(state => selectPack(state, packId)?.name);
   const isHeard = useSelector(state => Boolean(selectMember(state, packId, nodeId)?.lastHeardAt));
   const {callsign} = useMemberLabel(packId, nodeId);
   const [qrTexts, setQrTexts] = useState(null);
@@ -33,7 +34,7 @@ const WelcomeScreen = ({navigation, route}) => {
   return (
     <Screen
       header={<Header title={t('admission.welcomeHeader')} />}
-      footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}>
+      footer={<Button label={t('common.done')} onPress={() => closeScreen(navigation)} />}>
       <StepContent
         stepNumber={2}
         title={t('admission.welcomeTitle', {callsign})}

@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -7,7 +6,7 @@ import Header from '../../components/Header';
 import Screen from '../../components/Screen';
 import {useBackButton} from '../../components/useBackButton';
 import {useCommand} from '../../components/useCommand';
-import {openHomeTab} from '../../navigation/routes';
+import {closeScreen, openHomeTab} from '../../navigation/routes';
 import {createJoinCard, getJoinCard, selectLatestCallsign} from '../../redux/membership';
 import CallsignStep from './CallsignStep';
 import JoinCardStep from './JoinCardStep';
@@ -16,7 +15,6 @@ import WelcomeScanStep from './WelcomeScanStep';
 const JoinPackScreen = ({navigation}) => {
   const {t} = useTranslation();
   const {runCommand, isPending} = useCommand();
-  const isFocused = useIsFocused();
   const latestCallsign = useSelector(selectLatestCallsign);
   const [card, setCard] = useState(null);
   // 'loading', 'card', 'callsign' or 'scan'
@@ -33,8 +31,8 @@ const JoinPackScreen = ({navigation}) => {
   const createCard = input => runCommand(createJoinCard(input), {onSuccess: showCard});
 
   const returnsToCard = card !== null && step !== 'card';
-  const goBack = () => (returnsToCard ? setStep('card') : navigation.goBack());
-  useBackButton(goBack, isFocused && returnsToCard);
+  const goBack = () => (returnsToCard ? setStep('card') : closeScreen(navigation));
+  useBackButton(goBack, returnsToCard);
 
   const header = <Header title={t('packs.join')} onBack={goBack} />;
   if (step === 'loading') {

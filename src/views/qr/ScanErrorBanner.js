@@ -1,10 +1,10 @@
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {palette} from '../../assets/palette';
 import {radius} from '../../assets/theme';
 import Banner from '../../components/Banner';
+import {useAnnouncement} from '../../components/useAnnouncement';
 import {useErrorText} from '../../components/useErrorText';
 import {useFormatters} from '../../components/useFormatters';
 import {isSameDay} from '../../locales/formatters';
@@ -13,10 +13,7 @@ const ScanErrorBanner = ({error}) => {
   const {t} = useTranslation();
   const {formatDay, formatTime} = useFormatters();
   const errorText = useErrorText(error);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(errorText);
-  }, [errorText]);
+  useAnnouncement(errorText);
 
   // A wrong clock on either phone makes a new card look expired, which the two times reveal.
   const describeExpiry = ({expiresAt, now}) => {

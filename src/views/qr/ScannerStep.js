@@ -1,7 +1,5 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
 
 import {palette} from '../../assets/palette';
 import {radius} from '../../assets/theme';
@@ -11,6 +9,7 @@ import Screen from '../../components/Screen';
 import {useServices} from '../../components/ServicesContext';
 import StatusMessage from '../../components/StatusMessage';
 import {useCommand} from '../../components/useCommand';
+import {useIsScreenVisible} from '../../components/useIsScreenVisible';
 import {openAppSettings} from '../../redux/permissions';
 import CornerMarkers from './CornerMarkers';
 import ScanErrorBanner from './ScanErrorBanner';
@@ -26,8 +25,7 @@ const ScannerStep = ({header, step, scanError, progress, onCodeScanned}) => {
   const {QrScannerView} = useServices().nativeViews;
   const {runCommand} = useCommand();
   const {status, reportFailure, restartCamera} = useCamera();
-  const isFocused = useIsFocused();
-  const isForeground = useSelector(state => state.app.isForeground);
+  const isVisible = useIsScreenVisible();
 
   if (status === 'denied') {
     const openSettings = () => runCommand(openAppSettings());
@@ -76,7 +74,7 @@ const ScannerStep = ({header, step, scanError, progress, onCodeScanned}) => {
           {status === 'ready' && (
             <QrScannerView
               style={StyleSheet.absoluteFill}
-              isActive={isFocused && isForeground}
+              isActive={isVisible}
               onCodeScanned={onCodeScanned}
               onError={reportFailure}
             />

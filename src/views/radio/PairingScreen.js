@@ -65,7 +65,7 @@ const PairingScreen = ({navigation, route}) => {
       flow.returnToScan();
     }
   };
-  useBackButton(handleBack, isFocused);
+  useBackButton(handleBack);
 
   const StepView = STEP_VIEWS[flow.step];
   return (

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {palette} from '../../assets/palette';
 import Button from '../../components/Button';
+import {closeScreen} from '../../navigation/routes';
 import SosLayout from './SosLayout';
 import SosRow from './SosRow';
 import {useEndedSosStatus} from './useEndedSosStatus';
@@ -16,7 +17,7 @@ const EndedSosView = ({sos, header}) => {
       header={header}
       tone={isEndQueued ? 'problem' : 'ended'}
       title={title}
-      footer={<Button label={t('common.close')} onPress={() => navigation.goBack()} />}>
+      footer={<Button label={t('common.close')} onPress={() => closeScreen(navigation)} />}>
       <SosRow
         icon={isEndQueued ? 'clock-outline' : 'information-outline'}
         iconColor={isEndQueued ? palette.warning : palette.text}

@@ -5,7 +5,7 @@ import {palette} from '../../assets/palette';
 import {useFormatters} from '../../components/useFormatters';
 import {useMemberLabel} from '../../components/useMemberLabel';
 import {useNow} from '../../components/useNow';
-import {useTrackedFix} from '../../components/useOwnFix';
+import {useOwnFix} from '../../components/useOwnFix';
 import {selectMember, selectPack} from '../../redux/packs';
 import ConfirmerRow from './ConfirmerRow';
 import CoordinatesRow from './CoordinatesRow';
@@ -21,8 +21,8 @@ const CONFIRMATION_ICONS = {
   delivered: {icon: 'check-all', iconColor: palette.success},
 };
 
-/** Another member's SOS that has not ended. The own location is tracked while `isVisible`. */
-const IncomingSosView = ({sos, header, isVisible, onConfirmed}) => {
+/** Another member's SOS that has not ended. */
+const IncomingSosView = ({sos, header, onConfirmed}) => {
   const {packId, senderNodeId} = sos;
   const {t} = useTranslation();
   const {formatAge} = useFormatters();
@@ -33,7 +33,7 @@ const IncomingSosView = ({sos, header, isVisible, onConfirmed}) => {
   const lastSharedFix = useSelector(state => selectMember(state, packId, senderNodeId)?.fix);
   const senderFix = sos.fix ?? lastSharedFix ?? null;
   const hasPosition = senderFix !== null;
-  const ownFix = useTrackedFix(isVisible && hasPosition);
+  const ownFix = useOwnFix(hasPosition);
 
   const confirmationStatus = sos.ownConfirmationStatus ?? 'none';
   const otherConfirmerNodeIds = sos.confirmerNodeIds.filter(nodeId => nodeId !== ownNodeId);

@@ -36,7 +36,11 @@ const SosBanners = () => {
   };
 
   return (
-    <ScrollView bounces={false} style={styles.list} contentContainerStyle={styles.content}>
+    <ScrollView
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+      contentContainerStyle={styles.content}>
       {orderBy(sosEvents, ['isOwn', 'localId'], ['desc', 'desc']).map(renderBanner)}
     </ScrollView>
   );

@@ -86,6 +86,8 @@ const SosButton = () => {
 
 const styles = StyleSheet.create({
   button: {
+    // A touch that starts on the label would be lost when the spinner replaces the label.
+    pointerEvents: 'box-only',
     minWidth: 70,
     height: TOUCH_TARGET_SIZE,
     paddingHorizontal: 12,

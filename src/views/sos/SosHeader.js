@@ -7,7 +7,7 @@ import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import Touchable from '../../components/Touchable';
-import {Route} from '../../navigation/routes';
+import {closeScreen, Route} from '../../navigation/routes';
 import {useOpenPackTab} from './useOpenPackTab';
 
 /** The two ways to leave an SOS screen, neither of which ends the SOS. */
@@ -17,7 +17,11 @@ const SosHeader = ({packId}) => {
   const openPackTab = useOpenPackTab(packId);
   return (
     <View style={styles.bar}>
-      <IconButton icon="arrow-left" label={t('common.back')} onPress={() => navigation.goBack()} />
+      <IconButton
+        icon="arrow-left"
+        label={t('common.back')}
+        onPress={() => closeScreen(navigation)}
+      />
       <Touchable style={styles.link} onPress={() => openPackTab(Route.CHAT_TAB)}>
         <Icon name="message-text-outline" size={20} />
         <AppText variant="captionBold" maxFontSizeMultiplier={1.4} style={styles.linkText}>

@@ -28,7 +28,7 @@ const SosScreen = ({navigation, route}) => {
   return sos.isOwn ? (
     <OwnSosView sos={sos} header={header} />
   ) : (
-    <IncomingSosView sos={sos} header={header} isVisible={isFocused} />
+    <IncomingSosView sos={sos} header={header} />
   );
 };
 

@@ -11,7 +11,8 @@ const LoadingScreen = () => {
     <View style={styles.screen}>
       <Logo size={136} />
       <ActivityIndicator
-        aria-label={t('common.loading')}
+        accessible
+        accessibilityLabel={t('common.loading')}
         color={palette.textSecondary}
         style={styles.indicator}
       />

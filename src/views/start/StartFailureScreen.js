@@ -1,10 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {PaperProvider} from 'react-native-paper';
 import {useSelector} from 'react-redux';
 
-import {paperTheme} from '../../assets/theme';
 import Button from '../../components/Button';
+import ModalHost from '../../components/ModalHost';
 import {useCommand} from '../../components/useCommand';
 import {restartApp} from '../../redux/app';
 import DeleteAllDataDialog from '../settings/DeleteAllDataDialog';
@@ -18,7 +17,7 @@ const StartFailureScreen = () => {
 
   const isDeletionFailure = failureCode === 'DELETION_INCOMPLETE';
   return (
-    <PaperProvider theme={paperTheme}>
+    <ModalHost>
       <FailurePage
         icon="database-alert-outline"
         title={t(isDeletionFailure ? 'start.deletionFailureTitle' : 'start.failureTitle')}
@@ -31,7 +30,7 @@ const StartFailureScreen = () => {
         />
       </FailurePage>
       {isDialogOpen && <DeleteAllDataDialog onClose={() => setDialogOpen(false)} />}
-    </PaperProvider>
+    </ModalHost>
   );
 };
 

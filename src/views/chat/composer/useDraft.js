@@ -1,9 +1,9 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useEffect, useRef, useState} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch} from 'react-redux';
 
 import AppError from '../../../AppError';
 import {useServices} from '../../../components/ServicesContext';
+import {useIsScreenVisible} from '../../../components/useIsScreenVisible';
 import {getDraft, saveDraft} from '../../../redux/threads';
 
 const SAVE_DELAY_MS = 1000;
@@ -19,8 +19,7 @@ const ignoreAppError = error => {
 export const useDraft = thread => {
   const dispatch = useDispatch();
   const {clock} = useServices();
-  const isFocused = useIsFocused();
-  const isForeground = useSelector(state => state.app.isForeground);
+  const isVisible = useIsScreenVisible();
   const [text, setRenderedText] = useState('');
   const textRef = useRef('');
   const saveTimerRef = useRef(null);
@@ -49,7 +48,7 @@ export const useDraft = thread => {
   }, [dispatch, thread]);
 
   // The cleanup runs on unmount, and when the screen or the app loses focus.
-  useEffect(() => flushDraft, [flushDraft, isFocused, isForeground]);
+  useEffect(() => flushDraft, [flushDraft, isVisible]);
 
   return {text, setText, getLatestText: () => textRef.current, flushDraft};
 };

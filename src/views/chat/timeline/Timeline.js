@@ -46,10 +46,14 @@ const Timeline = ({thread, ...listProps}) => {
     );
   }
   return (
-    <ScrollView contentContainerStyle={styles.status}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.status}>
       {isLoaded && <EmptyThread thread={thread} />}
       {!isLoaded && !loadError && (
-        <ActivityIndicator aria-label={t('common.loading')} color={palette.primary} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel={t('common.loading')}
+          color={palette.primary}
+        />
       )}
       {loadError && (
         <StatusMessage

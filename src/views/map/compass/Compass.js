@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -7,6 +6,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {palette} from '../../../assets/palette';
 import AppText from '../../../components/AppText';
 import {useFormatters} from '../../../components/useFormatters';
+import {useIsScreenVisible} from '../../../components/useIsScreenVisible';
 import {getCourse, getTurnDegrees} from '../../../maps/geometry/geodesy';
 import {selectIsGranted} from '../../../redux/permissions';
 import {watchHeading} from '../../../redux/positions';
@@ -28,12 +28,10 @@ const getTurnName = turnDegrees => {
 /** Returns null until the phone has reported a heading. One without a sensor never does. */
 const useHeadingDegrees = () => {
   const dispatch = useDispatch();
-  const isFocused = useIsFocused();
-  const canWatch = useSelector(
-    state => state.app.isForeground && selectIsGranted(state, 'location'),
-  );
+  const isVisible = useIsScreenVisible();
+  const isGranted = useSelector(state => selectIsGranted(state, 'location'));
   const [headingDegrees, setHeadingDegrees] = useState(null);
-  const isWatching = isFocused && canWatch;
+  const isWatching = isVisible && isGranted;
   useEffect(
     () => (isWatching ? dispatch(watchHeading(setHeadingDegrees)) : undefined),
     [dispatch, isWatching],

@@ -9,7 +9,7 @@ import {LOCATION_STATUS_ICONS, useLocationStatus} from './useLocationStatus';
 /** Tracks the location while it is open, and calls `onFix` once there is a current fix. */
 const WaitingForFixDialog = ({onFix, onCancel}) => {
   const {t} = useTranslation();
-  const status = useLocationStatus(true);
+  const status = useLocationStatus();
   const reportFix = useEffectEvent(onFix);
 
   useEffect(() => {

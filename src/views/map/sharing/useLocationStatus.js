@@ -1,8 +1,9 @@
 import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
+import {useIsScreenVisible} from '../../../components/useIsScreenVisible';
 import {useNow} from '../../../components/useNow';
-import {useTrackedFix} from '../../../components/useOwnFix';
+import {useOwnFix} from '../../../components/useOwnFix';
 import {selectIsGranted} from '../../../redux/permissions';
 import {isFixCurrent, watchLocationEnabled} from '../../../redux/positions';
 
@@ -15,15 +16,16 @@ export const LOCATION_STATUS_ICONS = {
 export const canLocate = status => status === 'waiting' || status === 'ready';
 
 /**
- * Tracks this phone's location while `isNeeded`.
+ * Tracks this phone's location while the screen is visible.
  * Returns 'denied', 'off', 'waiting' or, once there is a current fix, 'ready'.
  */
-export const useLocationStatus = isNeeded => {
+export const useLocationStatus = () => {
   const dispatch = useDispatch();
+  const isVisible = useIsScreenVisible();
   const isGranted = useSelector(state => selectIsGranted(state, 'location'));
-  const hasCurrentFix = isFixCurrent(useTrackedFix(isNeeded), useNow());
+  const hasCurrentFix = isFixCurrent(useOwnFix(), useNow());
   const [isEnabled, setEnabled] = useState(true);
-  const lacksFix = isNeeded && isGranted && !hasCurrentFix;
+  const lacksFix = isVisible && isGranted && !hasCurrentFix;
 
   useEffect(
     () => (lacksFix ? dispatch(watchLocationEnabled(setEnabled)) : undefined),

@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated, {
+  cancelAnimation,
   useAnimatedStyle,
   useSharedValue,
   withRepeat,
@@ -8,16 +9,23 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import {palette} from '../../../assets/palette';
+import {useIsScreenVisible} from '../../../components/useIsScreenVisible';
 
 const PERIOD_MS = 1800;
 const ENDLESS_REPEAT_COUNT = -1;
 
 /** A disc that repeatedly grows to fill its parent and fades out. */
 const PulseRing = () => {
+  const isVisible = useIsScreenVisible();
   const progress = useSharedValue(0);
   useEffect(() => {
+    if (!isVisible) {
+      return undefined;
+    }
+    progress.set(0);
     progress.set(withRepeat(withTiming(1, {duration: PERIOD_MS}), ENDLESS_REPEAT_COUNT));
-  }, [progress]);
+    return () => cancelAnimation(progress);
+  }, [isVisible, progress]);
 
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: 0.3 * (1 - progress.get()),

@@ -1,9 +1,10 @@
 import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 import {useEffect, useReducer, useState} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch} from 'react-redux';
 
 import {useServices} from '../../../components/ServicesContext';
+import {useIsScreenVisible} from '../../../components/useIsScreenVisible';
 import {getErrorCode} from '../../../redux/app';
 import {startRadioScan} from '../../../redux/pairing';
 import {SECOND_MS} from '../../../timeUnits';
@@ -34,20 +35,20 @@ const mergeResult = (radios, {id, name, rssi}) => {
 };
 
 /**
- * Scans while `isEnabled` in the foreground. `radios` holds {id, name, signalLevel}.
+ * Scans while `isEnabled` on a visible screen. `radios` holds {id, name, signalLevel}.
  * `hasTimedOut` is set after SCAN_TIMEOUT_MS, but the scan continues.
  */
 export const useRadioScan = isEnabled => {
   const dispatch = useDispatch();
   const {clock} = useServices();
-  const isForeground = useSelector(state => state.app.isForeground);
+  const isVisible = useIsScreenVisible();
   const [restartCount, restartScan] = useReducer(count => count + 1, 0);
   const [radios, setRadios] = useState([]);
   const [errorCode, setErrorCode] = useState(null);
   const [hasTimedOut, setHasTimedOut] = useState(false);
 
   useEffect(() => {
-    if (!isEnabled || !isForeground) {
+    if (!isEnabled || !isVisible) {
       return undefined;
     }
     setRadios([]);
@@ -64,7 +65,7 @@ export const useRadioScan = isEnabled => {
       clock.clearTimeout(timerId);
       stopScan();
     };
-  }, [clock, dispatch, isEnabled, isForeground, restartCount]);
+  }, [clock, dispatch, isEnabled, isVisible, restartCount]);
 
   return {radios, errorCode, hasTimedOut, restartScan};
 };
