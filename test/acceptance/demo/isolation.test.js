@@ -6,7 +6,7 @@ import {APP_PHONE} from '../../support/appPhone';
 import {renderPhones} from '../../support/renderPhones';
 import {dumpTables} from '../../support/testStorage';
 import {createTestPack} from '../../support/testWorld';
-import {holdSosButton} from '../sos/sosTestPack';
+import {holdSosButton} from '../sos/sosSteps';
 import {OPEN_DEMO_LABEL, openDemo, pressControls, renderFreshInstall} from './demoSteps';
 
 const REFUSAL = /^This is a demo, so nothing is sent or changed/;
@@ -66,6 +66,7 @@ describe('an action that would write', () => {
     ['cancelling a message', ['Settings', 'Outbox', 'Cancel sending', 'Cancel sending']],
     ['sharing the position', ['Map', 'Share my position']],
     ['sharing live', ['Map', 'More map actions', 'Share live', 'Start sharing']],
+    ['downloading a map', ['Explore', 'Take maps along', 'Add a country', 'Albania']],
     ['deleting a map', ['Explore', 'Take maps along', 'Delete Slovenia', 'Delete']],
     ['promoting', ['Pack', 'Manage Ilka', 'Promote to commander', 'Promote']],
     ['leaving', ['Pack', 'Leave pack', 'Leave pack']],

@@ -1,7 +1,8 @@
 import {MINUTE_MS} from '../../../src/timeUnits';
 import {startHold} from '../support/holdSteps';
+import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
 import {expect, test} from '../support/preview';
-import {openStart, SMALL_PHONE} from '../support/settingsSteps';
+import {openStart} from '../support/settingsSteps';
 
 const SETTINGS_PAGES = {
   radio: 'Meshtastic_4f2a',
@@ -110,7 +111,10 @@ test('demo SOS', async ({openPreview}) => {
 });
 
 test('demo on a small phone with large text', async ({openPreview}) => {
-  const {pressTab, closeNotice, captureAfter} = await openDemo(openPreview, SMALL_PHONE);
+  const {pressTab, closeNotice, captureAfter} = await openDemo(
+    openPreview,
+    SMALL_PHONE_WITH_LARGE_TEXT,
+  );
   await captureAfter('small-chat');
   await pressTab('Map');
   await captureAfter('small-map');
