@@ -16,7 +16,10 @@ const selectThreadKeys = state =>
     ),
   );
 
-/** One notification per thread, none for the thread on screen. Pressing one opens its thread. */
+/**
+ * One notification per thread, none for the thread on screen. Pressing one opens its thread.
+ * An urgent sticker has its own, so that a later text does not replace it.
+ */
 export const startMessageNotifications = ({
   store,
   messaging,
@@ -35,9 +38,10 @@ export const startMessageNotifications = ({
     const callsign =
       selectMember(state, packId, senderNodeId)?.callsign ?? i18n.t('common.unknownMember');
     const titleKey = threadId === PACK_THREAD_ID ? 'packMessage' : 'directMessage';
+    const channel = URGENT_STICKER_TYPES.includes(content.sticker) ? 'urgent' : 'message';
     return {
-      id: getThreadKey({packId, threadId}),
-      channel: URGENT_STICKER_TYPES.includes(content.sticker) ? 'urgent' : 'message',
+      id: `${getThreadKey({packId, threadId})}/${channel}`,
+      channel,
       title: i18n.t(`notifications.${titleKey}`, {callsign, pack}),
       body: summarizeContent(i18n, content),
       data: {packId, threadId: String(threadId)},
@@ -51,20 +55,24 @@ export const startMessageNotifications = ({
     }
   };
 
+  const cancelThreadNotifications = threadKey => {
+    for (const channel of ['message', 'urgent']) {
+      notifications.cancelNotification(`${threadKey}/${channel}`).catch(reportFailure);
+    }
+  };
+
   messaging.on('messageReceived', localId => notifyOfMessage(localId).catch(reportFailure));
 
   observeStore(store, selectWatchedThread, thread => {
     if (thread) {
-      notifications.cancelNotification(getThreadKey(thread)).catch(reportFailure);
+      cancelThreadNotifications(getThreadKey(thread));
     }
   });
 
   // Leaving a pack must not leave its messages on the lock screen.
-  observeStore(store, selectThreadKeys, (threadKeys, previousKeys) => {
-    for (const threadKey of difference(previousKeys, threadKeys)) {
-      notifications.cancelNotification(threadKey).catch(reportFailure);
-    }
-  });
+  observeStore(store, selectThreadKeys, (threadKeys, previousKeys) =>
+    difference(previousKeys, threadKeys).forEach(cancelThreadNotifications),
+  );
 
   notifications.onNotificationPress(({packId, threadId}) => {
     store.dispatch(setDemoOpen(false));

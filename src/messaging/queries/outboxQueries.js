@@ -1,4 +1,8 @@
+import sumBy from 'lodash/sumBy';
+
 import {MAX_MEDIA_BYTES} from '../../protocol/limits';
+import {encodeContent} from '../../protocol/messageContent';
+import {PACK_THREAD_ID} from '../../protocol/threads';
 import {BUDGET_MS, BUDGET_WINDOW_MS} from '../../radio/airtimeBudget';
 import {estimateAirtimeMs} from '../outbox/messageSealing';
 import {getUnsentAirtimeMs, listOutboxMessages} from '../outbox/outboxSource';
@@ -60,4 +64,17 @@ export const getOutbox = (transaction, {keyring, budget, radio, radioGate}) => {
   });
 
   return {entries, radioProblem, radioRetryAt, budget: describeBudget(budget, now)};
+};
+
+/** Returns the airtime of `content`, and the time until the budget allows it behind the outbox. */
+export const estimateCost = (transaction, {keyring, budget}, {threadId, content}) => {
+  const isDirect = threadId !== PACK_THREAD_ID;
+  const message = {...encodeContent(content), isDirect, msgId: null, sentAt: 0};
+  const trafficClass = getMessageClass(message);
+  const airtimeMs = estimateAirtimeMs(message);
+  const messagesAhead = listOutboxMessages(transaction, keyring).filter(
+    row => getMessageClass(row).priority <= trafficClass.priority,
+  );
+  const totalAirtimeMs = sumBy(messagesAhead, getUnsentAirtimeMs) + airtimeMs;
+  return {airtimeMs, waitMs: budget.getWaitMs(totalAirtimeMs, trafficClass)};
 };

@@ -154,3 +154,14 @@ test('a lost own text is repaired from the reserve', async () => {
 
   expect(await ben.listTexts()).toEqual(['Need help']);
 });
+
+test('the cost of a photo includes the wait behind queued photos', async () => {
+  const {
+    phones: [ana],
+  } = await createTestPack({memberCount: 2});
+  await Promise.all(range(4).map(() => ana.sendContent(PHOTO_CONTENT)));
+
+  const cost = await ana.messaging.estimateCost({...ana.getThread(), content: PHOTO_CONTENT});
+
+  expect(cost.waitMs).toBeGreaterThan(50 * MINUTE_MS);
+});

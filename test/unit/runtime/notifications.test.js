@@ -180,3 +180,13 @@ test('an SOS sounds its notification in the foreground too', async () => {
 
   expect(notifications.listShown()).toMatchObject([{channel: 'sos'}]);
 });
+
+test('a later text does not replace a call for help', async () => {
+  const {ben, advanceTime, notifications} = await createLockedPhone();
+
+  await ben.sendContent({type: 'sticker', sticker: 'needHelp'});
+  await ben.sendText('By the gully');
+  await advanceTime(MINUTE_MS);
+
+  expect(notifications.listShown()).toMatchObject([{body: 'Need help'}, {body: 'By the gully'}]);
+});
