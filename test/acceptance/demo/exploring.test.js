@@ -1,9 +1,9 @@
 import {within} from '@testing-library/react-native';
 import without from 'lodash/without';
-import {BackHandler, Platform} from 'react-native';
 
 import {Route} from '../../../src/navigation/routes';
 import {MINUTE_MS} from '../../../src/timeUnits';
+import {mockAndroidBackButton} from '../commonSteps';
 import {OPEN_DEMO_LABEL, openDemo, pressControls} from './demoSteps';
 
 // [route, a text of that screen, the controls that lead to it]
@@ -130,22 +130,11 @@ describe('a sample SOS', () => {
 describe("Android's back button", () => {
   afterEach(() => jest.restoreAllMocks());
 
-  /** Returns `pressBack()`, which like Android calls the newest handler until one returns true. */
-  const simulateBackButton = () => {
-    const handlers = new Set();
-    jest.replaceProperty(Platform, 'OS', 'android');
-    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
-      handlers.add(handler);
-      return {remove: () => handlers.delete(handler)};
-    });
-    return () => [...handlers].reverse().some(handler => handler());
-  };
-
   test.each([
     ['a sheet', ['Explore']],
     ['a stacked screen', ['Explore', 'Take maps along']],
   ])('closes %s and stays in the demo', async (_, controlNames) => {
-    const pressBack = simulateBackButton();
+    const pressBack = mockAndroidBackButton();
     const {view} = await openDemo(...controlNames);
 
     await view.runAction(pressBack);
@@ -155,7 +144,7 @@ describe("Android's back button", () => {
   });
 
   test('exits the demo from the chat', async () => {
-    const pressBack = simulateBackButton();
+    const pressBack = mockAndroidBackButton();
     const {view} = await openDemo();
 
     await view.runAction(pressBack);
