@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {palette} from '../assets/palette';
+import {applyOpacity, palette} from '../assets/palette';
 import {radius} from '../assets/theme';
 import {hideNotice} from '../redux/app';
 import AppText from './AppText';
@@ -43,7 +43,7 @@ const NoticeBar = () => {
         role="alert"
         style={[styles.bar, {top: top + TOP_OFFSET}]}
         onPress={() => dispatch(hideNotice())}>
-        <AppText color={palette.background} style={styles.text}>
+        <AppText color={palette.background} maxFontSizeMultiplier={1.4} style={styles.text}>
           {text}
         </AppText>
         <Icon name="close" size={20} color={palette.background} />
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
     backgroundColor: palette.text,
-    boxShadow: '0 6px 24px rgba(0, 0, 0, 0.5)',
+    boxShadow: `0 6px 24px ${applyOpacity(palette.black, 0.5)}`,
   },
   text: {flex: 1},
 });

@@ -8,6 +8,7 @@ import {applyOpacity, palette} from '../assets/palette';
 import {radius} from '../assets/theme';
 import AppText from './AppText';
 import ModalPortal from './ModalPortal';
+import SheetHandle from './SheetHandle';
 import {useBackButton} from './useBackButton';
 
 // Leaves a strip of the backdrop to tap on, however long the content is.
@@ -15,7 +16,7 @@ const MIN_TOP_GAP = 56;
 
 // Screen readers announce the library's own background and handle as sliders, in English.
 const renderBackground = ({style}) => <View style={[style, styles.background]} />;
-const renderHandle = () => <View style={styles.handle} />;
+const renderHandle = () => <SheetHandle style={styles.handle} />;
 
 /** A modal bottom sheet that is open while it is mounted. Its content has no horizontal padding. */
 const Sheet = ({title, onClose, children}) => {
@@ -70,14 +71,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     backgroundColor: palette.surface,
   },
-  handle: {
-    width: 36,
-    height: 4,
-    margin: 10,
-    borderRadius: 2,
-    alignSelf: 'center',
-    backgroundColor: palette.outline,
-  },
+  handle: {margin: 10},
   title: {paddingHorizontal: 16, paddingBottom: 12},
 });
 

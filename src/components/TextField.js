@@ -1,9 +1,10 @@
 import {useState} from 'react';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {palette} from '../assets/palette';
 import {radius} from '../assets/theme';
 import AppText from './AppText';
+import AppTextInput from './AppTextInput';
 
 /** A labelled input. `errorText` replaces `hint`, and `counter` stands beside the label. */
 const TextField = ({label, hint, errorText, counter, ...inputProps}) => {
@@ -20,12 +21,9 @@ const TextField = ({label, hint, errorText, counter, ...inputProps}) => {
           {counter}
         </AppText>
       </View>
-      <TextInput
+      <AppTextInput
         aria-label={label}
-        keyboardAppearance="dark"
         maxFontSizeMultiplier={1.6}
-        placeholderTextColor={palette.textSecondary}
-        selectionColor={palette.primary}
         style={[styles.input, isFocused && styles.focused, errorText && styles.invalid]}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
@@ -50,10 +48,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     borderWidth: 2,
     borderColor: palette.surfaceVariant,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     backgroundColor: palette.surfaceVariant,
-    color: palette.text,
     fontSize: 18,
   },
   focused: {borderColor: palette.primary},

@@ -9,13 +9,13 @@ import {useServices} from './ServicesContext';
 export const useNow = (intervalMs = 20 * SECOND_MS) => {
   const {clock} = useServices();
   const isForeground = useSelector(selectIsForeground);
-  const [tickCount, countTick] = useReducer(count => count + 1, 0);
+  const [tickCount, incrementTickCount] = useReducer(count => count + 1, 0);
 
   useEffect(() => {
     if (!isForeground) {
       return undefined;
     }
-    const timerId = clock.setTimeout(countTick, intervalMs);
+    const timerId = clock.setTimeout(incrementTickCount, intervalMs);
     return () => clock.clearTimeout(timerId);
   }, [clock, intervalMs, isForeground, tickCount]);
 

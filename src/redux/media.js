@@ -1,6 +1,7 @@
 import {base64} from '@scure/base';
 
 import {createThunk} from './createThunk';
+import {selectMorseWordsPerMinute} from './settings';
 
 export {MAX_VOICE_DURATION_MS} from '../codecs/voice';
 
@@ -37,7 +38,7 @@ export const playVoice = createThunk(({media}, data, callbacks) =>
 
 /** Plays `code` as tone and vibration at the speed in the settings. `callbacks` as in playVoice. */
 export const playMorse = createThunk(({media, getState}, code, callbacks) =>
-  media.playMorse(code, getState().settings.morseWordsPerMinute, callbacks),
+  media.playMorse(code, selectMorseWordsPerMinute(getState()), callbacks),
 );
 
 export const stopPlayback = createThunk(({media}) => media.stopPlayback());

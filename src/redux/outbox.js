@@ -12,3 +12,22 @@ export const outboxSlice = createSlice({
 });
 
 export const {setOutbox} = outboxSlice.actions;
+
+export const selectWaitingCount = state => state.outbox.entries.length;
+
+export const selectBudget = state => state.outbox.budget;
+
+/**
+ * Returns {cause, endsAt} while an airtime limit delays sending, and otherwise null. `cause` is
+ * 'dutyCycle' (the firmware refuses), 'budget' (no text fits) or 'largeMessage' (a text still fits).
+ */
+export const selectAirtimeDelay = ({outbox: {entries, radioProblem, radioRetryAt, budget}}) => {
+  if (radioProblem === 'dutyCycle') {
+    return {cause: 'dutyCycle', endsAt: radioRetryAt};
+  }
+  const delayedEntry = entries.find(entry => entry.reason === 'budget');
+  if (budget?.textCount === 0) {
+    return {cause: 'budget', endsAt: delayedEntry?.sendableAt ?? budget.textSendableAt};
+  }
+  return delayedEntry ? {cause: 'largeMessage', endsAt: delayedEntry.sendableAt} : null;
+};

@@ -39,6 +39,9 @@ export const selectActivePackId = state => selectActivePack(state)?.id ?? null;
 export const selectMember = (state, packId, nodeId) =>
   selectPack(state, packId)?.members.find(member => member.nodeId === nodeId) ?? null;
 
+export const selectLastHeardAt = (state, packId, nodeId) =>
+  selectMember(state, packId, nodeId)?.lastHeardAt ?? null;
+
 export const getUnreadCount = pack => sum(Object.values(pack.unreadCountByThreadId));
 
 export const getThreadUnreadCount = (pack, threadId) => pack.unreadCountByThreadId[threadId] ?? 0;

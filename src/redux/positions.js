@@ -15,7 +15,7 @@ const LOCATION_POLL_INTERVAL_MS = 5 * SECOND_MS;
 // Rounded up, so that live sharing is never shown as running while it is paused.
 const POSITION_AIRTIME_MS = 500;
 
-/** Only a current fix may be sent as the place where the user is now. */
+/** Only a current fix may be sent as the user's present position. */
 export const isFixCurrent = (fix, now) =>
   fix !== null && now - fix.fixedAt < MAX_CURRENT_FIX_AGE_MS;
 

@@ -2,6 +2,8 @@ import {createSlice} from '@reduxjs/toolkit';
 
 import {keepUnchanged} from './keepUnchanged';
 
+const LOW_BATTERY_PCT = 20;
+
 /** Holds the RadioState of radio/radioManager.js. */
 export const radioSlice = createSlice({
   name: 'radio',
@@ -13,11 +15,21 @@ export const radioSlice = createSlice({
 
 export const {setRadioState} = radioSlice.actions;
 
+/** Returns null if no radio is paired. */
+export const selectPairedRadio = state => state.radio.radio;
+
+export const selectHasPairedRadio = state => selectPairedRadio(state) !== null;
+
 /** A radio whose writes fail counts as not connected. */
 export const selectIsRadioConnected = state =>
   state.radio.connectionStatus === 'connected' && state.outbox.radioProblem !== 'disconnected';
 
-const LOW_BATTERY_PCT = 20;
+/** The radio's `connectionStatus`, except that a radio whose writes fail is 'connecting'. */
+export const selectConnectionStatus = state => {
+  const {connectionStatus} = state.radio;
+  const areWritesFailing = connectionStatus === 'connected' && !selectIsRadioConnected(state);
+  return areWritesFailing ? 'connecting' : connectionStatus;
+};
 
 export const selectIsBatteryLow = state =>
-  (state.radio.radio?.batteryPct ?? 100) <= LOW_BATTERY_PCT;
+  (selectPairedRadio(state)?.batteryPct ?? 100) <= LOW_BATTERY_PCT;

@@ -21,6 +21,8 @@ export const settingsSlice = createSlice({
 
 export const {setSettings} = settingsSlice.actions;
 
+export const selectMorseWordsPerMinute = state => state.settings.morseWordsPerMinute;
+
 const throwStorageError = error => {
   throw new AppError('STORAGE_FAILED', error.message);
 };

@@ -20,6 +20,12 @@ export const sosSlice = createSlice({
 
 export const selectSosEvents = state => state.sos;
 
+export const selectOpenSos = (state, localId) =>
+  state.sos.find(sos => sos.localId === localId) ?? null;
+
+export const selectOwnSosLocalId = (state, packId) =>
+  state.sos.find(sos => sos.isOwn && sos.packId === packId)?.localId ?? null;
+
 export const selectAlarmingSos = state => state.sos.find(sos => sos.isAlarming) ?? null;
 
 export const loadSosEvents = createThunk(async ({messaging, dispatch}) => {

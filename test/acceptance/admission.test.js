@@ -11,6 +11,7 @@ import {
 } from '../support/membershipScreens';
 import {renderPhones} from '../support/renderPhones';
 import {createTestPack} from '../support/testWorld';
+import {createAppPack} from './commonSteps';
 
 // Two public keys with the same nodeId, found by a birthday search.
 const COLLIDING_PUBLIC_KEYS = [
@@ -21,7 +22,7 @@ const COLLIDING_PUBLIC_KEYS = [
 const formatTime = time => new Date(time).toTimeString().slice(0, 5);
 
 const renderAddMember = async ({memberCount = 1} = {}) => {
-  const world = await createTestPack({memberCount: 1, type: APP_PHONE});
+  const world = await createAppPack(1);
   const [ana] = world.phones;
   await world.fillPack(ana, memberCount);
   const view = await renderPackTab(world);

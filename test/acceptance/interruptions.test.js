@@ -1,21 +1,8 @@
-import {BackHandler, Platform} from 'react-native';
-
 import {MINUTE_MS} from '../../src/timeUnits';
 import {openThread} from '../support/appPhone';
 import {DELIVERY_TIME_MS, startChat} from './chat/chatSteps';
+import {mockAndroidBackButton, runAccessibilityAction} from './commonSteps';
 import {NORTH_POSITION, openMap} from './map/mapSteps';
-import {runAccessibilityAction} from './media/mediaTestPack';
-
-/** Returns `pressBack()`, which calls the newest listener first, as Android does. */
-const mockAndroidBackButton = () => {
-  const listeners = new Set();
-  jest.replaceProperty(Platform, 'OS', 'android');
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
-    listeners.add(listener);
-    return {remove: () => listeners.delete(listener)};
-  });
-  return () => [...listeners].reverse().some(listener => listener());
-};
 
 const receiveSos = async (chat, sender) => {
   await chat.runAction(sender.startSos);
@@ -32,8 +19,8 @@ const setForeground = (view, phone, isForeground) =>
 
 afterEach(() => jest.restoreAllMocks());
 
-describe('a sheet or dialog', () => {
-  test('hides the screen behind it from screen readers', async () => {
+describe('modals', () => {
+  test('a sheet hides the screen behind it from screen readers', async () => {
     const {chat} = await startChat(1);
 
     await chat.pressButton('Stickers');

@@ -8,6 +8,7 @@ import {APP_PHONE} from '../support/appPhone';
 import {openCardScanner, openJoinCard, openPacks, readQrCode} from '../support/membershipScreens';
 import {renderPhones} from '../support/renderPhones';
 import {createTestPack} from '../support/testWorld';
+import {createAppPack} from './commonSteps';
 
 const readPackKey = async ({services: {secureStorage}}) => {
   const secretName = (await secureStorage.listSecretNames()).find(name => name.startsWith('pack.'));
@@ -29,7 +30,7 @@ const renderJoiner = async ({memberCount = 1} = {}) => {
 
 /** Ana has accepted Ben's card and shows his welcome. Every other phone shows a card. */
 const renderWelcome = async ({joinerCount = 1, memberCount = 1, onTransmission} = {}) => {
-  const world = await createTestPack({memberCount: 1, type: APP_PHONE});
+  const world = await createAppPack(1);
   world.mesh.on('transmission', transmission => onTransmission?.(transmission));
   await world.fillPack(world.phones[0], memberCount);
   for (let index = 0; index < joinerCount; index++) {

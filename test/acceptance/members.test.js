@@ -8,10 +8,9 @@ import {
 } from '../support/membershipScreens';
 import {renderPhones} from '../support/renderPhones';
 import {createLegacyTestPack, createTestPack} from '../support/testWorld';
+import {createAppPack} from './commonSteps';
 
 const OWN_POSITION = {latitude: 46, longitude: 8};
-
-const createAppPack = memberCount => createTestPack({memberCount, type: APP_PHONE});
 
 /** Ben shares a position 1.1 km north of OWN_POSITION. */
 const createPackWithPosition = async () => {

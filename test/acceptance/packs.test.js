@@ -8,7 +8,8 @@ import {
   renderPackTab,
 } from '../support/membershipScreens';
 import {renderPhones} from '../support/renderPhones';
-import {createLegacyTestPack, createTestPack, createTestWorld} from '../support/testWorld';
+import {createLegacyTestPack, createTestWorld} from '../support/testWorld';
+import {createAppPack} from './commonSteps';
 
 const renderEmptyPacks = async () => {
   const world = createTestWorld();
@@ -27,7 +28,7 @@ const submitPack = async (view, {name, callsign}) => {
 
 /** Ana's open pack is Valley, and Ben has written one message in Ridge. */
 const renderTwoPacks = async () => {
-  const world = await createTestPack({memberCount: 2, type: APP_PHONE});
+  const world = await createAppPack(2);
   const [ana, ben] = world.phones;
   await ana.messaging.createPack({name: 'Valley', callsign: 'Annie'});
   await ben.sendText('At the hut');
@@ -106,7 +107,7 @@ describe('switching', () => {
 
 describe('leaving', () => {
   test('returns to the empty list, with no way back, after the only pack is left', async () => {
-    const view = await renderPackTab(await createTestPack({memberCount: 1, type: APP_PHONE}));
+    const view = await renderPackTab(await createAppPack(1));
 
     await view.pressButton('Leave pack');
     await view.pressButton('Leave pack');
@@ -117,7 +118,7 @@ describe('leaving', () => {
   });
 
   test('warns about the deleted history and unconfirmed messages', async () => {
-    const world = await createTestPack({memberCount: 2, type: APP_PHONE});
+    const world = await createAppPack(2);
     const [ana, ben] = world.phones;
     ana.radio.setInRange(false);
     await ben.sendText('Anyone there?');
@@ -130,7 +131,7 @@ describe('leaving', () => {
   });
 
   test('requires ending the own SOS first', async () => {
-    const world = await createTestPack({memberCount: 1, type: APP_PHONE});
+    const world = await createAppPack(1);
     const view = await renderPackTab(world);
     await view.runAction(world.phones[0].startSos);
 
@@ -141,7 +142,7 @@ describe('leaving', () => {
   });
 
   test('keeps the last commander from leaving until a successor is chosen', async () => {
-    const view = await renderPackTab(await createTestPack({memberCount: 2, type: APP_PHONE}));
+    const view = await renderPackTab(await createAppPack(2));
 
     await view.pressButton('Leave pack');
 
@@ -149,7 +150,7 @@ describe('leaving', () => {
   });
 
   test('makes the chosen successor the commander', async () => {
-    const world = await createTestPack({memberCount: 3, type: APP_PHONE});
+    const world = await createAppPack(3);
     const [anaView, benView] = await renderPhones(world, world.phones.slice(0, 2));
     await openPackTab(anaView);
     await openPackTab(benView);
@@ -164,7 +165,7 @@ describe('leaving', () => {
   });
 
   test('needs no successor from a last commander whose keys are missing', async () => {
-    const world = await createTestPack({memberCount: 2, type: APP_PHONE});
+    const world = await createAppPack(2);
     const [ana] = world.phones;
     await deletePackKeys(ana);
     const view = await renderPackTab(world);

@@ -1,13 +1,10 @@
 import {SECOND_MS} from '../../src/timeUnits';
 import {REBOOT_DELAY_MS} from '../fakes/mesh/radio';
 import {openPairing} from '../support/openScreens';
+import {createPermissionOptions} from './commonSteps';
 
 const RADIO_NAME = /Meshtastic_a000/;
 const FACTORY_RADIO = {radioState: {role: null}};
-
-const createPermissionOptions = (name, status) => ({
-  prepareServices: ({permissions}) => permissions.setStatus(name, status),
-});
 
 /** Selects the radio and accepts the safety notice. */
 const connectRadio = async phoneOptions => {

@@ -6,15 +6,9 @@ import {decodeJoinCard, encodeJoinCard} from '../../src/protocol/joinCard';
 import {generateIdentity} from '../../src/protocol/keys';
 import {decodeWelcomePart, openWelcome} from '../../src/protocol/welcome';
 import {MINUTE_MS, SECOND_MS} from '../../src/timeUnits';
-import {
-  admitMembers,
-  openJoinCard,
-  openPackTab,
-  pressButtons,
-  scanCard,
-  SMALL_PHONE,
-  WIDEST_CALLSIGN,
-} from './support/membershipSteps';
+import {openTab, pressButtons} from './support/commonSteps';
+import {admitMembers, openJoinCard, scanCard, WIDEST_CALLSIGN} from './support/membershipSteps';
+import {SMALL_PHONE, SMALL_PHONE_WITH_LARGE_TEXT} from './support/phoneSizes';
 import {expect, test} from './support/preview';
 import {waitUntilSettled} from './support/settling';
 
@@ -47,13 +41,13 @@ const listOverlappingTexts = row => {
 
 /** The commander has the widest callsign, and the member a distance and an unread message. */
 const openLargeTextPackTab = async openPreview => {
-  const preview = await openPreview({scenario: 'paired', ...SMALL_PHONE, fontScale: 2});
+  const preview = await openPreview({scenario: 'paired', ...SMALL_PHONE_WITH_LARGE_TEXT});
   const [phone] = preview.phones;
   await preview.runInPhone(
     ({runtime}, callsign) => runtime.core.messaging.createPack({name: 'Ridge', callsign}),
     WIDEST_CALLSIGN,
   );
-  await openPackTab(phone);
+  await openTab(phone, 'Pack');
   await preview.runInHost(async ({addMember}, commanderCallsign) => {
     const member = await addMember();
     await member.sharePosition();
@@ -82,7 +76,7 @@ test("the 64th member's welcome decodes from screenshots at 320 dp", async ({ope
   );
   const identity = generateIdentity();
   const expiresAt = (await preview.runInHost(({clock}) => clock.getTime())) + MINUTE_MS;
-  await openPackTab(phone);
+  await openTab(phone, 'Pack');
   await pressButtons(phone, 'Add member');
   await preview.scanText(encodeJoinCard({...identity, callsign: 'Noor', expiresAt}));
   await pressButtons(phone, 'Accept');

@@ -1,10 +1,8 @@
 import {PACK_THREAD_ID} from '../../src/protocol/threads';
 import {HOUR_MS, MINUTE_MS} from '../../src/timeUnits';
+import {openTab, pressButtons, pressTab} from './support/commonSteps';
+import {openJoinCard} from './support/membershipSteps';
 import {expect, test} from './support/preview';
-
-const clickButton = (scope, name) => scope.getByRole('button', {name, exact: true}).click();
-
-const clickTab = (scope, name) => scope.getByRole('tab', {name}).click();
 
 const sendText = (preview, text) =>
   preview.runInPhone(
@@ -24,22 +22,14 @@ const countIncomingMessages = preview =>
 const openPanel = async (openPreview, {scenario, tabName}) => {
   const preview = await openPreview({scenario, hasOverlays: true});
   await preview.openThread();
-  await clickButton(preview.page, 'Open the preview panel');
-  await clickTab(preview.panel, tabName);
+  await pressButtons(preview.page, 'Open the preview panel');
+  await pressTab(preview.panel, tabName);
   return preview;
 };
 
-const showJoinCard = async (phone, callsign) => {
-  await clickButton(phone, 'Create or join a pack');
-  await clickButton(phone, 'Join pack');
-  await phone.getByRole('textbox').fill(callsign);
-  await clickButton(phone, 'Show my card');
-};
-
 const openCardScanner = async phone => {
-  await clickButton(phone, 'Continue');
-  await clickTab(phone, 'Pack');
-  await clickButton(phone, 'Add member');
+  await openTab(phone, 'Pack');
+  await pressButtons(phone, 'Add member');
 };
 
 test.describe('scenarios', () => {
@@ -58,7 +48,7 @@ test.describe('scenarios', () => {
     test(`${scenario} opens a connected pack of ${memberCount}`, async ({openPreview}) => {
       const {phones} = await openPreview({scenario});
 
-      await clickButton(phones[0], 'Continue');
+      await pressButtons(phones[0], 'Continue');
 
       const status = new RegExp(`^${memberCount} members? · Radio connected`);
       await expect(phones[0].getByText(status)).toBeVisible();
@@ -89,8 +79,8 @@ test.describe('saved data', () => {
     const preview = await openPanel(openPreview, {scenario: 'alone', tabName: 'Guide'});
     await preview.runInPhone(({getRadio}) => getRadio().setPower(false));
 
-    await clickButton(preview.panel, 'Reset this scenario');
-    await clickButton(preview.phones[0], 'Continue');
+    await pressButtons(preview.panel, 'Reset this scenario');
+    await pressButtons(preview.phones[0], 'Continue');
 
     await expect(preview.phones[0].getByText('Radio connected')).toBeVisible();
   });
@@ -101,19 +91,19 @@ test.describe('panel', () => {
     const {panel, phones} = await openPanel(openPreview, {scenario: 'alone', tabName: 'Phone'});
 
     await panel.getByRole('switch', {name: 'Radio on'}).click();
-    await clickButton(panel, 'Close the preview panel');
+    await pressButtons(panel, 'Close the preview panel');
 
     await expect(phones[0].getByText('Radio not connected')).toBeVisible();
   });
 
   test('adds a member whose text reaches the phone as time advances', async ({openPreview}) => {
     const {panel, phones} = await openPanel(openPreview, {scenario: 'alone', tabName: 'Members'});
-    await clickButton(panel, 'Pause time');
-    await clickButton(panel, 'Add a simulated member');
+    await pressButtons(panel, 'Pause time');
+    await pressButtons(panel, 'Add a simulated member');
 
     await panel.getByRole('textbox').fill('Wait for me');
-    await clickButton(panel, 'Send');
-    await clickButton(panel, '+2 min');
+    await pressButtons(panel, 'Send');
+    await pressButtons(panel, '+2 min');
 
     await expect(phones[0].getByText('Wait for me')).toBeVisible();
   });
@@ -154,7 +144,7 @@ test.describe('simulated members', () => {
 test.describe('stand-ins', () => {
   test('the scanner reads the code on another phone', async ({openPreview}) => {
     const {phones} = await openPreview({scenario: 'alone', phoneCount: 2});
-    await showJoinCard(phones[1], 'Noor');
+    await openJoinCard(phones[1], 'Noor');
 
     await openCardScanner(phones[0]);
 
@@ -165,8 +155,8 @@ test.describe('stand-ins', () => {
     const {phones, advanceTime} = await openPreview({scenario: 'alone'});
     await openCardScanner(phones[0]);
 
-    await clickButton(phones[0], 'Scan a simulated card');
-    await clickButton(phones[0], 'Accept');
+    await pressButtons(phones[0], 'Scan a simulated card');
+    await pressButtons(phones[0], 'Accept');
     await advanceTime(MINUTE_MS);
 
     await expect(phones[0].getByText('Mara is in the pack')).toBeVisible();
@@ -174,10 +164,10 @@ test.describe('stand-ins', () => {
 
   test('a simulated welcome admits the phone to a pack', async ({openPreview}) => {
     const {phones} = await openPreview({scenario: 'paired'});
-    await showJoinCard(phones[0], 'Mara');
+    await openJoinCard(phones[0], 'Mara');
 
-    await clickButton(phones[0], 'Scan the welcome');
-    await clickButton(phones[0], 'Scan a simulated welcome');
+    await pressButtons(phones[0], 'Scan the welcome');
+    await pressButtons(phones[0], 'Scan a simulated welcome');
 
     await expect(phones[0].getByText('2 members')).toBeVisible();
   });
@@ -197,8 +187,8 @@ test.describe('stand-ins', () => {
   test('the gallery offers the sample photo', async ({openPreview}) => {
     const {phones, openThread, pickPhoto} = await openPreview({scenario: 'legacy'});
     await openThread();
-    await clickButton(phones[0], 'Attach');
-    await clickButton(phones[0], 'Gallery');
+    await pressButtons(phones[0], 'Attach');
+    await pressButtons(phones[0], 'Gallery');
 
     await pickPhoto();
 

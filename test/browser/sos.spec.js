@@ -1,4 +1,5 @@
 import {SOS_REPEAT_INTERVAL_MS} from '../../src/protocol/limits';
+import {pressButtons} from './support/commonSteps';
 import {holdSosButton} from './support/holdSteps';
 import {expect, test} from './support/preview';
 
@@ -17,7 +18,7 @@ test('check 9: an SOS repeats until a second phone comes into range and confirms
   await expect(sender.getByRole('heading', {name: 'Sending, attempt 2'})).toBeVisible();
   await setInRange(true);
   await preview.advanceTime(SOS_REPEAT_INTERVAL_MS);
-  await receiver.getByRole('button', {name: 'Confirm', exact: true}).click();
+  await pressButtons(receiver, 'Confirm');
   await preview.advanceTime(SOS_REPEAT_INTERVAL_MS);
 
   await expect(sender.getByRole('heading', {name: 'SOS confirmed'})).toBeVisible();

@@ -10,6 +10,7 @@ import Header from '../../components/Header';
 import Screen from '../../components/Screen';
 import StatusMessage from '../../components/StatusMessage';
 import {Route} from '../../navigation/routes';
+import {selectHasPairedRadio} from '../../redux/radio';
 import CancelMessageDialog from './actions/CancelMessageDialog';
 import OutboxEntry from './OutboxEntry';
 
@@ -17,7 +18,7 @@ const OutboxScreen = ({navigation}) => {
   const {t} = useTranslation();
   const entries = useSelector(state => state.outbox.entries);
   const isDisconnected = useSelector(state => state.outbox.radioProblem === 'disconnected');
-  const hasRadio = useSelector(state => state.radio.radio !== null);
+  const hasRadio = useSelector(selectHasPairedRadio);
   const [messageToCancel, setMessageToCancel] = useState(null);
 
   const radioButton = hasRadio ? (

@@ -8,6 +8,7 @@ import {radius} from '../../assets/theme';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import IconTile from '../../components/IconTile';
+import SheetHandle from '../../components/SheetHandle';
 import Touchable from '../../components/Touchable';
 import {showNotice} from '../../redux/app';
 import {PANEL_OVERLAP} from './mapTheme';
@@ -59,7 +60,7 @@ const MapPanel = ({thread, marker, ownMarker, locationStatus, onOpenMarker, onOp
   return (
     <GestureDetector gesture={swipeUp}>
       <View collapsable={false} style={styles.panel}>
-        <View style={styles.handle} />
+        <SheetHandle />
         <ScrollView alwaysBounceVertical={false}>{renderStatus()}</ScrollView>
         <View style={styles.buttons}>
           <Button
@@ -95,13 +96,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     gap: 10,
     backgroundColor: palette.surface,
-  },
-  handle: {
-    width: 36,
-    height: 4,
-    borderRadius: 2,
-    alignSelf: 'center',
-    backgroundColor: palette.outline,
   },
   buttons: {flexDirection: 'row', gap: 8},
   shareButton: {flex: 1},

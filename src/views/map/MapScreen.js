@@ -37,7 +37,7 @@ const MapScreen = ({navigation, route}) => {
   const [selectedId, setSelectedId] = useMapFocus({packId, focus, markers, camera});
   const [sheet, setSheet] = useState(null);
   const thread = {packId, threadId: PACK_THREAD_ID};
-  const isPlaceKnown = markers.length > 0 || baseMap.problem === null;
+  const hasReferencePosition = markers.length > 0 || baseMap.problem === null;
 
   // A sheet would stay above the next screen, or cover what another screen asks the map to show.
   useEffect(() => setSheet(null), [isFocused, packId, focus]);
@@ -59,7 +59,7 @@ const MapScreen = ({navigation, route}) => {
   };
 
   const nameRallyPoint = point =>
-    isPlaceKnown
+    hasReferencePosition
       ? setSheet({type: 'rallyPoint', point})
       : dispatch(showNotice({key: 'map.noReference'}));
 
@@ -74,7 +74,7 @@ const MapScreen = ({navigation, route}) => {
         pins={pins}
         ownFix={ownMarker}
         isWaitingForFix={locationStatus === 'waiting'}
-        isPlaceKnown={isPlaceKnown}
+        hasReferencePosition={hasReferencePosition}
         onLongPress={nameRallyPoint}
       />
       <MapPanel
@@ -90,7 +90,7 @@ const MapScreen = ({navigation, route}) => {
         thread={thread}
         markers={markers}
         ownMarker={ownMarker}
-        center={isPlaceKnown ? camera.viewport : null}
+        center={hasReferencePosition ? camera.viewport : null}
         canShare={canLocate(locationStatus)}
         onSheetChange={setSheet}
         onOpenMarker={openMarker}

@@ -10,7 +10,7 @@ import {useCurrentFix} from './sharing/useCurrentFix';
 /**
  * Shows `sheet`, which is null or has a `type`: 'marker' with a `markerId`, 'group' with
  * `markerIds`, 'rallyPoint' with a `point`, 'list', 'actions' or 'liveSharing'.
- * `center` is the middle of the map, or null if the map shows no known place.
+ * `center` is the middle of the map, or null if the map shows no known position.
  */
 const MapSheets = props => {
   const {sheet, thread, markers, ownMarker, center, canShare} = props;

@@ -13,13 +13,21 @@ const MIN_AREA_SIDE_M = 10_000;
 const MIN_HEIGHT = 128 + PANEL_OVERLAP;
 
 /** The map and what floats above it. `camera` and `baseMap` are the results of their hooks. */
-const PackMap = ({camera, baseMap, pins, ownFix, isWaitingForFix, isPlaceKnown, onLongPress}) => {
+const PackMap = ({
+  camera,
+  baseMap,
+  pins,
+  ownFix,
+  isWaitingForFix,
+  hasReferencePosition,
+  onLongPress,
+}) => {
   const navigation = useNavigation();
   const {viewport} = camera;
   const {MapView, problem} = baseMap;
 
   const openOfflineMaps = () => {
-    const areaBounds = isPlaceKnown ? getVisibleBounds(viewport, MIN_AREA_SIDE_M) : null;
+    const areaBounds = hasReferencePosition ? getVisibleBounds(viewport, MIN_AREA_SIDE_M) : null;
     navigation.navigate(Route.OFFLINE_MAPS, {areaBounds});
   };
 

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {palette} from '../../assets/palette';
 import AppText from '../../components/AppText';
+import {BUBBLE_CONTENT_WIDTH} from '../../components/bubbleContent';
 import Icon from '../../components/Icon';
 import IconTile from '../../components/IconTile';
 import Touchable from '../../components/Touchable';
@@ -23,13 +24,15 @@ const PositionContent = ({message, onLongPress}) => {
   const navigation = useNavigation();
   const focus = getFocus(message);
   const isRallyPoint = message.content.type === 'rallyPoint';
+  // The map moves only for a new `focus` object, so each press creates one.
+  const showOnMap = () => openHomeTab(navigation, Route.MAP_TAB, {focus: {...focus}});
   const secondaryColor = message.isOwn ? palette.onOutgoingBubble : palette.textSecondary;
 
   return (
     <Touchable
       accessibilityHint={t('map.showOnMap')}
       style={styles.content}
-      onPress={() => openHomeTab(navigation, Route.MAP_TAB, {focus: getFocus(message)})}
+      onPress={showOnMap}
       onLongPress={onLongPress}>
       <View style={styles.line}>
         <IconTile
@@ -54,7 +57,7 @@ const PositionContent = ({message, onLongPress}) => {
 };
 
 const styles = StyleSheet.create({
-  content: {maxWidth: 240, gap: 6},
+  content: {maxWidth: BUBBLE_CONTENT_WIDTH, gap: 6},
   line: {flexDirection: 'row', alignItems: 'center', gap: 10},
   texts: {flexGrow: 1, flexShrink: 1},
 });

@@ -10,7 +10,7 @@ const POINT_ZOOM = 14;
 // An empty grid looks the same everywhere.
 const DEFAULT_CAMERA = {latitude: 46, longitude: 10, zoom: POINT_ZOOM};
 
-const centerOn = ({latitude, longitude}, zoom) => ({latitude, longitude, zoom});
+const createCamera = ({latitude, longitude}, zoom) => ({latitude, longitude, zoom});
 
 /** Returns the map's `viewport` and the functions that move it. It starts fitted to `markers`. */
 export const useMapCamera = (markers, ownMarker) => {
@@ -23,7 +23,7 @@ export const useMapCamera = (markers, ownMarker) => {
 
   const getAutomaticCamera = () => {
     if (isFollowingOwnFix) {
-      return centerOn(ownMarker, followZoom);
+      return createCamera(ownMarker, followZoom);
     }
     if (markers.length > 0) {
       return fitCamera(markers, size);
@@ -39,15 +39,15 @@ export const useMapCamera = (markers, ownMarker) => {
   };
 
   const viewport = {...(camera ?? getAutomaticCamera()), ...size};
-  const closeZoom = Math.max(viewport.zoom, POINT_ZOOM);
+  const pointZoom = Math.max(viewport.zoom, POINT_ZOOM);
   return {
     viewport,
     isFollowingOwnFix,
     handleLayout,
     setCamera: newCamera => setTarget({camera: newCamera}),
-    showPoint: point => setTarget({camera: centerOn(point, closeZoom)}),
+    showPoint: point => setTarget({camera: createCamera(point, pointZoom)}),
     showBounds: bounds => setTarget({camera: fitCamera(listCorners(bounds), size)}),
-    followOwnFix: () => setTarget({followZoom: closeZoom}),
+    followOwnFix: () => setTarget({followZoom: pointZoom}),
     fitPack: () => setTarget({}),
   };
 };

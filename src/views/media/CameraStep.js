@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {palette} from '../../assets/palette';
 import Button from '../../components/Button';
 import StatusMessage from '../../components/StatusMessage';
+import {useCamera} from '../../components/useCamera';
 import {useCommand} from '../../components/useCommand';
 import {openAppSettings} from '../../redux/permissions';
-import {useCamera} from '../qr/useCamera';
 import PhotoStep from './PhotoStep';
 import Viewfinder from './Viewfinder';
 

@@ -1,7 +1,7 @@
 import {palette} from '../../assets/palette';
 import {classifyKeyPress} from '../../codecs/morse';
+import MorseSignal from '../../components/MorseSignal';
 import {useNow} from '../../components/useNow';
-import MorseSignal from './MorseSignal';
 
 const REDRAW_INTERVAL_MS = 25;
 

@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Platform, StyleSheet, TextInput, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 
 import {palette} from '../../assets/palette';
 import {TOUCH_TARGET_SIZE, typography} from '../../assets/theme';
 import AppText from '../../components/AppText';
+import AppTextInput from '../../components/AppTextInput';
 import IconButton from '../../components/IconButton';
 import AlphabetPicker from './AlphabetPicker';
 import CloseMorseButton from './CloseMorseButton';
@@ -67,16 +68,13 @@ const MorseComposer = ({onSend, onClose}) => {
       />
       <View style={styles.inputRow}>
         {isTyped ? (
-          <TextInput
+          <AppTextInput
             autoFocus
             aria-label={t('morse.input')}
             value={draft.typedText}
             placeholder={t('morse.inputPlaceholder')}
-            placeholderTextColor={palette.textSecondary}
-            selectionColor={palette.primary}
             autoCapitalize="characters"
             autoCorrect={false}
-            keyboardAppearance="dark"
             maxFontSizeMultiplier={1.4}
             style={styles.input}
             onChangeText={draft.setTypedText}
@@ -119,10 +117,7 @@ const styles = StyleSheet.create({
     height: TOUCH_TARGET_SIZE,
     paddingHorizontal: 16,
     borderRadius: TOUCH_TARGET_SIZE / 2,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     backgroundColor: palette.surfaceVariant,
-    color: palette.text,
     fontSize: typography.body.fontSize,
   },
 });

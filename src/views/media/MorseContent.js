@@ -1,14 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {BUBBLE_CONTENT_WIDTH} from '../../components/bubbleContent';
+import MorseSignals from '../../components/MorseSignals';
+import {usePlayback} from '../../components/usePlayback';
 import {playMorse} from '../../redux/media';
 import AlphabetPicker from './AlphabetPicker';
-import {CONTENT_WIDTH} from './contentStyles';
-import MorseSignals from './MorseSignals';
 import MorseText from './MorseText';
 import PlayButton from './PlayButton';
 import {useMorseAlphabet} from './useMorseAlphabet';
-import {usePlayback} from './usePlayback';
 
 const MorseContent = ({message, onLongPress}) => {
   const {code} = message.content;
@@ -35,7 +35,7 @@ const MorseContent = ({message, onLongPress}) => {
 };
 
 const styles = StyleSheet.create({
-  column: {maxWidth: CONTENT_WIDTH, paddingTop: 4, gap: 2},
+  column: {maxWidth: BUBBLE_CONTENT_WIDTH, paddingTop: 4, gap: 2},
   // The controls move below a text that leaves no room for them.
   textLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 16},
   controls: {marginLeft: 'auto', flexDirection: 'row', gap: 8},

@@ -5,12 +5,12 @@ import {palette} from '../../assets/palette';
 import {radius} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
+import MorseSignals from '../../components/MorseSignals';
+import {usePlayback} from '../../components/usePlayback';
 import {playMorse} from '../../redux/media';
 import EndAlignedLine from './EndAlignedLine';
 import {trimTrailingGap} from './morseDraft';
-import MorseSignals from './MorseSignals';
 import MorseText from './MorseText';
-import {usePlayback} from './usePlayback';
 
 const MAX_FONT_SCALE = 1.2;
 

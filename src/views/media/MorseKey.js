@@ -7,11 +7,12 @@ import {palette} from '../../assets/palette';
 import {radius} from '../../assets/theme';
 import {classifyKeyPress, getKeyTimeouts} from '../../codecs/morse';
 import AppText from '../../components/AppText';
+import MorseSignal from '../../components/MorseSignal';
 import {useServices} from '../../components/ServicesContext';
+import {selectMorseWordsPerMinute} from '../../redux/settings';
 import HeldSignal from './HeldSignal';
 import HoldButton from './HoldButton';
 import {endLetter, endWord} from './morseDraft';
-import MorseSignal from './MorseSignal';
 
 const IDLE_KEY = {pressedAt: null, releasedAt: null};
 
@@ -19,7 +20,7 @@ const IDLE_KEY = {pressedAt: null, releasedAt: null};
 const MorseKey = ({onEdit}) => {
   const {t} = useTranslation();
   const {clock} = useServices();
-  const wordsPerMinute = useSelector(state => state.settings.morseWordsPerMinute);
+  const wordsPerMinute = useSelector(selectMorseWordsPerMinute);
   const [{pressedAt, releasedAt}, setKeyState] = useState(IDLE_KEY);
   // The release of a short press can arrive before the press has been rendered.
   const pressedAtRef = useRef(null);

@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {applyOpacity, palette} from '../../assets/palette';
+import {bubbleContentStyles} from '../../components/bubbleContent';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import {Route} from '../../navigation/routes';
 import {getPhotoImage} from '../../redux/media';
 import ArrivalProgress from './ArrivalProgress';
-import {contentStyles} from './contentStyles';
 import ProgressiveImage from './ProgressiveImage';
 import UnreadableMedia from './UnreadableMedia';
 import {useDecodedMedia} from './useDecodedMedia';
@@ -29,7 +29,7 @@ const PhotoContent = ({message, onLongPress}) => {
     return <UnreadableMedia icon="image-off" text={t('photo.unreadable')} />;
   }
   return (
-    <View style={contentStyles.fullWidth}>
+    <View style={bubbleContentStyles.fullWidth}>
       <View style={styles.frame}>
         {image ? (
           <Touchable

@@ -8,6 +8,7 @@ import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
 import {useCommand} from '../../components/useCommand';
 import {useNow} from '../../components/useNow';
+import {selectBudget} from '../../redux/outbox';
 import {selectIsRadioConnected} from '../../redux/radio';
 import {estimateCost} from '../../redux/threads';
 import {MINUTE_MS, SECOND_MS} from '../../timeUnits';
@@ -18,7 +19,7 @@ const TILE_SIZE = 40;
 const PhotoCost = ({threadId, content}) => {
   const {t} = useTranslation();
   const {runCommand} = useCommand();
-  const budget = useSelector(state => state.outbox.budget);
+  const budget = useSelector(selectBudget);
   const isConnected = useSelector(selectIsRadioConnected);
   const currentMinute = Math.floor(useNow() / MINUTE_MS);
   const [cost, setCost] = useState(null);

@@ -2,11 +2,11 @@ import {StyleSheet, View} from 'react-native';
 
 import {palette} from '../../assets/palette';
 import AppText from '../../components/AppText';
+import {bubbleContentStyles} from '../../components/bubbleContent';
 import IconTile from '../../components/IconTile';
-import {contentStyles} from './contentStyles';
 
 const UnreadableMedia = ({icon, text}) => (
-  <View style={[contentStyles.fullWidth, styles.row]}>
+  <View style={[bubbleContentStyles.fullWidth, styles.row]}>
     <IconTile icon={icon} color={palette.textSecondary} size={40} />
     <AppText variant="caption" style={styles.text}>
       {text}

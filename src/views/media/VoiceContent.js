@@ -1,12 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 
+import {bubbleContentStyles} from '../../components/bubbleContent';
 import IconTile from '../../components/IconTile';
 import ArrivalProgress from './ArrivalProgress';
-import {contentStyles} from './contentStyles';
 import VoicePlayer from './VoicePlayer';
 
 const VoiceContent = ({message, onLongPress}) => (
-  <View style={contentStyles.fullWidth}>
+  <View style={bubbleContentStyles.fullWidth}>
     {message.status === 'pending' ? (
       <View style={styles.pendingRow}>
         <IconTile icon="microphone" size={40} />

@@ -4,12 +4,12 @@ import {StyleSheet, View} from 'react-native';
 import {palette} from '../../assets/palette';
 import AppText from '../../components/AppText';
 import {useFormatters} from '../../components/useFormatters';
+import {usePlayback} from '../../components/usePlayback';
 import {getVoiceSummary, playVoice} from '../../redux/media';
 import PlayButton from './PlayButton';
 import {SILENT_LEVELS} from './silentLevels';
 import UnreadableMedia from './UnreadableMedia';
 import {useDecodedMedia} from './useDecodedMedia';
-import {usePlayback} from './usePlayback';
 import Waveform from './Waveform';
 
 /** A complete voice note. Its duration counts down while it plays. */

@@ -6,8 +6,8 @@ import {radius} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import IconTile from '../../components/IconTile';
+import StepContent from '../../components/qr/StepContent';
 import Screen from '../../components/Screen';
-import StepContent from '../qr/StepContent';
 
 const CardReviewStep = ({header, packName, callsign, isPending, onAccept, onReject}) => {
   const {t} = useTranslation();

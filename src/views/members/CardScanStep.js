@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
+import ScannerStep from '../../components/qr/ScannerStep';
+import {useScanCommand} from '../../components/qr/useScanCommand';
 import {inspectJoinCard} from '../../redux/membership';
-import ScannerStep from '../qr/ScannerStep';
-import {useScanCommand} from '../qr/useScanCommand';
 
 /** `onCardScanned` gets {nodeId, callsign, isAdmitted, qrText} of a card that is not refused. */
 const CardScanStep = ({header, packId, onCardScanned}) => {

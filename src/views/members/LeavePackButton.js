@@ -8,7 +8,7 @@ import ConfirmDialog from '../../components/ConfirmDialog';
 import {useCommand} from '../../components/useCommand';
 import {Route} from '../../navigation/routes';
 import {getLeaveStatus} from '../../redux/membership';
-import {selectSosEvents} from '../../redux/sos';
+import {selectOwnSosLocalId} from '../../redux/sos';
 import LeavePackDialog from './LeavePackDialog';
 
 const LeavePackButton = ({pack, variant}) => {
@@ -16,9 +16,7 @@ const LeavePackButton = ({pack, variant}) => {
   const navigation = useNavigation();
   const {runCommand} = useCommand();
   const [leaveStatus, setLeaveStatus] = useState(null);
-  const sosLocalId = useSelector(
-    state => selectSosEvents(state).find(sos => sos.isOwn && sos.packId === pack.id)?.localId,
-  );
+  const sosLocalId = useSelector(state => selectOwnSosLocalId(state, pack.id));
 
   const openDialog = () => runCommand(getLeaveStatus(pack.id), {onSuccess: setLeaveStatus});
   const closeDialog = () => setLeaveStatus(null);

@@ -7,11 +7,11 @@ import {radius} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import IconButton from '../../components/IconButton';
+import RoleBadge from '../../components/RoleBadge';
 import Touchable from '../../components/Touchable';
 import UnreadBadge from '../../components/UnreadBadge';
+import {useMemberSubtitle} from '../../components/useMemberSubtitle';
 import MemberCourse from './MemberCourse';
-import RoleBadge from './RoleBadge';
-import {useMemberSubtitle} from './useMemberSubtitle';
 
 // In a narrower window, or with larger text, the course moves below the callsign.
 const MIN_WIDE_LAYOUT_WIDTH = 350;

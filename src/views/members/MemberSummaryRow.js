@@ -1,7 +1,7 @@
 import Avatar from '../../components/Avatar';
 import ListRow from '../../components/ListRow';
-import RoleBadge from './RoleBadge';
-import {useMemberSubtitle} from './useMemberSubtitle';
+import RoleBadge from '../../components/RoleBadge';
+import {useMemberSubtitle} from '../../components/useMemberSubtitle';
 
 /** An active member in a sheet or dialog. */
 const MemberSummaryRow = ({pack, member, ...rowProps}) => {

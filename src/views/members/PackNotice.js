@@ -5,8 +5,8 @@ import {palette} from '../../assets/palette';
 import {radius} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
+import LegacyBadge from '../../components/LegacyBadge';
 import {getMembershipProblem} from '../../redux/membership';
-import LegacyBadge from '../packs/LegacyBadge';
 import LeavePackButton from './LeavePackButton';
 
 /** Explains a problem with this phone's membership, or else the limits of a legacy pack. */

@@ -4,7 +4,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {palette} from '../../assets/palette';
 import {radius} from '../../assets/theme';
 import AppText from '../../components/AppText';
-import Icon from '../../components/Icon';
+import RadioButtonIcon from '../../components/RadioButtonIcon';
 import {listOtherActiveMembers} from './memberLists';
 import MemberSummaryRow from './MemberSummaryRow';
 
@@ -21,12 +21,7 @@ const SuccessorPicker = ({pack, selectedNodeId, onSelect}) => {
         pack={pack}
         member={member}
         badges={null}
-        trailing={
-          <Icon
-            name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-            color={isSelected ? palette.primaryText : palette.textSecondary}
-          />
-        }
+        trailing={<RadioButtonIcon isSelected={isSelected} />}
         style={styles.option}
         onPress={() => onSelect(member.nodeId)}
       />

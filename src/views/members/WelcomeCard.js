@@ -1,9 +1,9 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import QrCard from '../../components/qr/QrCard';
 import {useServices} from '../../components/ServicesContext';
 import {SECOND_MS} from '../../timeUnits';
-import QrCard from '../qr/QrCard';
 
 // A slow Android phone decodes about three frames in this time.
 const PART_DURATION_MS = SECOND_MS;

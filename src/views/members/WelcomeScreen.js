@@ -5,14 +5,14 @@ import {useSelector} from 'react-redux';
 
 import Button from '../../components/Button';
 import Header from '../../components/Header';
+import StepContent from '../../components/qr/StepContent';
 import Screen from '../../components/Screen';
 import StatusLine from '../../components/StatusLine';
 import {useCommand} from '../../components/useCommand';
 import {useMemberLabel} from '../../components/useMemberLabel';
 import {closeScreen, Route} from '../../navigation/routes';
 import {getWelcomeQrTexts} from '../../redux/membership';
-import {selectActivePackId, selectMember, selectPack} from '../../redux/packs';
-import StepContent from '../qr/StepContent';
+import {selectActivePackId, selectLastHeardAt, selectPack} from '../../redux/packs';
 import WelcomeCard from './WelcomeCard';
 
 /** The stored welcome of a member whom this phone has admitted. */
@@ -23,7 +23,7 @@ const WelcomeScreen = ({navigation, route}) => {
   // When the active pack changes, the screen stays mounted until its transition has ended.
   const [packId] = useState(useSelector(selectActivePackId));
   const packName = useSelector(state => selectPack(state, packId)?.name);
-  const isHeard = useSelector(state => Boolean(selectMember(state, packId, nodeId)?.lastHeardAt));
+  const isHeard = useSelector(state => selectLastHeardAt(state, packId, nodeId) !== null);
   const {callsign} = useMemberLabel(packId, nodeId);
   const [qrTexts, setQrTexts] = useState(null);
 

@@ -2,10 +2,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import Button from '../../components/Button';
+import StepContent from '../../components/qr/StepContent';
 import Screen from '../../components/Screen';
 import {MAX_CALLSIGN_LENGTH} from '../../protocol/limits';
 import {findNameError} from '../../protocol/userText';
-import StepContent from '../qr/StepContent';
 import CallsignField from './CallsignField';
 
 const CallsignStep = ({header, initialCallsign, isPending, onSubmit}) => {

@@ -23,7 +23,7 @@ const CreatePackScreen = ({navigation}) => {
   const [name, setName] = useState('');
   const [callsign, setCallsign] = useState(latestCallsign);
   const [isSubmitted, setSubmitted] = useState(false);
-  const callsignInput = useRef(null);
+  const callsignInputRef = useRef(null);
 
   const submitForm = () => {
     setSubmitted(true);
@@ -52,10 +52,10 @@ const CreatePackScreen = ({navigation}) => {
           enterKeyHint="next"
           submitBehavior="submit"
           onChangeText={setName}
-          onSubmitEditing={() => callsignInput.current.focus()}
+          onSubmitEditing={() => callsignInputRef.current.focus()}
         />
         <CallsignField
-          ref={callsignInput}
+          ref={callsignInputRef}
           value={callsign}
           isSubmitted={isSubmitted}
           onChangeText={setCallsign}

@@ -6,13 +6,13 @@ import {TOUCH_TARGET_SIZE} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
+import QrCard from '../../components/qr/QrCard';
+import StepContent from '../../components/qr/StepContent';
 import Screen from '../../components/Screen';
 import StatusMessage from '../../components/StatusMessage';
 import {useFormatters} from '../../components/useFormatters';
 import {useNow} from '../../components/useNow';
 import {SECOND_MS} from '../../timeUnits';
-import QrCard from '../qr/QrCard';
-import StepContent from '../qr/StepContent';
 
 const JoinCardStep = ({header, card, isPending, onCreateCard, onChangeCallsign, onScanWelcome}) => {
   const {t} = useTranslation();

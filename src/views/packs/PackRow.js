@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {palette} from '../../assets/palette';
 import Icon from '../../components/Icon';
 import IconTile from '../../components/IconTile';
+import LegacyBadge from '../../components/LegacyBadge';
 import ListRow from '../../components/ListRow';
+import RoleBadge from '../../components/RoleBadge';
 import UnreadBadge from '../../components/UnreadBadge';
 import {getMembershipProblem} from '../../redux/membership';
 import {getUnreadCount} from '../../redux/packs';
-import RoleBadge from '../members/RoleBadge';
-import LegacyBadge from './LegacyBadge';
 
 const PackRow = ({pack, isSelected, onPress}) => {
   const {t} = useTranslation();

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {palette} from '../../assets/palette';
 import AppText from '../../components/AppText';
-import SegmentBar from '../qr/SegmentBar';
+import SegmentBar from '../../components/qr/SegmentBar';
 
 // The camera above must keep most of the screen.
 const MAX_FONT_SCALE = 1.3;

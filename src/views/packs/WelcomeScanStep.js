@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import ScannerStep from '../../components/qr/ScannerStep';
+import {useScanCommand} from '../../components/qr/useScanCommand';
 import {scanWelcome} from '../../redux/membership';
-import ScannerStep from '../qr/ScannerStep';
-import {useScanCommand} from '../qr/useScanCommand';
 import WelcomeProgress from './WelcomeProgress';
 
 const WelcomeScanStep = ({header, onJoined}) => {

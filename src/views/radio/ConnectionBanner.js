@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 
 import Banner from '../../components/Banner';
 import {Route} from '../../navigation/routes';
+import {selectPairedRadio} from '../../redux/radio';
 import {appendWaitingCount} from './waitingText';
 
 // The radio screen explains every other status.
@@ -13,7 +14,7 @@ const STATUSES_FIXED_BY_PAIRING = ['none', 'needsSetup', 'firmwareTooOld'];
 const ConnectionBanner = ({status, waitingCount = 0}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const radio = useSelector(state => state.radio.radio);
+  const radio = useSelector(selectPairedRadio);
 
   const handlePress = () => {
     if (waitingCount > 0) {

@@ -2,18 +2,18 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
+import ProblemCard from '../../components/ProblemCard';
 import {useCommand} from '../../components/useCommand';
 import {Route} from '../../navigation/routes';
-import {selectConnectionStatus} from '../../redux/pairing';
 import {openAppSettings} from '../../redux/permissions';
-import ProblemCard from './ProblemCard';
+import {selectConnectionStatus, selectPairedRadio} from '../../redux/radio';
 
 /** Explains why the radio is not connected, with the fix. Renders nothing while it is connected. */
 const ConnectionProblem = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {runCommand} = useCommand();
-  const radio = useSelector(state => state.radio.radio);
+  const radio = useSelector(selectPairedRadio);
   const status = useSelector(selectConnectionStatus);
 
   if (status === 'connected') {

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 
 import {palette} from '../../assets/palette';
 import ActionRow from '../../components/ActionRow';
+import LinkRow from '../../components/LinkRow';
 import Section from '../../components/Section';
 import {Route} from '../../navigation/routes';
-import LinkRow from '../settings/LinkRow';
 import ChangePinDialog from './ChangePinDialog';
 import ForgetRadioDialog from './ForgetRadioDialog';
 

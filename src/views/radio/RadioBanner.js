@@ -1,6 +1,7 @@
 import {shallowEqual, useSelector} from 'react-redux';
 
-import {selectAirtimeDelay, selectConnectionStatus} from '../../redux/pairing';
+import {selectAirtimeDelay, selectWaitingCount} from '../../redux/outbox';
+import {selectConnectionStatus} from '../../redux/radio';
 import AirtimeBanner from './AirtimeBanner';
 import ConnectionBanner from './ConnectionBanner';
 
@@ -8,7 +9,7 @@ import ConnectionBanner from './ConnectionBanner';
 const RadioBanner = () => {
   const status = useSelector(selectConnectionStatus);
   const airtimeDelay = useSelector(selectAirtimeDelay, shallowEqual);
-  const waitingCount = useSelector(state => state.outbox.entries.length);
+  const waitingCount = useSelector(selectWaitingCount);
 
   if (status !== 'connected') {
     return <ConnectionBanner status={status} waitingCount={waitingCount} />;

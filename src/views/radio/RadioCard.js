@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 import {palette} from '../../assets/palette';
 import AppText from '../../components/AppText';
 import Section from '../../components/Section';
+import {selectBudget} from '../../redux/outbox';
 import {selectIsBatteryLow} from '../../redux/radio';
 import BudgetMeter from './BudgetMeter';
 import RadioSummary from './RadioSummary';
@@ -13,7 +14,7 @@ import RadioSummary from './RadioSummary';
 const RadioCard = ({title, radio, onPress}) => {
   const {t} = useTranslation();
   const isBatteryLow = useSelector(selectIsBatteryLow);
-  const budget = useSelector(state => state.outbox.budget);
+  const budget = useSelector(selectBudget);
   return (
     <Section title={title}>
       <RadioSummary radio={radio} onPress={onPress} />

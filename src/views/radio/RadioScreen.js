@@ -6,7 +6,7 @@ import Header from '../../components/Header';
 import Screen from '../../components/Screen';
 import StatusMessage from '../../components/StatusMessage';
 import {Route} from '../../navigation/routes';
-import {selectIsRadioConnected} from '../../redux/radio';
+import {selectIsRadioConnected, selectPairedRadio} from '../../redux/radio';
 import ConnectionProblem from './ConnectionProblem';
 import RadioActions from './RadioActions';
 import RadioCard from './RadioCard';
@@ -14,7 +14,7 @@ import RadioDetails from './RadioDetails';
 
 const RadioScreen = ({navigation}) => {
   const {t} = useTranslation();
-  const radio = useSelector(state => state.radio.radio);
+  const radio = useSelector(selectPairedRadio);
   const isConnected = useSelector(selectIsRadioConnected);
   const header = <Header title={t('radio.title')} />;
 

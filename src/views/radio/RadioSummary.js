@@ -4,7 +4,7 @@ import {useSelector} from 'react-redux';
 import {palette} from '../../assets/palette';
 import Icon from '../../components/Icon';
 import StatusLine from '../../components/StatusLine';
-import {selectConnectionStatus} from '../../redux/pairing';
+import {selectConnectionStatus} from '../../redux/radio';
 import BatteryLevel from './BatteryLevel';
 import RadioRow from './RadioRow';
 

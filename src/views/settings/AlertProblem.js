@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
+import ProblemCard from '../../components/ProblemCard';
 import {useCommand} from '../../components/useCommand';
 import {openAlertSettings, requestPermission} from '../../redux/permissions';
-import ProblemCard from '../radio/ProblemCard';
 
 const AlertProblem = ({problem}) => {
   const {t} = useTranslation();

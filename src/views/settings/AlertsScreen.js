@@ -6,9 +6,9 @@ import {palette} from '../../assets/palette';
 import Header from '../../components/Header';
 import Screen from '../../components/Screen';
 import StatusMessage from '../../components/StatusMessage';
+import TipList from '../../components/TipList';
 import {selectAlertProblems} from '../../redux/permissions';
 import ConnectionProblem from '../radio/ConnectionProblem';
-import TipList from '../radio/TipList';
 import {getAlertLevel} from './alertLevel';
 import AlertProblem from './AlertProblem';
 

@@ -2,18 +2,20 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import {palette} from '../../assets/palette';
+import LinkRow from '../../components/LinkRow';
 import Section from '../../components/Section';
 import {LANGUAGE_NAMES} from '../../locales/i18n';
 import {Route} from '../../navigation/routes';
+import {selectWaitingCount} from '../../redux/outbox';
 import {selectAlertProblems} from '../../redux/permissions';
+import {selectMorseWordsPerMinute} from '../../redux/settings';
 import {getAlertLevel} from './alertLevel';
-import LinkRow from './LinkRow';
 import OfflineMapsRow from './OfflineMapsRow';
 
 const AppSection = () => {
   const {t, i18n} = useTranslation();
-  const wordsPerMinute = useSelector(state => state.settings.morseWordsPerMinute);
-  const waitingCount = useSelector(state => state.outbox.entries.length);
+  const wordsPerMinute = useSelector(selectMorseWordsPerMinute);
+  const waitingCount = useSelector(selectWaitingCount);
   const alertLevel = getAlertLevel(useSelector(selectAlertProblems));
 
   return (

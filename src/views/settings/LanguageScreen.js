@@ -5,8 +5,8 @@ import {useSelector} from 'react-redux';
 import {palette} from '../../assets/palette';
 import AppText from '../../components/AppText';
 import Header from '../../components/Header';
-import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
+import RadioButtonIcon from '../../components/RadioButtonIcon';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import {useServices} from '../../components/ServicesContext';
@@ -29,11 +29,6 @@ const LanguageScreen = () => {
 
   const renderOption = ({language, title, subtitle}) => {
     const isSelected = language === selectedLanguage;
-    const mark = isSelected ? (
-      <Icon name="radiobox-marked" color={palette.primaryText} />
-    ) : (
-      <Icon name="radiobox-blank" color={palette.textSecondary} />
-    );
     return (
       <ListRow
         key={language}
@@ -41,7 +36,7 @@ const LanguageScreen = () => {
         aria-checked={isSelected}
         title={title}
         subtitle={subtitle}
-        trailing={mark}
+        trailing={<RadioButtonIcon isSelected={isSelected} />}
         style={styles.option}
         onPress={() => runCommand(saveSetting('language', language))}
       />

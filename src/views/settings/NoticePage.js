@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import Header from '../../components/Header';
 import Screen from '../../components/Screen';
 import StatusMessage from '../../components/StatusMessage';
-import TipList from '../radio/TipList';
+import TipList from '../../components/TipList';
 
 /** A screen that is only read: a headline with its summary, and `tips` as in TipList. */
 const NoticePage = ({title, icon, headline, summary, tips}) => (

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
+import LinkRow from '../../components/LinkRow';
 import {getCountryName} from '../../locales/countryNames';
 import {Route} from '../../navigation/routes';
-import LinkRow from './LinkRow';
 
 const describeRegions = (regions, {t, language}) => {
   const unfinishedState = ['downloading', 'failed'].find(state =>

@@ -10,12 +10,13 @@ import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
 import {Route} from '../../navigation/routes';
+import {selectPairedRadio} from '../../redux/radio';
 import RadioCard from '../radio/RadioCard';
 
 const RadioSection = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const radio = useSelector(state => state.radio.radio);
+  const radio = useSelector(selectPairedRadio);
   const openRadioScreen = () => navigation.navigate(Route.RADIO);
 
   if (radio) {

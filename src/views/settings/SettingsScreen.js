@@ -5,6 +5,7 @@ import {palette} from '../../assets/palette';
 import ActionRow from '../../components/ActionRow';
 import AppText from '../../components/AppText';
 import Header from '../../components/Header';
+import LinkRow from '../../components/LinkRow';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import {useServices} from '../../components/ServicesContext';
@@ -13,7 +14,6 @@ import HomeHeader from '../home/HomeHeader';
 import AlertsBanner from './AlertsBanner';
 import AppSection from './AppSection';
 import DeleteAllDataDialog from './DeleteAllDataDialog';
-import LinkRow from './LinkRow';
 import RadioSection from './RadioSection';
 
 const SettingsScreen = ({route}) => {

@@ -12,15 +12,11 @@ import {useCommand} from '../../components/useCommand';
 import {Route} from '../../navigation/routes';
 import {hideNotice, showNotice} from '../../redux/app';
 import {selectActivePackId} from '../../redux/packs';
-import {selectSosEvents, startSos} from '../../redux/sos';
+import {selectOwnSosLocalId, startSos} from '../../redux/sos';
 import SosHoldProgress from './SosHoldProgress';
 
 // A gloved or shaking thumb drifts during the hold.
 const PRESS_RETENTION_OFFSET = 60;
-
-const selectOwnSosLocalId = state =>
-  selectSosEvents(state).find(sos => sos.isOwn && sos.packId === selectActivePackId(state))
-    ?.localId ?? null;
 
 /** Starts an SOS in the active pack when held. While that SOS is open, a press leads back to it. */
 const SosButton = () => {
@@ -29,7 +25,7 @@ const SosButton = () => {
   const navigation = useNavigation();
   const {runCommand, isPending} = useCommand();
   const packId = useSelector(selectActivePackId);
-  const ownSosLocalId = useSelector(selectOwnSosLocalId);
+  const ownSosLocalId = useSelector(state => selectOwnSosLocalId(state, packId));
   const [isHolding, setHolding] = useState(false);
   // Releasing a completed hold also fires onPress, which must not count as a short tap.
   const isHoldCompleteRef = useRef(false);

@@ -5,18 +5,18 @@ import {useSelector} from 'react-redux';
 import Touchable from '../../components/Touchable';
 import {useMemberLabel} from '../../components/useMemberLabel';
 import {Route} from '../../navigation/routes';
+import {selectOpenSos} from '../../redux/sos';
 import EndedSosSummary from './EndedSosSummary';
 import OwnSosSummary from './OwnSosSummary';
 import SosSummary from './SosSummary';
-import {selectOpenSos} from './useSos';
 
 /** The content of an SOS bubble. While the SOS is in the store, it opens the SOS screen. */
 const SosContent = ({message, onLongPress}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   // An ack of the own confirmation updates the SOS in the store, but not this message.
-  const openSos = useSelector(state => selectOpenSos(state, message.localId));
-  const sos = openSos ?? message.content.sos;
+  const storedSos = useSelector(state => selectOpenSos(state, message.localId));
+  const sos = storedSos ?? message.content.sos;
   const {callsign} = useMemberLabel(sos.packId, sos.senderNodeId);
 
   if (sos.state === 'cancelled') {
@@ -30,7 +30,7 @@ const SosContent = ({message, onLongPress}) => {
       detail={t(`sos.confirmation.${sos.ownConfirmationStatus ?? 'none'}.title`)}
     />
   );
-  if (!openSos) {
+  if (!storedSos) {
     return summary;
   }
   return (

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {applyOpacity} from '../../assets/palette';
-import PulseRing from '../radio/pairing/PulseRing';
+import PulseRing from '../../components/PulseRing';
 import SosDisc from './SosDisc';
 
 const MIN_SIZE = 64;

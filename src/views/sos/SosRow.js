@@ -5,7 +5,7 @@ import ListRow from '../../components/ListRow';
 /** A row of the card in SosLayout. */
 const SosRow = ({icon, iconColor, trailingIcon, ...rowProps}) => (
   <ListRow
-    leading={icon && <Icon name={icon} color={iconColor} />}
+    leading={<Icon name={icon} color={iconColor} />}
     trailing={trailingIcon && <Icon name={trailingIcon} size={20} color={palette.textSecondary} />}
     {...rowProps}
   />

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {palette} from '../../assets/palette';
 import AppText from '../../components/AppText';
+import {BUBBLE_CONTENT_WIDTH} from '../../components/bubbleContent';
 import SosDisc from './SosDisc';
 
 const DISC_SIZE = 48;
@@ -26,7 +27,13 @@ const SosSummary = ({title, detail, isEnded}) => (
 );
 
 const styles = StyleSheet.create({
-  row: {maxWidth: 240, paddingVertical: 4, flexDirection: 'row', alignItems: 'center', gap: 10},
+  row: {
+    maxWidth: BUBBLE_CONTENT_WIDTH,
+    paddingVertical: 4,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
   texts: {flexShrink: 1},
 });
 

@@ -9,6 +9,7 @@ import Button from '../../components/Button';
 import {openHomeTab, Route} from '../../navigation/routes';
 import {setDemoOpen} from '../../redux/app';
 import {selectActivePackId} from '../../redux/packs';
+import {selectHasPairedRadio} from '../../redux/radio';
 import ContourBackdrop from './ContourBackdrop';
 import Logo from './Logo';
 
@@ -19,7 +20,7 @@ const StartScreen = ({navigation}) => {
   const dispatch = useDispatch();
   const {top, bottom} = useSafeAreaInsets();
   const hasPack = useSelector(state => selectActivePackId(state) !== null);
-  const hasRadio = useSelector(state => state.radio.radio !== null);
+  const hasRadio = useSelector(selectHasPairedRadio);
 
   return (
     <View style={[styles.screen, {paddingTop: top, paddingBottom: bottom}]}>

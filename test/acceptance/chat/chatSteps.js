@@ -1,14 +1,12 @@
 import {fireEvent} from '@testing-library/react-native';
 
 import {MINUTE_MS} from '../../../src/timeUnits';
-import {APP_PHONE, openThread} from '../../support/appPhone';
+import {openThread} from '../../support/appPhone';
 import {renderPhones} from '../../support/renderPhones';
-import {createTestPack} from '../../support/testWorld';
+import {createAppPack} from '../commonSteps';
 
 /** Enough time for a reconnection, or for a message and its acks to cross a small pack. */
 export const DELIVERY_TIME_MS = MINUTE_MS;
-
-export const createChatWorld = memberCount => createTestPack({memberCount, type: APP_PHONE});
 
 const addChatSteps = view => {
   const longPressText = text => view.runAction(() => fireEvent(view.getByText(text), 'longPress'));
@@ -39,7 +37,7 @@ export const renderChat = async (world, phone, peer) =>
 
 /** Forms a pack and renders the pack chat of Ana, its commander. */
 export const startChat = async memberCount => {
-  const world = await createChatWorld(memberCount);
+  const world = await createAppPack(memberCount);
   const [ana, ben, cleo, dario] = world.phones;
   return {world, ana, ben, cleo, dario, chat: await renderChat(world, ana)};
 };

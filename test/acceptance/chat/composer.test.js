@@ -1,14 +1,15 @@
 import {fireEvent} from '@testing-library/react-native';
 
 import {memberTable} from '../../../src/database/members';
-import {SECOND_MS} from '../../../src/timeUnits';
 import {openThread} from '../../support/appPhone';
+import {deletePackKeys} from '../../support/membershipScreens';
 import {HUT_POSITION} from '../../support/testContents';
 import {fillDisk} from '../../support/testStorage';
-import {createChatWorld, DELIVERY_TIME_MS, renderChat, renderChats, startChat} from './chatSteps';
+import {createAppPack} from '../commonSteps';
+import {DELIVERY_TIME_MS, renderChat, renderChats, startChat} from './chatSteps';
 
 const startTwoChats = async () => {
-  const world = await createChatWorld(2);
+  const world = await createAppPack(2);
   return renderChats(world, world.phones);
 };
 
@@ -84,83 +85,6 @@ describe('text', () => {
   });
 });
 
-describe('a draft', () => {
-  const getStoredDraft = phone => phone.messaging.getDraft(phone.getThread());
-
-  test('belongs to its thread', async () => {
-    const {chat, ana, ben} = await startChat(2);
-    await chat.typeText('Message', 'Half a thought');
-
-    await chat.runAction(() => openThread(ana, ben));
-    expect(chat.getInput()).toHaveDisplayValue('');
-    await chat.pressButton('Back');
-
-    expect(chat.getInput()).toHaveDisplayValue('Half a thought');
-  });
-
-  test('survives closing its thread', async () => {
-    const {chat, ana, ben} = await startChat(2);
-    await chat.runAction(() => openThread(ana, ben));
-    await chat.typeText('Message', 'Half a thought');
-
-    await chat.pressButton('Back');
-    await chat.runAction(() => openThread(ana, ben));
-
-    expect(chat.getInput()).toHaveDisplayValue('Half a thought');
-  });
-
-  test('survives a restart', async () => {
-    const world = await createChatWorld(1);
-    const [ana] = world.phones;
-    const firstChat = await renderChat(world, ana);
-    await firstChat.typeText('Message', 'Half a thought');
-
-    await firstChat.runAction(ana.restart);
-    const secondChat = await renderChat(world, ana);
-
-    expect(secondChat.getInput()).toHaveDisplayValue('Half a thought');
-  });
-
-  test.each([
-    ['typing pauses', ({chat}) => chat.advanceTime(SECOND_MS)],
-    ['the input loses focus', ({chat}) => chat.runAction(() => fireEvent(chat.getInput(), 'blur'))],
-    ['another tab opens', ({chat}) => chat.pressTab('Pack')],
-    [
-      'the app goes to the background',
-      ({chat, ana}) => chat.runAction(() => ana.services.appState.setForeground(false)),
-    ],
-  ])('is stored when %s', async (_, triggerSave) => {
-    const {chat, ana} = await startChat(1);
-    await chat.typeText('Message', 'Half a thought');
-    expect(await getStoredDraft(ana)).toBe('');
-
-    await triggerSave({chat, ana});
-
-    expect(await getStoredDraft(ana)).toBe('Half a thought');
-  });
-
-  test('is deleted as soon as it is sent', async () => {
-    const {chat, ana} = await startChat(1);
-    await chat.typeText('Message', 'A whole thought');
-    await chat.advanceTime(SECOND_MS);
-
-    await chat.pressButton('Send');
-
-    expect(chat.getInput()).toHaveDisplayValue('');
-    expect(await getStoredDraft(ana)).toBe('');
-  });
-
-  test('that cannot be stored raises no notice', async () => {
-    const {chat, ana} = await startChat(1);
-    fillDisk(ana);
-
-    await chat.typeText('Message', 'Half a thought');
-    await chat.advanceTime(SECOND_MS);
-
-    expect(chat.queryByRole('alert')).not.toBeOnTheScreen();
-  });
-});
-
 describe('stickers', () => {
   test('a sticker reaches the other member', async () => {
     const [senderChat, receiverChat] = await startTwoChats();
@@ -228,7 +152,7 @@ describe('a notice replaces the composer', () => {
   });
 
   test('when the pack was full at the admission', async () => {
-    const world = await createChatWorld(2);
+    const world = await createAppPack(2);
     const [, ben] = world.phones;
     memberTable.updateRows(ben.services.database, {nodeId: ben.nodeId}, {status: 'refused'});
     await ben.restart();
@@ -240,11 +164,9 @@ describe('a notice replaces the composer', () => {
   });
 
   test('when the keys of the pack are missing', async () => {
-    const world = await createChatWorld(1);
+    const world = await createAppPack(1);
     const [ana] = world.phones;
-    const {secureStorage} = ana.services;
-    await Promise.all((await secureStorage.listSecretNames()).map(secureStorage.deleteSecret));
-    await ana.restart();
+    await deletePackKeys(ana);
 
     const chat = await renderChat(world, ana);
 

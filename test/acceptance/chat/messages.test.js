@@ -4,11 +4,12 @@ import {MessageKind} from '../../../src/protocol/messageKinds';
 import {APP_PHONE, openThread} from '../../support/appPhone';
 import {injectMessage} from '../../support/testFrames';
 import {createTestWorld} from '../../support/testWorld';
-import {createChatWorld, DELIVERY_TIME_MS, renderChat, renderChats, startChat} from './chatSteps';
+import {createAppPack} from '../commonSteps';
+import {DELIVERY_TIME_MS, renderChat, renderChats, startChat} from './chatSteps';
 
 describe('a direct message', () => {
   const sendFromAnaToBen = async () => {
-    const world = await createChatWorld(3);
+    const world = await createAppPack(3);
     const [anaChat, benChat, cleoChat] = await renderChats(world, world.phones);
     const [ana, ben, cleo] = world.phones;
     await anaChat.runAction(() => openThread(ana, ben));
@@ -50,7 +51,7 @@ describe('a direct message', () => {
 });
 
 test('an open thread and its sheet close without a failure when the pack is left', async () => {
-  const world = await createChatWorld(2);
+  const world = await createAppPack(2);
   const [ana, ben] = world.phones;
   const chat = await renderChat(world, ben, ana);
   await chat.sendText('Heading home');
@@ -137,7 +138,7 @@ describe("a system line on Cleo's phone", () => {
     ['Ben left the pack', ([, ben]) => leavePack(ben)],
     ['Ana left the pack and made Ben a commander', ([ana, ben]) => leavePack(ana, ben)],
   ])('says "%s"', async (expectedText, changeRoster) => {
-    const world = await createChatWorld(3);
+    const world = await createAppPack(3);
     const chat = await renderChat(world, world.phones[2]);
 
     await changeRoster(world.phones);
@@ -147,7 +148,7 @@ describe("a system line on Cleo's phone", () => {
   });
 
   test('says who confirmed an SOS and that it has ended', async () => {
-    const world = await createChatWorld(3);
+    const world = await createAppPack(3);
     const [ana, ben, cleo] = world.phones;
     await ana.startSos();
     await world.advanceTime(DELIVERY_TIME_MS);
@@ -175,7 +176,7 @@ describe("users' text stays text", () => {
   ];
 
   test.each([...SPECIAL_TEXTS, 'a\u0000b'])('in the message %j and its quote', async text => {
-    const world = await createChatWorld(2);
+    const world = await createAppPack(2);
     const [senderChat, receiverChat] = await renderChats(world, world.phones);
 
     await senderChat.sendText(text);

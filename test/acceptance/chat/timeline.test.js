@@ -3,7 +3,8 @@ import {fireEvent, within} from '@testing-library/react-native';
 import {DAY_MS, HOUR_MS, SECOND_MS} from '../../../src/timeUnits';
 import {injectMessage} from '../../support/testFrames';
 import {breakMethod} from '../../support/testStorage';
-import {createChatWorld, DELIVERY_TIME_MS, renderChat, renderChats, startChat} from './chatSteps';
+import {createAppPack} from '../commonSteps';
+import {DELIVERY_TIME_MS, renderChat, renderChats, startChat} from './chatSteps';
 
 // The sizes that FlashList's Jest setup reports.
 const ROW_HEIGHT = 100;
@@ -14,7 +15,7 @@ const injectText = (phone, sender, {text, ...fields}) =>
 
 /** Renders Ana's chat after she has read "Text 1" to "Text <textCount>" from Ben. */
 const startLongChat = async textCount => {
-  const world = await createChatWorld(3);
+  const world = await createAppPack(3);
   const [ana, ben, cleo] = world.phones;
   await world.advanceTime(HOUR_MS);
   for (let msgId = 1; msgId <= textCount; msgId++) {
@@ -88,7 +89,7 @@ describe('timeline', () => {
   });
 
   test('loads again after a failure', async () => {
-    const world = await createChatWorld(2);
+    const world = await createAppPack(2);
     const [ana] = world.phones;
     const repairDatabase = breakMethod(ana.services.database, 'executeAsync');
     const chat = await renderChat(world, ana);
@@ -165,7 +166,7 @@ describe('new messages', () => {
 
 describe('replies', () => {
   test('a reply shows its quote to a third member', async () => {
-    const world = await createChatWorld(3);
+    const world = await createAppPack(3);
     const [ana, ben, cleo] = world.phones;
     const [anaChat, cleoChat] = await renderChats(world, [ana, cleo]);
     await ben.sendText('Which path?');

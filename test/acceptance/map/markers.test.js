@@ -46,15 +46,15 @@ describe('markers', () => {
   test('dates a pin by its fix, and "last heard" by the latest message', async () => {
     const {world, view, ben, receiveContent, receivePosition} = await openMap({position: null});
     const fixedAt = world.clock.getTime() - 40 * MINUTE_MS;
-
     await receivePosition(ben, {...NORTH_POSITION, fixedAt});
     await view.advanceTime(4 * MINUTE_MS);
     await receiveContent(ben, {type: 'text', text: 'Still here'});
     ben.radio.setPower(false);
     await view.advanceTime(MINUTE_MS);
+    expect(view.getByText('Ben · 45 min')).toBeOnTheScreen();
+
     await view.pressButton('Ben');
 
-    expect(view.getByText('Ben · 45 min')).toBeOnTheScreen();
     expect(view.getByText('1 min ago')).toBeOnTheScreen();
   });
 
@@ -80,10 +80,10 @@ describe('markers', () => {
   test('names everyone who stands together, and lists them on a press', async () => {
     const {world, view, receivePosition} = await openMapWithBen({memberCount: 3});
     await receivePosition(world.phones[2], {...NORTH_POSITION, accuracyM: 12});
+    expect(view.getByRole('button', {name: 'Ben · now'})).toHaveTextContent(/Cleo · now/);
 
     await view.pressButton('Cleo · now');
 
-    expect(view.getByRole('button', {name: 'Ben · now'})).toHaveTextContent(/Cleo · now/);
     expect(view.getByText('just now · within 12 m')).toBeOnTheScreen();
   });
 

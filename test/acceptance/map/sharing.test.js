@@ -1,9 +1,9 @@
 import {setOutbox} from '../../../src/redux/outbox';
 import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
+import {createPermissionOptions} from '../commonSteps';
 import {NORTH_POSITION, openMap, OWN_POSITION, TRANSFER_MS} from './mapSteps';
 
-const openMapWithoutPermission = () =>
-  openMap({prepareServices: ({permissions}) => permissions.setStatus('location', 'denied')});
+const openMapWithoutPermission = () => openMap(createPermissionOptions('location', 'denied'));
 
 const getSharedFix = async (sender, receiver) =>
   (await receiver.getPack()).members.find(member => member.nodeId === sender.nodeId).fix;

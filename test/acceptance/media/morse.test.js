@@ -1,13 +1,7 @@
 import {getKeyTimeouts} from '../../../src/codecs/morse';
 import {saveSetting} from '../../../src/redux/settings';
-import {
-  fireTouch,
-  holdAndRelease,
-  holdButton,
-  renderMediaPack,
-  runAccessibilityAction,
-  TRANSFER_MS,
-} from './mediaTestPack';
+import {runAccessibilityAction} from '../commonSteps';
+import {fireTouch, holdAndRelease, holdButton, renderMediaPack, TRANSFER_MS} from './mediaSteps';
 
 const KEY = 'Morse key';
 const INPUT = 'Text to send as Morse';

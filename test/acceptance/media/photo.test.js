@@ -9,7 +9,8 @@ import {MINUTE_MS} from '../../../src/timeUnits';
 import {createScene} from '../../fixtures/codecs/images';
 import {loseFrames} from '../../support/testFrames';
 import {setUsedBudget} from '../../support/testStorage';
-import {denyPermission, renderMediaPack, REPAIR_MS, TRANSFER_MS} from './mediaTestPack';
+import {createPermissionOptions} from '../commonSteps';
+import {renderMediaPack, REPAIR_MS, TRANSFER_MS} from './mediaSteps';
 
 const attachPhoto = async (view, sourceLabel) => {
   await view.pressButton('Attach');
@@ -104,7 +105,7 @@ describe('the camera', () => {
   });
 
   test('links to the settings when it is denied', async () => {
-    const {ana, anaView} = await renderMediaPack({prepareServices: denyPermission('camera')});
+    const {ana, anaView} = await renderMediaPack(createPermissionOptions('camera', 'blocked'));
     await attachPhoto(anaView, 'Camera');
 
     await anaView.pressButton('Open settings');

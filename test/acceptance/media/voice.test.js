@@ -6,16 +6,15 @@ import {SECOND_MS} from '../../../src/timeUnits';
 import {createSpeech} from '../../fixtures/codecs/signals';
 import {loseFrames} from '../../support/testFrames';
 import {breakMethod} from '../../support/testStorage';
+import {createPermissionOptions, runAccessibilityAction} from '../commonSteps';
 import {
-  denyPermission,
   fireTouch,
   holdAndRelease,
   holdButton,
   renderMediaPack,
   REPAIR_MS,
-  runAccessibilityAction,
   TRANSFER_MS,
-} from './mediaTestPack';
+} from './mediaSteps';
 
 const MICROPHONE = 'Hold to talk';
 
@@ -90,7 +89,7 @@ describe('recording', () => {
   });
 
   test('explains a denied microphone', async () => {
-    const {anaView} = await renderMediaPack({prepareServices: denyPermission('microphone')});
+    const {anaView} = await renderMediaPack(createPermissionOptions('microphone', 'blocked'));
 
     await holdButton(anaView, MICROPHONE, SECOND_MS);
 

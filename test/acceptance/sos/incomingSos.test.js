@@ -3,7 +3,7 @@ import {MessageKind} from '../../../src/protocol/messageKinds';
 import {deleteAllData} from '../../../src/redux/app';
 import {MINUTE_MS} from '../../../src/timeUnits';
 import {listSentFrames} from '../../support/testFrames';
-import {confirmFirstSos, holdSosButton, renderSosPack, runAndDeliver} from './sosTestPack';
+import {confirmFirstSos, holdSosButton, renderSosPack, runAndDeliver} from './sosSteps';
 
 const OWN_POSITION = {latitude: 46, longitude: 8};
 const FIRST_POSITION = {latitude: 46.01, longitude: 8};

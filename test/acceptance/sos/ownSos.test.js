@@ -4,10 +4,10 @@ import AppError from '../../../src/AppError';
 import {SOS_REPEAT_INTERVAL_MS} from '../../../src/protocol/limits';
 import {SECOND_MS} from '../../../src/timeUnits';
 import {SOS_HOLD_MS} from '../../../src/views/sos/SosHoldProgress';
-import {APP_PHONE, openThread} from '../../support/appPhone';
+import {openThread} from '../../support/appPhone';
 import {renderPhones} from '../../support/renderPhones';
-import {createTestPack} from '../../support/testWorld';
-import {DELIVERY_MS, holdSosButton, renderSosPack, runAndDeliver, startOwnSos} from './sosTestPack';
+import {createAppPack} from '../commonSteps';
+import {DELIVERY_MS, holdSosButton, renderSosPack, runAndDeliver, startOwnSos} from './sosSteps';
 
 const startSosWithRadioOff = async () => {
   const pack = await renderSosPack();
@@ -22,7 +22,7 @@ const cancelSos = async view => {
 };
 
 test('check 9: an SOS repeats every 30 s until a member comes into range and confirms', async () => {
-  const world = await createTestPack({memberCount: 2, type: APP_PHONE});
+  const world = await createAppPack(2);
   const [ana, ben] = world.phones;
   ben.radio.setInRange(false);
   openThread(ana);

@@ -2,7 +2,7 @@ import {Platform} from 'react-native';
 
 import {SOS_REPEAT_INTERVAL_MS} from '../../../src/protocol/limits';
 import {HUT_POSITION} from '../../support/testContents';
-import {holdSosButton, renderSosPack, startOwnSos} from './sosTestPack';
+import {holdSosButton, renderSosPack, startOwnSos} from './sosSteps';
 
 const HUT_COORDINATES = '46.37821 N, 13.83664 E';
 

@@ -1,6 +1,7 @@
 import {MessageKind} from '../../../src/protocol/messageKinds';
 import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
 import {openChat} from '../support/chatSteps';
+import {pressTab} from '../support/commonSteps';
 import {expect, test} from '../support/preview';
 
 const LONG_TEXT =
@@ -69,7 +70,7 @@ test('the composer', async ({openPreview}) => {
 
 test('unusual messages', async ({openPreview}) => {
   const chat = await openChat(openPreview);
-  await chat.phone.getByRole('tab', {name: 'Settings'}).click();
+  await pressTab(chat.phone, 'Settings');
   await chat.runAsMember('Jonas', 'sendText', 'Heading down. Have a good tour!');
   await chat.advanceTime(10 * SECOND_MS);
   await chat.runAsMember('Jonas', 'leavePack');
@@ -85,7 +86,7 @@ test('unusual messages', async ({openPreview}) => {
   for (const [index, fields] of messages.entries()) {
     await chat.receiveMessage({senderNodeId, msgId: index + 1, ...fields});
   }
-  await chat.phone.getByRole('tab', {name: 'Chat'}).click();
+  await pressTab(chat.phone, 'Chat');
   await expect(chat.phone.getByText('Update Ridgecall')).toBeInViewport();
   await chat.capture('chat/unusual-messages');
 

@@ -1,12 +1,7 @@
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
-import {
-  openJoinCard,
-  openPackTab,
-  pressButtons,
-  scanCard,
-  SMALL_PHONE,
-  WIDEST_CALLSIGN,
-} from '../support/membershipSteps';
+import {openTab, pressButtons, pressTab} from '../support/commonSteps';
+import {openJoinCard, scanCard, WIDEST_CALLSIGN} from '../support/membershipSteps';
+import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
 import {test} from '../support/preview';
 
 /** Runs in the host. Mara's pack gets `memberCount` members. Returns the last welcome's texts. */
@@ -94,7 +89,7 @@ test('admitted to a pack that was full', async ({openPreview}) => {
   for (const partText of await preview.runInHost(admitPhone, laterCallsign)) {
     await preview.scanText(partText);
   }
-  await phone.getByRole('tab', {name: 'Pack'}).click();
+  await pressTab(phone, 'Pack');
   await preview.advanceTime(5 * MINUTE_MS);
   await phone.getByText('This pack is full').waitFor();
   await preview.capture('joining/pack-was-full');
@@ -103,7 +98,7 @@ test('admitted to a pack that was full', async ({openPreview}) => {
 test("the commander's side", async ({openPreview}) => {
   const preview = await openPreview({scenario: 'trip'});
   const [phone] = preview.phones;
-  await openPackTab(phone);
+  await openTab(phone, 'Pack');
 
   await pressButtons(phone, 'Add member');
   await preview.capture('admission/scanner');
@@ -123,9 +118,9 @@ test("the commander's side", async ({openPreview}) => {
 });
 
 test('joining with large text', async ({openPreview}) => {
-  const preview = await openPreview({scenario: 'alone', ...SMALL_PHONE, fontScale: 2});
+  const preview = await openPreview({scenario: 'alone', ...SMALL_PHONE_WITH_LARGE_TEXT});
   const [phone] = preview.phones;
-  await openPackTab(phone);
+  await openTab(phone, 'Pack');
 
   await pressButtons(phone, 'Add member');
   await preview.capture('admission/scanner-large-text');

@@ -1,5 +1,7 @@
+import {pressTab} from '../support/commonSteps';
 import {openMap} from '../support/mapSteps';
-import {SMALL_PHONE, WIDEST_CALLSIGN} from '../support/membershipSteps';
+import {WIDEST_CALLSIGN} from '../support/membershipSteps';
+import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
 import {test} from '../support/preview';
 
 test('base map', async ({openPreview}) => {
@@ -45,7 +47,7 @@ test('base map', async ({openPreview}) => {
 
   await map.runInHost(({getMember}) => getMember('Ilka').sharePosition());
   await map.advanceTime(10_000);
-  await phone.getByRole('tab', {name: 'Chat'}).click();
+  await pressTab(phone, 'Chat');
   await capture('map/bubbles');
   await map.runInHost(({getMember}) => getMember('Jonas').startSos());
   await pressButtons('Show on map', 'Zoom out');
@@ -91,7 +93,7 @@ test('members standing together', async ({openPreview}) => {
 });
 
 test('small phone with large text', async ({openPreview}) => {
-  const map = await openMap(openPreview, {...SMALL_PHONE, fontScale: 2});
+  const map = await openMap(openPreview, SMALL_PHONE_WITH_LARGE_TEXT);
   const {capture, pressButtons} = map;
   await capture('map/small');
   await pressButtons(/^Mara.*within/);

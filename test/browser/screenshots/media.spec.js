@@ -5,9 +5,9 @@ import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
 import {createScene} from '../../fixtures/codecs/images';
 import {openChat} from '../support/chatSteps';
 import {startHold} from '../support/holdSteps';
+import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
 import {test} from '../support/preview';
 
-const SMALL_PHONE = {width: 320, height: 568, fontScale: 2};
 const UNREADABLE_FILE = {name: 'broken.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('broken')};
 const PORTRAIT_FILE = {
   name: 'portrait.png',
@@ -17,7 +17,7 @@ const PORTRAIT_FILE = {
 // One byte of an unknown format version.
 const UNREADABLE_DATA = '/w==';
 
-const attach = async (chat, label) => {
+const chooseAttachment = async (chat, label) => {
   await chat.pressButton('Attach');
   await chat.pressButton(label);
 };
@@ -99,7 +99,7 @@ test('direct photos', async ({openPreview}) => {
   await receiveFirstFrames(chat, 4, 'Ilka', 'sendPhoto', {to: 'Lena'});
   await chat.capture('media/photo-direct-arriving');
 
-  await attach(chat, 'Gallery');
+  await chooseAttachment(chat, 'Gallery');
   await chat.pickPhoto(PORTRAIT_FILE);
   await chat.getButton('Send').waitFor();
   await chat.capture('media/photo-preview-portrait');
@@ -109,7 +109,7 @@ test('direct photos', async ({openPreview}) => {
 
 test('sending a photo', async ({openPreview}) => {
   const chat = await openChat(openPreview);
-  await attach(chat, 'Camera');
+  await chooseAttachment(chat, 'Camera');
   await chat.capture('media/photo-camera');
   await chat.runInPhone(phone => phone.failCamera());
   await chat.capture('media/photo-camera-failed');
@@ -124,7 +124,7 @@ test('sending a photo', async ({openPreview}) => {
 
   await chat.setControls({permissions: {camera: 'blocked'}});
   await chat.exhaustBudget(12 * MINUTE_MS);
-  await attach(chat, 'Camera');
+  await chooseAttachment(chat, 'Camera');
   await chat.capture('media/photo-camera-denied');
   await chat.pressButton('Choose from gallery');
   await chat.pickPhoto(UNREADABLE_FILE);
@@ -138,7 +138,7 @@ test('sending a photo', async ({openPreview}) => {
     services.imageResizer.resizeToPng = () => new Promise(() => {});
   });
   await chat.pressButton('Back');
-  await attach(chat, 'Gallery');
+  await chooseAttachment(chat, 'Gallery');
   await chat.pickPhoto();
   await chat.capture('media/photo-preparing');
 });
@@ -147,7 +147,7 @@ test('Morse', async ({openPreview}) => {
   const chat = await openChat(openPreview);
   await chat.runAsMember('Piet', 'sendMorse', 'OK');
   await chat.advanceTime(10 * SECOND_MS);
-  await attach(chat, 'Morse');
+  await chooseAttachment(chat, 'Morse');
   await chat.capture('media/morse-empty');
 
   await chat.pauseTime();
@@ -172,7 +172,7 @@ test('Morse', async ({openPreview}) => {
 });
 
 test('media on a small phone with large text', async ({openPreview}) => {
-  const chat = await openChat(openPreview, SMALL_PHONE);
+  const chat = await openChat(openPreview, SMALL_PHONE_WITH_LARGE_TEXT);
   await chat.runAsMember('Jonas', 'sendPhoto');
   await chat.advanceTime(MINUTE_MS);
   await chat.runAsMember('Jonas', 'sendVoice');
@@ -182,7 +182,7 @@ test('media on a small phone with large text', async ({openPreview}) => {
   await chat.capture('media/voice-recording-large-text', {isSettled: false});
   await chat.page.mouse.up();
 
-  await attach(chat, 'Gallery');
+  await chooseAttachment(chat, 'Gallery');
   await chat.pickPhoto();
   await chat.getButton('Send').waitFor();
   await chat.capture('media/photo-preview-large-text');
@@ -190,6 +190,6 @@ test('media on a small phone with large text', async ({openPreview}) => {
 
   await chat.runAsMember('Piet', 'sendMorse', 'All good');
   await chat.advanceTime(MINUTE_MS);
-  await attach(chat, 'Morse');
+  await chooseAttachment(chat, 'Morse');
   await chat.capture('media/morse-large-text');
 });

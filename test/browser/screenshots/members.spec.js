@@ -1,17 +1,13 @@
 import {MINUTE_MS} from '../../../src/timeUnits';
-import {
-  admitMembers,
-  getButton,
-  openPackTab,
-  pressButtons,
-  SMALL_PHONE,
-} from '../support/membershipSteps';
+import {getButton, openTab, pressButtons} from '../support/commonSteps';
+import {admitMembers} from '../support/membershipSteps';
+import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
 import {test} from '../support/preview';
 
 const openMembers = async (openPreview, options) => {
   const preview = await openPreview(options);
   const [phone] = preview.phones;
-  await openPackTab(phone);
+  await openTab(phone, 'Pack');
   return {preview, phone};
 };
 
@@ -93,12 +89,12 @@ test('a legacy pack', async ({openPreview}) => {
     await Promise.all((await secureStorage.listSecretNames()).map(secureStorage.deleteSecret));
     await runtime.start();
   });
-  await openPackTab(phone);
+  await openTab(phone, 'Pack');
   await preview.capture('members/keys-missing');
 });
 
 test('members with large text', async ({openPreview}) => {
-  const options = {scenario: 'trip', ...SMALL_PHONE, fontScale: 2};
+  const options = {scenario: 'trip', ...SMALL_PHONE_WITH_LARGE_TEXT};
   const {preview, phone} = await openMembers(openPreview, options);
   await preview.capture('members/large-text');
 

@@ -1,5 +1,5 @@
 import {openMap} from '../support/mapSteps';
-import {SMALL_PHONE} from '../support/membershipSteps';
+import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
 import {test} from '../support/preview';
 
 const DOWNLOAD_MS = 10_000;
@@ -40,7 +40,7 @@ test('offline maps', async ({openPreview}) => {
 });
 
 test('offline maps on a small phone with large text', async ({openPreview}) => {
-  const map = await openMap(openPreview, {...SMALL_PHONE, fontScale: 2});
+  const map = await openMap(openPreview, SMALL_PHONE_WITH_LARGE_TEXT);
   await map.pressButtons('Offline maps');
   await map.capture('offline-maps/small');
   await map.setControls({mapScript: 'noToken'});

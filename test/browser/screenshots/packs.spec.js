@@ -1,4 +1,6 @@
-import {pressButtons, SMALL_PHONE, WIDEST_CALLSIGN} from '../support/membershipSteps';
+import {pressButtons} from '../support/commonSteps';
+import {WIDEST_CALLSIGN} from '../support/membershipSteps';
+import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
 import {test} from '../support/preview';
 
 const createPack = (preview, name, callsign) =>
@@ -40,7 +42,7 @@ test('several packs', async ({openPreview}) => {
 });
 
 test('packs with large text', async ({openPreview}) => {
-  const preview = await openPreview({scenario: 'legacy', ...SMALL_PHONE, fontScale: 2});
+  const preview = await openPreview({scenario: 'legacy', ...SMALL_PHONE_WITH_LARGE_TEXT});
   const [phone] = preview.phones;
   await createPack(preview, 'Triglav north face', WIDEST_CALLSIGN);
 

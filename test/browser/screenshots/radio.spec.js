@@ -1,6 +1,7 @@
 import {SECOND_MS} from '../../../src/timeUnits';
+import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
 import {test} from '../support/preview';
-import {openStart, SMALL_PHONE} from '../support/settingsSteps';
+import {openStart} from '../support/settingsSteps';
 
 // The radios of dev/simulation/radios.js.
 const OWN_RADIO = 'Meshtastic_4f2a';
@@ -117,7 +118,7 @@ test('the radio screen and a repeater', async ({openPreview}) => {
 });
 
 test('pairing on a small phone with large text', async ({openPreview}) => {
-  const app = await openStart(openPreview, SMALL_PHONE);
+  const app = await openStart(openPreview, SMALL_PHONE_WITH_LARGE_TEXT);
   await app.pauseTime();
   await app.pressButton('Pair radio');
   await app.pressButton('Allow Bluetooth');

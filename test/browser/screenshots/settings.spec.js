@@ -1,8 +1,9 @@
 import {PACK_THREAD_ID} from '../../../src/protocol/threads';
 import {BUDGET_MS, BUDGET_WINDOW_MS} from '../../../src/radio/airtimeBudget';
 import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
+import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
 import {test} from '../support/preview';
-import {openStart, SMALL_PHONE} from '../support/settingsSteps';
+import {openStart} from '../support/settingsSteps';
 
 const queueText = app =>
   app.runInPhone(
@@ -96,7 +97,7 @@ test('the pages of Settings', async ({openPreview}) => {
 });
 
 test('Settings on a small phone with large text', async ({openPreview}) => {
-  const app = await openStart(openPreview, {scenario: 'alone', ...SMALL_PHONE});
+  const app = await openStart(openPreview, {scenario: 'alone', ...SMALL_PHONE_WITH_LARGE_TEXT});
   await app.openSettings();
   await app.captureState('settings/small', 'Sending time left');
   await capturePage(app, 'Meshtastic_', 'settings/small-radio');

@@ -1,10 +1,10 @@
 import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
 import {openChat} from '../support/chatSteps';
 import {holdSosButton, startHold} from '../support/holdSteps';
+import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
 import {test} from '../support/preview';
 
 const DELIVERY_MS = 20 * SECOND_MS;
-const SMALL_PHONE = {width: 320, height: 568, fontScale: 2};
 
 const setInRange = (chat, isInRange) =>
   chat.runInPhone(({getRadio}, value) => getRadio().setInRange(value), isInRange);
@@ -97,7 +97,7 @@ test('incoming SOS', async ({openPreview}) => {
 });
 
 test('SOS on a small phone with large text', async ({openPreview}) => {
-  const chat = await openChat(openPreview, SMALL_PHONE);
+  const chat = await openChat(openPreview, SMALL_PHONE_WITH_LARGE_TEXT);
   await holdSosButton(chat.page, chat.phone);
   await chat.capture('sos/sending-large-text');
   await chat.pressButton('Back');

@@ -1,5 +1,6 @@
+import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
 import {expect, test} from '../support/preview';
-import {openStart, SMALL_PHONE} from '../support/settingsSteps';
+import {openStart} from '../support/settingsSteps';
 
 test('the Start screen', async ({openPreview}) => {
   const app = await openStart(openPreview, {scenario: 'alone'});
@@ -36,6 +37,6 @@ test('a rendering error and a failed start', async ({openPreview, pageErrors}) =
 });
 
 test('the Start screen on a small phone with large text', async ({openPreview}) => {
-  const app = await openStart(openPreview, {scenario: 'paired', ...SMALL_PHONE});
+  const app = await openStart(openPreview, {scenario: 'paired', ...SMALL_PHONE_WITH_LARGE_TEXT});
   await app.captureState('start/small', 'Create or join a pack');
 });

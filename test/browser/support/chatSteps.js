@@ -1,5 +1,6 @@
 import {BUDGET_MS, BUDGET_WINDOW_MS} from '../../../src/radio/airtimeBudget';
 import {injectMessage} from '../../support/testFrames';
+import {getButton, pressButtons} from './commonSteps';
 
 const LONG_PRESS_MS = 800;
 
@@ -30,9 +31,8 @@ export const openChat = async (openPreview, options) => {
   const [phone] = preview.phones;
   await preview.openThread();
 
-  // A stacked screen and a dialog come after the screen that they cover.
-  const getButton = name => phone.getByRole('button', {name, exact: true}).last();
-  const pressButton = name => getButton(name).click();
+  const pressButton = name => pressButtons(phone, name);
+  // A stacked thread comes after the chat that it covers.
   const input = phone.getByRole('textbox', {name: 'Message', exact: true}).last();
   const timeline = phone.getByTestId('timeline').last();
 
@@ -50,7 +50,7 @@ export const openChat = async (openPreview, options) => {
     phone,
     input,
     timeline,
-    getButton,
+    getButton: name => getButton(phone, name),
     pressButton,
     restartAfterSql,
     receiveMessage: fields => receiveMessage(preview, fields),
@@ -59,7 +59,7 @@ export const openChat = async (openPreview, options) => {
       await pressButton('Send');
     },
     longPressText: text => timeline.getByText(text).last().click({delay: LONG_PRESS_MS}),
-    closeSheet: () => getButton('Close').click({position: {x: 20, y: 70}}),
+    closeSheet: () => getButton(phone, 'Close').click({position: {x: 20, y: 70}}),
     scrollBy: top => timeline.evaluate((element, offset) => (element.scrollTop += offset), top),
     setRadioPower: isPowered =>
       preview.runInPhone(({getRadio}, value) => getRadio().setPower(value), isPowered),

@@ -1,12 +1,11 @@
-import {pressButtons} from './membershipSteps';
+import {openTab, pressButtons} from './commonSteps';
 
 /** Opens the preview on the Map tab, and adds the steps of the map to its controls. */
 export const openMap = async (openPreview, options) => {
   const preview = await openPreview({scenario: 'trip', ...options});
   const {mouse} = preview.page;
   const [phone] = preview.phones;
-  await pressButtons(phone, 'Continue');
-  await phone.getByRole('tab', {name: 'Map'}).click();
+  await openTab(phone, 'Map');
 
   return {
     ...preview,

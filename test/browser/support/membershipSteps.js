@@ -1,21 +1,8 @@
+import {pressButtons} from './commonSteps';
+
 // Each `phone` is one of `preview.phones`. The `open` functions begin on the Start screen.
 
 export const WIDEST_CALLSIGN = 'WWWWWWWWWWWW';
-export const SMALL_PHONE = {width: 320, height: 568};
-
-/** A dialog's button comes after the screen's button of the same name. */
-export const getButton = (phone, name) => phone.getByRole('button', {name, exact: true}).last();
-
-export const pressButtons = async (phone, ...names) => {
-  for (const name of names) {
-    await getButton(phone, name).click();
-  }
-};
-
-export const openPackTab = async phone => {
-  await pressButtons(phone, 'Continue');
-  await phone.getByRole('tab', {name: 'Pack'}).click();
-};
 
 export const openJoinCard = async (phone, callsign) => {
   await pressButtons(phone, 'Create or join a pack', 'Join pack');

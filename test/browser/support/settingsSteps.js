@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
 
-export const SMALL_PHONE = {width: 320, height: 568, fontScale: 2};
+import {openTab} from './commonSteps';
 
 /** Opens the preview on the Start screen, and adds the steps of a single phone to its controls. */
 export const openStart = async (openPreview, options) => {
@@ -19,10 +19,7 @@ export const openStart = async (openPreview, options) => {
       await expect(phone.getByText(expectedText).last()).toBeVisible();
       await preview.capture(name);
     },
-    openSettings: async () => {
-      await pressButton('Continue');
-      await phone.getByRole('tab', {name: 'Settings'}).click();
-    },
+    openSettings: () => openTab(phone, 'Settings'),
     /** Calls a method of test/fakes/mesh/radio.js on the phone's radio. */
     callRadio: (...call) =>
       preview.runInPhone(({getRadio}, [methodName, value]) => getRadio()[methodName](value), call),

@@ -1,10 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, TextInput, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {palette} from '../../../assets/palette';
 import {TOUCH_TARGET_SIZE, typography} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
+import AppTextInput from '../../../components/AppTextInput';
 import IconButton from '../../../components/IconButton';
 import {selectMember, selectPack} from '../../../redux/packs';
 
@@ -32,13 +33,11 @@ const MessageInput = ({thread, value, isInvalid, onOpenStickers, ...inputProps})
             {t('chat.composer.placeholder', {name})}
           </AppText>
         )}
-        <TextInput
+        <AppTextInput
           aria-label={t('chat.composer.input')}
           multiline
           value={value}
-          keyboardAppearance="dark"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          selectionColor={palette.primary}
           style={[styles.input, {maxHeight}]}
           {...inputProps}
         />
@@ -71,9 +70,6 @@ const styles = StyleSheet.create({
     paddingRight: 0,
     paddingTop: 13,
     paddingBottom: 13,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-    color: palette.text,
   },
 });
 

@@ -18,6 +18,16 @@ const EVENT_ICONS = {
   sosEnd: 'shield-check',
 };
 
+const getOperationName = (operationType, isSenderTarget) => {
+  if (operationType === 'demote' && isSenderTarget) {
+    return 'demoteSelf';
+  }
+  if (operationType === 'leave' && !isSenderTarget) {
+    return 'leaveWithSuccessor';
+  }
+  return operationType;
+};
+
 const describeEvent = ({content, quote, senderNodeId}) => {
   if (content.type === 'sosAck') {
     return {eventName: 'sosAck', targetNodeId: quote?.senderNodeId};
@@ -26,9 +36,7 @@ const describeEvent = ({content, quote, senderNodeId}) => {
     return {eventName: 'sosEnd', targetNodeId: senderNodeId};
   }
   const {operationType, targetNodeId} = content;
-  const specialNames =
-    targetNodeId === senderNodeId ? {demote: 'demoteSelf'} : {leave: 'leaveWithSuccessor'};
-  return {eventName: specialNames[operationType] ?? operationType, targetNodeId};
+  return {eventName: getOperationName(operationType, targetNodeId === senderNodeId), targetNodeId};
 };
 
 const getPerspective = (actor, target) => {

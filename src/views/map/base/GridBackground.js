@@ -6,7 +6,7 @@ import {listGridLines} from '../../../maps/geometry/scale';
 const GridBackground = ({viewport}) => {
   const {columns, rows} = listGridLines(viewport);
   return (
-    <View style={styles.ground}>
+    <View style={styles.background}>
       {columns.map((left, index) => (
         <View key={index} style={[styles.line, styles.column, {left}]} />
       ))}
@@ -18,7 +18,7 @@ const GridBackground = ({viewport}) => {
 };
 
 const styles = StyleSheet.create({
-  ground: {flex: 1, backgroundColor: palette.outline},
+  background: {flex: 1, backgroundColor: palette.outline},
   line: {position: 'absolute', backgroundColor: applyOpacity(palette.textSecondary, 0.16)},
   column: {top: 0, bottom: 0, width: 1},
   row: {left: 0, right: 0, height: 1},

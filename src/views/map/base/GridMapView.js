@@ -1,7 +1,7 @@
 import GridBackground from './GridBackground';
 import PannableMap from './PannableMap';
 
-/** The MapView for places without a downloaded map. */
+/** The MapView for areas without a downloaded map. */
 const GridMapView = props => (
   <PannableMap {...props} Background={GridBackground} testID="map-grid" />
 );

@@ -7,7 +7,7 @@ import AccuracyCircle from './AccuracyCircle';
 import {useMapGestures} from './useMapGestures';
 
 // A pin whose point is this far outside the map cannot reach into it.
-const PIN_REACH_PX = 240;
+const MAX_PIN_EXTENT_PX = 240;
 
 /** A MapView (see maps/mapProvider.js) without Mapbox. `Background` draws a `viewport`. */
 const PannableMap = ({Background, pins, ownFix, testID, ...gestureProps}) => {
@@ -16,8 +16,8 @@ const PannableMap = ({Background, pins, ownFix, testID, ...gestureProps}) => {
   const renderPin = ({id, point, anchor, isInFront, element}) => {
     const {x, y} = projectToScreen(viewport, point);
     const isVisible =
-      inRange(x, -PIN_REACH_PX, viewport.width + PIN_REACH_PX) &&
-      inRange(y, -PIN_REACH_PX, viewport.height + PIN_REACH_PX);
+      inRange(x, -MAX_PIN_EXTENT_PX, viewport.width + MAX_PIN_EXTENT_PX) &&
+      inRange(y, -MAX_PIN_EXTENT_PX, viewport.height + MAX_PIN_EXTENT_PX);
     const transform = [
       {translateX: x},
       {translateY: y},

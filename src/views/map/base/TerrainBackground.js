@@ -32,7 +32,7 @@ const TerrainBackground = ({viewport}) => {
   const transform = [{scale}, {translateX: drawnX - center.x}, {translateY: drawnY - center.y}];
 
   return (
-    <View style={styles.ground}>
+    <View style={styles.background}>
       <View style={[styles.drawing, {width, height, transform}]}>
         <TerrainDrawing
           left={drawnX - width / 2}
@@ -47,7 +47,7 @@ const TerrainBackground = ({viewport}) => {
 };
 
 const styles = StyleSheet.create({
-  ground: {flex: 1, backgroundColor: terrainTile.backgroundColor},
+  background: {flex: 1, backgroundColor: terrainTile.backgroundColor},
   drawing: {position: 'absolute', left: -REDRAW_STEP_PX / 2, top: -REDRAW_STEP_PX / 2},
 });
 

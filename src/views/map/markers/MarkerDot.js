@@ -4,7 +4,7 @@ import {applyOpacity, palette} from '../../../assets/palette';
 import {TOUCH_TARGET_SIZE} from '../../../assets/theme';
 import {useMarkerStyle} from './useMarkerStyle';
 
-/** The exact place of a marker. Screen readers and keyboards use its label or the list. */
+/** The exact position of a marker. Screen readers and keyboards use its label or the list. */
 const MarkerDot = ({marker, onPress}) => {
   const {color} = useMarkerStyle(marker);
   const isSos = marker.kind === 'sos';

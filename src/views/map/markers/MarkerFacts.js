@@ -11,7 +11,7 @@ import {useFormatters} from '../../../components/useFormatters';
 import {useNow} from '../../../components/useNow';
 import {formatDecimalDegrees, formatUtm} from '../../../maps/geometry/geodesy';
 import {copyText} from '../../../redux/app';
-import {selectMember} from '../../../redux/packs';
+import {selectLastHeardAt} from '../../../redux/packs';
 
 /** A marker's coordinates, which a press copies, and when its member was last heard. */
 const MarkerFacts = ({marker}) => {
@@ -20,9 +20,7 @@ const MarkerFacts = ({marker}) => {
   const {runCommand} = useCommand();
   const now = useNow();
   const isOtherMember = !marker.isOwn && marker.kind !== 'rallyPoint';
-  const lastHeardAt = useSelector(
-    state => selectMember(state, marker.packId, marker.nodeId)?.lastHeardAt ?? null,
-  );
+  const lastHeardAt = useSelector(state => selectLastHeardAt(state, marker.packId, marker.nodeId));
 
   const renderCoordinates = (text, formatName) =>
     text && (

@@ -33,7 +33,8 @@ const RegionRow = ({region, onShow}) => {
           subtitle={text}
           subtitleColor={status === 'failed' ? color : undefined}
           style={styles.summary}
-          {...(canShow && {accessibilityHint: t('map.showOnMap'), onPress: () => onShow(region)})}
+          accessibilityHint={canShow ? t('map.showOnMap') : undefined}
+          onPress={canShow ? () => onShow(region) : undefined}
         />
         <IconButton
           icon="trash-can-outline"

@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {palette} from '../../../assets/palette';
 import {TOUCH_TARGET_SIZE, typography} from '../../../assets/theme';
+import AppTextInput from '../../../components/AppTextInput';
 import Icon from '../../../components/Icon';
 import IconButton from '../../../components/IconButton';
 
@@ -11,17 +12,14 @@ const SearchField = ({label, value, onChangeText}) => {
   return (
     <View style={styles.field}>
       <Icon name="magnify" color={palette.textSecondary} />
-      <TextInput
+      <AppTextInput
         role="searchbox"
         aria-label={label}
         placeholder={label}
         value={value}
         autoCorrect={false}
         returnKeyType="search"
-        keyboardAppearance="dark"
         maxFontSizeMultiplier={1.5}
-        placeholderTextColor={palette.textSecondary}
-        selectionColor={palette.primary}
         style={styles.input}
         onChangeText={onChangeText}
       />
@@ -53,9 +51,6 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: TOUCH_TARGET_SIZE,
     fontSize: typography.body.fontSize,
-    color: palette.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });
 

@@ -7,7 +7,7 @@ import {palette} from '../../../assets/palette';
 import {radius} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
-import Icon from '../../../components/Icon';
+import RadioButtonIcon from '../../../components/RadioButtonIcon';
 import Sheet from '../../../components/Sheet';
 import Touchable from '../../../components/Touchable';
 import {useCommand} from '../../../components/useCommand';
@@ -32,7 +32,6 @@ const LiveSharingSheet = ({onClose}) => {
 
   const renderOption = optionMs => {
     const isSelected = optionMs === durationMs;
-    const color = isSelected ? palette.primaryText : palette.textSecondary;
     return (
       <Touchable
         key={optionMs}
@@ -44,7 +43,7 @@ const LiveSharingSheet = ({onClose}) => {
           isSelected && styles.selectedOption,
         ]}
         onPress={() => setDurationMs(optionMs)}>
-        <Icon name={isSelected ? 'radiobox-marked' : 'radiobox-blank'} size={20} color={color} />
+        <RadioButtonIcon isSelected={isSelected} size={20} />
         <AppText>{formatDuration(optionMs)}</AppText>
       </Touchable>
     );

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import Button from '../../../components/Button';
 import Screen from '../../../components/Screen';
 import StatusMessage from '../../../components/StatusMessage';
-import TipList from '../TipList';
+import TipList from '../../../components/TipList';
 
 /**
  * A step at which the user proceeds with the selected radio or chooses another. The buttons scroll

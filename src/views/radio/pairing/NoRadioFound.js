@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import StatusMessage from '../../../components/StatusMessage';
-import TipList from '../TipList';
+import TipList from '../../../components/TipList';
 
 const NoRadioFound = ({hasPairedRadio}) => {
   const {t} = useTranslation();

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {applyOpacity, palette} from '../../../assets/palette';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
-import PulseRing from './PulseRing';
+import PulseRing from '../../../components/PulseRing';
 
 /** Fills the free space while the phone waits for a radio. */
 const RadioActivity = ({icon, title, message}) => (

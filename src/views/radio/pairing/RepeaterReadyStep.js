@@ -7,12 +7,13 @@ import {palette} from '../../../assets/palette';
 import Button from '../../../components/Button';
 import Screen from '../../../components/Screen';
 import StatusMessage from '../../../components/StatusMessage';
+import TipList from '../../../components/TipList';
+import {selectHasPairedRadio} from '../../../redux/radio';
 import ChangePinDialog from '../ChangePinDialog';
-import TipList from '../TipList';
 
 const RepeaterReadyStep = ({flow: {info, completeStep}}) => {
   const {t} = useTranslation();
-  const hasOwnRadio = useSelector(state => state.radio.radio !== null);
+  const hasOwnRadio = useSelector(selectHasPairedRadio);
   const [hasFactoryPin, setHasFactoryPin] = useState(info.hasFactoryPin);
   const [isDialogOpen, setDialogOpen] = useState(false);
 

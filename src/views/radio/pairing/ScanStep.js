@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 import Button from '../../../components/Button';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
+import {selectPairedRadio} from '../../../redux/radio';
 import RadioSummary from '../RadioSummary';
 import BluetoothProblem from './BluetoothProblem';
 import BluetoothReason from './BluetoothReason';
@@ -15,7 +16,7 @@ import {useRadioScan} from './useRadioScan';
 
 const ScanStep = ({flow: {role, selectRadio}}) => {
   const {t} = useTranslation();
-  const pairedRadio = useSelector(state => state.radio.radio);
+  const pairedRadio = useSelector(selectPairedRadio);
   const access = useBluetoothAccess();
   const scan = useRadioScan(access.canScan);
 

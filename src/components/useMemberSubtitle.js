@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
-import {palette} from '../../assets/palette';
-import {useFormatters} from '../../components/useFormatters';
-import {useNow} from '../../components/useNow';
-import {HOUR_MS} from '../../timeUnits';
+import {palette} from '../assets/palette';
+import {HOUR_MS} from '../timeUnits';
+import {useFormatters} from './useFormatters';
+import {useNow} from './useNow';
 
 // A phone in range sends a state vector at least twice in this time, whatever the pack's size.
 const SILENCE_WARNING_MS = HOUR_MS;

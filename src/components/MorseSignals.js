@@ -1,8 +1,8 @@
 import sum from 'lodash/sum';
 import {StyleSheet, View} from 'react-native';
 
-import {applyOpacity, palette} from '../../assets/palette';
-import {getMorseTimings} from '../../codecs/morse';
+import {applyOpacity, palette} from '../assets/palette';
+import {getMorseTimings} from '../codecs/morse';
 import MorseSignal from './MorseSignal';
 
 const DOT_SIZE = 7;

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 
-import ActionRow from '../../components/ActionRow';
+import ActionRow from './ActionRow';
 
 /** An ActionRow that opens the screen `routeName`. */
 const LinkRow = ({routeName, params, ...rowProps}) => {

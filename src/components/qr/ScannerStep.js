@@ -3,18 +3,18 @@ import {StyleSheet, View} from 'react-native';
 
 import {palette} from '../../assets/palette';
 import {radius} from '../../assets/theme';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import Screen from '../../components/Screen';
-import {useServices} from '../../components/ServicesContext';
-import StatusMessage from '../../components/StatusMessage';
-import {useCommand} from '../../components/useCommand';
-import {useIsScreenVisible} from '../../components/useIsScreenVisible';
 import {openAppSettings} from '../../redux/permissions';
+import AppText from '../AppText';
+import Button from '../Button';
+import Screen from '../Screen';
+import {useServices} from '../ServicesContext';
+import StatusMessage from '../StatusMessage';
+import {useCamera} from '../useCamera';
+import {useCommand} from '../useCommand';
+import {useIsScreenVisible} from '../useIsScreenVisible';
 import CornerMarkers from './CornerMarkers';
 import ScanErrorBanner from './ScanErrorBanner';
 import StepContent from './StepContent';
-import {useCamera} from './useCamera';
 
 /**
  * A screen that scans QR codes, and shows `scanError` or `progress` below the running camera.

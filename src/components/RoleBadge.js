@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {palette} from '../../assets/palette';
-import Badge from '../../components/Badge';
+import {palette} from '../assets/palette';
+import Badge from './Badge';
 
 const BADGE_PROPS = {
   commander: {icon: 'star', color: palette.primaryText},

@@ -1,8 +1,8 @@
 import {useEffect, useState} from 'react';
 import {useSelector} from 'react-redux';
 
-import {useCommand} from '../../components/useCommand';
-import {requestPermission} from '../../redux/permissions';
+import {requestPermission} from '../redux/permissions';
+import {useCommand} from './useCommand';
 
 const getCameraStatus = ({permissionStatus, hasRequested, hasFailed}) => {
   if (hasFailed || permissionStatus === 'unavailable') {

@@ -1,8 +1,8 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 
-import {useCommand} from '../../components/useCommand';
-import {useScreenBlur} from '../../components/useScreenBlur';
-import {stopPlayback} from '../../redux/media';
+import {stopPlayback} from '../redux/media';
+import {useCommand} from './useCommand';
+import {useScreenBlur} from './useScreenBlur';
 
 /**
  * Plays `sound` with the thunk `playSound(sound, callbacks)`, until the sound changes or the

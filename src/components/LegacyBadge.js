@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {palette} from '../../assets/palette';
-import Badge from '../../components/Badge';
+import {palette} from '../assets/palette';
+import Badge from './Badge';
 
 const LegacyBadge = () => {
   const {t} = useTranslation();

@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../assets/palette';
-import {radius} from '../../assets/theme';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
+import {palette} from '../assets/palette';
+import {radius} from '../assets/theme';
+import AppText from './AppText';
+import Button from './Button';
 
 /** `fix` is the {label, onPress} of a button, for a problem that the app can help to solve. */
 const ProblemCard = ({title, message, fix}) => (

@@ -1,8 +1,8 @@
 import {useRef, useState} from 'react';
 
-import {useServices} from '../../components/ServicesContext';
-import {useCommand} from '../../components/useCommand';
 import {SECOND_MS} from '../../timeUnits';
+import {useServices} from '../ServicesContext';
+import {useCommand} from '../useCommand';
 
 // A result expires because its cause can be temporary, such as a storage failure.
 const RESULT_LIFETIME_MS = 15 * SECOND_MS;
@@ -16,28 +16,28 @@ export const useScanCommand = ({createCommand, onSuccess}) => {
   const {clock} = useServices();
   const {runCommand} = useCommand();
   const [scanError, setScanError] = useState(null);
-  const scansByText = useRef(new Map());
-  const isRunning = useRef(false);
+  const scansByTextRef = useRef(new Map());
+  const isRunningRef = useRef(false);
 
   const runScan = async qrText => {
     const scan = {error: null, expiresAt: clock.getTime() + RESULT_LIFETIME_MS};
-    scansByText.current.set(qrText, scan);
-    isRunning.current = true;
+    scansByTextRef.current.set(qrText, scan);
+    isRunningRef.current = true;
     await runCommand(createCommand(qrText), {
       onSuccess: result => onSuccess(result, qrText),
       onError: error => {
         scan.error = error;
       },
     });
-    isRunning.current = false;
+    isRunningRef.current = false;
     return scan;
   };
 
   const scanCode = async qrText => {
-    if (isRunning.current) {
+    if (isRunningRef.current) {
       return;
     }
-    const cachedScan = scansByText.current.get(qrText);
+    const cachedScan = scansByTextRef.current.get(qrText);
     const scan = cachedScan?.expiresAt > clock.getTime() ? cachedScan : await runScan(qrText);
     setScanError(scan.error);
   };

@@ -8,8 +8,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import {palette} from '../../../assets/palette';
-import {useIsScreenVisible} from '../../../components/useIsScreenVisible';
+import {palette} from '../assets/palette';
+import {useIsScreenVisible} from './useIsScreenVisible';
 
 const PERIOD_MS = 1800;
 const ENDLESS_REPEAT_COUNT = -1;

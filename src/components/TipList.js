@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../assets/palette';
-import AppText from '../../components/AppText';
-import Icon from '../../components/Icon';
-import Section from '../../components/Section';
+import {palette} from '../assets/palette';
+import AppText from './AppText';
+import Icon from './Icon';
+import Section from './Section';
 
 /** A card of sentences. Each of `tips` is {icon, text}, optionally with a title and a color. */
 const TipList = ({title, tips}) => (

@@ -25,8 +25,6 @@ export const renderMediaPack = async ({isDirect, preparePhones, ...phoneOptions}
   return {ana, ben, anaView, benView, sendFromAna};
 };
 
-export const denyPermission = name => services => services.permissions.setStatus(name, 'blocked');
-
 /** Fires an event of the responder system, such as 'responderGrant', on a HoldButton. */
 export const fireTouch = (view, label, eventName, pageX = 300) =>
   view.runAction(() => fireEvent(view.getByLabelText(label), eventName, {nativeEvent: {pageX}}));
@@ -40,8 +38,3 @@ export const holdAndRelease = async (view, label, durationMs) => {
   await holdButton(view, label, durationMs);
   await fireTouch(view, label, 'responderRelease');
 };
-
-export const runAccessibilityAction = (view, label, actionName) =>
-  view.runAction(() =>
-    fireEvent(view.getByLabelText(label), 'accessibilityAction', {nativeEvent: {actionName}}),
-  );

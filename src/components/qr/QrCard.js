@@ -3,7 +3,7 @@ import QRCode from 'react-native-qrcode-svg';
 
 import {palette} from '../../assets/palette';
 import {radius} from '../../assets/theme';
-import AppText from '../../components/AppText';
+import AppText from '../AppText';
 
 const SCREEN_PADDING = 16;
 const MAX_CARD_SIZE = 440;

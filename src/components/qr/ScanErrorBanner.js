@@ -3,11 +3,11 @@ import {StyleSheet, View} from 'react-native';
 
 import {palette} from '../../assets/palette';
 import {radius} from '../../assets/theme';
-import Banner from '../../components/Banner';
-import {useAnnouncement} from '../../components/useAnnouncement';
-import {useErrorText} from '../../components/useErrorText';
-import {useFormatters} from '../../components/useFormatters';
 import {isSameDay} from '../../locales/formatters';
+import Banner from '../Banner';
+import {useAnnouncement} from '../useAnnouncement';
+import {useErrorText} from '../useErrorText';
+import {useFormatters} from '../useFormatters';
 
 const ScanErrorBanner = ({error}) => {
   const {t} = useTranslation();
@@ -17,13 +17,13 @@ const ScanErrorBanner = ({error}) => {
 
   // A wrong clock on either phone makes a new card look expired, which the two times reveal.
   const describeExpiry = ({expiresAt, now}) => {
-    const formatMoment = time =>
+    const formatTimestamp = time =>
       isSameDay(expiresAt, now)
         ? formatTime(time)
         : t('admission.timeWithDay', {time: formatTime(time), day: formatDay(time, now)});
     return t('admission.expiredTimes', {
-      expiryTime: formatMoment(expiresAt),
-      ownTime: formatMoment(now),
+      expiryTime: formatTimestamp(expiresAt),
+      ownTime: formatTimestamp(now),
     });
   };
 

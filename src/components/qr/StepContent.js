@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {palette} from '../../assets/palette';
-import AppText from '../../components/AppText';
+import AppText from '../AppText';
 import SegmentBar from './SegmentBar';
 
 const STEP_COUNT = 2;
