@@ -35,8 +35,8 @@ export const SCENARIOS = {
     description: 'New phones and factory radios',
     icon: 'cellphone',
     hints: [
-      'Press Pair radio and choose the strongest signal.',
-      'Create a pack, then open Pack and press Add member.',
+      'On each phone, press Pair radio and choose the strongest signal.',
+      'On one, create a pack, open Pack and press Add member. On the other, press Join pack.',
       'The camera reads the card on another phone. With one phone, scan a simulated card.',
       'Send a text and watch its delivery meter fill.',
     ],
