@@ -10,6 +10,12 @@ const TIME_UNITS = [
 export const isSameDay = (firstTime, secondTime) =>
   new Date(firstTime).toDateString() === new Date(secondTime).toDateString();
 
+// Subtracting DAY_MS gives the wrong date around a daylight saving change.
+const getPreviousDayTime = time => {
+  const date = new Date(time);
+  return date.setDate(date.getDate() - 1);
+};
+
 /** Formats times, numbers and distances for one language. */
 export const createFormatters = ({t, language}) => {
   // The app is for Europe, where the 24-hour clock and day-first dates are usual in English too.
@@ -33,7 +39,7 @@ export const createFormatters = ({t, language}) => {
     if (isSameDay(time, now)) {
       return t('time.today');
     }
-    return isSameDay(time, now - DAY_MS) ? t('time.yesterday') : dayFormat.format(time);
+    return isSameDay(time, getPreviousDayTime(now)) ? t('time.yesterday') : dayFormat.format(time);
   };
 
   const formatCountdown = remainingMs => {
@@ -62,7 +68,7 @@ export const createFormatters = ({t, language}) => {
     formatAge: ageMs => formatInLargestUnit('age', ageMs),
     /** now, 2 min, 1 h */
     formatShortAge: ageMs => formatInLargestUnit('short', ageMs),
-    /** 15 minutes, 1 hour */
+    /** 15 minutes, 1 hour. In the nominative, so a text that embeds it must not need another case. */
     formatDuration: durationMs => formatInLargestUnit('duration', durationMs),
     /** 9:42 */
     formatCountdown,

@@ -1,12 +1,17 @@
 import {createInstance} from 'i18next';
-import merge from 'lodash/merge';
+import mapValues from 'lodash/mapValues';
 
-import english from './en.json';
-import demo from './en/demo.json';
-
-const en = merge({}, english, demo);
+import de from './de.json';
+import en from './en.json';
+import es from './es.json';
+import fr from './fr.json';
+import it from './it.json';
+import pl from './pl.json';
+import uk from './uk.json';
 
 const DEFAULT_LANGUAGE = 'en';
+
+export const TRANSLATIONS = {en, de, fr, es, it, pl, uk};
 
 /** Each language under its own name. */
 export const LANGUAGE_NAMES = {
@@ -30,7 +35,7 @@ export const createI18n = () => {
   i18n.init({
     lng: DEFAULT_LANGUAGE,
     fallbackLng: DEFAULT_LANGUAGE,
-    resources: {en: {translation: en}},
+    resources: mapValues(TRANSLATIONS, translation => ({translation})),
     initAsync: false,
     // React Native renders strings as plain text.
     interpolation: {escapeValue: false},

@@ -1,0 +1,92 @@
+import {createI18n} from '../../../src/locales/i18n';
+import {SECOND_MS} from '../../../src/timeUnits';
+import {getButton} from '../support/commonSteps';
+import {startHold} from '../support/holdSteps';
+import {test} from '../support/preview';
+import {openStart} from '../support/settingsSteps';
+
+const SOS_DELIVERY_MS = 20 * SECOND_MS;
+const GERMAN_VARIANTS = [
+  {variantName: 'de', locale: 'de', fontScale: 1},
+  {variantName: 'de-large-text', locale: 'de', fontScale: 2},
+];
+const VARIANTS = [
+  ...GERMAN_VARIANTS,
+  {variantName: 'pl', locale: 'pl', fontScale: 1},
+  {variantName: 'uk', locale: 'uk', fontScale: 1},
+];
+
+/** Opens `scenario` at 320 dp, with steps that take translation keys in place of texts. */
+const openVariant = async (openPreview, scenario, {variantName, locale, fontScale}) => {
+  const app = await openStart(openPreview, {scenario, locale, fontScale, width: 320, height: 640});
+  const t = createI18n().getFixedT(locale);
+  return {
+    ...app,
+    t,
+    pressTranslatedButton: key => getButton(app.phone, t(key)).click(),
+    pressTab: key => app.phone.getByRole('tab', {name: t(key)}).click(),
+    closeSheet: () => app.page.mouse.click(10, 50),
+    captureScreen: (screenName, expectedKey) =>
+      app.captureState(`languages/${variantName}/${screenName}`, t(expectedKey)),
+  };
+};
+
+const captureChat = async app => {
+  await app.openThread();
+  await app.captureScreen('chat', 'tabs.chat');
+
+  await app.phone.getByText('Bridge is out.').click();
+  await app.captureScreen('delivery-details', 'chat.delivery.unconfirmed');
+  await app.closeSheet();
+
+  await app.pressTranslatedButton('chat.composer.stickers');
+  await app.captureScreen('sticker-sheet', 'chat.composer.stickersTitle');
+  await app.closeSheet();
+};
+
+const captureOtherTabs = async app => {
+  await app.pressTab('tabs.map');
+  await app.captureScreen('map', 'map.sharePosition');
+
+  await app.pressTab('tabs.pack');
+  await app.captureScreen('pack', 'members.add');
+
+  await app.pressTab('tabs.settings');
+  await app.captureScreen('settings', 'radio.budget.title');
+};
+
+const captureSos = async app => {
+  await startHold(app.page, getButton(app.phone, 'SOS'));
+  await getButton(app.phone, app.t('sos.ending.cancelLabel')).waitFor();
+  await app.page.mouse.up();
+  await app.captureScreen('own-sos', 'sos.confirmers.noneTitle');
+  await app.pressTranslatedButton('common.back');
+
+  await app.runInHost(({getMember}) => getMember('Mara').startSos());
+  await app.advanceTime(SOS_DELIVERY_MS);
+  await app.captureScreen('incoming-sos', 'sos.incoming.silence');
+};
+
+for (const variant of GERMAN_VARIANTS) {
+  test(`Start and pairing in ${variant.variantName}`, async ({openPreview}) => {
+    const app = await openVariant(openPreview, 'fresh', variant);
+    await app.captureScreen('start', 'start.openDemo');
+
+    await app.pressTranslatedButton('start.pairRadio');
+    await app.pressTranslatedButton('pairing.bluetooth.allow');
+    await app.captureScreen('pairing-results', 'pairing.scan.nearby');
+
+    await app.pressButton('Meshtastic_4f2a');
+    await app.pressTranslatedButton('pairing.safety.accept');
+    await app.captureScreen('pairing-consent', 'pairing.consent.member.title');
+  });
+}
+
+for (const variant of VARIANTS) {
+  test(`a trip in ${variant.variantName}`, async ({openPreview}) => {
+    const app = await openVariant(openPreview, 'trip', variant);
+    await captureChat(app);
+    await captureOtherTabs(app);
+    await captureSos(app);
+  });
+}
