@@ -4,6 +4,9 @@ import {palette} from '../assets/palette';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
+// At a larger scale, a name of ordinary length breaks inside the word on a small phone.
+const MAX_TITLE_FONT_SCALE = 1.75;
+
 /** A row with a leading element, a title with badges, a subtitle and a trailing element. */
 const ListRow = ({
   leading,
@@ -21,7 +24,10 @@ const ListRow = ({
       {leading}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
-          <AppText variant="bodyBold" style={styles.title}>
+          <AppText
+            variant="bodyBold"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            style={styles.title}>
             {title}
           </AppText>
           {badges}
