@@ -65,3 +65,18 @@ export const listUnackedLocalIds = (transaction, packId) =>
       [packId],
     )
     .map(row => row.localId);
+
+/** Returns the active members who have not acked an own message that was stored in a time range. */
+export const listAwaitedNodeIds = (
+  transaction,
+  {packId, senderNodeId, storedAfter, storedBefore},
+) =>
+  transaction
+    .execute(
+      `SELECT DISTINCT acks.nodeId FROM messages INDEXED BY messagesByAge
+       CROSS JOIN acks USING (localId, packId) CROSS JOIN members USING (packId, nodeId)
+       WHERE packId = ? AND senderNodeId = ? AND storedAt BETWEEN ? AND ?
+         AND ackedAt IS NULL AND members.status = 'active'`,
+      [packId, senderNodeId, storedAfter, storedBefore],
+    )
+    .map(row => row.nodeId);

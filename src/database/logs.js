@@ -34,3 +34,6 @@ export const saveLog = (transaction, log) => {
     gapCheckpoint: JSON.stringify(log.gapCheckpoint),
   });
 };
+
+export const markLogsUnreported = (transaction, {packId, nodeId}) =>
+  logTable.updateRows(transaction, {packId, nodeId}, {isReported: false});

@@ -6,8 +6,9 @@ import {getSequence, getStream, MAX_SEQUENCE} from './messageId';
 import {includesValue} from './ranges';
 
 /**
- * A state vector is {isExhaustive, entries}. If it is exhaustive, its sender holds nothing of
- * the logs that have no entry. An entry describes one log:
+ * A state vector is {isExhaustive, overdueTags, entries}. If it is exhaustive, its sender holds
+ * nothing of the logs that have no entry. `overdueTags` names the members whose acks it still
+ * awaits, by `getNodeTag`. An entry describes one log:
  *
  * nodeId, stream  the log
  * heldRanges      sequence numbers held complete and committed
@@ -17,7 +18,11 @@ import {includesValue} from './ranges';
 export const MAX_ENTRY_RANGE_COUNT = 12;
 export const MAX_ENTRY_PARTIAL_COUNT = 4;
 
-const EXHAUSTIVE_FLAG = 0b1;
+const EXHAUSTIVE_FLAG = 0b01;
+const OVERDUE_FLAG = 0b10;
+
+/** One byte of a nodeId. A collision costs only a needless ack. */
+export const getNodeTag = nodeId => nodeId & 0xff;
 
 // An entry's descriptor is (value << 2 | stream << 1 | isPrefix). In the usual case, where
 // the numbers 1 to n are held, `value` is n and nothing follows. Otherwise it is `requestFrom`.
@@ -74,20 +79,26 @@ const readEntry = reader => {
 
 export const getEntryByteCount = entry => writeEntry(new BinaryWriter(), entry).finish().length;
 
-export const encodeStateVector = ({isExhaustive, entries}) => {
-  const writer = new BinaryWriter().uint32(isExhaustive ? EXHAUSTIVE_FLAG : 0);
+export const encodeStateVector = ({isExhaustive, overdueTags = [], entries}) => {
+  const hasOverdue = overdueTags.length > 0;
+  const flags = (isExhaustive ? EXHAUSTIVE_FLAG : 0) | (hasOverdue ? OVERDUE_FLAG : 0);
+  const writer = new BinaryWriter().uint32(flags);
+  if (hasOverdue) {
+    writer.bytes(Uint8Array.from(overdueTags));
+  }
   entries.forEach(entry => writeEntry(writer, entry));
   return writer.finish();
 };
 
 export const decodeStateVector = bytes =>
   decodeOrNull(bytes, reader => {
-    const isExhaustive = Boolean(reader.readByte() & EXHAUSTIVE_FLAG);
+    const flags = reader.readByte();
+    const overdueTags = flags & OVERDUE_FLAG ? [...reader.bytes()] : [];
     const entries = [];
     while (!reader.isAtEnd()) {
       entries.push(readEntry(reader));
     }
-    return {isExhaustive, entries};
+    return {isExhaustive: Boolean(flags & EXHAUSTIVE_FLAG), overdueTags, entries};
   });
 
 export const isSameLog = (first, second) =>

@@ -17,7 +17,13 @@ const getTrackingPurpose = state => {
 
 const selectTracking = state => {
   const purpose = getTrackingPurpose(state);
-  return purpose && {purpose, hasLocationPermission: selectIsGranted(state, 'location')};
+  return (
+    purpose && {
+      purpose,
+      hasLocationPermission: selectIsGranted(state, 'location'),
+      language: state.settings.language,
+    }
+  );
 };
 
 // Without location, iOS suspends a locked app between radio events, which slows the repeats.

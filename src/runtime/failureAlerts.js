@@ -1,7 +1,5 @@
-import {getErrorCode} from '../redux/app';
+import {getErrorCode, selectIsForeground} from '../redux/app';
 import {observeStore} from './observeStore';
-
-const selectIsForeground = state => state.app.isForeground;
 
 /** Shows messaging failures. A locked phone gets one notification per cause until it is opened. */
 export const startFailureAlerts = ({store, messaging, notifications, i18n, reportFailure}) => {

@@ -11,12 +11,13 @@ import {DEFAULT_HOP_LIMIT} from '../../protocol/limits';
 import {expireGaps, hasGaps, limitRanges} from '../../protocol/logState';
 import {getSequence, getStream} from '../../protocol/messageId';
 import {
+  encodeStateVector,
   getEntryByteCount,
   MAX_ENTRY_PARTIAL_COUNT,
   MAX_ENTRY_RANGE_COUNT,
 } from '../../protocol/stateVector';
+import {listOverdueTags} from './overdueAcks';
 
-const MAX_ENTRIES_BYTES = FRAGMENT_BYTES - 1;
 const RECENT_ENTRY_COUNT = 4;
 const ROTATING_ENTRY_COUNT = 6;
 
@@ -53,10 +54,10 @@ const prioritizeLogs = (logs, {ownNodeId, isFull, random}) => {
   ]);
 };
 
-const fillFrame = (logs, pendingMessages) => {
+const fillFrame = (logs, pendingMessages, overdueTags) => {
   const entries = [];
   const includedLogs = [];
-  let freeByteCount = MAX_ENTRIES_BYTES;
+  let freeByteCount = FRAGMENT_BYTES - encodeStateVector({overdueTags, entries: []}).length;
   for (const log of logs) {
     const entry = createEntry(log, pendingMessages);
     const byteCount = getEntryByteCount(entry);
@@ -78,18 +79,23 @@ const getAckHopLimit = (transaction, ackedLogs) => {
 };
 
 /** A full vector fills the frame. Otherwise it has the own, changed, incomplete and recent logs. */
-export const buildVector = (transaction, membership, {isFull, random}) => {
+export const buildVector = (transaction, membership, options) => {
+  const {isFull, checksAcks, repeatsAcks, random} = options;
+  const overdueTags = checksAcks ? listOverdueTags(transaction, membership) : [];
   const logs = listCurrentLogs(transaction, membership.packId);
   const {entries, includedLogs} = fillFrame(
     prioritizeLogs(logs, {ownNodeId: membership.nodeId, isFull, random}),
     listPendingMessages(transaction, membership.packId),
+    overdueTags,
   );
   const ackedLogs = includedLogs.filter(log => !log.isReported);
   const requestsRepair = logs.some(hasGaps);
+  const isPlainAck = !(isFull || checksAcks || repeatsAcks || requestsRepair);
   return {
-    vector: {isExhaustive: entries.length === logs.length, entries},
-    hopLimit: isFull || requestsRepair ? DEFAULT_HOP_LIMIT : getAckHopLimit(transaction, ackedLogs),
+    vector: {isExhaustive: entries.length === logs.length, overdueTags, entries},
+    hopLimit: isPlainAck ? getAckHopLimit(transaction, ackedLogs) : DEFAULT_HOP_LIMIT,
     ackedLogs,
     requestsRepair,
+    requestsAcks: overdueTags.length > 0,
   };
 };

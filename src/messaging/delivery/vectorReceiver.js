@@ -5,9 +5,10 @@ import {MAX_ROLE_OPERATIONS_PER_SIGNER} from '../../protocol/limits';
 import {addKnownSequence} from '../../protocol/logState';
 import {createMsgId, Stream} from '../../protocol/messageId';
 import {getHighestValue} from '../../protocol/ranges';
-import {decodeStateVector, isSameLog} from '../../protocol/stateVector';
+import {decodeStateVector, getNodeTag, isSameLog} from '../../protocol/stateVector';
 import {registerSender} from '../inbox/senders';
 import {requestVector} from '../messageLog';
+import {repeatAcks} from './overdueAcks';
 import {listRequestedFragments} from './requestedFragments';
 
 const recordReceipts = (transaction, frame, {stream, heldRanges}) => {
@@ -47,6 +48,10 @@ export const receiveVector = (transaction, {packId, nodeId: ownNodeId}, frame) =
       const log = logs.find(item => isSameLog(item, entry)) ?? createLog({packId, ...entry});
       discoverGaps(transaction, log, entry);
     }
+  }
+
+  if (vector.overdueTags.includes(getNodeTag(ownNodeId))) {
+    repeatAcks(transaction, frame);
   }
 
   const request = {packId, ownNodeId, requesterNodeId: frame.senderNodeId, vector};

@@ -1,12 +1,9 @@
-import {getMaxFullVectorIntervalMs, VECTOR_REASONS} from './vectorTiming';
-
-const FULL_VECTOR_REASONS = ['contact', 'silentMemberHeard'];
+import {VECTOR_REASONS} from './vectorTiming';
 
 /** When one pack's next state vector is due, and why. Times are monotonic milliseconds. */
 export const createVectorSchedule = ({random, getMonotonicTime}) => {
   const requestsByReason = new Map();
   let lastSentAt = -Infinity;
-  let lastFullSentAt = -Infinity;
 
   const addRequest = (reason, memberCount) => {
     const timing = VECTOR_REASONS[reason](memberCount);
@@ -21,12 +18,19 @@ export const createVectorSchedule = ({random, getMonotonicTime}) => {
       dueAt: Math.min(dueAt, deadline),
       deadline,
       minIntervalMs,
+      isKeptUntilDue: timing.isKeptUntilDue,
     });
   };
 
   const getDelayMs = (request, extraIntervalMs) =>
     Math.max(request.dueAt, lastSentAt + request.minIntervalMs + extraIntervalMs) -
     getMonotonicTime();
+
+  const listRequests = () => [...requestsByReason.values()];
+
+  /** Returns the requests that a vector sent now would answer. */
+  const listAnswerableRequests = () =>
+    listRequests().filter(request => !request.isKeptUntilDue || getDelayMs(request, 0) <= 0);
 
   /** A request that was renewed since `requests` was listed is kept. */
   const removeRequests = requests => {
@@ -37,25 +41,16 @@ export const createVectorSchedule = ({random, getMonotonicTime}) => {
     }
   };
 
-  /** A short vector postpones the periodic one, so in a busy pack some acks are sent in full. */
-  const needsFullVector = (dueRequest, memberCount) =>
-    dueRequest.reason === 'periodic' ||
-    FULL_VECTOR_REASONS.some(reason => requestsByReason.has(reason)) ||
-    getMonotonicTime() - lastFullSentAt > getMaxFullVectorIntervalMs(memberCount);
-
-  const recordVectorSent = (answeredRequests, {isFull}) => {
+  const recordVectorSent = answeredRequests => {
     lastSentAt = getMonotonicTime();
-    if (isFull) {
-      lastFullSentAt = lastSentAt;
-    }
     removeRequests(answeredRequests);
   };
 
   return {
     addRequest,
-    listRequests: () => [...requestsByReason.values()],
+    listRequests,
+    listAnswerableRequests,
     getDelayMs,
-    needsFullVector,
     removeRequests,
     recordVectorSent,
   };

@@ -16,8 +16,9 @@ import {createVectorSchedule} from './vectorSchedule';
 
 const CHANGED_GAP_REASONS = ['gap', 'fragment'];
 const GAP_REASONS = [...CHANGED_GAP_REASONS, 'gapRetry'];
-// The retries are bounded, or two phones with unfillable gaps would never fall silent.
-const MAX_GAP_RETRY_COUNT = 2;
+const ACK_CHECK_REASONS = ['ackCheck', 'ackCheckRetry'];
+// Retries are bounded, or two phones with unfillable gaps would never fall silent.
+const MAX_RETRY_COUNT = 2;
 // In the reserve, acks slow down so that they leave the rest of the budget to the user's texts.
 const RESERVE_EXTRA_INTERVAL_MS = 5 * MINUTE_MS;
 // Periodic vectors go on for this long while an own message has reached nobody.
@@ -37,6 +38,17 @@ const hasNoPeers = (transaction, {packId, nodeId}) =>
   countActiveMembers(transaction, packId) <= 1 &&
   listLogs(transaction, packId).every(log => log.nodeId === nodeId || log.isReported);
 
+/** The periodic request is always waiting, so it shapes a vector only when it is the due one. */
+const getVectorOptions = (requests, dueRequest) => {
+  const isPeriodic = dueRequest.reason === 'periodic';
+  const hasReason = reason => requests.some(request => request.reason === reason);
+  return {
+    isFull: isPeriodic || hasReason('contact') || hasReason('silentMemberHeard'),
+    checksAcks: isPeriodic || ACK_CHECK_REASONS.some(hasReason),
+    repeatsAcks: hasReason('ackRepeat'),
+  };
+};
+
 const markLogsReported = (transaction, packId, ackedLogs) => {
   for (const ackedLog of ackedLogs) {
     // A message may have arrived during the write.
@@ -50,14 +62,14 @@ const markLogsReported = (transaction, packId, ackedLogs) => {
   }
 };
 
-/** The frame source for state vectors. Any vector answers every request that is waiting. */
+/** The frame source for state vectors. */
 export const createVectorSource = ({keyring, budget, random, getMonotonicTime}) => {
   const statesByMembership = new WeakMap();
 
   const getState = membership => {
     if (!statesByMembership.has(membership)) {
       const schedule = createVectorSchedule({random, getMonotonicTime});
-      statesByMembership.set(membership, {schedule, gapRetryCount: 0});
+      statesByMembership.set(membership, {schedule, retryCounts: {gapRetry: 0, ackCheckRetry: 0}});
     }
     return statesByMembership.get(membership);
   };
@@ -70,23 +82,33 @@ export const createVectorSource = ({keyring, budget, random, getMonotonicTime}) 
     const state = getState(membership);
     state.schedule.addRequest(reason, memberCount);
     if (CHANGED_GAP_REASONS.includes(reason)) {
-      state.gapRetryCount = 0;
+      state.retryCounts.gapRetry = 0;
+    } else if (reason === 'ackCheck') {
+      state.retryCounts.ackCheckRetry = 0;
+    }
+  };
+
+  const requestRetry = (transaction, membership, reason) => {
+    const {retryCounts} = getState(membership);
+    if (retryCounts[reason] < MAX_RETRY_COUNT) {
+      retryCounts[reason] += 1;
+      requestVector(transaction, membership.packId, reason);
     }
   };
 
   const prepareVector = (transaction, membership, dueRequest) => {
     const {packId} = membership;
     const state = getState(membership);
-    const requests = state.schedule.listRequests();
-    const isFull = state.schedule.needsFullVector(
-      dueRequest,
-      countActiveMembers(transaction, packId),
-    );
-    const builtVector = buildVector(transaction, membership, {isFull, random});
+    const requests = state.schedule.listAnswerableRequests();
+    const builtVector = buildVector(transaction, membership, {
+      ...getVectorOptions(requests, dueRequest),
+      random,
+    });
 
     const isObsolete =
       hasNoPeers(transaction, membership) ||
       (GAP_REASONS.includes(dueRequest.reason) && !builtVector.requestsRepair) ||
+      (ACK_CHECK_REASONS.includes(dueRequest.reason) && !builtVector.requestsAcks) ||
       (dueRequest.reason === 'periodic' && isPackInactive(transaction, packId));
     if (isObsolete) {
       state.schedule.removeRequests([dueRequest]);
@@ -94,12 +116,14 @@ export const createVectorSource = ({keyring, budget, random, getMonotonicTime}) 
     }
 
     const recordSent = sentTransaction => {
-      state.schedule.recordVectorSent(requests, {isFull});
+      state.schedule.recordVectorSent(requests);
       markLogsReported(sentTransaction, packId, builtVector.ackedLogs);
       requestVector(sentTransaction, packId, 'periodic');
-      if (builtVector.requestsRepair && state.gapRetryCount < MAX_GAP_RETRY_COUNT) {
-        state.gapRetryCount += 1;
-        requestVector(sentTransaction, packId, 'gapRetry');
+      if (builtVector.requestsRepair) {
+        requestRetry(sentTransaction, membership, 'gapRetry');
+      }
+      if (builtVector.requestsAcks) {
+        requestRetry(sentTransaction, membership, 'ackCheckRetry');
       }
     };
     const payload = encodeStateVector(builtVector.vector);

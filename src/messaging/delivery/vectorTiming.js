@@ -6,7 +6,8 @@ import {MINUTE_MS, SECOND_MS} from '../../timeUnits';
 const ANSWERING_MEMBER_COUNT = 4;
 
 /** Members answer at random times within this window, so that their vectors rarely collide. */
-const getSpreadMs = memberCount => Math.max(2, 2 * memberCount - 3) * SECOND_MS;
+const getSpreadMs = memberCount =>
+  Math.max(2, 2 * memberCount - 3, memberCount ** 2 / 16) * SECOND_MS;
 
 /** In a larger pack, one ack covers all the messages of this interval. */
 const getAckIntervalMs = memberCount => clamp(24 * (memberCount - 4), 0, 500) * SECOND_MS;
@@ -16,8 +17,6 @@ const getConversationPauseMs = memberCount => clamp(10 * (memberCount - 8), 0, 4
 
 const getPeriodMs = memberCount =>
   clamp(90 * SECOND_MS * memberCount, 10 * MINUTE_MS, 30 * MINUTE_MS);
-
-export const getMaxFullVectorIntervalMs = memberCount => 2.5 * getPeriodMs(memberCount);
 
 export const getSilenceThresholdMs = memberCount => 2 * getPeriodMs(memberCount);
 
@@ -34,6 +33,7 @@ export const getAckTimeoutMs = memberCount =>
  * delayMs, spreadMs  the vector is due after `delayMs` plus a random part of `spreadMs`
  * maxPostponeMs      a repeated request restarts the delay, for at most this long in total
  * minIntervalMs      the least time since the previous vector
+ * isKeptUntilDue     an earlier vector does not answer it
  * probability        the chance that this phone answers at all
  */
 export const VECTOR_REASONS = {
@@ -61,12 +61,21 @@ export const VECTOR_REASONS = {
     delayMs: MINUTE_MS + getAckIntervalMs(memberCount) / 2,
     spreadMs: getSpreadMs(memberCount),
   }),
-  // Joining, reconnecting, a resend, or a message that waits for its sender's admission.
+  // A check for lost acks after an own message.
+  ackCheck: memberCount => ({
+    delayMs: getAckTimeoutMs(memberCount) + Math.min(getAckTimeoutMs(memberCount), 5 * MINUTE_MS),
+    spreadMs: getSpreadMs(memberCount),
+    maxPostponeMs: 5 * MINUTE_MS,
+    isKeptUntilDue: true,
+  }),
+  ackCheckRetry: memberCount => VECTOR_REASONS.ackCheck(memberCount),
+  // Joining, reconnecting, or a message that waits for its sender's admission.
   contact: memberCount => ({
     delayMs: 2 * SECOND_MS,
     spreadMs: getSpreadMs(memberCount),
     minIntervalMs: Math.max(30 * SECOND_MS, getAckIntervalMs(memberCount)),
   }),
+  ackRepeat: memberCount => VECTOR_REASONS.contact(memberCount),
   silentMemberHeard: memberCount => ({
     ...VECTOR_REASONS.contact(memberCount),
     probability: ANSWERING_MEMBER_COUNT / memberCount,

@@ -12,6 +12,7 @@ import {addKnownSequence} from '../../protocol/logState';
 import {getSequence} from '../../protocol/messageId';
 import {isMediaKind, MessageKind} from '../../protocol/messageKinds';
 import {PACK_THREAD_ID} from '../../protocol/threads';
+import {repeatAcks} from '../delivery/overdueAcks';
 import {getMessageLog, requestVector, updateMessage} from '../messageLog';
 import {isOpenSosFrame, receiveSosRepeat} from '../sos/incomingSos';
 import {getIncomingSortFields} from '../timeline';
@@ -68,17 +69,16 @@ const showIncompleteMedia = (transaction, membership, message, {isRepair}) => {
 };
 
 // One repeated ack per message, so that replaying the request cannot drain the budget.
-const repeatAck = (transaction, message) => {
+const answerAckRequest = (transaction, message) => {
   if (!message.isAckRepeated) {
     messageTable.updateRows(transaction, {localId: message.localId}, {isAckRepeated: true});
-    saveLog(transaction, {...getMessageLog(transaction, message), isReported: false});
-    requestVector(transaction, message.packId, 'contact');
+    repeatAcks(transaction, message);
   }
 };
 
 const receiveDuplicate = (transaction, membership, message, frame) => {
   if (frame.isAckRequested && message.threadId !== null) {
-    repeatAck(transaction, message);
+    answerAckRequest(transaction, message);
   }
   return (
     frame.kind === MessageKind.SOS && receiveSosRepeat(transaction, membership, message, frame)

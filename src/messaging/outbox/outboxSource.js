@@ -35,6 +35,7 @@ const recordFragmentSent = (transaction, queuedMessage) => {
   if (isComplete) {
     const memberCount = countActiveMembers(transaction, message.packId);
     transaction.emit('messageSent', {message, memberCount});
+    requestVector(transaction, message.packId, 'ackCheck');
     requestVector(transaction, message.packId, 'periodic');
   }
 };

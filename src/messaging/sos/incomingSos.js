@@ -1,10 +1,10 @@
-import {saveLog} from '../../database/logs';
 import {findRepliedMessage, listReplies} from '../../database/messages';
 import {findSos, sosEventTable} from '../../database/sosEvents';
 import {decodeEnvelope} from '../../protocol/envelope';
 import {decodeContent} from '../../protocol/messageContent';
 import {SECOND_MS} from '../../timeUnits';
-import {getMessageLog, requestVector, updateMessage} from '../messageLog';
+import {repeatAcks} from '../delivery/overdueAcks';
+import {updateMessage} from '../messageLog';
 import {convertToFix, recordPosition, replacePosition} from '../positions';
 import {resolveSentAt} from '../timeline';
 import {findConfirmation, markSosEnded, reportSosChange, updateSosEvent} from './sosState';
@@ -45,8 +45,7 @@ const answerRepeat = (transaction, membership, sos, attempt) => {
     transaction.emit('sosAckMissed', confirmation);
   }
   if (isPowerOfTwo(attempt)) {
-    saveLog(transaction, {...getMessageLog(transaction, sos), isReported: false});
-    requestVector(transaction, sos.packId, 'message');
+    repeatAcks(transaction, sos);
   }
 };
 

@@ -107,3 +107,18 @@ test('the resend recovers a lost ack within a minute', async () => {
 
   expect(await ana.getMeter(localId)).toEqual({ackCount: 1, recipientCount: 1});
 });
+
+test('one lost ack among several is recovered within two minutes', async () => {
+  const {
+    phones: [ana, ben],
+    advanceTime,
+  } = await createTestPack({memberCount: 4});
+  const stopLosing = await loseFrames(ana, frame => frame.senderNodeId === ben.nodeId);
+  const localId = await ana.sendText('At the hut');
+  await advanceTime(15 * SECOND_MS);
+
+  stopLosing();
+  await advanceTime(2 * MINUTE_MS);
+
+  expect(await ana.getMeter(localId)).toEqual({ackCount: 3, recipientCount: 3});
+});

@@ -92,6 +92,7 @@ const entry = fc.oneof(
 
 export const stateVector = createRecord({
   isExhaustive: fc.boolean(),
+  overdueTags: fc.array(fc.nat(255)),
   entries: fc.array(entry, {maxLength: 4}),
 });
 

@@ -94,8 +94,8 @@ test('state vector', () => {
     },
   ];
 
-  expect(encodeStateVector({isExhaustive: true, entries})).toEqual(
-    parseHex('01  01000000 1f  02000000 0c 02 0301 0400 01 0605'),
+  expect(encodeStateVector({isExhaustive: true, overdueTags: [0xd4], entries})).toEqual(
+    parseHex('03 01d4  01000000 1f  02000000 0c 02 0301 0400 01 0605'),
   );
 });
 
