@@ -1,0 +1,79 @@
+import {bytesToHex} from '@noble/hashes/utils.js';
+import groupBy from 'lodash/groupBy';
+import isEqual from 'lodash/isEqual';
+import uniq from 'lodash/uniq';
+
+import {ackTable} from '../../../src/database/acks';
+import {listMembers} from '../../../src/database/members';
+import {messageTable} from '../../../src/database/messages';
+import {MessageKind} from '../../../src/protocol/messageKinds';
+import {listSentFrames} from '../../support/testFrames';
+
+// Each function returns a description of every violation that it finds.
+
+const listRows = (table, phone, filter) => table.listRows(phone.services.database, filter);
+
+const listCopies = (recipient, {packId, senderNodeId, msgId, kind, body}) =>
+  listRows(messageTable, recipient, {packId, senderNodeId, msgId, status: 'received'}).filter(
+    // The body of an SOS changes with each attempt.
+    copy => copy.threadId !== null && (kind === MessageKind.SOS || isEqual(copy.body, body)),
+  );
+
+/** Role messages are left out: they also travel in welcomes, and the rosters are compared. */
+const listDeliveries = phones =>
+  phones.flatMap(sender =>
+    listRows(messageTable, sender, {packId: sender.packId, senderNodeId: sender.nodeId})
+      .filter(message => message.kind !== MessageKind.ROLE)
+      .flatMap(message =>
+        listRows(ackTable, sender, {localId: message.localId}).map(({nodeId, ackedAt}) => {
+          const recipient = phones.find(phone => phone.nodeId === nodeId);
+          const name = `message ${message.msgId} from ${sender.callsign} to ${recipient.callsign}`;
+          return {name, message, recipient, ackedAt};
+        }),
+      ),
+  );
+
+export const findOverstatedMeters = phones =>
+  listDeliveries(phones)
+    .filter(
+      ({ackedAt, recipient, message}) =>
+        ackedAt !== null && listCopies(recipient, message).length === 0,
+    )
+    .map(({name}) => `${name} is confirmed but not stored`);
+
+export const findUndeliveredMessages = phones => [
+  ...phones
+    .filter(phone => listRows(messageTable, phone, {status: 'queued'}).length > 0)
+    .map(phone => `${phone.callsign} has queued messages`),
+  ...listDeliveries(phones)
+    .filter(({recipient, message}) => listCopies(recipient, message).length !== 1)
+    .map(({name}) => `${name} is not stored exactly once`),
+];
+
+export const findLostOwnMessages = phones =>
+  phones.flatMap(phone =>
+    phone.acceptedLocalIds
+      .filter(localId => listRows(messageTable, phone, {localId}).length === 0)
+      .map(localId => `${phone.callsign} lost its own message ${localId}`),
+  );
+
+export const findDifferingRosters = phones => {
+  const getRoster = ({services, packId}) =>
+    listMembers(services.database, packId).map(({nodeId, role, status}) => [nodeId, role, status]);
+  return phones
+    .filter(phone => !isEqual(getRoster(phone), getRoster(phones[0])))
+    .map(phone => `${phone.callsign} has another roster than ${phones[0].callsign}`);
+};
+
+export const findReusedMsgIds = async phones => {
+  const frames = (await Promise.all(phones.map(phone => listSentFrames(phone)))).flat();
+  const getContent = ({kind, data}) => (kind === MessageKind.SOS ? kind : kind + bytesToHex(data));
+  const framesById = groupBy(frames, frame => [
+    frame.senderNodeId,
+    frame.msgId,
+    frame.fragmentIndex,
+  ]);
+  return Object.entries(framesById)
+    .filter(([, copies]) => uniq(copies.map(getContent)).length > 1)
+    .map(([id]) => `fragment ${id} was sent with different contents`);
+};

@@ -1,0 +1,88 @@
+import AppError from '../../../src/AppError';
+import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
+import {makeCrashable} from '../../support/crashableServices';
+import {CORE_PHONE, createTestPack} from '../../support/testWorld';
+import {
+  findDifferingRosters,
+  findLostOwnMessages,
+  findOverstatedMeters,
+  findReusedMsgIds,
+  findUndeliveredMessages,
+} from './invariants';
+import {STEPS} from './simulationSteps';
+
+const PHONE_COUNT = 8;
+const STEP_COUNT = 50;
+const STEP_INTERVALS_MS = [0, 300, 3 * SECOND_MS, 30 * SECOND_MS];
+const RECOVERY_CHECK_INTERVAL_MS = 5 * MINUTE_MS;
+const RECOVERY_TIMEOUT_MS = 12 * HOUR_MS;
+
+const restartDeadPhones = async phones => {
+  for (const phone of phones.filter(({runtime}) => runtime.isDead())) {
+    await phone.start();
+  }
+};
+
+const runFaultPhase = async ({phones, random, mesh, advanceTime}) => {
+  const violations = [];
+  const pickItem = items => items[Math.floor(random.getFloat() * items.length)];
+  const recordError = error => error instanceof AppError || violations.push(error.stack);
+  mesh.setLossRate(0.3);
+
+  for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
+    const phone = pickItem(phones);
+    const peer = pickItem(phones.filter(other => other !== phone));
+    // A step is not awaited, because its phone may die before it resolves.
+    Promise.resolve({phones, phone, peer, stepIndex, random, pickItem})
+      .then(pickItem(STEPS))
+      .catch(recordError);
+    await advanceTime(pickItem(STEP_INTERVALS_MS));
+    phones.flatMap(({failures}) => failures.splice(0)).forEach(recordError);
+    await restartDeadPhones(phones);
+    await advanceTime(0);
+    violations.push(...findOverstatedMeters(phones));
+  }
+  return violations;
+};
+
+/** Ends every fault except a little loss, and waits until the phones agree. */
+const runRecoveryPhase = async ({phones, mesh, advanceTime}) => {
+  mesh.setLossRate(0.05);
+  phones.forEach(phone => phone.runtime.killAfterSteps(Infinity));
+  await restartDeadPhones(phones);
+  for (const phone of phones) {
+    phone.services.radioLink.refuseWrites(null);
+    phone.radio.setCluster(0);
+    phone.radio.setPower(true);
+    await phone.endSos();
+  }
+
+  let violations;
+  let elapsedMs = 0;
+  do {
+    await advanceTime(RECOVERY_CHECK_INTERVAL_MS);
+    elapsedMs += RECOVERY_CHECK_INTERVAL_MS;
+    violations = [...findUndeliveredMessages(phones), ...findDifferingRosters(phones)];
+  } while (violations.length > 0 && elapsedMs < RECOVERY_TIMEOUT_MS);
+  return violations;
+};
+
+/** Runs the real messaging code of 8 phones under random faults. Resolves with the violations. */
+export const runFaultSimulation = async seed => {
+  const world = await createTestPack({
+    memberCount: PHONE_COUNT,
+    seed,
+    type: makeCrashable(CORE_PHONE),
+  });
+  const {phones} = world;
+  phones.forEach(phone => Object.assign(phone, {acceptedLocalIds: []}));
+
+  return [
+    ...(await runFaultPhase(world)),
+    ...(await runRecoveryPhase(world)),
+    ...findOverstatedMeters(phones),
+    ...findLostOwnMessages(phones),
+    ...(await findReusedMsgIds(phones)),
+    ...phones.flatMap(phone => phone.failures.map(error => error.stack)),
+  ];
+};
