@@ -1,3 +1,5 @@
+import keyBy from 'lodash/keyBy';
+
 import {encodeJoinCard} from '../../src/protocol/joinCard';
 import {generateIdentity} from '../../src/protocol/keys';
 import {createCore} from '../../src/runtime/core';
@@ -90,14 +92,19 @@ export const createTestWorld = ({seed = 1} = {}) => {
   };
 };
 
-/** A world whose `phones` are the members of the pack "Ridge". The first is its commander. */
+const addPhoneNames = world => ({
+  ...world,
+  ...keyBy(world.phones, phone => phone.callsign.toLowerCase()),
+});
+
+/** A world whose `phones`, also named `ana`, `ben` and so on, form "Ridge". Ana is its commander. */
 export const createTestPack = async ({memberCount, seed, ...phoneOptions}) => {
   const world = createTestWorld({seed});
   for (let index = 0; index < memberCount; index++) {
     await world.addPhone(phoneOptions);
   }
   await world.formPack(world.phones);
-  return world;
+  return addPhoneNames(world);
 };
 
 /** Like `createTestPack`, but each phone has migrated "Ridge" from a schema 1 database. */
@@ -114,5 +121,5 @@ export const createLegacyTestPack = async ({memberCount, ...phoneOptions}) => {
     await world.selectPack(phone, packId);
   }
   await world.advanceTime(MINUTE_MS);
-  return world;
+  return addPhoneNames(world);
 };

@@ -13,18 +13,14 @@ const getAppState = phone => phone.runtime.store.getState().app;
 
 describe('with a full disk', () => {
   test('sending is refused with its cause', async () => {
-    const {
-      phones: [ana],
-    } = await createAppPack();
+    const {ana} = await createAppPack();
     fillDisk(ana);
 
     await expect(ana.sendText('At the hut')).rejects.toMatchObject({code: 'STORAGE_FULL'});
   });
 
   test('the error of SQLite itself is recognized', async () => {
-    const {
-      phones: [ana],
-    } = await createAppPack();
+    const {ana} = await createAppPack();
     ana.services.database.execute('PRAGMA max_page_count = 1');
 
     const saving = ana.messaging.saveDraft({...ana.getThread(), text: 'x'.repeat(100_000)});
@@ -33,10 +29,7 @@ describe('with a full disk', () => {
   });
 
   test('a text that cannot be stored is not acked, and the user is told', async () => {
-    const {
-      phones: [ana, ben],
-      advanceTime,
-    } = await createAppPack();
+    const {ana, ben, advanceTime} = await createAppPack();
     fillDisk(ben);
 
     const localId = await ana.sendText('At the hut');
@@ -47,10 +40,7 @@ describe('with a full disk', () => {
   });
 
   test('a locked phone warns of it in one notification', async () => {
-    const {
-      phones: [ana, ben],
-      advanceTime,
-    } = await createAppPack();
+    const {ana, ben, advanceTime} = await createAppPack();
     ben.services.appState.setForeground(false);
     fillDisk(ben);
 
@@ -63,10 +53,7 @@ describe('with a full disk', () => {
   });
 
   test('an SOS that cannot be stored is still announced', async () => {
-    const {
-      phones: [ana, ben],
-      advanceTime,
-    } = await createAppPack();
+    const {ana, ben, advanceTime} = await createAppPack();
     ben.services.appState.setForeground(false);
     fillDisk(ben);
 
@@ -79,10 +66,7 @@ describe('with a full disk', () => {
   });
 
   test('an alarm can still be silenced', async () => {
-    const {
-      phones: [ana, ben],
-      advanceTime,
-    } = await createAppPack();
+    const {ana, ben, advanceTime} = await createAppPack();
     await ana.startSos();
     await advanceTime(10_000);
     const {dispatch, getState} = ben.runtime.store;
@@ -94,10 +78,7 @@ describe('with a full disk', () => {
   });
 
   test('the missed text arrives once there is space', async () => {
-    const {
-      phones: [ana, ben],
-      advanceTime,
-    } = await createAppPack();
+    const {ana, ben, advanceTime} = await createAppPack();
     const freeDisk = fillDisk(ben);
     await ana.sendText('At the hut');
     await advanceTime(5 * MINUTE_MS);
@@ -109,10 +90,7 @@ describe('with a full disk', () => {
   });
 
   test('a queued text is not transmitted, because its msgId cannot be committed', async () => {
-    const {
-      phones: [ana],
-      advanceTime,
-    } = await createAppPack();
+    const {ana, advanceTime} = await createAppPack();
     ana.radio.setPower(false);
     await ana.sendText('At the hut');
 
@@ -125,10 +103,7 @@ describe('with a full disk', () => {
 });
 
 test('a text whose commit fails is not stored or acked', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createAppPack();
+  const {ana, ben, advanceTime} = await createAppPack();
   const repairDatabase = breakMethod(ben.services.database, 'executeAsync');
   const localId = await ana.sendText('At the hut');
   await advanceTime(2000);
@@ -145,9 +120,7 @@ describe.each([
   ['a database that will not open', 'database', 'open', 'STORAGE_FAILED'],
 ])('%s', (_, serviceName, methodName, failureCode) => {
   test('fails the start with its cause', async () => {
-    const {
-      phones: [ana],
-    } = await createAppPack();
+    const {ana} = await createAppPack();
     breakMethod(ana.services[serviceName], methodName);
 
     await ana.restart();
@@ -156,9 +129,7 @@ describe.each([
   });
 
   test('raises a notification if the app was started in the background', async () => {
-    const {
-      phones: [ana],
-    } = await createAppPack();
+    const {ana} = await createAppPack();
     ana.services.appState.setForeground(false);
     breakMethod(ana.services[serviceName], methodName);
 
@@ -168,10 +139,7 @@ describe.each([
   });
 
   test('loses nothing once it works again', async () => {
-    const {
-      phones: [ana, ben],
-      advanceTime,
-    } = await createAppPack();
+    const {ana, ben, advanceTime} = await createAppPack();
     const repairService = breakMethod(ana.services[serviceName], methodName);
     await ana.restart();
     await ben.sendText('At the hut');
@@ -186,9 +154,7 @@ describe.each([
 });
 
 test('a keychain that rejects a new key creates no pack', async () => {
-  const {
-    phones: [ana],
-  } = await createAppPack();
+  const {ana} = await createAppPack();
   breakMethod(ana.services.secureStorage, 'setSecret');
 
   const creation = ana.messaging.createPack({name: 'Valley', callsign: 'Ana'});
@@ -198,9 +164,7 @@ test('a keychain that rejects a new key creates no pack', async () => {
 });
 
 test('a pack whose keys are lost stays readable', async () => {
-  const {
-    phones: [ana],
-  } = await createAppPack();
+  const {ana} = await createAppPack();
   await ana.sendText('At the hut');
 
   await ana.services.secureStorage.deleteSecret(`pack.${ana.packId}.${ana.nodeId}`);
@@ -211,9 +175,7 @@ test('a pack whose keys are lost stays readable', async () => {
 });
 
 test('a database of a later version is refused', async () => {
-  const {
-    phones: [ana],
-  } = await createAppPack();
+  const {ana} = await createAppPack();
   ana.services.database.execute('PRAGMA user_version = 99');
 
   await ana.restart();
@@ -222,9 +184,7 @@ test('a database of a later version is refused', async () => {
 });
 
 test('a deletion that cannot remove the keys says so', async () => {
-  const {
-    phones: [ana],
-  } = await createAppPack();
+  const {ana} = await createAppPack();
   breakMethod(ana.services.secureStorage, 'deleteSecret');
 
   await ana.runtime.store.dispatch(deleteAllData());

@@ -20,10 +20,7 @@ test.each([
   ['photo', 10, PHOTO_CONTENT],
   ['voice note', 5, VOICE_CONTENT],
 ])('the largest direct %s that is a reply takes %i frames', async (_, fragmentCount, content) => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   const replyToLocalId = await ana.sendText('Look', {to: ben});
   await advanceTime(MINUTE_MS);
 
@@ -34,10 +31,7 @@ test.each([
 });
 
 test('sends at most 36 s in an hour, however much is queued', async () => {
-  const {
-    phones: [ana],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, advanceTime} = await createTestPack({memberCount: 2});
 
   await Promise.all(range(90).map(() => ana.sendText('x'.repeat(140))));
   await advanceTime(55 * MINUTE_MS);
@@ -48,11 +42,7 @@ test('sends at most 36 s in an hour, however much is queued', async () => {
 });
 
 test('a text waits for an exhausted budget with a countdown, then is sent once', async () => {
-  const {
-    phones: [ana],
-    advanceTime,
-    clock,
-  } = await createTestPack({memberCount: 2});
+  const {ana, advanceTime, clock} = await createTestPack({memberCount: 2});
   await setUsedBudget(ana, {releaseInMs: 240 * SECOND_MS});
   await ana.sendText('At the hut');
   expect((await ana.messaging.getOutbox()).entries).toMatchObject([
@@ -67,10 +57,7 @@ test('a text waits for an exhausted budget with a countdown, then is sent once',
 });
 
 test('the budget survives a restart', async () => {
-  const {
-    phones: [ana],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, advanceTime} = await createTestPack({memberCount: 2});
   await ana.sendContent(PHOTO_CONTENT);
   await advanceTime(MINUTE_MS);
 
@@ -80,10 +67,7 @@ test('the budget survives a restart', async () => {
 });
 
 test('setting the clock back a day blocks sending for at most an hour', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   await setUsedBudget(ana, {releaseInMs: HOUR_MS});
   ana.services.clock.shiftTime(-DAY_MS);
 
@@ -94,10 +78,7 @@ test('setting the clock back a day blocks sending for at most an hour', async ()
 });
 
 test('in the reserve a photo waits and a text is sent', async () => {
-  const {
-    phones: [ana],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, advanceTime} = await createTestPack({memberCount: 2});
   await setUsedBudget(ana, {usedMs: 27_000, releaseInMs: HOUR_MS});
 
   await ana.sendContent(PHOTO_CONTENT);
@@ -111,10 +92,7 @@ test('in the reserve a photo waits and a text is sent', async () => {
 });
 
 test('a text overtakes a photo that is being sent', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   const photoId = await ana.sendContent(PHOTO_CONTENT);
   await advanceTime(SECOND_MS);
 
@@ -126,11 +104,7 @@ test('a text overtakes a photo that is being sent', async () => {
 });
 
 test('a duty-cycle refusal leaves a text queued and gives the time of the next try', async () => {
-  const {
-    phones: [ana],
-    advanceTime,
-    clock,
-  } = await createTestPack({memberCount: 2});
+  const {ana, advanceTime, clock} = await createTestPack({memberCount: 2});
   ana.services.radioLink.refuseWrites('RADIO_DUTY_CYCLE');
 
   await ana.sendText('At the hut');
@@ -142,10 +116,7 @@ test('a duty-cycle refusal leaves a text queued and gives the time of the next t
 });
 
 test('a lost own text is repaired from the reserve', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   await setUsedBudget(ana, {usedMs: 27_000, releaseInMs: HOUR_MS});
   await loseFrames(ben, frame => frame.kind === MessageKind.TEXT && !frame.isRepair);
 
@@ -156,9 +127,7 @@ test('a lost own text is repaired from the reserve', async () => {
 });
 
 test('the cost of a photo includes the wait behind queued photos', async () => {
-  const {
-    phones: [ana],
-  } = await createTestPack({memberCount: 2});
+  const {ana} = await createTestPack({memberCount: 2});
   await Promise.all(range(4).map(() => ana.sendContent(PHOTO_CONTENT)));
 
   const cost = await ana.messaging.estimateCost({...ana.getThread(), content: PHOTO_CONTENT});

@@ -7,10 +7,7 @@ import {createTestPack} from '../../support/testWorld';
 test.each([1, 2, 3])(
   'a text in an idle pack of 4 reaches 3/3 within 10 s (seed %i)',
   async seed => {
-    const {
-      phones: [ana],
-      advanceTime,
-    } = await createTestPack({memberCount: 4, seed});
+    const {ana, advanceTime} = await createTestPack({memberCount: 4, seed});
     const localId = await ana.sendText('At the hut');
 
     await advanceTime(10 * SECOND_MS);
@@ -20,10 +17,7 @@ test.each([1, 2, 3])(
 );
 
 test('counts repeated acks once and names the member who has not confirmed', async () => {
-  const {
-    phones: [ana, , , dario],
-    advanceTime,
-  } = await createTestPack({memberCount: 4});
+  const {ana, dario, advanceTime} = await createTestPack({memberCount: 4});
   dario.radio.setInRange(false);
   const localId = await ana.sendText('At the hut');
 
@@ -67,10 +61,7 @@ test('a later joiner is not a recipient', async () => {
 });
 
 test('a member who has left is no longer counted', async () => {
-  const {
-    phones: [ana, , cleo],
-    advanceTime,
-  } = await createTestPack({memberCount: 3});
+  const {ana, cleo, advanceTime} = await createTestPack({memberCount: 3});
   cleo.radio.setInRange(false);
   const localId = await ana.sendText('At the hut');
   await advanceTime(MINUTE_MS);
@@ -81,10 +72,7 @@ test('a member who has left is no longer counted', async () => {
 });
 
 test('a photo with a missing fragment is not confirmed', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   await loseFrames(ben, frame => frame.fragmentIndex === 4);
   const localId = await ana.sendContent(PHOTO_CONTENT);
 
@@ -94,10 +82,7 @@ test('a photo with a missing fragment is not confirmed', async () => {
 });
 
 test('the resend recovers a lost ack within a minute', async () => {
-  const {
-    phones: [ana],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, advanceTime} = await createTestPack({memberCount: 2});
   const stopLosing = await loseFrames(ana, frame => frame.kind === MessageKind.ACK);
   const localId = await ana.sendText('At the hut');
   await advanceTime(8 * SECOND_MS);
@@ -109,10 +94,7 @@ test('the resend recovers a lost ack within a minute', async () => {
 });
 
 test('one lost ack among several is recovered within two minutes', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 4});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 4});
   const stopLosing = await loseFrames(ana, frame => frame.senderNodeId === ben.nodeId);
   const localId = await ana.sendText('At the hut');
   await advanceTime(15 * SECOND_MS);

@@ -5,10 +5,7 @@ import {injectFrame, listSentFrames, loseFrames} from '../../support/testFrames'
 import {createTestPack} from '../../support/testWorld';
 
 test('an echo and a third member’s ack do not confirm a direct message', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 3});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 3});
   ben.radio.setPower(false);
   await ana.sendText('Just for you', {to: ben});
   await advanceTime(20 * MINUTE_MS);
@@ -20,10 +17,7 @@ test('an echo and a third member’s ack do not confirm a direct message', async
 });
 
 test('a third member repairs a direct message', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 3});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 3});
   ben.radio.setPower(false);
   await ana.sendText('Just for you', {to: ben});
   await advanceTime(MINUTE_MS);
@@ -36,10 +30,7 @@ test('a third member repairs a direct message', async () => {
 });
 
 test('a third member with the pack key sees only ciphertext', async () => {
-  const {
-    phones: [ana, ben, cleo],
-    advanceTime,
-  } = await createTestPack({memberCount: 3});
+  const {ana, ben, cleo, advanceTime} = await createTestPack({memberCount: 3});
 
   await ana.sendText('Just for you', {to: ben});
   await advanceTime(MINUTE_MS);
@@ -50,10 +41,7 @@ test('a third member with the pack key sees only ciphertext', async () => {
 });
 
 test('an incomplete direct photo appears only on the recipient’s phone', async () => {
-  const {
-    phones: [ana, ben, cleo],
-    advanceTime,
-  } = await createTestPack({memberCount: 3});
+  const {ana, ben, cleo, advanceTime} = await createTestPack({memberCount: 3});
 
   await ana.sendContent(PHOTO_CONTENT, {to: ben});
   await advanceTime(10_000);
@@ -63,10 +51,7 @@ test('an incomplete direct photo appears only on the recipient’s phone', async
 });
 
 test('a direct box replayed under another msgId is discarded', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   await ana.sendText('Yes', {to: ben});
   await advanceTime(MINUTE_MS);
   const [frame] = await listSentFrames(ana, MessageKind.TEXT);
@@ -94,9 +79,7 @@ test('a direct message that precedes its sender’s admission is confirmed only 
 });
 
 test('a queued direct message fails when its recipient leaves', async () => {
-  const {
-    phones: [ana, ben],
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben} = await createTestPack({memberCount: 2});
   ana.radio.setPower(false);
   const localId = await ana.sendText('Still there?', {to: ben});
 

@@ -26,10 +26,7 @@ const injectVector = (phone, senderNodeId, entry, sequence = 1000) =>
 test.each([MessageKind.TEXT, MessageKind.ROLE])(
   'a frame of kind %i with msgId 2^31 - 1 is dropped',
   async kind => {
-    const {
-      phones: [ana, ben],
-      advanceTime,
-    } = await createTestPack({memberCount: 2});
+    const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
     const tablesBefore = dumpTables(ana);
 
     await injectMessage(ana, {
@@ -45,10 +42,7 @@ test.each([MessageKind.TEXT, MessageKind.ROLE])(
 );
 
 test('the highest sequence number does not block the sender’s later texts', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   await injectMessage(ana, {senderNodeId: ben.nodeId, msgId: MAX_SEQUENCE, content: TEXT_CONTENT});
 
   const localId = await ben.sendText('Genuine');
@@ -58,10 +52,7 @@ test('the highest sequence number does not block the sender’s later texts', as
 });
 
 test('a huge ack range confirms no text that is sent later', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   ben.radio.setPower(false);
   await injectVector(ana, ben.nodeId, {nodeId: ana.nodeId, heldRanges: [[1, MAX_SEQUENCE]]});
 
@@ -72,9 +63,7 @@ test('a huge ack range confirms no text that is sent later', async () => {
 });
 
 test('texts from unknown senders are stored up to the stated limit', async () => {
-  const {
-    phones: [ana],
-  } = await createTestPack({memberCount: 2});
+  const {ana} = await createTestPack({memberCount: 2});
 
   for (const senderNodeId of range(1, 200)) {
     await injectMessage(ana, {senderNodeId, msgId: 1, content: TEXT_CONTENT});
@@ -84,10 +73,7 @@ test('texts from unknown senders are stored up to the stated limit', async () =>
 });
 
 test('vectors that name unknown senders add logs only up to the stated limit', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   const initialCount = dumpTables(ana).logs.length;
 
   for (const nodeId of range(1, 200)) {
@@ -99,10 +85,7 @@ test('vectors that name unknown senders add logs only up to the stated limit', a
 });
 
 test('arbitrary authentic frames cause no failure and leave the timeline readable', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   const header = fc.record({
     senderNodeId: fc.constantFrom(ben.nodeId, 7),
     msgId: fc.tuple(fc.constantFrom(0, 0, 1, 2, 3), fc.nat(300)).map(ids => createMsgId(...ids)),

@@ -21,11 +21,7 @@ const startLiveSharing = (phone, durationMs) => {
 };
 
 test('a position that arrives 40 minutes late keeps the time of its fix', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-    clock,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime, clock} = await createTestPack({memberCount: 2});
   const fixedAt = clock.getTime();
   ana.radio.setPower(false);
   await sharePosition(ben, HUT_POSITION);
@@ -38,10 +34,7 @@ test('a position that arrives 40 minutes late keeps the time of its fix', async 
 });
 
 test('a repaired position with an implausible timestamp has an unknown age', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   ben.services.clock.shiftTime(DAY_MS);
   await loseFrames(ana, frame => frame.kind === MessageKind.POSITION && !frame.isRepair);
 
@@ -52,10 +45,7 @@ test('a repaired position with an implausible timestamp has an unknown age', asy
 });
 
 test('a repaired older position does not move the pin back', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   ana.radio.setInRange(false);
   await sharePosition(ben, HUT_POSITION);
   await advanceTime(MINUTE_MS);
@@ -69,10 +59,7 @@ test('a repaired older position does not move the pin back', async () => {
 });
 
 test('a rally point appears on the map and does not move its sender’s pin', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
 
   await ben.sendContent({type: 'rallyPoint', name: ' Hut ', latitude: -33.5, longitude: -70.25});
   await advanceTime(MINUTE_MS);
@@ -84,10 +71,7 @@ test('a rally point appears on the map and does not move its sender’s pin', as
 });
 
 test('live sharing moves the pin and adds nothing to the chat', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
 
   await startLiveSharing(ben, HOUR_MS);
   await advanceTime(MINUTE_MS);
@@ -97,10 +81,7 @@ test('live sharing moves the pin and adds nothing to the chat', async () => {
 });
 
 test('live sharing sends every two minutes until its duration ends', async () => {
-  const {
-    phones: [ana],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, advanceTime} = await createTestPack({memberCount: 2});
 
   await startLiveSharing(ana, 15 * MINUTE_MS);
   await advanceTime(30 * MINUTE_MS);
@@ -109,10 +90,7 @@ test('live sharing sends every two minutes until its duration ends', async () =>
 });
 
 test('live sharing pauses in the budget’s reserve', async () => {
-  const {
-    phones: [ana],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, advanceTime} = await createTestPack({memberCount: 2});
   await setUsedBudget(ana, {usedMs: 27_000, releaseInMs: HOUR_MS});
 
   await startLiveSharing(ana, HOUR_MS);

@@ -12,10 +12,7 @@ const listRepairs = async (phones, kind) => {
 };
 
 test('texts sent while the radio was off appear once and in order', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 4});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 4});
   ana.radio.setPower(false);
   for (const text of ['One', 'Two', 'Three']) {
     await ben.sendText(text);
@@ -29,10 +26,7 @@ test('texts sent while the radio was off appear once and in order', async () => 
 });
 
 test('a repaired text is late and unread, and sorts where it was written', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   ana.radio.setPower(false);
   await ben.sendText('First');
   await advanceTime(5 * MINUTE_MS);
@@ -66,10 +60,7 @@ test('a member carries a text between two groups that never meet', async () => {
 });
 
 test('a lost last message is recovered', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 3});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 3});
   ben.radio.setInRange(false);
   await ana.sendText('Last words for today');
   await advanceTime(2 * MINUTE_MS);
@@ -107,10 +98,7 @@ test('one holder repairs a text and the others stay silent', async () => {
 });
 
 test('a one-way link settles at two repairs an hour', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   await loseFrames(ben, () => true);
   await ana.sendText('Can you hear me?');
   await advanceTime(2 * HOUR_MS);
@@ -122,10 +110,7 @@ test('a one-way link settles at two repairs an hour', async () => {
 });
 
 test('a replayed old ack causes no repair', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   const [oldAck] = await listSentFrames(ben, MessageKind.ACK);
   await ana.sendText('At the hut');
   await advanceTime(MINUTE_MS);
@@ -137,10 +122,7 @@ test('a replayed old ack causes no repair', async () => {
 });
 
 test('two phones with unfillable gaps fall back to periodic vectors', async () => {
-  const {
-    phones: [ana, ben, cleo],
-    advanceTime,
-  } = await createTestPack({memberCount: 3});
+  const {ana, ben, cleo, advanceTime} = await createTestPack({memberCount: 3});
   cleo.radio.setPower(false);
   for (const phone of [ana, ben]) {
     await injectMessage(phone, {
@@ -158,10 +140,7 @@ test('two phones with unfillable gaps fall back to periodic vectors', async () =
 });
 
 test('repairing a long backlog never blocks a new text', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   ben.radio.setPower(false);
   await Promise.all(range(8).map(() => ana.sendContent(PHOTO_CONTENT)));
   await advanceTime(4 * HOUR_MS);
@@ -211,10 +190,7 @@ describe('after three days away', () => {
 });
 
 test('a pack without messages for 48 hours transmits nothing', async () => {
-  const {
-    phones: [ana],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, advanceTime} = await createTestPack({memberCount: 2});
   await advanceTime(2 * DAY_MS + HOUR_MS);
   const frameCount = (await listSentFrames(ana)).length;
 
@@ -224,10 +200,7 @@ test('a pack without messages for 48 hours transmits nothing', async () => {
 });
 
 test('a text that reached nobody arrives after its gap was abandoned', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   const stopLosing = await loseFrames(ben, frame => frame.msgId === 1);
   await ana.sendText('One');
   await ana.sendText('Two');
@@ -243,10 +216,7 @@ test('a text that reached nobody arrives after its gap was abandoned', async () 
 });
 
 test('a holder that hears no repair stops once the requester reports everything', async () => {
-  const {
-    phones: [ana, ben, cleo],
-    advanceTime,
-  } = await createTestPack({memberCount: 3});
+  const {ana, ben, cleo, advanceTime} = await createTestPack({memberCount: 3});
   ben.radio.setPower(false);
   await ana.sendContent(PHOTO_CONTENT);
   await advanceTime(2 * MINUTE_MS);

@@ -21,9 +21,7 @@ const signPromotion = async (signer, target, {sequence, packId = signer.packId})
 
 describe('a received role operation', () => {
   test('is applied if a commander signed it', async () => {
-    const {
-      phones: [ana, ben],
-    } = await createTestPack({memberCount: 2});
+    const {ana, ben} = await createTestPack({memberCount: 2});
 
     await injectMessage(ben, await signPromotion(ana, ben, {sequence: 2}));
 
@@ -31,9 +29,7 @@ describe('a received role operation', () => {
   });
 
   test('is ignored if a plain member signed it', async () => {
-    const {
-      phones: [ana, ben],
-    } = await createTestPack({memberCount: 2});
+    const {ana, ben} = await createTestPack({memberCount: 2});
 
     await injectMessage(ana, await signPromotion(ben, ben, {sequence: 1}));
 
@@ -41,9 +37,7 @@ describe('a received role operation', () => {
   });
 
   test('is ignored if it was altered, and does not block the genuine one', async () => {
-    const {
-      phones: [ana, ben],
-    } = await createTestPack({memberCount: 2});
+    const {ana, ben} = await createTestPack({memberCount: 2});
     const promotion = await signPromotion(ana, ben, {sequence: 2});
 
     await injectMessage(ben, {...promotion, body: promotion.body.with(1, 8)});
@@ -54,9 +48,7 @@ describe('a received role operation', () => {
   });
 
   test('is ignored if it was signed for another pack', async () => {
-    const {
-      phones: [ana, ben],
-    } = await createTestPack({memberCount: 2});
+    const {ana, ben} = await createTestPack({memberCount: 2});
 
     await injectMessage(
       ben,
@@ -68,18 +60,14 @@ describe('a received role operation', () => {
 });
 
 test('the last commander cannot demote themselves', async () => {
-  const {
-    phones: [ana],
-  } = await createTestPack({memberCount: 2});
+  const {ana} = await createTestPack({memberCount: 2});
 
   await expect(ana.changeMember('demote', ana)).rejects.toMatchObject({code: 'LAST_COMMANDER'});
 });
 
 describe('leaving', () => {
   test('requires the last commander to choose a successor', async () => {
-    const {
-      phones: [ana],
-    } = await createTestPack({memberCount: 2});
+    const {ana} = await createTestPack({memberCount: 2});
 
     await expect(ana.messaging.leavePack({packId: ana.packId})).rejects.toMatchObject({
       code: 'SUCCESSOR_NEEDED',
@@ -87,9 +75,7 @@ describe('leaving', () => {
   });
 
   test('requires ending the own SOS', async () => {
-    const {
-      phones: [, ben],
-    } = await createTestPack({memberCount: 2});
+    const {ben} = await createTestPack({memberCount: 2});
     await ben.startSos();
 
     await expect(ben.messaging.leavePack({packId: ben.packId})).rejects.toMatchObject({
@@ -98,10 +84,7 @@ describe('leaving', () => {
   });
 
   test('counts the messages that are unconfirmed or unsent', async () => {
-    const {
-      phones: [ana, ben],
-      advanceTime,
-    } = await createTestPack({memberCount: 2});
+    const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
     ana.radio.setPower(false);
     await ben.sendText('Unconfirmed');
     await advanceTime(MINUTE_MS);
@@ -112,10 +95,7 @@ describe('leaving', () => {
   });
 
   test('makes the successor commander on the other phones', async () => {
-    const {
-      phones: [ana, ben, cleo],
-      advanceTime,
-    } = await createTestPack({memberCount: 3});
+    const {ana, ben, cleo, advanceTime} = await createTestPack({memberCount: 3});
 
     await ana.messaging.leavePack({packId: ana.packId, successorNodeId: cleo.nodeId});
     await advanceTime(MINUTE_MS);
@@ -128,10 +108,7 @@ describe('leaving', () => {
   });
 
   test('removes the pack, its messages and its keys at once', async () => {
-    const {
-      phones: [, ben],
-      advanceTime,
-    } = await createTestPack({memberCount: 2});
+    const {ben, advanceTime} = await createTestPack({memberCount: 2});
 
     await ben.messaging.leavePack({packId: ben.packId});
     await advanceTime(0);
@@ -141,10 +118,7 @@ describe('leaving', () => {
   });
 
   test('with the radio off sends the departure three times after a restart', async () => {
-    const {
-      phones: [ana, ben],
-      advanceTime,
-    } = await createTestPack({memberCount: 2});
+    const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
     const frameCount = (await listSentFrames(ben)).length;
     ben.radio.setPower(false);
     await ben.messaging.leavePack({packId: ben.packId});
@@ -175,9 +149,7 @@ describe('leaving', () => {
 
 describe('a pack migrated from schema 1', () => {
   test('is legacy and has no roles', async () => {
-    const {
-      phones: [ana],
-    } = await createLegacyTestPack({memberCount: 2});
+    const {ana} = await createLegacyTestPack({memberCount: 2});
 
     expect(await ana.getPack()).toMatchObject({
       isLegacy: true,
@@ -186,10 +158,7 @@ describe('a pack migrated from schema 1', () => {
   });
 
   test('still delivers and confirms texts', async () => {
-    const {
-      phones: [ana],
-      advanceTime,
-    } = await createLegacyTestPack({memberCount: 2});
+    const {ana, advanceTime} = await createLegacyTestPack({memberCount: 2});
 
     const localId = await ana.sendText('Still works');
     await advanceTime(MINUTE_MS);
@@ -198,9 +167,7 @@ describe('a pack migrated from schema 1', () => {
   });
 
   test('ignores a promotion', async () => {
-    const {
-      phones: [ana, ben],
-    } = await createLegacyTestPack({memberCount: 2});
+    const {ana, ben} = await createLegacyTestPack({memberCount: 2});
 
     await injectMessage(ben, await signPromotion(ana, ben, {sequence: 1}));
 
@@ -208,10 +175,7 @@ describe('a pack migrated from schema 1', () => {
   });
 
   test('lets a member leave', async () => {
-    const {
-      phones: [ana, ben],
-      advanceTime,
-    } = await createLegacyTestPack({memberCount: 2});
+    const {ana, ben, advanceTime} = await createLegacyTestPack({memberCount: 2});
 
     await ben.messaging.leavePack({packId: ben.packId});
     await advanceTime(MINUTE_MS);
@@ -238,10 +202,7 @@ test('a queued text goes to the pack that it was written in', async () => {
 });
 
 test('a promotion that reached nobody is sent with the departure of its signer', async () => {
-  const {
-    phones: [ana, ben, cleo],
-    advanceTime,
-  } = await createTestPack({memberCount: 3});
+  const {ana, ben, cleo, advanceTime} = await createTestPack({memberCount: 3});
   ana.radio.setInRange(false);
   await ana.changeMember('promote', cleo);
   await advanceTime(MINUTE_MS);

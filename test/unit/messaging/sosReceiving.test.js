@@ -17,10 +17,7 @@ const createConfirmedSos = async () => {
 };
 
 test('two attempts are one SOS at the second position, even if the first is replayed', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   await ana.setFix(HUT_POSITION);
   await ana.startSos();
   await advanceTime(10 * SECOND_MS);
@@ -36,10 +33,7 @@ test('two attempts are one SOS at the second position, even if the first is repl
 });
 
 test('sends no sosAck before a person confirms', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
 
   await ana.startSos();
   await advanceTime(5 * MINUTE_MS);
@@ -48,10 +42,7 @@ test('sends no sosAck before a person confirms', async () => {
 });
 
 test('a silenced SOS stays silent on later attempts', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   await ana.startSos();
   await advanceTime(5 * SECOND_MS);
 
@@ -62,10 +53,7 @@ test('a silenced SOS stays silent on later attempts', async () => {
 });
 
 test('confirming one of two simultaneous SOS leaves the other active', async () => {
-  const {
-    phones: [ana, ben, cleo],
-    advanceTime,
-  } = await createTestPack({memberCount: 3});
+  const {ana, ben, cleo, advanceTime} = await createTestPack({memberCount: 3});
   await Promise.all([ana.startSos(), ben.startSos()]);
   await advanceTime(2 * MINUTE_MS);
 
@@ -78,10 +66,7 @@ test('confirming one of two simultaneous SOS leaves the other active', async () 
 });
 
 test('a confirmation counts as delivered only once the sender’s phone has acked it', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 3});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 3});
   await ana.startSos();
   await advanceTime(10 * SECOND_MS);
   ana.radio.setInRange(false);
@@ -146,10 +131,7 @@ test('another member cannot end it', async () => {
 });
 
 test('stays open after Confirm although its sender’s clock is days slow', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   ana.services.clock.shiftTime(-3 * DAY_MS);
   await ana.startSos();
   await advanceTime(5 * SECOND_MS);
@@ -160,11 +142,7 @@ test('stays open after Confirm although its sender’s clock is days slow', asyn
 });
 
 test('shows its own position, not an earlier one with a later timestamp', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-    clock,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime, clock} = await createTestPack({memberCount: 2});
   await ana.sendContent({
     type: 'position',
     fix: {...HUT_POSITION, accuracyM: 5, fixedAt: clock.getTime()},

@@ -8,10 +8,7 @@ import {setUsedBudget} from '../../support/testStorage';
 import {createTestPack} from '../../support/testWorld';
 
 test('repeats every 30 s while phones are reached but nobody confirms', async () => {
-  const {
-    phones: [ana],
-    advanceTime,
-  } = await createTestPack({memberCount: 3});
+  const {ana, advanceTime} = await createTestPack({memberCount: 3});
 
   await ana.startSos();
   await advanceTime(95 * SECOND_MS);
@@ -25,10 +22,7 @@ test('repeats every 30 s while phones are reached but nobody confirms', async ()
 });
 
 test('stops repeating after the first confirmation', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   await ana.startSos();
   await advanceTime(10 * SECOND_MS);
 
@@ -43,10 +37,7 @@ test('stops repeating after the first confirmation', async () => {
 });
 
 test('goes out at once without a fix, and a later attempt carries one', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   await ana.startSos();
   await advanceTime(2 * SECOND_MS);
   expect(await ben.getSos()).toMatchObject({isAlarming: true, fix: null});
@@ -58,10 +49,7 @@ test('goes out at once without a fix, and a later attempt carries one', async ()
 });
 
 test('a fix that arrives after the confirmation still reaches the pack', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   await ana.startSos();
   await advanceTime(5 * SECOND_MS);
   await ben.confirmSos();
@@ -74,10 +62,7 @@ test('a fix that arrives after the confirmation still reaches the pack', async (
 });
 
 test('bypasses a full outbox and an exhausted budget', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   await setUsedBudget(ana, {releaseInMs: HOUR_MS});
   await Promise.all(range(20).map(() => ana.sendContent(PHOTO_CONTENT)));
 
@@ -88,10 +73,7 @@ test('bypasses a full outbox and an exhausted budget', async () => {
 });
 
 test('a confirmation bypasses an exhausted budget', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   await setUsedBudget(ben, {releaseInMs: HOUR_MS});
   await ana.startSos();
   await advanceTime(10 * SECOND_MS);
@@ -103,10 +85,7 @@ test('a confirmation bypasses an exhausted budget', async () => {
 });
 
 test('counts no attempt while the radio is off, and sends when it is back', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   ana.radio.setPower(false);
   await ana.startSos();
   await advanceTime(2 * MINUTE_MS);
@@ -119,10 +98,7 @@ test('counts no attempt while the radio is off, and sends when it is back', asyn
 });
 
 test('counts no attempt that the radio refuses', async () => {
-  const {
-    phones: [ana],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, advanceTime} = await createTestPack({memberCount: 2});
   ana.services.radioLink.refuseWrites('RADIO_DUTY_CYCLE');
 
   await ana.startSos();
@@ -132,10 +108,7 @@ test('counts no attempt that the radio refuses', async () => {
 });
 
 test('resumes after a restart with the same msgId', async () => {
-  const {
-    phones: [ana],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, advanceTime} = await createTestPack({memberCount: 2});
   await ana.startSos();
   await advanceTime(10 * SECOND_MS);
 
@@ -146,10 +119,7 @@ test('resumes after a restart with the same msgId', async () => {
 });
 
 test('a lost confirmation is sent again after the next attempt', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   await ana.startSos();
   await advanceTime(5 * SECOND_MS);
   const stopLosing = await loseFrames(ana, () => true);
@@ -163,10 +133,7 @@ test('a lost confirmation is sent again after the next attempt', async () => {
 });
 
 test('an SOS that is cancelled before any attempt is never transmitted', async () => {
-  const {
-    phones: [ana],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, advanceTime} = await createTestPack({memberCount: 2});
   ana.radio.setPower(false);
   await ana.startSos();
   await ana.endSos();
@@ -178,10 +145,7 @@ test('an SOS that is cancelled before any attempt is never transmitted', async (
 });
 
 test('a position that the radio refused is not shown as sent', async () => {
-  const {
-    phones: [ana],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, advanceTime} = await createTestPack({memberCount: 2});
   await ana.startSos();
   await advanceTime(10 * SECOND_MS);
 

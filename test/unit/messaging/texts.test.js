@@ -7,10 +7,7 @@ import {createTestPack} from '../../support/testWorld';
 test.each(['pack', 'direct'])(
   'a %s text of 160 bytes arrives intact in frames of at most 200',
   async mode => {
-    const {
-      phones: [ana, ben],
-      advanceTime,
-    } = await createTestPack({memberCount: 2});
+    const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
     const isDirect = mode === 'direct';
 
     await ana.sendText('a'.repeat(160), {to: isDirect ? ben : null});
@@ -23,10 +20,7 @@ test.each(['pack', 'direct'])(
 );
 
 test('quotes, NUL, placeholders and right-to-left marks arrive unchanged', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   const text = `"'); DROP TABLE messages; -- \0 {{x}} \u200f\u202eend`;
 
   await ana.sendText(text);
@@ -36,10 +30,7 @@ test('quotes, NUL, placeholders and right-to-left marks arrive unchanged', async
 });
 
 test('a refused text stays queued across a restart and is then sent once', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   ana.services.radioLink.refuseWrites('RADIO_WRITE_FAILED');
   const localId = await ana.sendText('At the fork');
   await advanceTime(MINUTE_MS);
@@ -54,10 +45,7 @@ test('a refused text stays queued across a restart and is then sent once', async
 });
 
 test('a cancelled text leaves no gap in the log', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   ana.radio.setPower(false);
   await ana.messaging.cancelMessage(await ana.sendText('Never mind'));
   await ana.sendText('Go on');
@@ -69,10 +57,7 @@ test('a cancelled text leaves no gap in the log', async () => {
 });
 
 test('a text that has started sending cannot be cancelled', async () => {
-  const {
-    phones: [ana],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, advanceTime} = await createTestPack({memberCount: 2});
   const localId = await ana.sendText('Too late');
 
   await advanceTime(SECOND_MS);
@@ -83,10 +68,7 @@ test('a text that has started sending cannot be cancelled', async () => {
 });
 
 test('replayed and corrupted frames change nothing', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   await ana.sendText('At the hut');
   await advanceTime(MINUTE_MS);
   const tablesBefore = dumpTables(ben);
@@ -105,9 +87,7 @@ test.each([
   ['an unknown kind', {kind: 99, body: Uint8Array.of(1)}, 'unsupported'],
   ['a malformed body', {kind: MessageKind.TEXT, body: Uint8Array.of(0xff)}, 'unreadable'],
 ])('an authentic message with %s is stored', async (_, fields, type) => {
-  const {
-    phones: [ana, ben],
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben} = await createTestPack({memberCount: 2});
 
   await injectMessage(ben, {senderNodeId: ana.nodeId, msgId: 1, ...fields});
 
@@ -115,10 +95,7 @@ test.each([
 });
 
 test('a reply quotes its question', async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   const questionId = await ana.sendText('Left or right?');
   await advanceTime(MINUTE_MS);
 
@@ -130,9 +107,7 @@ test('a reply quotes its question', async () => {
 });
 
 test('a draft with a NUL survives a restart', async () => {
-  const {
-    phones: [ana],
-  } = await createTestPack({memberCount: 1});
+  const {ana} = await createTestPack({memberCount: 1});
   await ana.messaging.saveDraft({...ana.getThread(), text: 'Half\0 written '});
 
   await ana.restart();

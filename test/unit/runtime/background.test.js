@@ -13,10 +13,7 @@ import {dumpTables} from '../../support/testStorage';
 import {createTestPack} from '../../support/testWorld';
 
 const createLocatedPhone = async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2, type: APP_PHONE});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2, type: APP_PHONE});
   ana.services.location.setPosition(HUT_POSITION);
   return {ana, ben, advanceTime, dispatch: ana.runtime.store.dispatch, ...ana.services};
 };

@@ -6,10 +6,7 @@ import {createTestPack} from '../../support/testWorld';
 
 /** Ana's phone is locked, with no component mounted. */
 const createLockedPhone = async () => {
-  const {
-    phones: [ana, ben],
-    advanceTime,
-  } = await createTestPack({memberCount: 2, type: APP_PHONE});
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2, type: APP_PHONE});
   ana.services.appState.setForeground(false);
   return {
     ana,
