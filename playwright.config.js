@@ -40,7 +40,8 @@ module.exports = defineConfig({
     },
   },
   projects: [
-    {name: 'tests', testDir: 'test/browser', testIgnore: '**/screenshots/**'},
+    {name: 'tests', testDir: 'test/browser', testIgnore: ['**/screenshots/**', '**/timing/**']},
+    {name: 'timing', testDir: 'test/browser/timing'},
     {name: 'screenshots', testDir: 'test/browser/screenshots', use: {deviceScaleFactor: 2}},
   ],
 });
