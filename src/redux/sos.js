@@ -1,5 +1,6 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSelector, createSlice} from '@reduxjs/toolkit';
 
+import {isActive} from '../protocol/roster';
 import {createThunk} from './createThunk';
 import {keepUnchanged} from './keepUnchanged';
 
@@ -19,6 +20,21 @@ export const sosSlice = createSlice({
 });
 
 export const selectSosEvents = state => state.sos;
+
+/** A sender whose admission has not arrived is unknown, not a former member. */
+const isFromFormerMember = (sos, packsById) =>
+  packsById[sos.packId]?.members.some(
+    member => member.nodeId === sos.senderNodeId && !isActive(member),
+  );
+
+/** Leaves out each stale SOS, and each silenced one of a former member. */
+export const selectCurrentSosEvents = createSelector(
+  [selectSosEvents, state => state.packs],
+  (sosEvents, packsById) =>
+    sosEvents
+      .filter(sos => !sos.isStale)
+      .filter(sos => sos.isOwn || sos.isAlarming || !isFromFormerMember(sos, packsById)),
+);
 
 export const selectOpenSos = (state, localId) =>
   state.sos.find(sos => sos.localId === localId) ?? null;

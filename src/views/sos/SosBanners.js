@@ -5,7 +5,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
 
 import {Route} from '../../navigation/routes';
-import {selectSosEvents} from '../../redux/sos';
+import {selectCurrentSosEvents} from '../../redux/sos';
 import IncomingSosBanner from './IncomingSosBanner';
 import OwnSosBanner from './OwnSosBanner';
 
@@ -14,10 +14,10 @@ const MAX_HEIGHT = 144;
 
 const selectPackNamesById = state => mapValues(state.packs, 'name');
 
-/** One banner for each recent open SOS of any pack: the own ones first, then the newest. */
+/** One banner for each current SOS of any pack: the own ones first, then the newest. */
 const SosBanners = () => {
   const navigation = useNavigation();
-  const sosEvents = useSelector(selectSosEvents).filter(sos => !sos.isStale);
+  const sosEvents = useSelector(selectCurrentSosEvents);
   const packNamesById = useSelector(selectPackNamesById, shallowEqual);
   if (sosEvents.length === 0) {
     return null;
