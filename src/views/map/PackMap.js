@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {getVisibleBounds} from '../../maps/geometry/bounds';
 import {Route} from '../../navigation/routes';
-import {PANEL_OVERLAP} from './mapTheme';
+import {OVERLAY_PADDING, PANEL_OVERLAP} from './mapTheme';
 import MapControls from './overlays/MapControls';
 import MapStatus from './overlays/MapStatus';
 
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
   map: {flexGrow: 1, flexShrink: 1, flexBasis: MIN_HEIGHT, overflow: 'hidden'},
   overlay: {
     bottom: PANEL_OVERLAP,
-    padding: 12,
+    padding: OVERLAY_PADDING,
     flexDirection: 'row',
     gap: 8,
     pointerEvents: 'box-none',

@@ -12,3 +12,6 @@ export const MAX_MAP_FONT_SCALE = 1.3;
 
 /** The map continues behind the rounded corners of the panel below it. */
 export const PANEL_OVERLAP = radius.sheet;
+
+/** The distance from the map's edges to what floats above it. */
+export const OVERLAY_PADDING = 12;

@@ -14,7 +14,7 @@ const ICON_SIZE = 16;
 // Labels are laid out before they are measured, from these generous averages.
 const NARROW_CHARACTER_WIDTH = 6.5;
 const WIDE_CHARACTER_WIDTH = 11;
-const NARROW_CHARACTER = /[a-z0-9 ·]/;
+const NARROW_CHARACTER = /[\p{Ll}\p{P}\d ]/u;
 
 const getAgeSuffix = ({shortAge}) => (shortAge ? ` · ${shortAge}` : '');
 

@@ -5,6 +5,7 @@ import {useWindowDimensions} from 'react-native';
 import {LABEL_ANCHORS, layOutLabels} from '../../../maps/geometry/labelLayout';
 import {projectToScreen} from '../../../maps/geometry/viewport';
 import {MAX_MAP_FONT_SCALE, PANEL_OVERLAP} from '../mapTheme';
+import {listLabelObstacles} from './labelObstacles';
 import MarkerDot from './MarkerDot';
 import MarkerLabel from './MarkerLabel';
 import {estimateRowHeight, estimateRowWidth} from './MarkerLabelRow';
@@ -24,7 +25,7 @@ export const usePins = ({markers, viewport, selectedId, onPress}) => {
   const labels = layOutLabels(membersLast, {
     rowHeight: estimateRowHeight(fontScale),
     mapSize: {width: viewport.width, height: viewport.height - PANEL_OVERLAP},
-    obstacles: ownMarkers,
+    obstacles: [...ownMarkers, ...listLabelObstacles(viewport)],
   });
 
   const createDotPin = marker => {

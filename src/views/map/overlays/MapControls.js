@@ -8,12 +8,22 @@ import {floatingStyle} from '../mapTheme';
 
 // A lower map has no room for four buttons above each other.
 const MIN_COLUMN_HEIGHT = 260;
+const BUTTON_GAP = 8;
+const GROUP_LENGTH = 2 * TOUCH_TARGET_SIZE + BUTTON_GAP;
+
+const isLowMap = viewport => viewport.height < MIN_COLUMN_HEIGHT;
+
+/** The room that a pair of buttons takes, in the top and in the bottom right corner. */
+export const getControlGroupSize = viewport =>
+  isLowMap(viewport)
+    ? {width: GROUP_LENGTH, height: TOUCH_TARGET_SIZE}
+    : {width: TOUCH_TARGET_SIZE, height: GROUP_LENGTH};
 
 /** The map's right column. `camera` is the result of useMapCamera. */
 const MapControls = ({camera, hasOwnFix, onOpenOfflineMaps}) => {
   const {t} = useTranslation();
   const {viewport} = camera;
-  const direction = viewport.height < MIN_COLUMN_HEIGHT && styles.row;
+  const direction = isLowMap(viewport) && styles.row;
   const offersOwnPosition = hasOwnFix && !camera.isFollowingOwnFix;
 
   return (
@@ -34,12 +44,14 @@ const MapControls = ({camera, hasOwnFix, onOpenOfflineMaps}) => {
       </View>
       <View style={[styles.zoomButtons, direction]}>
         <IconButton
+          isRepeatable
           icon="plus"
           label={t('map.controls.zoomIn')}
           disabled={viewport.zoom >= MAX_ZOOM}
           onPress={() => camera.setCamera(zoomCamera(viewport, 1))}
         />
         <IconButton
+          isRepeatable
           icon="minus"
           label={t('map.controls.zoomOut')}
           disabled={viewport.zoom <= MIN_ZOOM}
@@ -57,7 +69,7 @@ const styles = StyleSheet.create({
     gap: 8,
     pointerEvents: 'box-none',
   },
-  group: {gap: 8},
+  group: {gap: BUTTON_GAP},
   zoomButtons: {...floatingStyle, borderRadius: TOUCH_TARGET_SIZE / 2},
   row: {flexDirection: 'row-reverse'},
 });
