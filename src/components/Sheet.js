@@ -7,6 +7,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {applyOpacity, palette} from '../assets/palette';
 import {radius} from '../assets/theme';
 import AppText from './AppText';
+import {useGuardedPress} from './doubleTapGuard';
 import ModalPortal from './ModalPortal';
 import SheetHandle from './SheetHandle';
 import {useBackButton} from './useBackButton';
@@ -22,6 +23,7 @@ const renderHandle = () => <SheetHandle style={styles.handle} />;
 const Sheet = ({title, onClose, children}) => {
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
+  const handleBackdropPress = useGuardedPress(onClose);
   useBackButton(onClose);
   useEffect(() => {
     Keyboard.dismiss();
@@ -37,7 +39,7 @@ const Sheet = ({title, onClose, children}) => {
         <Pressable
           role="button"
           aria-label={t('common.close')}
-          onPress={onClose}
+          onPress={handleBackdropPress}
           style={styles.backdrop}
         />
         <BottomSheet

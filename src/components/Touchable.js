@@ -1,15 +1,24 @@
 import {Pressable, StyleSheet} from 'react-native';
 
-/** A Pressable with the button role and the app's pressed and disabled looks. */
-const Touchable = ({style, disabled, ...pressableProps}) => (
-  <Pressable
-    role="button"
-    // Android enables a disabled view again only for false, not for undefined.
-    disabled={Boolean(disabled)}
-    style={({pressed}) => [style, pressed && styles.pressed, disabled && styles.disabled]}
-    {...pressableProps}
-  />
-);
+import {useGuardedPress} from './doubleTapGuard';
+
+/**
+ * A Pressable with the button role and the app's pressed and disabled looks.
+ * It ignores the second tap of a double tap, unless it `isRepeatable`.
+ */
+const Touchable = ({style, disabled, isRepeatable, onPress, ...pressableProps}) => {
+  const handlePress = useGuardedPress(onPress, isRepeatable);
+  return (
+    <Pressable
+      role="button"
+      // Android enables a disabled view again only for false, not for undefined.
+      disabled={Boolean(disabled)}
+      style={({pressed}) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      onPress={handlePress}
+      {...pressableProps}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
   pressed: {opacity: 0.65},

@@ -1,5 +1,8 @@
+import {useState} from 'react';
 import {useSelector} from 'react-redux';
 
+import {createDoubleTapGuard, DoubleTapGuardContext} from '../components/doubleTapGuard';
+import {selectCurrentSosEvents} from '../redux/sos';
 import DemoSession from '../views/demo/DemoSession';
 import LoadingScreen from '../views/start/LoadingScreen';
 import StartFailureScreen from '../views/start/StartFailureScreen';
@@ -10,18 +13,23 @@ const AppContent = ({createDemo}) => {
   const status = useSelector(state => state.app.status);
   const startId = useSelector(state => state.app.startId);
   const isDemoOpen = useSelector(state => state.app.isDemoOpen);
-  const hasOpenSos = useSelector(state => state.sos.some(sos => !sos.isStale));
+  const hasOpenSos = useSelector(state => selectCurrentSosEvents(state).length > 0);
+  const [doubleTapGuard] = useState(createDoubleTapGuard);
 
-  if (status === 'loading') {
-    return <LoadingScreen />;
-  }
-  if (status === 'failed') {
-    return <StartFailureScreen />;
-  }
-  if (isDemoOpen) {
-    return <DemoSession createDemo={createDemo} />;
-  }
-  return <AppShell key={startId} initialRouteName={hasOpenSos ? Route.HOME : Route.START} />;
+  const renderContent = () => {
+    if (status === 'loading') {
+      return <LoadingScreen />;
+    }
+    if (status === 'failed') {
+      return <StartFailureScreen />;
+    }
+    if (isDemoOpen) {
+      return <DemoSession createDemo={createDemo} />;
+    }
+    return <AppShell key={startId} initialRouteName={hasOpenSos ? Route.HOME : Route.START} />;
+  };
+
+  return <DoubleTapGuardContext value={doubleTapGuard}>{renderContent()}</DoubleTapGuardContext>;
 };
 
 export default AppContent;

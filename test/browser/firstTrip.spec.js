@@ -1,5 +1,5 @@
 import {MINUTE_MS} from '../../src/timeUnits';
-import {pressButtons} from './support/commonSteps';
+import {pressButtons, pressElement} from './support/commonSteps';
 import {expect, test} from './support/preview';
 
 // The factory radios of the first two phones in dev/simulation/radios.js.
@@ -8,7 +8,7 @@ const RADIO_NAMES = ['Meshtastic_4f2a', 'Meshtastic_91c7'];
 /** Goes from a first-run Start screen to Packs. */
 const pairRadio = async (phone, radioName) => {
   await pressButtons(phone, 'Pair radio', 'Allow Bluetooth');
-  await phone.getByRole('button', {name: radioName}).click();
+  await pressElement(phone.getByRole('button', {name: radioName}));
   await pressButtons(phone, 'I understand', 'Set up radio');
   await pressButtons(phone, 'Allow notifications', 'Allow location');
 };

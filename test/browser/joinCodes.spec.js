@@ -6,7 +6,7 @@ import {decodeJoinCard, encodeJoinCard} from '../../src/protocol/joinCard';
 import {generateIdentity} from '../../src/protocol/keys';
 import {decodeWelcomePart, openWelcome} from '../../src/protocol/welcome';
 import {MINUTE_MS, SECOND_MS} from '../../src/timeUnits';
-import {openTab, pressButtons} from './support/commonSteps';
+import {openTab, pressButtons, pressElement} from './support/commonSteps';
 import {admitMembers, openJoinCard, scanCard, WIDEST_CALLSIGN} from './support/membershipSteps';
 import {SMALL_PHONE, SMALL_PHONE_WITH_LARGE_TEXT} from './support/phoneSizes';
 import {expect, test} from './support/preview';
@@ -115,7 +115,7 @@ test.describe(`at 320 dp and font scale 2, for a commander named ${WIDEST_CALLSI
     await pressButtons(phone, 'Manage Zoe', 'Demote to member', 'Demote');
     await pressButtons(phone, 'Manage Zoe', 'Mark as left', 'Mark as left');
     await pressButtons(phone, 'Leave pack');
-    await phone.getByRole('radio').click();
+    await pressElement(phone.getByRole('radio'));
     await pressButtons(phone, 'Leave pack');
 
     await expect(phone.getByText('No packs yet')).toBeVisible();

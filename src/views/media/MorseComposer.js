@@ -85,6 +85,7 @@ const MorseComposer = ({onSend, onClose}) => {
         <View style={styles.buttons}>
           {!isTyped && (
             <IconButton
+              isRepeatable
               icon="backspace-outline"
               label={t('morse.deleteLast')}
               backgroundColor={palette.surfaceVariant}

@@ -5,6 +5,7 @@ import {useDispatch} from 'react-redux';
 
 import {applyOpacity, palette} from '../../assets/palette';
 import {TOUCH_TARGET_SIZE} from '../../assets/theme';
+import {useDoubleTapGuard} from '../../components/doubleTapGuard';
 import Icon from '../../components/Icon';
 import {usePermission} from '../../components/usePermission';
 import {showNotice} from '../../redux/app';
@@ -21,6 +22,7 @@ const VoiceRecorder = ({onSend, onRecordingChange}) => {
   const {isGranted, runWithPermission, permissionDialog} = usePermission('microphone');
   const {recording, isEncoding, startNote, endNote, discardNote, setCancelArmed} =
     useVoiceRecording({onSend, onRecordingChange});
+  const {isSecondTap} = useDoubleTapGuard();
   const touchStartXRef = useRef(0);
 
   const startIfPermitted = () => {
@@ -34,7 +36,10 @@ const VoiceRecorder = ({onSend, onRecordingChange}) => {
 
   const handleTouchStart = event => {
     touchStartXRef.current = event.nativeEvent.pageX;
-    startIfPermitted();
+    // This button replaces Send as soon as a text has been sent.
+    if (!isSecondTap(event)) {
+      startIfPermitted();
+    }
   };
 
   const handleTouchMove = event =>

@@ -15,6 +15,7 @@ const SpeedSlider = ({wordsPerMinute, onChange}) => {
   return (
     <View style={styles.row}>
       <IconButton
+        isRepeatable
         icon="minus"
         label={t('settings.morse.slower')}
         backgroundColor={palette.surfaceVariant}
@@ -35,6 +36,7 @@ const SpeedSlider = ({wordsPerMinute, onChange}) => {
         onValueChange={onChange}
       />
       <IconButton
+        isRepeatable
         icon="plus"
         label={t('settings.morse.faster')}
         backgroundColor={palette.surfaceVariant}

@@ -58,6 +58,7 @@ const SosButton = () => {
   return (
     <>
       <Touchable
+        isRepeatable
         aria-label={t('content.sos')}
         accessibilityHint={t(hasOwnSos ? 'sos.button.openHint' : 'sos.button.holdHint')}
         accessibilityActions={[{name: 'sendSos', label: t('sos.button.send')}]}

@@ -1,4 +1,5 @@
 import {MINUTE_MS} from '../../../src/timeUnits';
+import {pressElement} from '../support/commonSteps';
 import {startHold} from '../support/holdSteps';
 import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
 import {expect, test} from '../support/preview';
@@ -22,8 +23,8 @@ const openDemo = async (openPreview, options) => {
   await expect(phone.getByText('Meet at the hut in an hour')).toBeVisible();
   return {
     ...app,
-    pressTab: name => phone.getByRole('tab', {name}).click(),
-    closeNotice: () => phone.getByRole('alert').click(),
+    pressTab: name => pressElement(phone.getByRole('tab', {name})),
+    closeNotice: () => pressElement(phone.getByRole('alert')),
     /** Presses the buttons in `buttonNames`, then captures the screen that they lead to. */
     captureAfter: async (name, ...buttonNames) => {
       for (const buttonName of buttonNames) {

@@ -1,6 +1,6 @@
 import {createI18n} from '../../../src/locales/i18n';
 import {SECOND_MS} from '../../../src/timeUnits';
-import {getButton} from '../support/commonSteps';
+import {getButton, pressButtons, pressTab} from '../support/commonSteps';
 import {startHold} from '../support/holdSteps';
 import {test} from '../support/preview';
 import {openStart} from '../support/settingsSteps';
@@ -23,8 +23,8 @@ const openVariant = async (openPreview, scenario, {variantName, locale, fontScal
   return {
     ...app,
     t,
-    pressTranslatedButton: key => getButton(app.phone, t(key)).click(),
-    pressTab: key => app.phone.getByRole('tab', {name: t(key)}).click(),
+    pressTranslatedButton: key => pressButtons(app.phone, t(key)),
+    pressTab: key => pressTab(app.phone, t(key)),
     closeSheet: () => app.page.mouse.click(10, 50),
     captureScreen: (screenName, expectedKey) =>
       app.captureState(`languages/${variantName}/${screenName}`, t(expectedKey)),

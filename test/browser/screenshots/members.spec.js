@@ -1,5 +1,5 @@
 import {MINUTE_MS} from '../../../src/timeUnits';
-import {getButton, openTab, pressButtons} from '../support/commonSteps';
+import {getButton, openTab, pressButtons, pressElement} from '../support/commonSteps';
 import {admitMembers} from '../support/membershipSteps';
 import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
 import {test} from '../support/preview';
@@ -43,7 +43,7 @@ test('a commander', async ({openPreview}) => {
   await preview.capture('members/former');
 
   await pressButtons(phone, 'Leave pack');
-  await phone.getByRole('radio', {name: 'Jonas'}).click();
+  await pressElement(phone.getByRole('radio', {name: 'Jonas'}));
   await preview.capture('members/leave-successor');
 });
 

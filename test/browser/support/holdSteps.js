@@ -1,5 +1,8 @@
+import {waitForDoubleTapTimeout} from './commonSteps';
+
 /** Presses the mouse on `button` and leaves it down. Returns the point that was pressed. */
 export const startHold = async (page, button) => {
+  await waitForDoubleTapTimeout(button);
   await button.hover();
   await page.mouse.down();
   const {x, y, width, height} = await button.boundingBox();

@@ -1,5 +1,6 @@
 import {expect, test as baseTest} from '@playwright/test';
 
+import {recordClickTimes} from './commonSteps';
 import {emulateFontScale} from './fontScale';
 import {createPreviewControls} from './previewControls';
 import {createScenarioCache} from './scenarioCache';
@@ -58,6 +59,7 @@ export const test = baseTest.extend({
 
       // Cuts off the development server's hot reloading, so that an edit cannot disturb a test.
       await page.routeWebSocket(/\/(hot|message)$/, () => {});
+      await page.addInitScript(recordClickTimes);
       if (fontScale !== 1) {
         await page.addInitScript(emulateFontScale, fontScale);
       }

@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
 
-import {openTab} from './commonSteps';
+import {openTab, pressElement} from './commonSteps';
 
 /** Opens the preview on the Start screen, and adds the steps of a single phone to its controls. */
 export const openStart = async (openPreview, options) => {
@@ -8,7 +8,7 @@ export const openStart = async (openPreview, options) => {
   const [phone] = preview.phones;
 
   // A stacked screen and a dialog come after the screen that they cover.
-  const pressButton = name => phone.getByRole('button', {name}).last().click();
+  const pressButton = name => pressElement(phone.getByRole('button', {name}).last());
 
   return {
     ...preview,

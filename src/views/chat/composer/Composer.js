@@ -76,6 +76,7 @@ const Composer = ({thread, replyToLocalId, onEndReply}) => {
         <VoiceRecorder onSend={sendContent} onRecordingChange={setRecording} />
       ) : (
         <IconButton
+          isRepeatable
           icon="send"
           label={t('common.send')}
           color={palette.onPrimary}

@@ -2,18 +2,20 @@ import {Pressable, StyleSheet, View} from 'react-native';
 
 import {applyOpacity, palette} from '../../../assets/palette';
 import {TOUCH_TARGET_SIZE} from '../../../assets/theme';
+import {useGuardedPress} from '../../../components/doubleTapGuard';
 import {useMarkerStyle} from './useMarkerStyle';
 
 /** The exact position of a marker. Screen readers and keyboards use its label or the list. */
 const MarkerDot = ({marker, onPress}) => {
   const {color} = useMarkerStyle(marker);
+  const handlePress = useGuardedPress(onPress);
   const isSos = marker.kind === 'sos';
   return (
     <Pressable
       aria-hidden
       tabIndex={-1}
       style={[styles.target, isSos && styles.sosHalo]}
-      onPress={onPress}>
+      onPress={handlePress}>
       <View style={[styles.dot, {backgroundColor: color}, isSos && styles.sosDot]} />
     </Pressable>
   );
