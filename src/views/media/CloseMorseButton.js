@@ -1,27 +1,47 @@
-import {useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import ConfirmDialog from '../../components/ConfirmDialog';
 import IconButton from '../../components/IconButton';
 import {useBackButton} from '../../components/useBackButton';
 
-/** Leaves Morse mode, as Android's back button also does. With `hasDraft` it asks first. */
+/**
+ * Leaves Morse mode, as Android's back button also does. With `hasDraft` it asks first, and also
+ * before the header's back arrow closes the thread.
+ */
 const CloseMorseButton = ({hasDraft, onClose}) => {
   const {t} = useTranslation();
-  const [isDialogOpen, setDialogOpen] = useState(false);
-  const requestClose = () => (hasDraft ? setDialogOpen(true) : onClose());
+  const navigation = useNavigation();
+  // {onDiscard} while the dialog is open
+  const [request, setRequest] = useState(null);
+  const requestClose = () => (hasDraft ? setRequest({onDiscard: onClose}) : onClose());
   useBackButton(requestClose);
+
+  // usePreventRemove would also block the navigation from an SOS to the map.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', event => {
+        const {action} = event.data;
+        if (hasDraft && action.type === 'GO_BACK') {
+          event.preventDefault();
+          setRequest({onDiscard: () => navigation.dispatch(action)});
+        }
+      }),
+    [hasDraft, navigation],
+  );
+
   return (
     <>
       <IconButton icon="close" label={t('morse.close')} onPress={requestClose} />
-      {isDialogOpen && (
+      {request && (
         <ConfirmDialog
           isDestructive
           title={t('morse.discardTitle')}
           confirmLabel={t('morse.discard')}
           cancelLabel={t('morse.keep')}
-          onConfirm={onClose}
-          onCancel={() => setDialogOpen(false)}
+          onConfirm={request.onDiscard}
+          onCancel={() => setRequest(null)}
         />
       )}
     </>
