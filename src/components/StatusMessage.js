@@ -7,7 +7,7 @@ import IconTile from './IconTile';
 /** Fills the free space with an empty, loading or error state. */
 const StatusMessage = ({icon, color, title, message, isLoading, children}) => (
   <View style={styles.container}>
-    <IconTile icon={icon} color={color} size={80} />
+    {icon && <IconTile icon={icon} color={color} size={80} />}
     <View style={styles.texts}>
       <AppText role="heading" variant="title" isCentered>
         {title}

@@ -42,10 +42,17 @@ const StickerSheet = ({onSend, onClose}) => {
         <View style={styles.buttons}>
           <Button
             variant="secondary"
+            icon="arrow-left"
+            label={t('common.back')}
+            style={styles.button}
+            onPress={showStickers}
+          />
+          <Button
+            variant="secondary"
             label={t('chat.composer.waitWithoutTime')}
+            style={styles.button}
             onPress={() => sendSticker('wait')}
           />
-          <Button variant="text" label={t('common.back')} onPress={showStickers} />
         </View>
       </Sheet>
     );
@@ -64,7 +71,14 @@ const StickerSheet = ({onSend, onClose}) => {
 };
 
 const styles = StyleSheet.create({
-  buttons: {paddingHorizontal: 16, paddingTop: 8},
+  buttons: {
+    paddingHorizontal: 16,
+    paddingTop: 8,
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    gap: 8,
+  },
+  button: {flexGrow: 1, maxWidth: '100%'},
 });
 
 export default StickerSheet;
