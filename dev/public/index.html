@@ -33,6 +33,12 @@
         user-select: none;
       }
 
+      /* A phone draws no focus ring around a text input. */
+      .phone input,
+      .phone textarea {
+        outline: none;
+      }
+
       /* A page cannot set env(safe-area-inset-*), so this pads the element that measures it. */
       .phone body > [style*='safe-area-inset'] {
         padding-top: var(--status-bar-height) !important;

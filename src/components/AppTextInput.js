@@ -13,7 +13,7 @@ const AppTextInput = ({style, ...inputProps}) => (
 );
 
 const styles = StyleSheet.create({
-  input: {color: palette.text, outlineStyle: 'solid', outlineWidth: 0},
+  input: {color: palette.text},
 });
 
 export default AppTextInput;
