@@ -14,10 +14,25 @@ import reject from 'lodash/reject';
 const LOCALES = {de, en, es, fr, it, pl, uk};
 // Their shorter names are ambiguous (Congo) or cover only a part (Great Britain).
 const FORMAL_NAME_CODES = ['CD', 'CG', 'GB'];
+// Names that people search for, and that ISO 3166 does not list.
+const SEARCH_ALIASES = {
+  de: {GB: ['Schottland', 'Nordirland']},
+  en: {GB: ['England', 'Scotland', 'Wales', 'Northern Ireland'], NL: ['Holland']},
+  es: {GB: ['Inglaterra', 'Escocia', 'Gales', 'Irlanda del Norte'], NL: ['Holanda']},
+  fr: {GB: ['Angleterre', 'Écosse', 'Pays de Galles', 'Irlande du Nord'], NL: ['Hollande']},
+  it: {GB: ['Inghilterra', 'Scozia', 'Galles', 'Irlanda del Nord'], NL: ['Olanda']},
+  pl: {GB: ['Anglia', 'Szkocja', 'Walia', 'Irlandia Północna'], NL: ['Holandia']},
+  uk: {GB: ['Англія', 'Шотландія', 'Уельс', 'Північна Ірландія'], NL: ['Голландія']},
+};
 const NON_LETTERS = /\P{L}/gu;
 
 /** A country's formal name, its common names and its abbreviations. */
 const listNames = (countryCode, language) => castArray(LOCALES[language].countries[countryCode]);
+
+const listSearchNames = (countryCode, language) => [
+  ...listNames(countryCode, language),
+  ...(SEARCH_ALIASES[language][countryCode] ?? []),
+];
 
 const isAbbreviation = name => name === name.toUpperCase();
 
@@ -41,7 +56,9 @@ export const createCountrySearch = (countryCodes, language) => {
     .map(countryCode => ({
       countryCode,
       name: getCountryName(countryCode, language),
-      searchKeys: [language, 'en'].flatMap(tag => listNames(countryCode, tag)).map(getSearchKey),
+      searchKeys: [language, 'en']
+        .flatMap(tag => listSearchNames(countryCode, tag))
+        .map(getSearchKey),
     }))
     .sort((first, second) => collator.compare(first.name, second.name));
 

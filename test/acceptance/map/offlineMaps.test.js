@@ -142,3 +142,18 @@ test('explains the limit instead of starting a download', async () => {
 
   expect(view.getByText('Map limit reached')).toBeOnTheScreen();
 });
+
+test.each([
+  ['England', 'United Kingdom'],
+  ['Scotland', 'United Kingdom'],
+  ['Wales', 'United Kingdom'],
+  ['Holland', 'Netherlands'],
+])('the search for %s finds %s', async (query, expectedName) => {
+  const {view} = await openMap();
+  await view.pressButton('Offline maps');
+  await view.pressButton('Add a country');
+
+  await view.typeText('Search countries', query);
+
+  expect(view.getByText(expectedName)).toBeOnTheScreen();
+});
