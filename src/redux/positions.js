@@ -1,6 +1,6 @@
 import {TrafficClass} from '../messaging/outbox/trafficClasses';
 import {MINUTE_MS, SECOND_MS} from '../timeUnits';
-import {showFailure} from './app';
+import {showFailure, showNotice} from './app';
 import {createThunk} from './createThunk';
 import {selectOwnFix, trackLocation} from './location';
 import {selectIsGranted} from './permissions';
@@ -10,7 +10,7 @@ import {sendMessage} from './threads';
 const MAX_CURRENT_FIX_AGE_MS = MINUTE_MS;
 // Longer than the longest live sharing interval.
 const STALE_FIX_AGE_MS = 20 * MINUTE_MS;
-const RALLY_POINT_FIX_TIMEOUT_MS = 15 * SECOND_MS;
+export const RALLY_POINT_FIX_TIMEOUT_MS = 15 * SECOND_MS;
 const LOCATION_POLL_INTERVAL_MS = 5 * SECOND_MS;
 // Rounded up, so that live sharing is never shown as running while it is paused.
 const POSITION_AIRTIME_MS = 500;
@@ -69,16 +69,19 @@ export const sendPosition = (thread, fix) =>
 export const placeRallyPoint = (thread, {name, latitude, longitude}) =>
   sendMessage({...thread, content: {type: 'rallyPoint', name, latitude, longitude}});
 
-/** Takes {packId, threadId, name}. Does nothing if no current fix is available soon. */
+/** Takes {packId, threadId, name}. Shows a notice if no current fix is available soon. */
 export const placeRallyPointHere = createThunk(async ({dispatch, getState}, {name, ...thread}) => {
   if (!selectIsGranted(getState(), 'location')) {
+    dispatch(showNotice({key: 'map.rallyPoint.stickerWithoutPermission'}));
     return;
   }
   const fix =
     dispatch(getCurrentFix()) ?? (await dispatch(waitForCurrentFix(RALLY_POINT_FIX_TIMEOUT_MS)));
-  if (fix) {
-    await dispatch(placeRallyPoint(thread, {...fix, name}));
+  if (!fix) {
+    dispatch(showNotice({key: 'map.rallyPoint.stickerWithoutFix'}));
+    return;
   }
+  await dispatch(placeRallyPoint(thread, {...fix, name}));
 });
 
 /** Takes {packId, localId}. The other members keep the rally point. */

@@ -105,7 +105,9 @@ test.each([
 
   await commanderView.scanCode(readQrCode(joinerView));
 
-  expect(commanderView.getByText(/is already called Zoë\./i)).toBeOnTheScreen();
+  expect(
+    commanderView.getByText(/is already called Zoë\..* mark the old entry as left/i),
+  ).toBeOnTheScreen();
 });
 
 test("asks for a new card when its nodeId equals a member's", async () => {

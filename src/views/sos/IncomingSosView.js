@@ -37,6 +37,15 @@ const IncomingSosView = ({sos, header, onConfirmed}) => {
 
   const confirmationStatus = sos.ownConfirmationStatus ?? 'none';
   const otherConfirmerNodeIds = sos.confirmerNodeIds.filter(nodeId => nodeId !== ownNodeId);
+  // Large text leaves room for one row: the distance at first, and then the confirmation's status.
+  const hasConfirmed = sos.ownConfirmationStatus !== null;
+  const confirmationRow = (
+    <SosRow
+      {...CONFIRMATION_ICONS[confirmationStatus]}
+      title={t(`sos.confirmation.${confirmationStatus}.title`)}
+      subtitle={t(`sos.confirmation.${confirmationStatus}.message`, {callsign})}
+    />
+  );
   return (
     <SosLayout
       header={header}
@@ -44,6 +53,7 @@ const IncomingSosView = ({sos, header, onConfirmed}) => {
       title={t('sos.incoming.title', {callsign})}
       subtitle={t('sos.incoming.origin', {pack: packName, age: formatAge(now - sos.startedAt)})}
       footer={<IncomingSosActions sos={sos} hasPosition={hasPosition} onConfirmed={onConfirmed} />}>
+      {hasConfirmed && confirmationRow}
       {!sos.fix && (
         <SosRow
           icon="map-marker-off"
@@ -61,11 +71,7 @@ const IncomingSosView = ({sos, header, onConfirmed}) => {
           />
         </>
       )}
-      <SosRow
-        {...CONFIRMATION_ICONS[confirmationStatus]}
-        title={t(`sos.confirmation.${confirmationStatus}.title`)}
-        subtitle={t(`sos.confirmation.${confirmationStatus}.message`, {callsign})}
-      />
+      {!hasConfirmed && confirmationRow}
       {otherConfirmerNodeIds.map(nodeId => (
         <ConfirmerRow key={nodeId} packId={packId} nodeId={nodeId} />
       ))}

@@ -7,6 +7,7 @@ import {selectIsGranted} from '../../redux/permissions';
 import ConfirmerRow from './ConfirmerRow';
 import EmergencyCallButton from './EmergencyCallButton';
 import EndSosButton from './EndSosButton';
+import OtherPacksRow from './OtherPacksRow';
 import OwnPositionRow from './OwnPositionRow';
 import RadioProblemRow from './RadioProblemRow';
 import ReachRow from './ReachRow';
@@ -44,9 +45,17 @@ const OwnSosView = ({sos, header}) => {
         </>
       }>
       {radioProblem && <RadioProblemRow radioProblem={radioProblem} />}
+      <OtherPacksRow packId={sos.packId} />
       {sos.confirmerNodeIds.map(nodeId => (
         <ConfirmerRow key={nodeId} packId={sos.packId} nodeId={nodeId} />
       ))}
+      {isRepeating && status !== 'unsent' && (
+        <SosRow
+          icon="account-clock"
+          title={t('sos.confirmers.noneTitle')}
+          subtitle={status === 'sending' && t('sos.confirmers.noneMessage')}
+        />
+      )}
       <OwnPositionRow sos={sos} />
       {slowsWhenLocked && (
         <SosRow
@@ -54,13 +63,6 @@ const OwnSosView = ({sos, header}) => {
           iconColor={palette.warning}
           title={t('sos.own.lockedIphoneTitle')}
           subtitle={t('sos.own.lockedIphoneMessage')}
-        />
-      )}
-      {isRepeating && status !== 'unsent' && (
-        <SosRow
-          icon="account-clock"
-          title={t('sos.confirmers.noneTitle')}
-          subtitle={status === 'sending' && t('sos.confirmers.noneMessage')}
         />
       )}
       {status !== 'unsent' && <ReachRow sos={sos} />}

@@ -1,11 +1,13 @@
 import {fireEvent} from '@testing-library/react-native';
 
 import {memberTable} from '../../../src/database/members';
+import {RALLY_POINT_FIX_TIMEOUT_MS} from '../../../src/redux/positions';
 import {openThread} from '../../support/appPhone';
 import {deletePackKeys} from '../../support/membershipScreens';
+import {openTab} from '../../support/openScreens';
 import {HUT_POSITION} from '../../support/testContents';
 import {fillDisk} from '../../support/testStorage';
-import {createAppPack} from '../commonSteps';
+import {createAppPack, createPermissionOptions} from '../commonSteps';
 import {DELIVERY_TIME_MS, renderChat, renderChats, startChat} from './chatSteps';
 
 const startTwoChats = async () => {
@@ -119,6 +121,23 @@ describe('stickers', () => {
     await chat.advanceTime(DELIVERY_TIME_MS);
 
     expect((await ben.getPack()).rallyPoints).toMatchObject([HUT_POSITION]);
+  });
+
+  test.each([
+    ['denied', 0, /without a point on the map, because Ridgecall may not use your location/],
+    [
+      'granted',
+      RALLY_POINT_FIX_TIMEOUT_MS,
+      /without a point on the map, because your phone has not found your position/,
+    ],
+  ])('a missing rally point is explained, location %s', async (status, delayMs, notice) => {
+    const {view} = await openTab('Chat', createPermissionOptions('location', status));
+    await view.pressButton('Stickers');
+
+    await view.pressButton('Rally point');
+    await view.advanceTime(delayMs);
+
+    expect(view.getByText(notice)).toBeOnTheScreen();
   });
 });
 

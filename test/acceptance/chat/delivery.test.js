@@ -40,6 +40,18 @@ describe('delivery meter', () => {
     expect(chat.getByText('0/1')).toBeOnTheScreen();
   });
 
+  test('explains a message whose recipients have all left', async () => {
+    const {chat, ana, ben} = await startChat(2);
+    await chat.sendText('Testing');
+    await chat.runAction(() => ana.changeMember('markLeft', ben));
+
+    await chat.pressText('No recipients');
+
+    expect(
+      chat.getByText(/Nobody who was meant to get this .* is in the pack now/),
+    ).toBeOnTheScreen();
+  });
+
   test('claims no delivery in a pack of one', async () => {
     const {chat} = await startChat(1);
     await chat.sendText('Testing');

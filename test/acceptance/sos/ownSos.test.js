@@ -109,6 +109,15 @@ describe('while sending', () => {
     expect(view.getByText('You are alone in this pack')).toBeOnTheScreen();
   });
 
+  test('tells how to alert another pack when this one has nobody else', async () => {
+    const {world, view, ana} = await renderSosPack();
+    await view.runAction(() => world.formPack([ana], 'Solo'));
+
+    await holdSosButton(view);
+
+    expect(view.getByText(/choose another pack, and hold SOS there/)).toBeOnTheScreen();
+  });
+
   test('has a banner that leads back from the chat', async () => {
     const {view} = await startOwnSos();
     await view.pressButton('Write a message');

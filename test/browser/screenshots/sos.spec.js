@@ -73,6 +73,16 @@ test('own SOS with problems', async ({openPreview}) => {
   await chat.capture('sos/cancelled-bubble');
 });
 
+test('own SOS in a pack with nobody else', async ({openPreview}) => {
+  const chat = await openChat(openPreview);
+  await chat.runInPhone(({runtime}) =>
+    runtime.core.messaging.createPack({name: 'Solo', callsign: 'Lena'}),
+  );
+  await chat.getButton(/Solo/).waitFor();
+  await holdSosButton(chat.page, chat.phone);
+  await chat.capture('sos/alone');
+});
+
 test('incoming SOS', async ({openPreview}) => {
   const chat = await openChat(openPreview);
   await runAndDeliver(chat, 'Mara', 'startSos');
@@ -106,4 +116,7 @@ test('SOS on a small phone with large text', async ({openPreview}) => {
   await chat.capture('sos/incoming-large-text');
   await chat.pressButton('Silence without confirming');
   await chat.capture('sos/banners-large-text');
+  await chat.pressButton(/^SOS from Mara/);
+  await chat.pressButton('Confirm');
+  await chat.capture('sos/incoming-confirmed-large-text');
 });
