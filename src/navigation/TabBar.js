@@ -9,6 +9,7 @@ import Touchable from '../components/Touchable';
 import UnreadBadge from '../components/UnreadBadge';
 import {PACK_THREAD_ID} from '../protocol/threads';
 import {getDirectUnreadCount, getThreadUnreadCount, selectActivePack} from '../redux/packs';
+import AlertsWarningMark from '../views/settings/AlertsWarningMark';
 import {Route} from './routes';
 
 const TABS = {
@@ -53,6 +54,7 @@ const TabBar = ({state, navigation, insets}) => {
           {t(labelKey)}
         </AppText>
         <UnreadBadge count={unreadCounts[name] ?? 0} style={styles.badge} />
+        {name === Route.SETTINGS_TAB && <AlertsWarningMark style={styles.badge} />}
       </Touchable>
     );
   };

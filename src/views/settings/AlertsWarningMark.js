@@ -1,0 +1,41 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {palette} from '../../assets/palette';
+import Icon from '../../components/Icon';
+import {selectAlertProblems} from '../../redux/permissions';
+
+// Battery optimization is Android's default, so a mark for it would be on nearly every phone.
+const SILENCING_PROBLEMS = ['notificationsDenied', 'sosChannelBlocked'];
+
+/** A mark that is shown while a system setting silences the SOS alarm. */
+const AlertsWarningMark = ({style}) => {
+  const {t} = useTranslation();
+  const problems = useSelector(selectAlertProblems);
+  if (!problems.some(problem => SILENCING_PROBLEMS.includes(problem))) {
+    return null;
+  }
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('settings.alerts.limited.title')}
+      style={[styles.mark, style]}>
+      <Icon name="exclamation-thick" size={14} color={palette.background} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  mark: {
+    width: 20,
+    height: 20,
+    borderRadius: 10,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: palette.warning,
+  },
+});
+
+export default AlertsWarningMark;
