@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {CommonActions, useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -23,7 +23,7 @@ const CloseMorseButton = ({hasDraft, onClose}) => {
     () =>
       navigation.addListener('beforeRemove', event => {
         const {action} = event.data;
-        if (hasDraft && action.type === 'GO_BACK') {
+        if (hasDraft && action.type === CommonActions.goBack().type) {
           event.preventDefault();
           setRequest({onDiscard: () => navigation.dispatch(action)});
         }
