@@ -1,19 +1,28 @@
+import {useDeferredValue} from 'react';
 import {View} from 'react-native';
 
 import {palette} from '../../../assets/palette';
 import AppText from '../../../components/AppText';
 import RecipientRow from './RecipientRow';
 
-const RecipientList = ({title, packId, deliveries}) =>
-  deliveries.length > 0 && (
+// Enough to fill the sheet. The other rows of a large pack follow in a deferred render.
+const INITIAL_ROW_COUNT = 12;
+
+const RecipientList = ({title, packId, deliveries}) => {
+  const rowCount = Math.max(INITIAL_ROW_COUNT, useDeferredValue(deliveries.length));
+  if (deliveries.length === 0) {
+    return null;
+  }
+  return (
     <View role="group" aria-label={title}>
       <AppText role="heading" variant="captionBold" color={palette.textSecondary}>
         {title}
       </AppText>
-      {deliveries.map(delivery => (
+      {deliveries.slice(0, rowCount).map(delivery => (
         <RecipientRow key={delivery.nodeId} packId={packId} {...delivery} />
       ))}
     </View>
   );
+};
 
 export default RecipientList;
