@@ -1,8 +1,13 @@
+import clamp from 'lodash/clamp';
+
+import {HOUR_MS} from '../timeUnits';
 import {REPAIR_WINDOW_MS} from './limits';
 import {Stream} from './messageId';
 import {addValue, getHighestValue, invertRanges} from './ranges';
 
 const MAX_STORED_RANGE_COUNT = 1024;
+// A longer time between two requests is a clock jump or a radio that was off.
+const MAX_REQUEST_INTERVAL_MS = HOUR_MS;
 
 /**
  * What a phone knows of one sender's message log or role log, in sequence numbers.
@@ -11,7 +16,7 @@ const MAX_STORED_RANGE_COUNT = 1024;
  * historyStart   earlier messages were sent before this phone joined
  * requestFrom    earlier gaps are abandoned
  * highestKnown   the highest number known to exist
- * gapCheckpoint  {sequence, requestedAt}: gaps up to `sequence` have been requested since then
+ * gapCheckpoint  {sequence, requestedMs, checkedAt}: how long gaps up to `sequence` were requested
  */
 export const createLogState = (historyStart = 1) => ({
   heldRanges: [],
@@ -67,8 +72,11 @@ export const expireGaps = (log, now) => {
   }
   const checkpoint = log.gapCheckpoint;
   if (!checkpoint || firstGap[0] > checkpoint.sequence) {
-    return {...log, gapCheckpoint: {sequence: log.highestKnown, requestedAt: now}};
+    return {...log, gapCheckpoint: {sequence: log.highestKnown, requestedMs: 0, checkedAt: now}};
   }
-  const isExpired = now - checkpoint.requestedAt >= REPAIR_WINDOW_MS;
-  return isExpired ? abandonGaps(log, checkpoint.sequence) : log;
+  const requestedMs =
+    checkpoint.requestedMs + clamp(now - checkpoint.checkedAt, 0, MAX_REQUEST_INTERVAL_MS);
+  return requestedMs >= REPAIR_WINDOW_MS
+    ? abandonGaps(log, checkpoint.sequence)
+    : {...log, gapCheckpoint: {...checkpoint, requestedMs, checkedAt: now}};
 };

@@ -206,6 +206,8 @@ test('a text that reached nobody arrives after its gap was abandoned', async () 
   await ana.sendText('Two');
   await advanceTime(MINUTE_MS);
   ben.radio.setInRange(false);
+  // An unacked sticker keeps Ben requesting the gap for the whole repair window.
+  await ben.sendContent({type: 'sticker', sticker: 'ok'});
   await advanceTime(2 * DAY_MS + HOUR_MS);
 
   stopLosing();

@@ -1,3 +1,5 @@
+import range from 'lodash/range';
+
 import {REPAIR_WINDOW_MS} from '../../../src/protocol/limits';
 import {
   addHeldSequence,
@@ -8,11 +10,13 @@ import {
   limitRanges,
 } from '../../../src/protocol/logState';
 import {Stream} from '../../../src/protocol/messageId';
+import {MINUTE_MS} from '../../../src/timeUnits';
 
 const createLog = (heldSequences, stream = Stream.MESSAGE) =>
   heldSequences.reduce(addHeldSequence, {...createLogState(), stream});
 
-const requestGapsFor = (log, durationMs) => expireGaps(expireGaps(log, 0), durationMs);
+const requestGapsFor = (log, durationMs) =>
+  [...range(0, durationMs, 10 * MINUTE_MS), durationMs].reduce(expireGaps, log);
 
 test('merges sequence numbers that arrive out of order', () => {
   expect(createLog([3, 1, 7, 2]).heldRanges).toEqual([
@@ -45,6 +49,12 @@ test('abandons a gap after the repair window without reporting it as held', () =
     [1, 1],
     [3, 3],
   ]);
+});
+
+test('does not abandon a gap when the clock jumps past the repair window', () => {
+  const log = expireGaps(expireGaps(createLog([1, 3]), 0), 2 * REPAIR_WINDOW_MS);
+
+  expect(getGaps(log)).toEqual([[2, 2]]);
 });
 
 test('never abandons a gap in a role log', () => {
