@@ -1,6 +1,6 @@
 import {convertCodeToText} from '../codecs/morse';
 
-export const getStickerLabel = (t, {sticker, argument}) =>
+const getStickerLabel = (t, {sticker, argument}) =>
   sticker === 'wait' && argument > 0
     ? t('stickers.waitMinutes', {minutes: argument})
     : t(`stickers.${sticker}`);

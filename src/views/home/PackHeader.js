@@ -49,7 +49,7 @@ const PackHeader = ({subtitle}) => {
         <StatusLine
           text={subtitle ?? status}
           isOk={isConnected}
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={1.3}
         />
       </Touchable>
