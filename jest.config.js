@@ -1,3 +1,5 @@
+const os = require('node:os');
+
 const ESM_PACKAGES = [
   '@gorhom',
   '@noble',
@@ -27,6 +29,8 @@ const reactNativeProject = {
 module.exports = {
   // With an empty cache, lazily required modules are transformed inside the first test.
   testTimeout: 180_000,
+  // Jest's default leaves one core free, which halves the speed of a two-core machine.
+  maxWorkers: Math.max(2, os.availableParallelism() - 1),
   projects: [
     {displayName: 'unit', roots: ['<rootDir>/test/unit'], transformIgnorePatterns},
     {displayName: 'native', roots: ['<rootDir>/test/native'], ...reactNativeProject},
