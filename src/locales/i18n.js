@@ -1,17 +1,9 @@
 import {createInstance} from 'i18next';
 import mapValues from 'lodash/mapValues';
 
-import de from './de.json';
-import en from './en.json';
-import es from './es.json';
-import fr from './fr.json';
-import it from './it.json';
-import pl from './pl.json';
-import uk from './uk.json';
+import {TRANSLATIONS} from './translations';
 
 const DEFAULT_LANGUAGE = 'en';
-
-export const TRANSLATIONS = {en, de, fr, es, it, pl, uk};
 
 /** Each language under its own name. */
 export const LANGUAGE_NAMES = {

@@ -5,7 +5,7 @@ import difference from 'lodash/difference';
 import escapeRegExp from 'lodash/escapeRegExp';
 import has from 'lodash/has';
 
-import {TRANSLATIONS} from '../../../src/locales/i18n';
+import {TRANSLATIONS} from '../../../src/locales/translations';
 import {listKeys} from './translationEntries';
 
 const SOURCE_DIRECTORY = path.join(__dirname, '../../../src');

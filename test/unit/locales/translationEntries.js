@@ -1,4 +1,4 @@
-import {TRANSLATIONS} from '../../../src/locales/i18n';
+import {TRANSLATIONS} from '../../../src/locales/translations';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 

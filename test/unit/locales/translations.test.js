@@ -1,6 +1,7 @@
 import keyBy from 'lodash/keyBy';
 
-import {LANGUAGE_NAMES, TRANSLATIONS} from '../../../src/locales/i18n';
+import {LANGUAGE_NAMES} from '../../../src/locales/i18n';
+import {TRANSLATIONS} from '../../../src/locales/translations';
 import {MAX_RALLY_NAME_LENGTH} from '../../../src/protocol/limits';
 import {findNameError} from '../../../src/protocol/userText';
 import {listEntries, listKeys} from './translationEntries';

@@ -1,0 +1,34 @@
+import merge from 'lodash/merge';
+
+import chat from './catalogs/chat.json';
+import common from './catalogs/common.json';
+import demo from './catalogs/demo.json';
+import map from './catalogs/map.json';
+import media from './catalogs/media.json';
+import members from './catalogs/members.json';
+import membership from './catalogs/membership.json';
+import notifications from './catalogs/notifications.json';
+import offlineMaps from './catalogs/offlineMaps.json';
+import radio from './catalogs/radio.json';
+import settings from './catalogs/settings.json';
+import sos from './catalogs/sos.json';
+import start from './catalogs/start.json';
+
+/** Each catalog has the texts of one subject in every language: {language: {section: {key}}}. */
+const CATALOGS = [
+  chat,
+  common,
+  demo,
+  map,
+  media,
+  members,
+  membership,
+  notifications,
+  offlineMaps,
+  radio,
+  settings,
+  sos,
+  start,
+];
+
+export const TRANSLATIONS = merge({}, ...CATALOGS);
