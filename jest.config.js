@@ -8,6 +8,7 @@ const ESM_PACKAGES = [
   '@reduxjs',
   '@scure',
   '@shopify/flash-list',
+  'cheap-ruler',
   'expo/virtual',
   'geodesy',
   'immer',

@@ -1,14 +1,14 @@
 import AppError from '../../src/AppError';
-import {countTilePacks} from '../../src/maps/geometry/tilePacks';
+import {countTileBundles} from '../../src/maps/geometry/tileBundles';
 import {MapErrorCode} from '../../src/maps/mapProvider';
 
 const STEP_COUNT = 20;
 const STEP_DURATION_MS = 400;
 // The scripts 'fail' and 'stall' end at 40%.
 const LAST_STEP_BEFORE_PROBLEM = 8;
-const TILE_PACK_BYTES = 7_300_000;
+const TILE_BUNDLE_BYTES = 7_300_000;
 
-/** The MapProvider of src/maps/mapProvider.js. It stores nothing but each pack's progress. */
+/** The MapProvider of src/maps/mapProvider.js. It stores nothing but each tile region's progress. */
 export const createFakeMapProvider = ({clock}) => {
   const stepCountsByName = new Map();
   let script = 'complete';
@@ -31,7 +31,7 @@ export const createFakeMapProvider = ({clock}) => {
     });
 
   const runSteps = async ({name, bounds, maxZoom}, {onProgress, signal}) => {
-    const totalBytes = countTilePacks([{...bounds, maxZoom}]) * TILE_PACK_BYTES;
+    const totalBytes = countTileBundles([{...bounds, maxZoom}]) * TILE_BUNDLE_BYTES;
     let stepCount = stepCountsByName.get(name) ?? 0;
     while (stepCount < STEP_COUNT) {
       await waitForStep(signal);
@@ -46,27 +46,27 @@ export const createFakeMapProvider = ({clock}) => {
     }
   };
 
-  const downloadPack = async (pack, options) => {
+  const downloadTileRegion = async (tileRegion, options) => {
     await start();
     downloadCount += 1;
-    await runSteps(pack, options).finally(() => {
+    await runSteps(tileRegion, options).finally(() => {
       downloadCount -= 1;
     });
   };
 
   return {
     start,
-    downloadPack,
-    deletePack: async name => {
+    downloadTileRegion,
+    deleteTileRegion: async name => {
       stepCountsByName.delete(name);
     },
-    deleteAllPacks: async () => stepCountsByName.clear(),
+    deleteAllTileRegions: async () => stepCountsByName.clear(),
 
     /** 'complete', 'fail', 'stall' or 'noToken'. It also applies to a running download. */
     setScript: newScript => {
       script = newScript;
     },
     getRunningDownloadCount: () => downloadCount,
-    listPackNames: () => [...stepCountsByName.keys()],
+    listTileRegionNames: () => [...stepCountsByName.keys()],
   };
 };

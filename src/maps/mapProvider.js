@@ -1,20 +1,20 @@
 /**
  * The contracts of the `mapProvider` service and of `nativeViews.MapView`.
  *
- * @typedef {object} OfflinePack One rectangle of map data, from zoom 0 to `maxZoom`.
+ * @typedef {object} TileRegion One rectangle of map data, from zoom 0 to `maxZoom`.
  * @property {string} name
  * @property {{west, south, east, north}} bounds Never crosses the antimeridian.
  * @property {number} maxZoom
  *
- * @typedef {object} MapProvider It uses the network only while `downloadPack` is pending.
+ * @typedef {object} MapProvider It uses the network only while `downloadTileRegion` is pending.
  * @property {() => Promise<void>} start Resolves once a MapView may be mounted. Idempotent.
- * @property {(pack: OfflinePack, options: {onProgress, signal}) => Promise<void>} downloadPack
+ * @property {(tileRegion: TileRegion, {onProgress, signal}) => Promise<void>} downloadTileRegion
  *   Starts or resumes a download, one at a time, and calls `onProgress({fraction, sizeBytes})`.
- *   Resolves when the pack is complete, and rejects with an AppError of MapErrorCode otherwise.
+ *   Resolves when `tileRegion` is complete, and rejects with an AppError of MapErrorCode otherwise.
  *   It has no timeout. The AbortSignal `signal` ends it at once: with DOWNLOAD_STOPPED, unless
- *   the pack turns out to be complete.
- * @property {(name: string) => Promise<void>} deletePack Also resolves if there is no such pack.
- * @property {() => Promise<void>} deleteAllPacks Also deletes cached data.
+ *   `tileRegion` turns out to be complete.
+ * @property {(name: string) => Promise<void>} deleteTileRegion Also resolves for an unknown `name`.
+ * @property {() => Promise<void>} deleteAllTileRegions Also deletes cached data.
  *
  * @typedef {object} MapPin A React element that stays at a coordinate.
  * @property {string} id

@@ -5,10 +5,10 @@ import {createNanoEvents} from 'nanoevents';
 import {listMapRegions, mapRegionTable} from '../database/mapRegions';
 import {startRegionDownload} from './regionDownload';
 import {
-  assertWithinTilePackLimit,
+  assertWithinTileBundleLimit,
   defineAreaRegion,
   defineCountryRegion,
-  listOfflinePacks,
+  listTileRegions,
 } from './regions';
 
 export const INITIAL_MAPS_STATE = {
@@ -91,7 +91,7 @@ export const createMaps = ({connection, mapProvider, scheduler, clock}) => {
     if (storedRegion) {
       return;
     }
-    assertWithinTilePackLimit(definition, state.regions);
+    assertWithinTileBundleLimit(definition, state.regions);
     const row = {...definition, state: 'downloading', createdAt: clock.getTime()};
     const region = await connection.runTransaction(transaction =>
       mapRegionTable.insertRow(transaction, row),
@@ -109,8 +109,8 @@ export const createMaps = ({connection, mapProvider, scheduler, clock}) => {
       await stopDownload();
     }
     try {
-      for (const pack of listOfflinePacks(region)) {
-        await mapProvider.deletePack(pack.name);
+      for (const pack of listTileRegions(region)) {
+        await mapProvider.deleteTileRegion(pack.name);
       }
       await connection.runTransaction(transaction => mapRegionTable.deleteRows(transaction, {id}));
       updateState({regions: state.regions.filter(other => other.id !== id)});
@@ -132,7 +132,7 @@ export const createMaps = ({connection, mapProvider, scheduler, clock}) => {
     retryRegion: createCommand(retryRegion),
     deleteRegion: createCommand(deleteRegion),
     /** Deletes the provider's data. The rows are deleted with the database. */
-    deleteAllMaps: () => mapProvider.deleteAllPacks(),
+    deleteAllMaps: () => mapProvider.deleteAllTileRegions(),
     /** The 'change' event has the new state. */
     on: (eventName, listener) => events.on(eventName, listener),
   };

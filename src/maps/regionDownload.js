@@ -6,7 +6,7 @@ import sumBy from 'lodash/sumBy';
 import AppError from '../AppError';
 import {MINUTE_MS} from '../timeUnits';
 import {MapErrorCode} from './mapProvider';
-import {listOfflinePacks} from './regions';
+import {listTileRegions} from './regions';
 
 // A map view would request tiles once the provider is online, so it gets this long to unmount.
 const START_DELAY_MS = 500;
@@ -28,8 +28,8 @@ const waitUnlessAborted = (scheduler, delayMs, signal) =>
  * Returns `cancelDownload`, which suppresses `onEnd` and resolves when the provider has stopped.
  */
 export const startRegionDownload = ({region, mapProvider, scheduler, onProgress, onEnd}) => {
-  const packs = listOfflinePacks(region);
-  const packProgresses = packs.map(() => ({fraction: 0, sizeBytes: 0}));
+  const tileRegions = listTileRegions(region);
+  const partProgresses = tileRegions.map(() => ({fraction: 0, sizeBytes: 0}));
   const controller = new AbortController();
   const {signal} = controller;
   let progress = {progressPct: region.progressPct, sizeBytes: region.sizeBytes};
@@ -47,29 +47,32 @@ export const startRegionDownload = ({region, mapProvider, scheduler, onProgress,
     onProgress(progress);
   };
 
-  const recordProgress = (packIndex, packProgress) => {
-    if (isEqual(packProgress, packProgresses[packIndex])) {
+  const recordProgress = (index, partProgress) => {
+    if (isEqual(partProgress, partProgresses[index])) {
       return;
     }
-    packProgresses[packIndex] = packProgress;
+    partProgresses[index] = partProgress;
     progress = {
-      progressPct: Math.round(100 * meanBy(packProgresses, 'fraction')),
-      sizeBytes: sumBy(packProgresses, 'sizeBytes'),
+      progressPct: Math.round(100 * meanBy(partProgresses, 'fraction')),
+      sizeBytes: sumBy(partProgresses, 'sizeBytes'),
     };
     restartTimeout();
     cancelReport ??= scheduler.scheduleTask(reportProgress, PROGRESS_INTERVAL_MS);
   };
 
-  const downloadPacks = async () => {
+  const downloadTileRegions = async () => {
     await waitUnlessAborted(scheduler, START_DELAY_MS, signal);
-    for (const [packIndex, pack] of packs.entries()) {
+    for (const [index, tileRegion] of tileRegions.entries()) {
       if (signal.aborted) {
-        throw new AppError(MapErrorCode.DOWNLOAD_STOPPED, `pack ${pack.name} was not started`);
+        throw new AppError(
+          MapErrorCode.DOWNLOAD_STOPPED,
+          `tile region ${tileRegion.name} was not started`,
+        );
       }
       restartTimeout();
-      await mapProvider.downloadPack(pack, {
+      await mapProvider.downloadTileRegion(tileRegion, {
         signal,
-        onProgress: packProgress => recordProgress(packIndex, packProgress),
+        onProgress: partProgress => recordProgress(index, partProgress),
       });
     }
   };
@@ -82,7 +85,7 @@ export const startRegionDownload = ({region, mapProvider, scheduler, onProgress,
     }
   };
 
-  const completion = downloadPacks().then(
+  const completion = downloadTileRegions().then(
     () => endDownload({state: 'ready', progressPct: 100}),
     error => {
       const failureCode = error instanceof AppError ? error.code : MapErrorCode.DOWNLOAD_FAILED;

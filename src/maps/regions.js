@@ -4,9 +4,9 @@ import countryBounds from './geometry/countryBounds.json';
 import {
   AREA_MAX_ZOOM,
   COUNTRY_MAX_ZOOM,
-  exceedsTilePackLimit,
-  MAX_TILE_PACK_COUNT,
-} from './geometry/tilePacks';
+  exceedsTileBundleLimit,
+  MAX_TILE_BUNDLE_COUNT,
+} from './geometry/tileBundles';
 import {MapErrorCode} from './mapProvider';
 
 export const defineCountryRegion = countryCode => ({
@@ -26,20 +26,20 @@ export const defineAreaRegion = ({name, bounds: {west, south, east, north}}) => 
   maxZoom: AREA_MAX_ZOOM,
 });
 
-/** A region that crosses the antimeridian needs two of the provider's packs. */
-export const listOfflinePacks = region =>
+/** A region that crosses the antimeridian needs two tile regions. */
+export const listTileRegions = region =>
   splitAtAntimeridian(region).map((bounds, index) => ({
     name: `${region.id}-${index}`,
     bounds,
     maxZoom: region.maxZoom,
   }));
 
-export const assertWithinTilePackLimit = (newRegion, storedRegions) => {
-  const message = `region ${newRegion.id} exceeds the limit of ${MAX_TILE_PACK_COUNT} tile packs`;
-  if (exceedsTilePackLimit([newRegion])) {
+export const assertWithinTileBundleLimit = (newRegion, storedRegions) => {
+  const message = `region ${newRegion.id} exceeds the limit of ${MAX_TILE_BUNDLE_COUNT} tile bundles`;
+  if (exceedsTileBundleLimit([newRegion])) {
     throw new AppError(MapErrorCode.TOO_LARGE, `${message} by itself`);
   }
-  if (exceedsTilePackLimit([...storedRegions, newRegion])) {
+  if (exceedsTileBundleLimit([...storedRegions, newRegion])) {
     throw new AppError(MapErrorCode.LIMIT_REACHED, `${message} with the stored regions`);
   }
 };

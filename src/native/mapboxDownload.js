@@ -26,11 +26,11 @@ const convertToProgress = status => ({
 const createIncompleteError = ({name, completedResourceCount, requiredResourceCount}) =>
   new AppError(
     MapErrorCode.DOWNLOAD_INCOMPLETE,
-    `pack ${name} has ${completedResourceCount} of ${requiredResourceCount} resources`,
+    `tile region ${name} has ${completedResourceCount} of ${requiredResourceCount} resources`,
   );
 
 /** offlineManager's own listeners miss early events, and end at the first 'complete' event. */
-const subscribeToPack = (name, callbackName, listener) => {
+const subscribeToDownload = (name, callbackName, listener) => {
   const emitter = new NativeEventEmitter(NativeModules.RNMBXOfflineModule);
   const eventName = NativeModules.RNMBXModule.OfflineCallbackName[callbackName];
   return emitter.addListener(eventName, ({payload}) => {
@@ -41,7 +41,7 @@ const subscribeToPack = (name, callbackName, listener) => {
 };
 
 /** `outcome` resolves with {isComplete} or {error}, or with neither when `signal` aborts. */
-const watchPack = (name, {onProgress, signal}) => {
+const watchDownload = (name, {onProgress, signal}) => {
   let resolveOutcome;
   let styleTimerId;
   const outcome = new Promise(resolve => {
@@ -63,8 +63,8 @@ const watchPack = (name, {onProgress, signal}) => {
   };
 
   const subscriptions = [
-    subscribeToPack(name, 'Progress', handleStatus),
-    subscribeToPack(name, 'Error', ({message}) => resolveOutcome({error: new Error(message)})),
+    subscribeToDownload(name, 'Progress', handleStatus),
+    subscribeToDownload(name, 'Error', ({message}) => resolveOutcome({error: new Error(message)})),
   ];
   signal.addEventListener('abort', () => resolveOutcome({}));
   if (signal.aborted) {
@@ -78,12 +78,12 @@ const watchPack = (name, {onProgress, signal}) => {
   return {outcome, handleStatus, stopWatching};
 };
 
-const startOrResumePack = async ({name, bounds, maxZoom}, onStatus) => {
-  const storedPack = await offlineManager.getPack(name);
-  if (storedPack) {
-    // Resuming a pack whose tiles are all stored emits no event.
-    onStatus(await storedPack.status());
-    await storedPack.resume();
+const startOrResumeDownload = async ({name, bounds, maxZoom}, onStatus) => {
+  const storedRegion = await offlineManager.getPack(name);
+  if (storedRegion) {
+    // Resuming a tileRegion whose tiles are all stored emits no event.
+    onStatus(await storedRegion.status());
+    await storedRegion.resume();
     return;
   }
   const corners = [
@@ -99,19 +99,19 @@ const startOrResumePack = async ({name, bounds, maxZoom}, onStatus) => {
   });
 };
 
-/** Resolves with the pack, or with undefined if the SDK has not stored it. */
-const pausePack = async name => {
-  const pack = await offlineManager.getPack(name);
+/** Resolves with the tile region, or with undefined if the SDK has not stored it. */
+const pauseDownload = async name => {
+  const tileRegion = await offlineManager.getPack(name);
   // Android rejects if the download is no longer running.
-  await pack?.pause().catch(noop);
-  return pack;
+  await tileRegion?.pause().catch(noop);
+  return tileRegion;
 };
 
-/** Implements MapProvider.downloadPack for an SDK that is online. */
-export const runPackDownload = async (pack, {onProgress, signal}) => {
-  const {name} = pack;
-  const watch = watchPack(name, {onProgress, signal});
-  const {isComplete, error} = await startOrResumePack(pack, watch.handleStatus)
+/** Implements MapProvider.downloadTileRegion for an SDK that is online. */
+export const runTileRegionDownload = async (tileRegion, {onProgress, signal}) => {
+  const {name} = tileRegion;
+  const watch = watchDownload(name, {onProgress, signal});
+  const {isComplete, error} = await startOrResumeDownload(tileRegion, watch.handleStatus)
     .then(() => watch.outcome)
     .finally(watch.stopWatching);
   if (isComplete) {
@@ -119,13 +119,16 @@ export const runPackDownload = async (pack, {onProgress, signal}) => {
   }
 
   // `status` discards the handle that `pause` needs, so it must come second.
-  const pausedPack = await pausePack(name);
+  const pausedRegion = await pauseDownload(name);
   if (error) {
     throw error;
   }
-  const status = await pausedPack?.status();
+  const status = await pausedRegion?.status();
   if (!status || !hasAllResources(status)) {
-    throw new AppError(MapErrorCode.DOWNLOAD_STOPPED, `pack ${name} was paused before completion`);
+    throw new AppError(
+      MapErrorCode.DOWNLOAD_STOPPED,
+      `tile region ${name} was paused before completion`,
+    );
   }
   onProgress(convertToProgress(status));
 };

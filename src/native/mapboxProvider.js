@@ -11,7 +11,7 @@ import once from 'lodash/once';
 
 import AppError from '../AppError';
 import {MapErrorCode} from '../maps/mapProvider';
-import {runPackDownload} from './mapboxDownload';
+import {runTileRegionDownload} from './mapboxDownload';
 
 // The SDK's errors have only a message.
 const MESSAGE_PATTERNS_BY_CODE = {
@@ -29,7 +29,7 @@ const convertToAppError = error => {
   return new AppError(code ?? MapErrorCode.DOWNLOAD_FAILED, error.message);
 };
 
-/** A quota of 0 evicts the tiles that no pack uses, and fails every download. Null removes it. */
+/** A quota of 0 evicts the tiles that no region uses, and fails every download. Null removes it. */
 const setDiskQuota = async quotaBytes => {
   const tileStore = await TileStore.shared();
   await tileStore.setOption('disk-quota', 'Maps', quotaBytes);
@@ -42,9 +42,9 @@ const createTokenlessProvider = () => {
   };
   return {
     start: rejectCall,
-    downloadPack: rejectCall,
-    deletePack: async () => {},
-    deleteAllPacks: async () => {},
+    downloadTileRegion: rejectCall,
+    deleteTileRegion: async () => {},
+    deleteAllTileRegions: async () => {},
   };
 };
 
@@ -66,13 +66,13 @@ const createMapboxProvider = accessToken => {
     }
   };
 
-  const downloadPack = async (pack, options) => {
+  const downloadTileRegion = async (tileRegion, options) => {
     isDownloading = true;
     try {
       await start();
       await setDiskQuota(null);
       await setConnected(true);
-      await runPackDownload(pack, options);
+      await runTileRegionDownload(tileRegion, options);
     } catch (error) {
       throw convertToAppError(error);
     } finally {
@@ -82,21 +82,21 @@ const createMapboxProvider = accessToken => {
     }
   };
 
-  const deletePack = async name => {
+  const deleteTileRegion = async name => {
     await start();
     await offlineManager.deletePack(name);
     hasUnusedTiles = true;
     await evictUnusedTiles();
   };
 
-  const deleteAllPacks = async () => {
+  const deleteAllTileRegions = async () => {
     await start();
     await offlineManager.resetDatabase();
     await setDiskQuota(0);
     await clearData();
   };
 
-  return {start, downloadPack, deletePack, deleteAllPacks};
+  return {start, downloadTileRegion, deleteTileRegion, deleteAllTileRegions};
 };
 
 /** Returns the MapProvider of maps/mapProvider.js. */

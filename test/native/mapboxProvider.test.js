@@ -28,7 +28,7 @@ const startDownload = async (pack = PACK) => {
     return jest.advanceTimersByTimeAsync(0);
   };
   const onProgress = progress => download.progresses.push(progress);
-  provider.downloadPack(pack, {onProgress, signal: controller.signal}).then(
+  provider.downloadTileRegion(pack, {onProgress, signal: controller.signal}).then(
     () => Object.assign(download, {outcome: 'complete'}),
     error => Object.assign(download, {outcome: error.code}),
   );
@@ -50,7 +50,7 @@ describe('start', () => {
   test.each([undefined, '', ' '])('makes no Mapbox call with the token %p', async accessToken => {
     provider = createMapProvider({accessToken});
 
-    await Promise.all([provider.deletePack(NAME), provider.deleteAllPacks()]);
+    await Promise.all([provider.deleteTileRegion(NAME), provider.deleteAllTileRegions()]);
     await Promise.allSettled([provider.start(), startDownload()]);
 
     expect(mapbox.calls).toEqual([]);
@@ -219,13 +219,13 @@ describe('deletion', () => {
   test("evicts a deleted pack's tiles", async () => {
     storePack(ALL_RESOURCES);
 
-    await provider.deletePack(NAME);
+    await provider.deleteTileRegion(NAME);
 
     expect(mapbox).toMatchObject({packs: new Map(), diskQuotaBytes: 0});
   });
 
   test('removes the disk quota for the next download', async () => {
-    await provider.deletePack('AT-0');
+    await provider.deleteTileRegion('AT-0');
 
     await startDownload();
 
@@ -235,7 +235,7 @@ describe('deletion', () => {
   test('postpones the eviction until a running download ends', async () => {
     const download = await startDownload();
 
-    await provider.deletePack('AT-0');
+    await provider.deleteTileRegion('AT-0');
     const quotaDuringDownload = mapbox.diskQuotaBytes;
     await download.abort();
 
@@ -245,7 +245,7 @@ describe('deletion', () => {
   test('deletes every pack and the cache', async () => {
     storePack(ALL_RESOURCES);
 
-    await provider.deleteAllPacks();
+    await provider.deleteAllTileRegions();
 
     expect(mapbox).toMatchObject({packs: new Map(), diskQuotaBytes: 0, hasCachedData: false});
   });

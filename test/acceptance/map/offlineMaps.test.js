@@ -104,7 +104,7 @@ test('"Delete all data" also ends a running download and deletes its data', asyn
   await view.advanceTime(DOWNLOAD_MS);
 
   expect(mapProvider.getRunningDownloadCount()).toBe(0);
-  expect(mapProvider.listPackNames()).toEqual([]);
+  expect(mapProvider.listTileRegionNames()).toEqual([]);
 });
 
 test('shows a distant country only once its row is pressed', async () => {

@@ -7,12 +7,12 @@ import {createTestMaps, DOWNLOAD_MS} from './testMaps';
 /** Maps whose provider reports only the progress that the test passes to `reportProgress`. */
 const startManualDownload = async () => {
   let reportProgress;
-  const downloadPack = (pack, {onProgress, signal}) =>
+  const downloadTileRegion = (tileRegion, {onProgress, signal}) =>
     new Promise((resolve, reject) => {
       reportProgress = onProgress;
       signal.addEventListener('abort', () => reject(new Error('aborted')));
     });
-  const context = await createTestMaps({downloadPack});
+  const context = await createTestMaps({downloadTileRegion});
   await context.maps.downloadCountry('SI');
   await context.advanceTime(SECOND_MS);
   return {...context, reportProgress};
@@ -62,15 +62,17 @@ test('adds a country that is requested twice once', async () => {
   expect(getState().regions).toHaveLength(1);
 });
 
-test('downloads an area across the antimeridian as two packs', async () => {
-  const packs = [];
-  const {maps, advanceTime} = await createTestMaps({downloadPack: async pack => packs.push(pack)});
+test('downloads an area across the antimeridian as two tile regions', async () => {
+  const tileRegions = [];
+  const {maps, advanceTime} = await createTestMaps({
+    downloadTileRegion: async tileRegion => tileRegions.push(tileRegion),
+  });
 
   const bounds = {west: 179.9, south: -17, east: -179.9, north: -16.8};
   await maps.downloadArea({name: 'Taveuni', bounds});
   await advanceTime(DOWNLOAD_MS);
 
-  expect(packs).toMatchObject([
+  expect(tileRegions).toMatchObject([
     {bounds: {west: 179.9, east: 180}, maxZoom: 14},
     {bounds: {west: -180, east: -179.9}, maxZoom: 14},
   ]);
@@ -178,7 +180,7 @@ describe('deletion', () => {
     await maps.deleteRegion('SI');
 
     expect(await listStoredRegions()).toEqual([]);
-    expect(mapProvider.listPackNames()).toEqual([]);
+    expect(mapProvider.listTileRegionNames()).toEqual([]);
   });
 
   test('cancels a running download and starts the next', async () => {
@@ -190,6 +192,6 @@ describe('deletion', () => {
     await advanceTime(DOWNLOAD_MS);
 
     expect(getState().regions).toMatchObject([{countryCode: 'AT', state: 'ready'}]);
-    expect(mapProvider.listPackNames()).toEqual(['AT-0']);
+    expect(mapProvider.listTileRegionNames()).toEqual(['AT-0']);
   });
 });

@@ -7,7 +7,7 @@ import {SECOND_MS} from '../../../src/timeUnits';
 import {createSqlJsDatabase} from '../../fakes/sqlJsDatabase';
 import {createVirtualClock} from '../../fakes/virtualClock';
 
-/** Enough for the fake provider to download one pack, and not for two. */
+/** Enough for the fake provider to download one tile region, and not for two. */
 export const DOWNLOAD_MS = 10 * SECOND_MS;
 
 /** Started maps on a real database. `providerOverrides` replaces functions of the fake provider. */

@@ -5,12 +5,12 @@ import {palette} from '../../../assets/palette';
 import AppText from '../../../components/AppText';
 import ProgressBar from '../../../components/ProgressBar';
 import Section from '../../../components/Section';
-import {countTilePacks, MAX_TILE_PACK_COUNT} from '../../../maps/geometry/tilePacks';
+import {countTileBundles, MAX_TILE_BUNDLE_COUNT} from '../../../maps/geometry/tileBundles';
 
-/** How much of the provider's tile-pack limit `regions` use. */
+/** How much of the provider's tile-bundle limit `regions` use. */
 const AllowanceCard = ({regions}) => {
   const {t} = useTranslation();
-  const fraction = countTilePacks(regions) / MAX_TILE_PACK_COUNT;
+  const fraction = countTileBundles(regions) / MAX_TILE_BUNDLE_COUNT;
   const label = t('offlineMaps.allowance');
   return (
     <Section isPadded>

@@ -10,7 +10,7 @@ import ListRow from '../../../components/ListRow';
 import Section from '../../../components/Section';
 import {useFormatters} from '../../../components/useFormatters';
 import {measureBounds} from '../../../maps/geometry/bounds';
-import {AREA_MAX_ZOOM, exceedsTilePackLimit} from '../../../maps/geometry/tilePacks';
+import {AREA_MAX_ZOOM, exceedsTileBundleLimit} from '../../../maps/geometry/tileBundles';
 import {downloadArea} from '../../../redux/maps';
 import NameDialog from '../NameDialog';
 import {useRegionDownload} from './useRegionDownload';
@@ -25,7 +25,7 @@ const AreaCard = ({bounds, areaNumber}) => {
   const [isNaming, setNaming] = useState(false);
   const {widthM, heightM} = measureBounds(bounds);
   const [width, height] = [widthM, heightM].map(sideM => formatDistance(round(sideM, -3)));
-  const isTooLarge = exceedsTilePackLimit([{...bounds, maxZoom: AREA_MAX_ZOOM}]);
+  const isTooLarge = exceedsTileBundleLimit([{...bounds, maxZoom: AREA_MAX_ZOOM}]);
 
   const submitName = name => {
     setNaming(false);

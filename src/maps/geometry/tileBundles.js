@@ -3,12 +3,13 @@ import sumBy from 'lodash/sumBy';
 import {splitAtAntimeridian} from './bounds';
 import {projectToWorld} from './mercator';
 
-/** Mapbox refuses a download that takes a device past this many distinct tile packs. */
-export const MAX_TILE_PACK_COUNT = 750;
+/** Mapbox refuses a download that takes a device past this many distinct tile bundles. */
+export const MAX_TILE_BUNDLE_COUNT = 750;
 export const COUNTRY_MAX_ZOOM = 10;
 export const AREA_MAX_ZOOM = 14;
 
-// A tile pack holds one band of one tileset, for the area of one tile at the band's first zoom.
+// A tile bundle (a "tile pack" in Mapbox's docs) holds one band of one tileset, for the area of
+// one tile at the band's first zoom.
 // The style's tilesets are streets, terrain and, up to zoom 10, bathymetry.
 const ZOOM_BANDS = [
   {firstZoom: 0, tilesetCount: 3},
@@ -28,7 +29,7 @@ const countDistinctTiles = (regions, zoom) => {
   const tileKeys = new Set();
   for (const bounds of regions.flatMap(splitAtAntimeridian)) {
     const [left, top, right, bottom] = getTileRange(bounds, zoom);
-    for (let column = left; column <= right && tileKeys.size <= MAX_TILE_PACK_COUNT; column++) {
+    for (let column = left; column <= right && tileKeys.size <= MAX_TILE_BUNDLE_COUNT; column++) {
       for (let row = top; row <= bottom; row++) {
         tileKeys.add(`${column}/${row}`);
       }
@@ -37,11 +38,11 @@ const countDistinctTiles = (regions, zoom) => {
   return tileKeys.size;
 };
 
-/** `regions` are bounds with a `maxZoom`. The result is exact up to MAX_TILE_PACK_COUNT. */
-export const countTilePacks = regions =>
+/** `regions` are bounds with a `maxZoom`. The result is exact up to MAX_TILE_BUNDLE_COUNT. */
+export const countTileBundles = regions =>
   sumBy(ZOOM_BANDS, ({firstZoom, tilesetCount}) => {
     const bandRegions = regions.filter(region => region.maxZoom >= firstZoom);
     return tilesetCount * countDistinctTiles(bandRegions, firstZoom);
   });
 
-export const exceedsTilePackLimit = regions => countTilePacks(regions) > MAX_TILE_PACK_COUNT;
+export const exceedsTileBundleLimit = regions => countTileBundles(regions) > MAX_TILE_BUNDLE_COUNT;

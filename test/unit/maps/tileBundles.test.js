@@ -1,5 +1,5 @@
 import countryBounds from '../../../src/maps/geometry/countryBounds.json';
-import {countTilePacks, exceedsTilePackLimit} from '../../../src/maps/geometry/tilePacks';
+import {countTileBundles, exceedsTileBundleLimit} from '../../../src/maps/geometry/tileBundles';
 import {createTestMaps} from './testMaps';
 
 const SLOVENIA_BOUNDS = {west: 13.37, south: 45.42, east: 16.52, north: 46.88};
@@ -10,28 +10,28 @@ test.each([
   ['DE', 21],
   ['FR', 30],
   ['NO', 129],
-])('counts the tile packs of %s up to zoom 10', (countryCode, expectedCount) => {
-  expect(countTilePacks([{...countryBounds[countryCode], maxZoom: 10}])).toBe(expectedCount);
+])('counts the tile bundles of %s up to zoom 10', (countryCode, expectedCount) => {
+  expect(countTileBundles([{...countryBounds[countryCode], maxZoom: 10}])).toBe(expectedCount);
 });
 
-test('counts the tile packs of an area up to zoom 14', () => {
-  expect(countTilePacks([{...SLOVENIA_BOUNDS, maxZoom: 14}])).toBe(474);
+test('counts the tile bundles of an area up to zoom 14', () => {
+  expect(countTileBundles([{...SLOVENIA_BOUNDS, maxZoom: 14}])).toBe(474);
 });
 
-test('counts a tile pack that two regions share once', () => {
+test('counts a tile bundle that two regions share once', () => {
   const regions = [10, 14].map(maxZoom => ({...SLOVENIA_BOUNDS, maxZoom}));
 
-  expect(countTilePacks(regions)).toBe(474);
+  expect(countTileBundles(regions)).toBe(474);
 });
 
 test('counts only the two sides of the antimeridian', () => {
-  expect(countTilePacks([{west: 179, south: -20, east: -179, north: -19, maxZoom: 10}])).toBe(9);
+  expect(countTileBundles([{west: 179, south: -20, east: -179, north: -19, maxZoom: 10}])).toBe(9);
 });
 
 test('finds that the whole world exceeds the limit', () => {
   const world = {west: -180, south: -90, east: 180, north: 90, maxZoom: 14};
 
-  expect(exceedsTilePackLimit([world])).toBe(true);
+  expect(exceedsTileBundleLimit([world])).toBe(true);
 });
 
 test('refuses a country that exceeds the limit by itself', async () => {
