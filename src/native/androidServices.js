@@ -3,13 +3,14 @@ import BackgroundActions from 'react-native-background-actions';
 import notifee, {AndroidForegroundServiceType} from 'react-native-notify-kit';
 
 import {SECOND_MS} from '../timeUnits';
+import {waitWithTimeout} from '../waitWithTimeout';
+import {createClock} from './clock';
 import {
   ANDROID_ICON_COLOR,
   ANDROID_ICON_NAME,
   buildAndroidNotification,
   buildChannel,
 } from './notificationContent';
-import {waitWithTimeout} from './waitWithTimeout';
 
 // From Android 14, starting a foreground service without the runtime permission of its type
 // throws a SecurityException that neither library catches, so both services check it first.
@@ -82,7 +83,7 @@ const startBackgroundTask = async options => {
     return runUntilStopped();
   };
   await BackgroundActions.start(runTask, options);
-  return waitWithTimeout(taskStart, TASK_START_TIMEOUT_MS);
+  return waitWithTimeout(taskStart, TASK_START_TIMEOUT_MS, createClock());
 };
 
 /** Holds a wake lock and, with the type 'location', keeps location access in the background. */

@@ -4,8 +4,9 @@ import {BleErrorCode} from 'react-native-ble-plx';
 
 import AppError from '../AppError';
 import {SECOND_MS} from '../timeUnits';
+import {waitWithTimeout} from '../waitWithTimeout';
 import {convertBleError, isBondingError} from './bluetoothErrors';
-import {waitWithTimeout} from './waitWithTimeout';
+import {createClock} from './clock';
 
 export const SERVICE_UUID = '6ba1b218-15a8-461f-9fa8-5dcae273eafd';
 const TO_RADIO_UUID = 'f75c76d2-129e-4dad-a1dd-7866124401e7';
@@ -110,7 +111,7 @@ export const createBluetoothConnection = (manager, radioId) => {
     // This rejects if the radio is not connected, and on iOS after it cancels a pending attempt.
     const cancellation = manager.cancelDeviceConnection(radioId).catch(noop);
     // On iOS the library waits for the system's confirmation, without a timeout of its own.
-    await waitWithTimeout(cancellation, DISCONNECT_TIMEOUT_MS);
+    await waitWithTimeout(cancellation, DISCONNECT_TIMEOUT_MS, createClock());
   };
 
   const readMessage = () => runOperation(readFromRadio);

@@ -1,6 +1,7 @@
 import {createSelector, createSlice} from '@reduxjs/toolkit';
 
 import {isActive} from '../protocol/roster';
+import {waitWithTimeout} from '../waitWithTimeout';
 import {createThunk} from './createThunk';
 import {keepUnchanged} from './keepUnchanged';
 
@@ -51,8 +52,8 @@ export const loadSosEvents = createThunk(async ({messaging, dispatch}) => {
 /** Resolves with the localId of the SOS, which is then in the store. */
 export const startSos = createThunk(
   async ({messaging, locationTracker, clock, dispatch}, packId) => {
-    const timeout = new Promise(resolve => clock.setTimeout(resolve, CACHED_FIX_TIMEOUT_MS));
-    await Promise.race([Promise.allSettled([locationTracker.loadLastKnownFix()]), timeout]);
+    const cachedFix = Promise.allSettled([locationTracker.loadLastKnownFix()]);
+    await waitWithTimeout(cachedFix, CACHED_FIX_TIMEOUT_MS, clock);
     const localId = await messaging.startSos({packId});
     await dispatch(loadSosEvents());
     return localId;
