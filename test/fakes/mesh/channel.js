@@ -24,18 +24,17 @@ export const createChannel = ({clock, random, topology, onTransmission}) => {
 
   /** `sender` is a radio state. Returns the function that ends the transmission. */
   const startTransmission = (sender, packet) => {
-    const links = stations
-      .filter(station => topology.hasLink(sender, station.state))
-      .map(station => ({
-        station,
-        snrDb: topology.getSnrDb(sender, station.state),
-        reception: station.startReception(),
-      }));
+    const receivers = stations.flatMap(station => {
+      const link = topology.findLink(sender, station.state);
+      return link ? [{station, link, reception: station.startReception()}] : [];
+    });
     return ({isAborted}) =>
-      links.forEach(({station, snrDb, reception}) => {
+      receivers.forEach(({station, link, reception}) => {
         const isLost =
-          isAborted || !topology.hasLink(sender, station.state) || random.getFloat() < lossRate;
-        station.endReception(reception, {packet, snrDb, isLost});
+          isAborted ||
+          !topology.findLink(sender, station.state) ||
+          random.getFloat() < (link.lossRate ?? lossRate);
+        station.endReception(reception, {packet, snrDb: link.snrDb, isLost});
       });
   };
 

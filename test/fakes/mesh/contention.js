@@ -11,12 +11,12 @@ const RELAY_OFFSET_SLOTS = 16;
 const TYPICAL_RELAY_WINDOW_SLOTS = 32;
 const RELAY_PROCESSING_MS = 4500;
 
-/** Maps `fraction`, from 0 to 1, to a contention window of 8 to 256 slots. */
+/** Maps `fraction` 0 to a contention window of 8 slots and 1 to 256. The firmware does not clamp it. */
 const getWindowSlots = fraction =>
-  2 ** (MIN_WINDOW_EXPONENT + Math.floor(fraction * (MAX_WINDOW_EXPONENT - MIN_WINDOW_EXPONENT)));
+  2 ** (MIN_WINDOW_EXPONENT + Math.trunc(fraction * (MAX_WINDOW_EXPONENT - MIN_WINDOW_EXPONENT)));
 
 const getRelayWindowSlots = snrDb =>
-  getWindowSlots((snrDb - MIN_SNR_DB) / (MAX_SNR_DB - MIN_SNR_DB));
+  getWindowSlots((Math.trunc(snrDb) - MIN_SNR_DB) / (MAX_SNR_DB - MIN_SNR_DB));
 
 const drawSlot = (random, windowSlots) => Math.floor(random.getFloat() * windowSlots);
 

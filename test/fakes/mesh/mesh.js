@@ -57,6 +57,7 @@ export const createMesh = ({clock, random, lossRate = 0}) => {
     addRadio,
     getRadio: id => radiosById.get(id),
     getRadios: () => [...radiosById.values()],
+    setLinks: topology.setLinks,
     getLossRate: channel.getLossRate,
     setLossRate: channel.setLossRate,
     on: (eventName, listener) => emitter.on(eventName, listener),
