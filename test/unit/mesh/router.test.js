@@ -18,7 +18,7 @@ const createTestRouter = () => {
   const channel = createChannel({
     clock,
     random,
-    topology: {hasLink: (sender, receiver) => sender !== receiver, getSnrDb: () => 0},
+    topology: {findLink: (sender, receiver) => (sender === receiver ? null : {snrDb: 0})},
     onTransmission: transmission => transmissions.push(transmission),
   });
   const state = {id: 'receiver', role: 'member'};
