@@ -1,24 +1,28 @@
-const FIX_INTERVAL_MS = 5000;
+const DEFAULT_FIX_INTERVAL_MS = 5000;
 
-/** The `location` service. `position` is {latitude, longitude, accuracyM}, or null without a fix. */
+/**
+ * The `location` service. `position` is {latitude, longitude} and optionally {accuracyM, altitudeM},
+ * or null without a fix.
+ */
 export const createFakeLocation = ({clock, position: initialPosition = null}) => {
   const fixWatches = new Set();
   const headingListeners = new Set();
   let position = initialPosition;
   let headingDegrees = 0;
 
-  const getFix = () => position && {accuracyM: 6, ...position, fixedAt: clock.getTime()};
+  const getFix = () =>
+    position && {accuracyM: 6, altitudeM: null, ...position, fixedAt: clock.getTime()};
 
   const reportFix = watch => {
     clock.clearTimeout(watch.timerId);
     if (position) {
-      watch.timerId = clock.setTimeout(() => reportFix(watch), FIX_INTERVAL_MS);
+      watch.timerId = clock.setTimeout(() => reportFix(watch), watch.intervalMs);
       watch.onFix(getFix());
     }
   };
 
-  const watchFixes = (onFix, {inBackground = false} = {}) => {
-    const watch = {onFix, inBackground};
+  const watchFixes = (onFix, {inBackground = false, intervalMs = DEFAULT_FIX_INTERVAL_MS} = {}) => {
+    const watch = {onFix, inBackground, intervalMs};
     watch.timerId = clock.setTimeout(() => reportFix(watch), 0);
     fixWatches.add(watch);
     return () => {
