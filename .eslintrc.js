@@ -31,6 +31,14 @@ const UI_LIBRARIES = {
   group: ['react', 'react-*', '@react-*/*', '@reduxjs/*'],
   message: 'The layers below src/redux/ must not import React, React Native or Redux.',
 };
+const PALETTES = {
+  group: ['**/assets/palette'],
+  message: 'Views take their colors from useTheme() or createStyleHook().',
+};
+const COLOR_LITERALS = [
+  'Literal[value=/^(white|black)$|#[0-9a-f]{3,8}\\b|(rgb|hsl)a?\\(/i]',
+  'TemplateElement[value.raw=/#[0-9a-f]{3,8}\\b|(rgb|hsl)a?\\(/i]',
+].map(selector => ({selector, message: 'Add the color to both tables in src/assets/palette.js.'}));
 const SOURCE_RESTRICTIONS = [DEVELOPMENT_CODE, NATIVE_ADAPTERS, DEVICE_LIBRARIES];
 
 const VIEW_LAYERS = ['views', 'components', 'navigation'];
@@ -121,6 +129,13 @@ module.exports = {
     {
       files: ['src/native/**', './index.js'],
       rules: {'no-restricted-imports': ['error', {patterns: [DEVELOPMENT_CODE]}]},
+    },
+    {
+      files: [...getLayerGlobs(VIEW_LAYERS), './App.js'],
+      rules: {
+        'no-restricted-imports': ['error', {patterns: [...SOURCE_RESTRICTIONS, PALETTES]}],
+        'no-restricted-syntax': ['error', HERMES_MISSING_ITERATOR_HELPERS, ...COLOR_LITERALS],
+      },
     },
     {
       files: getLayerGlobs([...SERVICE_LAYERS, ...BASE_LAYERS]),

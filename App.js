@@ -1,36 +1,39 @@
 import {I18nextProvider} from 'react-i18next';
-import {StatusBar, StyleSheet} from 'react-native';
+import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 
-import {palette} from './src/assets/palette';
+import {createStyleHook} from './src/assets/theme';
 import {ServicesContext} from './src/components/ServicesContext';
 import AppContent from './src/navigation/AppContent';
 import ErrorBoundary from './src/views/start/ErrorBoundary';
 
-const App = ({runtime}) => (
-  <GestureHandlerRootView style={styles.root}>
-    <StatusBar barStyle="light-content" />
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <KeyboardProvider>
-        <I18nextProvider i18n={runtime.i18n}>
-          <Provider store={runtime.store}>
-            <ServicesContext value={runtime.services}>
-              <ErrorBoundary>
-                <AppContent createDemo={runtime.createDemo} />
-              </ErrorBoundary>
-            </ServicesContext>
-          </Provider>
-        </I18nextProvider>
-      </KeyboardProvider>
-    </SafeAreaProvider>
-  </GestureHandlerRootView>
-);
+const App = ({runtime}) => {
+  const styles = useStyles();
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar barStyle="light-content" />
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <I18nextProvider i18n={runtime.i18n}>
+            <Provider store={runtime.store}>
+              <ServicesContext value={runtime.services}>
+                <ErrorBoundary>
+                  <AppContent createDemo={runtime.createDemo} />
+                </ErrorBoundary>
+              </ServicesContext>
+            </Provider>
+          </I18nextProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};
 
-const styles = StyleSheet.create({
-  root: {flex: 1, backgroundColor: palette.background},
-});
+const useStyles = createStyleHook(colors => ({
+  root: {flex: 1, backgroundColor: colors.background},
+}));
 
 export default App;

@@ -1,7 +1,7 @@
 import {Image, StyleSheet, View} from 'react-native';
 
 import logo from '../../src/assets/logo.svg';
-import {palette} from '../../src/assets/palette';
+import {DARK_PALETTE} from '../../src/assets/palette';
 
 const AppIcon = () => (
   <View aria-hidden style={styles.tile}>
@@ -10,7 +10,7 @@ const AppIcon = () => (
 );
 
 const styles = StyleSheet.create({
-  tile: {padding: 6, borderRadius: 12, backgroundColor: palette.background},
+  tile: {padding: 6, borderRadius: 12, backgroundColor: DARK_PALETTE.background},
   logo: {width: 28, height: 28, top: -1},
 });
 

@@ -1,7 +1,8 @@
 import {useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import {applyOpacity, palette} from '../../src/assets/palette';
+import {DARK_PALETTE} from '../../src/assets/palette';
+import {applyOpacity} from '../../src/assets/theme';
 import Icon from '../../src/components/Icon';
 import Touchable from '../../src/components/Touchable';
 import ControlPanel from '../panel/ControlPanel';
@@ -61,7 +62,7 @@ const HostLayout = ({preview, options, onReset}) => {
           aria-label="Open the preview panel"
           style={styles.edgeTab}
           onPress={() => setPanelOpen(true)}>
-          <Icon name="tune-vertical" size={13} color={palette.primaryText} />
+          <Icon name="tune-vertical" size={13} color={DARK_PALETTE.primaryText} />
         </Touchable>
       )}
     </View>
@@ -75,9 +76,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundImage: `radial-gradient(at 50% 40%, ${palette.surfaceVariant}, ${palette.background} 80%)`,
+    backgroundImage: `radial-gradient(at 50% 40%, ${DARK_PALETTE.surfaceVariant}, ${DARK_PALETTE.background} 80%)`,
   },
-  sidePanel: {width: PANEL_WIDTH, borderLeftWidth: 1, borderColor: palette.surfaceVariant},
+  sidePanel: {width: PANEL_WIDTH, borderLeftWidth: 1, borderColor: DARK_PALETTE.surfaceVariant},
   // As narrow as the screens' margin, so that it covers no control of the app.
   edgeTab: {
     position: 'absolute',
@@ -89,7 +90,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: 10,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: applyOpacity(palette.outline, 0.92),
+    backgroundColor: applyOpacity(DARK_PALETTE.outline, 0.92),
   },
 });
 

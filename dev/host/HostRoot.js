@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
-import {palette} from '../../src/assets/palette';
+import {DARK_PALETTE} from '../../src/assets/palette';
 import AppText from '../../src/components/AppText';
 import Button from '../../src/components/Button';
 import ScenarioList from '../panel/ScenarioList';
@@ -26,7 +26,7 @@ const HostRoot = ({previewPromise, options, onReset}) => {
       {failure ? (
         <View style={styles.failure}>
           <AppText variant="title">The preview could not start</AppText>
-          <AppText color={palette.textSecondary}>{failure.message}</AppText>
+          <AppText color={DARK_PALETTE.textSecondary}>{failure.message}</AppText>
           <ScenarioList />
           <Button label="Reset this scenario" icon="restore" onPress={onReset} />
         </View>
@@ -34,7 +34,7 @@ const HostRoot = ({previewPromise, options, onReset}) => {
         <ActivityIndicator
           aria-label="Preparing the preview"
           size="large"
-          color={palette.primary}
+          color={DARK_PALETTE.primary}
         />
       )}
     </View>

@@ -1,6 +1,6 @@
 import {Image, ScrollView, StyleSheet, View} from 'react-native';
 
-import {palette} from '../../src/assets/palette';
+import {DARK_PALETTE} from '../../src/assets/palette';
 import AppText from '../../src/components/AppText';
 import Button from '../../src/components/Button';
 import {SAMPLE_PHOTO_URI} from '../assets';
@@ -48,7 +48,7 @@ const LockScreen = ({phone, time}) => {
 };
 
 const styles = StyleSheet.create({
-  screen: {paddingTop: 88, paddingBottom: 40, backgroundColor: palette.black},
+  screen: {paddingTop: 88, paddingBottom: 40, backgroundColor: DARK_PALETTE.black},
   wallpaper: {opacity: 0.4},
   time: {fontSize: 76, lineHeight: 88, fontWeight: '300'},
   notifications: {padding: 16, gap: 8},

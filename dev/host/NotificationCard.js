@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
-import {applyOpacity, palette} from '../../src/assets/palette';
-import {radius} from '../../src/assets/theme';
+import {DARK_PALETTE} from '../../src/assets/palette';
+import {applyOpacity, radius} from '../../src/assets/theme';
 import AppText from '../../src/components/AppText';
 import Touchable from '../../src/components/Touchable';
 import AppIcon from './AppIcon';
@@ -10,10 +10,10 @@ const NotificationCard = ({notification, onPress}) => (
   <Touchable style={[styles.card, notification.channel === 'sos' && styles.sos]} onPress={onPress}>
     <AppIcon />
     <View style={styles.texts}>
-      <AppText variant="bodyBold" color={palette.white} numberOfLines={1}>
+      <AppText variant="bodyBold" color={DARK_PALETTE.white} numberOfLines={1}>
         {notification.title}
       </AppText>
-      <AppText variant="caption" color={palette.white} numberOfLines={2}>
+      <AppText variant="caption" color={DARK_PALETTE.white} numberOfLines={2}>
         {notification.body}
       </AppText>
     </View>
@@ -27,10 +27,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    backgroundColor: palette.outline,
-    boxShadow: `0 8px 24px ${applyOpacity(palette.black, 0.45)}`,
+    backgroundColor: DARK_PALETTE.outline,
+    boxShadow: `0 8px 24px ${applyOpacity(DARK_PALETTE.black, 0.45)}`,
   },
-  sos: {backgroundColor: palette.sos},
+  sos: {backgroundColor: DARK_PALETTE.sos},
   texts: {flex: 1},
 });
 

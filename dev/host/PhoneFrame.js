@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
-import {applyOpacity, palette} from '../../src/assets/palette';
+import {DARK_PALETTE} from '../../src/assets/palette';
+import {applyOpacity} from '../../src/assets/theme';
 import AppText from '../../src/components/AppText';
 import {getPhoneLabel} from './labels';
 
@@ -46,7 +47,11 @@ const PhoneFrame = ({phone, frame, isSelected, children}) => {
         </View>
       </View>
       {frame && (
-        <AppText variant="caption" color={palette.textSecondary} isCentered style={styles.caption}>
+        <AppText
+          variant="caption"
+          color={DARK_PALETTE.textSecondary}
+          isCentered
+          style={styles.caption}>
           {getPhoneLabel(phone)}
         </AppText>
       )}
@@ -63,14 +68,19 @@ const styles = StyleSheet.create({
     padding: BEZEL_WIDTH,
     borderRadius: SCREEN_RADIUS + BEZEL_WIDTH,
     transformOrigin: 'top left',
-    backgroundColor: palette.black,
-    boxShadow: `0 0 0 2px ${palette.outline}, 0 24px 60px ${applyOpacity(palette.black, 0.6)}`,
+    backgroundColor: DARK_PALETTE.black,
+    boxShadow: `0 0 0 2px ${DARK_PALETTE.outline}, 0 24px 60px ${applyOpacity(DARK_PALETTE.black, 0.6)}`,
   },
   vibrating: {
-    boxShadow: `0 0 0 2px ${palette.primary}, 0 0 32px ${applyOpacity(palette.primary, 0.5)}`,
+    boxShadow: `0 0 0 2px ${DARK_PALETTE.primary}, 0 0 32px ${applyOpacity(DARK_PALETTE.primary, 0.5)}`,
   },
   roundedScreen: {flex: 1, borderRadius: SCREEN_RADIUS, overflow: 'hidden'},
-  sideButton: {position: 'absolute', width: 4, borderRadius: 2, backgroundColor: palette.outline},
+  sideButton: {
+    position: 'absolute',
+    width: 4,
+    borderRadius: 2,
+    backgroundColor: DARK_PALETTE.outline,
+  },
   volumeButton: {left: -5, top: '20%', height: 110},
   powerButton: {right: -5, top: '25%', height: 76},
   caption: {position: 'absolute', left: 0, right: 0, bottom: -CAPTION_HEIGHT},

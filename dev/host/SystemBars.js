@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../src/assets/palette';
+import {DARK_PALETTE} from '../../src/assets/palette';
 import AppText from '../../src/components/AppText';
 import Icon from '../../src/components/Icon';
 import {formatClockTime} from './labels';
@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     height: 4,
     marginBottom: 8,
     borderRadius: 2,
-    backgroundColor: palette.textSecondary,
+    backgroundColor: DARK_PALETTE.textSecondary,
   },
 });
 

@@ -1,7 +1,7 @@
 import {Image, StyleSheet, View} from 'react-native';
 
-import {applyOpacity, palette} from '../../src/assets/palette';
-import {radius} from '../../src/assets/theme';
+import {DARK_PALETTE} from '../../src/assets/palette';
+import {applyOpacity, radius} from '../../src/assets/theme';
 import AppText from '../../src/components/AppText';
 import Button from '../../src/components/Button';
 
@@ -10,7 +10,7 @@ const SystemDialog = ({title, body, imageUri, choices, onClose}) => (
   <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
     <View role="dialog" aria-label={title} style={styles.sheet}>
       <AppText variant="title">{title}</AppText>
-      {body && <AppText color={palette.textSecondary}>{body}</AppText>}
+      {body && <AppText color={DARK_PALETTE.textSecondary}>{body}</AppText>}
       {imageUri && <Image source={{uri: imageUri}} style={styles.image} />}
       {choices.map((choice, index) => (
         <Button
@@ -26,14 +26,14 @@ const SystemDialog = ({title, body, imageUri, choices, onClose}) => (
 );
 
 const styles = StyleSheet.create({
-  backdrop: {justifyContent: 'flex-end', backgroundColor: applyOpacity(palette.black, 0.65)},
+  backdrop: {justifyContent: 'flex-end', backgroundColor: applyOpacity(DARK_PALETTE.black, 0.65)},
   sheet: {
     padding: 20,
     paddingBottom: 28,
     gap: 12,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
-    backgroundColor: palette.surface,
+    backgroundColor: DARK_PALETTE.surface,
   },
   image: {aspectRatio: 4 / 3, borderRadius: radius.button},
 });

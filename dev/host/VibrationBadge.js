@@ -1,12 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../src/assets/palette';
+import {DARK_PALETTE} from '../../src/assets/palette';
 import AppText from '../../src/components/AppText';
 import Icon from '../../src/components/Icon';
 
 const VibrationBadge = () => (
   <View testID="vibration-badge" style={styles.badge}>
-    <Icon name="vibrate" size={16} color={palette.primaryText} />
+    <Icon name="vibrate" size={16} color={DARK_PALETTE.primaryText} />
     <AppText variant="small">Vibrating</AppText>
   </View>
 );
@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    backgroundColor: palette.black,
+    backgroundColor: DARK_PALETTE.black,
     pointerEvents: 'none',
   },
 });

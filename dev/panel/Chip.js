@@ -1,12 +1,12 @@
 import {StyleSheet} from 'react-native';
 
-import {palette} from '../../src/assets/palette';
+import {DARK_PALETTE} from '../../src/assets/palette';
 import AppText from '../../src/components/AppText';
 import Icon from '../../src/components/Icon';
 import Touchable from '../../src/components/Touchable';
 
-const Chip = ({label, icon, isSelected, color = palette.text, ...touchableProps}) => {
-  const contentColor = isSelected ? palette.primaryText : color;
+const Chip = ({label, icon, isSelected, color = DARK_PALETTE.text, ...touchableProps}) => {
+  const contentColor = isSelected ? DARK_PALETTE.primaryText : color;
   return (
     <Touchable style={[styles.chip, isSelected && styles.selected]} {...touchableProps}>
       {icon && <Icon name={icon} size={18} color={contentColor} />}
@@ -29,9 +29,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    backgroundColor: palette.surfaceVariant,
+    backgroundColor: DARK_PALETTE.surfaceVariant,
   },
-  selected: {backgroundColor: palette.primaryContainer},
+  selected: {backgroundColor: DARK_PALETTE.primaryContainer},
 });
 
 export default Chip;

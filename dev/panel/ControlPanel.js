@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
-import {palette} from '../../src/assets/palette';
+import {DARK_PALETTE} from '../../src/assets/palette';
 import AppText from '../../src/components/AppText';
 import IconButton from '../../src/components/IconButton';
 import Touchable from '../../src/components/Touchable';
@@ -41,7 +41,7 @@ const ControlPanel = ({style, onClose, ...tabProps}) => {
             onPress={() => setTabName(name)}>
             <AppText
               variant="bodyBold"
-              color={name === tabName ? palette.primaryText : palette.textSecondary}
+              color={name === tabName ? DARK_PALETTE.primaryText : DARK_PALETTE.textSecondary}
               style={styles.tabLabel}>
               {name}
             </AppText>
@@ -61,7 +61,7 @@ const ControlPanel = ({style, onClose, ...tabProps}) => {
 };
 
 const styles = StyleSheet.create({
-  panel: {backgroundColor: palette.surface},
+  panel: {backgroundColor: DARK_PALETTE.surface},
   header: {padding: 16, paddingBottom: 4, flexDirection: 'row', alignItems: 'center', gap: 12},
   titles: {flex: 1},
   tabs: {flexDirection: 'row', paddingHorizontal: 16},
@@ -73,9 +73,9 @@ const styles = StyleSheet.create({
     borderBottomWidth: 2,
     borderColor: 'transparent',
   },
-  selectedTab: {borderColor: palette.primary},
+  selectedTab: {borderColor: DARK_PALETTE.primary},
   tabLabel: {fontSize: 14},
-  body: {backgroundColor: palette.background, scrollbarWidth: 'thin'},
+  body: {backgroundColor: DARK_PALETTE.background, scrollbarWidth: 'thin'},
   content: {padding: 16, gap: 16},
 });
 

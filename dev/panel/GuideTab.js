@@ -1,7 +1,7 @@
 import range from 'lodash/range';
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../src/assets/palette';
+import {DARK_PALETTE} from '../../src/assets/palette';
 import AppText from '../../src/components/AppText';
 import Section from '../../src/components/Section';
 import {reloadWithParameter} from '../host/options';
@@ -21,7 +21,7 @@ const GuideTab = ({preview, scenarioName, onReset}) => (
         <View key={hint} style={styles.hint}>
           <AppText
             variant="captionBold"
-            color={palette.primaryText}
+            color={DARK_PALETTE.primaryText}
             isCentered
             style={styles.number}>
             {index + 1}
@@ -41,7 +41,12 @@ const GuideTab = ({preview, scenarioName, onReset}) => (
     </Section>
     <Section title="Saved data" isPadded>
       <Note>This browser keeps each scenario’s phones, members and time until you reset it.</Note>
-      <Chip label="Reset this scenario" icon="restore" color={palette.danger} onPress={onReset} />
+      <Chip
+        label="Reset this scenario"
+        icon="restore"
+        color={DARK_PALETTE.danger}
+        onPress={onReset}
+      />
     </Section>
   </>
 );
@@ -53,7 +58,7 @@ const styles = StyleSheet.create({
     height: 22,
     lineHeight: 22,
     borderRadius: 11,
-    backgroundColor: palette.primaryContainer,
+    backgroundColor: DARK_PALETTE.primaryContainer,
   },
   hintText: {flex: 1, fontSize: 15},
 });

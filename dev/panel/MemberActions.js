@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 
-import {palette} from '../../src/assets/palette';
+import {DARK_PALETTE} from '../../src/assets/palette';
 import {TOUCH_TARGET_SIZE} from '../../src/assets/theme';
 import IconButton from '../../src/components/IconButton';
 import Section from '../../src/components/Section';
@@ -59,7 +59,7 @@ const MemberActions = ({member, phone}) => {
         <TextInput
           aria-label="Message"
           placeholder="Message"
-          placeholderTextColor={palette.textSecondary}
+          placeholderTextColor={DARK_PALETTE.textSecondary}
           value={text}
           style={styles.input}
           onChangeText={setText}
@@ -68,8 +68,8 @@ const MemberActions = ({member, phone}) => {
         <IconButton
           icon="send"
           label="Send"
-          color={palette.onPrimary}
-          backgroundColor={palette.primary}
+          color={DARK_PALETTE.onPrimary}
+          backgroundColor={DARK_PALETTE.primary}
           disabled={!hasText}
           onPress={sendText}
         />
@@ -86,7 +86,7 @@ const MemberActions = ({member, phone}) => {
         <Chip
           label={status.hasOwnSos ? 'End SOS' : 'Raise SOS'}
           icon="alarm-light-outline"
-          color={palette.danger}
+          color={DARK_PALETTE.danger}
           onPress={() => runAction(status.hasOwnSos ? member.endSos : member.startSos)}
         />
       </ChipGroup>
@@ -105,8 +105,8 @@ const styles = StyleSheet.create({
     minWidth: 0,
     paddingHorizontal: 16,
     borderRadius: TOUCH_TARGET_SIZE / 2,
-    backgroundColor: palette.surfaceVariant,
-    color: palette.text,
+    backgroundColor: DARK_PALETTE.surfaceVariant,
+    color: DARK_PALETTE.text,
     fontSize: 16,
   },
 });

@@ -1,8 +1,8 @@
-import {palette} from '../../src/assets/palette';
+import {DARK_PALETTE} from '../../src/assets/palette';
 import AppText from '../../src/components/AppText';
 
 const Note = textProps => (
-  <AppText variant="caption" color={palette.textSecondary} {...textProps} />
+  <AppText variant="caption" color={DARK_PALETTE.textSecondary} {...textProps} />
 );
 
 export default Note;

@@ -2,7 +2,7 @@ import {hex} from '@scure/base';
 import invert from 'lodash/invert';
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../src/assets/palette';
+import {DARK_PALETTE} from '../../src/assets/palette';
 import AppText from '../../src/components/AppText';
 import Badge from '../../src/components/Badge';
 import Section from '../../src/components/Section';
@@ -14,7 +14,11 @@ const MAX_ROW_COUNT = 40;
 // The last byte of the frame's header, which is not encrypted.
 const KIND_BYTE_INDEX = 17;
 const KIND_NAMES = invert(MessageKind);
-const KIND_COLORS = {ACK: palette.textSecondary, SOS: palette.danger, SOS_ACK: palette.danger};
+const KIND_COLORS = {
+  ACK: DARK_PALETTE.textSecondary,
+  SOS: DARK_PALETTE.danger,
+  SOS_ACK: DARK_PALETTE.danger,
+};
 
 const getSenderName = ({phones, members, mesh}, radioId) =>
   phones.find(phone => phone.getRadio().id === radioId)?.name ??
@@ -41,7 +45,7 @@ const RadioLog = ({preview}) => (
                   {getSenderName(preview, radioId)}
                   {isRelay && <Note style={styles.relay}> relays</Note>}
                 </AppText>
-                <Badge label={kindName} color={KIND_COLORS[kindName] ?? palette.primaryText} />
+                <Badge label={kindName} color={KIND_COLORS[kindName] ?? DARK_PALETTE.primaryText} />
               </View>
               <View style={styles.summary}>
                 <Note variant="small" numberOfLines={1} style={styles.bytes}>

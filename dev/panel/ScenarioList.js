@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 
-import {palette} from '../../src/assets/palette';
+import {DARK_PALETTE} from '../../src/assets/palette';
 import Icon from '../../src/components/Icon';
 import IconTile from '../../src/components/IconTile';
 import ListRow from '../../src/components/ListRow';
@@ -12,7 +12,7 @@ const ScenarioList = ({currentName}) => (
   <Section title="Scenarios">
     {Object.entries(SCENARIOS).map(([name, {title, description, icon}]) => {
       const isCurrent = name === currentName;
-      const color = isCurrent ? palette.primaryText : palette.textSecondary;
+      const color = isCurrent ? DARK_PALETTE.primaryText : DARK_PALETTE.textSecondary;
       return (
         <ListRow
           key={name}

@@ -1,10 +1,10 @@
 import {StyleSheet} from 'react-native';
 
-import {palette} from '../../src/assets/palette';
+import {DARK_PALETTE} from '../../src/assets/palette';
 import AppText from '../../src/components/AppText';
 import ControlRow from './ControlRow';
 
-const INPUT_STYLE = {width: 150, height: 32, margin: 0, accentColor: palette.primaryText};
+const INPUT_STYLE = {width: 150, height: 32, margin: 0, accentColor: DARK_PALETTE.primaryText};
 
 const SliderRow = ({label, value, maxValue = 100, unit = '%', onChange}) => (
   <ControlRow label={label}>

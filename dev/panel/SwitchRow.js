@@ -1,6 +1,6 @@
 import {Switch} from 'react-native';
 
-import {palette} from '../../src/assets/palette';
+import {DARK_PALETTE} from '../../src/assets/palette';
 import ControlRow from './ControlRow';
 
 const SwitchRow = ({label, value, onChange}) => (
@@ -8,9 +8,9 @@ const SwitchRow = ({label, value, onChange}) => (
     <ControlRow label={label}>
       <Switch
         value={value}
-        trackColor={{false: palette.outline, true: palette.outgoingBubble}}
-        thumbColor={palette.textSecondary}
-        activeThumbColor={palette.primaryText}
+        trackColor={{false: DARK_PALETTE.outline, true: DARK_PALETTE.outgoingBubble}}
+        thumbColor={DARK_PALETTE.textSecondary}
+        activeThumbColor={DARK_PALETTE.primaryText}
         onValueChange={onChange}
       />
     </ControlRow>

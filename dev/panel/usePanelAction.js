@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import {palette} from '../../src/assets/palette';
+import {DARK_PALETTE} from '../../src/assets/palette';
 import Note from './Note';
 
 /** `runAction(action)` runs an async function. Render `failureNote`, which shows its error. */
@@ -16,7 +16,7 @@ export const usePanelAction = () => {
   };
 
   const failureNote = failure && (
-    <Note role="alert" color={palette.danger}>
+    <Note role="alert" color={DARK_PALETTE.danger}>
       {failure.message}
     </Note>
   );

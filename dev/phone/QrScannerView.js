@@ -1,7 +1,7 @@
 import {useContext, useEffect, useEffectEvent, useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 
-import {palette} from '../../src/assets/palette';
+import {DARK_PALETTE} from '../../src/assets/palette';
 import {SAMPLE_PHOTO_URI} from '../assets';
 import {PhoneContext} from './PhoneContext';
 import {captureCodeImage, decodeCodeImage} from './qrReading';
@@ -54,10 +54,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    backgroundColor: palette.black,
+    backgroundColor: DARK_PALETTE.black,
   },
   scenery: {position: 'absolute', inset: -12, opacity: 0.55},
-  card: {padding: 8, borderRadius: 12, backgroundColor: palette.white},
+  card: {padding: 8, borderRadius: 12, backgroundColor: DARK_PALETTE.white},
 });
 
 export default QrScannerView;

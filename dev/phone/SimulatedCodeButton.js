@@ -4,8 +4,8 @@ import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import AppError from '../../src/AppError';
-import {applyOpacity, palette} from '../../src/assets/palette';
-import {TOUCH_TARGET_SIZE} from '../../src/assets/theme';
+import {DARK_PALETTE} from '../../src/assets/palette';
+import {applyOpacity, TOUCH_TARGET_SIZE} from '../../src/assets/theme';
 import AppText from '../../src/components/AppText';
 import Icon from '../../src/components/Icon';
 import Touchable from '../../src/components/Touchable';
@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    backgroundColor: applyOpacity(palette.background, 0.85),
+    backgroundColor: applyOpacity(DARK_PALETTE.background, 0.85),
   },
 });
 

@@ -1,6 +1,6 @@
 import decodeQR from 'qr/decode.js';
 
-import {palette} from '../../src/assets/palette';
+import {DARK_PALETTE} from '../../src/assets/palette';
 import {loadImage} from './imageServices';
 
 const CODE_SIDE_PX = 720;
@@ -15,7 +15,7 @@ const findVisibleCode = phones =>
 const rasterizeCode = async imageUri => {
   const sidePx = CODE_SIDE_PX + 2 * MARGIN_PX;
   const context = new OffscreenCanvas(sidePx, sidePx).getContext('2d');
-  context.fillStyle = palette.white;
+  context.fillStyle = DARK_PALETTE.white;
   context.fillRect(0, 0, sidePx, sidePx);
   context.drawImage(await loadImage(imageUri), MARGIN_PX, MARGIN_PX, CODE_SIDE_PX, CODE_SIDE_PX);
   return context.getImageData(0, 0, sidePx, sidePx);

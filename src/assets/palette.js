@@ -1,4 +1,14 @@
-export const palette = {
+const FIXED_COLORS = {
+  sos: '#D91E45',
+  onSos: '#FFFFFF',
+  ownPosition: '#1A6FE8',
+  // For what must not follow the theme: QR codes, camera previews, photos and the rims of pins.
+  white: '#FFFFFF',
+  black: '#000000',
+};
+
+export const DARK_PALETTE = {
+  ...FIXED_COLORS,
   background: '#121010',
   surface: '#1C1918',
   surfaceVariant: '#2A2624',
@@ -8,26 +18,49 @@ export const palette = {
   primaryText: '#FF9678',
   primaryContainer: '#43261F',
   secondary: '#EBB3A9',
+  incomingBubble: '#2A2624',
   outgoingBubble: '#6A2C1C',
   onOutgoingBubble: '#FFD9CD',
+  bubbleInset: '#00000047',
   text: '#F5EFEC',
   textSecondary: '#B9AFAA',
   success: '#5FD39A',
   warning: '#FFB84D',
+  onWarning: '#241500',
   warningContainer: '#392B14',
   info: '#7CC4FF',
   danger: '#FF8A9B',
-  sos: '#D91E45',
   sosBackground: '#1E080D',
-  white: '#FFFFFF',
-  black: '#000000',
+  backdrop: '#00000099',
+  shadow: '#00000080',
+  members: ['#7CC4FF', '#8FD694', '#D7A8FF', '#FFD166', '#6FDCD0', '#F7A8C4'],
 };
 
-export const MEMBER_COLORS = ['#7CC4FF', '#8FD694', '#D7A8FF', '#FFD166', '#6FDCD0', '#F7A8C4'];
-
-/** `color` is a six-digit hex color and `opacity` is from 0 to 1. */
-export const applyOpacity = (color, opacity) =>
-  color +
-  Math.round(opacity * 255)
-    .toString(16)
-    .padStart(2, '0');
+export const DAYLIGHT_PALETTE = {
+  ...FIXED_COLORS,
+  background: '#F6F1EE',
+  surface: '#FFFFFF',
+  surfaceVariant: '#ECE4E0',
+  outline: '#D5CAC4',
+  primary: '#B83E1E',
+  onPrimary: '#FFFFFF',
+  primaryText: '#A33517',
+  primaryContainer: '#F6DDD5',
+  secondary: '#8C3A24',
+  incomingBubble: '#FFFFFF',
+  outgoingBubble: '#FBD9CD',
+  onOutgoingBubble: '#6A2C1C',
+  bubbleInset: '#F6F1EEE0',
+  text: '#1B1412',
+  textSecondary: '#5A4F4A',
+  success: '#146C43',
+  warning: '#8A5200',
+  onWarning: '#FFFFFF',
+  warningContainer: '#FFE9C2',
+  info: '#0F5FA8',
+  danger: '#A81231',
+  sosBackground: '#FDECEF',
+  backdrop: '#1B141273',
+  shadow: '#1B141238',
+  members: ['#0F5FA8', '#1F6E2C', '#6F35A8', '#7A5600', '#00675E', '#A12A5B'],
+};

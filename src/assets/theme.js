@@ -1,7 +1,18 @@
-import {DarkTheme} from '@react-navigation/native';
-import {MD3DarkTheme} from 'react-native-paper';
+import {DarkTheme, DefaultTheme} from '@react-navigation/native';
+import memoize from 'lodash/memoize';
+import {createContext, useContext} from 'react';
+import {StyleSheet} from 'react-native';
+import {MD3DarkTheme, MD3LightTheme} from 'react-native-paper';
 
-import {applyOpacity, palette} from './palette';
+import {DARK_PALETTE, DAYLIGHT_PALETTE} from './palette';
+
+/**
+ * @typedef {object} Theme
+ * @property {boolean} isDark
+ * @property {typeof DARK_PALETTE} colors
+ * @property {object} paperTheme The same colors for react-native-paper.
+ * @property {object} navigationTheme The same colors for React Navigation.
+ */
 
 export const radius = {button: 16, card: 20, bubbleCorner: 6, sheet: 24};
 
@@ -18,33 +29,65 @@ export const typography = {
   small: {fontSize: 12, lineHeight: 16},
 };
 
-export const paperTheme = {
-  ...MD3DarkTheme,
+/** `color` is a six-digit hex color and `opacity` is from 0 to 1. */
+export const applyOpacity = (color, opacity) =>
+  color +
+  Math.round(opacity * 255)
+    .toString(16)
+    .padStart(2, '0');
+
+const createPaperTheme = (baseTheme, colors) => ({
+  ...baseTheme,
   colors: {
-    ...MD3DarkTheme.colors,
-    primary: palette.primary,
-    onPrimary: palette.onPrimary,
-    background: palette.background,
-    surface: palette.surface,
-    surfaceVariant: palette.surfaceVariant,
-    onSurface: palette.text,
-    onSurfaceVariant: palette.textSecondary,
-    inverseSurface: palette.text,
-    inverseOnSurface: palette.background,
-    outline: palette.outline,
-    error: palette.danger,
-    backdrop: applyOpacity(palette.black, 0.65),
+    ...baseTheme.colors,
+    primary: colors.primary,
+    onPrimary: colors.onPrimary,
+    background: colors.background,
+    surface: colors.surface,
+    surfaceVariant: colors.surfaceVariant,
+    onSurface: colors.text,
+    onSurfaceVariant: colors.textSecondary,
+    inverseSurface: colors.text,
+    inverseOnSurface: colors.background,
+    outline: colors.outline,
+    error: colors.danger,
+    backdrop: colors.backdrop,
   },
+});
+
+const createNavigationTheme = (baseTheme, colors) => ({
+  ...baseTheme,
+  colors: {
+    primary: colors.primaryText,
+    background: colors.background,
+    card: colors.surface,
+    text: colors.text,
+    border: colors.surface,
+    notification: colors.primary,
+  },
+});
+
+/** @returns {Theme} */
+const createTheme = ({isDark, colors}) => ({
+  isDark,
+  colors,
+  paperTheme: createPaperTheme(isDark ? MD3DarkTheme : MD3LightTheme, colors),
+  navigationTheme: createNavigationTheme(isDark ? DarkTheme : DefaultTheme, colors),
+});
+
+export const THEMES = {
+  dark: createTheme({isDark: true, colors: DARK_PALETTE}),
+  daylight: createTheme({isDark: false, colors: DAYLIGHT_PALETTE}),
 };
 
-export const navigationTheme = {
-  ...DarkTheme,
-  colors: {
-    primary: palette.primaryText,
-    background: palette.background,
-    card: palette.surface,
-    text: palette.text,
-    border: palette.surface,
-    notification: palette.primary,
-  },
+export const ThemeContext = createContext(THEMES.dark);
+
+/** @returns {Theme} */
+export const useTheme = () => useContext(ThemeContext);
+
+/** Returns a hook for the style sheet `getStyles(colors)`, which is created once per theme. */
+export const createStyleHook = getStyles => {
+  const getStyleSheet = memoize(colors => StyleSheet.create(getStyles(colors)));
+  const useStyles = () => getStyleSheet(useTheme().colors);
+  return useStyles;
 };

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../assets/palette';
+import {useTheme} from '../assets/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -10,26 +10,29 @@ const ActionRow = ({
   icon,
   label,
   value,
-  valueColor = palette.textSecondary,
+  valueColor,
   trailingIcon,
   isDestructive,
   ...touchableProps
-}) => (
-  <Touchable style={styles.row} {...touchableProps}>
-    {icon && <Icon name={icon} color={isDestructive ? palette.danger : palette.textSecondary} />}
-    <View style={styles.texts}>
-      <AppText color={isDestructive ? palette.danger : palette.text} style={styles.text}>
-        {label}
-      </AppText>
-      {value && (
-        <AppText variant="caption" color={valueColor} style={styles.text}>
-          {value}
+}) => {
+  const {colors} = useTheme();
+  return (
+    <Touchable style={styles.row} {...touchableProps}>
+      {icon && <Icon name={icon} color={isDestructive ? colors.danger : colors.textSecondary} />}
+      <View style={styles.texts}>
+        <AppText color={isDestructive ? colors.danger : colors.text} style={styles.text}>
+          {label}
         </AppText>
-      )}
-    </View>
-    {trailingIcon && <Icon name={trailingIcon} size={20} color={palette.textSecondary} />}
-  </Touchable>
-);
+        {value && (
+          <AppText variant="caption" color={valueColor ?? colors.textSecondary} style={styles.text}>
+            {value}
+          </AppText>
+        )}
+      </View>
+      {trailingIcon && <Icon name={trailingIcon} size={20} color={colors.textSecondary} />}
+    </Touchable>
+  );
+};
 
 const styles = StyleSheet.create({
   row: {

@@ -1,7 +1,6 @@
 import {StyleSheet, Text} from 'react-native';
 
-import {palette} from '../assets/palette';
-import {typography} from '../assets/theme';
+import {typography, useTheme} from '../assets/theme';
 
 // Large text is already legible, so it grows less and leaves room for the text that is not.
 const MAX_SCALE_BY_VARIANT = {display: 1.3, title: 1.4, heading: 1.6};
@@ -9,19 +8,27 @@ const MAX_SCALE_BY_VARIANT = {display: 1.3, title: 1.4, heading: 1.6};
 /** React Native's Text ignores `aria-live`, so this maps it to the native prop. */
 const AppText = ({
   variant = 'body',
-  color = palette.text,
+  color,
   isCentered,
   style,
   'aria-live': liveRegion,
   ...textProps
-}) => (
-  <Text
-    accessibilityLiveRegion={liveRegion}
-    maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant] ?? 2}
-    style={[typography[variant], {color}, isCentered && styles.centered, style]}
-    {...textProps}
-  />
-);
+}) => {
+  const {colors} = useTheme();
+  return (
+    <Text
+      accessibilityLiveRegion={liveRegion}
+      maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant] ?? 2}
+      style={[
+        typography[variant],
+        {color: color ?? colors.text},
+        isCentered && styles.centered,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
   centered: {textAlign: 'center'},

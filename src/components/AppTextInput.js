@@ -1,19 +1,23 @@
-import {StyleSheet, TextInput} from 'react-native';
+import {TextInput} from 'react-native';
 
-import {palette} from '../assets/palette';
+import {createStyleHook, useTheme} from '../assets/theme';
 
-const AppTextInput = ({style, ...inputProps}) => (
-  <TextInput
-    keyboardAppearance="dark"
-    placeholderTextColor={palette.textSecondary}
-    selectionColor={palette.primary}
-    style={[styles.input, style]}
-    {...inputProps}
-  />
-);
+const AppTextInput = ({style, ...inputProps}) => {
+  const {colors, isDark} = useTheme();
+  const styles = useStyles();
+  return (
+    <TextInput
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      placeholderTextColor={colors.textSecondary}
+      selectionColor={colors.primary}
+      style={[styles.input, style]}
+      {...inputProps}
+    />
+  );
+};
 
-const styles = StyleSheet.create({
-  input: {color: palette.text},
-});
+const useStyles = createStyleHook(colors => ({
+  input: {color: colors.text},
+}));
 
 export default AppTextInput;

@@ -1,6 +1,6 @@
 import {StyleSheet, Text, View} from 'react-native';
 
-import {applyOpacity} from '../assets/palette';
+import {applyOpacity} from '../assets/theme';
 import {useMemberLabel} from './useMemberLabel';
 
 const Avatar = ({packId, nodeId, size = 40}) => {

@@ -1,17 +1,21 @@
 import {StyleSheet, View} from 'react-native';
 
-import {applyOpacity, palette} from '../assets/palette';
+import {applyOpacity, useTheme} from '../assets/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 
-const Badge = ({label, icon, color = palette.textSecondary}) => (
-  <View style={[styles.badge, {backgroundColor: applyOpacity(color, 0.14)}]}>
-    {icon && <Icon name={icon} size={12} color={color} />}
-    <AppText variant="small" color={color} maxFontSizeMultiplier={1.4} style={styles.label}>
-      {label}
-    </AppText>
-  </View>
-);
+const Badge = ({label, icon, color}) => {
+  const {colors} = useTheme();
+  const tintColor = color ?? colors.textSecondary;
+  return (
+    <View style={[styles.badge, {backgroundColor: applyOpacity(tintColor, 0.14)}]}>
+      {icon && <Icon name={icon} size={12} color={tintColor} />}
+      <AppText variant="small" color={tintColor} maxFontSizeMultiplier={1.4} style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   badge: {

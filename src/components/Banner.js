@@ -1,29 +1,30 @@
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../assets/palette';
+import {useTheme} from '../assets/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-const TONES = {
+const getTones = colors => ({
   warning: {
-    backgroundColor: palette.warningContainer,
-    iconColor: palette.warning,
-    messageColor: palette.textSecondary,
+    backgroundColor: colors.warningContainer,
+    iconColor: colors.warning,
+    messageColor: colors.textSecondary,
   },
   neutral: {
-    backgroundColor: palette.surfaceVariant,
-    iconColor: palette.primaryText,
-    messageColor: palette.textSecondary,
+    backgroundColor: colors.surfaceVariant,
+    iconColor: colors.primaryText,
+    messageColor: colors.textSecondary,
   },
-  sos: {backgroundColor: palette.sos, iconColor: palette.white, messageColor: palette.white},
-};
+  sos: {backgroundColor: colors.sos, iconColor: colors.onSos, messageColor: colors.onSos},
+});
 // Several banners can stack above a list that must stay usable.
 const MAX_FONT_SCALE = 1.3;
 
 /** A full-width strip below the header. With `onPress` it has a chevron, otherwise `action`. */
 const Banner = ({tone = 'warning', icon, title, message, onPress, action}) => {
-  const {backgroundColor, iconColor, messageColor} = TONES[tone];
+  const {colors} = useTheme();
+  const {backgroundColor, iconColor, messageColor} = getTones(colors)[tone];
   const Container = onPress ? Touchable : View;
   return (
     <Container onPress={onPress} style={[styles.banner, {backgroundColor}]}>

@@ -1,22 +1,22 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
 
-import {applyOpacity, palette} from '../assets/palette';
-import {radius} from '../assets/theme';
+import {applyOpacity, radius, useTheme} from '../assets/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-const VARIANTS = {
-  primary: {backgroundColor: palette.primary, color: palette.onPrimary},
-  secondary: {backgroundColor: palette.surfaceVariant, color: palette.text},
-  danger: {backgroundColor: applyOpacity(palette.danger, 0.16), color: palette.danger},
-  text: {backgroundColor: 'transparent', color: palette.textSecondary},
-  light: {backgroundColor: palette.text, color: palette.onPrimary},
-  translucent: {backgroundColor: applyOpacity(palette.white, 0.12), color: palette.text},
-};
+const getVariants = colors => ({
+  primary: {backgroundColor: colors.primary, color: colors.onPrimary},
+  secondary: {backgroundColor: colors.surfaceVariant, color: colors.text},
+  danger: {backgroundColor: applyOpacity(colors.danger, 0.16), color: colors.danger},
+  text: {backgroundColor: 'transparent', color: colors.textSecondary},
+  light: {backgroundColor: colors.text, color: colors.background},
+  translucent: {backgroundColor: applyOpacity(colors.text, 0.12), color: colors.text},
+});
 
 const Button = ({label, icon, variant = 'primary', isLoading, disabled, style, ...props}) => {
-  const {backgroundColor, color} = VARIANTS[variant];
+  const {colors} = useTheme();
+  const {backgroundColor, color} = getVariants(colors)[variant];
   return (
     <Touchable
       aria-label={label}

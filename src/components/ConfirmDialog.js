@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {Modal} from 'react-native-paper';
 
-import {palette} from '../assets/palette';
-import {radius} from '../assets/theme';
+import {createStyleHook, radius, useTheme} from '../assets/theme';
 import AppText from './AppText';
 import Button from './Button';
 import IconTile from './IconTile';
@@ -12,6 +11,8 @@ import ModalPortal from './ModalPortal';
 
 /** A dialog that is open while it is mounted. Without `onConfirm` it has only the cancel button. */
 const ConfirmDialog = props => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {icon, title, message, children, confirmLabel, cancelLabel, onConfirm, onCancel} = props;
   const {isDestructive, isPending, isConfirmDisabled} = props;
   const {t} = useTranslation();
@@ -28,11 +29,11 @@ const ConfirmDialog = props => {
           role="dialog"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}>
-          {icon && <IconTile icon={icon} color={isDestructive ? palette.danger : undefined} />}
+          {icon && <IconTile icon={icon} color={isDestructive ? colors.danger : undefined} />}
           <AppText role="heading" variant="title">
             {title}
           </AppText>
-          {message && <AppText color={palette.textSecondary}>{message}</AppText>}
+          {message && <AppText color={colors.textSecondary}>{message}</AppText>}
           {children}
           <View style={styles.buttons}>
             {onConfirm && (
@@ -56,11 +57,11 @@ const ConfirmDialog = props => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   wrapper: {padding: 20},
-  dialog: {maxHeight: '100%', borderRadius: radius.sheet, backgroundColor: palette.surface},
+  dialog: {maxHeight: '100%', borderRadius: radius.sheet, backgroundColor: colors.surface},
   content: {padding: 20, gap: 12},
   buttons: {marginTop: 8, gap: 8},
-});
+}));
 
 export default ConfirmDialog;

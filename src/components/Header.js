@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {palette} from '../assets/palette';
+import {createStyleHook} from '../assets/theme';
 import {closeScreen} from '../navigation/routes';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -13,6 +13,7 @@ import IconButton from './IconButton';
  * `isRaised` gives it the surface color, as on the Home tabs and in threads.
  */
 const Header = ({title, children, action, hasBackButton = true, onBack, isRaised}) => {
+  const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {top} = useSafeAreaInsets();
@@ -39,11 +40,11 @@ const Header = ({title, children, action, hasBackButton = true, onBack, isRaised
   );
 };
 
-const styles = StyleSheet.create({
-  raised: {backgroundColor: palette.surface},
+const useStyles = createStyleHook(colors => ({
+  raised: {backgroundColor: colors.surface},
   bar: {minHeight: 64, paddingHorizontal: 16, flexDirection: 'row', alignItems: 'center', gap: 4},
   barWithBackButton: {paddingLeft: 4},
   title: {flex: 1},
-});
+}));
 
 export default Header;

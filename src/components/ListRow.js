@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../assets/palette';
+import {useTheme} from '../assets/theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
@@ -13,11 +13,12 @@ const ListRow = ({
   title,
   badges,
   subtitle,
-  subtitleColor = palette.textSecondary,
+  subtitleColor,
   trailing,
   style,
   ...containerProps
 }) => {
+  const {colors} = useTheme();
   const Container = containerProps.onPress ? Touchable : View;
   return (
     <Container style={[styles.row, style]} {...containerProps}>
@@ -33,7 +34,7 @@ const ListRow = ({
           {badges}
         </View>
         {subtitle && (
-          <AppText variant="caption" color={subtitleColor}>
+          <AppText variant="caption" color={subtitleColor ?? colors.textSecondary}>
             {subtitle}
           </AppText>
         )}

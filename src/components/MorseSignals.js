@@ -1,13 +1,13 @@
 import sum from 'lodash/sum';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {applyOpacity, palette} from '../assets/palette';
+import {applyOpacity, createStyleHook, useTheme} from '../assets/theme';
 import {getMorseTimings} from '../codecs/morse';
 import MorseSignal from './MorseSignal';
 
 const DOT_SIZE = 7;
 const WORD_GAP = '/';
-const UNPLAYED_COLOR = applyOpacity(palette.text, 0.35);
+const UNPLAYED_OPACITY = 0.35;
 // Only the proportions of the timings matter here, and they are the same at every speed.
 const ANY_WORDS_PER_MINUTE = 12;
 
@@ -25,6 +25,8 @@ const countStartedSignals = (code, progress) => {
 
 /** Draws `code`. During playback, `progress` is a fraction, and the signals after it are muted. */
 const MorseSignals = ({code, progress}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const activeCount = progress === null ? Infinity : countStartedSignals(code, progress);
 
   const groups = [];
@@ -42,7 +44,11 @@ const MorseSignals = ({code, progress}) => {
           key={index}
           signal={signal}
           size={DOT_SIZE}
-          color={firstIndex + index < activeCount ? palette.primaryText : UNPLAYED_COLOR}
+          color={
+            firstIndex + index < activeCount
+              ? colors.primaryText
+              : applyOpacity(colors.text, UNPLAYED_OPACITY)
+          }
         />
       ))}
     </View>
@@ -55,10 +61,15 @@ const MorseSignals = ({code, progress}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   code: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 14},
   letter: {flexShrink: 1, paddingVertical: 4, flexDirection: 'row', flexWrap: 'wrap', gap: 4},
-  wordGap: {width: 2, height: 13, backgroundColor: UNPLAYED_COLOR, transform: [{rotate: '20deg'}]},
-});
+  wordGap: {
+    width: 2,
+    height: 13,
+    backgroundColor: applyOpacity(colors.text, UNPLAYED_OPACITY),
+    transform: [{rotate: '20deg'}],
+  },
+}));
 
 export default MorseSignals;

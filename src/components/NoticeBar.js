@@ -1,11 +1,9 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {applyOpacity, palette} from '../assets/palette';
-import {radius} from '../assets/theme';
+import {createStyleHook, radius, useTheme} from '../assets/theme';
 import {hideNotice} from '../redux/app';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -20,6 +18,8 @@ const TOP_OFFSET = 72;
 
 /** Shows the store's notice until it has been read or is tapped. */
 const NoticeBar = () => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const {clock} = useServices();
@@ -43,16 +43,16 @@ const NoticeBar = () => {
         role="alert"
         style={[styles.bar, {top: top + TOP_OFFSET}]}
         onPress={() => dispatch(hideNotice())}>
-        <AppText color={palette.background} maxFontSizeMultiplier={1.4} style={styles.text}>
+        <AppText color={colors.background} maxFontSizeMultiplier={1.4} style={styles.text}>
           {text}
         </AppText>
-        <Icon name="close" size={20} color={palette.background} />
+        <Icon name="close" size={20} color={colors.background} />
       </Touchable>
     )
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   bar: {
     position: 'absolute',
     left: 12,
@@ -62,10 +62,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    backgroundColor: palette.text,
-    boxShadow: `0 6px 24px ${applyOpacity(palette.black, 0.5)}`,
+    backgroundColor: colors.text,
+    boxShadow: `0 6px 24px ${colors.shadow}`,
   },
   text: {flex: 1},
-});
+}));
 
 export default NoticeBar;

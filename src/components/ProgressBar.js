@@ -1,15 +1,10 @@
 import clamp from 'lodash/clamp';
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../assets/palette';
+import {useTheme} from '../assets/theme';
 
-const ProgressBar = ({
-  fraction,
-  label,
-  color = palette.primary,
-  trackColor = palette.outline,
-  style,
-}) => {
+const ProgressBar = ({fraction, label, color, trackColor, style}) => {
+  const {colors} = useTheme();
   const percent = Math.round(100 * clamp(fraction, 0, 1));
   return (
     <View
@@ -19,8 +14,10 @@ const ProgressBar = ({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, {backgroundColor: trackColor}, style]}>
-      <View style={[styles.fill, {width: `${percent}%`, backgroundColor: color}]} />
+      style={[styles.track, {backgroundColor: trackColor ?? colors.outline}, style]}>
+      <View
+        style={[styles.fill, {width: `${percent}%`, backgroundColor: color ?? colors.primary}]}
+      />
     </View>
   );
 };

@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import {palette} from '../assets/palette';
+import {createStyleHook} from '../assets/theme';
 import {useIsScreenVisible} from './useIsScreenVisible';
 
 const PERIOD_MS = 1800;
@@ -16,6 +16,7 @@ const ENDLESS_REPEAT_COUNT = -1;
 
 /** A disc that repeatedly grows to fill its parent and fades out. */
 const PulseRing = () => {
+  const styles = useStyles();
   const isVisible = useIsScreenVisible();
   const progress = useSharedValue(0);
   useEffect(() => {
@@ -34,8 +35,8 @@ const PulseRing = () => {
   return <Animated.View style={[StyleSheet.absoluteFill, styles.ring, animatedStyle]} />;
 };
 
-const styles = StyleSheet.create({
-  ring: {borderRadius: 999, backgroundColor: palette.primary},
-});
+const useStyles = createStyleHook(colors => ({
+  ring: {borderRadius: 999, backgroundColor: colors.primary},
+}));
 
 export default PulseRing;

@@ -4,8 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, Pressable, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {applyOpacity, palette} from '../assets/palette';
-import {radius} from '../assets/theme';
+import {createStyleHook, radius} from '../assets/theme';
 import AppText from './AppText';
 import {useGuardedPress} from './doubleTapGuard';
 import ModalPortal from './ModalPortal';
@@ -16,11 +15,18 @@ import {useBackButton} from './useBackButton';
 const MIN_TOP_GAP = 56;
 
 // Screen readers announce the library's own background and handle as sliders, in English.
-const renderBackground = ({style}) => <View style={[style, styles.background]} />;
-const renderHandle = () => <SheetHandle style={styles.handle} />;
+const Background = ({style}) => {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+};
+const Handle = () => {
+  const styles = useStyles();
+  return <SheetHandle style={styles.handle} />;
+};
 
 /** A modal bottom sheet that is open while it is mounted. Its content has no horizontal padding. */
 const Sheet = ({title, onClose, children}) => {
+  const styles = useStyles();
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
   const handleBackdropPress = useGuardedPress(onClose);
@@ -48,8 +54,8 @@ const Sheet = ({title, onClose, children}) => {
           accessibilityLabel={null}
           enablePanDownToClose
           topInset={top + MIN_TOP_GAP}
-          backgroundComponent={renderBackground}
-          handleComponent={renderHandle}
+          backgroundComponent={Background}
+          handleComponent={Handle}
           onClose={onClose}>
           <BottomSheetScrollView contentContainerStyle={{paddingBottom: bottom + 16}}>
             {title && (
@@ -65,16 +71,16 @@ const Sheet = ({title, onClose, children}) => {
   );
 };
 
-const styles = StyleSheet.create({
-  backdrop: {flex: 1, backgroundColor: applyOpacity(palette.black, 0.55)},
+const useStyles = createStyleHook(colors => ({
+  backdrop: {flex: 1, backgroundColor: colors.backdrop},
   background: {
     pointerEvents: 'none',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
-    backgroundColor: palette.surface,
+    backgroundColor: colors.surface,
   },
   handle: {margin: 10},
   title: {paddingHorizontal: 16, paddingBottom: 12},
-});
+}));
 
 export default Sheet;

@@ -1,17 +1,20 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {palette} from '../assets/palette';
+import {createStyleHook} from '../assets/theme';
 
-const SheetHandle = ({style}) => <View style={[styles.handle, style]} />;
+const SheetHandle = ({style}) => {
+  const styles = useStyles();
+  return <View style={[styles.handle, style]} />;
+};
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   handle: {
     width: 36,
     height: 4,
     borderRadius: 2,
     alignSelf: 'center',
-    backgroundColor: palette.outline,
+    backgroundColor: colors.outline,
   },
-});
+}));
 
 export default SheetHandle;

@@ -1,17 +1,20 @@
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../assets/palette';
+import {useTheme} from '../assets/theme';
 import AppText from './AppText';
 
 /** A caption after a dot that is green when `isOk` and amber otherwise. */
-const StatusLine = ({text, isOk, ...textProps}) => (
-  <View style={styles.line}>
-    <View style={[styles.dot, {backgroundColor: isOk ? palette.success : palette.warning}]} />
-    <AppText variant="caption" color={palette.textSecondary} style={styles.text} {...textProps}>
-      {text}
-    </AppText>
-  </View>
-);
+const StatusLine = ({text, isOk, ...textProps}) => {
+  const {colors} = useTheme();
+  return (
+    <View style={styles.line}>
+      <View style={[styles.dot, {backgroundColor: isOk ? colors.success : colors.warning}]} />
+      <AppText variant="caption" color={colors.textSecondary} style={styles.text} {...textProps}>
+        {text}
+      </AppText>
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   line: {flexDirection: 'row', alignItems: 'center', gap: 6},

@@ -1,27 +1,30 @@
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
-import {palette} from '../assets/palette';
+import {useTheme} from '../assets/theme';
 import AppText from './AppText';
 import IconTile from './IconTile';
 
 /** Fills the free space with an empty, loading or error state. */
-const StatusMessage = ({icon, color, title, message, isLoading, children}) => (
-  <View style={styles.container}>
-    {icon && <IconTile icon={icon} color={color} size={80} />}
-    <View style={styles.texts}>
-      <AppText role="heading" variant="title" isCentered>
-        {title}
-      </AppText>
-      {message && (
-        <AppText color={palette.textSecondary} isCentered>
-          {message}
+const StatusMessage = ({icon, color, title, message, isLoading, children}) => {
+  const {colors} = useTheme();
+  return (
+    <View style={styles.container}>
+      {icon && <IconTile icon={icon} color={color} size={80} />}
+      <View style={styles.texts}>
+        <AppText role="heading" variant="title" isCentered>
+          {title}
         </AppText>
-      )}
+        {message && (
+          <AppText color={colors.textSecondary} isCentered>
+            {message}
+          </AppText>
+        )}
+      </View>
+      {isLoading && <ActivityIndicator size="large" color={colors.primary} />}
+      {children}
     </View>
-    {isLoading && <ActivityIndicator size="large" color={palette.primary} />}
-    {children}
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   container: {flexGrow: 1, padding: 12, alignItems: 'center', justifyContent: 'center', gap: 20},

@@ -1,20 +1,21 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {palette} from '../assets/palette';
-import {radius} from '../assets/theme';
+import {createStyleHook, radius, useTheme} from '../assets/theme';
 import AppText from './AppText';
 import AppTextInput from './AppTextInput';
 
 /** A labelled input. `errorText` replaces `hint`, and `counter` stands beside the label. */
 const TextField = ({label, hint, errorText, counter, ...inputProps}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const [isFocused, setFocused] = useState(false);
-  const noteColor = errorText ? palette.danger : palette.textSecondary;
+  const noteColor = errorText ? colors.danger : colors.textSecondary;
   const note = errorText ?? hint;
   return (
     <View style={styles.field}>
       <View style={styles.labelLine}>
-        <AppText variant="captionBold" color={palette.textSecondary} style={styles.label}>
+        <AppText variant="captionBold" color={colors.textSecondary} style={styles.label}>
           {label}
         </AppText>
         <AppText variant="caption" color={noteColor}>
@@ -38,7 +39,7 @@ const TextField = ({label, hint, errorText, counter, ...inputProps}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   field: {gap: 8},
   labelLine: {flexDirection: 'row', paddingHorizontal: 4, gap: 8},
   label: {flex: 1},
@@ -47,13 +48,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radius.button,
     borderWidth: 2,
-    borderColor: palette.surfaceVariant,
-    backgroundColor: palette.surfaceVariant,
+    borderColor: colors.surfaceVariant,
+    backgroundColor: colors.surfaceVariant,
     fontSize: 18,
   },
-  focused: {borderColor: palette.primary},
-  invalid: {borderColor: palette.danger},
+  focused: {borderColor: colors.primary},
+  invalid: {borderColor: colors.danger},
   note: {paddingHorizontal: 4},
-});
+}));
 
 export default TextField;

@@ -1,26 +1,28 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {palette} from '../assets/palette';
+import {createStyleHook, useTheme} from '../assets/theme';
 import AppText from './AppText';
 
 const MAX_SHOWN_COUNT = 99;
 
 const UnreadBadge = ({count, style}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   if (count === 0) {
     return null;
   }
   return (
     <View accessible aria-label={t('common.unreadCount', {count})} style={[styles.badge, style]}>
-      <AppText variant="captionBold" color={palette.onPrimary} maxFontSizeMultiplier={1.2}>
+      <AppText variant="captionBold" color={colors.onPrimary} maxFontSizeMultiplier={1.2}>
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </AppText>
     </View>
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   badge: {
     minWidth: 20,
     minHeight: 20,
@@ -28,8 +30,8 @@ const styles = StyleSheet.create({
     borderRadius: 12,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: palette.primary,
+    backgroundColor: colors.primary,
   },
-});
+}));
 
 export default UnreadBadge;

@@ -1,27 +1,28 @@
 import {useTranslation} from 'react-i18next';
 import {shallowEqual, useSelector} from 'react-redux';
 
-import {MEMBER_COLORS, palette} from '../assets/palette';
+import {useTheme} from '../assets/theme';
 import {selectMember, selectPack} from '../redux/packs';
 
-const getColor = (member, isOwn) => {
+const getColor = (colors, member, isOwn) => {
   if (!member) {
-    return palette.textSecondary;
+    return colors.textSecondary;
   }
   return isOwn
-    ? palette.secondary
-    : MEMBER_COLORS.at((member.joinIndex - 1) % MEMBER_COLORS.length);
+    ? colors.secondary
+    : colors.members.at((member.joinIndex - 1) % colors.members.length);
 };
 
 /** Returns {callsign, color, isOwn, isKnown, hasLeft}. Hearing the member causes no re-render. */
 export const useMemberLabel = (packId, nodeId) => {
   const {t} = useTranslation();
+  const {colors} = useTheme();
   return useSelector(state => {
     const member = selectMember(state, packId, nodeId);
     const isOwn = selectPack(state, packId)?.ownNodeId === nodeId;
     return {
       callsign: member?.callsign ?? t('common.unknownMember'),
-      color: getColor(member, isOwn),
+      color: getColor(colors, member, isOwn),
       isOwn,
       isKnown: member !== null,
       hasLeft: member?.status === 'left',

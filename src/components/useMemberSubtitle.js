@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {palette} from '../assets/palette';
+import {useTheme} from '../assets/theme';
 import {HOUR_MS} from '../timeUnits';
 import {useFormatters} from './useFormatters';
 import {useNow} from './useNow';
@@ -10,19 +10,20 @@ const SILENCE_WARNING_MS = HOUR_MS;
 
 /** Returns the {text, color} below a callsign: when the member was last heard, or "You". */
 export const useMemberSubtitle = ({lastHeardAt}, isOwn) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {formatAge, formatDuration} = useFormatters();
   const silenceMs = useNow() - lastHeardAt;
 
   if (isOwn) {
-    return {text: t('common.you'), color: palette.textSecondary};
+    return {text: t('common.you'), color: colors.textSecondary};
   }
   if (lastHeardAt === null) {
-    return {text: t('members.neverHeard'), color: palette.warning};
+    return {text: t('members.neverHeard'), color: colors.warning};
   }
   if (silenceMs >= SILENCE_WARNING_MS) {
     const text = t('members.notHeardFor', {duration: formatDuration(silenceMs)});
-    return {text, color: palette.warning};
+    return {text, color: colors.warning};
   }
-  return {text: t('members.heard', {age: formatAge(silenceMs)}), color: palette.textSecondary};
+  return {text: t('members.heard', {age: formatAge(silenceMs)}), color: colors.textSecondary};
 };

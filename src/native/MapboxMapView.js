@@ -1,7 +1,7 @@
 import {Camera, CircleLayer, MapView, MarkerView, ShapeSource} from '@rnmapbox/maps';
 import {StyleSheet} from 'react-native';
 
-import {palette} from '../assets/palette';
+import {DARK_PALETTE} from '../assets/palette';
 import {getMetersPerPixel} from '../maps/geometry/mercator';
 import {MAX_ZOOM, MIN_ZOOM} from '../maps/geometry/viewport';
 import {STYLE_URL} from './mapboxDownload';
@@ -18,7 +18,7 @@ const getAccuracyStyle = ({latitude, accuracyM}) => {
   ]);
   return {
     circleRadius: ['interpolate', ['exponential', 2], ['zoom'], ...radiusStops],
-    circleColor: palette.primary,
+    circleColor: DARK_PALETTE.primary,
     circleOpacity: 0.14,
   };
 };

@@ -1,10 +1,10 @@
 import escapeHtml from 'lodash/escape';
 import {AndroidCategory, AndroidImportance, AndroidStyle} from 'react-native-notify-kit';
 
-import {palette} from '../assets/palette';
+import {DARK_PALETTE} from '../assets/palette';
 
 export const ANDROID_ICON_NAME = 'ic_notification';
-export const ANDROID_ICON_COLOR = palette.primary;
+export const ANDROID_ICON_COLOR = DARK_PALETTE.primary;
 
 /**
  * `alert` configures the Android channel, and each notification on Android 7, which has no

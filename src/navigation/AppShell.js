@@ -3,7 +3,7 @@ import {useEffect, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {navigationTheme} from '../assets/theme';
+import {useTheme} from '../assets/theme';
 import CoverableView from '../components/CoverableView';
 import {ScreenTopContext} from '../components/KeyboardAvoidingArea';
 import ModalHost from '../components/ModalHost';
@@ -14,6 +14,7 @@ import RootNavigator from './RootNavigator';
 
 /** The screens, and above them and their dialogs an incoming SOS and the notice bar. */
 const AppShell = ({initialRouteName, children}) => {
+  const {navigationTheme} = useTheme();
   const alarmingSos = useSelector(selectAlarmingSos);
   const [screenTop, setScreenTop] = useState(0);
   const isAlarming = alarmingSos !== null;

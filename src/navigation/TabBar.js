@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
 
-import {palette} from '../assets/palette';
+import {createStyleHook, useTheme} from '../assets/theme';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
@@ -28,13 +28,15 @@ const selectUnreadCounts = state => {
 };
 
 const TabBar = ({state, navigation, insets}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   const unreadCounts = useSelector(selectUnreadCounts, shallowEqual);
 
   const renderTab = ({key, name}, index) => {
     const {labelKey, icon} = TABS[name];
     const isSelected = index === state.index;
-    const color = isSelected ? palette.primaryText : palette.textSecondary;
+    const color = isSelected ? colors.primaryText : colors.textSecondary;
     return (
       <Touchable
         key={key}
@@ -66,8 +68,8 @@ const TabBar = ({state, navigation, insets}) => {
   );
 };
 
-const styles = StyleSheet.create({
-  bar: {flexDirection: 'row', backgroundColor: palette.surface},
+const useStyles = createStyleHook(colors => ({
+  bar: {flexDirection: 'row', backgroundColor: colors.surface},
   tab: {flex: 1, paddingVertical: 8, alignItems: 'center', gap: 2},
   indicator: {
     width: 60,
@@ -77,9 +79,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  selectedIndicator: {backgroundColor: palette.primaryContainer},
+  selectedIndicator: {backgroundColor: colors.primaryContainer},
   label: {fontWeight: '500'},
   badge: {position: 'absolute', top: 3, left: '56%'},
-});
+}));
 
 export default TabBar;

@@ -1,8 +1,7 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import {palette} from '../../assets/palette';
-import {radius} from '../../assets/theme';
+import {createStyleHook, radius, useTheme} from '../../assets/theme';
 import AppText from '../AppText';
 
 const SCREEN_PADDING = 16;
@@ -17,6 +16,8 @@ const getQuietZoneSize = (qrText, size) =>
 
 /** Shows `qrTexts[visibleIndex]`. The other codes stay mounted, so each is encoded only once. */
 const QrCard = ({qrTexts, visibleIndex = 0, label, caption}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {width} = useWindowDimensions();
   const size = Math.min(width - 2 * SCREEN_PADDING, MAX_CARD_SIZE);
   return (
@@ -31,22 +32,22 @@ const QrCard = ({qrTexts, visibleIndex = 0, label, caption}) => {
           </View>
         ))}
       </View>
-      <AppText variant="title" color={palette.background} isCentered style={styles.caption}>
+      <AppText variant="title" color={colors.black} isCentered style={styles.caption}>
         {caption}
       </AppText>
     </View>
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   card: {
     alignSelf: 'center',
     borderRadius: radius.card,
     overflow: 'hidden',
-    backgroundColor: palette.white,
+    backgroundColor: colors.white,
   },
   hidden: {display: 'none'},
   caption: {paddingHorizontal: 12, paddingBottom: 14},
-});
+}));
 
 export default QrCard;

@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {palette} from '../../assets/palette';
-import {radius} from '../../assets/theme';
+import {createStyleHook, radius} from '../../assets/theme';
 import {isSameDay} from '../../locales/formatters';
 import Banner from '../Banner';
 import {useAnnouncement} from '../useAnnouncement';
@@ -10,6 +9,7 @@ import {useErrorText} from '../useErrorText';
 import {useFormatters} from '../useFormatters';
 
 const ScanErrorBanner = ({error}) => {
+  const styles = useStyles();
   const {t} = useTranslation();
   const {formatDay, formatTime} = useFormatters();
   const errorText = useErrorText(error);
@@ -38,13 +38,13 @@ const ScanErrorBanner = ({error}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   container: {
     paddingVertical: 4,
     borderRadius: radius.button,
     overflow: 'hidden',
-    backgroundColor: palette.warningContainer,
+    backgroundColor: colors.warningContainer,
   },
-});
+}));
 
 export default ScanErrorBanner;

@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../assets/palette';
-import {radius} from '../../assets/theme';
+import {createStyleHook, radius, useTheme} from '../../assets/theme';
 import {openAppSettings} from '../../redux/permissions';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -21,6 +20,8 @@ import StepContent from './StepContent';
  * `step` is {stepNumber, title, message}.
  */
 const ScannerStep = ({header, step, scanError, progress, onCodeScanned}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   const {QrScannerView} = useServices().nativeViews;
   const {runCommand} = useCommand();
@@ -49,7 +50,7 @@ const ScannerStep = ({header, step, scanError, progress, onCodeScanned}) => {
         footer={<Button label={t('common.tryAgain')} onPress={restartCamera} />}>
         <StatusMessage
           icon="camera-off"
-          color={palette.warning}
+          color={colors.warning}
           title={t('scanner.failedTitle')}
           message={t('scanner.failedMessage')}
         />
@@ -58,7 +59,7 @@ const ScannerStep = ({header, step, scanError, progress, onCodeScanned}) => {
   }
 
   const hint = (
-    <AppText variant="caption" color={palette.textSecondary} isCentered maxFontSizeMultiplier={1.4}>
+    <AppText variant="caption" color={colors.textSecondary} isCentered maxFontSizeMultiplier={1.4}>
       {t('scanner.hint')}
     </AppText>
   );
@@ -88,18 +89,18 @@ const ScannerStep = ({header, step, scanError, progress, onCodeScanned}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   viewfinder: {
     flexGrow: 1,
     alignItems: 'center',
     borderRadius: radius.card,
     overflow: 'hidden',
-    backgroundColor: palette.black,
+    backgroundColor: colors.black,
   },
   topSpace: {flex: 1, minHeight: 24, pointerEvents: 'none'},
   // Free for any controls of the scanner view.
   bottomSpace: {flex: 1, minHeight: 120, pointerEvents: 'none'},
   feedback: {minHeight: 64, justifyContent: 'center'},
-});
+}));
 
 export default ScannerStep;

@@ -2,7 +2,7 @@ import range from 'lodash/range';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import AppText from '../AppText';
 import SegmentBar from './SegmentBar';
 
@@ -12,6 +12,7 @@ const MIN_TALL_LAYOUT_HEIGHT = 620;
 
 /** `children` with the progress and instructions of a step: 1 is the card and 2 the welcome. */
 const StepContent = ({stepNumber, title, message, children}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {height, fontScale} = useWindowDimensions();
   const isTall = height / fontScale >= MIN_TALL_LAYOUT_HEIGHT;
@@ -21,7 +22,7 @@ const StepContent = ({stepNumber, title, message, children}) => {
       <AppText role="heading" variant="title">
         {title}
       </AppText>
-      <AppText color={palette.textSecondary} maxFontSizeMultiplier={1.6}>
+      <AppText color={colors.textSecondary} maxFontSizeMultiplier={1.6}>
         {message}
       </AppText>
     </View>

@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {palette} from '../../assets/palette';
-import {radius} from '../../assets/theme';
+import {createStyleHook, radius, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
 import ProgressBar from '../../components/ProgressBar';
@@ -15,15 +14,17 @@ import CountdownLabel from './CountdownLabel';
 import StatusLabel from './StatusLabel';
 import {useContentSummary} from './useContentSummary';
 
-const REASON_ICONS = {
-  disconnected: {icon: 'bluetooth-off', color: palette.warning},
-  budget: {icon: 'timer-sand', color: palette.warning},
-  dutyCycle: {icon: 'pause-circle-outline', color: palette.warning},
-  sending: {icon: 'access-point', color: palette.success},
-  waiting: {icon: 'clock-outline', color: palette.textSecondary},
-};
+const getReasonIcons = colors => ({
+  disconnected: {icon: 'bluetooth-off', color: colors.warning},
+  budget: {icon: 'timer-sand', color: colors.warning},
+  dutyCycle: {icon: 'pause-circle-outline', color: colors.warning},
+  sending: {icon: 'access-point', color: colors.success},
+  waiting: {icon: 'clock-outline', color: colors.textSecondary},
+});
 
 const OutboxEntry = ({entry: {message, reason, sendableAt}, onCancel}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {packId, threadId, fragmentCount, transferredFragmentCount} = message;
   const {t} = useTranslation();
   const {formatTime} = useFormatters();
@@ -33,15 +34,15 @@ const OutboxEntry = ({entry: {message, reason, sendableAt}, onCancel}) => {
 
   const destinationKey = threadId === PACK_THREAD_ID ? 'outbox.toPack' : 'outbox.toMember';
   const reasonKey = `outbox.reasons.${reason}`;
-  const labelProps = {...REASON_ICONS[reason], variant: 'caption'};
+  const labelProps = {...getReasonIcons(colors)[reason], variant: 'caption'};
   return (
     <View role="listitem" style={styles.card}>
       <View style={styles.texts}>
         <View style={styles.destinationLine}>
-          <AppText variant="captionBold" color={palette.primaryText} style={styles.destination}>
+          <AppText variant="captionBold" color={colors.primaryText} style={styles.destination}>
             {t(destinationKey, {pack, callsign})}
           </AppText>
-          <AppText variant="caption" color={palette.textSecondary}>
+          <AppText variant="caption" color={colors.textSecondary}>
             {formatTime(message.sentAt)}
           </AppText>
         </View>
@@ -63,7 +64,7 @@ const OutboxEntry = ({entry: {message, reason, sendableAt}, onCancel}) => {
         <IconButton
           icon="close"
           label={t('chat.actions.cancel')}
-          backgroundColor={palette.surfaceVariant}
+          backgroundColor={colors.surfaceVariant}
           onPress={() => onCancel(message)}
         />
       )}
@@ -71,11 +72,11 @@ const OutboxEntry = ({entry: {message, reason, sendableAt}, onCancel}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   card: {
     padding: 16,
     borderRadius: radius.card,
-    backgroundColor: palette.surface,
+    backgroundColor: colors.surface,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
@@ -84,6 +85,6 @@ const styles = StyleSheet.create({
   destinationLine: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
   destination: {flexShrink: 1},
   progress: {marginTop: 4},
-});
+}));
 
 export default OutboxEntry;

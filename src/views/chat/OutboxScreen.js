@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Header from '../../components/Header';
@@ -15,6 +15,7 @@ import CancelMessageDialog from './actions/CancelMessageDialog';
 import OutboxEntry from './OutboxEntry';
 
 const OutboxScreen = ({navigation}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const entries = useSelector(state => state.outbox.entries);
   const isDisconnected = useSelector(state => state.outbox.radioProblem === 'disconnected');
@@ -45,7 +46,7 @@ const OutboxScreen = ({navigation}) => {
         />
       ) : (
         <>
-          <AppText color={palette.textSecondary} maxFontSizeMultiplier={1.3}>
+          <AppText color={colors.textSecondary} maxFontSizeMultiplier={1.3}>
             {t('outbox.summary', {count: entries.length})}
           </AppText>
           <View role="list" style={styles.list}>

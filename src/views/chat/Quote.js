@@ -1,14 +1,15 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {applyOpacity, palette} from '../../assets/palette';
-import {TOUCH_TARGET_SIZE} from '../../assets/theme';
+import {createStyleHook, TOUCH_TARGET_SIZE, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import {useMemberLabel} from '../../components/useMemberLabel';
 import {useContentSummary} from './useContentSummary';
 
 /** A message in short. The `content` of one that has not arrived is null. */
 const Quote = ({message: {packId, senderNodeId, content}, numberOfLines = 2, style}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   const {callsign, color, isOwn} = useMemberLabel(packId, senderNodeId);
   const summary = useContentSummary(content);
@@ -21,7 +22,7 @@ const Quote = ({message: {packId, senderNodeId, content}, numberOfLines = 2, sty
         </AppText>
         <AppText
           variant="caption"
-          color={content ? palette.text : palette.textSecondary}
+          color={content ? colors.text : colors.textSecondary}
           numberOfLines={numberOfLines}>
           {summary ?? t('chat.quote.missing')}
         </AppText>
@@ -30,16 +31,16 @@ const Quote = ({message: {packId, senderNodeId, content}, numberOfLines = 2, sty
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   quote: {
     minHeight: TOUCH_TARGET_SIZE,
     borderRadius: 10,
     overflow: 'hidden',
     flexDirection: 'row',
-    backgroundColor: applyOpacity(palette.black, 0.28),
+    backgroundColor: colors.bubbleInset,
   },
   stripe: {width: 3},
   texts: {flexShrink: 1, paddingHorizontal: 10, paddingVertical: 6},
-});
+}));
 
 export default Quote;

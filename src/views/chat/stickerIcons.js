@@ -1,14 +1,12 @@
-import {palette} from '../../assets/palette';
-
-export const STICKER_ICONS = {
-  stop: {icon: 'hand-back-right', color: palette.warning},
-  comingToYou: {icon: 'run-fast', color: palette.success},
-  needHelp: {icon: 'lifebuoy', color: palette.primaryText},
-  rallyPoint: {icon: 'flag-variant', color: palette.warning},
-  ok: {icon: 'check-bold', color: palette.success},
-  wait: {icon: 'timer-sand', color: palette.info},
-  danger: {icon: 'alert', color: palette.primaryText},
-  turningBack: {icon: 'arrow-u-left-top', color: palette.info},
-  arrived: {icon: 'home-variant', color: palette.success},
-  unknown: {icon: 'help', color: palette.textSecondary},
-};
+export const getStickerIcons = colors => ({
+  stop: {icon: 'hand-back-right', color: colors.warning},
+  comingToYou: {icon: 'run-fast', color: colors.success},
+  needHelp: {icon: 'lifebuoy', color: colors.primaryText},
+  rallyPoint: {icon: 'flag-variant', color: colors.warning},
+  ok: {icon: 'check-bold', color: colors.success},
+  wait: {icon: 'timer-sand', color: colors.info},
+  danger: {icon: 'alert', color: colors.primaryText},
+  turningBack: {icon: 'arrow-u-left-top', color: colors.info},
+  arrived: {icon: 'home-variant', color: colors.success},
+  unknown: {icon: 'help', color: colors.textSecondary},
+});

@@ -4,8 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {palette} from '../../assets/palette';
-import {TOUCH_TARGET_SIZE} from '../../assets/theme';
+import {TOUCH_TARGET_SIZE, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import StatusLine from '../../components/StatusLine';
@@ -24,6 +23,7 @@ const selectOtherUnreadCount = state =>
 
 /** The header that names the active pack and switches to another. */
 const PackHeader = ({subtitle}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const packName = useSelector(state => selectActivePack(state)?.name);
   const memberCount = useSelector(state => selectActivePack(state)?.memberCount);
@@ -43,7 +43,7 @@ const PackHeader = ({subtitle}) => {
           <AppText variant="title" numberOfLines={1} style={styles.title}>
             {packName}
           </AppText>
-          <Icon name="chevron-down" size={20} color={palette.textSecondary} />
+          <Icon name="chevron-down" size={20} color={colors.textSecondary} />
           <UnreadBadge count={otherUnreadCount} />
         </View>
         <StatusLine

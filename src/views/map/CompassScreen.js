@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Header from '../../components/Header';
 import Screen from '../../components/Screen';
@@ -16,6 +16,7 @@ import {useLocationStatus} from './sharing/useLocationStatus';
 
 /** Follows the marker `markerId` as it moves. `focus` is the Map tab's parameter. */
 const CompassScreen = ({route}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {markerId, focus} = route.params;
   const locationStatus = useLocationStatus();
@@ -44,7 +45,7 @@ const CompassScreen = ({route}) => {
       </Section>
       <Compass ownFix={ownMarker} target={target} />
       {locationStatus === 'ready' ? (
-        <AppText variant="caption" color={palette.textSecondary} isCentered>
+        <AppText variant="caption" color={colors.textSecondary} isCentered>
           {t('map.compass.hint')}
         </AppText>
       ) : (

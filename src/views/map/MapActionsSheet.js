@@ -1,19 +1,20 @@
 import {useTranslation} from 'react-i18next';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
 import Sheet from '../../components/Sheet';
 
-const ACTIONS = [
-  {name: 'shareLive', icon: 'access-point', color: palette.primaryText},
-  {name: 'placeRallyPointHere', icon: 'flag-variant', color: palette.warning},
-  {name: 'placeRallyPointAtCenter', icon: 'flag-variant-plus', color: palette.warning},
-  {name: 'showList', icon: 'format-list-bulleted', color: palette.info},
+const getActions = colors => [
+  {name: 'shareLive', icon: 'access-point', color: colors.primaryText},
+  {name: 'placeRallyPointHere', icon: 'flag-variant', color: colors.warning},
+  {name: 'placeRallyPointAtCenter', icon: 'flag-variant-plus', color: colors.warning},
+  {name: 'showList', icon: 'format-list-bulleted', color: colors.info},
 ];
 
 /** `actions` has {isEnabled, onPress} under each action's name. */
 const MapActionsSheet = ({actions, onClose}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
 
   const renderAction = ({name, icon, color}) => (
@@ -30,7 +31,7 @@ const MapActionsSheet = ({actions, onClose}) => {
     />
   );
 
-  return <Sheet onClose={onClose}>{ACTIONS.map(renderAction)}</Sheet>;
+  return <Sheet onClose={onClose}>{getActions(colors).map(renderAction)}</Sheet>;
 };
 
 export default MapActionsSheet;

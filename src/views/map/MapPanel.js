@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {Directions, Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useDispatch} from 'react-redux';
 
-import {palette} from '../../assets/palette';
-import {radius} from '../../assets/theme';
+import {createStyleHook, radius, useTheme} from '../../assets/theme';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import IconTile from '../../components/IconTile';
@@ -20,6 +19,8 @@ import {useSharePosition} from './useSharePosition';
 
 /** The panel below the map: the selected `marker`, if any, and the main action. */
 const MapPanel = ({thread, marker, ownMarker, locationStatus, onOpenMarker, onOpenActions}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const {sharePosition, sharingDialogs} = useSharePosition(thread, {
@@ -38,7 +39,7 @@ const MapPanel = ({thread, marker, ownMarker, locationStatus, onOpenMarker, onOp
       const leading = (
         <IconTile
           icon="map-marker-question-outline"
-          color={palette.textSecondary}
+          color={colors.textSecondary}
           size={SUMMARY_ICON_SIZE}
         />
       );
@@ -73,7 +74,7 @@ const MapPanel = ({thread, marker, ownMarker, locationStatus, onOpenMarker, onOp
           <IconButton
             icon="dots-horizontal"
             label={t('map.controls.more')}
-            backgroundColor={palette.surfaceVariant}
+            backgroundColor={colors.surfaceVariant}
             style={styles.moreButton}
             onPress={onOpenActions}
           />
@@ -84,7 +85,7 @@ const MapPanel = ({thread, marker, ownMarker, locationStatus, onOpenMarker, onOp
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   panel: {
     // With large text on a small phone, the panel shrinks before the map does.
     flexShrink: 100,
@@ -95,11 +96,11 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     gap: 10,
-    backgroundColor: palette.surface,
+    backgroundColor: colors.surface,
   },
   buttons: {flexDirection: 'row', gap: 8},
   shareButton: {flex: 1},
   moreButton: {width: 56, height: 'auto', borderRadius: radius.button},
-});
+}));
 
 export default MapPanel;

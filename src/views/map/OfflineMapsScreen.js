@@ -2,7 +2,7 @@ import partition from 'lodash/partition';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Header from '../../components/Header';
@@ -19,6 +19,7 @@ import RegionRow from './offline/RegionRow';
 
 /** The Map tab passes `areaBounds`, the area that it shows. */
 const OfflineMapsScreen = ({navigation, route}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const regions = useSelector(selectRegions);
   const hasMapTab = useSelector(selectActivePackId) !== null;
@@ -60,7 +61,7 @@ const OfflineMapsScreen = ({navigation, route}) => {
           message={t('offlineMaps.emptyMessage')}
         />
       )}
-      <AppText variant="caption" color={palette.textSecondary} isCentered>
+      <AppText variant="caption" color={colors.textSecondary} isCentered>
         {t('offlineMaps.privacyNote')}
       </AppText>
     </Screen>

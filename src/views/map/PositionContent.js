@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import {BUBBLE_CONTENT_WIDTH} from '../../components/bubbleContent';
 import Icon from '../../components/Icon';
@@ -19,6 +19,7 @@ const getFocus = ({content, senderNodeId: nodeId, sentAt}) => {
 
 /** The chat bubble's content for a position or a rally point. A press shows it on the map. */
 const PositionContent = ({message, onLongPress}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {formatDistance} = useFormatters();
   const navigation = useNavigation();
@@ -26,7 +27,7 @@ const PositionContent = ({message, onLongPress}) => {
   const isRallyPoint = message.content.type === 'rallyPoint';
   // The map moves only for a new `focus` object, so each press creates one.
   const showOnMap = () => openHomeTab(navigation, Route.MAP_TAB, {focus: {...focus}});
-  const secondaryColor = message.isOwn ? palette.onOutgoingBubble : palette.textSecondary;
+  const secondaryColor = message.isOwn ? colors.onOutgoingBubble : colors.textSecondary;
 
   return (
     <Touchable
@@ -37,7 +38,7 @@ const PositionContent = ({message, onLongPress}) => {
       <View style={styles.line}>
         <IconTile
           icon={isRallyPoint ? 'flag-variant' : 'map-marker-radius'}
-          color={isRallyPoint ? palette.warning : palette.primaryText}
+          color={isRallyPoint ? colors.warning : colors.primaryText}
         />
         <View style={styles.texts}>
           <AppText variant="heading">{isRallyPoint ? focus.name : t('content.position')}</AppText>

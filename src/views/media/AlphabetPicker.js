@@ -3,8 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {palette} from '../../assets/palette';
-import {TOUCH_TARGET_SIZE} from '../../assets/theme';
+import {TOUCH_TARGET_SIZE, useTheme} from '../../assets/theme';
 import {convertCodeToText, MORSE_ALPHABET_IDS} from '../../codecs/morse';
 import Badge from '../../components/Badge';
 import Icon from '../../components/Icon';
@@ -15,6 +14,7 @@ import {LANGUAGE_NAMES} from '../../locales/i18n';
 
 /** A button that opens the Morse alphabets, each with the start of `code` as it decodes there. */
 const AlphabetPicker = ({code, alphabetId, onChange, onLongPress}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const [isOpen, setOpen] = useState(false);
 
@@ -30,7 +30,7 @@ const AlphabetPicker = ({code, alphabetId, onChange, onLongPress}) => {
       aria-checked={id === alphabetId}
       title={LANGUAGE_NAMES[id]}
       subtitle={truncate(convertCodeToText(code, id)) || null}
-      trailing={id === alphabetId && <Icon name="check" color={palette.primaryText} />}
+      trailing={id === alphabetId && <Icon name="check" color={colors.primaryText} />}
       style={styles.option}
       onPress={() => selectAlphabet(id)}
     />
@@ -43,7 +43,7 @@ const AlphabetPicker = ({code, alphabetId, onChange, onLongPress}) => {
         style={styles.button}
         onPress={() => setOpen(true)}
         onLongPress={onLongPress}>
-        <Badge icon="translate" label={alphabetId.toUpperCase()} color={palette.text} />
+        <Badge icon="translate" label={alphabetId.toUpperCase()} color={colors.text} />
       </Touchable>
       {isOpen && (
         <Sheet title={t('morse.alphabetTitle')} onClose={() => setOpen(false)}>

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {applyOpacity, palette} from '../../assets/palette';
+import {applyOpacity, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import ProgressBar from '../../components/ProgressBar';
 import {useNow} from '../../components/useNow';
@@ -16,6 +16,7 @@ const MAX_FONT_SCALE = 1.3;
 
 /** How much of a pending voice note or photo is here. After FRAGMENT_TIMEOUT_MS it is partial. */
 const ArrivalProgress = ({message, style}) => {
+  const {colors} = useTheme();
   const {content, storedAt, fragmentCount, transferredFragmentCount} = message;
   const {t} = useTranslation();
   const isPartial = useNow(SECOND_MS) - storedAt >= FRAGMENT_TIMEOUT_MS;
@@ -29,11 +30,11 @@ const ArrivalProgress = ({message, style}) => {
       <ProgressBar
         label={title}
         fraction={transferredFragmentCount / fragmentCount}
-        color={isPartial ? palette.warning : palette.primaryText}
-        trackColor={applyOpacity(palette.white, 0.2)}
+        color={isPartial ? colors.warning : colors.primaryText}
+        trackColor={applyOpacity(colors.text, 0.2)}
         style={styles.bar}
       />
-      <AppText variant="small" color={palette.textSecondary} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText variant="small" color={colors.textSecondary} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {t(isPartial ? 'media.partialProgress' : 'media.fragmentProgress', counts)}
       </AppText>
     </View>

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import Button from '../../components/Button';
 import StatusMessage from '../../components/StatusMessage';
 import {useCamera} from '../../components/useCamera';
@@ -20,6 +20,7 @@ const PROBLEM_KEYS = {
 
 /** The viewfinder, or the reason why there is none with `galleryButton` as the alternative. */
 const CameraStep = ({galleryButton, onCapture}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {runCommand} = useCommand();
   const {status, reportFailure, restartCamera} = useCamera();
@@ -42,7 +43,7 @@ const CameraStep = ({galleryButton, onCapture}) => {
       }>
       <StatusMessage
         icon="camera-off"
-        color={palette.warning}
+        color={colors.warning}
         title={t(keys.title)}
         message={t(keys.message)}
       />

@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Platform, StyleSheet, View} from 'react-native';
+import {Platform, View} from 'react-native';
 
-import {palette} from '../../assets/palette';
-import {TOUCH_TARGET_SIZE, typography} from '../../assets/theme';
+import {createStyleHook, TOUCH_TARGET_SIZE, typography, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import AppTextInput from '../../components/AppTextInput';
 import IconButton from '../../components/IconButton';
@@ -17,6 +16,8 @@ import {useMorseAlphabet} from './useMorseAlphabet';
 import {useMorseDraft} from './useMorseDraft';
 
 const MorseComposer = ({onSend, onClose}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [alphabetId, setAlphabetId] = useMorseAlphabet();
@@ -88,7 +89,7 @@ const MorseComposer = ({onSend, onClose}) => {
               isRepeatable
               icon="backspace-outline"
               label={t('morse.deleteLast')}
-              backgroundColor={palette.surfaceVariant}
+              backgroundColor={colors.surfaceVariant}
               disabled={code === ''}
               onPress={handleDelete}
             />
@@ -96,8 +97,8 @@ const MorseComposer = ({onSend, onClose}) => {
           <IconButton
             icon="send"
             label={t('morse.send')}
-            color={palette.onPrimary}
-            backgroundColor={palette.primary}
+            color={colors.onPrimary}
+            backgroundColor={colors.primary}
             disabled={code === '' || errorText !== null || isSending}
             onPress={sendDraft}
           />
@@ -107,7 +108,7 @@ const MorseComposer = ({onSend, onClose}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   titleBar: {flexDirection: 'row', alignItems: 'center', gap: 4},
   title: {flex: 1},
   inputRow: {marginTop: 8, flexDirection: 'row', gap: 8},
@@ -118,9 +119,9 @@ const styles = StyleSheet.create({
     height: TOUCH_TARGET_SIZE,
     paddingHorizontal: 16,
     borderRadius: TOUCH_TARGET_SIZE / 2,
-    backgroundColor: palette.surfaceVariant,
+    backgroundColor: colors.surfaceVariant,
     fontSize: typography.body.fontSize,
   },
-});
+}));
 
 export default MorseComposer;

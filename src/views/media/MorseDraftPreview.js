@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {palette} from '../../assets/palette';
-import {radius} from '../../assets/theme';
+import {createStyleHook, radius, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
 import MorseSignals from '../../components/MorseSignals';
@@ -16,6 +15,8 @@ const MAX_FONT_SCALE = 1.2;
 
 /** The draft's signals and live decoding, or `errorText`, or `placeholder` while it is empty. */
 const MorseDraftPreview = ({code, alphabetId, errorText, placeholder}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   // A gap that the key's timeout appends must not count as a new sound.
   const {isPlaying, progress, togglePlayback} = usePlayback(playMorse, trimTrailingGap(code));
@@ -25,7 +26,7 @@ const MorseDraftPreview = ({code, alphabetId, errorText, placeholder}) => {
       <View style={styles.card}>
         <AppText
           variant="caption"
-          color={errorText ? palette.danger : palette.textSecondary}
+          color={errorText ? colors.danger : colors.textSecondary}
           aria-live="polite"
           numberOfLines={3}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -53,14 +54,14 @@ const MorseDraftPreview = ({code, alphabetId, errorText, placeholder}) => {
       <IconButton
         icon={isPlaying ? 'stop' : 'play'}
         label={t(isPlaying ? 'media.stop' : 'morse.playDraft')}
-        color={palette.primaryText}
+        color={colors.primaryText}
         onPress={togglePlayback}
       />
     </View>
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   card: {
     minHeight: 60,
     paddingLeft: 16,
@@ -68,10 +69,10 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     flexDirection: 'row',
     alignItems: 'center',
-    backgroundColor: palette.surface,
+    backgroundColor: colors.surface,
   },
   note: {flex: 1, paddingRight: 16},
   lines: {flex: 1, gap: 2},
-});
+}));
 
 export default MorseDraftPreview;

@@ -1,10 +1,9 @@
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {palette} from '../../assets/palette';
-import {radius} from '../../assets/theme';
+import {createStyleHook, radius, useTheme} from '../../assets/theme';
 import {classifyKeyPress, getKeyTimeouts} from '../../codecs/morse';
 import AppText from '../../components/AppText';
 import MorseSignal from '../../components/MorseSignal';
@@ -18,6 +17,8 @@ const IDLE_KEY = {pressedAt: null, releasedAt: null};
 
 /** Turns presses into signals and pauses into gaps. `onEdit` takes a function of the draft. */
 const MorseKey = ({onEdit}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   const {clock} = useServices();
   const wordsPerMinute = useSelector(selectMorseWordsPerMinute);
@@ -71,8 +72,8 @@ const MorseKey = ({onEdit}) => {
       ) : (
         <>
           <View style={styles.signals}>
-            <MorseSignal signal="." size={12} color={palette.primaryText} />
-            <MorseSignal signal="-" size={12} color={palette.primaryText} />
+            <MorseSignal signal="." size={12} color={colors.primaryText} />
+            <MorseSignal signal="-" size={12} color={colors.primaryText} />
           </View>
           <AppText variant="captionBold" maxFontSizeMultiplier={1.2} isCentered>
             {t('morse.keyHint')}
@@ -83,18 +84,18 @@ const MorseKey = ({onEdit}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   key: {
     flex: 1,
     height: 104,
     paddingHorizontal: 12,
     borderRadius: radius.sheet,
     gap: 12,
-    backgroundColor: palette.primaryContainer,
+    backgroundColor: colors.primaryContainer,
   },
   // The held signal is at the top edge, where the thumb does not cover it.
-  pressedKey: {paddingTop: 12, justifyContent: 'flex-start', backgroundColor: palette.primaryText},
+  pressedKey: {paddingTop: 12, justifyContent: 'flex-start', backgroundColor: colors.primaryText},
   signals: {flexDirection: 'row', gap: 8},
-});
+}));
 
 export default MorseKey;

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {applyOpacity, palette} from '../../assets/palette';
+import {applyOpacity, createStyleHook, useTheme} from '../../assets/theme';
 import {bubbleContentStyles} from '../../components/bubbleContent';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
@@ -20,6 +20,8 @@ const BACKDROP_BLUR_RADIUS = 12;
  * arrives. A photo of another shape is shown whole, over a blurred copy.
  */
 const PhotoContent = ({message, onLongPress}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {result: image, isUnreadable} = useDecodedMedia(getPhotoImage, message.content.data);
@@ -44,7 +46,7 @@ const PhotoContent = ({message, onLongPress}) => {
           </Touchable>
         ) : (
           <View style={styles.placeholder}>
-            <Icon name="image-outline" size={40} color={palette.textSecondary} />
+            <Icon name="image-outline" size={40} color={colors.textSecondary} />
           </View>
         )}
         {isPending && <ArrivalProgress message={message} style={styles.progress} />}
@@ -53,14 +55,14 @@ const PhotoContent = ({message, onLongPress}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   frame: {
     aspectRatio: 4 / 3,
     marginVertical: 2,
     borderRadius: 12,
     overflow: 'hidden',
     justifyContent: 'flex-end',
-    backgroundColor: palette.surface,
+    backgroundColor: colors.surface,
   },
   backdrop: {opacity: 0.5},
   placeholder: {flex: 1, alignItems: 'center', justifyContent: 'center'},
@@ -68,8 +70,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     paddingVertical: 6,
     pointerEvents: 'none',
-    backgroundColor: applyOpacity(palette.background, 0.84),
+    backgroundColor: applyOpacity(colors.background, 0.84),
   },
-});
+}));
 
 export default PhotoContent;

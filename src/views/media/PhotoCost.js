@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
@@ -17,6 +17,7 @@ const TILE_SIZE = 40;
 
 /** The airtime of `content`, and what would keep it from being sent at once. */
 const PhotoCost = ({threadId, content}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {runCommand} = useCommand();
   const budget = useSelector(selectBudget);
@@ -44,14 +45,14 @@ const PhotoCost = ({threadId, content}) => {
       />
       {cost.waitMs > 0 && (
         <ListRow
-          leading={<IconTile icon="timer-sand" color={palette.warning} size={TILE_SIZE} />}
+          leading={<IconTile icon="timer-sand" color={colors.warning} size={TILE_SIZE} />}
           title={t('photo.waitTitle', {count: Math.ceil(cost.waitMs / MINUTE_MS)})}
           subtitle={t('photo.waitMessage')}
         />
       )}
       {!isConnected && (
         <ListRow
-          leading={<IconTile icon="bluetooth-off" color={palette.warning} size={TILE_SIZE} />}
+          leading={<IconTile icon="bluetooth-off" color={colors.warning} size={TILE_SIZE} />}
           title={t('common.radioNotConnected')}
           subtitle={t('photo.disconnectedMessage')}
         />

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {palette} from '../../assets/palette';
+import {createStyleHook, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Header from '../../components/Header';
 import {useFormatters} from '../../components/useFormatters';
@@ -14,6 +14,8 @@ import ProgressiveImage from './ProgressiveImage';
 import {useDecodedMedia} from './useDecodedMedia';
 
 const PhotoViewer = ({message}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   const {formatDay, formatTime} = useFormatters();
   const {bottom} = useSafeAreaInsets();
@@ -26,7 +28,7 @@ const PhotoViewer = ({message}) => {
         <AppText role="heading" variant="heading" numberOfLines={1}>
           {message.isOwn ? t('common.you') : callsign}
         </AppText>
-        <AppText variant="caption" color={palette.textSecondary} maxFontSizeMultiplier={1.4}>
+        <AppText variant="caption" color={colors.textSecondary} maxFontSizeMultiplier={1.4}>
           {`${formatDay(message.sentAt, now)} · ${formatTime(message.sentAt)}`}
         </AppText>
       </Header>
@@ -40,11 +42,11 @@ const PhotoViewer = ({message}) => {
   );
 };
 
-const styles = StyleSheet.create({
-  screen: {flex: 1, backgroundColor: palette.black},
+const useStyles = createStyleHook(colors => ({
+  screen: {flex: 1, backgroundColor: colors.black},
   picture: {flex: 1},
   // The height is reserved, so that the picture stays in place when the progress disappears.
   footer: {minHeight: 80, padding: 16},
-});
+}));
 
 export default PhotoViewer;

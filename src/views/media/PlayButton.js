@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {palette} from '../../assets/palette';
-import {TOUCH_TARGET_SIZE} from '../../assets/theme';
+import {createStyleHook, TOUCH_TARGET_SIZE, useTheme} from '../../assets/theme';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 
@@ -11,6 +10,8 @@ const DISC_INSET = (TOUCH_TARGET_SIZE - DISC_SIZE) / 2;
 
 /** The play button of a bubble. `playback` is the result of usePlayback. */
 const PlayButton = ({label, playback: {isPlaying, togglePlayback}, onLongPress}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   return (
     <Touchable
@@ -19,13 +20,13 @@ const PlayButton = ({label, playback: {isPlaying, togglePlayback}, onLongPress})
       onPress={togglePlayback}
       onLongPress={onLongPress}>
       <View style={styles.disc}>
-        <Icon name={isPlaying ? 'stop' : 'play'} color={palette.onPrimary} />
+        <Icon name={isPlaying ? 'stop' : 'play'} color={colors.onPrimary} />
       </View>
     </Touchable>
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   button: {padding: DISC_INSET, marginHorizontal: -DISC_INSET},
   disc: {
     width: DISC_SIZE,
@@ -33,8 +34,8 @@ const styles = StyleSheet.create({
     borderRadius: DISC_SIZE / 2,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: palette.primary,
+    backgroundColor: colors.primary,
   },
-});
+}));
 
 export default PlayButton;

@@ -2,8 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import {palette} from '../../assets/palette';
-import {radius} from '../../assets/theme';
+import {radius, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import {useCommand} from '../../components/useCommand';
@@ -24,6 +23,7 @@ const fitToWindow = (image, windowSize) => {
 };
 
 const PreviewStep = ({photo: {content, preview}, thread, replyToLocalId, retryLabel, onRetry}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {runCommand, isPending} = useCommand();
@@ -51,7 +51,7 @@ const PreviewStep = ({photo: {content, preview}, thread, replyToLocalId, retryLa
         />
         <AppText
           variant="caption"
-          color={palette.textSecondary}
+          color={colors.textSecondary}
           maxFontSizeMultiplier={1.3}
           isCentered>
           {t('photo.previewHint')}

@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {palette} from '../../assets/palette';
-import {TOUCH_TARGET_SIZE} from '../../assets/theme';
+import {createStyleHook, TOUCH_TARGET_SIZE, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import {MAX_VOICE_DURATION_MS} from '../../redux/media';
@@ -12,16 +11,18 @@ import Waveform from './Waveform';
 
 /** The countdown and the level of a recording. The waveform is full at the duration limit. */
 const RecordingBar = ({recording: {elapsedMs, levels, isCancelArmed}}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   const seconds = Math.ceil((MAX_VOICE_DURATION_MS - elapsedMs) / SECOND_MS);
 
   if (isCancelArmed) {
     return (
       <View style={styles.bar}>
-        <Icon name="delete-outline" color={palette.danger} />
+        <Icon name="delete-outline" color={colors.danger} />
         <AppText
           variant="bodyBold"
-          color={palette.danger}
+          color={colors.danger}
           maxFontSizeMultiplier={1}
           style={styles.fill}>
           {t('voice.releaseToCancel')}
@@ -42,10 +43,10 @@ const RecordingBar = ({recording: {elapsedMs, levels, isCancelArmed}}) => {
           height={20}
         />
         <View style={styles.hint}>
-          <Icon name="chevron-left" size={16} color={palette.textSecondary} />
+          <Icon name="chevron-left" size={16} color={colors.textSecondary} />
           <AppText
             variant="small"
-            color={palette.textSecondary}
+            color={colors.textSecondary}
             numberOfLines={1}
             maxFontSizeMultiplier={1.1}
             style={styles.hintText}>
@@ -57,7 +58,7 @@ const RecordingBar = ({recording: {elapsedMs, levels, isCancelArmed}}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   bar: {
     flex: 1,
     height: TOUCH_TARGET_SIZE,
@@ -67,13 +68,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
     userSelect: 'none',
-    backgroundColor: palette.surfaceVariant,
+    backgroundColor: colors.surfaceVariant,
   },
   fill: {flex: 1},
-  indicator: {width: 10, height: 10, borderRadius: 5, backgroundColor: palette.primary},
+  indicator: {width: 10, height: 10, borderRadius: 5, backgroundColor: colors.primary},
   countdown: {marginRight: 4, fontVariant: ['tabular-nums']},
   hint: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center'},
   hintText: {flexShrink: 1},
-});
+}));
 
 export default RecordingBar;

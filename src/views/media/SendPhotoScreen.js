@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import Button from '../../components/Button';
 import StatusMessage from '../../components/StatusMessage';
 import {useCommand} from '../../components/useCommand';
@@ -13,6 +13,7 @@ import PhotoStep from './PhotoStep';
 import PreviewStep from './PreviewStep';
 
 const SendPhotoScreen = ({navigation, route}) => {
+  const {colors} = useTheme();
   const {thread, replyToLocalId, source} = route.params;
   const {t} = useTranslation();
   const {runCommand, isPending} = useCommand();
@@ -94,7 +95,7 @@ const SendPhotoScreen = ({navigation, route}) => {
       }>
       <StatusMessage
         icon="image-off-outline"
-        color={error ? palette.warning : palette.primaryText}
+        color={error ? colors.warning : colors.primaryText}
         title={t('photo.noneTitle')}
         message={errorText}
       />

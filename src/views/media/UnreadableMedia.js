@@ -1,18 +1,21 @@
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import {bubbleContentStyles} from '../../components/bubbleContent';
 import IconTile from '../../components/IconTile';
 
-const UnreadableMedia = ({icon, text}) => (
-  <View style={[bubbleContentStyles.fullWidth, styles.row]}>
-    <IconTile icon={icon} color={palette.textSecondary} size={40} />
-    <AppText variant="caption" style={styles.text}>
-      {text}
-    </AppText>
-  </View>
-);
+const UnreadableMedia = ({icon, text}) => {
+  const {colors} = useTheme();
+  return (
+    <View style={[bubbleContentStyles.fullWidth, styles.row]}>
+      <IconTile icon={icon} color={colors.textSecondary} size={40} />
+      <AppText variant="caption" style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   row: {paddingVertical: 4, flexDirection: 'row', alignItems: 'center', gap: 10},

@@ -2,8 +2,7 @@ import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../assets/palette';
-import {radius} from '../../assets/theme';
+import {createStyleHook, radius} from '../../assets/theme';
 import Button from '../../components/Button';
 import {useServices} from '../../components/ServicesContext';
 import {useCommand} from '../../components/useCommand';
@@ -12,6 +11,7 @@ import {capturePhoto} from '../../redux/media';
 import PhotoStep from './PhotoStep';
 
 const Viewfinder = ({onCapture, onError}) => {
+  const styles = useStyles();
   const {t} = useTranslation();
   const {CameraView} = useServices().nativeViews;
   const {runCommand, isPending} = useCommand();
@@ -43,15 +43,15 @@ const Viewfinder = ({onCapture, onError}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   // The shape of the captured photo, so that the viewfinder crops nothing.
   frame: {
     aspectRatio: 3 / 4,
     marginVertical: 'auto',
     borderRadius: radius.sheet,
     overflow: 'hidden',
-    backgroundColor: palette.black,
+    backgroundColor: colors.black,
   },
-});
+}));
 
 export default Viewfinder;

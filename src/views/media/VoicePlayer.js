@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import {useFormatters} from '../../components/useFormatters';
 import {usePlayback} from '../../components/usePlayback';
@@ -14,6 +14,7 @@ import Waveform from './Waveform';
 
 /** A complete voice note. Its duration counts down while it plays. */
 const VoicePlayer = ({message: {content, isOwn}, onLongPress}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {formatCountdown} = useFormatters();
   const {result: summary, isUnreadable} = useDecodedMedia(getVoiceSummary, content.data);
@@ -35,7 +36,7 @@ const VoicePlayer = ({message: {content, isOwn}, onLongPress}) => {
       />
       <AppText
         variant="caption"
-        color={isOwn ? palette.onOutgoingBubble : palette.textSecondary}
+        color={isOwn ? colors.onOutgoingBubble : colors.textSecondary}
         maxFontSizeMultiplier={1.3}
         style={styles.duration}>
         {summary && formatCountdown((1 - playedFraction) * summary.durationMs)}

@@ -1,10 +1,9 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet} from 'react-native';
+import {ActivityIndicator} from 'react-native';
 import {useDispatch} from 'react-redux';
 
-import {applyOpacity, palette} from '../../assets/palette';
-import {TOUCH_TARGET_SIZE} from '../../assets/theme';
+import {applyOpacity, createStyleHook, TOUCH_TARGET_SIZE, useTheme} from '../../assets/theme';
 import {useDoubleTapGuard} from '../../components/doubleTapGuard';
 import Icon from '../../components/Icon';
 import {usePermission} from '../../components/usePermission';
@@ -17,6 +16,8 @@ const CANCEL_DISTANCE = 80;
 
 /** The push-to-talk button, preceded by its status bar while it records. */
 const VoiceRecorder = ({onSend, onRecordingChange}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const {isGranted, runWithPermission, permissionDialog} = usePermission('microphone');
@@ -64,9 +65,9 @@ const VoiceRecorder = ({onSend, onRecordingChange}) => {
         onRelease={endNote}
         onInterrupt={discardNote}>
         {isEncoding ? (
-          <ActivityIndicator color={palette.onPrimary} />
+          <ActivityIndicator color={colors.onPrimary} />
         ) : (
-          <Icon name="microphone" color={palette.onPrimary} />
+          <Icon name="microphone" color={colors.onPrimary} />
         )}
       </HoldButton>
       {permissionDialog}
@@ -74,17 +75,17 @@ const VoiceRecorder = ({onSend, onRecordingChange}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   button: {
     width: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,
     borderRadius: TOUCH_TARGET_SIZE / 2,
-    backgroundColor: palette.primary,
+    backgroundColor: colors.primary,
   },
   recordingButton: {
-    backgroundColor: palette.primaryText,
-    boxShadow: `0 0 0 6px ${applyOpacity(palette.primary, 0.35)}`,
+    backgroundColor: colors.primaryText,
+    boxShadow: `0 0 0 6px ${applyOpacity(colors.primary, 0.35)}`,
   },
-});
+}));
 
 export default VoiceRecorder;

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 
-import {applyOpacity, palette} from '../../assets/palette';
+import {applyOpacity, useTheme} from '../../assets/theme';
 
 const BAR_PITCH = 4;
 const BAR_WIDTH = 2.6;
@@ -9,6 +9,7 @@ const STROKE_PROPS = {strokeWidth: BAR_WIDTH, strokeLinecap: 'round'};
 
 /** Draws `levels`, each from 0 to 1, as bars. The first `activeCount` are highlighted. */
 const Waveform = ({levels, activeCount, height, style}) => {
+  const {colors} = useTheme();
   const barPaths = levels.map((level, index) => {
     const length = Math.max(1, level * (height - BAR_WIDTH));
     return `M${(index + 0.5) * BAR_PITCH} ${(height - length) / 2}v${length}`;
@@ -22,12 +23,12 @@ const Waveform = ({levels, activeCount, height, style}) => {
         preserveAspectRatio="none">
         <Path
           d={barPaths.slice(0, activeCount).join('')}
-          stroke={palette.primaryText}
+          stroke={colors.primaryText}
           {...STROKE_PROPS}
         />
         <Path
           d={barPaths.slice(activeCount).join('')}
-          stroke={applyOpacity(palette.text, 0.45)}
+          stroke={applyOpacity(colors.text, 0.45)}
           {...STROKE_PROPS}
         />
       </Svg>

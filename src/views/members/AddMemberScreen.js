@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import Button from '../../components/Button';
 import Header from '../../components/Header';
 import Screen from '../../components/Screen';
@@ -18,6 +18,7 @@ import CardReviewStep from './CardReviewStep';
 import CardScanStep from './CardScanStep';
 
 const AddMemberScreen = ({navigation}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const {runCommand, isPending} = useCommand();
@@ -60,7 +61,7 @@ const AddMemberScreen = ({navigation}) => {
         footer={<Button label={t('admission.backToMembers')} onPress={goBack} />}>
         <StatusMessage
           icon="account-group"
-          color={palette.warning}
+          color={colors.warning}
           title={t('admission.fullTitle')}
           message={t('admission.fullMessage', {maxCount: MAX_MEMBER_COUNT})}
         />

@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {palette} from '../../assets/palette';
-import {radius} from '../../assets/theme';
+import {createStyleHook, radius, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import IconTile from '../../components/IconTile';
@@ -10,6 +9,8 @@ import StepContent from '../../components/qr/StepContent';
 import Screen from '../../components/Screen';
 
 const CardReviewStep = ({header, packName, callsign, isPending, onAccept, onReject}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   const footer = (
     <>
@@ -34,7 +35,7 @@ const CardReviewStep = ({header, packName, callsign, isPending, onAccept, onReje
             <AppText variant="display" isCentered>
               {callsign}
             </AppText>
-            <AppText color={palette.textSecondary} isCentered>
+            <AppText color={colors.textSecondary} isCentered>
               {t('admission.reviewRole')}
             </AppText>
           </View>
@@ -44,7 +45,7 @@ const CardReviewStep = ({header, packName, callsign, isPending, onAccept, onReje
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   card: {
     flexGrow: 1,
     padding: 16,
@@ -52,9 +53,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.card,
-    backgroundColor: palette.surface,
+    backgroundColor: colors.surface,
   },
   texts: {alignSelf: 'stretch', gap: 4},
-});
+}));
 
 export default CardReviewStep;

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import {useCommand} from '../../components/useCommand';
@@ -10,6 +10,7 @@ import {listOtherActiveMembers} from './memberLists';
 import SuccessorPicker from './SuccessorPicker';
 
 const LeavePackDialog = ({pack, leaveStatus, onClose}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {runCommand, isPending} = useCommand();
   const [successorNodeId, setSuccessorNodeId] = useState(null);
@@ -35,7 +36,7 @@ const LeavePackDialog = ({pack, leaveStatus, onClose}) => {
       onConfirm={confirmLeaving}
       onCancel={onClose}>
       {unconfirmedCount > 0 && (
-        <AppText color={palette.warning}>
+        <AppText color={colors.warning}>
           {t('leaving.unconfirmed', {count: unconfirmedCount})}
         </AppText>
       )}

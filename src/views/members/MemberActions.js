@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import ActionRow from '../../components/ActionRow';
 import AppText from '../../components/AppText';
 import ConfirmDialog from '../../components/ConfirmDialog';
@@ -30,6 +30,7 @@ const listChangeNames = (pack, member) => {
 
 /** A commander's sheet of actions on `member`, which gives way to the confirmation dialog. */
 const MemberActions = ({pack, member, onClose}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {runCommand, isPending} = useCommand();
@@ -77,7 +78,7 @@ const MemberActions = ({pack, member, onClose}) => {
         />
       ))}
       {isOnlyCommander && (
-        <AppText variant="caption" color={palette.textSecondary} style={styles.reason}>
+        <AppText variant="caption" color={colors.textSecondary} style={styles.reason}>
           {t('errors.LAST_COMMANDER')}
         </AppText>
       )}

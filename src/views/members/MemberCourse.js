@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import {useFormatters} from '../../components/useFormatters';
@@ -11,6 +11,7 @@ import {isFixStale} from '../../redux/positions';
 
 /** The distance to a member, and the direction with north at the top, as on the map. */
 const MemberCourse = ({ownFix, memberFix, isInline}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {formatAge, formatDirection, formatDistance} = useFormatters();
   const now = useNow();
@@ -24,7 +25,7 @@ const MemberCourse = ({ownFix, memberFix, isInline}) => {
       <View style={styles.course}>
         <AppText
           variant={isStale ? 'body' : 'bodyBold'}
-          color={isStale ? palette.textSecondary : palette.text}
+          color={isStale ? colors.textSecondary : colors.text}
           maxFontSizeMultiplier={1.6}>
           {formatDistance(distanceM)}
         </AppText>
@@ -36,12 +37,12 @@ const MemberCourse = ({ownFix, memberFix, isInline}) => {
           <Icon
             name={isStale ? 'navigation-outline' : 'navigation'}
             size={18}
-            color={palette.textSecondary}
+            color={colors.textSecondary}
           />
         </View>
       </View>
       {isStale && (
-        <AppText variant="small" color={palette.warning}>
+        <AppText variant="small" color={colors.warning}>
           {memberFix.fixedAt === null ? t('members.unknownPositionAge') : formatAge(ageMs)}
         </AppText>
       )}

@@ -1,9 +1,8 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
-import {palette} from '../../assets/palette';
-import {radius} from '../../assets/theme';
+import {createStyleHook, radius, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import IconButton from '../../components/IconButton';
@@ -18,6 +17,8 @@ const MIN_WIDE_LAYOUT_WIDTH = 350;
 
 /** An active member. The rows of the virtualized list together look like one card. */
 const MemberRow = props => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {packId, member, isOwn, unreadCount, ownFix, isFirst, isLast, onOpen, onManage} = props;
   const {nodeId, callsign, role, fix} = member;
   const {t} = useTranslation();
@@ -68,7 +69,7 @@ const MemberRow = props => {
         <IconButton
           icon="dots-vertical"
           label={t('members.manage', {callsign})}
-          color={palette.textSecondary}
+          color={colors.textSecondary}
           onPress={() => onManage(nodeId)}
         />
       )}
@@ -76,8 +77,8 @@ const MemberRow = props => {
   );
 };
 
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', backgroundColor: palette.surface},
+const useStyles = createStyleHook(colors => ({
+  row: {flexDirection: 'row', alignItems: 'center', backgroundColor: colors.surface},
   first: {borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card},
   last: {borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card},
   summary: {
@@ -94,6 +95,6 @@ const styles = StyleSheet.create({
   texts: {flex: 1, paddingLeft: 4},
   titleLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
   callsign: {maxWidth: '100%'},
-});
+}));
 
 export default memo(MemberRow);

@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../assets/palette';
-import {radius} from '../../assets/theme';
+import {radius, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import LegacyBadge from '../../components/LegacyBadge';
@@ -11,6 +10,7 @@ import LeavePackButton from './LeavePackButton';
 
 /** Explains a problem with this phone's membership, or else the limits of a legacy pack. */
 const PackNotice = ({pack}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const problem = getMembershipProblem(pack);
   if (!problem && !pack.isLegacy) {
@@ -19,16 +19,16 @@ const PackNotice = ({pack}) => {
 
   const {marker, title, message, backgroundColor} = problem
     ? {
-        marker: <Icon name="alert-circle-outline" color={palette.warning} />,
+        marker: <Icon name="alert-circle-outline" color={colors.warning} />,
         title: t(`packs.problems.${problem}.title`),
         message: t(`packs.problems.${problem}.message`),
-        backgroundColor: palette.warningContainer,
+        backgroundColor: colors.warningContainer,
       }
     : {
         marker: <LegacyBadge />,
         title: t('members.legacyTitle'),
         message: t('members.legacyHint'),
-        backgroundColor: palette.surface,
+        backgroundColor: colors.surface,
       };
   return (
     <View style={[styles.card, {backgroundColor}]}>
@@ -38,7 +38,7 @@ const PackNotice = ({pack}) => {
           {title}
         </AppText>
       </View>
-      <AppText color={palette.textSecondary}>{message}</AppText>
+      <AppText color={colors.textSecondary}>{message}</AppText>
       {problem && <LeavePackButton pack={pack} variant="translucent" />}
     </View>
   );

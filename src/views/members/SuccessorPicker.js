@@ -1,14 +1,14 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView} from 'react-native';
 
-import {palette} from '../../assets/palette';
-import {radius} from '../../assets/theme';
+import {createStyleHook, radius} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import RadioButtonIcon from '../../components/RadioButtonIcon';
 import {listOtherActiveMembers} from './memberLists';
 import MemberSummaryRow from './MemberSummaryRow';
 
 const SuccessorPicker = ({pack, selectedNodeId, onSelect}) => {
+  const styles = useStyles();
   const {t} = useTranslation();
 
   const renderOption = member => {
@@ -38,10 +38,10 @@ const SuccessorPicker = ({pack, selectedNodeId, onSelect}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   // Three and a half rows, so that the dialog's buttons stay near and the list looks scrollable.
-  options: {maxHeight: 224, borderRadius: radius.button, backgroundColor: palette.background},
+  options: {maxHeight: 224, borderRadius: radius.button, backgroundColor: colors.background},
   option: {paddingHorizontal: 12},
-});
+}));
 
 export default SuccessorPicker;

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Header from '../../components/Header';
@@ -17,6 +17,7 @@ import {createPack, selectLatestCallsign} from '../../redux/membership';
 import CallsignField from './CallsignField';
 
 const CreatePackScreen = ({navigation}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {runCommand, isPending} = useCommand();
   const latestCallsign = useSelector(selectLatestCallsign);
@@ -39,7 +40,7 @@ const CreatePackScreen = ({navigation}) => {
       header={<Header title={t('packs.create')} />}
       footer={<Button label={t('packs.create')} isLoading={isPending} onPress={submitForm} />}>
       <View style={styles.form}>
-        <AppText color={palette.textSecondary} maxFontSizeMultiplier={1.4}>
+        <AppText color={colors.textSecondary} maxFontSizeMultiplier={1.4}>
           {t('packs.createIntro')}
         </AppText>
         <NameField

@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../assets/palette';
-import {TOUCH_TARGET_SIZE} from '../../assets/theme';
+import {TOUCH_TARGET_SIZE, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
@@ -15,6 +14,7 @@ import {useNow} from '../../components/useNow';
 import {SECOND_MS} from '../../timeUnits';
 
 const JoinCardStep = ({header, card, isPending, onCreateCard, onChangeCallsign, onScanWelcome}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {formatCountdown} = useFormatters();
   const {callsign, expiresAt, qrText} = card;
@@ -44,7 +44,7 @@ const JoinCardStep = ({header, card, isPending, onCreateCard, onChangeCallsign, 
     <StepContent stepNumber={1}>
       <StatusMessage
         icon="timer-off-outline"
-        color={palette.warning}
+        color={colors.warning}
         title={t('joining.expiredTitle')}
         message={t('joining.expiredMessage')}
       />
@@ -55,8 +55,8 @@ const JoinCardStep = ({header, card, isPending, onCreateCard, onChangeCallsign, 
     <StepContent stepNumber={1} title={t('joining.cardTitle')} message={t('joining.cardMessage')}>
       <QrCard qrTexts={[qrText]} label={t('joining.cardLabel')} caption={callsign} />
       <View style={styles.countdown}>
-        <Icon name="timer-outline" size={16} color={palette.textSecondary} />
-        <AppText variant="caption" color={palette.textSecondary} style={styles.countdownText}>
+        <Icon name="timer-outline" size={16} color={colors.textSecondary} />
+        <AppText variant="caption" color={colors.textSecondary} style={styles.countdownText}>
           {t('joining.expiresIn', {countdown: formatCountdown(remainingMs)})}
         </AppText>
       </View>

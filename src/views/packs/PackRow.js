@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import Icon from '../../components/Icon';
 import IconTile from '../../components/IconTile';
 import LegacyBadge from '../../components/LegacyBadge';
@@ -11,6 +11,7 @@ import {getMembershipProblem} from '../../redux/membership';
 import {getUnreadCount} from '../../redux/packs';
 
 const PackRow = ({pack, isSelected, onPress}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const problem = getMembershipProblem(pack);
   return (
@@ -24,14 +25,14 @@ const PackRow = ({pack, isSelected, onPress}) => {
           ? t(`packs.problems.${problem}.title`)
           : t('common.memberCount', {count: pack.memberCount})
       }
-      subtitleColor={problem ? palette.warning : palette.textSecondary}
+      subtitleColor={problem ? colors.warning : colors.textSecondary}
       trailing={
         <>
           <UnreadBadge count={getUnreadCount(pack)} />
           {isSelected ? (
-            <Icon name="check" size={20} color={palette.primaryText} />
+            <Icon name="check" size={20} color={colors.primaryText} />
           ) : (
-            <Icon name="chevron-right" size={20} color={palette.textSecondary} />
+            <Icon name="chevron-right" size={20} color={colors.textSecondary} />
           )}
         </>
       }

@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {palette} from '../../assets/palette';
-import {radius} from '../../assets/theme';
+import {createStyleHook, radius} from '../../assets/theme';
 import ActionRow from '../../components/ActionRow';
 import Sheet from '../../components/Sheet';
 import {useCommand} from '../../components/useCommand';
@@ -19,6 +18,7 @@ const LINKS = [
 ];
 
 const PackSwitcherSheet = ({onClose}) => {
+  const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {runCommand} = useCommand();
@@ -59,13 +59,13 @@ const PackSwitcherSheet = ({onClose}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   packs: {
     marginHorizontal: 12,
     marginBottom: 8,
     borderRadius: radius.card,
-    backgroundColor: palette.surfaceVariant,
+    backgroundColor: colors.surfaceVariant,
   },
-});
+}));
 
 export default PackSwitcherSheet;

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Header from '../../components/Header';
@@ -17,6 +17,7 @@ import PackRow from './PackRow';
 
 /** Also takes the place of the Home tabs while the phone has no pack. */
 const PacksScreen = ({navigation, route}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {runCommand} = useCommand();
   const packs = useSelector(selectPacks);
@@ -74,7 +75,7 @@ const PacksScreen = ({navigation, route}) => {
         ))}
       </Section>
       {packs.length > 1 && (
-        <AppText variant="caption" color={palette.textSecondary} isCentered>
+        <AppText variant="caption" color={colors.textSecondary} isCentered>
           {t('packs.allReceiving')}
         </AppText>
       )}

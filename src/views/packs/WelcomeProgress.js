@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import SegmentBar from '../../components/qr/SegmentBar';
 
@@ -9,6 +9,7 @@ import SegmentBar from '../../components/qr/SegmentBar';
 const MAX_FONT_SCALE = 1.3;
 
 const WelcomeProgress = ({partCount, partIndices}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const label = t('joining.partProgress', {scannedCount: partIndices.length, count: partCount});
   return (
@@ -20,7 +21,7 @@ const WelcomeProgress = ({partCount, partIndices}) => {
         </AppText>
         <AppText
           variant="caption"
-          color={palette.textSecondary}
+          color={colors.textSecondary}
           isCentered
           maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t('joining.keepScanning')}

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import {selectIsBatteryLow} from '../../redux/radio';
@@ -14,13 +14,14 @@ const getLevelIcon = batteryPct => {
 };
 
 const BatteryLevel = ({batteryPct, isCharging}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const isLow = useSelector(selectIsBatteryLow);
 
   if (isCharging) {
     return (
       <View style={styles.level}>
-        <Icon name="battery-charging" size={20} color={palette.success} />
+        <Icon name="battery-charging" size={20} color={colors.success} />
         <AppText variant="captionBold" maxFontSizeMultiplier={1.5}>
           {t('radio.battery.charging')}
         </AppText>
@@ -38,12 +39,12 @@ const BatteryLevel = ({batteryPct, isCharging}) => {
       <Icon
         name={getLevelIcon(batteryPct)}
         size={20}
-        color={isLow ? palette.warning : palette.textSecondary}
+        color={isLow ? colors.warning : colors.textSecondary}
       />
       <AppText
         variant="bodyBold"
         maxFontSizeMultiplier={1.2}
-        color={isLow ? palette.warning : palette.text}>
+        color={isLow ? colors.warning : colors.text}>
         {t('units.percent', {value: batteryPct})}
       </AppText>
     </View>

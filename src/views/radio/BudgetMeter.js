@@ -2,7 +2,7 @@ import floor from 'lodash/floor';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import ProgressBar from '../../components/ProgressBar';
 import {useFormatters} from '../../components/useFormatters';
@@ -19,6 +19,7 @@ const describeCapacity = ({textCount, photoCount}, t) =>
   });
 
 const BudgetMeter = ({budget}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {formatCountdown} = useFormatters();
   const {remainingMs, totalMs, textCount, textSendableAt} = budget;
@@ -37,7 +38,7 @@ const BudgetMeter = ({budget}) => {
         </AppText>
       </View>
       <ProgressBar fraction={remainingMs / totalMs} label={t('radio.budget.title')} />
-      <AppText variant="caption" color={isExhausted ? palette.warning : palette.textSecondary}>
+      <AppText variant="caption" color={isExhausted ? colors.warning : colors.textSecondary}>
         {isExhausted
           ? t('radio.budget.exhausted', {countdown: formatCountdown(textSendableAt - now)})
           : describeCapacity(budget, t)}

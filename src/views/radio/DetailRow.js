@@ -1,17 +1,20 @@
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 
 /** A read-only row of a padded Section. */
-const DetailRow = ({label, value}) => (
-  <View accessible style={styles.row}>
-    <AppText color={palette.textSecondary} style={styles.label}>
-      {label}
-    </AppText>
-    <AppText style={styles.value}>{value}</AppText>
-  </View>
-);
+const DetailRow = ({label, value}) => {
+  const {colors} = useTheme();
+  return (
+    <View accessible style={styles.row}>
+      <AppText color={colors.textSecondary} style={styles.label}>
+        {label}
+      </AppText>
+      <AppText style={styles.value}>{value}</AppText>
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 12},

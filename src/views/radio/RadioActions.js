@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import ActionRow from '../../components/ActionRow';
 import LinkRow from '../../components/LinkRow';
 import Section from '../../components/Section';
@@ -10,6 +10,7 @@ import ChangePinDialog from './ChangePinDialog';
 import ForgetRadioDialog from './ForgetRadioDialog';
 
 const RadioActions = ({radio, isConnected}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const [dialogName, setDialogName] = useState(null);
   const closeDialog = () => setDialogName(null);
@@ -20,7 +21,7 @@ const RadioActions = ({radio, isConnected}) => {
         icon="lock-outline"
         label={t('radio.pin.action')}
         value={radio.hasFactoryPin && t('radio.pin.isFactory')}
-        valueColor={palette.warning}
+        valueColor={colors.warning}
         disabled={!isConnected}
         onPress={() => setDialogName('pin')}
       />

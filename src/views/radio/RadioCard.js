@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {palette} from '../../assets/palette';
+import {createStyleHook, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Section from '../../components/Section';
 import {selectBudget} from '../../redux/outbox';
@@ -12,6 +11,8 @@ import RadioSummary from './RadioSummary';
 
 /** The paired radio with its connection, battery and airtime budget. */
 const RadioCard = ({title, radio, onPress}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   const isBatteryLow = useSelector(selectIsBatteryLow);
   const budget = useSelector(selectBudget);
@@ -19,7 +20,7 @@ const RadioCard = ({title, radio, onPress}) => {
     <Section title={title}>
       <RadioSummary radio={radio} onPress={onPress} />
       {isBatteryLow && !radio.isCharging && (
-        <AppText variant="caption" color={palette.warning} style={styles.warning}>
+        <AppText variant="caption" color={colors.warning} style={styles.warning}>
           {t('radio.battery.low')}
         </AppText>
       )}
@@ -28,7 +29,7 @@ const RadioCard = ({title, radio, onPress}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   warning: {
     marginHorizontal: 16,
     marginBottom: 16,
@@ -36,8 +37,8 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     borderRadius: 12,
     overflow: 'hidden',
-    backgroundColor: palette.warningContainer,
+    backgroundColor: colors.warningContainer,
   },
-});
+}));
 
 export default RadioCard;

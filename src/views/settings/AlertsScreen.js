@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Platform, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import Header from '../../components/Header';
 import Screen from '../../components/Screen';
 import StatusMessage from '../../components/StatusMessage';
@@ -12,11 +12,11 @@ import ConnectionProblem from '../radio/ConnectionProblem';
 import {getAlertLevel} from './alertLevel';
 import AlertProblem from './AlertProblem';
 
-const ICONS_BY_LEVEL = {
-  on: {icon: 'bell-check-outline', color: palette.success},
-  limited: {icon: 'bell-alert-outline', color: palette.warning},
-  off: {icon: 'bell-off-outline', color: palette.warning},
-};
+const getIconsByLevel = colors => ({
+  on: {icon: 'bell-check-outline', color: colors.success},
+  limited: {icon: 'bell-alert-outline', color: colors.warning},
+  off: {icon: 'bell-off-outline', color: colors.warning},
+});
 
 // The app cannot read these system settings, so it can only name them.
 const IOS_TIPS = [
@@ -30,6 +30,7 @@ const ANDROID_TIPS = [
 const RADIO_TIP = {icon: 'radio-handheld', textKey: 'settings.alerts.radioTip'};
 
 const AlertsScreen = () => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const problems = useSelector(selectAlertProblems);
   const level = getAlertLevel(problems);
@@ -39,7 +40,7 @@ const AlertsScreen = () => {
     <Screen header={<Header title={t('settings.alerts.title')} />}>
       <View>
         <StatusMessage
-          {...ICONS_BY_LEVEL[level]}
+          {...getIconsByLevel(colors)[level]}
           title={t(`settings.alerts.${level}.title`)}
           message={t(`settings.alerts.${level}.message`)}
         />

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {palette} from '../../assets/palette';
+import {createStyleHook, useTheme} from '../../assets/theme';
 import Icon from '../../components/Icon';
 import {selectAlertProblems} from '../../redux/permissions';
 
@@ -11,6 +11,8 @@ const SILENCING_PROBLEMS = ['notificationsDenied', 'sosChannelBlocked'];
 
 /** A mark that is shown while a system setting silences the SOS alarm. */
 const AlertsWarningMark = ({style}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   const problems = useSelector(selectAlertProblems);
   if (!problems.some(problem => SILENCING_PROBLEMS.includes(problem))) {
@@ -22,20 +24,20 @@ const AlertsWarningMark = ({style}) => {
       role="img"
       aria-label={t('settings.alerts.limited.title')}
       style={[styles.mark, style]}>
-      <Icon name="exclamation-thick" size={14} color={palette.background} />
+      <Icon name="exclamation-thick" size={14} color={colors.background} />
     </View>
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   mark: {
     width: 20,
     height: 20,
     borderRadius: 10,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: palette.warning,
+    backgroundColor: colors.warning,
   },
-});
+}));
 
 export default AlertsWarningMark;

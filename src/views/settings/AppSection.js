@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import LinkRow from '../../components/LinkRow';
 import Section from '../../components/Section';
 import {LANGUAGE_NAMES} from '../../locales/i18n';
@@ -13,6 +13,7 @@ import {getAlertLevel} from './alertLevel';
 import OfflineMapsRow from './OfflineMapsRow';
 
 const AppSection = () => {
+  const {colors} = useTheme();
   const {t, i18n} = useTranslation();
   const wordsPerMinute = useSelector(selectMorseWordsPerMinute);
   const waitingCount = useSelector(selectWaitingCount);
@@ -28,7 +29,7 @@ const AppSection = () => {
             ? t('settings.outbox.waiting', {count: waitingCount})
             : t('settings.outbox.empty')
         }
-        valueColor={waitingCount > 0 ? palette.warning : palette.textSecondary}
+        valueColor={waitingCount > 0 ? colors.warning : colors.textSecondary}
         routeName={Route.OUTBOX}
       />
       <LinkRow
@@ -47,7 +48,7 @@ const AppSection = () => {
         icon={alertLevel === 'off' ? 'bell-off-outline' : 'bell-outline'}
         label={t('settings.alerts.title')}
         value={t(`settings.alerts.${alertLevel}.value`)}
-        valueColor={alertLevel === 'on' ? palette.textSecondary : palette.warning}
+        valueColor={alertLevel === 'on' ? colors.textSecondary : colors.warning}
         routeName={Route.ALERTS}
       />
       <OfflineMapsRow />

@@ -1,13 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import {useCommand} from '../../components/useCommand';
 import {deleteAllData} from '../../redux/app';
 
 const DeleteAllDataDialog = ({onClose}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {runCommand, isPending} = useCommand();
   const hasOwnSos = useSelector(state => state.sos.some(sos => sos.isOwn));
@@ -21,7 +22,7 @@ const DeleteAllDataDialog = ({onClose}) => {
       isPending={isPending}
       onConfirm={() => runCommand(deleteAllData())}
       onCancel={onClose}>
-      {hasOwnSos && <AppText color={palette.warning}>{t('common.deletingKeepsSos')}</AppText>}
+      {hasOwnSos && <AppText color={colors.warning}>{t('common.deletingKeepsSos')}</AppText>}
     </ConfirmDialog>
   );
 };

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Header from '../../components/Header';
 import ListRow from '../../components/ListRow';
@@ -15,6 +15,7 @@ import {LANGUAGE_NAMES, resolveLanguage} from '../../locales/i18n';
 import {saveSetting} from '../../redux/settings';
 
 const LanguageScreen = () => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {appInfo} = useServices();
   const {runCommand} = useCommand();
@@ -49,7 +50,7 @@ const LanguageScreen = () => {
         <Section>{renderOption(phoneOption)}</Section>
         <Section>{options.map(renderOption)}</Section>
       </View>
-      <AppText variant="caption" color={palette.textSecondary} style={styles.note}>
+      <AppText variant="caption" color={colors.textSecondary} style={styles.note}>
         {t('settings.language.note')}
       </AppText>
     </Screen>

@@ -1,11 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {FlatList, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import licences from '../../assets/licences.json';
-import {palette} from '../../assets/palette';
-import {radius} from '../../assets/theme';
+import {createStyleHook, radius} from '../../assets/theme';
 import ActionRow from '../../components/ActionRow';
 import Header from '../../components/Header';
 import Section from '../../components/Section';
@@ -15,6 +14,7 @@ import LicenceSheet from './LicenceSheet';
 const LAST_INDEX = licences.packages.length - 1;
 
 const LicencesScreen = () => {
+  const styles = useStyles();
   const {t} = useTranslation();
   const {bottom} = useSafeAreaInsets();
   const [openLibrary, setOpenLibrary] = useState(null);
@@ -57,12 +57,12 @@ const LicencesScreen = () => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   content: {padding: 16},
   header: {gap: 16},
-  row: {backgroundColor: palette.surface},
+  row: {backgroundColor: colors.surface},
   first: {borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card},
   last: {borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card},
-});
+}));
 
 export default LicencesScreen;

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import IconTile from '../../components/IconTile';
@@ -14,6 +14,7 @@ import {selectPairedRadio} from '../../redux/radio';
 import RadioCard from '../radio/RadioCard';
 
 const RadioSection = () => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const navigation = useNavigation();
   const radio = useSelector(selectPairedRadio);
@@ -25,10 +26,10 @@ const RadioSection = () => {
   return (
     <Section title={t('radio.title')}>
       <ListRow
-        leading={<IconTile icon="radio-handheld" color={palette.textSecondary} />}
+        leading={<IconTile icon="radio-handheld" color={colors.textSecondary} />}
         title={t('radio.statuses.none')}
         subtitle={t('radio.advice.none')}
-        trailing={<Icon name="chevron-right" size={20} color={palette.textSecondary} />}
+        trailing={<Icon name="chevron-right" size={20} color={colors.textSecondary} />}
         style={styles.row}
         onPress={openRadioScreen}
       />

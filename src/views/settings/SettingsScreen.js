@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import ActionRow from '../../components/ActionRow';
 import AppText from '../../components/AppText';
 import Header from '../../components/Header';
@@ -17,6 +17,7 @@ import DeleteAllDataDialog from './DeleteAllDataDialog';
 import RadioSection from './RadioSection';
 
 const SettingsScreen = ({route}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {appInfo} = useServices();
   const [isDialogOpen, setDialogOpen] = useState(false);
@@ -49,7 +50,7 @@ const SettingsScreen = ({route}) => {
           routeName={Route.LICENCES}
         />
       </Section>
-      <AppText variant="caption" color={palette.textSecondary} isCentered>
+      <AppText variant="caption" color={colors.textSecondary} isCentered>
         {t('settings.version', {version: appInfo.getVersion()})}
       </AppText>
       {isDialogOpen && <DeleteAllDataDialog onClose={() => setDialogOpen(false)} />}

@@ -2,8 +2,7 @@ import Slider from '@react-native-community/slider';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {applyOpacity, palette} from '../../assets/palette';
-import {TOUCH_TARGET_SIZE} from '../../assets/theme';
+import {applyOpacity, TOUCH_TARGET_SIZE, useTheme} from '../../assets/theme';
 import IconButton from '../../components/IconButton';
 
 const MIN_WORDS_PER_MINUTE = 5;
@@ -11,6 +10,7 @@ const MAX_WORDS_PER_MINUTE = 30;
 
 /** A slider between two step buttons, which are easier to use in gloves. */
 const SpeedSlider = ({wordsPerMinute, onChange}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   return (
     <View style={styles.row}>
@@ -18,7 +18,7 @@ const SpeedSlider = ({wordsPerMinute, onChange}) => {
         isRepeatable
         icon="minus"
         label={t('settings.morse.slower')}
-        backgroundColor={palette.surfaceVariant}
+        backgroundColor={colors.surfaceVariant}
         disabled={wordsPerMinute <= MIN_WORDS_PER_MINUTE}
         onPress={() => onChange(wordsPerMinute - 1)}
       />
@@ -29,9 +29,9 @@ const SpeedSlider = ({wordsPerMinute, onChange}) => {
         step={1}
         value={wordsPerMinute}
         tapToSeek
-        minimumTrackTintColor={palette.primary}
-        maximumTrackTintColor={applyOpacity(palette.text, 0.35)}
-        thumbTintColor={palette.primary}
+        minimumTrackTintColor={colors.primary}
+        maximumTrackTintColor={applyOpacity(colors.text, 0.35)}
+        thumbTintColor={colors.primary}
         style={styles.slider}
         onValueChange={onChange}
       />
@@ -39,7 +39,7 @@ const SpeedSlider = ({wordsPerMinute, onChange}) => {
         isRepeatable
         icon="plus"
         label={t('settings.morse.faster')}
-        backgroundColor={palette.surfaceVariant}
+        backgroundColor={colors.surfaceVariant}
         disabled={wordsPerMinute >= MAX_WORDS_PER_MINUTE}
         onPress={() => onChange(wordsPerMinute + 1)}
       />

@@ -1,17 +1,18 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import {useMemberLabel} from '../../components/useMemberLabel';
 import SosRow from './SosRow';
 
 const ConfirmerRow = ({packId, nodeId}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {callsign} = useMemberLabel(packId, nodeId);
   return (
     <SosRow
       icon="account-check"
-      iconColor={palette.success}
+      iconColor={colors.success}
       title={t('sos.confirmers.confirmedBy', {callsign})}
       style={styles.row}
     />

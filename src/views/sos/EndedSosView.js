@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import Button from '../../components/Button';
 import {closeScreen} from '../../navigation/routes';
 import SosLayout from './SosLayout';
@@ -9,6 +9,7 @@ import SosRow from './SosRow';
 import {useEndedSosStatus} from './useEndedSosStatus';
 
 const EndedSosView = ({sos, header}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {title, detail, explanation, isEndQueued} = useEndedSosStatus(sos);
@@ -20,7 +21,7 @@ const EndedSosView = ({sos, header}) => {
       footer={<Button label={t('common.close')} onPress={() => closeScreen(navigation)} />}>
       <SosRow
         icon={isEndQueued ? 'clock-outline' : 'information-outline'}
-        iconColor={isEndQueued ? palette.warning : palette.text}
+        iconColor={isEndQueued ? colors.warning : colors.text}
         title={detail}
         subtitle={explanation}
       />

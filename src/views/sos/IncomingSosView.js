@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import {useFormatters} from '../../components/useFormatters';
 import {useMemberLabel} from '../../components/useMemberLabel';
 import {useNow} from '../../components/useNow';
@@ -14,15 +14,16 @@ import IncomingSosActions from './IncomingSosActions';
 import SosLayout from './SosLayout';
 import SosRow from './SosRow';
 
-const CONFIRMATION_ICONS = {
+const getConfirmationIcons = colors => ({
   none: {icon: 'account-clock'},
-  queued: {icon: 'clock-outline', iconColor: palette.warning},
+  queued: {icon: 'clock-outline', iconColor: colors.warning},
   sent: {icon: 'check'},
-  delivered: {icon: 'check-all', iconColor: palette.success},
-};
+  delivered: {icon: 'check-all', iconColor: colors.success},
+});
 
 /** Another member's SOS that has not ended. */
 const IncomingSosView = ({sos, header, onConfirmed}) => {
+  const {colors} = useTheme();
   const {packId, senderNodeId} = sos;
   const {t} = useTranslation();
   const {formatAge} = useFormatters();
@@ -41,7 +42,7 @@ const IncomingSosView = ({sos, header, onConfirmed}) => {
   const hasConfirmed = sos.ownConfirmationStatus !== null;
   const confirmationRow = (
     <SosRow
-      {...CONFIRMATION_ICONS[confirmationStatus]}
+      {...getConfirmationIcons(colors)[confirmationStatus]}
       title={t(`sos.confirmation.${confirmationStatus}.title`)}
       subtitle={t(`sos.confirmation.${confirmationStatus}.message`, {callsign})}
     />
@@ -57,7 +58,7 @@ const IncomingSosView = ({sos, header, onConfirmed}) => {
       {!sos.fix && (
         <SosRow
           icon="map-marker-off"
-          iconColor={palette.warning}
+          iconColor={colors.warning}
           title={t('sos.position.missing')}
           subtitle={t('sos.position.askSender', {callsign})}
         />

@@ -2,7 +2,7 @@ import noop from 'lodash/noop';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import {usePermission} from '../../components/usePermission';
 import {selectOwnFix} from '../../redux/location';
 import CoordinatesRow from './CoordinatesRow';
@@ -10,6 +10,7 @@ import SosRow from './SosRow';
 
 /** The position that an own SOS carries, or the reason why it has none. */
 const OwnPositionRow = ({sos}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const ownFix = useSelector(selectOwnFix);
   const {isGranted, runWithPermission, permissionDialog} = usePermission('location');
@@ -27,7 +28,7 @@ const OwnPositionRow = ({sos}) => {
     return (
       <SosRow
         icon="crosshairs-question"
-        iconColor={palette.warning}
+        iconColor={colors.warning}
         title={t('sos.position.searchingTitle')}
         subtitle={t('sos.position.searchingMessage')}
       />
@@ -38,7 +39,7 @@ const OwnPositionRow = ({sos}) => {
     <>
       <SosRow
         icon="map-marker-off"
-        iconColor={palette.warning}
+        iconColor={colors.warning}
         title={t('sos.position.missing')}
         subtitle={t('sos.position.denied')}
         trailingIcon="chevron-right"

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import {selectIsGranted} from '../../redux/permissions';
 import ConfirmerRow from './ConfirmerRow';
 import EmergencyCallButton from './EmergencyCallButton';
@@ -24,6 +24,7 @@ const TONES_BY_STATUS = {
 
 /** An own SOS that has not ended. */
 const OwnSosView = ({sos, header}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {status, title, detail, radioProblem} = useOwnSosStatus(sos);
   const hasLocationPermission = useSelector(state => selectIsGranted(state, 'location'));
@@ -60,7 +61,7 @@ const OwnSosView = ({sos, header}) => {
       {slowsWhenLocked && (
         <SosRow
           icon="cellphone-lock"
-          iconColor={palette.warning}
+          iconColor={colors.warning}
           title={t('sos.own.lockedIphoneTitle')}
           subtitle={t('sos.own.lockedIphoneMessage')}
         />

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import {Route} from '../../navigation/routes';
 import SosRow from './SosRow';
 
@@ -14,13 +14,14 @@ const PROBLEMS = {
 
 /** Explains a `radioProblem` of useOwnSosStatus, and opens the screen that can solve it. */
 const RadioProblemRow = ({radioProblem}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {icon, routeName, params} = PROBLEMS[radioProblem];
   return (
     <SosRow
       icon={icon}
-      iconColor={palette.warning}
+      iconColor={colors.warning}
       title={t(`sos.radio.${radioProblem}.title`)}
       subtitle={t(`sos.radio.${radioProblem}.message`)}
       trailingIcon={routeName && 'chevron-right'}

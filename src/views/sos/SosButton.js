@@ -1,11 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, Keyboard, StyleSheet} from 'react-native';
+import {ActivityIndicator, Keyboard} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {palette} from '../../assets/palette';
-import {TOUCH_TARGET_SIZE} from '../../assets/theme';
+import {createStyleHook, TOUCH_TARGET_SIZE, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Touchable from '../../components/Touchable';
 import {useCommand} from '../../components/useCommand';
@@ -20,6 +19,8 @@ const PRESS_RETENTION_OFFSET = 60;
 
 /** Starts an SOS in the active pack when held. While that SOS is open, a press leads back to it. */
 const SosButton = () => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -69,9 +70,9 @@ const SosButton = () => {
         onPressOut={() => setHolding(false)}
         onPress={handlePress}>
         {isPending ? (
-          <ActivityIndicator color={palette.white} />
+          <ActivityIndicator color={colors.onSos} />
         ) : (
-          <AppText color={palette.white} maxFontSizeMultiplier={1.2} style={styles.label}>
+          <AppText color={colors.onSos} maxFontSizeMultiplier={1.2} style={styles.label}>
             {t('content.sos')}
           </AppText>
         )}
@@ -81,7 +82,7 @@ const SosButton = () => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   button: {
     // A touch that starts on the label would be lost when the spinner replaces the label.
     pointerEvents: 'box-only',
@@ -91,9 +92,9 @@ const styles = StyleSheet.create({
     borderRadius: TOUCH_TARGET_SIZE / 2,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: palette.sos,
+    backgroundColor: colors.sos,
   },
   label: {fontWeight: '900', letterSpacing: 0.8, userSelect: 'none'},
-});
+}));
 
 export default SosButton;

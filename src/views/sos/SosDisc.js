@@ -1,20 +1,23 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 
 /** A decorative disc with the letters SOS, or with `icon` in their place. */
-const SosDisc = ({size, color = palette.sos, icon}) => {
+const SosDisc = ({size, color, icon}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const letterStyle = {fontSize: size * 0.3, lineHeight: size * 0.4, letterSpacing: size * 0.01};
   return (
-    <View aria-hidden style={[styles.disc, {width: size, height: size, backgroundColor: color}]}>
+    <View
+      aria-hidden
+      style={[styles.disc, {width: size, height: size, backgroundColor: color ?? colors.sos}]}>
       {icon ? (
-        <Icon name={icon} size={Math.round(size * 0.54)} color={palette.background} />
+        <Icon name={icon} size={Math.round(size * 0.54)} color={colors.background} />
       ) : (
-        <AppText color={palette.white} allowFontScaling={false} style={[styles.text, letterStyle]}>
+        <AppText color={colors.onSos} allowFontScaling={false} style={[styles.text, letterStyle]}>
           {t('content.sos')}
         </AppText>
       )}

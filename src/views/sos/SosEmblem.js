@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {applyOpacity} from '../../assets/palette';
+import {applyOpacity} from '../../assets/theme';
 import PulseRing from '../../components/PulseRing';
 import SosDisc from './SosDisc';
 

@@ -5,7 +5,7 @@ import {Portal} from 'react-native-paper';
 import Svg, {Circle} from 'react-native-svg';
 import {useSelector} from 'react-redux';
 
-import {applyOpacity, palette} from '../../assets/palette';
+import {applyOpacity, createStyleHook, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import {useServices} from '../../components/ServicesContext';
 import {useNow} from '../../components/useNow';
@@ -25,6 +25,8 @@ const RING_PROPS = {cx: '50%', cy: '50%', r: RING_RADIUS, fill: 'none', strokeWi
  * It calls `onComplete` if it stays mounted for SOS_HOLD_MS.
  */
 const SosHoldProgress = ({onComplete}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   const {clock} = useServices();
   const packName = useSelector(state => selectActivePack(state)?.name);
@@ -44,10 +46,10 @@ const SosHoldProgress = ({onComplete}) => {
         <View style={styles.gauge}>
           <View style={styles.ring}>
             <Svg width={RING_SIZE} height={RING_SIZE}>
-              <Circle {...RING_PROPS} stroke={applyOpacity(palette.white, 0.16)} />
+              <Circle {...RING_PROPS} stroke={applyOpacity(colors.text, 0.16)} />
               <Circle
                 {...RING_PROPS}
-                stroke={palette.white}
+                stroke={colors.text}
                 strokeLinecap="round"
                 strokeDasharray={[RING_LENGTH, RING_LENGTH]}
                 strokeDashoffset={RING_LENGTH * remainingFraction}
@@ -65,14 +67,14 @@ const SosHoldProgress = ({onComplete}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   backdrop: {
     padding: 32,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
     pointerEvents: 'none',
-    backgroundColor: applyOpacity(palette.sosBackground, 0.98),
+    backgroundColor: applyOpacity(colors.sosBackground, 0.98),
   },
   gauge: {
     width: RING_SIZE,
@@ -83,6 +85,6 @@ const styles = StyleSheet.create({
   },
   // An SVG circle starts at its rightmost point.
   ring: {position: 'absolute', transform: [{rotate: '-90deg'}]},
-});
+}));
 
 export default SosHoldProgress;

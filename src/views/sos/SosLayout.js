@@ -1,23 +1,24 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {applyOpacity, palette} from '../../assets/palette';
-import {radius} from '../../assets/theme';
+import {applyOpacity, createStyleHook, radius, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import SosBackdrop from './SosBackdrop';
 import SosEmblem from './SosEmblem';
 
-const TONES = {
-  alert: {color: palette.sos, glowOpacity: 0.42, backgroundColor: palette.sosBackground},
-  problem: {color: palette.warning, glowOpacity: 0.18, icon: 'alert'},
-  confirmed: {color: palette.success, glowOpacity: 0.18, icon: 'check-bold'},
-  ended: {color: palette.textSecondary, glowOpacity: 0.06, icon: 'alarm-light-off'},
-};
+const getTones = colors => ({
+  alert: {color: colors.sos, glowOpacity: 0.42, backgroundColor: colors.sosBackground},
+  problem: {color: colors.warning, glowOpacity: 0.18, icon: 'alert'},
+  confirmed: {color: colors.success, glowOpacity: 0.18, icon: 'check-bold'},
+  ended: {color: colors.textSecondary, glowOpacity: 0.06, icon: 'alarm-light-off'},
+});
 
-/** The frame of every full-screen SOS view. `tone` is a key of TONES; `children` are card rows. */
+/** The frame of every full-screen SOS view. `tone` is a key of `getTones`; `children` are card rows. */
 const SosLayout = ({header, tone, title, subtitle, children, note, footer}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
-  const {color, glowOpacity, icon, backgroundColor = palette.background} = TONES[tone];
+  const {color, glowOpacity, icon, backgroundColor = colors.background} = getTones(colors)[tone];
   return (
     <View style={[styles.fill, {backgroundColor}]}>
       <SosBackdrop color={color} opacity={glowOpacity} />
@@ -42,7 +43,7 @@ const SosLayout = ({header, tone, title, subtitle, children, note, footer}) => {
           </View>
           <View style={styles.card}>{children}</View>
           {note && (
-            <AppText variant="caption" color={palette.textSecondary} isCentered style={styles.note}>
+            <AppText variant="caption" color={colors.textSecondary} isCentered style={styles.note}>
               {note}
             </AppText>
           )}
@@ -53,7 +54,7 @@ const SosLayout = ({header, tone, title, subtitle, children, note, footer}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   fill: {flex: 1},
   content: {
     flexGrow: 1,
@@ -66,10 +67,10 @@ const styles = StyleSheet.create({
   card: {
     paddingVertical: 4,
     borderRadius: radius.card,
-    backgroundColor: applyOpacity(palette.white, 0.08),
+    backgroundColor: applyOpacity(colors.text, 0.08),
   },
   note: {marginTop: 'auto'},
   footer: {paddingHorizontal: 20, paddingVertical: 12, gap: 10},
-});
+}));
 
 export default SosLayout;

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import {BUBBLE_CONTENT_WIDTH} from '../../components/bubbleContent';
 import SosDisc from './SosDisc';
@@ -8,23 +8,26 @@ import SosDisc from './SosDisc';
 const DISC_SIZE = 48;
 
 /** The layout of an SOS in a chat bubble. */
-const SosSummary = ({title, detail, isEnded}) => (
-  <View style={styles.row}>
-    {isEnded ? (
-      <SosDisc size={DISC_SIZE} color={palette.textSecondary} icon="alarm-light-off" />
-    ) : (
-      <SosDisc size={DISC_SIZE} />
-    )}
-    <View style={styles.texts}>
-      <AppText variant="bodyBold" maxFontSizeMultiplier={1.5}>
-        {title}
-      </AppText>
-      <AppText variant="caption" maxFontSizeMultiplier={1.5}>
-        {detail}
-      </AppText>
+const SosSummary = ({title, detail, isEnded}) => {
+  const {colors} = useTheme();
+  return (
+    <View style={styles.row}>
+      {isEnded ? (
+        <SosDisc size={DISC_SIZE} color={colors.textSecondary} icon="alarm-light-off" />
+      ) : (
+        <SosDisc size={DISC_SIZE} />
+      )}
+      <View style={styles.texts}>
+        <AppText variant="bodyBold" maxFontSizeMultiplier={1.5}>
+          {title}
+        </AppText>
+        <AppText variant="caption" maxFontSizeMultiplier={1.5}>
+          {detail}
+        </AppText>
+      </View>
     </View>
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   row: {

@@ -1,11 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import Logo from './Logo';
 
 /** The logo is centered, as on the native launch screen that precedes this one. */
 const LoadingScreen = () => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   return (
     <View style={styles.screen}>
@@ -13,7 +14,7 @@ const LoadingScreen = () => {
       <ActivityIndicator
         accessible
         accessibilityLabel={t('common.loading')}
-        color={palette.textSecondary}
+        color={colors.textSecondary}
         style={styles.indicator}
       />
     </View>

@@ -3,7 +3,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {palette} from '../../assets/palette';
+import {useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import {openHomeTab, Route} from '../../navigation/routes';
@@ -16,6 +16,7 @@ import Logo from './Logo';
 const APP_NAME = 'Ridgecall';
 
 const StartScreen = ({navigation}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const {top, bottom} = useSafeAreaInsets();
@@ -31,7 +32,7 @@ const StartScreen = ({navigation}) => {
           <AppText role="heading" variant="display" style={styles.name}>
             {APP_NAME}
           </AppText>
-          <AppText color={palette.textSecondary} maxFontSizeMultiplier={1.4} style={styles.tagline}>
+          <AppText color={colors.textSecondary} maxFontSizeMultiplier={1.4} style={styles.tagline}>
             {t('start.tagline')}
           </AppText>
         </View>
@@ -53,7 +54,7 @@ const StartScreen = ({navigation}) => {
             variant="secondary"
             onPress={() => dispatch(setDemoOpen(true))}
           />
-          <AppText variant="caption" color={palette.textSecondary} isCentered style={styles.note}>
+          <AppText variant="caption" color={colors.textSecondary} isCentered style={styles.note}>
             {t('start.bandNote')}
           </AppText>
         </View>

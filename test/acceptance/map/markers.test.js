@@ -1,4 +1,4 @@
-import {palette} from '../../../src/assets/palette';
+import {DARK_PALETTE} from '../../../src/assets/palette';
 import {createPack} from '../../../src/redux/membership';
 import {setPack} from '../../../src/redux/packs';
 import {HOUR_MS, MINUTE_MS} from '../../../src/timeUnits';
@@ -70,11 +70,11 @@ describe('markers', () => {
 
   test('mutes a pin once it is stale', async () => {
     const {view} = await openMapWithBen({position: null});
-    expect(view.getByText('Ben · now')).toHaveStyle({color: palette.text});
+    expect(view.getByText('Ben · now')).toHaveStyle({color: DARK_PALETTE.text});
 
     await view.advanceTime(21 * MINUTE_MS);
 
-    expect(view.getByText('Ben · 21 min')).toHaveStyle({color: palette.textSecondary});
+    expect(view.getByText('Ben · 21 min')).toHaveStyle({color: DARK_PALETTE.textSecondary});
   });
 
   test('names everyone who stands together, and lists them on a press', async () => {

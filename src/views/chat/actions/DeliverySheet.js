@@ -1,10 +1,9 @@
 import partition from 'lodash/partition';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {palette} from '../../../assets/palette';
-import {radius} from '../../../assets/theme';
+import {createStyleHook, radius, useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Sheet from '../../../components/Sheet';
 import {useCommand} from '../../../components/useCommand';
@@ -13,6 +12,8 @@ import MeterSegments from '../bubble/MeterSegments';
 import RecipientList from './RecipientList';
 
 const DeliverySheet = ({message: {localId, packId, meter}, onClose}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   const {runCommand} = useCommand();
   const [deliveries, setDeliveries] = useState([]);
@@ -32,7 +33,7 @@ const DeliverySheet = ({message: {localId, packId, meter}, onClose}) => {
             {hasRecipients ? t('chat.delivery.summary', meter) : t('chat.delivery.noRecipients')}
           </AppText>
           {hasRecipients && <MeterSegments meter={meter} isWide />}
-          <AppText variant="caption" color={palette.textSecondary} maxFontSizeMultiplier={1.4}>
+          <AppText variant="caption" color={colors.textSecondary} maxFontSizeMultiplier={1.4}>
             {t(hasRecipients ? 'chat.delivery.note' : 'chat.delivery.noRecipientsNote')}
           </AppText>
         </View>
@@ -51,14 +52,14 @@ const DeliverySheet = ({message: {localId, packId, meter}, onClose}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   content: {paddingHorizontal: 16, gap: 16},
   summary: {
     padding: 16,
     gap: 12,
     borderRadius: radius.card,
-    backgroundColor: palette.surfaceVariant,
+    backgroundColor: colors.surfaceVariant,
   },
-});
+}));
 
 export default DeliverySheet;

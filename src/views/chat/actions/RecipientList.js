@@ -1,7 +1,7 @@
 import {useDeferredValue} from 'react';
 import {View} from 'react-native';
 
-import {palette} from '../../../assets/palette';
+import {useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import RecipientRow from './RecipientRow';
 
@@ -9,13 +9,14 @@ import RecipientRow from './RecipientRow';
 const INITIAL_ROW_COUNT = 12;
 
 const RecipientList = ({title, packId, deliveries}) => {
+  const {colors} = useTheme();
   const rowCount = Math.max(INITIAL_ROW_COUNT, useDeferredValue(deliveries.length));
   if (deliveries.length === 0) {
     return null;
   }
   return (
     <View role="group" aria-label={title}>
-      <AppText role="heading" variant="captionBold" color={palette.textSecondary}>
+      <AppText role="heading" variant="captionBold" color={colors.textSecondary}>
         {title}
       </AppText>
       {deliveries.slice(0, rowCount).map(delivery => (

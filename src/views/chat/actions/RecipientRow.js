@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {palette} from '../../../assets/palette';
+import {useTheme} from '../../../assets/theme';
 import Avatar from '../../../components/Avatar';
 import Icon from '../../../components/Icon';
 import ListRow from '../../../components/ListRow';
@@ -12,6 +12,7 @@ import {isSameDay} from '../../../locales/formatters';
 import {useLastHeard} from '../useLastHeard';
 
 const RecipientRow = ({packId, nodeId, ackedAt}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {formatDay, formatTime} = useFormatters();
   const now = useNow();
@@ -31,12 +32,12 @@ const RecipientRow = ({packId, nodeId, ackedAt}) => {
       leading={<Avatar packId={packId} nodeId={nodeId} />}
       title={callsign}
       subtitle={isConfirmed ? formatConfirmation() : lastHeard.text}
-      subtitleColor={isConfirmed ? palette.textSecondary : lastHeard.color}
+      subtitleColor={isConfirmed ? colors.textSecondary : lastHeard.color}
       trailing={
         isConfirmed ? (
-          <Icon name="check-circle" color={palette.success} />
+          <Icon name="check-circle" color={colors.success} />
         ) : (
-          <Icon name="clock-outline" color={palette.textSecondary} />
+          <Icon name="clock-outline" color={colors.textSecondary} />
         )
       }
       style={styles.row}

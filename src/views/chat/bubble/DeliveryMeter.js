@@ -1,21 +1,22 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../../assets/palette';
+import {useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import StatusLabel from '../StatusLabel';
 import MeterSegments from './MeterSegments';
 
 const DeliveryMeter = ({meter}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   if (meter.recipientCount === 0) {
     const text = t('chat.delivery.noRecipients');
-    return <StatusLabel icon="account-off-outline" text={text} color={palette.onOutgoingBubble} />;
+    return <StatusLabel icon="account-off-outline" text={text} color={colors.onOutgoingBubble} />;
   }
   return (
     <View role="img" aria-label={t('chat.delivery.summary', meter)} style={styles.meter}>
       <MeterSegments meter={meter} />
-      <AppText variant="small" color={palette.onOutgoingBubble} style={styles.count}>
+      <AppText variant="small" color={colors.onOutgoingBubble} style={styles.count}>
         {`${meter.ackCount}/${meter.recipientCount}`}
       </AppText>
     </View>

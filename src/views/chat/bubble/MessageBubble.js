@@ -1,8 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
-import {palette} from '../../../assets/palette';
-import {radius} from '../../../assets/theme';
+import {createStyleHook, radius} from '../../../assets/theme';
 import Touchable from '../../../components/Touchable';
 import PositionContent from '../../map/PositionContent';
 import MorseContent from '../../media/MorseContent';
@@ -42,6 +40,7 @@ const MessageBubble = ({
   onOpenDelivery,
   onOpenQuote,
 }) => {
+  const styles = useStyles();
   const {localId, packId, quote} = message;
   const {t} = useTranslation();
   const Content = CONTENT_COMPONENTS[message.content.type];
@@ -87,7 +86,7 @@ const MessageBubble = ({
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   bubble: {
     flexShrink: 1,
     minWidth: 72,
@@ -97,11 +96,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     gap: 2,
   },
-  incoming: {borderBottomLeftRadius: radius.bubbleCorner, backgroundColor: palette.surfaceVariant},
-  outgoing: {borderBottomRightRadius: radius.bubbleCorner, backgroundColor: palette.outgoingBubble},
+  incoming: {borderBottomLeftRadius: radius.bubbleCorner, backgroundColor: colors.surfaceVariant},
+  outgoing: {borderBottomRightRadius: radius.bubbleCorner, backgroundColor: colors.outgoingBubble},
   incomingContinuation: {borderTopLeftRadius: radius.bubbleCorner},
   outgoingContinuation: {borderTopRightRadius: radius.bubbleCorner},
-  highlighted: {boxShadow: `inset 0 0 0 2px ${palette.primaryText}`},
+  highlighted: {boxShadow: `inset 0 0 0 2px ${colors.primaryText}`},
   quote: {marginTop: 4, marginBottom: 2},
   statusLine: {
     flexDirection: 'row',
@@ -110,6 +109,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: 6,
   },
-});
+}));
 
 export default MessageBubble;

@@ -1,15 +1,16 @@
 import times from 'lodash/times';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {applyOpacity, palette} from '../../../assets/palette';
+import {applyOpacity, createStyleHook, useTheme} from '../../../assets/theme';
 import ProgressBar from '../../../components/ProgressBar';
 
 const MAX_SEGMENT_COUNT = 12;
-const FILL_COLOR = palette.secondary;
-const TRACK_COLOR = applyOpacity(palette.secondary, 0.28);
+const TRACK_OPACITY = 0.28;
 
 /** One segment per recipient, or a bar for a large pack. `isWide` fills the parent's width. */
 const MeterSegments = ({meter: {ackCount, recipientCount}, isWide}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const renderSegment = index => (
     <View
       key={index}
@@ -24,8 +25,8 @@ const MeterSegments = ({meter: {ackCount, recipientCount}, isWide}) => {
       ) : (
         <ProgressBar
           fraction={ackCount / recipientCount}
-          color={FILL_COLOR}
-          trackColor={TRACK_COLOR}
+          color={colors.secondary}
+          trackColor={applyOpacity(colors.secondary, TRACK_OPACITY)}
           style={[styles.bar, isWide && styles.wide]}
         />
       )}
@@ -33,13 +34,18 @@ const MeterSegments = ({meter: {ackCount, recipientCount}, isWide}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   row: {flexDirection: 'row', gap: 2},
   wideRow: {gap: 4},
-  segment: {width: 5, height: 10, borderRadius: 3, backgroundColor: TRACK_COLOR},
-  filled: {backgroundColor: FILL_COLOR},
+  segment: {
+    width: 5,
+    height: 10,
+    borderRadius: 3,
+    backgroundColor: applyOpacity(colors.secondary, TRACK_OPACITY),
+  },
+  filled: {backgroundColor: colors.secondary},
   bar: {width: 56},
   wide: {flexGrow: 1},
-});
+}));
 
 export default MeterSegments;

@@ -1,11 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../../assets/palette';
+import {useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import {useMemberLabel} from '../../../components/useMemberLabel';
 
 const SenderName = ({packId, nodeId}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {callsign, color, hasLeft} = useMemberLabel(packId, nodeId);
   return (
@@ -14,7 +15,7 @@ const SenderName = ({packId, nodeId}) => {
         {callsign}
       </AppText>
       {hasLeft && (
-        <AppText variant="small" color={palette.textSecondary}>
+        <AppText variant="small" color={colors.textSecondary}>
           {t('chat.formerMember')}
         </AppText>
       )}

@@ -1,15 +1,17 @@
 import {StyleSheet, View} from 'react-native';
 
+import {useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import IconTile from '../../../components/IconTile';
-import {STICKER_ICONS} from '../stickerIcons';
+import {getStickerIcons} from '../stickerIcons';
 import {useContentSummary} from '../useContentSummary';
 
 const StickerContent = ({message: {content}}) => {
+  const {colors} = useTheme();
   const label = useContentSummary(content);
   return (
     <View style={styles.sticker}>
-      <IconTile {...STICKER_ICONS[content.sticker]} />
+      <IconTile {...getStickerIcons(colors)[content.sticker]} />
       <AppText variant="heading" style={styles.label}>
         {label}
       </AppText>

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../../assets/palette';
+import {useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import {useContentSummary} from '../useContentSummary';
@@ -8,11 +8,12 @@ import {useContentSummary} from '../useContentSummary';
 const ICONS = {unreadable: 'message-alert-outline', unsupported: 'cellphone-arrow-down'};
 
 const UnavailableContent = ({message: {content}}) => {
+  const {colors} = useTheme();
   const explanation = useContentSummary(content);
   return (
     <View style={styles.row}>
-      <Icon name={ICONS[content.type]} size={20} color={palette.textSecondary} />
-      <AppText color={palette.textSecondary} style={styles.explanation}>
+      <Icon name={ICONS[content.type]} size={20} color={colors.textSecondary} />
+      <AppText color={colors.textSecondary} style={styles.explanation}>
         {explanation}
       </AppText>
     </View>

@@ -1,20 +1,21 @@
 import {useTranslation} from 'react-i18next';
 
-import {palette} from '../../../assets/palette';
+import {useTheme} from '../../../assets/theme';
 import Sheet from '../../../components/Sheet';
 import TileGrid from './TileGrid';
 
-const ATTACHMENTS = [
-  {name: 'camera', icon: 'camera', color: palette.primaryText},
-  {name: 'gallery', icon: 'image', color: palette.info},
-  {name: 'position', icon: 'map-marker', color: palette.success},
-  {name: 'morse', icon: 'dots-horizontal', color: palette.warning},
+const getAttachments = colors => [
+  {name: 'camera', icon: 'camera', color: colors.primaryText},
+  {name: 'gallery', icon: 'image', color: colors.info},
+  {name: 'position', icon: 'map-marker', color: colors.success},
+  {name: 'morse', icon: 'dots-horizontal', color: colors.warning},
 ];
 
 /** `actions` has a function for the name of each attachment. */
 const AttachmentSheet = ({actions, onClose}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
-  const tiles = ATTACHMENTS.map(({name, ...iconProps}) => ({
+  const tiles = getAttachments(colors).map(({name, ...iconProps}) => ({
     ...iconProps,
     label: t(`chat.composer.${name}`),
     onPress: () => {

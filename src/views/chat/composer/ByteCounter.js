@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../../assets/palette';
+import {useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import {MAX_TEXT_BYTES} from '../../../protocol/limits';
 
@@ -9,12 +9,13 @@ const MIN_SHOWN_BYTES = 120;
 const TEXT_PROPS = {variant: 'caption', maxFontSizeMultiplier: 1.3};
 
 const ByteCounter = ({byteCount}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   if (byteCount < MIN_SHOWN_BYTES) {
     return null;
   }
   const isOverLimit = byteCount > MAX_TEXT_BYTES;
-  const color = isOverLimit ? palette.danger : palette.textSecondary;
+  const color = isOverLimit ? colors.danger : colors.textSecondary;
   const label = t('chat.composer.byteCount', {byteCount, maxByteCount: MAX_TEXT_BYTES});
   return (
     <View style={styles.line}>

@@ -3,7 +3,7 @@ import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../../assets/palette';
+import {useTheme} from '../../../assets/theme';
 import IconButton from '../../../components/IconButton';
 import {Route} from '../../../navigation/routes';
 import {MAX_TEXT_BYTES} from '../../../protocol/limits';
@@ -21,6 +21,7 @@ import {useDraft} from './useDraft';
 import {useSending} from './useSending';
 
 const Composer = ({thread, replyToLocalId, onEndReply}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const navigation = useNavigation();
   const inputRef = useRef(null);
@@ -58,7 +59,7 @@ const Composer = ({thread, replyToLocalId, onEndReply}) => {
           <IconButton
             icon="plus"
             label={t('chat.composer.attach')}
-            backgroundColor={palette.surfaceVariant}
+            backgroundColor={colors.surfaceVariant}
             onPress={() => setOpenSheetName('attachments')}
           />
           <MessageInput
@@ -79,8 +80,8 @@ const Composer = ({thread, replyToLocalId, onEndReply}) => {
           isRepeatable
           icon="send"
           label={t('common.send')}
-          color={palette.onPrimary}
-          backgroundColor={palette.primary}
+          color={colors.onPrimary}
+          backgroundColor={colors.primary}
           disabled={isOverLimit}
           onPress={sendDraft}
         />

@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {palette} from '../../../assets/palette';
-import {TOUCH_TARGET_SIZE, typography} from '../../../assets/theme';
+import {createStyleHook, TOUCH_TARGET_SIZE, typography, useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import AppTextInput from '../../../components/AppTextInput';
 import IconButton from '../../../components/IconButton';
@@ -16,6 +15,8 @@ const selectThreadName = (state, {packId, threadId}) =>
   selectMember(state, packId, threadId)?.callsign ?? selectPack(state, packId)?.name;
 
 const MessageInput = ({thread, value, isInvalid, onOpenStickers, ...inputProps}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   const name = useSelector(state => selectThreadName(state, thread));
   const maxHeight = MAX_WINDOW_HEIGHT_FRACTION * useWindowDimensions().height;
@@ -26,7 +27,7 @@ const MessageInput = ({thread, value, isInvalid, onOpenStickers, ...inputProps})
         {value === '' && (
           <AppText
             aria-hidden
-            color={palette.textSecondary}
+            color={colors.textSecondary}
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.placeholder}>
@@ -45,22 +46,22 @@ const MessageInput = ({thread, value, isInvalid, onOpenStickers, ...inputProps})
       <IconButton
         icon="sticker-outline"
         label={t('chat.composer.stickers')}
-        color={palette.textSecondary}
+        color={colors.textSecondary}
         onPress={onOpenStickers}
       />
     </View>
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   field: {
     flex: 1,
     borderRadius: TOUCH_TARGET_SIZE / 2,
     flexDirection: 'row',
     alignItems: 'flex-end',
-    backgroundColor: palette.surfaceVariant,
+    backgroundColor: colors.surfaceVariant,
   },
-  invalid: {outlineStyle: 'solid', outlineWidth: 2, outlineColor: palette.danger},
+  invalid: {outlineStyle: 'solid', outlineWidth: 2, outlineColor: colors.danger},
   textArea: {flex: 1, justifyContent: 'center'},
   placeholder: {position: 'absolute', left: 18, right: 0, pointerEvents: 'none'},
   input: {
@@ -71,6 +72,6 @@ const styles = StyleSheet.create({
     paddingTop: 13,
     paddingBottom: 13,
   },
-});
+}));
 
 export default MessageInput;

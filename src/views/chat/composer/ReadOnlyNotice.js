@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {palette} from '../../../assets/palette';
-import {radius} from '../../../assets/theme';
+import {createStyleHook, radius, useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import IconTile from '../../../components/IconTile';
 import {useMemberLabel} from '../../../components/useMemberLabel';
@@ -15,12 +14,14 @@ const REASONS = {
 
 /** Takes the place of the composer, and says why nothing can be sent. */
 const ReadOnlyNotice = ({thread, reason}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   const {callsign} = useMemberLabel(thread.packId, thread.threadId);
   const {textKey, icon} = REASONS[reason];
   return (
     <View style={styles.notice}>
-      <IconTile icon={icon} color={palette.warning} size={40} />
+      <IconTile icon={icon} color={colors.warning} size={40} />
       <AppText variant="caption" maxFontSizeMultiplier={1.4} style={styles.explanation}>
         {t(textKey, {callsign})}
       </AppText>
@@ -28,7 +29,7 @@ const ReadOnlyNotice = ({thread, reason}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   notice: {
     margin: 12,
     padding: 12,
@@ -36,9 +37,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    backgroundColor: palette.surface,
+    backgroundColor: colors.surface,
   },
   explanation: {flex: 1},
-});
+}));
 
 export default ReadOnlyNotice;

@@ -2,11 +2,12 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {useTheme} from '../../../assets/theme';
 import Button from '../../../components/Button';
 import Sheet from '../../../components/Sheet';
 import {useBackButton} from '../../../components/useBackButton';
 import {STICKER_TYPES} from '../../../protocol/stickers';
-import {STICKER_ICONS} from '../stickerIcons';
+import {getStickerIcons} from '../stickerIcons';
 import TileGrid from './TileGrid';
 
 const WAIT_OPTIONS = [
@@ -19,6 +20,7 @@ const WAIT_OPTIONS = [
 ];
 
 const StickerSheet = ({onSend, onClose}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const [isChoosingMinutes, setChoosingMinutes] = useState(false);
   const showStickers = () => setChoosingMinutes(false);
@@ -32,7 +34,7 @@ const StickerSheet = ({onSend, onClose}) => {
   if (isChoosingMinutes) {
     const minuteTiles = WAIT_OPTIONS.map(({minutes, icon}) => ({
       icon,
-      color: STICKER_ICONS.wait.color,
+      color: getStickerIcons(colors).wait.color,
       label: t('time.short.minute', {count: minutes}),
       onPress: () => sendSticker('wait', minutes),
     }));
@@ -59,7 +61,7 @@ const StickerSheet = ({onSend, onClose}) => {
   }
 
   const stickerTiles = STICKER_TYPES.map(sticker => ({
-    ...STICKER_ICONS[sticker],
+    ...getStickerIcons(colors)[sticker],
     label: t(`stickers.${sticker}`),
     onPress: () => (sticker === 'wait' ? setChoosingMinutes(true) : sendSticker(sticker)),
   }));

@@ -1,33 +1,40 @@
 import chunk from 'lodash/chunk';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {palette} from '../../../assets/palette';
-import {radius} from '../../../assets/theme';
+import {createStyleHook, radius} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 
-const renderTile = ({icon, color, label, onPress}) => (
-  <Touchable key={label} aria-label={label} style={styles.tile} onPress={onPress}>
-    <Icon name={icon} size={34} color={color} />
-    <AppText isCentered maxFontSizeMultiplier={1.2} style={styles.label}>
-      {label}
-    </AppText>
-  </Touchable>
-);
+const Tile = ({icon, color, label, onPress}) => {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} style={styles.tile} onPress={onPress}>
+      <Icon name={icon} size={34} color={color} />
+      <AppText isCentered maxFontSizeMultiplier={1.2} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+};
 
 /** Large buttons for a gloved hand. `tiles` is [{icon, color, label, onPress}]. */
-const TileGrid = ({tiles, columnCount}) => (
-  <View style={styles.grid}>
-    {chunk(tiles, columnCount).map((rowTiles, rowIndex) => (
-      <View key={rowIndex} style={styles.row}>
-        {rowTiles.map(renderTile)}
-      </View>
-    ))}
-  </View>
-);
+const TileGrid = ({tiles, columnCount}) => {
+  const styles = useStyles();
+  return (
+    <View style={styles.grid}>
+      {chunk(tiles, columnCount).map((rowTiles, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {rowTiles.map(tile => (
+            <Tile key={tile.label} {...tile} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+};
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   grid: {paddingHorizontal: 16, gap: 8},
   row: {flexDirection: 'row', gap: 8},
   tile: {
@@ -39,9 +46,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     alignItems: 'center',
     gap: 6,
-    backgroundColor: palette.surfaceVariant,
+    backgroundColor: colors.surfaceVariant,
   },
   label: {maxWidth: '100%', fontSize: 14, lineHeight: 18, fontWeight: '500'},
-});
+}));
 
 export default TileGrid;

@@ -1,19 +1,20 @@
 import {StyleSheet} from 'react-native';
 
-import {palette} from '../../../assets/palette';
+import {useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import {useFormatters} from '../../../components/useFormatters';
 import {useNow} from '../../../components/useNow';
 import {MINUTE_MS} from '../../../timeUnits';
 
 const DaySeparator = ({time}) => {
+  const {colors} = useTheme();
   const {formatDay} = useFormatters();
   const now = useNow(MINUTE_MS);
   return (
     <AppText
       role="heading"
       variant="small"
-      color={palette.textSecondary}
+      color={colors.textSecondary}
       isCentered
       style={styles.day}>
       {formatDay(time, now)}

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../../assets/palette';
+import {useTheme} from '../../../assets/theme';
 import {useMemberLabel} from '../../../components/useMemberLabel';
 import QueuedStatus from '../bubble/QueuedStatus';
 import StatusLabel from '../StatusLabel';
@@ -47,6 +47,7 @@ const getPerspective = (actor, target) => {
 };
 
 const SystemLine = ({message}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {eventName, targetNodeId} = describeEvent(message);
   const actor = useMemberLabel(message.packId, message.senderNodeId);
@@ -57,8 +58,8 @@ const SystemLine = ({message}) => {
   });
   return (
     <View style={styles.line}>
-      <StatusLabel icon={EVENT_ICONS[eventName]} text={text} color={palette.textSecondary} />
-      {message.status === 'queued' && <QueuedStatus message={message} color={palette.warning} />}
+      <StatusLabel icon={EVENT_ICONS[eventName]} text={text} color={colors.textSecondary} />
+      {message.status === 'queued' && <QueuedStatus message={message} color={colors.warning} />}
     </View>
   );
 };

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, ScrollView, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {palette} from '../../../assets/palette';
+import {useTheme} from '../../../assets/theme';
 import Button from '../../../components/Button';
 import StatusMessage from '../../../components/StatusMessage';
 import {useCommand} from '../../../components/useCommand';
@@ -21,6 +21,7 @@ const selectHasOnlySystemLines = (state, thread) => {
 
 /** Loads the pages of `thread`, and shows its messages or its loading, error or empty state. */
 const Timeline = ({thread, ...listProps}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {runCommand} = useCommand();
   const {localIds, hasOlder, isLoaded} = useSelector(state => selectThread(state, thread));
@@ -52,13 +53,13 @@ const Timeline = ({thread, ...listProps}) => {
         <ActivityIndicator
           accessible
           accessibilityLabel={t('common.loading')}
-          color={palette.primary}
+          color={colors.primary}
         />
       )}
       {loadError && (
         <StatusMessage
           icon="message-alert-outline"
-          color={palette.warning}
+          color={colors.warning}
           title={t('chat.loadFailed')}
           message={errorText}>
           <Button icon="refresh" label={t('common.tryAgain')} onPress={() => setLoadError(null)} />

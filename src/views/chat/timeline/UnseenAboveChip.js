@@ -1,19 +1,20 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {applyOpacity, palette} from '../../../assets/palette';
-import {TOUCH_TARGET_SIZE} from '../../../assets/theme';
+import {createStyleHook, TOUCH_TARGET_SIZE, useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import IconButton from '../../../components/IconButton';
 import Touchable from '../../../components/Touchable';
 
 const UnseenAboveChip = ({count, onPress, onDismiss}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   return (
     <View style={styles.chip}>
       <Touchable style={styles.jumpButton} onPress={onPress}>
-        <Icon name="arrow-up" size={20} color={palette.primaryText} />
+        <Icon name="arrow-up" size={20} color={colors.primaryText} />
         <AppText
           variant="captionBold"
           aria-live="polite"
@@ -25,14 +26,14 @@ const UnseenAboveChip = ({count, onPress, onDismiss}) => {
       <IconButton
         icon="close"
         label={t('chat.markAsRead')}
-        color={palette.textSecondary}
+        color={colors.textSecondary}
         onPress={onDismiss}
       />
     </View>
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   chip: {
     position: 'absolute',
     top: 8,
@@ -40,11 +41,11 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     flexDirection: 'row',
     borderRadius: TOUCH_TARGET_SIZE / 2,
-    backgroundColor: palette.outline,
-    boxShadow: `0 2px 10px ${applyOpacity(palette.black, 0.6)}`,
+    backgroundColor: colors.outline,
+    boxShadow: `0 2px 10px ${colors.shadow}`,
   },
   jumpButton: {flexShrink: 1, paddingLeft: 16, flexDirection: 'row', alignItems: 'center', gap: 8},
   label: {flexShrink: 1},
-});
+}));
 
 export default UnseenAboveChip;

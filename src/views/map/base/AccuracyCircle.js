@@ -1,10 +1,11 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {applyOpacity, palette} from '../../../assets/palette';
+import {applyOpacity, createStyleHook} from '../../../assets/theme';
 import {getMetersPerPixel} from '../../../maps/geometry/mercator';
 import {projectToScreen} from '../../../maps/geometry/viewport';
 
 const AccuracyCircle = ({viewport, fix}) => {
+  const styles = useStyles();
   const {x, y} = projectToScreen(viewport, fix);
   const radius = fix.accuracyM / getMetersPerPixel(viewport);
   const shape = {
@@ -17,8 +18,8 @@ const AccuracyCircle = ({viewport, fix}) => {
   return <View style={[styles.circle, shape]} />;
 };
 
-const styles = StyleSheet.create({
-  circle: {position: 'absolute', backgroundColor: applyOpacity(palette.primary, 0.14)},
-});
+const useStyles = createStyleHook(colors => ({
+  circle: {position: 'absolute', backgroundColor: applyOpacity(colors.primary, 0.14)},
+}));
 
 export default AccuracyCircle;

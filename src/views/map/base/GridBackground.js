@@ -1,9 +1,10 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {applyOpacity, palette} from '../../../assets/palette';
+import {applyOpacity, createStyleHook} from '../../../assets/theme';
 import {listGridLines} from '../../../maps/geometry/scale';
 
 const GridBackground = ({viewport}) => {
+  const styles = useStyles();
   const {columns, rows} = listGridLines(viewport);
   return (
     <View style={styles.background}>
@@ -17,11 +18,11 @@ const GridBackground = ({viewport}) => {
   );
 };
 
-const styles = StyleSheet.create({
-  background: {flex: 1, backgroundColor: palette.outline},
-  line: {position: 'absolute', backgroundColor: applyOpacity(palette.textSecondary, 0.16)},
+const useStyles = createStyleHook(colors => ({
+  background: {flex: 1, backgroundColor: colors.outline},
+  line: {position: 'absolute', backgroundColor: applyOpacity(colors.textSecondary, 0.16)},
   column: {top: 0, bottom: 0, width: 1},
   row: {left: 0, right: 0, height: 1},
-});
+}));
 
 export default GridBackground;

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {palette} from '../../../assets/palette';
+import {useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import {useFormatters} from '../../../components/useFormatters';
 import {useIsScreenVisible} from '../../../components/useIsScreenVisible';
@@ -41,6 +41,7 @@ const useHeadingDegrees = () => {
 
 /** Points from `ownFix`, which may be null, to `target`. */
 const Compass = ({ownFix, target}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {formatDistance, formatBearing} = useFormatters();
   const headingDegrees = useHeadingDegrees();
@@ -59,19 +60,19 @@ const Compass = ({ownFix, target}) => {
             {formatDistance(course.distanceM)}
           </AppText>
           {hasBearing && (
-            <AppText color={palette.textSecondary} isCentered>
+            <AppText color={colors.textSecondary} isCentered>
               {formatBearing(course.bearingDegrees)}
             </AppText>
           )}
         </View>
         {hasBearing && headingDegrees === null ? (
-          <AppText color={palette.warning} isCentered>
+          <AppText color={colors.warning} isCentered>
             {t('map.compass.noHeading')}
           </AppText>
         ) : (
           <AppText
             variant="heading"
-            color={turnName === 'ahead' ? palette.success : palette.primaryText}
+            color={turnName === 'ahead' ? colors.success : colors.primaryText}
             isCentered
             aria-live="polite">
             {t(`map.compass.${turnName}`)}

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import {palette} from '../../../assets/palette';
+import {useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import {getTurnDegrees} from '../../../maps/geometry/geodesy';
@@ -12,6 +12,7 @@ const BEARINGS_BY_POINT = {n: 0, e: 90, s: 180, w: 270};
 
 /** A dial for a phone that faces `headingDegrees`. It has no arrow if `bearingDegrees` is null. */
 const CompassDial = ({headingDegrees, bearingDegrees, centerIcon}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {width, height} = useWindowDimensions();
   const size = Math.min(MAX_SIZE, 0.82 * width, 0.38 * height);
@@ -26,7 +27,7 @@ const CompassDial = ({headingDegrees, bearingDegrees, centerIcon}) => {
     <View key={point} testID={`compass-${point}`} style={getLayerStyle(degrees)}>
       <AppText
         variant="heading"
-        color={point === 'n' ? palette.primaryText : palette.textSecondary}
+        color={point === 'n' ? colors.primaryText : colors.textSecondary}
         allowFontScaling={false}
         style={{transform: [{translateY: -0.355 * size}]}}>
         {t(`map.compass.points.${point}`)}
@@ -41,10 +42,10 @@ const CompassDial = ({headingDegrees, bearingDegrees, centerIcon}) => {
       </View>
       {Object.entries(BEARINGS_BY_POINT).map(renderPoint)}
       {bearingDegrees === null ? (
-        <Icon name={centerIcon} size={0.24 * size} color={palette.textSecondary} />
+        <Icon name={centerIcon} size={0.24 * size} color={colors.textSecondary} />
       ) : (
         <View testID="compass-arrow" style={getLayerStyle(bearingDegrees)}>
-          <Icon name="navigation" size={0.42 * size} color={palette.primary} />
+          <Icon name="navigation" size={0.42 * size} color={colors.primary} />
         </View>
       )}
     </View>

@@ -2,7 +2,7 @@ import range from 'lodash/range';
 import {memo} from 'react';
 import Svg, {Circle, Path} from 'react-native-svg';
 
-import {palette} from '../../../assets/palette';
+import {useTheme} from '../../../assets/theme';
 
 const RADIUS = 100;
 const TICK_END_RADIUS = 94;
@@ -18,24 +18,27 @@ const formatTicks = (stepDegrees, length) =>
     .join('');
 
 /** The disc and its ticks, with north at the top. */
-const CompassRose = ({size}) => (
-  <Svg width={size} height={size} viewBox={`${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`}>
-    <Circle r={RADIUS} fill={palette.surface} />
-    <Circle r={56} fill={palette.surfaceVariant} />
-    <Path
-      d={formatTicks(5, 4)}
-      stroke={palette.textSecondary}
-      strokeOpacity={0.45}
-      strokeWidth={0.8}
-    />
-    <Path d={formatTicks(30, 8)} stroke={palette.textSecondary} strokeWidth={1.4} />
-    <Path
-      d={formatTicks(360, 9)}
-      stroke={palette.primaryText}
-      strokeWidth={3}
-      strokeLinecap="round"
-    />
-  </Svg>
-);
+const CompassRose = ({size}) => {
+  const {colors} = useTheme();
+  return (
+    <Svg width={size} height={size} viewBox={`${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`}>
+      <Circle r={RADIUS} fill={colors.surface} />
+      <Circle r={56} fill={colors.surfaceVariant} />
+      <Path
+        d={formatTicks(5, 4)}
+        stroke={colors.textSecondary}
+        strokeOpacity={0.45}
+        strokeWidth={0.8}
+      />
+      <Path d={formatTicks(30, 8)} stroke={colors.textSecondary} strokeWidth={1.4} />
+      <Path
+        d={formatTicks(360, 9)}
+        stroke={colors.primaryText}
+        strokeWidth={3}
+        strokeLinecap="round"
+      />
+    </Svg>
+  );
+};
 
 export default memo(CompassRose);

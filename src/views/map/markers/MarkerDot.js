@@ -1,12 +1,12 @@
-import {Pressable, StyleSheet, View} from 'react-native';
+import {Pressable, View} from 'react-native';
 
-import {applyOpacity, palette} from '../../../assets/palette';
-import {TOUCH_TARGET_SIZE} from '../../../assets/theme';
+import {applyOpacity, createStyleHook, TOUCH_TARGET_SIZE} from '../../../assets/theme';
 import {useGuardedPress} from '../../../components/doubleTapGuard';
 import {useMarkerStyle} from './useMarkerStyle';
 
 /** The exact position of a marker. Screen readers and keyboards use its label or the list. */
 const MarkerDot = ({marker, onPress}) => {
+  const styles = useStyles();
   const {color} = useMarkerStyle(marker);
   const handlePress = useGuardedPress(onPress);
   const isSos = marker.kind === 'sos';
@@ -21,16 +21,16 @@ const MarkerDot = ({marker, onPress}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   target: {
     width: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  sosHalo: {borderRadius: TOUCH_TARGET_SIZE / 2, backgroundColor: applyOpacity(palette.sos, 0.28)},
-  dot: {width: 16, height: 16, borderRadius: 10, borderWidth: 3, borderColor: palette.surface},
-  sosDot: {width: 20, height: 20, borderColor: palette.white, backgroundColor: palette.sos},
-});
+  sosHalo: {borderRadius: TOUCH_TARGET_SIZE / 2, backgroundColor: applyOpacity(colors.sos, 0.28)},
+  dot: {width: 16, height: 16, borderRadius: 10, borderWidth: 3, borderColor: colors.surface},
+  sosDot: {width: 20, height: 20, borderColor: colors.white, backgroundColor: colors.sos},
+}));
 
 export default MarkerDot;

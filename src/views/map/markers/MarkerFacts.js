@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {palette} from '../../../assets/palette';
-import {radius} from '../../../assets/theme';
+import {createStyleHook, radius, useTheme} from '../../../assets/theme';
 import Icon from '../../../components/Icon';
 import ListRow from '../../../components/ListRow';
 import {useCommand} from '../../../components/useCommand';
@@ -15,6 +14,8 @@ import {selectLastHeardAt} from '../../../redux/packs';
 
 /** A marker's coordinates, which a press copies, and when its member was last heard. */
 const MarkerFacts = ({marker}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   const {formatAge} = useFormatters();
   const {runCommand} = useCommand();
@@ -27,7 +28,7 @@ const MarkerFacts = ({marker}) => {
       <ListRow
         title={text}
         subtitle={formatName}
-        trailing={<Icon name="content-copy" size={20} color={palette.primaryText} />}
+        trailing={<Icon name="content-copy" size={20} color={colors.primaryText} />}
         accessibilityHint={t('map.marker.copyHint')}
         style={styles.row}
         onPress={() => runCommand(copyText(text))}
@@ -49,9 +50,9 @@ const MarkerFacts = ({marker}) => {
   );
 };
 
-const styles = StyleSheet.create({
-  card: {paddingVertical: 4, borderRadius: radius.card, backgroundColor: palette.surfaceVariant},
+const useStyles = createStyleHook(colors => ({
+  card: {paddingVertical: 4, borderRadius: radius.card, backgroundColor: colors.surfaceVariant},
   row: {minHeight: 56, paddingVertical: 8},
-});
+}));
 
 export default MarkerFacts;

@@ -1,16 +1,17 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {palette} from '../../../assets/palette';
-import {TOUCH_TARGET_SIZE} from '../../../assets/theme';
+import {createStyleHook, TOUCH_TARGET_SIZE, useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Touchable from '../../../components/Touchable';
 import {LABEL_OFFSET_PX} from '../../../maps/geometry/labelLayout';
-import {floatingStyle, MAX_MAP_FONT_SCALE} from '../mapTheme';
+import {getFloatingStyle, MAX_MAP_FONT_SCALE} from '../mapTheme';
 import MarkerLabelRow from './MarkerLabelRow';
 
 /** Names one marker, or several that are close together, on one `side` of the dot. */
 const MarkerLabel = ({markers, side, rowCount, isSelected, onPress}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   // If there are more markers than rows, the last row counts the rest.
   const namedCount = markers.length > rowCount ? rowCount - 1 : rowCount;
@@ -28,7 +29,7 @@ const MarkerLabel = ({markers, side, rowCount, isSelected, onPress}) => {
         {hiddenCount > 0 && (
           <AppText
             variant="caption"
-            color={palette.textSecondary}
+            color={colors.textSecondary}
             maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}
             style={styles.more}>
             {t('map.marker.moreCount', {count: hiddenCount})}
@@ -39,22 +40,22 @@ const MarkerLabel = ({markers, side, rowCount, isSelected, onPress}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   target: {minHeight: TOUCH_TARGET_SIZE},
   above: {paddingBottom: LABEL_OFFSET_PX, justifyContent: 'flex-end'},
   below: {paddingTop: LABEL_OFFSET_PX},
   right: {paddingLeft: LABEL_OFFSET_PX, justifyContent: 'center'},
   left: {paddingRight: LABEL_OFFSET_PX, justifyContent: 'center'},
   label: {
-    ...floatingStyle,
+    ...getFloatingStyle(colors),
     padding: 1,
     borderRadius: 16,
     borderWidth: 2,
-    borderColor: palette.surface,
+    borderColor: colors.surface,
   },
-  sos: {backgroundColor: palette.sos, borderColor: palette.sos},
-  selected: {borderColor: palette.primary},
+  sos: {backgroundColor: colors.sos, borderColor: colors.sos},
+  selected: {borderColor: colors.primary},
   more: {paddingHorizontal: 8, paddingVertical: 2},
-});
+}));
 
 export default MarkerLabel;

@@ -1,8 +1,7 @@
 import sumBy from 'lodash/sumBy';
-import {StyleSheet, Text, View} from 'react-native';
+import {Text, View} from 'react-native';
 
-import {palette} from '../../../assets/palette';
-import {typography} from '../../../assets/theme';
+import {createStyleHook, typography, useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import {MAX_MAP_FONT_SCALE} from '../mapTheme';
@@ -29,36 +28,38 @@ export const estimateRowWidth = (marker, fontScale) => {
   return textWidth * fontScale + iconWidth + 2 * HORIZONTAL_PADDING;
 };
 
-const getColors = ({kind, isStale}, markerColor) => {
+const getLabelColors = (colors, {kind, isStale}, markerColor) => {
   if (kind === 'sos') {
-    return {icon: palette.white, title: palette.white, age: palette.white};
+    return {icon: colors.onSos, title: colors.onSos, age: colors.onSos};
   }
   return {
     icon: markerColor,
-    title: kind === 'rallyPoint' ? palette.text : markerColor,
-    age: isStale ? palette.textSecondary : palette.text,
+    title: kind === 'rallyPoint' ? colors.text : markerColor,
+    age: isStale ? colors.textSecondary : colors.text,
   };
 };
 
 const MarkerLabelRow = ({marker}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {icon, color} = useMarkerStyle(marker);
-  const colors = getColors(marker, color);
+  const labelColors = getLabelColors(colors, marker, color);
   return (
     <View style={[styles.row, marker.kind === 'sos' && styles.sosRow]}>
-      {icon && <Icon name={icon} size={ICON_SIZE} color={colors.icon} />}
+      {icon && <Icon name={icon} size={ICON_SIZE} color={labelColors.icon} />}
       <AppText
         variant="caption"
-        color={colors.age}
+        color={labelColors.age}
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}>
-        <Text style={[styles.title, {color: colors.title}]}>{marker.title}</Text>
+        <Text style={[styles.title, {color: labelColors.title}]}>{marker.title}</Text>
         {getAgeSuffix(marker)}
       </AppText>
     </View>
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   row: {
     paddingHorizontal: HORIZONTAL_PADDING,
     paddingVertical: VERTICAL_PADDING,
@@ -66,8 +67,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 3,
   },
-  sosRow: {borderRadius: 13, backgroundColor: palette.sos},
+  sosRow: {borderRadius: 13, backgroundColor: colors.sos},
   title: {fontWeight: '700'},
-});
+}));
 
 export default MarkerLabelRow;

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../../assets/palette';
+import {useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Avatar from '../../../components/Avatar';
 import IconTile from '../../../components/IconTile';
@@ -12,6 +12,7 @@ import {useMarkerStyle} from './useMarkerStyle';
 
 /** Who or what a marker is and, with `ownMarker`, its distance and bearing from this phone. */
 const MarkerSummary = ({marker, ownMarker, distanceVariant = 'display'}) => {
+  const {colors} = useTheme();
   const {formatDistance, formatBearing} = useFormatters();
   const {icon, color} = useMarkerStyle(marker);
   const course = ownMarker && marker.kind !== 'own' && getCourse(ownMarker, marker);
@@ -30,13 +31,13 @@ const MarkerSummary = ({marker, ownMarker, distanceVariant = 'display'}) => {
         <View style={styles.course}>
           <AppText
             variant={distanceVariant}
-            color={ownMarker.isStale ? palette.textSecondary : palette.text}
+            color={ownMarker.isStale ? colors.textSecondary : colors.text}
             maxFontSizeMultiplier={1}>
             {formatDistance(course.distanceM)}
           </AppText>
           <AppText
             variant="caption"
-            color={palette.textSecondary}
+            color={colors.textSecondary}
             style={styles.bearing}
             maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}>
             {formatBearing(course.bearingDegrees)}

@@ -1,10 +1,12 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {applyOpacity, palette} from '../../../assets/palette';
+import {applyOpacity, createStyleHook, useTheme} from '../../../assets/theme';
 import Touchable from '../../../components/Touchable';
 
 const OwnMarker = ({marker, onPress}) => {
-  const color = marker.isStale ? palette.textSecondary : palette.primary;
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const color = marker.isStale ? colors.textSecondary : colors.primary;
   return (
     <Touchable
       aria-label={`${marker.title} · ${marker.caption}`}
@@ -15,16 +17,16 @@ const OwnMarker = ({marker, onPress}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   halo: {padding: 16, borderRadius: 26},
   dot: {
     width: 20,
     height: 20,
     borderRadius: 10,
     borderWidth: 3,
-    borderColor: palette.white,
-    boxShadow: `0 1px 3px ${applyOpacity(palette.black, 0.3)}`,
+    borderColor: colors.white,
+    boxShadow: `0 1px 3px ${colors.shadow}`,
   },
-});
+}));
 
 export default OwnMarker;

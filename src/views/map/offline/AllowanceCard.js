@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../../assets/palette';
+import {useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import ProgressBar from '../../../components/ProgressBar';
 import Section from '../../../components/Section';
@@ -9,6 +9,7 @@ import {countTileBundles, MAX_TILE_BUNDLE_COUNT} from '../../../maps/geometry/ti
 
 /** How much of the provider's tile-bundle limit `regions` use. */
 const AllowanceCard = ({regions}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const fraction = countTileBundles(regions) / MAX_TILE_BUNDLE_COUNT;
   const label = t('offlineMaps.allowance');
@@ -20,8 +21,8 @@ const AllowanceCard = ({regions}) => {
           {t('units.percent', {value: Math.ceil(100 * fraction)})}
         </AppText>
       </View>
-      <ProgressBar fraction={fraction} label={label} color={palette.secondary} />
-      <AppText variant="caption" color={palette.textSecondary}>
+      <ProgressBar fraction={fraction} label={label} color={colors.secondary} />
+      <AppText variant="caption" color={colors.textSecondary}>
         {t('offlineMaps.areaHint')}
       </AppText>
     </Section>

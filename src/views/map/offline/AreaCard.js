@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {palette} from '../../../assets/palette';
+import {useTheme} from '../../../assets/theme';
 import Button from '../../../components/Button';
 import IconTile from '../../../components/IconTile';
 import ListRow from '../../../components/ListRow';
@@ -19,6 +19,7 @@ const MAX_AREA_NAME_LENGTH = 24;
 
 /** Offers trail detail for `bounds`. `areaNumber` is part of the suggested name. */
 const AreaCard = ({bounds, areaNumber}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {formatDistance} = useFormatters();
   const {startDownload, isPending, limitDialog} = useRegionDownload();
@@ -38,7 +39,7 @@ const AreaCard = ({bounds, areaNumber}) => {
         leading={<IconTile icon="selection-marker" size={40} />}
         title={t('offlineMaps.area.size', {width, height})}
         subtitle={t(isTooLarge ? 'offlineMaps.area.tooLarge' : 'offlineMaps.area.description')}
-        subtitleColor={isTooLarge ? palette.warning : undefined}
+        subtitleColor={isTooLarge ? colors.warning : undefined}
         style={styles.summary}
       />
       <Button

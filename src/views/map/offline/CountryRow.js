@@ -1,14 +1,16 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {palette} from '../../../assets/palette';
+import {createStyleHook, useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import ListRow from '../../../components/ListRow';
 import {selectRegions} from '../../../redux/maps';
 
 const CountryRow = ({countryCode, name, ...rowProps}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   const isAdded = useSelector(state =>
     selectRegions(state).some(
@@ -17,7 +19,7 @@ const CountryRow = ({countryCode, name, ...rowProps}) => {
   );
   const codeTile = (
     <View aria-hidden style={styles.codeTile}>
-      <AppText variant="captionBold" color={palette.textSecondary} allowFontScaling={false}>
+      <AppText variant="captionBold" color={colors.textSecondary} allowFontScaling={false}>
         {countryCode}
       </AppText>
     </View>
@@ -30,7 +32,7 @@ const CountryRow = ({countryCode, name, ...rowProps}) => {
       trailing={
         <Icon
           name={isAdded ? 'check' : 'download'}
-          color={isAdded ? palette.success : palette.primaryText}
+          color={isAdded ? colors.success : colors.primaryText}
         />
       }
       style={styles.row}
@@ -39,7 +41,7 @@ const CountryRow = ({countryCode, name, ...rowProps}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   row: {minHeight: 56, paddingVertical: 8, paddingRight: 28},
   codeTile: {
     width: 40,
@@ -47,8 +49,8 @@ const styles = StyleSheet.create({
     borderRadius: 12,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: palette.surface,
+    backgroundColor: colors.surface,
   },
-});
+}));
 
 export default CountryRow;

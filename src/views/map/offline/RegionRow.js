@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {palette} from '../../../assets/palette';
+import {useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import ConfirmDialog from '../../../components/ConfirmDialog';
@@ -17,6 +17,7 @@ import {useRegionStatus} from './useRegionStatus';
 
 /** With `onShow`, pressing a ready region shows it on the map. */
 const RegionRow = ({region, onShow}) => {
+  const {colors} = useTheme();
   const {t, i18n} = useTranslation();
   const {runCommand, isPending} = useCommand();
   const {status, text, icon, color} = useRegionStatus(region);
@@ -39,21 +40,21 @@ const RegionRow = ({region, onShow}) => {
         <IconButton
           icon="trash-can-outline"
           label={t('offlineMaps.deleteLabel', {name})}
-          color={palette.textSecondary}
+          color={colors.textSecondary}
           onPress={() => setConfirmingDeletion(true)}
         />
       </View>
       {status === 'downloading' && (
         <View style={styles.details}>
           <ProgressBar fraction={region.progressPct / 100} label={name} />
-          <AppText variant="caption" color={palette.textSecondary}>
+          <AppText variant="caption" color={colors.textSecondary}>
             {t('offlineMaps.keepOpen')}
           </AppText>
         </View>
       )}
       {status === 'failed' && (
         <View style={styles.details}>
-          <AppText color={palette.textSecondary}>{t(`errors.${region.failureCode}`)}</AppText>
+          <AppText color={colors.textSecondary}>{t(`errors.${region.failureCode}`)}</AppText>
           <Button
             variant="secondary"
             icon="refresh"

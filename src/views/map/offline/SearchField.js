@@ -1,17 +1,18 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {palette} from '../../../assets/palette';
-import {TOUCH_TARGET_SIZE, typography} from '../../../assets/theme';
+import {createStyleHook, TOUCH_TARGET_SIZE, typography, useTheme} from '../../../assets/theme';
 import AppTextInput from '../../../components/AppTextInput';
 import Icon from '../../../components/Icon';
 import IconButton from '../../../components/IconButton';
 
 const SearchField = ({label, value, onChangeText}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   return (
     <View style={styles.field}>
-      <Icon name="magnify" color={palette.textSecondary} />
+      <Icon name="magnify" color={colors.textSecondary} />
       <AppTextInput
         role="searchbox"
         aria-label={label}
@@ -27,7 +28,7 @@ const SearchField = ({label, value, onChangeText}) => {
         <IconButton
           icon="close"
           label={t('offlineMaps.search.clear')}
-          color={palette.textSecondary}
+          color={colors.textSecondary}
           onPress={() => onChangeText('')}
         />
       )}
@@ -35,7 +36,7 @@ const SearchField = ({label, value, onChangeText}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   field: {
     marginHorizontal: 16,
     marginBottom: 8,
@@ -44,7 +45,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    backgroundColor: palette.surfaceVariant,
+    backgroundColor: colors.surfaceVariant,
   },
   input: {
     flex: 1,
@@ -52,6 +53,6 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET_SIZE,
     fontSize: typography.body.fontSize,
   },
-});
+}));
 
 export default SearchField;

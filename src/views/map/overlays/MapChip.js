@@ -1,21 +1,22 @@
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, View} from 'react-native';
 
-import {palette} from '../../../assets/palette';
-import {TOUCH_TARGET_SIZE} from '../../../assets/theme';
+import {createStyleHook, TOUCH_TARGET_SIZE, useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
-import {floatingStyle, MAX_MAP_FONT_SCALE} from '../mapTheme';
+import {getFloatingStyle, MAX_MAP_FONT_SCALE} from '../mapTheme';
 
 /** A short status on the map. With `onPress` it is a button with `icon`, and otherwise it is busy. */
 const MapChip = ({icon, label, onPress}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const Container = onPress ? Touchable : View;
   return (
     <Container onPress={onPress} style={[styles.chip, onPress && styles.button]}>
       {onPress ? (
-        <Icon name={icon} size={20} color={palette.primaryText} />
+        <Icon name={icon} size={20} color={colors.primaryText} />
       ) : (
-        <ActivityIndicator color={palette.primaryText} />
+        <ActivityIndicator color={colors.primaryText} />
       )}
       <AppText
         variant="caption"
@@ -28,9 +29,9 @@ const MapChip = ({icon, label, onPress}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   chip: {
-    ...floatingStyle,
+    ...getFloatingStyle(colors),
     maxWidth: '100%',
     paddingLeft: 12,
     paddingRight: 16,
@@ -42,6 +43,6 @@ const styles = StyleSheet.create({
   },
   button: {minHeight: TOUCH_TARGET_SIZE},
   label: {flexShrink: 1},
-});
+}));
 
 export default MapChip;

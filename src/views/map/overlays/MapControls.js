@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {TOUCH_TARGET_SIZE} from '../../../assets/theme';
+import {createStyleHook, TOUCH_TARGET_SIZE, useTheme} from '../../../assets/theme';
 import IconButton from '../../../components/IconButton';
 import {MAX_ZOOM, MIN_ZOOM, zoomCamera} from '../../../maps/geometry/viewport';
-import {floatingStyle} from '../mapTheme';
+import {getFloatingStyle} from '../mapTheme';
 
 // A lower map has no room for four buttons above each other.
 const MIN_COLUMN_HEIGHT = 260;
@@ -21,6 +21,8 @@ export const getControlGroupSize = viewport =>
 
 /** The map's right column. `camera` is the result of useMapCamera. */
 const MapControls = ({camera, hasOwnFix, onOpenOfflineMaps}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   const {viewport} = camera;
   const direction = isLowMap(viewport) && styles.row;
@@ -32,13 +34,13 @@ const MapControls = ({camera, hasOwnFix, onOpenOfflineMaps}) => {
         <IconButton
           icon="download"
           label={t('offlineMaps.title')}
-          style={floatingStyle}
+          style={getFloatingStyle(colors)}
           onPress={onOpenOfflineMaps}
         />
         <IconButton
           icon={offersOwnPosition ? 'crosshairs-gps' : 'fit-to-screen-outline'}
           label={t(offersOwnPosition ? 'map.controls.showOwnPosition' : 'map.controls.showPack')}
-          style={floatingStyle}
+          style={getFloatingStyle(colors)}
           onPress={offersOwnPosition ? camera.followOwnFix : camera.fitPack}
         />
       </View>
@@ -62,7 +64,7 @@ const MapControls = ({camera, hasOwnFix, onOpenOfflineMaps}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   column: {
     alignItems: 'flex-end',
     justifyContent: 'space-between',
@@ -70,8 +72,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   group: {gap: BUTTON_GAP},
-  zoomButtons: {...floatingStyle, borderRadius: TOUCH_TARGET_SIZE / 2},
+  zoomButtons: {...getFloatingStyle(colors), borderRadius: TOUCH_TARGET_SIZE / 2},
   row: {flexDirection: 'row-reverse'},
-});
+}));
 
 export default MapControls;

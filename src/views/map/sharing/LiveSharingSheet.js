@@ -1,10 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {palette} from '../../../assets/palette';
-import {radius} from '../../../assets/theme';
+import {createStyleHook, radius, useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import RadioButtonIcon from '../../../components/RadioButtonIcon';
@@ -20,6 +19,8 @@ const DURATIONS_MS = [30 * MINUTE_MS, HOUR_MS, 4 * HOUR_MS, 8 * HOUR_MS];
 const MIN_OPTION_WIDTH = 140;
 
 const LiveSharingSheet = ({onClose}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   const {formatDuration} = useFormatters();
   const {runCommand, isPending} = useCommand();
@@ -53,7 +54,7 @@ const LiveSharingSheet = ({onClose}) => {
   return (
     <Sheet title={t('map.liveSharing.title')} onClose={onClose}>
       <View style={styles.content}>
-        <AppText color={palette.textSecondary}>
+        <AppText color={colors.textSecondary}>
           {t('map.liveSharing.explanation', {pack: pack.name, interval})}
         </AppText>
         <View role="radiogroup" style={styles.options}>
@@ -72,7 +73,7 @@ const LiveSharingSheet = ({onClose}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   content: {paddingHorizontal: 16, gap: 16},
   options: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   option: {
@@ -83,9 +84,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    backgroundColor: palette.surfaceVariant,
+    backgroundColor: colors.surfaceVariant,
   },
-  selectedOption: {backgroundColor: palette.primaryContainer},
-});
+  selectedOption: {backgroundColor: colors.primaryContainer},
+}));
 
 export default LiveSharingSheet;

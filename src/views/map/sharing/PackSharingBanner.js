@@ -2,8 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {palette} from '../../../assets/palette';
-import {TOUCH_TARGET_SIZE} from '../../../assets/theme';
+import {TOUCH_TARGET_SIZE, useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Banner from '../../../components/Banner';
 import Touchable from '../../../components/Touchable';
@@ -14,6 +13,7 @@ import {selectLiveSharingStatus, setLiveSharing} from '../../../redux/positions'
 import {MAX_MAP_FONT_SCALE} from '../mapTheme';
 
 const PackSharingBanner = ({pack}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {formatTime} = useFormatters();
   const {runCommand, isPending} = useCommand();
@@ -28,7 +28,7 @@ const PackSharingBanner = ({pack}) => {
       onPress={() => runCommand(setLiveSharing({packId: pack.id, durationMs: null}))}>
       <AppText
         variant="bodyBold"
-        color={palette.primaryText}
+        color={colors.primaryText}
         maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}>
         {t('map.liveSharing.stop')}
       </AppText>

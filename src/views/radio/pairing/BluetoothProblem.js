@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {palette} from '../../../assets/palette';
+import {useTheme} from '../../../assets/theme';
 import Button from '../../../components/Button';
 import Screen from '../../../components/Screen';
 import StatusMessage from '../../../components/StatusMessage';
@@ -26,6 +26,7 @@ const SCAN_FAILURE = {
 };
 
 const BluetoothProblem = ({errorCode, onRetry}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {runCommand} = useCommand();
   const {icon, titleKey, canRetry} = PROBLEMS_BY_ERROR_CODE[errorCode] ?? SCAN_FAILURE;
@@ -41,7 +42,7 @@ const BluetoothProblem = ({errorCode, onRetry}) => {
     <Screen footer={settingsButton || retryButton}>
       <StatusMessage
         icon={icon}
-        color={palette.warning}
+        color={colors.warning}
         title={t(titleKey)}
         message={t(`errors.${errorCode}`)}>
         {isDenied && <AndroidPermissionNote />}

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {palette} from '../../../assets/palette';
+import {useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Screen from '../../../components/Screen';
@@ -11,12 +11,13 @@ import RadioActivity from './RadioActivity';
 
 /** The PIN is at the top, where the system's PIN dialog and its keyboard do not cover it. */
 const ConnectingStep = ({flow: {radio, returnToScan}}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   return (
     <Screen
       footer={<Button label={t('common.cancel')} variant="secondary" onPress={returnToScan} />}>
       <Section isPadded>
-        <AppText color={palette.textSecondary} isCentered>
+        <AppText color={colors.textSecondary} isCentered>
           {t('pairing.connecting.pinPrompt')}
         </AppText>
         <AppText variant="display" isCentered style={styles.pin}>

@@ -1,16 +1,17 @@
 import {useTranslation} from 'react-i18next';
 
-import {palette} from '../../../assets/palette';
+import {useTheme} from '../../../assets/theme';
 import {useErrorText} from '../../../components/useErrorText';
 import DecisionPage from './DecisionPage';
 
 const FailureStep = ({flow: {failure, operationStep, returnToScan}}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const errorText = useErrorText(failure.error);
   return (
     <DecisionPage
       icon="alert-circle-outline"
-      color={palette.warning}
+      color={colors.warning}
       title={t(`pairing.failureTitles.${operationStep}`)}
       message={errorText}
       proceedLabel={t('common.tryAgain')}

@@ -1,14 +1,15 @@
 import {useTranslation} from 'react-i18next';
 
-import {palette} from '../../../assets/palette';
+import {useTheme} from '../../../assets/theme';
 import DecisionPage from './DecisionPage';
 
 const FirmwareStep = ({flow: {radio, info, selectRadio, returnToScan}}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   return (
     <DecisionPage
       icon="update"
-      color={palette.warning}
+      color={colors.warning}
       title={t('pairing.firmware.title')}
       message={t('errors.RADIO_FIRMWARE_TOO_OLD', {firmwareVersion: info.firmwareVersion})}
       tips={[

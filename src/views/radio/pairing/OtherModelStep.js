@@ -1,14 +1,15 @@
 import {useTranslation} from 'react-i18next';
 
-import {palette} from '../../../assets/palette';
+import {useTheme} from '../../../assets/theme';
 import DecisionPage from './DecisionPage';
 
 const OtherModelStep = ({flow: {completeStep, returnToScan}}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   return (
     <DecisionPage
       icon="help-circle-outline"
-      color={palette.warning}
+      color={colors.warning}
       title={t('pairing.otherModel.title')}
       message={t('pairing.otherModel.message')}
       tips={[

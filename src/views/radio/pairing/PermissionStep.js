@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {palette} from '../../../assets/palette';
+import {useTheme} from '../../../assets/theme';
 import Button from '../../../components/Button';
 import Icon from '../../../components/Icon';
 import ListRow from '../../../components/ListRow';
@@ -14,6 +14,7 @@ const ICONS_BY_PERMISSION = {notifications: 'bell-ring-outline', location: 'map-
 
 /** The flow continues whatever the user answers. */
 const PermissionStep = ({flow: {step: permissionName, radio, completeStep}}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {runCommand, isPending} = useCommand();
 
@@ -36,7 +37,7 @@ const PermissionStep = ({flow: {step: permissionName, radio, completeStep}}) => 
     <Screen footer={footer}>
       <Section>
         <ListRow
-          leading={<Icon name="check-circle" color={palette.success} />}
+          leading={<Icon name="check-circle" color={colors.success} />}
           title={t('pairing.paired')}
           subtitle={radio.name}
         />

@@ -1,37 +1,41 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {applyOpacity, palette} from '../../../assets/palette';
+import {applyOpacity, createStyleHook, useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import PulseRing from '../../../components/PulseRing';
 
 /** Fills the free space while the phone waits for a radio. */
-const RadioActivity = ({icon, title, message}) => (
-  <View style={styles.container}>
-    <View style={styles.ring}>
-      <PulseRing />
+const RadioActivity = ({icon, title, message}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
       <View style={styles.ring}>
-        <View style={styles.disc}>
-          <Icon name={icon} size={40} color={palette.onPrimary} />
+        <PulseRing />
+        <View style={styles.ring}>
+          <View style={styles.disc}>
+            <Icon name={icon} size={40} color={colors.onPrimary} />
+          </View>
         </View>
       </View>
+      <AppText role="heading" aria-live="polite" variant="title" isCentered style={styles.title}>
+        {title}
+      </AppText>
+      <AppText color={colors.textSecondary} isCentered>
+        {message}
+      </AppText>
     </View>
-    <AppText role="heading" aria-live="polite" variant="title" isCentered style={styles.title}>
-      {title}
-    </AppText>
-    <AppText color={palette.textSecondary} isCentered>
-      {message}
-    </AppText>
-  </View>
-);
+  );
+};
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   container: {flexGrow: 1, justifyContent: 'center', paddingHorizontal: 12, gap: 8},
   ring: {
     alignSelf: 'center',
     padding: 24,
     borderRadius: 999,
-    backgroundColor: applyOpacity(palette.primary, 0.1),
+    backgroundColor: applyOpacity(colors.primary, 0.1),
   },
   disc: {
     width: 80,
@@ -39,9 +43,9 @@ const styles = StyleSheet.create({
     borderRadius: 40,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: palette.primary,
+    backgroundColor: colors.primary,
   },
   title: {marginTop: 12},
-});
+}));
 
 export default RadioActivity;

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import {palette} from '../../../assets/palette';
+import {useTheme} from '../../../assets/theme';
 import Button from '../../../components/Button';
 import Screen from '../../../components/Screen';
 import StatusMessage from '../../../components/StatusMessage';
@@ -12,6 +12,7 @@ import {selectHasPairedRadio} from '../../../redux/radio';
 import ChangePinDialog from '../ChangePinDialog';
 
 const RepeaterReadyStep = ({flow: {info, completeStep}}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const hasOwnRadio = useSelector(selectHasPairedRadio);
   const [hasFactoryPin, setHasFactoryPin] = useState(info.hasFactoryPin);
@@ -22,7 +23,7 @@ const RepeaterReadyStep = ({flow: {info, completeStep}}) => {
     {icon: 'lock-outline', text: t('pairing.repeater.phoneTip')},
     hasFactoryPin && {
       icon: 'alert-outline',
-      color: palette.warning,
+      color: colors.warning,
       text: t('pairing.repeater.pinTip'),
     },
   ]);
@@ -42,7 +43,7 @@ const RepeaterReadyStep = ({flow: {info, completeStep}}) => {
     <Screen footer={footer}>
       <StatusMessage
         icon="check-bold"
-        color={palette.success}
+        color={colors.success}
         title={t('pairing.repeater.title')}
         message={hasOwnRadio && t('pairing.repeater.ownRadioNote')}
       />

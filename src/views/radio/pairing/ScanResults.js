@@ -1,12 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
-import {palette} from '../../../assets/palette';
+import {useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Section from '../../../components/Section';
 import ScanResultRow from './ScanResultRow';
 
 const ScanResults = ({radios, radioRole, onSelect}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   return (
     <>
@@ -14,7 +15,7 @@ const ScanResults = ({radios, radioRole, onSelect}) => {
         <AppText role="heading" variant="title">
           {t(`pairing.scan.resultsTitles.${radioRole}`)}
         </AppText>
-        <AppText color={palette.textSecondary}>{t('pairing.scan.resultsHint')}</AppText>
+        <AppText color={colors.textSecondary}>{t('pairing.scan.resultsHint')}</AppText>
       </View>
       <Section title={t('pairing.scan.nearby')}>
         {radios.map(radio => (
@@ -22,8 +23,8 @@ const ScanResults = ({radios, radioRole, onSelect}) => {
         ))}
       </Section>
       <View style={styles.activity}>
-        <ActivityIndicator aria-hidden color={palette.primary} />
-        <AppText variant="caption" color={palette.textSecondary} style={styles.activityText}>
+        <ActivityIndicator aria-hidden color={colors.primary} />
+        <AppText variant="caption" color={colors.textSecondary} style={styles.activityText}>
           {t('pairing.scan.searching')}
         </AppText>
       </View>

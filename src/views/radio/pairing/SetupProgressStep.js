@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
-import {palette} from '../../../assets/palette';
+import {useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Screen from '../../../components/Screen';
@@ -11,19 +11,20 @@ import RadioActivity from './RadioActivity';
 const STAGES = ['writing', 'restarting', 'verifying'];
 
 const SetupProgressStep = ({flow: {setupStage}}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const currentIndex = STAGES.indexOf(setupStage);
 
   const renderStage = (stage, index) => (
     <View key={stage} accessible aria-busy={index === currentIndex} style={styles.stage}>
-      {index < currentIndex && <Icon name="check-circle" color={palette.success} />}
+      {index < currentIndex && <Icon name="check-circle" color={colors.success} />}
       {index === currentIndex && (
-        <ActivityIndicator color={palette.primary} style={styles.indicator} />
+        <ActivityIndicator color={colors.primary} style={styles.indicator} />
       )}
-      {index > currentIndex && <Icon name="circle-outline" color={palette.textSecondary} />}
+      {index > currentIndex && <Icon name="circle-outline" color={colors.textSecondary} />}
       <AppText
         variant={index === currentIndex ? 'bodyBold' : 'body'}
-        color={index > currentIndex ? palette.textSecondary : palette.text}
+        color={index > currentIndex ? colors.textSecondary : colors.text}
         style={styles.label}>
         {t(`pairing.setup.stages.${stage}`)}
       </AppText>
