@@ -2,7 +2,7 @@ import {StyleSheet, Text} from 'react-native';
 
 import {typography, useTheme} from '../assets/theme';
 
-// Large text is already legible, so it grows less and leaves room for the text that is not.
+// The large variants scale less, so that body text has room at a font scale of 2.
 const MAX_SCALE_BY_VARIANT = {display: 1.3, title: 1.4, heading: 1.6};
 
 /** React Native's Text ignores `aria-live`, so this maps it to the native prop. */

@@ -9,14 +9,21 @@ const getTones = colors => ({
   warning: {
     backgroundColor: colors.warningContainer,
     iconColor: colors.warning,
+    titleColor: colors.text,
     messageColor: colors.textSecondary,
   },
   neutral: {
     backgroundColor: colors.surfaceVariant,
     iconColor: colors.primaryText,
+    titleColor: colors.text,
     messageColor: colors.textSecondary,
   },
-  sos: {backgroundColor: colors.sos, iconColor: colors.onSos, messageColor: colors.onSos},
+  sos: {
+    backgroundColor: colors.sos,
+    iconColor: colors.onSos,
+    titleColor: colors.onSos,
+    messageColor: colors.onSos,
+  },
 });
 // Several banners can stack above a list that must stay usable.
 const MAX_FONT_SCALE = 1.3;
@@ -24,13 +31,17 @@ const MAX_FONT_SCALE = 1.3;
 /** A full-width strip below the header. With `onPress` it has a chevron, otherwise `action`. */
 const Banner = ({tone = 'warning', icon, title, message, onPress, action}) => {
   const {colors} = useTheme();
-  const {backgroundColor, iconColor, messageColor} = getTones(colors)[tone];
+  const {backgroundColor, iconColor, titleColor, messageColor} = getTones(colors)[tone];
   const Container = onPress ? Touchable : View;
   return (
     <Container onPress={onPress} style={[styles.banner, {backgroundColor}]}>
       <Icon name={icon} color={iconColor} />
       <View style={styles.texts}>
-        <AppText variant="bodyBold" aria-live="polite" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText
+          variant="bodyBold"
+          color={titleColor}
+          aria-live="polite"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {title}
         </AppText>
         {message && (

@@ -10,11 +10,21 @@ import IconTile from './IconTile';
 import ModalPortal from './ModalPortal';
 
 /** A dialog that is open while it is mounted. Without `onConfirm` it has only the cancel button. */
-const ConfirmDialog = props => {
+const ConfirmDialog = ({
+  icon,
+  title,
+  message,
+  children,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  isPending,
+  isConfirmDisabled,
+  onConfirm,
+  onCancel,
+}) => {
   const {colors} = useTheme();
   const styles = useStyles();
-  const {icon, title, message, children, confirmLabel, cancelLabel, onConfirm, onCancel} = props;
-  const {isDestructive, isPending, isConfirmDisabled} = props;
   const {t} = useTranslation();
   const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
   return (

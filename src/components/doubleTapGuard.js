@@ -1,10 +1,10 @@
 import {createContext, useContext} from 'react';
 
-/** From one tap to the next: Android's 300 ms between the touches, and the second touch itself. */
+/** Android's double-tap timeout of 300 ms, plus the duration of the second touch. */
 const DOUBLE_TAP_TIMEOUT_MS = 400;
 const DOUBLE_TAP_RADIUS = 48;
 
-/** A touch has its own time, which stays right if a slow render delays its handler. */
+/** `nativeEvent.timestamp` is the time of the touch, even if a slow render delays its handler. */
 const getTap = ({nativeEvent: {pageX, pageY, timestamp}, timeStamp}) => ({
   x: pageX,
   y: pageY,

@@ -1,9 +1,28 @@
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import {requestPermission, selectIsGranted} from '../redux/permissions';
-import PermissionDialog from './PermissionDialog';
+import {openAppSettings, requestPermission, selectIsGranted} from '../redux/permissions';
+import ConfirmDialog from './ConfirmDialog';
 import {useCommand} from './useCommand';
+
+const ICONS = {camera: 'camera-off', microphone: 'microphone-off', location: 'map-marker-off'};
+
+const PermissionDialog = ({name, onClose}) => {
+  const {t} = useTranslation();
+  const {runCommand} = useCommand();
+  return (
+    <ConfirmDialog
+      icon={ICONS[name]}
+      title={t(`permissions.${name}.title`)}
+      message={t(`permissions.${name}.reason`)}
+      confirmLabel={t('common.openSettings')}
+      cancelLabel={t('common.notNow')}
+      onConfirm={() => runCommand(openAppSettings(), {onSuccess: onClose})}
+      onCancel={onClose}
+    />
+  );
+};
 
 /**
  * `runWithPermission(action)` asks for the permission if needed, then runs `action`.

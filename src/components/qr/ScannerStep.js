@@ -1,19 +1,78 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
 
 import {createStyleHook, radius, useTheme} from '../../assets/theme';
+import {isSameDay} from '../../locales/formatters';
 import {openAppSettings} from '../../redux/permissions';
 import AppText from '../AppText';
+import Banner from '../Banner';
 import Button from '../Button';
 import Screen from '../Screen';
 import {useServices} from '../ServicesContext';
 import StatusMessage from '../StatusMessage';
+import {useAnnouncement} from '../useAnnouncement';
 import {useCamera} from '../useCamera';
 import {useCommand} from '../useCommand';
+import {useErrorText} from '../useErrorText';
+import {useFormatters} from '../useFormatters';
 import {useIsScreenVisible} from '../useIsScreenVisible';
-import CornerMarkers from './CornerMarkers';
-import ScanErrorBanner from './ScanErrorBanner';
 import StepContent from './StepContent';
+
+const TOP_LEFT_PATH = 'M1 18V9a8 8 0 0 1 8-8h9';
+const ROTATIONS_DEGREES = [0, 90, 180, 270];
+
+const CornerMarkers = () => {
+  const {colors} = useTheme();
+  const styles = useStyles();
+  return (
+    <View style={styles.frame}>
+      <Svg width="100%" height="100%" viewBox="0 0 100 100">
+        {ROTATIONS_DEGREES.map(degrees => (
+          <Path
+            key={degrees}
+            d={TOP_LEFT_PATH}
+            transform={`rotate(${degrees} 50 50)`}
+            fill="none"
+            stroke={colors.primary}
+            strokeWidth={1.8}
+            strokeLinecap="round"
+          />
+        ))}
+      </Svg>
+    </View>
+  );
+};
+
+const ScanErrorBanner = ({error}) => {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const {formatDay, formatTime} = useFormatters();
+  const errorText = useErrorText(error);
+  useAnnouncement(errorText);
+
+  // A wrong clock on either phone makes a new card look expired, which the two times reveal.
+  const describeExpiry = ({expiresAt, now}) => {
+    const formatTimestamp = time =>
+      isSameDay(expiresAt, now)
+        ? formatTime(time)
+        : t('admission.timeWithDay', {time: formatTime(time), day: formatDay(time, now)});
+    return t('admission.expiredTimes', {
+      expiryTime: formatTimestamp(expiresAt),
+      ownTime: formatTimestamp(now),
+    });
+  };
+
+  return (
+    <View style={styles.bannerContainer}>
+      <Banner
+        icon="alert-circle-outline"
+        title={errorText}
+        message={error.code === 'CARD_EXPIRED' ? describeExpiry(error.details) : null}
+      />
+    </View>
+  );
+};
 
 /**
  * A screen that scans QR codes, and shows `scanError` or `progress` below the running camera.
@@ -101,6 +160,13 @@ const useStyles = createStyleHook(colors => ({
   // Free for any controls of the scanner view.
   bottomSpace: {flex: 1, minHeight: 120, pointerEvents: 'none'},
   feedback: {minHeight: 64, justifyContent: 'center'},
+  frame: {width: '72%', maxWidth: 320, aspectRatio: 1, pointerEvents: 'none'},
+  bannerContainer: {
+    paddingVertical: 4,
+    borderRadius: radius.button,
+    overflow: 'hidden',
+    backgroundColor: colors.warningContainer,
+  },
 }));
 
 export default ScannerStep;

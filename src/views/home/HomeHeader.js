@@ -1,6 +1,17 @@
 import Header from '../../components/Header';
+import RadioBanner from '../radio/RadioBanner';
+import SosBanners from '../sos/SosBanners';
 import SosButton from '../sos/SosButton';
-import StatusBanners from './StatusBanners';
+import LiveSharingBanner from './LiveSharingBanner';
+
+/** What the user must see on every tab and in every thread, most urgent first. */
+const StatusBanners = () => (
+  <>
+    <SosBanners />
+    <RadioBanner />
+    <LiveSharingBanner />
+  </>
+);
 
 /** The header of every tab and thread, with the SOS button and the status banners. */
 const HomeHeader = ({hasBackButton = false, ...headerProps}) => (

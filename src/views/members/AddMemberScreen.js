@@ -1,10 +1,16 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {useTheme} from '../../assets/theme';
+import {createStyleHook, radius, useTheme} from '../../assets/theme';
+import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Header from '../../components/Header';
+import IconTile from '../../components/IconTile';
+import ScannerStep from '../../components/qr/ScannerStep';
+import StepContent from '../../components/qr/StepContent';
+import {useScanCommand} from '../../components/qr/useScanCommand';
 import Screen from '../../components/Screen';
 import StatusMessage from '../../components/StatusMessage';
 import {useBackButton} from '../../components/useBackButton';
@@ -12,10 +18,62 @@ import {useCommand} from '../../components/useCommand';
 import {closeScreen, Route} from '../../navigation/routes';
 import {MAX_MEMBER_COUNT} from '../../protocol/limits';
 import {showNotice} from '../../redux/app';
-import {admitMember} from '../../redux/membership';
+import {admitMember, inspectJoinCard} from '../../redux/membership';
 import {selectActivePack, selectActivePackId} from '../../redux/packs';
-import CardReviewStep from './CardReviewStep';
-import CardScanStep from './CardScanStep';
+
+/** `onCardScanned` gets {nodeId, callsign, isAdmitted, qrText} of a card that is not refused. */
+const CardScanStep = ({header, packId, onCardScanned}) => {
+  const {t} = useTranslation();
+  const {scanCode, scanError} = useScanCommand({
+    createCommand: qrText => inspectJoinCard({packId, qrText}),
+    onSuccess: (card, qrText) => onCardScanned({...card, qrText}),
+  });
+  return (
+    <ScannerStep
+      header={header}
+      step={{stepNumber: 1, title: t('admission.scanTitle'), message: t('admission.scanMessage')}}
+      scanError={scanError}
+      onCodeScanned={scanCode}
+    />
+  );
+};
+
+const CardReviewStep = ({header, packName, callsign, isPending, onAccept, onReject}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const footer = (
+    <>
+      <Button icon="check" label={t('admission.accept')} isLoading={isPending} onPress={onAccept} />
+      <Button
+        label={t('admission.reject')}
+        variant="secondary"
+        disabled={isPending}
+        onPress={onReject}
+      />
+    </>
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <StepContent
+        stepNumber={1}
+        title={t('admission.reviewTitle', {pack: packName})}
+        message={t('admission.reviewMessage')}>
+        <View style={styles.card}>
+          <IconTile icon="account" size={96} />
+          <View style={styles.reviewTexts}>
+            <AppText variant="display" isCentered>
+              {callsign}
+            </AppText>
+            <AppText color={colors.textSecondary} isCentered>
+              {t('admission.reviewRole')}
+            </AppText>
+          </View>
+        </View>
+      </StepContent>
+    </Screen>
+  );
+};
 
 const AddMemberScreen = ({navigation}) => {
   const {colors} = useTheme();
@@ -78,5 +136,18 @@ const AddMemberScreen = ({navigation}) => {
     />
   );
 };
+
+const useStyles = createStyleHook(colors => ({
+  card: {
+    flexGrow: 1,
+    padding: 16,
+    gap: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  reviewTexts: {alignSelf: 'stretch', gap: 4},
+}));
 
 export default AddMemberScreen;

@@ -1,15 +1,93 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
 import {useSelector} from 'react-redux';
 
+import {createStyleHook, radius, useTheme} from '../../assets/theme';
+import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
+import RadioButtonIcon from '../../components/RadioButtonIcon';
 import {useCommand} from '../../components/useCommand';
 import {Route} from '../../navigation/routes';
-import {getLeaveStatus} from '../../redux/membership';
+import {getLeaveStatus, leavePack} from '../../redux/membership';
 import {selectOwnSosLocalId} from '../../redux/sos';
-import LeavePackDialog from './LeavePackDialog';
+import {listOtherActiveMembers} from './memberLists';
+import MemberSummaryRow from './MemberSummaryRow';
+
+const SuccessorPicker = ({pack, selectedNodeId, onSelect}) => {
+  const styles = useStyles();
+  const {t} = useTranslation();
+
+  const renderOption = member => {
+    const isSelected = member.nodeId === selectedNodeId;
+    return (
+      <MemberSummaryRow
+        key={member.nodeId}
+        role="radio"
+        aria-checked={isSelected}
+        pack={pack}
+        member={member}
+        badges={null}
+        trailing={<RadioButtonIcon isSelected={isSelected} />}
+        style={styles.option}
+        onPress={() => onSelect(member.nodeId)}
+      />
+    );
+  };
+
+  return (
+    <>
+      <AppText variant="bodyBold">{t('leaving.successorTitle')}</AppText>
+      <ScrollView role="radiogroup" nestedScrollEnabled style={styles.options}>
+        {listOtherActiveMembers(pack).map(renderOption)}
+      </ScrollView>
+    </>
+  );
+};
+
+const LeavePackDialog = ({pack, leaveStatus, onClose}) => {
+  const {colors} = useTheme();
+  const {t} = useTranslation();
+  const {runCommand, isPending} = useCommand();
+  const [successorNodeId, setSuccessorNodeId] = useState(null);
+
+  const {unconfirmedCount} = leaveStatus;
+  // Without the keys, this phone cannot sign the operation that names a successor.
+  const needsSuccessor = leaveStatus.needsSuccessor && pack.hasKeys;
+  const canRejoin = !pack.isLegacy && listOtherActiveMembers(pack).length > 0;
+
+  // A refusal means that `leaveStatus` is out of date, so the dialog closes then too.
+  const confirmLeaving = () =>
+    runCommand(leavePack({packId: pack.id, successorNodeId})).then(onClose);
+
+  return (
+    <ConfirmDialog
+      icon={needsSuccessor ? null : 'logout'}
+      title={t('leaving.title', {pack: pack.name})}
+      message={t(canRejoin ? 'leaving.message' : 'leaving.finalMessage')}
+      confirmLabel={t('leaving.leave')}
+      isDestructive
+      isPending={isPending}
+      isConfirmDisabled={needsSuccessor && successorNodeId === null}
+      onConfirm={confirmLeaving}
+      onCancel={onClose}>
+      {unconfirmedCount > 0 && (
+        <AppText color={colors.warning}>
+          {t('leaving.unconfirmed', {count: unconfirmedCount})}
+        </AppText>
+      )}
+      {needsSuccessor && (
+        <SuccessorPicker
+          pack={pack}
+          selectedNodeId={successorNodeId}
+          onSelect={setSuccessorNodeId}
+        />
+      )}
+    </ConfirmDialog>
+  );
+};
 
 const LeavePackButton = ({pack, variant}) => {
   const {t} = useTranslation();
@@ -47,5 +125,11 @@ const LeavePackButton = ({pack, variant}) => {
     </>
   );
 };
+
+const useStyles = createStyleHook(colors => ({
+  // Three and a half rows, so that the dialog's buttons stay near and the list looks scrollable.
+  options: {maxHeight: 224, borderRadius: radius.button, backgroundColor: colors.background},
+  option: {paddingHorizontal: 12},
+}));
 
 export default LeavePackButton;

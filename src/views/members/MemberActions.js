@@ -28,7 +28,7 @@ const listChangeNames = (pack, member) => {
   return [isCommander(member) ? 'demote' : 'promote', 'markLeft'];
 };
 
-/** A commander's sheet of actions on `member`, which gives way to the confirmation dialog. */
+/** A commander's sheet of actions on `member`, or the confirmation dialog of the chosen one. */
 const MemberActions = ({pack, member, onClose}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();

@@ -4,17 +4,37 @@ import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import Avatar from '../../components/Avatar';
+import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
+import UnreadBadge from '../../components/UnreadBadge';
 import {useOwnFix} from '../../components/useOwnFix';
 import {Route} from '../../navigation/routes';
 import {MAX_MEMBER_COUNT} from '../../protocol/limits';
 import {getThreadUnreadCount} from '../../redux/packs';
-import FormerMemberRow from './FormerMemberRow';
 import {listActiveMembers, listFormerMembers} from './memberLists';
 import MemberRow from './MemberRow';
 
 // Anchoring would scroll the list after a row that a promotion or an unread message moves.
 const SCROLL_ANCHORING = {disabled: true};
+
+const FormerMemberRow = ({packId, member, unreadCount, onOpen}) => {
+  const {t} = useTranslation();
+  return (
+    <ListRow
+      accessibilityHint={t('members.openThreadHint')}
+      leading={
+        <View style={styles.mutedAvatar}>
+          <Avatar packId={packId} nodeId={member.nodeId} />
+        </View>
+      }
+      title={member.callsign}
+      subtitle={t(`members.formerStatus.${member.status}`)}
+      trailing={<UnreadBadge count={unreadCount} />}
+      onPress={() => onOpen(member.nodeId)}
+    />
+  );
+};
 
 const createSectionItems = (type, title, members) => {
   const memberItems = members.map((member, index) => ({
@@ -86,6 +106,7 @@ const MemberList = ({pack, header, footer, onManage}) => {
 const styles = StyleSheet.create({
   content: {paddingHorizontal: 16},
   title: {paddingTop: 16},
+  mutedAvatar: {opacity: 0.5},
 });
 
 export default MemberList;

@@ -5,21 +5,76 @@ import {useWindowDimensions, View} from 'react-native';
 import {createStyleHook, radius, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
+import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import RoleBadge from '../../components/RoleBadge';
 import Touchable from '../../components/Touchable';
 import UnreadBadge from '../../components/UnreadBadge';
+import {useFormatters} from '../../components/useFormatters';
 import {useMemberSubtitle} from '../../components/useMemberSubtitle';
-import MemberCourse from './MemberCourse';
+import {useNow} from '../../components/useNow';
+import {getCourse} from '../../maps/geometry/geodesy';
+import {isFixStale} from '../../redux/positions';
 
 // In a narrower window, or with larger text, the course moves below the callsign.
 const MIN_WIDE_LAYOUT_WIDTH = 350;
 
-/** An active member. The rows of the virtualized list together look like one card. */
-const MemberRow = props => {
+/** The distance to a member, and the direction with north at the top, as on the map. */
+const MemberCourse = ({ownFix, memberFix, isInline}) => {
   const {colors} = useTheme();
   const styles = useStyles();
-  const {packId, member, isOwn, unreadCount, ownFix, isFirst, isLast, onOpen, onManage} = props;
+  const {t} = useTranslation();
+  const {formatAge, formatDirection, formatDistance} = useFormatters();
+  const now = useNow();
+  const {distanceM, bearingDegrees} = getCourse(ownFix, memberFix);
+
+  // A course is as old as the older of its two fixes.
+  const isStale = isFixStale(ownFix, now) || isFixStale(memberFix, now);
+  const ageMs = now - Math.min(ownFix.fixedAt, memberFix.fixedAt);
+  return (
+    <View style={isInline ? styles.inline : styles.stacked}>
+      <View style={styles.course}>
+        <AppText
+          variant={isStale ? 'body' : 'bodyBold'}
+          color={isStale ? colors.textSecondary : colors.text}
+          maxFontSizeMultiplier={1.6}>
+          {formatDistance(distanceM)}
+        </AppText>
+        <View
+          accessible
+          role="img"
+          aria-label={formatDirection(bearingDegrees)}
+          style={{transform: [{rotate: `${Math.round(bearingDegrees)}deg`}]}}>
+          <Icon
+            name={isStale ? 'navigation-outline' : 'navigation'}
+            size={18}
+            color={colors.textSecondary}
+          />
+        </View>
+      </View>
+      {isStale && (
+        <AppText variant="small" color={colors.warning}>
+          {memberFix.fixedAt === null ? t('members.unknownPositionAge') : formatAge(ageMs)}
+        </AppText>
+      )}
+    </View>
+  );
+};
+
+/** An active member. The rows of the virtualized list together look like one card. */
+const MemberRow = ({
+  packId,
+  member,
+  isOwn,
+  unreadCount,
+  ownFix,
+  isFirst,
+  isLast,
+  onOpen,
+  onManage,
+}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {nodeId, callsign, role, fix} = member;
   const {t} = useTranslation();
   const {width, fontScale} = useWindowDimensions();
@@ -95,6 +150,9 @@ const useStyles = createStyleHook(colors => ({
   texts: {flex: 1, paddingLeft: 4},
   titleLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
   callsign: {maxWidth: '100%'},
+  stacked: {alignItems: 'flex-end'},
+  inline: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
+  course: {flexDirection: 'row', alignItems: 'center', gap: 6},
 }));
 
 export default memo(MemberRow);

@@ -15,7 +15,7 @@ import {MAX_MEMBER_COUNT} from '../../protocol/limits';
 import {activatePack, selectPacks} from '../../redux/packs';
 import PackRow from './PackRow';
 
-/** Also takes the place of the Home tabs while the phone has no pack. */
+/** Also replaces the Home tabs while the phone has no pack. */
 const PacksScreen = ({navigation, route}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();

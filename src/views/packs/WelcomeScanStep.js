@@ -1,10 +1,39 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
+import {useTheme} from '../../assets/theme';
+import AppText from '../../components/AppText';
 import ScannerStep from '../../components/qr/ScannerStep';
+import SegmentBar from '../../components/qr/SegmentBar';
 import {useScanCommand} from '../../components/qr/useScanCommand';
 import {scanWelcome} from '../../redux/membership';
-import WelcomeProgress from './WelcomeProgress';
+
+// The camera above must keep most of the screen.
+const MAX_FONT_SCALE = 1.3;
+
+const WelcomeProgress = ({partCount, partIndices}) => {
+  const {colors} = useTheme();
+  const {t} = useTranslation();
+  const label = t('joining.partProgress', {scannedCount: partIndices.length, count: partCount});
+  return (
+    <View style={styles.progressContainer}>
+      <SegmentBar segmentCount={partCount} filledIndices={partIndices} label={label} />
+      <View aria-live="polite">
+        <AppText variant="bodyBold" isCentered maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {label}
+        </AppText>
+        <AppText
+          variant="caption"
+          color={colors.textSecondary}
+          isCentered
+          maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {t('joining.keepScanning')}
+        </AppText>
+      </View>
+    </View>
+  );
+};
 
 const WelcomeScanStep = ({header, onJoined}) => {
   const {t} = useTranslation();
@@ -39,5 +68,9 @@ const WelcomeScanStep = ({header, onJoined}) => {
     />
   );
 };
+
+const styles = StyleSheet.create({
+  progressContainer: {gap: 12},
+});
 
 export default WelcomeScanStep;

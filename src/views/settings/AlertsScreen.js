@@ -4,13 +4,39 @@ import {useSelector} from 'react-redux';
 
 import {useTheme} from '../../assets/theme';
 import Header from '../../components/Header';
+import ProblemCard from '../../components/ProblemCard';
 import Screen from '../../components/Screen';
 import StatusMessage from '../../components/StatusMessage';
 import TipList from '../../components/TipList';
-import {selectAlertProblems} from '../../redux/permissions';
+import {useCommand} from '../../components/useCommand';
+import {openAlertSettings, requestPermission, selectAlertProblems} from '../../redux/permissions';
 import ConnectionProblem from '../radio/ConnectionProblem';
 import {getAlertLevel} from './alertLevel';
-import AlertProblem from './AlertProblem';
+
+const AlertProblem = ({problem}) => {
+  const {t} = useTranslation();
+  const {runCommand} = useCommand();
+  const canRequest = useSelector(state => state.permissions.statuses.notifications === 'denied');
+
+  const openSettings = () => runCommand(openAlertSettings(problem));
+  // The iOS settings list an app's notifications only after its first request.
+  const requestNotifications = () =>
+    runCommand(requestPermission('notifications'), {
+      onSuccess: status => status === 'blocked' && openSettings(),
+    });
+
+  return (
+    <ProblemCard
+      title={t(`settings.alerts.problems.${problem}.title`)}
+      message={t(`settings.alerts.problems.${problem}.message`)}
+      fix={{
+        label: t(`settings.alerts.problems.${problem}.fix`),
+        onPress:
+          problem === 'notificationsDenied' && canRequest ? requestNotifications : openSettings,
+      }}
+    />
+  );
+};
 
 const getIconsByLevel = colors => ({
   on: {icon: 'bell-check-outline', color: colors.success},

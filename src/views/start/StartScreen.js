@@ -1,8 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Svg, {Defs, LinearGradient, Path, Rect, Stop} from 'react-native-svg';
 import {useDispatch, useSelector} from 'react-redux';
 
+import contourLines from '../../assets/contourLines.json';
 import {useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -10,10 +12,37 @@ import {openHomeTab, Route} from '../../navigation/routes';
 import {setDemoOpen} from '../../redux/app';
 import {selectActivePackId} from '../../redux/packs';
 import {selectHasPairedRadio} from '../../redux/radio';
-import ContourBackdrop from './ContourBackdrop';
 import Logo from './Logo';
 
 const APP_NAME = 'Ridgecall';
+
+const {width, height, majorPath, minorPath} = contourLines;
+
+/** The contour lines of a generated terrain, which fade out toward the bottom of the screen. */
+const ContourBackdrop = () => {
+  const {colors} = useTheme();
+  return (
+    <View aria-hidden style={styles.backdrop}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${width} ${height}`}
+        preserveAspectRatio="xMidYMin slice">
+        <Path d={minorPath} fill="none" stroke={colors.outline} strokeWidth={1.6} />
+        <Path d={majorPath} fill="none" stroke={colors.primary} strokeWidth={2.2} opacity={0.42} />
+      </Svg>
+      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+        <Defs>
+          <LinearGradient id="contourFade" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset={0.3} stopColor={colors.background} stopOpacity={0} />
+            <Stop offset={0.95} stopColor={colors.background} stopOpacity={1} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#contourFade)" />
+      </Svg>
+    </View>
+  );
+};
 
 const StartScreen = ({navigation}) => {
   const {colors} = useTheme();
@@ -77,6 +106,7 @@ const styles = StyleSheet.create({
   tagline: {fontSize: 18, lineHeight: 26},
   actions: {gap: 10},
   note: {marginTop: 4},
+  backdrop: {position: 'absolute', top: 0, left: 0, right: 0, height: '70%', pointerEvents: 'none'},
 });
 
 export default StartScreen;

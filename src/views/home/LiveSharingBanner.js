@@ -1,16 +1,17 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useSelector} from 'react-redux';
+import {shallowEqual, useSelector} from 'react-redux';
 
-import {TOUCH_TARGET_SIZE, useTheme} from '../../../assets/theme';
-import AppText from '../../../components/AppText';
-import Banner from '../../../components/Banner';
-import Touchable from '../../../components/Touchable';
-import {useCommand} from '../../../components/useCommand';
-import {useFormatters} from '../../../components/useFormatters';
-import {useNow} from '../../../components/useNow';
-import {selectLiveSharingStatus, setLiveSharing} from '../../../redux/positions';
-import {MAX_MAP_FONT_SCALE} from '../mapTheme';
+import {TOUCH_TARGET_SIZE, useTheme} from '../../assets/theme';
+import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
+import Touchable from '../../components/Touchable';
+import {useCommand} from '../../components/useCommand';
+import {useFormatters} from '../../components/useFormatters';
+import {useNow} from '../../components/useNow';
+import {selectPacks} from '../../redux/packs';
+import {selectLiveSharingStatus, setLiveSharing} from '../../redux/positions';
+import {MAX_MAP_FONT_SCALE} from '../map/mapTheme';
 
 const PackSharingBanner = ({pack}) => {
   const {colors} = useTheme();
@@ -46,8 +47,17 @@ const PackSharingBanner = ({pack}) => {
   );
 };
 
+const selectSharingPacks = state =>
+  selectPacks(state).filter(pack => pack.liveSharingUntil !== null);
+
+/** A banner for each pack that gets this phone's position live, whichever pack is active. */
+const LiveSharingBanner = () => {
+  const packs = useSelector(selectSharingPacks, shallowEqual);
+  return packs.map(pack => <PackSharingBanner key={pack.id} pack={pack} />);
+};
+
 const styles = StyleSheet.create({
   stopButton: {minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: 12, justifyContent: 'center'},
 });
 
-export default PackSharingBanner;
+export default LiveSharingBanner;
