@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 
 import {useTheme} from '../assets/theme';
+import {selectLastHeardAt} from '../redux/packs';
 import {HOUR_MS} from '../timeUnits';
 import {useFormatters} from './useFormatters';
 import {useNow} from './useNow';
@@ -26,4 +28,10 @@ export const useMemberSubtitle = ({lastHeardAt}, isOwn) => {
     return {text, color: colors.warning};
   }
   return {text: t('members.heard', {age: formatAge(silenceMs)}), color: colors.textSecondary};
+};
+
+/** Returns the subtitle of the other member `nodeId`. */
+export const useLastHeard = (packId, nodeId) => {
+  const lastHeardAt = useSelector(state => selectLastHeardAt(state, packId, nodeId));
+  return useMemberSubtitle({lastHeardAt}, false);
 };

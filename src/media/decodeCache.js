@@ -1,27 +1,66 @@
 import {Mutex} from 'async-mutex';
+import times from 'lodash/times';
 
 import {decodePhoto} from '../codecs/photo';
 import {
-  VOICE_SAMPLE_RATE_HZ,
   decodeVoice,
   decodeVoiceAmplitudes,
   getVoiceDurationMs,
+  VOICE_SAMPLE_RATE_HZ,
 } from '../codecs/voice';
-import {createBodyCache} from './bodyCache';
 import {runWithErrorCode} from './errorCodes';
 import {createPngDataUri} from './pngDataUri';
 import {createYieldToEventLoop} from './timeSlicing';
 import {encodeWav} from './wav';
-import {createWaveform} from './waveform';
+
+const WAVEFORM_BAR_COUNT = 40;
+// Speech peaks at about 1. This floor keeps a silent note from being scaled up to full height.
+const MIN_PEAK_AMPLITUDE = 0.1;
 
 // A photo takes at most 263 kB, a WAV file 128 kB and a summary about 3 kB with its key.
 export const MAX_CACHED_PHOTOS = 64;
 const MAX_CACHED_WAVS = 8;
 const MAX_CACHED_SUMMARIES = 512;
 
-// A tap on "play" does not wait for the bubbles that scrolling has queued.
+// Decoding for playback runs before the jobs that scrolling has queued for bubbles.
 const BUBBLE_PRIORITY = 0;
 const PLAYBACK_PRIORITY = 1;
+
+/**
+ * Caches the promise of `decodeBody(body)` by the content of `body`, so that concurrent callers
+ * share one run. Beyond `maxEntryCount`, the least recently used entry is evicted.
+ */
+export const createBodyCache = (maxEntryCount, decodeBody) => {
+  // A Map iterates in insertion order, and every use reinserts its key.
+  const promises = new Map();
+
+  const getResult = body => {
+    const key = body.join();
+    const promise = promises.get(key) ?? decodeBody(body);
+    promises.delete(key);
+    promises.set(key, promise);
+    if (promises.size > maxEntryCount) {
+      const [oldestKey] = promises.keys();
+      promises.delete(oldestKey);
+    }
+    return promise;
+  };
+
+  return {getResult, clearResults: () => promises.clear()};
+};
+
+/** Reduces frame amplitudes to WAVEFORM_BAR_COUNT bar heights from 0 to 1. */
+export const createWaveform = amplitudes => {
+  const framesPerBar = amplitudes.length / WAVEFORM_BAR_COUNT;
+  const barAmplitudes = times(WAVEFORM_BAR_COUNT, barIndex => {
+    const start = Math.floor(barIndex * framesPerBar);
+    const end = Math.ceil((barIndex + 1) * framesPerBar);
+    return Math.max(0, ...amplitudes.slice(start, end));
+  });
+  const peakAmplitude = Math.max(MIN_PEAK_AMPLITUDE, ...barAmplitudes);
+  // The square root keeps quiet syllables visible beside loud ones.
+  return barAmplitudes.map(amplitude => Math.sqrt(amplitude / peakAmplitude));
+};
 
 const decodePhotoImage = async (body, yieldToEventLoop) => {
   const image = await decodePhoto(body, {yieldToEventLoop});

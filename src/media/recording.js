@@ -8,7 +8,7 @@ import {createYieldToEventLoop} from './timeSlicing';
 
 // A shorter press is an accidental tap.
 const MIN_HELD_MS = 500;
-// Recorders start late by a fraction of this; more missing audio means that a call cut in.
+// A recorder's start latency is below this. More missing audio means an interruption, such as a call.
 const MAX_MISSING_MS = SECOND_MS;
 const SAMPLES_PER_MS = VOICE_SAMPLE_RATE_HZ / SECOND_MS;
 

@@ -8,7 +8,7 @@ import {runWithErrorCode} from './errorCodes';
  * Its `onEnd` fires exactly once: when it finishes, fails, is stopped or is replaced.
  */
 export const createSoundOutput = ({audioPlayer, vibration}) => {
-  // Keeps a stop from overtaking a start that the player has not yet completed.
+  // Serializes the player calls, so that `stopPlayback` never runs during a pending `playWav`.
   const playerMutex = new Mutex();
   let currentSound = null;
 

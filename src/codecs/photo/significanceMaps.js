@@ -7,7 +7,7 @@
  */
 import {isInside} from './subbands';
 
-// Each applies on both sides of a significant coefficient.
+// Each offset also applies negated, on the other side of the significant coefficient.
 const DIRECTIONAL_NEIGHBORS = [
   {along: 1, across: 0, weight: 12},
   {along: 2, across: 0, weight: 4},

@@ -9,7 +9,7 @@ import {applyLowPass} from './filters';
 import {FRAME_SAMPLES, VOICE_SAMPLE_RATE_HZ} from './frames';
 import {getPitchIndex} from './pitchScale';
 
-// The lowest harmonics are enough, so the search uses every fourth sample. Lags count those.
+// The lowest harmonics are enough, so the signal is decimated. Lags are in decimated samples.
 const LOW_PASS_HZ = 600;
 const DECIMATION = 4;
 const MIN_LAG = 4;

@@ -8,7 +8,7 @@ import {MAX_PITCH_INDEX, UNVOICED} from './pitchScale';
 const INITIAL_PITCH_INDEX = 32;
 const PRIOR_BIT_COUNT = 32;
 
-// What follows each trend of the pitch, as initial percentages counted on sample speech.
+// The initial percentages of the models by the previous frame's trend, counted on sample speech.
 const PRIORS_BY_TREND = {
   unvoiced: {voicedPct: 14, changePcts: [91], fallPct: 38},
   falling: {voicedPct: 92, changePcts: [65, 45, 33, 59], fallPct: 72},

@@ -8,7 +8,7 @@ import {writeStream} from './stream';
 // The proportional budget of a fraction of a second would hardly hold the header.
 const MIN_BUDGET_BYTES = 24;
 const ACCEPTED_BUDGET_FRACTION = 0.98;
-// For speech, estimates from these two reach the budget in about 3 trials; bisection needs 7.
+// Extrapolating with these constants reaches the budget in about 3 trials; bisection needs 7.
 const TYPICAL_STEP_INDEX = 26;
 const STEP_INDICES_PER_SIZE_DOUBLING = 37;
 const ESTIMATED_TRIAL_COUNT = 4;

@@ -19,7 +19,7 @@ export const writeStream = async (
   yieldToEventLoop,
 ) => {
   const step = getStep(stepIndex);
-  // The pitch of a frame that is quieter than the rounding error is not worth its bits.
+  // A frame whose peak loudness is below `step` is inaudible, so it is coded as UNVOICED.
   const audiblePitchTrack = pitchTrack.map((pitchIndex, frameIndex) =>
     peakLoudnesses[frameIndex] < step ? UNVOICED : Math.round(pitchIndex),
   );

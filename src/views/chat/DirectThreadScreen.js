@@ -1,11 +1,40 @@
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 
+import AppText from '../../components/AppText';
+import Avatar from '../../components/Avatar';
+import {useMemberLabel} from '../../components/useMemberLabel';
+import {useLastHeard} from '../../components/useMemberSubtitle';
 import {selectActivePackId} from '../../redux/packs';
 import HomeHeader from '../home/HomeHeader';
-import MemberTitle from './MemberTitle';
 import ThreadView from './ThreadView';
+
+// On a narrower phone the callsign needs the avatar's space.
+const MIN_WINDOW_WIDTH_FOR_AVATAR = 360;
+
+/** The header title of a direct thread. */
+const MemberTitle = ({packId, nodeId}) => {
+  const {t} = useTranslation();
+  const {callsign, hasLeft} = useMemberLabel(packId, nodeId);
+  const lastHeard = useLastHeard(packId, nodeId);
+  const hasAvatar = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_AVATAR;
+  return (
+    <View style={styles.title}>
+      {hasAvatar && <Avatar packId={packId} nodeId={nodeId} />}
+      <View style={styles.titleTexts}>
+        <AppText role="heading" variant="title" numberOfLines={1}>
+          {callsign}
+        </AppText>
+        <AppText variant="caption" color={lastHeard.color} maxFontSizeMultiplier={1.2}>
+          {hasLeft ? t('chat.formerMember') : lastHeard.text}
+        </AppText>
+      </View>
+    </View>
+  );
+};
 
 const DirectThreadScreen = ({route}) => {
   const {nodeId} = route.params;
@@ -26,5 +55,10 @@ const DirectThreadScreen = ({route}) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  title: {paddingVertical: 4, flexDirection: 'row', alignItems: 'center', gap: 10},
+  titleTexts: {flex: 1},
+});
 
 export default DirectThreadScreen;

@@ -6,7 +6,7 @@ import AppText from '../../components/AppText';
 import {useMemberLabel} from '../../components/useMemberLabel';
 import {useContentSummary} from './useContentSummary';
 
-/** A message in short. The `content` of one that has not arrived is null. */
+/** The sender and summary of `message`. Its `content` is null if it has not arrived. */
 const Quote = ({message: {packId, senderNodeId, content}, numberOfLines = 2, style}) => {
   const {colors} = useTheme();
   const styles = useStyles();

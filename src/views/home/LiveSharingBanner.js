@@ -11,7 +11,6 @@ import {useFormatters} from '../../components/useFormatters';
 import {useNow} from '../../components/useNow';
 import {selectPacks} from '../../redux/packs';
 import {selectLiveSharingStatus, setLiveSharing} from '../../redux/positions';
-import {MAX_MAP_FONT_SCALE} from '../map/mapTheme';
 
 const PackSharingBanner = ({pack}) => {
   const {colors} = useTheme();
@@ -27,10 +26,7 @@ const PackSharingBanner = ({pack}) => {
       disabled={isPending}
       style={styles.stopButton}
       onPress={() => runCommand(setLiveSharing({packId: pack.id, durationMs: null}))}>
-      <AppText
-        variant="bodyBold"
-        color={colors.primaryText}
-        maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}>
+      <AppText variant="bodyBold" color={colors.primaryText} maxFontSizeMultiplier={1.3}>
         {t('map.liveSharing.stop')}
       </AppText>
     </Touchable>

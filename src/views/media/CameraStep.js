@@ -1,13 +1,17 @@
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
-import {useTheme} from '../../assets/theme';
+import {createStyleHook, radius, useTheme} from '../../assets/theme';
 import Button from '../../components/Button';
+import {useServices} from '../../components/ServicesContext';
 import StatusMessage from '../../components/StatusMessage';
 import {useCamera} from '../../components/useCamera';
 import {useCommand} from '../../components/useCommand';
+import {useIsScreenVisible} from '../../components/useIsScreenVisible';
+import {capturePhoto} from '../../redux/media';
 import {openAppSettings} from '../../redux/permissions';
 import PhotoStep from './PhotoStep';
-import Viewfinder from './Viewfinder';
 
 const PROBLEM_KEYS = {
   denied: {
@@ -18,7 +22,40 @@ const PROBLEM_KEYS = {
   failed: {title: 'photo.noneTitle', message: 'errors.CAMERA_FAILED', action: 'common.tryAgain'},
 };
 
-/** The viewfinder, or the reason why there is none with `galleryButton` as the alternative. */
+const Viewfinder = ({onCapture, onError}) => {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const {CameraView} = useServices().nativeViews;
+  const {runCommand, isPending} = useCommand();
+  const isVisible = useIsScreenVisible();
+  const cameraRef = useRef(null);
+
+  const takePhoto = () =>
+    runCommand(capturePhoto(cameraRef.current), {onSuccess: onCapture, onError});
+
+  return (
+    <PhotoStep
+      footer={
+        <Button
+          label={t('photo.capture')}
+          icon="camera"
+          isLoading={isPending}
+          onPress={takePhoto}
+        />
+      }>
+      <View style={styles.frame}>
+        <CameraView
+          ref={cameraRef}
+          isActive={isVisible}
+          style={StyleSheet.absoluteFill}
+          onError={onError}
+        />
+      </View>
+    </PhotoStep>
+  );
+};
+
+/** The viewfinder, or the cause of a camera failure above `galleryButton`. */
 const CameraStep = ({galleryButton, onCapture}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
@@ -50,5 +87,16 @@ const CameraStep = ({galleryButton, onCapture}) => {
     </PhotoStep>
   );
 };
+
+const useStyles = createStyleHook(colors => ({
+  // The shape of the captured photo, so that the viewfinder crops nothing.
+  frame: {
+    aspectRatio: 3 / 4,
+    marginVertical: 'auto',
+    borderRadius: radius.sheet,
+    overflow: 'hidden',
+    backgroundColor: colors.black,
+  },
+}));
 
 export default CameraStep;

@@ -1,13 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 
 /**
- * A button on the responder system. Pressable is no use here: it delays the end of a short press,
+ * A button on the responder system. Pressable is unsuitable: it delays the end of a short press,
  * and reports an interrupted gesture like a release.
  *
  * `actions` is [{name, label, run}] for screen readers. The first is named 'activate'.
  */
-const HoldButton = props => {
-  const {label, actions, onStart, onMove, onRelease, onInterrupt, style, children} = props;
+const HoldButton = ({label, actions, onStart, onMove, onRelease, onInterrupt, style, children}) => {
   const runAction = actionName => actions.find(({name}) => name === actionName)?.run();
   return (
     <View

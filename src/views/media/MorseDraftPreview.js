@@ -1,5 +1,6 @@
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
 import {createStyleHook, radius, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
@@ -7,11 +8,27 @@ import IconButton from '../../components/IconButton';
 import MorseSignals from '../../components/MorseSignals';
 import {usePlayback} from '../../components/usePlayback';
 import {playMorse} from '../../redux/media';
-import EndAlignedLine from './EndAlignedLine';
 import {trimTrailingGap} from './morseDraft';
 import MorseText from './MorseText';
 
 const MAX_FONT_SCALE = 1.2;
+
+/** One line that scrolls sideways, and shows its end whenever its content changes size. */
+const EndAlignedLine = ({children}) => {
+  const styles = useStyles();
+  const scrollViewRef = useRef(null);
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      style={styles.line}
+      onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({animated: false})}>
+      {children}
+    </ScrollView>
+  );
+};
 
 /** The draft's signals and live decoding, or `errorText`, or `placeholder` while it is empty. */
 const MorseDraftPreview = ({code, alphabetId, errorText, placeholder}) => {
@@ -73,6 +90,7 @@ const useStyles = createStyleHook(colors => ({
   },
   note: {flex: 1, paddingRight: 16},
   lines: {flex: 1, gap: 2},
+  line: {flexGrow: 0},
 }));
 
 export default MorseDraftPreview;

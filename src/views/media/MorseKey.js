@@ -8,12 +8,21 @@ import {classifyKeyPress, getKeyTimeouts} from '../../codecs/morse';
 import AppText from '../../components/AppText';
 import MorseSignal from '../../components/MorseSignal';
 import {useServices} from '../../components/ServicesContext';
+import {useNow} from '../../components/useNow';
 import {selectMorseWordsPerMinute} from '../../redux/settings';
-import HeldSignal from './HeldSignal';
 import HoldButton from './HoldButton';
 import {endLetter, endWord} from './morseDraft';
 
+const REDRAW_INTERVAL_MS = 25;
+
 const IDLE_KEY = {pressedAt: null, releasedAt: null};
+
+/** The signal that releasing the Morse key would add: a dot that becomes a dash. */
+const HeldSignal = ({pressedAt, wordsPerMinute}) => {
+  const {colors} = useTheme();
+  const signal = classifyKeyPress(useNow(REDRAW_INTERVAL_MS) - pressedAt, wordsPerMinute);
+  return <MorseSignal signal={signal} size={20} color={colors.onPrimary} />;
+};
 
 /** Turns presses into signals and pauses into gaps. `onEdit` takes a function of the draft. */
 const MorseKey = ({onEdit}) => {

@@ -3,9 +3,13 @@ import Svg, {Path} from 'react-native-svg';
 
 import {applyOpacity, useTheme} from '../../assets/theme';
 
+const BAR_COUNT = 40;
 const BAR_PITCH = 4;
 const BAR_WIDTH = 2.6;
 const STROKE_PROPS = {strokeWidth: BAR_WIDTH, strokeLinecap: 'round'};
+
+/** The waveform of a note that is not yet recorded or decoded. */
+export const SILENT_LEVELS = new Array(BAR_COUNT).fill(0);
 
 /** Draws `levels`, each from 0 to 1, as bars. The first `activeCount` are highlighted. */
 const Waveform = ({levels, activeCount, height, style}) => {

@@ -10,7 +10,7 @@ import {
   MAX_VOICE_DURATION_MS,
   startRecording,
 } from '../../redux/media';
-import {SILENT_LEVELS} from './silentLevels';
+import {SILENT_LEVELS} from './Waveform';
 
 const BAR_DURATION_MS = MAX_VOICE_DURATION_MS / SILENT_LEVELS.length;
 

@@ -1,15 +1,78 @@
 import partition from 'lodash/partition';
-import {useEffect, useState} from 'react';
+import {useDeferredValue, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {createStyleHook, radius, useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
+import Avatar from '../../../components/Avatar';
+import Icon from '../../../components/Icon';
+import ListRow from '../../../components/ListRow';
 import Sheet from '../../../components/Sheet';
 import {useCommand} from '../../../components/useCommand';
+import {useFormatters} from '../../../components/useFormatters';
+import {useMemberLabel} from '../../../components/useMemberLabel';
+import {useLastHeard} from '../../../components/useMemberSubtitle';
+import {useNow} from '../../../components/useNow';
+import {isSameDay} from '../../../locales/formatters';
 import {listDeliveries} from '../../../redux/threads';
 import MeterSegments from '../bubble/MeterSegments';
-import RecipientList from './RecipientList';
+
+// Enough to fill the sheet. The other rows of a large pack follow in a deferred render.
+const INITIAL_ROW_COUNT = 12;
+
+const RecipientRow = ({packId, nodeId, ackedAt}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const {formatDay, formatTime} = useFormatters();
+  const now = useNow();
+  const {callsign} = useMemberLabel(packId, nodeId);
+  const lastHeard = useLastHeard(packId, nodeId);
+  const isConfirmed = ackedAt !== null;
+
+  const formatConfirmation = () =>
+    t(isSameDay(ackedAt, now) ? 'chat.delivery.confirmedAt' : 'chat.delivery.confirmedOn', {
+      day: formatDay(ackedAt, now),
+      time: formatTime(ackedAt),
+    });
+
+  return (
+    <ListRow
+      accessible
+      leading={<Avatar packId={packId} nodeId={nodeId} />}
+      title={callsign}
+      subtitle={isConfirmed ? formatConfirmation() : lastHeard.text}
+      subtitleColor={isConfirmed ? colors.textSecondary : lastHeard.color}
+      trailing={
+        isConfirmed ? (
+          <Icon name="check-circle" color={colors.success} />
+        ) : (
+          <Icon name="clock-outline" color={colors.textSecondary} />
+        )
+      }
+      style={styles.rowRow}
+    />
+  );
+};
+
+const RecipientList = ({title, packId, deliveries}) => {
+  const {colors} = useTheme();
+  const rowCount = Math.max(INITIAL_ROW_COUNT, useDeferredValue(deliveries.length));
+  if (deliveries.length === 0) {
+    return null;
+  }
+  return (
+    <View role="group" aria-label={title}>
+      <AppText role="heading" variant="captionBold" color={colors.textSecondary}>
+        {title}
+      </AppText>
+      {deliveries.slice(0, rowCount).map(delivery => (
+        <RecipientRow key={delivery.nodeId} packId={packId} {...delivery} />
+      ))}
+    </View>
+  );
+};
 
 const DeliverySheet = ({message: {localId, packId, meter}, onClose}) => {
   const {colors} = useTheme();
@@ -60,6 +123,7 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: radius.card,
     backgroundColor: colors.surfaceVariant,
   },
+  rowRow: {minHeight: 56, paddingHorizontal: 0, paddingVertical: 6},
 }));
 
 export default DeliverySheet;

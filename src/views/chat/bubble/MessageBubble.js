@@ -1,18 +1,60 @@
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
-import {createStyleHook, radius} from '../../../assets/theme';
+import {createStyleHook, radius, useTheme} from '../../../assets/theme';
+import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
+import {useMemberLabel} from '../../../components/useMemberLabel';
 import PositionContent from '../../map/PositionContent';
 import MorseContent from '../../media/MorseContent';
 import PhotoContent from '../../media/PhotoContent';
 import VoiceContent from '../../media/VoiceContent';
 import SosContent from '../../sos/SosContent';
 import Quote from '../Quote';
+import {useContentSummary} from '../useContentSummary';
 import MessageStatus from './MessageStatus';
-import SenderName from './SenderName';
 import StickerContent from './StickerContent';
-import TextContent from './TextContent';
-import UnavailableContent from './UnavailableContent';
+
+const UNAVAILABLE_ICONS = {
+  unreadable: 'message-alert-outline',
+  unsupported: 'cellphone-arrow-down',
+};
+
+const SenderName = ({packId, nodeId}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const {callsign, color, hasLeft} = useMemberLabel(packId, nodeId);
+  return (
+    <View style={styles.line}>
+      <AppText variant="captionBold" color={color} numberOfLines={1} style={styles.callsign}>
+        {callsign}
+      </AppText>
+      {hasLeft && (
+        <AppText variant="small" color={colors.textSecondary}>
+          {t('chat.formerMember')}
+        </AppText>
+      )}
+    </View>
+  );
+};
+
+const TextContent = ({message}) => <AppText>{message.content.text}</AppText>;
+
+const UnavailableContent = ({message: {content}}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const explanation = useContentSummary(content);
+  return (
+    <View style={styles.unavailableRow}>
+      <Icon name={UNAVAILABLE_ICONS[content.type]} size={20} color={colors.textSecondary} />
+      <AppText color={colors.textSecondary} style={styles.explanation}>
+        {explanation}
+      </AppText>
+    </View>
+  );
+};
 
 const CONTENT_COMPONENTS = {
   text: TextContent,
@@ -28,8 +70,8 @@ const CONTENT_COMPONENTS = {
 };
 
 /**
- * The whole bubble is the touch target. Since it contains buttons, it is not one for screen
- * readers, which find its tap and long press on the last line.
+ * The whole bubble is the touch target. It contains buttons, so it is not `accessible` itself;
+ * screen readers get its tap and long press on the status line.
  */
 const MessageBubble = ({
   message,
@@ -109,6 +151,10 @@ const useStyles = createStyleHook(colors => ({
     justifyContent: 'flex-end',
     columnGap: 6,
   },
+  line: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8},
+  callsign: {flexShrink: 1},
+  unavailableRow: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  explanation: {flexShrink: 1, fontStyle: 'italic'},
 }));
 
 export default MessageBubble;

@@ -1,27 +1,77 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
 
-import {useTheme} from '../../../assets/theme';
+import {createStyleHook, useTheme} from '../../../assets/theme';
+import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
 import IconButton from '../../../components/IconButton';
 import {Route} from '../../../navigation/routes';
 import {MAX_TEXT_BYTES} from '../../../protocol/limits';
 import {getTextByteCount} from '../../../protocol/userText';
+import {selectMessage} from '../../../redux/messages';
 import {useSharePosition} from '../../map/useSharePosition';
 import MorseComposer from '../../media/MorseComposer';
 import VoiceRecorder from '../../media/VoiceRecorder';
+import Quote from '../Quote';
 import {useOwnMessageListener} from '../useOwnMessageListener';
 import AttachmentSheet from './AttachmentSheet';
-import ByteCounter from './ByteCounter';
 import MessageInput from './MessageInput';
-import ReplyBar from './ReplyBar';
 import StickerSheet from './StickerSheet';
 import {useDraft} from './useDraft';
 import {useSending} from './useSending';
 
+const MIN_SHOWN_BYTES = 120;
+const TEXT_PROPS = {variant: 'caption', maxFontSizeMultiplier: 1.3};
+
+const ReplyBar = ({localId, onCancel}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const message = useSelector(state => selectMessage(state, localId));
+  return (
+    message && (
+      <View style={styles.bar}>
+        <Icon name="reply" color={colors.primaryText} style={styles.icon} />
+        <Quote message={message} numberOfLines={1} style={styles.quote} />
+        <IconButton
+          icon="close"
+          label={t('chat.composer.cancelReply')}
+          color={colors.textSecondary}
+          onPress={onCancel}
+        />
+      </View>
+    )
+  );
+};
+
+const ByteCounter = ({byteCount}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const {t} = useTranslation();
+  if (byteCount < MIN_SHOWN_BYTES) {
+    return null;
+  }
+  const isOverLimit = byteCount > MAX_TEXT_BYTES;
+  const color = isOverLimit ? colors.danger : colors.textSecondary;
+  const label = t('chat.composer.byteCount', {byteCount, maxByteCount: MAX_TEXT_BYTES});
+  return (
+    <View style={styles.line}>
+      <AppText {...TEXT_PROPS} color={color} aria-live="polite" style={styles.explanation}>
+        {isOverLimit && t('chat.composer.tooLong')}
+      </AppText>
+      <AppText {...TEXT_PROPS} color={color} aria-label={label} style={styles.count}>
+        {`${byteCount}/${MAX_TEXT_BYTES}`}
+      </AppText>
+    </View>
+  );
+};
+
 const Composer = ({thread, replyToLocalId, onEndReply}) => {
   const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useNavigation();
   const inputRef = useRef(null);
@@ -107,9 +157,15 @@ const Composer = ({thread, replyToLocalId, onEndReply}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   composer: {paddingHorizontal: 12, paddingTop: 12, paddingBottom: 8, gap: 8},
   row: {flexDirection: 'row', alignItems: 'flex-end', gap: 8},
-});
+  bar: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  icon: {marginHorizontal: 12},
+  quote: {flex: 1, backgroundColor: colors.surface},
+  line: {paddingHorizontal: 4, flexDirection: 'row', alignItems: 'flex-end', gap: 12},
+  explanation: {flex: 1},
+  count: {fontWeight: '700', fontVariant: ['tabular-nums']},
+}));
 
 export default Composer;

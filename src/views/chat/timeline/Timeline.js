@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, ScrollView, StyleSheet} from 'react-native';
@@ -8,11 +9,59 @@ import Button from '../../../components/Button';
 import StatusMessage from '../../../components/StatusMessage';
 import {useCommand} from '../../../components/useCommand';
 import {useErrorText} from '../../../components/useErrorText';
+import {useMemberLabel} from '../../../components/useMemberLabel';
+import {Route} from '../../../navigation/routes';
+import {PACK_THREAD_ID} from '../../../protocol/threads';
 import {selectMessage, selectThread} from '../../../redux/messages';
+import {selectPack} from '../../../redux/packs';
 import {loadNextPage} from '../../../redux/threads';
-import EmptyThread from './EmptyThread';
 import {isSystemMessage} from './grouping';
 import MessageList from './MessageList';
+
+const selectIsAlone = (state, packId) => {
+  const pack = selectPack(state, packId);
+  return pack?.memberCount === 1 && pack.ownRole === 'commander';
+};
+
+const EmptyThread = ({thread: {packId, threadId}}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {callsign, color} = useMemberLabel(packId, threadId);
+  const isAlone = useSelector(state => selectIsAlone(state, packId));
+
+  if (threadId !== PACK_THREAD_ID) {
+    return (
+      <StatusMessage
+        icon="lock"
+        color={color}
+        title={t('chat.empty.directTitle')}
+        message={t('chat.empty.directMessage', {callsign})}
+      />
+    );
+  }
+  if (isAlone) {
+    return (
+      <StatusMessage
+        icon="account-group"
+        title={t('chat.empty.aloneTitle')}
+        message={t('chat.empty.aloneMessage')}>
+        <Button
+          icon="account-plus"
+          label={t('chat.empty.addMember')}
+          style={styles.button}
+          onPress={() => navigation.navigate(Route.ADD_MEMBER)}
+        />
+      </StatusMessage>
+    );
+  }
+  return (
+    <StatusMessage
+      icon="message-text"
+      title={t('chat.empty.packTitle')}
+      message={t('chat.empty.packMessage')}
+    />
+  );
+};
 
 const selectHasOnlySystemLines = (state, thread) => {
   const {localIds, hasOlder} = selectThread(state, thread);
@@ -71,6 +120,7 @@ const Timeline = ({thread, ...listProps}) => {
 
 const styles = StyleSheet.create({
   status: {flexGrow: 1, padding: 16, justifyContent: 'center'},
+  button: {paddingHorizontal: 32},
 });
 
 export default Timeline;

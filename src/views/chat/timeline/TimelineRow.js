@@ -1,17 +1,53 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
 
+import {applyOpacity, createStyleHook, useTheme} from '../../../assets/theme';
+import AppText from '../../../components/AppText';
 import Avatar from '../../../components/Avatar';
+import {useFormatters} from '../../../components/useFormatters';
+import {useNow} from '../../../components/useNow';
 import {PACK_THREAD_ID} from '../../../protocol/threads';
 import {selectMessage} from '../../../redux/messages';
+import {MINUTE_MS} from '../../../timeUnits';
 import MessageBubble from '../bubble/MessageBubble';
-import DaySeparator from './DaySeparator';
 import {getTimelineTime, isFirstOfDay, isSameGroup, isSystemMessage} from './grouping';
 import SystemLine from './SystemLine';
-import UnreadMarker from './UnreadMarker';
 
 const AVATAR_SIZE = 28;
+
+const DaySeparator = ({time}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const {formatDay} = useFormatters();
+  const now = useNow(MINUTE_MS);
+  return (
+    <AppText
+      role="heading"
+      variant="small"
+      color={colors.textSecondary}
+      isCentered
+      style={styles.day}>
+      {formatDay(time, now)}
+    </AppText>
+  );
+};
+
+const UnreadMarker = () => {
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const {t} = useTranslation();
+  return (
+    <View style={styles.marker}>
+      <View style={styles.rule} />
+      <AppText role="heading" variant="small" color={colors.primaryText} style={styles.markerLabel}>
+        {t('chat.unreadMarker')}
+      </AppText>
+      <View style={styles.rule} />
+    </View>
+  );
+};
 
 // The neighbors are reduced to flags, so that a change to one of them does not re-render this row.
 const selectRow = (state, localIds) => {
@@ -30,6 +66,7 @@ const selectRow = (state, localIds) => {
 };
 
 const TimelineRow = ({previousId, localId, nextId, ...bubbleProps}) => {
+  const styles = useStyles();
   const row = useSelector(state => selectRow(state, [previousId, localId, nextId]), shallowEqual);
   if (!row) {
     return null;
@@ -69,12 +106,16 @@ const TimelineRow = ({previousId, localId, nextId, ...bubbleProps}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   bubbleLine: {marginTop: 3, flexDirection: 'row', alignItems: 'flex-end', gap: 8},
   incoming: {paddingLeft: 12, paddingRight: 40},
   outgoing: {paddingLeft: 56, paddingRight: 12, justifyContent: 'flex-end'},
   groupStart: {marginTop: 8},
   avatarColumn: {width: AVATAR_SIZE},
-});
+  day: {paddingTop: 16, fontWeight: '500'},
+  marker: {padding: 12, paddingBottom: 4, flexDirection: 'row', alignItems: 'center', gap: 12},
+  rule: {flex: 1, height: 1, backgroundColor: applyOpacity(colors.primaryText, 0.35)},
+  markerLabel: {flexShrink: 1, fontWeight: '700'},
+}));
 
 export default memo(TimelineRow);

@@ -1,5 +1,0 @@
-import AppText from '../../../components/AppText';
-
-const TextContent = ({message}) => <AppText>{message.content.text}</AppText>;
-
-export default TextContent;
