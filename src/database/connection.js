@@ -1,4 +1,5 @@
 import {Mutex} from 'async-mutex';
+import {createNanoEvents} from 'nanoevents';
 
 import AppError from '../AppError';
 import {migrateSchema} from './migrations';
@@ -11,9 +12,20 @@ const throwStorageError = error => {
   throw new AppError(code, error.message);
 };
 
+/**
+ * @typedef {object} Transaction
+ * @property {number} now The clock's time when the transaction began.
+ * @property {(sql: string, parameters?: Array) => object[]} execute
+ * @property {(listener: () => void) => void} afterCommit `listener` runs once the transaction is
+ *   committed, before the next one begins.
+ * @property {(changeName: string, id?: string | number) => void} reportChange Calls the `onChange`
+ *   listeners after the commit, once per distinct `changeName` and `id`.
+ */
+
 /** Serializes all access to the `database` service. */
-export const createConnection = database => {
+export const createConnection = (database, clock) => {
   const mutex = new Mutex();
+  const events = createNanoEvents();
 
   const execute = (sql, parameters) => {
     try {
@@ -31,17 +43,26 @@ export const createConnection = database => {
     }
   };
 
-  /**
-   * Runs the synchronous `callback(transaction)` and resolves with its result once committed.
-   * Functions passed to `transaction.afterCommit` run before any other transaction begins.
-   */
+  const createTransaction = afterCommit => {
+    const changeKeys = new Set();
+    const reportChange = (changeName, id) => {
+      const changeKey = `${changeName}/${id}`;
+      if (!changeKeys.has(changeKey)) {
+        changeKeys.add(changeKey);
+        afterCommit(() => events.emit('change', changeName, id));
+      }
+    };
+    return {now: clock?.getTime(), execute, afterCommit, reportChange};
+  };
+
+  /** Runs the synchronous `callback(transaction)` and resolves with its result once committed. */
   const runTransaction = callback =>
     mutex.runExclusive(async () => {
       const commitListeners = [];
       let result;
       execute('BEGIN');
       try {
-        result = callback({execute, afterCommit: listener => commitListeners.push(listener)});
+        result = callback(createTransaction(listener => commitListeners.push(listener)));
         await database.executeAsync('COMMIT').catch(throwStorageError);
       } catch (error) {
         rollBackTransaction();
@@ -61,5 +82,5 @@ export const createConnection = database => {
 
   const deleteFile = () => mutex.runExclusive(() => database.deleteFile().catch(throwStorageError));
 
-  return {open, runTransaction, deleteFile};
+  return {open, runTransaction, deleteFile, onChange: listener => events.on('change', listener)};
 };

@@ -1,7 +1,5 @@
 import {createLogState} from '../protocol/logState';
-import {defineTable} from './table';
-
-const logTable = defineTable('logs');
+import {queryRow, queryRows, upsertRow} from './rows';
 
 const parseLog = row => ({
   ...row,
@@ -20,15 +18,19 @@ export const createLog = ({packId, nodeId, stream}, historyStart) => ({
 
 /** Returns an empty log if none is stored. */
 export const getLog = (transaction, {packId, nodeId, stream}) => {
-  const row = logTable.findRow(transaction, {packId, nodeId, stream});
+  const row = queryRow(
+    transaction,
+    'SELECT * FROM logs WHERE packId = ? AND nodeId = ? AND stream = ?',
+    [packId, nodeId, stream],
+  );
   return row ? parseLog(row) : createLog({packId, nodeId, stream});
 };
 
 export const listLogs = (transaction, packId) =>
-  logTable.listRows(transaction, {packId}).map(parseLog);
+  queryRows(transaction, 'SELECT * FROM logs WHERE packId = ?', [packId]).map(parseLog);
 
 export const saveLog = (transaction, log) => {
-  logTable.upsertRow(transaction, {
+  upsertRow(transaction, 'logs', {
     ...log,
     heldRanges: JSON.stringify(log.heldRanges),
     gapCheckpoint: JSON.stringify(log.gapCheckpoint),
@@ -36,4 +38,7 @@ export const saveLog = (transaction, log) => {
 };
 
 export const markLogsUnreported = (transaction, {packId, nodeId}) =>
-  logTable.updateRows(transaction, {packId, nodeId}, {isReported: false});
+  transaction.execute('UPDATE logs SET isReported = 0 WHERE packId = ? AND nodeId = ?', [
+    packId,
+    nodeId,
+  ]);

@@ -1,10 +1,21 @@
-import {defineTable, queryRows} from './table';
+import {queryRow, queryRows, upsertRow} from './rows';
 
-export const memberTable = defineTable('members');
+/**
+ * @typedef {object} MemberRow
+ * @property {string} packId
+ * @property {number} nodeId
+ * @property {number} joinIndex The index in the order of admission.
+ * @property {string} callsign
+ * @property {Uint8Array} publicKey
+ * @property {'member' | 'commander' | 'none'} role 'none' in a legacy pack.
+ * @property {'active' | 'left' | 'refused'} status
+ * @property {number} joinedAt When this phone learned of the member.
+ */
 
-/** A sender is any nodeId seen on the air, whether or not its admission has arrived. */
-export const senderTable = defineTable('senders');
+export const findMember = (transaction, {packId, nodeId}) =>
+  queryRow(transaction, 'SELECT * FROM members WHERE packId = ? AND nodeId = ?', [packId, nodeId]);
 
+/** Returns each MemberRow with `lastHeardAt` and `isWelcomeStored`, former members included. */
 export const listMembers = (transaction, packId) =>
   queryRows(
     transaction,
@@ -16,15 +27,24 @@ export const listMembers = (transaction, packId) =>
     [packId],
   );
 
+export const listActiveNodeIds = (transaction, packId) =>
+  transaction
+    .execute(
+      "SELECT nodeId FROM members WHERE packId = ? AND status = 'active' ORDER BY joinIndex",
+      [packId],
+    )
+    .map(row => row.nodeId);
+
 export const countActiveMembers = (transaction, packId) =>
   transaction.execute(
     "SELECT COUNT(*) AS rowCount FROM members WHERE packId = ? AND status = 'active'",
     [packId],
   )[0].rowCount;
 
-export const countUnknownSenders = (transaction, packId) =>
-  transaction.execute(
-    `SELECT COUNT(*) AS rowCount FROM senders LEFT JOIN members USING (packId, nodeId)
-     WHERE packId = ? AND members.nodeId IS NULL`,
-    [packId],
-  )[0].rowCount;
+export const saveMember = (transaction, member) => {
+  const {packId, nodeId, joinIndex, callsign, publicKey, role, status, joinedAt} = member;
+  const row = {packId, nodeId, joinIndex, callsign, publicKey, role, status, joinedAt};
+  upsertRow(transaction, 'members', row);
+  transaction.reportChange('packChanged', packId);
+  transaction.reportChange('rosterChanged', packId);
+};

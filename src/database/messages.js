@@ -1,12 +1,47 @@
 import {createMsgId, getStream, MAX_SEQUENCE} from '../protocol/messageId';
 import {SOS_KINDS} from '../protocol/messageKinds';
-import {defineTable, queryRows} from './table';
+import {insertRow, queryRow, queryRows, updateRow} from './rows';
 
 /**
- * `status` of an own message: 'queued', 'sent' or 'failed'.
- * Of another member's: 'pending' while fragments or the sender's key are missing, then 'received'.
+ * @typedef {object} MessageRow
+ * @property {number} localId
+ * @property {string} packId
+ * @property {number} senderNodeId
+ * @property {?number} msgId Null until an own message is sealed.
+ * @property {number} kind A MessageKind.
+ * @property {boolean} isDirect
+ * @property {'queued' | 'sent' | 'failed' | 'pending' | 'received'} status The first three are
+ *   own messages. 'pending' lacks fragments or the sender's public key.
+ * @property {?string} failureCode
+ * @property {'unopened' | 'forOtherMember' | 'hidden' | 'shown'} visibility Only 'shown' is in a
+ *   timeline. 'hidden' is opened, but silent or without effect.
+ * @property {?number} threadId Set if `visibility` is 'hidden' or 'shown'.
+ * @property {?Uint8Array} payload The bytes that travel: an envelope, or its direct box.
+ * @property {?number} digest The result of `computeMessageDigest`, once sealed or received.
+ * @property {?number} fragmentCount
+ * @property {number} missingMask
+ * @property {number} sentFragmentCount
+ * @property {?Uint8Array} body The encoded content.
+ * @property {?number} replyNodeId
+ * @property {?number} replyMsgId
+ * @property {number} sentAt When it was written.
+ * @property {number} storedAt When it was completed or, if own, sealed.
+ * @property {number} sortKey Orders the timeline.
+ * @property {boolean} isTimeUnknown `sentAt` is only the time of receipt.
+ * @property {boolean} isUnread
  */
-export const messageTable = defineTable('messages');
+
+export const isOwnMessage = ({status}) => status !== 'pending' && status !== 'received';
+
+export const findMessage = (transaction, localId) =>
+  queryRow(transaction, 'SELECT * FROM messages WHERE localId = ?', [localId]);
+
+export const findMessageByMsgId = (transaction, {packId, senderNodeId, msgId}) =>
+  queryRow(
+    transaction,
+    'SELECT * FROM messages WHERE packId = ? AND senderNodeId = ? AND msgId = ?',
+    [packId, senderNodeId, msgId],
+  );
 
 export const listQueuedMessages = transaction =>
   queryRows(
@@ -27,7 +62,8 @@ export const listTimelinePage = (transaction, {packId, threadId, cursor, limit})
   const {sortKey, localId} = cursor ?? {sortKey: Number.MAX_SAFE_INTEGER, localId: 0};
   return queryRows(
     transaction,
-    `SELECT * FROM messages WHERE packId = ? AND threadId = ? AND (sortKey, localId) < (?, ?)
+    `SELECT * FROM messages
+     WHERE packId = ? AND threadId = ? AND visibility = 'shown' AND (sortKey, localId) < (?, ?)
      ORDER BY sortKey DESC, localId DESC LIMIT ?`,
     [packId, threadId, sortKey, localId, limit],
   );
@@ -41,10 +77,11 @@ export const findAdjacentSortKeys = (transaction, {packId, senderNodeId, threadI
   const findSortKey = (firstMsgId, lastMsgId, direction) =>
     transaction.execute(
       `SELECT sortKey FROM messages
-       WHERE packId = ? AND senderNodeId = ? AND msgId BETWEEN ? AND ? AND threadId = ?
+       WHERE packId = ? AND senderNodeId = ? AND msgId BETWEEN ? AND ?
+         AND threadId = ? AND visibility = 'shown'
        ORDER BY msgId ${direction} LIMIT 1`,
       [packId, senderNodeId, firstMsgId, lastMsgId, threadId],
-    )[0]?.sortKey;
+    )[0]?.sortKey ?? null;
 
   const stream = getStream(msgId);
   return {
@@ -77,10 +114,14 @@ export const listRepairableMessages = (transaction, query) => {
 };
 
 export const listReplies = (transaction, {packId, senderNodeId, msgId}) =>
-  messageTable.listRows(transaction, {packId, replyNodeId: senderNodeId, replyMsgId: msgId});
+  queryRows(
+    transaction,
+    'SELECT * FROM messages WHERE packId = ? AND replyNodeId = ? AND replyMsgId = ?',
+    [packId, senderNodeId, msgId],
+  );
 
 export const findRepliedMessage = (transaction, {packId, replyNodeId, replyMsgId}) =>
-  messageTable.findRow(transaction, {packId, senderNodeId: replyNodeId, msgId: replyMsgId});
+  findMessageByMsgId(transaction, {packId, senderNodeId: replyNodeId, msgId: replyMsgId});
 
 export const listUnreadCounts = (transaction, packId) =>
   transaction.execute(
@@ -89,10 +130,52 @@ export const listUnreadCounts = (transaction, packId) =>
     [packId],
   );
 
+const reportMessageChange = (transaction, {localId, packId, status, isUnread}) => {
+  transaction.reportChange('messageChanged', localId);
+  if (status === 'queued') {
+    transaction.reportChange('outboxChanged');
+  }
+  if (isUnread) {
+    transaction.reportChange('packChanged', packId);
+  }
+};
+
+/** @returns {MessageRow} */
+export const insertMessage = (transaction, columns) => {
+  const message = insertRow(transaction, 'messages', columns);
+  reportMessageChange(transaction, message);
+  return message;
+};
+
+/** Returns `message` with `changes` applied. */
+export const updateMessage = (transaction, message, changes) => {
+  const changedMessage = {...message, ...changes};
+  updateRow(transaction, 'messages', {localId: message.localId}, changes);
+  reportMessageChange(transaction, message);
+  reportMessageChange(transaction, changedMessage);
+  // A reply quotes `message` only while it is shown.
+  if (changedMessage.visibility !== message.visibility) {
+    for (const reply of listReplies(transaction, message)) {
+      transaction.reportChange('messageChanged', reply.localId);
+    }
+  }
+  return changedMessage;
+};
+
+export const deleteMessage = (transaction, message) => {
+  transaction.execute('DELETE FROM messages WHERE localId = ?', [message.localId]);
+  reportMessageChange(transaction, message);
+};
+
 /** Returns the {localId, sortKey} of the messages that were unread. */
-export const markMessagesRead = (transaction, {packId, threadId}) =>
-  transaction.execute(
+export const markThreadRead = (transaction, {packId, threadId}) => {
+  const readMessages = transaction.execute(
     `UPDATE messages INDEXED BY unreadMessages SET isUnread = 0
      WHERE packId = ? AND threadId = ? AND isUnread = 1 RETURNING localId, sortKey`,
     [packId, threadId],
   );
+  if (readMessages.length > 0) {
+    transaction.reportChange('packChanged', packId);
+  }
+  return readMessages;
+};

@@ -1,16 +1,40 @@
-import {defineTable} from './table';
+import {insertRow, queryRow, queryRows, updateRow} from './rows';
 
-export const packTable = defineTable('packs');
-export const joinCardTable = defineTable('joinCards');
-export const roleOperationTable = defineTable('roleOperations');
-export const departureFrameTable = defineTable('departureFrames');
+/**
+ * @typedef {object} PackRow
+ * @property {string} id The `packId`, in hexadecimal.
+ * @property {string} name
+ * @property {number} ownNodeId
+ * @property {boolean} isLegacy The pack has no roles.
+ * @property {number} createdAt When this phone created or joined the pack.
+ * @property {number} lastActivityAt When a message was last added to a log.
+ * @property {?number} liveSharingUntil
+ */
 
-const welcomeTable = defineTable('welcomes');
+export const findPack = (transaction, packId) =>
+  queryRow(transaction, 'SELECT * FROM packs WHERE id = ?', [packId]);
 
-export const saveWelcome = (transaction, {packId, nodeId, qrTexts}) =>
-  welcomeTable.upsertRow(transaction, {packId, nodeId, qrTexts: JSON.stringify(qrTexts)});
+export const listPacks = transaction =>
+  queryRows(transaction, 'SELECT * FROM packs ORDER BY createdAt, rowid');
 
-export const findWelcomeQrTexts = (transaction, {packId, nodeId}) => {
-  const row = welcomeTable.findRow(transaction, {packId, nodeId});
-  return row && JSON.parse(row.qrTexts);
+export const insertPack = (transaction, {id, name, ownNodeId}) => {
+  const {now} = transaction;
+  insertRow(transaction, 'packs', {id, name, ownNodeId, createdAt: now, lastActivityAt: now});
+  transaction.reportChange('packChanged', id);
+};
+
+export const recordPackActivity = (transaction, packId) =>
+  updateRow(transaction, 'packs', {id: packId}, {lastActivityAt: transaction.now});
+
+export const setLiveSharingEnd = (transaction, packId, liveSharingUntil) => {
+  updateRow(transaction, 'packs', {id: packId}, {liveSharingUntil});
+  transaction.reportChange('packChanged', packId);
+};
+
+/** Also deletes every row that refers to the pack, its queued messages and SOS events included. */
+export const deletePack = (transaction, packId) => {
+  transaction.execute('DELETE FROM packs WHERE id = ?', [packId]);
+  transaction.reportChange('packChanged', packId);
+  transaction.reportChange('sosChanged');
+  transaction.reportChange('outboxChanged');
 };

@@ -1,13 +1,27 @@
-import {defineTable, queryRows} from './table';
+import {queryRow, queryRows, upsertRow} from './rows';
 
-/** The newest known position of each member. A null `fixedAt` means that its age is unknown. */
-export const positionTable = defineTable('positions');
+/**
+ * @typedef {object} Fix
+ * @property {number} latitude
+ * @property {number} longitude
+ * @property {number} accuracyM
+ * @property {?number} fixedAt By this phone's clock. Null if the age of the fix is unknown.
+ */
 
-export const rallyPointTable = defineTable('rallyPoints');
+/** Returns the newest Fix of each member, with its `nodeId`. */
+export const listPositions = (transaction, packId) =>
+  queryRows(transaction, 'SELECT * FROM positions WHERE packId = ?', [packId]);
 
-export const listRallyPointMessages = (transaction, packId) =>
-  queryRows(
-    transaction,
-    'SELECT * FROM rallyPoints CROSS JOIN messages USING (localId) WHERE packId = ?',
-    [packId],
-  );
+export const findPosition = (transaction, {packId, nodeId}) =>
+  queryRow(transaction, 'SELECT * FROM positions WHERE packId = ? AND nodeId = ?', [
+    packId,
+    nodeId,
+  ]);
+
+/** Replaces the member's position, which the member's open SOS also shows. */
+export const savePosition = (transaction, {packId, nodeId}, fix) => {
+  const {latitude, longitude, accuracyM, fixedAt} = fix;
+  upsertRow(transaction, 'positions', {packId, nodeId, latitude, longitude, accuracyM, fixedAt});
+  transaction.reportChange('packChanged', packId);
+  transaction.reportChange('sosChanged');
+};

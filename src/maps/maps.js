@@ -2,7 +2,12 @@ import {Mutex} from 'async-mutex';
 import noop from 'lodash/noop';
 import {createNanoEvents} from 'nanoevents';
 
-import {listMapRegions, mapRegionTable} from '../database/mapRegions';
+import {
+  deleteMapRegion,
+  insertMapRegion,
+  listMapRegions,
+  updateMapRegion,
+} from '../database/mapRegions';
 import {startRegionDownload} from './regionDownload';
 import {
   assertWithinTileBundleLimit,
@@ -37,9 +42,7 @@ export const createMaps = ({connection, mapProvider, scheduler, clock}) => {
     const applyChanges = region => (region.id === id ? {...region, ...changes} : region);
     updateState({regions: state.regions.map(applyChanges)});
     // If the disk is full the row keeps its previous state, which a restart or a retry corrects.
-    connection
-      .runTransaction(transaction => mapRegionTable.updateRows(transaction, {id}, changes))
-      .catch(noop);
+    connection.runTransaction(transaction => updateMapRegion(transaction, id, changes)).catch(noop);
   };
 
   /** A phone without a map never starts the provider. If it cannot start, the grid is shown. */
@@ -94,7 +97,7 @@ export const createMaps = ({connection, mapProvider, scheduler, clock}) => {
     assertWithinTileBundleLimit(definition, state.regions);
     const row = {...definition, state: 'downloading', createdAt: clock.getTime()};
     const region = await connection.runTransaction(transaction =>
-      mapRegionTable.insertRow(transaction, row),
+      insertMapRegion(transaction, row),
     );
     updateState({regions: [...state.regions, region]});
     startNextDownload();
@@ -112,7 +115,7 @@ export const createMaps = ({connection, mapProvider, scheduler, clock}) => {
       for (const pack of listTileRegions(region)) {
         await mapProvider.deleteTileRegion(pack.name);
       }
-      await connection.runTransaction(transaction => mapRegionTable.deleteRows(transaction, {id}));
+      await connection.runTransaction(transaction => deleteMapRegion(transaction, id));
       updateState({regions: state.regions.filter(other => other.id !== id)});
     } finally {
       startNextDownload();

@@ -1,72 +1,74 @@
+import mapValues from 'lodash/mapValues';
+
 import {saveDraft} from '../database/drafts';
-import {markMessagesRead} from '../database/messages';
-import {packTable} from '../database/packs';
-import {rallyPointTable} from '../database/positions';
+import {markThreadRead} from '../database/messages';
+import {deleteRallyPoint} from '../database/rallyPoints';
 import {admitMember, inspectJoinCard} from './membership/admission';
 import {createPack} from './membership/createPack';
-import {createJoining} from './membership/joining';
+import {createJoinCard, scanWelcome} from './membership/joining';
 import {leavePack} from './membership/leaving';
 import {changeMember} from './membership/roleCommands';
 import {cancelMessage, queueContent} from './outbox/outboxCommands';
 import {confirmSos, endSos, silenceSos, startSos} from './sos/sosCommands';
 
-const sendMessage = (transaction, membership, request) =>
-  queueContent(transaction, membership, request).localId;
-
-const markThreadRead = (transaction, thread) => {
-  const readMessages = markMessagesRead(transaction, thread);
-  if (readMessages.length > 0) {
-    transaction.emit('packChanged', thread.packId);
-  }
-  return readMessages;
+/** Called with (transaction, argument). */
+const TRANSACTION_COMMANDS = {
+  cancelMessage,
+  markThreadRead,
+  saveDraft,
+  removeRallyPoint: deleteRallyPoint,
+  silenceSos,
 };
 
-/** A `durationMs` of null stops live sharing. */
-const setLiveSharing = (transaction, {packId, durationMs}) => {
-  const liveSharingUntil = durationMs === null ? null : transaction.now + durationMs;
-  packTable.updateRows(transaction, {id: packId}, {liveSharingUntil});
-  transaction.emit('packChanged', packId);
-  transaction.emit('outboxChanged');
+/** Called with (transaction, membership, argument), for the Membership of `argument.packId`. */
+const PACK_COMMANDS = {
+  sendMessage: (transaction, membership, request) =>
+    queueContent(transaction, membership, request).localId,
+  inspectJoinCard,
+  admitMember,
+  changeMember,
+  endSos,
 };
 
-/** Removes the marker from this phone's map only. */
-const removeRallyPoint = (transaction, {packId, localId}) => {
-  rallyPointTable.deleteRows(transaction, {localId});
-  transaction.emit('packChanged', packId);
+/** Called with (dependencies, argument). These run their own transactions. */
+const ASYNC_COMMANDS = {
+  createPack,
+  leavePack,
+  createJoinCard,
+  scanWelcome,
+  setLiveSharing: ({runTransaction, liveSharing}, request) =>
+    runTransaction(transaction => liveSharing.setDuration(transaction, request)),
+  startSos: ({runTransaction, keyring, getLatestFix}, {packId}) =>
+    runTransaction(transaction =>
+      startSos(transaction, keyring.getMembership(packId), getLatestFix()),
+    ),
+  confirmSos: ({runTransaction, keyring}, localId) =>
+    runTransaction(transaction => confirmSos(transaction, keyring, localId)),
 };
+
+export const COMMAND_NAMES = Object.keys({
+  ...TRANSACTION_COMMANDS,
+  ...PACK_COMMANDS,
+  ...ASYNC_COMMANDS,
+});
 
 /** The writing half of the messaging interface. Each command resolves once it is committed. */
-export const createCommands = ({runTransaction, keyring, getLatestFix}) => {
-  const createCommand = applyChange => argument =>
-    runTransaction(transaction => applyChange(transaction, argument));
+export const createCommands = dependencies => {
+  const {runTransaction, keyring} = dependencies;
 
-  /** The command's argument has a `packId`, whose membership is passed to `applyChange`. */
-  const createPackCommand = applyChange =>
-    createCommand((transaction, argument) =>
-      applyChange(transaction, keyring.getMembership(argument.packId), argument),
+  const bindTransactionCommand = command => argument =>
+    runTransaction(transaction => command(transaction, argument));
+
+  const bindPackCommand = command => argument =>
+    runTransaction(transaction =>
+      command(transaction, keyring.getMembership(argument.packId), argument),
     );
 
+  const bindAsyncCommand = command => argument => command(dependencies, argument);
+
   return {
-    ...createJoining({keyring, runTransaction}),
-    createPack: input => createPack(keyring, input),
-    leavePack: request => leavePack(keyring, request),
-    inspectJoinCard: createPackCommand(inspectJoinCard),
-    admitMember: createPackCommand(admitMember),
-    changeMember: createPackCommand(changeMember),
-
-    sendMessage: createPackCommand(sendMessage),
-    cancelMessage: createCommand(cancelMessage),
-    markThreadRead: createCommand(markThreadRead),
-    saveDraft: createCommand(saveDraft),
-
-    setLiveSharing: createCommand(setLiveSharing),
-    removeRallyPoint: createCommand(removeRallyPoint),
-
-    startSos: createPackCommand((transaction, membership) =>
-      startSos(transaction, membership, getLatestFix()),
-    ),
-    endSos: createPackCommand(endSos),
-    confirmSos: createCommand((transaction, localId) => confirmSos(transaction, keyring, localId)),
-    silenceSos: createCommand(silenceSos),
+    ...mapValues(TRANSACTION_COMMANDS, bindTransactionCommand),
+    ...mapValues(PACK_COMMANDS, bindPackCommand),
+    ...mapValues(ASYNC_COMMANDS, bindAsyncCommand),
   };
 };

@@ -1,21 +1,19 @@
 import {createNanoEvents} from 'nanoevents';
 
 import {createCommands} from './commands';
-import {createRepairSource} from './delivery/repairSource';
-import {createVectorSource} from './delivery/vectorSource';
-import {createMonotonicTimeReader} from './elapsedTime';
+import {createDelivery} from './delivery/delivery';
 import {createInbox} from './inbox/inbox';
-import {createKeyring} from './keyring';
-import {requestVector} from './messageLog';
-import {createBudgetTracker} from './outbox/budgetTracker';
-import {createDepartureSource} from './outbox/departureSource';
-import {createLivePositionSource} from './outbox/livePositionSource';
+import {createDepartureSource} from './membership/departureSource';
+import {createKeyring} from './membership/keyring';
 import {createOutboxSource} from './outbox/outboxSource';
-import {createRadioGate} from './outbox/radioGate';
-import {createTransmitter} from './outbox/transmitter';
-import {createQueries} from './queries/queries';
+import {createLivePositionSource} from './positions/livePositionSource';
+import {createLiveSharing} from './positions/liveSharing';
+import {createQueries} from './queries';
 import {createSosSource} from './sos/sosSource';
-import {createTransactionRunner} from './transactionRunner';
+import {createBudgetTracker} from './transmission/budgetTracker';
+import {createMonotonicTimeReader} from './transmission/elapsedTime';
+import {createTransmitter} from './transmission/transmitter';
+import {createWriteThrottle} from './transmission/writeThrottle';
 
 /**
  * Everything between the radio and the screens. `connection` must be open before `start`, and
@@ -25,54 +23,78 @@ import {createTransactionRunner} from './transactionRunner';
  *   'packChanged', 'rosterChanged' (packId); 'messageChanged', 'messageReceived' (localId);
  *   'outboxChanged'; 'sosChanged'; 'failure' (an error of work that no caller awaits).
  */
-export const createMessaging = dependencies => {
-  const {connection, secureStorage, radio, locationTracker, scheduler, clock, random} =
-    dependencies;
+export const createMessaging = ({
+  connection,
+  secureStorage,
+  radio,
+  locationTracker,
+  scheduler,
+  clock,
+  random,
+}) => {
+  const runTransaction = callback =>
+    connection.runTransaction(transaction => callback({...transaction, now: clock.getTime()}));
   const {getLatestFix} = locationTracker;
   const events = createNanoEvents();
   const reportFailure = error => events.emit('failure', error);
+  const reportOutboxChange = () => events.emit('outboxChanged');
   const getMonotonicTime = createMonotonicTimeReader(clock);
-  const runTransaction = createTransactionRunner({connection, clock, events});
 
   const keyring = createKeyring({secureStorage, runTransaction, reportFailure});
-  const inbox = createInbox({keyring, runTransaction});
   const budget = createBudgetTracker(clock);
-  const radioGate = createRadioGate({radio, clock, getMonotonicTime});
-  const vectorSource = createVectorSource({keyring, budget, random, getMonotonicTime});
-  const repairSource = createRepairSource({keyring, random, getMonotonicTime});
-  const sources = [
-    createSosSource({keyring, getLatestFix}),
-    createOutboxSource({keyring}),
-    createDepartureSource(),
-    createLivePositionSource({keyring, getLatestFix}),
-    vectorSource,
-    repairSource,
-  ];
-  const transmitter = createTransmitter({
-    sources,
+  const writeThrottle = createWriteThrottle({
     radio,
-    radioGate,
+    clock,
+    scheduler,
+    getMonotonicTime,
+    onStatusChange: reportOutboxChange,
+  });
+  const transmitter = createTransmitter({
+    radio,
+    writeThrottle,
     budget,
     scheduler,
+    getMonotonicTime,
     runTransaction,
     reportFailure,
   });
+  const {scheduleTransmission} = transmitter;
+  const delivery = createDelivery({
+    keyring,
+    budget,
+    random,
+    getMonotonicTime,
+    scheduleTransmission,
+  });
+  const inbox = createInbox({keyring, delivery, runTransaction});
+  const liveSharing = createLiveSharing({
+    runTransaction,
+    scheduler,
+    scheduleTransmission,
+    reportFailure,
+  });
+  const sources = [
+    createSosSource({keyring, getLatestFix}),
+    createOutboxSource({keyring, onMessageSent: delivery.handleMessageSent}),
+    createDepartureSource(),
+    createLivePositionSource({keyring, getLatestFix}),
+    ...delivery.sources,
+  ];
 
-  events.on('vectorRequested', vectorSource.addRequest);
-  events.on('repairRequested', repairSource.scheduleRepairs);
-  events.on('messageSent', repairSource.scheduleResend);
-  events.on('sosAckMissed', repairSource.scheduleSosAckRepeat);
-  events.on('fragmentReceived', repairSource.suppressRepair);
-  for (const eventName of ['vectorRequested', 'repairRequested', 'sosAckMissed', 'outboxChanged']) {
-    events.on(eventName, transmitter.scheduleTransmission);
-  }
+  connection.onChange((changeName, id) => {
+    if (changeName === 'outboxChanged' || changeName === 'sosChanged') {
+      scheduleTransmission();
+    }
+    events.emit(changeName, id);
+  });
 
   const handleConnect = async () => {
-    radioGate.resetState();
-    events.emit('outboxChanged');
+    writeThrottle.resetState();
+    scheduleTransmission();
+    reportOutboxChange();
     await runTransaction(transaction => {
       for (const {packId} of keyring.listMemberships()) {
-        requestVector(transaction, packId, 'contact');
+        delivery.handleContact(transaction, packId);
       }
     });
   };
@@ -81,20 +103,23 @@ export const createMessaging = dependencies => {
 
   const start = async () => {
     await keyring.loadMemberships();
-    await runTransaction(budget.loadLog);
+    await runTransaction(budget.loadTransmissions);
+    await liveSharing.start();
     unsubscribers = [
       radio.on('frame', event => inbox.receiveFrame(event).catch(reportFailure)),
       radio.on('connect', () => handleConnect().catch(reportFailure)),
-      radio.on('disconnect', () => events.emit('outboxChanged')),
-      locationTracker.on('fix', transmitter.scheduleTransmission),
+      radio.on('disconnect', reportOutboxChange),
+      locationTracker.on('fix', scheduleTransmission),
     ];
-    transmitter.start();
+    transmitter.start(sources);
   };
 
   const stop = async () => {
     unsubscribers.forEach(unsubscribe => unsubscribe());
     await transmitter.stop();
-    repairSource.clearRepairs();
+    writeThrottle.resetState();
+    liveSharing.stop();
+    delivery.clearState();
     keyring.unloadMemberships();
   };
 
@@ -102,7 +127,13 @@ export const createMessaging = dependencies => {
     start,
     stop,
     on: (eventName, listener) => events.on(eventName, listener),
-    ...createQueries({runTransaction, keyring, budget, radio, radioGate}),
-    ...createCommands({runTransaction, keyring, getLatestFix}),
+    ...createQueries({runTransaction, keyring, budget, writeThrottle}),
+    ...createCommands({
+      runTransaction,
+      keyring,
+      liveSharing,
+      getLatestFix,
+      onPackJoined: delivery.handleContact,
+    }),
   };
 };

@@ -67,7 +67,7 @@ const abandonGaps = (log, lastSequence) => {
 /** Abandons the message gaps that have been requested for REPAIR_WINDOW_MS. */
 export const expireGaps = (log, now) => {
   const [firstGap] = getGaps(log);
-  if (!firstGap || log.stream === Stream.ROLE) {
+  if (!firstGap || log.stream !== Stream.MESSAGE) {
     return log;
   }
   const checkpoint = log.gapCheckpoint;

@@ -1,4 +1,5 @@
 import {base64} from '@scure/base';
+import findKey from 'lodash/findKey';
 
 import {decodeMorse, encodeMorse} from '../codecs/morse';
 import {assertInRange, decodeOrNull, decodeUtf8} from './binary';
@@ -27,9 +28,6 @@ import {encodeText} from './userText';
  * `data` is the codec's stream in base64.
  */
 
-/** These appear as system lines in the chat, and never count as unread. */
-export const SYSTEM_CONTENT_TYPES = ['role', 'sosAck', 'sosEnd'];
-
 const assertByteCount = (bytes, maxByteCount) => {
   assertInRange('body length', bytes.length, 1, maxByteCount);
   return bytes;
@@ -37,50 +35,60 @@ const assertByteCount = (bytes, maxByteCount) => {
 
 const encodeMedia = ({data}) => assertByteCount(base64.decode(data), MAX_MEDIA_BYTES);
 
-const readMedia = reader =>
-  base64.encode(assertByteCount(reader.readRemainingBytes(), MAX_MEDIA_BYTES));
+const readMedia = reader => ({
+  data: base64.encode(assertByteCount(reader.readRemainingBytes(), MAX_MEDIA_BYTES)),
+});
 
-const readText = reader => decodeUtf8(assertByteCount(reader.readRemainingBytes(), MAX_TEXT_BYTES));
+const readText = reader => ({
+  text: decodeUtf8(assertByteCount(reader.readRemainingBytes(), MAX_TEXT_BYTES)),
+});
+
+const readMorse = reader => ({code: decodeMorse(reader.readRemainingBytes())});
 
 const readRoleBody = reader => {
   const operation = readSignedOperation(reader);
-  return {type: 'role', operationType: operation.type, targetNodeId: operation.targetNodeId};
+  return {operationType: operation.type, targetNodeId: operation.targetNodeId};
 };
 
-const ENCODERS = {
-  text: {kind: MessageKind.TEXT, encodeBody: ({text}) => encodeText(text)},
-  voice: {kind: MessageKind.VOICE, encodeBody: encodeMedia},
-  photo: {kind: MessageKind.PHOTO, encodeBody: encodeMedia},
-  sticker: {kind: MessageKind.STICKER, encodeBody: encodeSticker},
-  morse: {kind: MessageKind.MORSE, encodeBody: ({code}) => encodeMorse(code)},
-  position: {kind: MessageKind.POSITION, encodeBody: encodePositionBody},
-  rallyPoint: {kind: MessageKind.POSITION, encodeBody: encodeRallyPointBody},
-  sos: {kind: MessageKind.SOS, encodeBody: encodeSosBody},
-  sosEnd: {kind: MessageKind.SOS, encodeBody: encodeSosEndBody},
-  sosAck: {kind: MessageKind.SOS_ACK, encodeBody: encodeSosAckBody},
+/** Types that share a `kind` share its `readBody`, which returns the `type` that it finds. */
+const CODECS = {
+  text: {kind: MessageKind.TEXT, encodeBody: ({text}) => encodeText(text), readBody: readText},
+  voice: {kind: MessageKind.VOICE, encodeBody: encodeMedia, readBody: readMedia},
+  photo: {kind: MessageKind.PHOTO, encodeBody: encodeMedia, readBody: readMedia},
+  sticker: {kind: MessageKind.STICKER, encodeBody: encodeSticker, readBody: readSticker},
+  morse: {kind: MessageKind.MORSE, encodeBody: ({code}) => encodeMorse(code), readBody: readMorse},
+  position: {
+    kind: MessageKind.POSITION,
+    encodeBody: encodePositionBody,
+    readBody: readPositionBody,
+  },
+  rallyPoint: {
+    kind: MessageKind.POSITION,
+    encodeBody: encodeRallyPointBody,
+    readBody: readPositionBody,
+  },
+  sos: {kind: MessageKind.SOS, encodeBody: encodeSosBody, readBody: readSosBody},
+  sosEnd: {kind: MessageKind.SOS, encodeBody: encodeSosEndBody, readBody: readSosBody},
+  sosAck: {kind: MessageKind.SOS_ACK, encodeBody: encodeSosAckBody, readBody: readSosAckBody},
+  // `signOperation` encodes this body, since it needs the secret key and the msgId.
+  role: {kind: MessageKind.ROLE, readBody: readRoleBody},
 };
 
-const READERS = {
-  [MessageKind.TEXT]: reader => ({type: 'text', text: readText(reader)}),
-  [MessageKind.VOICE]: reader => ({type: 'voice', data: readMedia(reader)}),
-  [MessageKind.PHOTO]: reader => ({type: 'photo', data: readMedia(reader)}),
-  [MessageKind.STICKER]: reader => ({type: 'sticker', ...readSticker(reader)}),
-  [MessageKind.MORSE]: reader => ({type: 'morse', code: decodeMorse(reader.readRemainingBytes())}),
-  [MessageKind.POSITION]: readPositionBody,
-  [MessageKind.SOS]: readSosBody,
-  [MessageKind.SOS_ACK]: readSosAckBody,
-  [MessageKind.ROLE]: readRoleBody,
-};
+/** Returns the first content type of `kind`, or 'unsupported'. */
+export const getTypeOfKind = kind => findKey(CODECS, codec => codec.kind === kind) ?? 'unsupported';
+
+export const isKnownKind = kind => getTypeOfKind(kind) in CODECS;
 
 export const encodeContent = content => {
-  const {kind, encodeBody} = ENCODERS[content.type];
+  const {kind, encodeBody} = CODECS[content.type];
   return {kind, body: encodeBody(content)};
 };
 
 export const decodeContent = ({kind, body}) => {
-  if (!READERS[kind]) {
-    return {type: 'unsupported'};
+  const type = getTypeOfKind(kind);
+  if (!CODECS[type]) {
+    return {type};
   }
-  const content = body && decodeOrNull(body, READERS[kind]);
-  return content ?? {type: 'unreadable'};
+  const fields = body && decodeOrNull(body, CODECS[type].readBody);
+  return fields ? {type, ...fields} : {type: 'unreadable'};
 };

@@ -1,5 +1,14 @@
 // A msgId is a 2-bit stream and a 30-bit sequence number. Sequence numbers start at 1.
-export const Stream = {MESSAGE: 0, ROLE: 1, TRANSIENT: 2};
+export const Stream = {
+  // Chat. It is repaired for a limited time, and a joiner's history starts at the admission.
+  MESSAGE: 0,
+  // Signed role operations.
+  ROLE: 1,
+  // Frames that are neither stored nor repaired.
+  TRANSIENT: 2,
+  // Pack state. Like ROLE, it is repaired at any age, also to joiners.
+  STATE: 3,
+};
 
 const STREAM_SIZE = 2 ** 30;
 export const MAX_SEQUENCE = STREAM_SIZE - 1;

@@ -12,6 +12,4 @@ export const MessageKind = {
   ROLE: 10,
 };
 
-export const isMediaKind = kind => kind === MessageKind.VOICE || kind === MessageKind.PHOTO;
-
 export const SOS_KINDS = [MessageKind.SOS, MessageKind.SOS_ACK];

@@ -1,8 +1,7 @@
 import {concatBytes} from '@noble/hashes/utils.js';
 
-import {memberTable} from '../../src/database/members';
 import {CREATE_MESSAGING_SCHEMA} from '../../src/database/migrations/createMessagingSchema';
-import {packTable} from '../../src/database/packs';
+import {insertRow} from '../../src/database/rows';
 import {generateIdentity, generatePackId, generatePackKey} from '../../src/protocol/keys';
 
 const writePhone = async ({database, secureStorage, clock}, pack, identity) => {
@@ -12,10 +11,10 @@ const writePhone = async ({database, secureStorage, clock}, pack, identity) => {
   [...CREATE_MESSAGING_SCHEMA, 'PRAGMA user_version = 1'].forEach(sql => database.execute(sql));
 
   const ownNodeId = identity.nodeId;
-  packTable.insertRow(database, {id: packId, name, ownNodeId, createdAt: now, lastActivityAt: now});
+  insertRow(database, 'packs', {id: packId, name, ownNodeId, createdAt: now, lastActivityAt: now});
   members.forEach(({nodeId, callsign, publicKey}, joinIndex) => {
     const row = {packId, nodeId, joinIndex, callsign, publicKey, status: 'active', joinedAt: now};
-    memberTable.insertRow(database, row);
+    insertRow(database, 'members', row);
   });
 
   const secret = concatBytes(packKey, identity.secretKey, identity.publicKey);

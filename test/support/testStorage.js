@@ -1,4 +1,4 @@
-import {transmissionTable} from '../../src/database/transmissions';
+import {insertRow} from '../../src/database/rows';
 import {BUDGET_MS, BUDGET_WINDOW_MS} from '../../src/radio/airtimeBudget';
 
 /** Returns the rows of every table, by table name. */
@@ -13,9 +13,9 @@ export const dumpTables = ({services: {database}}) => {
 export const setUsedBudget = async (phone, {usedMs = BUDGET_MS, releaseInMs}) => {
   const {database, clock} = phone.services;
   await phone.stop();
-  transmissionTable.deleteRows(database, {});
+  database.execute('DELETE FROM transmissions');
   const sentAt = clock.getTime() + releaseInMs - BUDGET_WINDOW_MS;
-  transmissionTable.insertRow(database, {sentAt, airtimeMs: usedMs});
+  insertRow(database, 'transmissions', {sentAt, airtimeMs: usedMs});
   await phone.start();
 };
 

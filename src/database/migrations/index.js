@@ -1,9 +1,13 @@
 import AppError from '../../AppError';
 import {ADD_ROLES} from './addRoles';
 import {CREATE_MESSAGING_SCHEMA} from './createMessagingSchema';
+import {SCHEMA_3} from './schema3';
 
-/** Entry i upgrades schema version i to i + 1. A released migration is never edited. */
-export const MIGRATIONS = [CREATE_MESSAGING_SCHEMA, ADD_ROLES];
+/**
+ * Entry i lists the steps from schema version i to i + 1. A step is an SQL statement or a function
+ * of the transaction. A released migration is never edited.
+ */
+export const MIGRATIONS = [CREATE_MESSAGING_SCHEMA, ADD_ROLES, SCHEMA_3];
 
 export const migrateSchema = transaction => {
   const [{user_version: storedVersion}] = transaction.execute('PRAGMA user_version');
@@ -14,8 +18,12 @@ export const migrateSchema = transaction => {
   if (storedVersion === MIGRATIONS.length) {
     return;
   }
-  for (const statement of MIGRATIONS.slice(storedVersion).flat()) {
-    transaction.execute(statement);
+  for (const step of MIGRATIONS.slice(storedVersion).flat()) {
+    if (typeof step === 'function') {
+      step(transaction);
+    } else {
+      transaction.execute(step);
+    }
   }
   transaction.execute(`PRAGMA user_version = ${MIGRATIONS.length}`);
 };

@@ -1,9 +1,7 @@
-import {listAwaitedNodeIds} from '../../database/acks';
-import {markLogsUnreported} from '../../database/logs';
 import {countActiveMembers} from '../../database/members';
+import {listAwaitedNodeIds} from '../../database/receipts';
 import {REPAIR_WINDOW_MS} from '../../protocol/limits';
 import {getNodeTag} from '../../protocol/stateVector';
-import {requestVector} from '../messageLog';
 import {getAckTimeoutMs} from './vectorTiming';
 
 /** Returns the tags of the members whose ack of an own message should have arrived by now. */
@@ -14,9 +12,3 @@ export const listOverdueTags = (transaction, {packId, nodeId}) =>
     storedAfter: transaction.now - REPAIR_WINDOW_MS,
     storedBefore: transaction.now - getAckTimeoutMs(countActiveMembers(transaction, packId)),
   }).map(getNodeTag);
-
-/** Acks again everything that this phone holds of a sender. */
-export const repeatAcks = (transaction, {packId, senderNodeId}) => {
-  markLogsUnreported(transaction, {packId, nodeId: senderNodeId});
-  requestVector(transaction, packId, 'ackRepeat');
-};

@@ -1,6 +1,6 @@
 import {holdsMessageFragment} from '../../protocol/stateVector';
 import {MINUTE_MS, SECOND_MS} from '../../timeUnits';
-import {getRepairClass} from '../outbox/trafficClasses';
+import {getMessageRepairClass} from '../content/contentTypes';
 
 const INITIAL_BACKOFF_MS = 30 * SECOND_MS;
 const MAX_BACKOFF_MS = 30 * MINUTE_MS;
@@ -9,7 +9,7 @@ const BACKOFF_FACTOR = 3;
 const hasNewUrgentFragment = (fragments, previousFragments) =>
   fragments.some(
     ({message}) =>
-      getRepairClass(message).isUrgent &&
+      getMessageRepairClass(message).isUrgent &&
       !previousFragments.some(previous => previous.message.localId === message.localId),
   );
 

@@ -1,9 +1,9 @@
-import {getDeliveryMeter} from '../../database/acks';
-import {messageTable} from '../../database/messages';
+import {findMessage} from '../../database/messages';
+import {getDeliveryMeter} from '../../database/receipts';
 import {holdsMessageFragment} from '../../protocol/stateVector';
 import {SECOND_MS} from '../../timeUnits';
-import {sealMessageFragment} from '../messageLog';
-import {getRepairClass} from '../outbox/trafficClasses';
+import {getMessageRepairClass} from '../content/contentTypes';
+import {sealMessageFragment} from '../log/messageLog';
 import {createRepairBackoff} from './repairBackoff';
 import {getAckTimeoutMs} from './vectorTiming';
 
@@ -76,7 +76,7 @@ export const createRepairSource = ({keyring, random, getMonotonicTime}) => {
 
   const prepareRepair = (transaction, key, {message, fragmentIndex, isAckRequested}) => {
     // The pack may have been left, or the SOS ended, since the repair was scheduled.
-    const currentMessage = messageTable.findRow(transaction, {localId: message.localId});
+    const currentMessage = findMessage(transaction, message.localId);
     if (!currentMessage || (isAckRequested && !isUnacknowledged(transaction, currentMessage))) {
       repairsByKey.delete(key);
       return null;
@@ -91,7 +91,7 @@ export const createRepairSource = ({keyring, random, getMonotonicTime}) => {
 
   const listCandidates = transaction =>
     [...repairsByKey].map(([key, repair]) => ({
-      trafficClass: getRepairClass(repair.message),
+      trafficClass: getMessageRepairClass(repair.message),
       delayMs: repair.dueAt - getMonotonicTime(),
       prepareFrame: () => prepareRepair(transaction, key, repair),
     }));

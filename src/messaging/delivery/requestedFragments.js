@@ -2,14 +2,14 @@ import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 import unionBy from 'lodash/unionBy';
 
-import {listUnackedMessages} from '../../database/acks';
 import {listRepairableMessages} from '../../database/messages';
+import {listUnackedMessages} from '../../database/receipts';
 import {REPAIR_WINDOW_MS} from '../../protocol/limits';
 import {createMsgId, Stream} from '../../protocol/messageId';
 import {getHighestValue, invertRanges} from '../../protocol/ranges';
 import {findEntry, holdsMessageFragment, MAX_ENTRY_PARTIAL_COUNT} from '../../protocol/stateVector';
 import {SECOND_MS} from '../../timeUnits';
-import {getRepairClass} from '../outbox/trafficClasses';
+import {getMessageRepairClass} from '../content/contentTypes';
 
 const MAX_REPAIR_FRAME_COUNT = 10;
 // A message this new may have crossed the vector on the air.
@@ -25,7 +25,7 @@ const listMissingMessages = (transaction, log, entry) => {
         senderNodeId: nodeId,
         firstMsgId: createMsgId(stream, first),
         lastMsgId: createMsgId(stream, last),
-        storedAfter: stream === Stream.ROLE ? null : now - REPAIR_WINDOW_MS,
+        storedAfter: stream === Stream.MESSAGE ? now - REPAIR_WINDOW_MS : null,
         limit: MAX_REPAIR_FRAME_COUNT + MAX_ENTRY_PARTIAL_COUNT,
       }),
   );
@@ -53,7 +53,7 @@ export const listRequestedFragments = (transaction, logs, request) => {
       range(message.fragmentCount).map(fragmentIndex => ({message, fragmentIndex})),
     )
     .filter(fragment => !holdsMessageFragment(request.vector, fragment));
-  const getPriority = ({message}) => getRepairClass(message).priority;
+  const getPriority = ({message}) => getMessageRepairClass(message).priority;
   // Every holder chooses the same fragments, so that one's repairs suppress the others'.
   const sortedFragments = sortBy(fragments, [getPriority, 'message.msgId', 'message.senderNodeId']);
   return sortedFragments.slice(0, MAX_REPAIR_FRAME_COUNT);

@@ -4,8 +4,8 @@ import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
 import {listLogs, saveLog} from '../../database/logs';
-import {senderTable} from '../../database/members';
 import {listPendingMessages} from '../../database/messages';
+import {findSender} from '../../database/senders';
 import {FRAGMENT_BYTES} from '../../protocol/fragments';
 import {DEFAULT_HOP_LIMIT} from '../../protocol/limits';
 import {expireGaps, hasGaps, limitRanges} from '../../protocol/logState';
@@ -73,7 +73,7 @@ const fillFrame = (logs, pendingMessages, overdueTags) => {
 /** A vector that only acks needs to travel no further than the senders that it acks. */
 const getAckHopLimit = (transaction, ackedLogs) => {
   const hopCounts = ackedLogs.map(
-    ({packId, nodeId}) => senderTable.findRow(transaction, {packId, nodeId})?.hopCount ?? Infinity,
+    ({packId, nodeId}) => findSender(transaction, {packId, nodeId})?.hopCount ?? Infinity,
   );
   return Math.min(DEFAULT_HOP_LIMIT, max(hopCounts) ?? Infinity);
 };

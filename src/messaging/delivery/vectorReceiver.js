@@ -1,26 +1,22 @@
-import {recordAcks} from '../../database/acks';
 import {createLog, listLogs, saveLog} from '../../database/logs';
 import {countActiveMembers} from '../../database/members';
+import {recordReceipts} from '../../database/receipts';
 import {MAX_ROLE_OPERATIONS_PER_SIGNER} from '../../protocol/limits';
 import {addKnownSequence} from '../../protocol/logState';
 import {createMsgId, Stream} from '../../protocol/messageId';
 import {getHighestValue} from '../../protocol/ranges';
 import {decodeStateVector, getNodeTag, isSameLog} from '../../protocol/stateVector';
-import {registerSender} from '../inbox/senders';
-import {requestVector} from '../messageLog';
-import {repeatAcks} from './overdueAcks';
+import {registerSender} from '../log/senders';
 import {listRequestedFragments} from './requestedFragments';
 
-const recordReceipts = (transaction, frame, {stream, heldRanges}) => {
+const recordEntryReceipts = (transaction, frame, {stream, heldRanges}) => {
   for (const [first, last] of heldRanges) {
-    const localIds = recordAcks(transaction, {
+    recordReceipts(transaction, {
       packId: frame.packId,
       nodeId: frame.senderNodeId,
       firstMsgId: createMsgId(stream, first),
       lastMsgId: createMsgId(stream, last),
-      ackedAt: transaction.now,
     });
-    localIds.forEach(localId => transaction.emit('messageChanged', localId));
   }
 };
 
@@ -30,34 +26,37 @@ const discoverGaps = (transaction, log, entry) => {
     log.stream !== Stream.ROLE || highestSequence <= MAX_ROLE_OPERATIONS_PER_SIGNER;
   if (highestSequence > log.highestKnown && isPossible && registerSender(transaction, log)) {
     saveLog(transaction, addKnownSequence(log, highestSequence));
-    requestVector(transaction, log.packId, 'gap');
+    return true;
   }
+  return false;
 };
 
 /** One vector is a receipt, reveals the messages that this phone lacks, and requests repairs. */
 export const receiveVector = (transaction, {packId, nodeId: ownNodeId}, frame) => {
   const vector = decodeStateVector(frame.data);
   if (!vector) {
-    return;
+    return null;
   }
   const logs = listLogs(transaction, packId);
+  let hasNewGaps = false;
   for (const entry of vector.entries) {
     if (entry.nodeId === ownNodeId) {
-      recordReceipts(transaction, frame, entry);
+      recordEntryReceipts(transaction, frame, entry);
     } else {
       const log = logs.find(item => isSameLog(item, entry)) ?? createLog({packId, ...entry});
-      discoverGaps(transaction, log, entry);
+      hasNewGaps = discoverGaps(transaction, log, entry) || hasNewGaps;
     }
   }
 
-  if (vector.overdueTags.includes(getNodeTag(ownNodeId))) {
-    repeatAcks(transaction, frame);
-  }
-
   const request = {packId, ownNodeId, requesterNodeId: frame.senderNodeId, vector};
-  transaction.emit('repairRequested', {
+  const repairRequest = {
     ...request,
     memberCount: countActiveMembers(transaction, packId),
     fragments: listRequestedFragments(transaction, logs, request),
-  });
+  };
+  return {
+    hasNewGaps,
+    isReceiptOverdue: vector.overdueTags.includes(getNodeTag(ownNodeId)),
+    repairRequest,
+  };
 };

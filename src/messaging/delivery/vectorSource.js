@@ -1,16 +1,16 @@
 import isEqual from 'lodash/isEqual';
 
-import {listUnackedLocalIds} from '../../database/acks';
 import {getLog, listLogs, saveLog} from '../../database/logs';
 import {countActiveMembers} from '../../database/members';
-import {packTable} from '../../database/packs';
+import {findPack} from '../../database/packs';
+import {listUnackedLocalIds} from '../../database/receipts';
 import {REPAIR_WINDOW_MS} from '../../protocol/limits';
 import {MessageKind} from '../../protocol/messageKinds';
 import {encodeStateVector} from '../../protocol/stateVector';
 import {DEFERRABLE_BUDGET_MS} from '../../radio/airtimeBudget';
 import {DAY_MS, MINUTE_MS} from '../../timeUnits';
-import {requestVector, sealTransientFrame} from '../messageLog';
-import {TrafficClass} from '../outbox/trafficClasses';
+import {sealTransientFrame} from '../log/messageLog';
+import {TrafficClass} from '../transmission/trafficClasses';
 import {buildVector} from './vectorBuilder';
 import {createVectorSchedule} from './vectorSchedule';
 
@@ -25,7 +25,7 @@ const RESERVE_EXTRA_INTERVAL_MS = 5 * MINUTE_MS;
 const UNACKED_ACTIVITY_WINDOW_MS = 14 * DAY_MS;
 
 const isPackInactive = (transaction, packId) => {
-  const idleMs = transaction.now - packTable.findRow(transaction, {id: packId}).lastActivityAt;
+  const idleMs = transaction.now - findPack(transaction, packId).lastActivityAt;
   if (idleMs <= REPAIR_WINDOW_MS) {
     return false;
   }
@@ -49,7 +49,7 @@ const getVectorOptions = (requests, dueRequest) => {
   };
 };
 
-const markLogsReported = (transaction, packId, ackedLogs) => {
+const markLogsReported = (transaction, ackedLogs) => {
   for (const ackedLog of ackedLogs) {
     // A message may have arrived during the write.
     const log = getLog(transaction, ackedLog);
@@ -57,13 +57,16 @@ const markLogsReported = (transaction, packId, ackedLogs) => {
       saveLog(transaction, {...log, isReported: true});
     }
   }
-  if (listLogs(transaction, packId).some(log => !log.isReported)) {
-    requestVector(transaction, packId, 'message');
-  }
 };
 
 /** The frame source for state vectors. */
-export const createVectorSource = ({keyring, budget, random, getMonotonicTime}) => {
+export const createVectorSource = ({
+  keyring,
+  budget,
+  random,
+  getMonotonicTime,
+  scheduleTransmission,
+}) => {
   const statesByMembership = new WeakMap();
 
   const getState = membership => {
@@ -86,6 +89,13 @@ export const createVectorSource = ({keyring, budget, random, getMonotonicTime}) 
     } else if (reason === 'ackCheck') {
       state.retryCounts.ackCheckRetry = 0;
     }
+  };
+
+  /** `reason` is a key of VECTOR_REASONS. */
+  const requestVector = (transaction, packId, reason) => {
+    const memberCount = countActiveMembers(transaction, packId);
+    transaction.afterCommit(() => addRequest({packId, reason, memberCount}));
+    transaction.afterCommit(scheduleTransmission);
   };
 
   const requestRetry = (transaction, membership, reason) => {
@@ -117,7 +127,10 @@ export const createVectorSource = ({keyring, budget, random, getMonotonicTime}) 
 
     const recordSent = sentTransaction => {
       state.schedule.recordVectorSent(requests);
-      markLogsReported(sentTransaction, packId, builtVector.ackedLogs);
+      markLogsReported(sentTransaction, builtVector.ackedLogs);
+      if (listLogs(sentTransaction, packId).some(log => !log.isReported)) {
+        requestVector(sentTransaction, packId, 'message');
+      }
       requestVector(sentTransaction, packId, 'periodic');
       if (builtVector.requestsRepair) {
         requestRetry(sentTransaction, membership, 'gapRetry');
@@ -148,5 +161,5 @@ export const createVectorSource = ({keyring, budget, random, getMonotonicTime}) 
       return requests.map(request => createCandidate(transaction, membership, request));
     });
 
-  return {addRequest, listCandidates};
+  return {requestVector, listCandidates};
 };

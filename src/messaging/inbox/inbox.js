@@ -1,62 +1,86 @@
 import AppError from '../../AppError';
+import {recordSenderHeard} from '../../database/senders';
 import {openFrame} from '../../protocol/frame';
 import {MAX_ROLE_OPERATIONS_PER_SIGNER} from '../../protocol/limits';
+import {isKnownKind} from '../../protocol/messageContent';
 import {getSequence, getStream, Stream} from '../../protocol/messageId';
-import {MessageKind, SOS_KINDS} from '../../protocol/messageKinds';
-import {isOpenSosFrame} from '../sos/incomingSos';
+import {SOS_KINDS} from '../../protocol/messageKinds';
+import {getKindRules} from '../content/contentTypes';
+import {isOpenSosFrame} from '../content/sos';
+import {getSenderKey, registerSender} from '../log/senders';
 import {receiveLogFrame} from './logFrames';
-import {recordSenderHeard, registerSender} from './senders';
 import {receiveTransientFrame} from './transientFrames';
 
-const isMessageFrame = ({kind, isDirect, fragmentCount}) =>
-  SOS_KINDS.includes(kind) ? !isDirect && fragmentCount === 1 : kind !== MessageKind.ROLE;
-
-const isRoleFrame = ({kind, isDirect, msgId}) =>
-  kind === MessageKind.ROLE && !isDirect && getSequence(msgId) <= MAX_ROLE_OPERATIONS_PER_SIGNER;
-
-const isTransientFrame = ({isDirect, fragmentCount}) => !isDirect && fragmentCount === 1;
-
-/** `receiveFrame` returns whether the frame held anything new. */
-const STREAM_HANDLERS = {
-  [Stream.MESSAGE]: {acceptsFrame: isMessageFrame, receiveFrame: receiveLogFrame},
-  [Stream.ROLE]: {acceptsFrame: isRoleFrame, receiveFrame: receiveLogFrame},
-  [Stream.TRANSIENT]: {acceptsFrame: isTransientFrame, receiveFrame: receiveTransientFrame},
+const isValidFrame = ({kind, msgId, isDirect, fragmentCount}) => {
+  const stream = getStream(msgId);
+  const sequence = getSequence(msgId);
+  if (sequence === 0 || (stream === Stream.ROLE && sequence > MAX_ROLE_OPERATIONS_PER_SIGNER)) {
+    return false;
+  }
+  if (stream === Stream.TRANSIENT) {
+    return !isDirect && fragmentCount === 1;
+  }
+  if (!isKnownKind(kind)) {
+    return stream !== Stream.ROLE;
+  }
+  if (SOS_KINDS.includes(kind) && fragmentCount > 1) {
+    return false;
+  }
+  const rules = getKindRules(kind);
+  return stream === rules.stream && (rules.canBeDirect || !isDirect);
 };
 
-const storeFrame = (transaction, membership, frame) => {
-  const handler = STREAM_HANDLERS[getStream(frame.msgId)];
-  const isOwn = frame.senderNodeId === membership.nodeId;
-  if (isOwn || getSequence(frame.msgId) === 0 || !handler?.acceptsFrame(frame)) {
-    return;
-  }
-  const sender = registerSender(transaction, {packId: frame.packId, nodeId: frame.senderNodeId});
-  if (!sender) {
-    return;
-  }
-  const isNew = handler.receiveFrame(transaction, {membership, sender, frame});
-  if (isNew && !frame.isRepair) {
-    recordSenderHeard(transaction, sender, frame.hopCount);
-  }
-};
-
-export const createInbox = ({keyring, runTransaction}) => {
+/** Stores received frames, and tells `delivery` of each within the same transaction. */
+export const createInbox = ({keyring, delivery, runTransaction}) => {
   const findPackKey = packId => keyring.findMembership(packId)?.packKey;
+
+  /** Returns whether `frame` held anything new. */
+  const storeFrame = (transaction, membership, sender, frame) => {
+    if (getStream(frame.msgId) === Stream.TRANSIENT) {
+      const isNew = receiveTransientFrame(transaction, sender, frame);
+      if (isNew) {
+        delivery.handleTransientFrame(transaction, membership, frame);
+      }
+      return isNew;
+    }
+    const reception = receiveLogFrame(transaction, membership, frame);
+    delivery.handleLogFrame(transaction, membership, frame, reception);
+    return reception.outcome !== 'dropped' && reception.outcome !== 'duplicate';
+  };
+
+  const handleFrame = (transaction, frame) => {
+    // The user may have left the pack while this transaction waited.
+    const membership = keyring.findMembership(frame.packId);
+    if (!membership || !isValidFrame(frame)) {
+      return;
+    }
+    if (frame.senderNodeId === membership.nodeId) {
+      delivery.handleLogFrame(transaction, membership, frame, {outcome: 'dropped'});
+      return;
+    }
+    const sender = registerSender(transaction, getSenderKey(frame));
+    if (!sender) {
+      return;
+    }
+    const isNew = storeFrame(transaction, membership, sender, frame);
+    if (isNew && !frame.isRepair) {
+      recordSenderHeard(transaction, sender, frame.hopCount);
+      delivery.handleSenderHeard(transaction, sender);
+    }
+  };
 
   const receiveFrame = async ({frame: bytes, hopCount}) => {
     const fields = openFrame(bytes, findPackKey);
     if (!fields) {
       return;
     }
-    await runTransaction(transaction => {
-      // The user may have left the pack while this transaction waited.
-      const membership = keyring.findMembership(fields.packId);
-      if (membership) {
-        transaction.emit('fragmentReceived', fields);
-        storeFrame(transaction, membership, {...fields, hopCount});
-      }
-    }).catch(error => {
-      throw isOpenSosFrame(fields) ? new AppError('SOS_NOT_STORED', error.message) : error;
-    });
+    try {
+      await runTransaction(transaction => handleFrame(transaction, {...fields, hopCount}));
+    } catch (error) {
+      throw isOpenSosFrame(fields)
+        ? new AppError('SOS_NOT_STORED', error.message, {}, {cause: error})
+        : error;
+    }
   };
 
   return {receiveFrame};

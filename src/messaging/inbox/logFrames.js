@@ -1,5 +1,10 @@
 import {saveLog} from '../../database/logs';
-import {messageTable} from '../../database/messages';
+import {
+  findMessage,
+  findMessageByMsgId,
+  insertMessage,
+  updateMessage,
+} from '../../database/messages';
 import {getRecipientNodeId} from '../../protocol/directMessage';
 import {decodeEnvelope} from '../../protocol/envelope';
 import {
@@ -10,13 +15,24 @@ import {
 } from '../../protocol/fragments';
 import {addKnownSequence} from '../../protocol/logState';
 import {getSequence} from '../../protocol/messageId';
-import {isMediaKind, MessageKind} from '../../protocol/messageKinds';
+import {MessageKind} from '../../protocol/messageKinds';
 import {PACK_THREAD_ID} from '../../protocol/threads';
-import {repeatAcks} from '../delivery/overdueAcks';
-import {getMessageLog, requestVector, updateMessage} from '../messageLog';
-import {isOpenSosFrame, receiveSosRepeat} from '../sos/incomingSos';
-import {getIncomingSortFields} from '../timeline';
-import {completeMessage} from './completeMessage';
+import {getKindRules} from '../content/contentTypes';
+import {isOpenSosFrame, receiveSosRepeat} from '../content/sos';
+import {getMessageLog} from '../log/messageLog';
+import {getIncomingSortFields} from '../log/timeline';
+import {completeMessage, completeWaitingMessages} from './completeMessage';
+
+/**
+ * What a frame of a log stream did.
+ *
+ * @typedef {object} Reception
+ * @property {'dropped' | 'duplicate' | 'updated' | 'incomplete' | 'senderUnknown' | 'completed'}
+ *   outcome 'updated' is a newer attempt or the end of a stored SOS. 'senderUnknown' is a complete
+ *   message that waits for its sender's public key.
+ * @property {MessageRow} [message] Absent for 'dropped'.
+ * @property {MessageRow[]} [unblockedMessages] Were completed because `message` admits their sender.
+ */
 
 /** Returns null for a message from before this phone joined. An open SOS extends the history. */
 const insertPendingMessage = (transaction, frame) => {
@@ -33,7 +49,7 @@ const insertPendingMessage = (transaction, frame) => {
     return null;
   }
 
-  return messageTable.insertRow(transaction, {
+  return insertMessage(transaction, {
     ...createAssembly(fragmentCount),
     packId,
     senderNodeId,
@@ -42,6 +58,7 @@ const insertPendingMessage = (transaction, frame) => {
     isDirect,
     fragmentCount,
     status: 'pending',
+    visibility: 'unopened',
     sentAt: now,
     storedAt: now,
     sortKey: now,
@@ -64,46 +81,40 @@ const showIncompleteMedia = (transaction, membership, message, {isRepair}) => {
   const envelope = message.isDirect ? null : decodeEnvelope(prefix);
   const timestamp = {sentAt: envelope?.sentAt ?? transaction.now, isRepair};
   const sortFields = getIncomingSortFields(transaction, {...message, threadId}, timestamp);
-  updateMessage(transaction, message, {...sortFields, threadId, isUnread: true});
-  transaction.emit('packChanged', message.packId);
+  updateMessage(transaction, message, {
+    ...sortFields,
+    visibility: 'shown',
+    threadId,
+    isUnread: true,
+  });
 };
 
-// One repeated ack per message, so that replaying the request cannot drain the budget.
-const answerAckRequest = (transaction, message) => {
-  if (!message.isAckRepeated) {
-    messageTable.updateRows(transaction, {localId: message.localId}, {isAckRepeated: true});
-    repeatAcks(transaction, message);
-  }
-};
+const receiveDuplicate = (transaction, message, frame) =>
+  frame.kind === MessageKind.SOS && receiveSosRepeat(transaction, message, frame)
+    ? {outcome: 'updated', message: findMessage(transaction, message.localId)}
+    : {outcome: 'duplicate', message};
 
-const receiveDuplicate = (transaction, membership, message, frame) => {
-  if (frame.isAckRequested && message.threadId !== null) {
-    answerAckRequest(transaction, message);
-  }
-  return (
-    frame.kind === MessageKind.SOS && receiveSosRepeat(transaction, membership, message, frame)
-  );
-};
-
-export const receiveLogFrame = (transaction, {membership, frame}) => {
-  const {packId, senderNodeId, msgId} = frame;
+/** @returns {Reception} */
+export const receiveLogFrame = (transaction, membership, frame) => {
+  const {isRepair} = frame;
   const storedMessage =
-    messageTable.findRow(transaction, {packId, senderNodeId, msgId}) ??
-    insertPendingMessage(transaction, frame);
+    findMessageByMsgId(transaction, frame) ?? insertPendingMessage(transaction, frame);
   if (storedMessage?.status === 'received') {
-    return receiveDuplicate(transaction, membership, storedMessage, frame);
+    return receiveDuplicate(transaction, storedMessage, frame);
   }
   if (!storedMessage || !needsFragment(storedMessage, frame)) {
-    return false;
+    return {outcome: 'dropped'};
   }
 
   const message = updateMessage(transaction, storedMessage, addFragment(storedMessage, frame));
-  if (message.missingMask === 0) {
-    return completeMessage(transaction, membership, message, frame);
+  if (message.missingMask !== 0) {
+    if (getKindRules(message.kind).isMedia && message.visibility === 'unopened') {
+      showIncompleteMedia(transaction, membership, message, {isRepair});
+    }
+    return {outcome: 'incomplete', message};
   }
-  if (isMediaKind(message.kind) && message.threadId === null) {
-    showIncompleteMedia(transaction, membership, message, frame);
-  }
-  requestVector(transaction, packId, 'fragment');
-  return true;
+  const reception = completeMessage(transaction, membership, message, {isRepair});
+  return reception.outcome === 'completed' && message.kind === MessageKind.ROLE
+    ? {...reception, unblockedMessages: completeWaitingMessages(transaction, membership)}
+    : reception;
 };

@@ -1,19 +1,17 @@
-import {memberTable} from '../../database/members';
+import {findMember} from '../../database/members';
 import {getRecipientNodeId, openDirectPayload} from '../../protocol/directMessage';
 import {decodeEnvelope} from '../../protocol/envelope';
 import {MessageKind} from '../../protocol/messageKinds';
 import {hasValidSignature} from '../../protocol/roleOperation';
 import {PACK_THREAD_ID} from '../../protocol/threads';
-
-const findSenderMember = (transaction, {packId, senderNodeId}) =>
-  memberTable.findRow(transaction, {packId, nodeId: senderNodeId});
+import {getSenderKey} from '../log/senders';
 
 const openDirectMessage = (transaction, membership, message) => {
   const recipientNodeId = getRecipientNodeId(message.payload);
   if (recipientNodeId !== membership.nodeId) {
     return {outcome: 'forOtherMember'};
   }
-  const sender = findSenderMember(transaction, message);
+  const sender = findMember(transaction, getSenderKey(message));
   if (!sender) {
     return {outcome: 'senderUnknown'};
   }
@@ -25,7 +23,7 @@ const openDirectMessage = (transaction, membership, message) => {
 };
 
 const openRoleMessage = (transaction, message) => {
-  const sender = findSenderMember(transaction, message);
+  const sender = findMember(transaction, getSenderKey(message));
   if (!sender) {
     return {outcome: 'senderUnknown'};
   }

@@ -1,11 +1,12 @@
-import {senderTable} from '../../database/members';
+import {savePosition} from '../../database/positions';
+import {saveTransientSequence} from '../../database/senders';
 import {decodeEnvelope} from '../../protocol/envelope';
 import {decodeContent} from '../../protocol/messageContent';
 import {getSequence} from '../../protocol/messageId';
 import {MessageKind} from '../../protocol/messageKinds';
-import {receiveVector} from '../delivery/vectorReceiver';
-import {convertToFix, replacePosition} from '../positions';
-import {resolveSentAt} from '../timeline';
+import {convertToFix} from '../content/positions';
+import {getSenderKey} from '../log/senders';
+import {resolveSentAt} from '../log/timeline';
 
 const receiveLivePosition = (transaction, frame) => {
   const {now} = transaction;
@@ -13,21 +14,19 @@ const receiveLivePosition = (transaction, frame) => {
   const content = decodeContent({kind: frame.kind, body: envelope?.body});
   if (content.type === 'position') {
     const time = resolveSentAt({sentAt: envelope.sentAt, isRepair: frame.isRepair, now});
-    replacePosition(transaction, frame, convertToFix(content.position, {...time, storedAt: now}));
+    const fix = convertToFix(content.position, {...time, storedAt: now});
+    savePosition(transaction, getSenderKey(frame), fix);
   }
 };
 
-export const receiveTransientFrame = (transaction, {membership, sender, frame}) => {
-  const {packId, nodeId} = sender;
-  const transientSequence = getSequence(frame.msgId);
-  if (transientSequence <= sender.transientSequence) {
+/** Returns false for a `frame` that is not newer than the last one of `sender`. */
+export const receiveTransientFrame = (transaction, sender, frame) => {
+  const sequence = getSequence(frame.msgId);
+  if (sequence <= sender.transientSequence) {
     return false;
   }
-  senderTable.updateRows(transaction, {packId, nodeId}, {transientSequence});
-
-  if (frame.kind === MessageKind.ACK) {
-    receiveVector(transaction, membership, frame);
-  } else if (frame.kind === MessageKind.POSITION) {
+  saveTransientSequence(transaction, sender, sequence);
+  if (frame.kind === MessageKind.POSITION) {
     receiveLivePosition(transaction, frame);
   }
   return true;

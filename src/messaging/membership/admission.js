@@ -1,9 +1,11 @@
 import {equalBytes} from '@noble/ciphers/utils.js';
 
 import AppError from '../../AppError';
+import {findWelcomeQrTexts, saveWelcome} from '../../database/joinCodes';
 import {listLogs} from '../../database/logs';
 import {listMembers} from '../../database/members';
-import {findWelcomeQrTexts, packTable, roleOperationTable, saveWelcome} from '../../database/packs';
+import {findPack} from '../../database/packs';
+import {listRoleOperations} from '../../database/roleOperations';
 import {listOpenSos} from '../../database/sosEvents';
 import {decodeJoinCard} from '../../protocol/joinCard';
 import {MAX_MEMBER_COUNT} from '../../protocol/limits';
@@ -86,8 +88,8 @@ export const admitMember = (transaction, membership, {qrText}) => {
   const welcome = {
     packId,
     packKey,
-    packName: packTable.findRow(transaction, {id: packId}).name,
-    operations: roleOperationTable.listRows(transaction, {packId}),
+    packName: findPack(transaction, packId).name,
+    operations: listRoleOperations(transaction, packId),
     historyStarts: listHistoryStarts(transaction, packId),
     admission,
   };

@@ -1,27 +1,21 @@
-import {packTable, roleOperationTable} from '../../database/packs';
+import {insertPack} from '../../database/packs';
+import {saveRoleOperation} from '../../database/roleOperations';
 import {generateIdentity, generatePackId, generatePackKey} from '../../protocol/keys';
 import {MAX_CALLSIGN_LENGTH, MAX_PACK_NAME_LENGTH} from '../../protocol/limits';
 import {parseName} from '../../protocol/userText';
-import {createMembership} from '../keyring';
-import {refreshRoster} from './rosterStore';
+import {refreshRoster} from '../content/roles';
+import {createMembership} from './keyring';
 
-export const insertPack = (transaction, {packId, nodeId}, {name, operations}) => {
-  const {now} = transaction;
-  packTable.insertRow(transaction, {
-    id: packId,
-    name,
-    ownNodeId: nodeId,
-    createdAt: now,
-    lastActivityAt: now,
-  });
+export const storePack = (transaction, {packId, nodeId}, {name, operations}) => {
+  insertPack(transaction, {id: packId, name, ownNodeId: nodeId});
   for (const operation of operations) {
-    roleOperationTable.upsertRow(transaction, {packId, ...operation});
+    saveRoleOperation(transaction, {packId, ...operation});
   }
   refreshRoster(transaction, packId);
 };
 
 /** Resolves with the id of the new pack, whose creator is its first commander. */
-export const createPack = async (keyring, input) => {
+export const createPack = async ({keyring}, input) => {
   const name = parseName(input.name, MAX_PACK_NAME_LENGTH);
   const callsign = parseName(input.callsign, MAX_CALLSIGN_LENGTH);
   const membership = createMembership({
@@ -40,7 +34,7 @@ export const createPack = async (keyring, input) => {
   };
 
   await keyring.addMembership(membership, transaction =>
-    insertPack(transaction, membership, {name, operations: [createOperation]}),
+    storePack(transaction, membership, {name, operations: [createOperation]}),
   );
   return membership.packId;
 };

@@ -1,9 +1,14 @@
-import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
 
 import AppError from '../../AppError';
+import {
+  deleteJoinCards,
+  findJoinCard,
+  findNewestJoinCard,
+  saveJoinCard,
+} from '../../database/joinCodes';
 import {createLog, saveLog} from '../../database/logs';
-import {joinCardTable, packTable} from '../../database/packs';
+import {findPack} from '../../database/packs';
 import {getFragment, getFragmentCount} from '../../protocol/fragments';
 import {encodeJoinCard} from '../../protocol/joinCard';
 import {generateIdentity} from '../../protocol/keys';
@@ -13,36 +18,33 @@ import {MessageKind} from '../../protocol/messageKinds';
 import {parseName} from '../../protocol/userText';
 import {addWelcomePart, decodeWelcomePart, openWelcome} from '../../protocol/welcome';
 import {receiveLogFrame} from '../inbox/logFrames';
-import {createMembership} from '../keyring';
-import {recordHeldMessage, requestVector} from '../messageLog';
-import {insertPack} from './createPack';
+import {recordHeldMessage} from '../log/messageLog';
+import {storePack} from './createPack';
+import {createMembership} from './keyring';
 
 const createNotForThisPhoneError = () =>
   new AppError('WELCOME_NOT_FOR_THIS_PHONE', 'no join card key opens the welcome');
 
 const getOperationMsgId = ({sequence}) => createMsgId(Stream.ROLE, sequence);
 
-const describeCard = card => ({
+const buildCardView = card => ({
   callsign: card.callsign,
   expiresAt: card.expiresAt,
   qrText: encodeJoinCard(card),
 });
-
-const findNewestCard = (transaction, filter) =>
-  maxBy(joinCardTable.listRows(transaction, filter), 'id') ?? null;
 
 /** The signed admission is stored like a received message, so this phone can repair it. */
 const receiveAdmission = (transaction, membership, {senderNodeId, msgId, payload}) => {
   const header = {packId: membership.packId, senderNodeId, msgId, kind: MessageKind.ROLE};
   for (const index of range(getFragmentCount(payload.length))) {
     const frame = {...header, ...getFragment(payload, index), isDirect: false, isRepair: false};
-    receiveLogFrame(transaction, {membership, frame});
+    receiveLogFrame(transaction, membership, frame);
   }
 };
 
 const storeWelcome = (transaction, membership, welcome) => {
   const {packId, packName: name, admission} = welcome;
-  if (packTable.findRow(transaction, {id: packId})) {
+  if (findPack(transaction, packId)) {
     throw new AppError('ALREADY_IN_PACK', `pack ${packId} is already stored`, {name});
   }
   const operations = welcome.operations.filter(
@@ -50,76 +52,76 @@ const storeWelcome = (transaction, membership, welcome) => {
       operation.signerNodeId !== admission.senderNodeId ||
       getOperationMsgId(operation) !== admission.msgId,
   );
-  insertPack(transaction, membership, {name, operations});
+  storePack(transaction, membership, {name, operations});
 
   for (const operation of operations.filter(({type}) => type !== 'create')) {
     const msgId = getOperationMsgId(operation);
     const message = {packId, senderNodeId: operation.signerNodeId, msgId};
-    recordHeldMessage(transaction, message, {needsAck: false});
+    recordHeldMessage(transaction, message);
   }
   for (const {nodeId, sequence} of welcome.historyStarts) {
     saveLog(transaction, createLog({packId, nodeId, stream: Stream.MESSAGE}, sequence));
   }
   receiveAdmission(transaction, membership, admission);
-  joinCardTable.deleteRows(transaction, {});
-  requestVector(transaction, packId, 'contact');
+  deleteJoinCards(transaction);
 };
 
-/** The joiner's side of the exchange. */
-export const createJoining = ({keyring, runTransaction}) => {
-  const getJoinCard = async () => {
-    const card = await runTransaction(transaction => findNewestCard(transaction));
-    return card && describeCard(card);
+export const getJoinCard = transaction => {
+  const card = findNewestJoinCard(transaction);
+  return card && buildCardView(card);
+};
+
+/**
+ * Renews the current card, or makes one with a new key if the callsign differs or `needsNewKey`
+ * is set. Earlier keys are kept until a pack is joined, so a welcome issued in time always opens.
+ */
+export const createJoinCard = async (
+  {keyring, runTransaction},
+  {callsign: input, needsNewKey = false},
+) => {
+  const callsign = parseName(input, MAX_CALLSIGN_LENGTH);
+  const saveCard = (transaction, {nodeId, publicKey}) => {
+    const expiresAt = transaction.now + JOIN_CARD_LIFETIME_MS;
+    const card = {nodeId, publicKey, callsign, expiresAt};
+    saveJoinCard(transaction, card);
+    return buildCardView(card);
   };
 
-  /**
-   * Renews the current card, or makes one with a new key if the callsign differs or `needsNewKey`
-   * is set. Earlier keys are kept until a pack is joined, so a welcome issued in time always opens.
-   */
-  const createJoinCard = async ({callsign: input, needsNewKey = false}) => {
-    const callsign = parseName(input, MAX_CALLSIGN_LENGTH);
-    const saveCard = (transaction, {nodeId, publicKey}) => {
-      const expiresAt = transaction.now + JOIN_CARD_LIFETIME_MS;
-      const row = {nodeId, publicKey, callsign, expiresAt};
-      return describeCard(joinCardTable.upsertRow(transaction, row));
-    };
+  const currentCard = await runTransaction(findNewestJoinCard);
+  if (currentCard?.callsign === callsign && !needsNewKey) {
+    return runTransaction(transaction => saveCard(transaction, currentCard));
+  }
+  const identity = generateIdentity();
+  return keyring.addCardKey(identity, transaction => saveCard(transaction, identity));
+};
 
-    const currentCard = await runTransaction(transaction => findNewestCard(transaction));
-    if (currentCard?.callsign === callsign && !needsNewKey) {
-      return runTransaction(transaction => saveCard(transaction, currentCard));
-    }
-    const identity = generateIdentity();
-    return keyring.addCardKey(identity, transaction => saveCard(transaction, identity));
-  };
+const joinPack = async ({keyring, onPackJoined}, card, parts) => {
+  const secretKey = await keyring.findCardKey(card.nodeId);
+  const identity = {secretKey, publicKey: card.publicKey};
+  const welcome = secretKey && openWelcome(parts, identity);
+  if (!welcome) {
+    throw createNotForThisPhoneError();
+  }
+  const membership = createMembership({...welcome, ...identity});
+  await keyring.addMembership(membership, transaction => {
+    storeWelcome(transaction, membership, welcome);
+    onPackJoined(transaction, welcome.packId);
+  });
+  return welcome.packId;
+};
 
-  const joinPack = async (card, parts) => {
-    const secretKey = await keyring.findCardKey(card.nodeId);
-    const identity = {secretKey, publicKey: card.publicKey};
-    const welcome = secretKey && openWelcome(parts, identity);
-    if (!welcome) {
-      throw createNotForThisPhoneError();
-    }
-    const membership = createMembership({...welcome, ...identity});
-    await keyring.addMembership(membership, transaction =>
-      storeWelcome(transaction, membership, welcome),
-    );
-    return welcome.packId;
-  };
-
-  /**
-   * `qrTexts` are the parts scanned so far, in any order. Resolves with the progress, and with
-   * the `packId` once the last part has arrived and the pack is stored.
-   */
-  const scanWelcome = async qrTexts => {
-    const parts = qrTexts.map(decodeWelcomePart).reduce(addWelcomePart, []);
-    const {joinerNodeId: nodeId, partCount} = parts.at(-1);
-    const card = await runTransaction(transaction => findNewestCard(transaction, {nodeId}));
-    if (!card) {
-      throw createNotForThisPhoneError();
-    }
-    const packId = parts.length === partCount ? await joinPack(card, parts) : null;
-    return {packId, partCount, partIndices: parts.map(part => part.partIndex)};
-  };
-
-  return {getJoinCard, createJoinCard, scanWelcome};
+/**
+ * `qrTexts` are the parts scanned so far, in any order. Resolves with the progress, and with
+ * the `packId` once the last part has arrived and the pack is stored.
+ */
+export const scanWelcome = async ({keyring, runTransaction, onPackJoined}, qrTexts) => {
+  const parts = qrTexts.map(decodeWelcomePart).reduce(addWelcomePart, []);
+  const {joinerNodeId: nodeId, partCount} = parts.at(-1);
+  const card = await runTransaction(transaction => findJoinCard(transaction, nodeId));
+  if (!card) {
+    throw createNotForThisPhoneError();
+  }
+  const packId =
+    parts.length === partCount ? await joinPack({keyring, onPackJoined}, card, parts) : null;
+  return {packId, partCount, partIndices: parts.map(part => part.partIndex)};
 };

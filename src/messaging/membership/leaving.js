@@ -1,18 +1,19 @@
 import range from 'lodash/range';
 
 import AppError from '../../AppError';
-import {countUnconfirmedMessages, listUnackedLocalIds} from '../../database/acks';
+import {insertDepartureFrame} from '../../database/departureFrames';
 import {listMembers} from '../../database/members';
-import {messageTable} from '../../database/messages';
-import {departureFrameTable, packTable} from '../../database/packs';
+import {findMessage} from '../../database/messages';
+import {deletePack, findPack} from '../../database/packs';
+import {countUndeliveredMessages, listUnackedLocalIds} from '../../database/receipts';
 import {MessageKind} from '../../protocol/messageKinds';
 import {isActive, isLastCommander} from '../../protocol/roster';
-import {sealMessageFragment} from '../messageLog';
-import {findOwnOpenSos} from '../sos/sosState';
+import {findOwnOpenSos} from '../content/sos';
+import {sealMessageFragment} from '../log/messageLog';
 import {issueOperation} from './roleCommands';
 
 const readRoster = (transaction, packId) => {
-  const {ownNodeId} = packTable.findRow(transaction, {id: packId});
+  const {ownNodeId} = findPack(transaction, packId);
   const members = listMembers(transaction, packId);
   const ownMember = members.find(member => member.nodeId === ownNodeId);
   const otherMembers = members.filter(member => isActive(member) && member !== ownMember);
@@ -23,18 +24,18 @@ const readRoster = (transaction, packId) => {
 export const getLeaveStatus = (transaction, packId) => ({
   hasOpenSos: findOwnOpenSos(transaction, packId) !== null,
   needsSuccessor: readRoster(transaction, packId).needsSuccessor,
-  unconfirmedCount: countUnconfirmedMessages(transaction, packId),
+  unconfirmedCount: countUndeliveredMessages(transaction, packId),
 });
 
 /** Seals the role messages that only this phone holds, because the keys are about to be deleted. */
 const storeDepartureFrames = (transaction, membership) => {
-  const roleMessages = listUnackedLocalIds(transaction, membership.packId).flatMap(localId =>
-    messageTable.listRows(transaction, {localId, kind: MessageKind.ROLE}),
-  );
+  const roleMessages = listUnackedLocalIds(transaction, membership.packId)
+    .map(localId => findMessage(transaction, localId))
+    .filter(message => message.kind === MessageKind.ROLE);
   for (const message of roleMessages) {
     for (const fragmentIndex of range(message.fragmentCount)) {
       const frame = sealMessageFragment(membership, message, fragmentIndex);
-      departureFrameTable.insertRow(transaction, {frame});
+      insertDepartureFrame(transaction, frame);
     }
   }
 };
@@ -56,15 +57,12 @@ const announceDeparture = (transaction, membership, successorNodeId) => {
   storeDepartureFrames(transaction, membership);
 };
 
-export const leavePack = (keyring, {packId, successorNodeId}) =>
+export const leavePack = ({keyring}, {packId, successorNodeId}) =>
   keyring.removeMembership(packId, transaction => {
     // A pack whose keys were lost can only be deleted.
     const membership = keyring.findMembership(packId);
     if (membership) {
       announceDeparture(transaction, membership, successorNodeId);
     }
-    packTable.deleteRows(transaction, {id: packId});
-    transaction.emit('packChanged', packId);
-    transaction.emit('sosChanged');
-    transaction.emit('outboxChanged');
+    deletePack(transaction, packId);
   });

@@ -1,19 +1,18 @@
 import AppError from '../../AppError';
-import {listMembers, memberTable} from '../../database/members';
-import {roleOperationTable} from '../../database/packs';
+import {findMember, listMembers} from '../../database/members';
+import {listRoleOperations} from '../../database/roleOperations';
 import {MAX_ROLE_OPERATIONS_PER_SIGNER} from '../../protocol/limits';
 import {getSequence, Stream} from '../../protocol/messageId';
 import {MessageKind} from '../../protocol/messageKinds';
 import {signOperation} from '../../protocol/roleOperation';
 import {getNextCounter, isActive, isCommander, isLastCommander} from '../../protocol/roster';
 import {PACK_THREAD_ID} from '../../protocol/threads';
-import {allocateLogMsgId} from '../messageLog';
+import {allocateLogMsgId} from '../log/messageLog';
 import {sealMessage} from '../outbox/messageSealing';
-import {queueMessage} from '../outbox/outboxCommands';
-import {applyRoleMessage} from './rosterStore';
+import {applyOwnMessage, insertOwnMessage} from '../outbox/outboxCommands';
 
 export const assertCommander = (transaction, {packId, nodeId}) => {
-  if (!isCommander(memberTable.findRow(transaction, {packId, nodeId}))) {
+  if (!isCommander(findMember(transaction, {packId, nodeId}))) {
     throw new AppError('NOT_COMMANDER', `member ${nodeId} is not a commander of pack ${packId}`);
   }
 };
@@ -28,12 +27,12 @@ export const issueOperation = (transaction, membership, operation) => {
     throw new AppError('ROLE_LIMIT_REACHED', errorMessage);
   }
 
-  const counter = getNextCounter(roleOperationTable.listRows(transaction, {packId}));
+  const counter = getNextCounter(listRoleOperations(transaction, packId));
   const body = signOperation({...operation, counter}, secretKey, {packId, senderNodeId, msgId});
   const getColumns = () => ({kind: MessageKind.ROLE, msgId, body});
-  const queuedMessage = queueMessage(transaction, membership, PACK_THREAD_ID, getColumns);
+  const queuedMessage = insertOwnMessage(transaction, membership, PACK_THREAD_ID, getColumns);
   const message = sealMessage(transaction, membership, queuedMessage);
-  applyRoleMessage(transaction, message);
+  applyOwnMessage(transaction, message);
   return message;
 };
 

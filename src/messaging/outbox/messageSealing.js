@@ -1,11 +1,13 @@
-import {ackTable} from '../../database/acks';
-import {memberTable} from '../../database/members';
+import {findMember, listActiveNodeIds} from '../../database/members';
+import {updateMessage} from '../../database/messages';
+import {saveRecipient} from '../../database/receipts';
 import {DIRECT_OVERHEAD_BYTES, sealDirectPayload} from '../../protocol/directMessage';
 import {encodeEnvelope} from '../../protocol/envelope';
-import {getFragmentCount} from '../../protocol/fragments';
-import {Stream} from '../../protocol/messageId';
+import {FRAGMENT_BYTES, getFragmentCount} from '../../protocol/fragments';
+import {computeMessageDigest} from '../../protocol/messageDigest';
 import {getPayloadAirtimeMs} from '../../radio/airtimeBudget';
-import {allocateLogMsgId, updateMessage} from '../messageLog';
+import {getKindRules} from '../content/contentTypes';
+import {allocateLogMsgId} from '../log/messageLog';
 
 /** Returns the airtime of all fragments of a message that has no payload yet. */
 export const estimateAirtimeMs = message =>
@@ -13,14 +15,17 @@ export const estimateAirtimeMs = message =>
     encodeEnvelope(message).length + (message.isDirect ? DIRECT_OVERHEAD_BYTES : 0),
   );
 
+export const getUnsentAirtimeMs = message =>
+  message.payload
+    ? getPayloadAirtimeMs(message.payload.length - message.sentFragmentCount * FRAGMENT_BYTES)
+    : estimateAirtimeMs(message);
+
 /** Fixes the delivery meter's denominator: the members who are active now. */
 export const addRecipients = (transaction, message) => {
-  const {localId, packId, msgId, senderNodeId} = message;
-  const nodeIds = message.isDirect
-    ? [message.threadId]
-    : memberTable.listRows(transaction, {packId, status: 'active'}).map(member => member.nodeId);
+  const {packId, senderNodeId} = message;
+  const nodeIds = message.isDirect ? [message.threadId] : listActiveNodeIds(transaction, packId);
   for (const nodeId of nodeIds.filter(recipientNodeId => recipientNodeId !== senderNodeId)) {
-    ackTable.upsertRow(transaction, {localId, nodeId, packId, msgId});
+    saveRecipient(transaction, message, nodeId);
   }
 };
 
@@ -30,18 +35,20 @@ const createPayload = (transaction, membership, message) => {
     return envelopeBytes;
   }
   const {packId, threadId: recipientNodeId} = message;
-  const recipient = memberTable.findRow(transaction, {packId, nodeId: recipientNodeId});
+  const recipient = findMember(transaction, {packId, nodeId: recipientNodeId});
   const pairwiseKey = membership.getPairwiseKey(recipient);
   return sealDirectPayload(envelopeBytes, pairwiseKey, {...message, recipientNodeId});
 };
 
 /** Gives a queued message its msgId, payload and recipients. It can then no longer be cancelled. */
 export const sealMessage = (transaction, membership, queuedMessage) => {
-  const msgId = queuedMessage.msgId ?? allocateLogMsgId(transaction, membership, Stream.MESSAGE);
+  const {stream} = getKindRules(queuedMessage.kind);
+  const msgId = queuedMessage.msgId ?? allocateLogMsgId(transaction, membership, stream);
   const payload = createPayload(transaction, membership, {...queuedMessage, msgId});
   const message = updateMessage(transaction, queuedMessage, {
     msgId,
     payload,
+    digest: computeMessageDigest({kind: queuedMessage.kind, payload}),
     fragmentCount: getFragmentCount(payload.length),
     storedAt: transaction.now,
   });

@@ -1,78 +1,82 @@
 import AppError from '../../AppError';
-import {memberTable} from '../../database/members';
-import {listQueuedMessages, messageTable} from '../../database/messages';
-import {rallyPointTable} from '../../database/positions';
-import {encodeContent} from '../../protocol/messageContent';
+import {findMember} from '../../database/members';
+import {deleteMessage, findMessage, insertMessage} from '../../database/messages';
+import {decodeContent, encodeContent} from '../../protocol/messageContent';
 import {createPosition} from '../../protocol/positionBody';
 import {isActive} from '../../protocol/roster';
 import {PACK_THREAD_ID} from '../../protocol/threads';
-import {deleteMessage, updateMessage} from '../messageLog';
-import {getOwnSortFields} from '../timeline';
+import {getContentType} from '../content/contentTypes';
+import {getOwnSortFields} from '../log/timeline';
 
-const hasRecipientLeft = (transaction, {packId, threadId}) =>
-  threadId !== PACK_THREAD_ID &&
-  !isActive(memberTable.findRow(transaction, {packId, nodeId: threadId}));
-
-/** `getColumns(sentAt)` returns the message's kind and body, and any further columns. */
-export const queueMessage = (transaction, {packId, nodeId}, threadId, getColumns) => {
+/** `getColumns(sentAt)` returns the `kind` and `body` of the message, and any further columns. */
+export const insertOwnMessage = (transaction, {packId, nodeId}, threadId, getColumns) => {
   const sortFields = getOwnSortFields(transaction, {packId, threadId});
-  const message = messageTable.insertRow(transaction, {
+  const columns = getColumns(sortFields.sentAt);
+  const content = decodeContent(columns);
+  return insertMessage(transaction, {
     ...sortFields,
-    ...getColumns(sortFields.sentAt),
+    ...columns,
     packId,
     threadId,
     senderNodeId: nodeId,
     isDirect: threadId !== PACK_THREAD_ID,
     status: 'queued',
+    visibility: getContentType(content).isShown(content) ? 'shown' : 'hidden',
     storedAt: transaction.now,
   });
-  transaction.emit('messageChanged', message.localId);
-  transaction.emit('outboxChanged');
-  return message;
 };
 
-/** A position or SOS `content` is given with a location `fix` in place of its `position`. */
-export const queueContent = (transaction, membership, {threadId, content, replyToLocalId}) => {
+/** Applies the decoded body, so that the effect on this phone equals that on the recipients. */
+export const applyOwnMessage = (transaction, message) => {
+  const content = decodeContent(message);
+  getContentType(content).applyContent(transaction, message, content, {isRepair: false});
+};
+
+const assertCanSendDirect = (transaction, recipientKey, content) => {
+  if (!getContentType(content).canBeDirect) {
+    throw new RangeError(`content of type ${content.type} cannot be sent in a direct thread`);
+  }
+  if (!isActive(findMember(transaction, recipientKey))) {
+    throw new AppError('MEMBER_HAS_LEFT', `member ${recipientKey.nodeId} is not active`);
+  }
+};
+
+/**
+ * Queues and applies `content`, and returns its MessageRow. A `content.fix` is encoded as
+ * `content.position`, whose age is relative to the message.
+ */
+export const queueContent = (transaction, membership, request) => {
+  const {threadId = PACK_THREAD_ID, content, replyToLocalId} = request;
   const {packId} = membership;
-  if (hasRecipientLeft(transaction, {packId, threadId})) {
-    throw new AppError('MEMBER_HAS_LEFT', `member ${threadId} is not active`);
+  if (threadId !== PACK_THREAD_ID) {
+    assertCanSendDirect(transaction, {packId, nodeId: threadId}, content);
   }
-  const repliedMessage =
-    replyToLocalId &&
-    messageTable.findRow(transaction, {localId: replyToLocalId, packId, threadId});
+  const repliedMessage = replyToLocalId ? findMessage(transaction, replyToLocalId) : null;
+  const isReply = repliedMessage?.packId === packId && repliedMessage.threadId === threadId;
 
-  const message = queueMessage(transaction, membership, threadId, sentAt => ({
+  const message = insertOwnMessage(transaction, membership, threadId, sentAt => ({
     ...encodeContent({...content, position: content.fix && createPosition(content.fix, sentAt)}),
-    replyNodeId: repliedMessage?.senderNodeId ?? null,
-    replyMsgId: repliedMessage?.msgId ?? null,
+    replyNodeId: isReply ? repliedMessage.senderNodeId : null,
+    replyMsgId: isReply ? repliedMessage.msgId : null,
   }));
-  if (content.type === 'rallyPoint') {
-    rallyPointTable.insertRow(transaction, {localId: message.localId});
-    transaction.emit('packChanged', packId);
-  }
+  applyOwnMessage(transaction, message);
   return message;
 };
 
-export const canCancelMessage = ({status, msgId}) => status === 'queued' && msgId === null;
+export const canCancelMessage = message =>
+  message.status === 'queued' &&
+  message.msgId === null &&
+  getContentType(decodeContent(message)).isCancellable;
 
 export const cancelMessage = (transaction, localId) => {
-  const message = messageTable.findRow(transaction, {localId});
+  const message = findMessage(transaction, localId);
   if (!message) {
     return;
   }
   if (!canCancelMessage(message)) {
     throw new AppError('MESSAGE_ALREADY_SENT', `message ${localId} has msgId ${message.msgId}`);
   }
+  const content = decodeContent(message);
+  getContentType(content).revertContent(transaction, message, content);
   deleteMessage(transaction, message);
-  transaction.emit('outboxChanged');
-  transaction.emit('packChanged', message.packId);
-};
-
-export const failMessagesToFormerMembers = transaction => {
-  for (const message of listQueuedMessages(transaction)) {
-    if (message.isDirect && canCancelMessage(message) && hasRecipientLeft(transaction, message)) {
-      updateMessage(transaction, message, {status: 'failed', failureCode: 'recipientLeft'});
-      transaction.emit('outboxChanged');
-    }
-  }
 };

@@ -1,105 +1,58 @@
-import {getDeliveryMeter, listRecipients} from '../../database/acks';
-import {findRepliedMessage, listTimelinePage, messageTable} from '../../database/messages';
-import {findSos} from '../../database/sosEvents';
-import {decodeEnvelope} from '../../protocol/envelope';
-import {getContiguousPrefix, listMissingIndices} from '../../protocol/fragments';
-import {decodeContent} from '../../protocol/messageContent';
-import {MessageKind} from '../../protocol/messageKinds';
-import {canCancelMessage} from '../outbox/outboxCommands';
-import {convertToFix} from '../positions';
-import {isLateArrival} from '../timeline';
-import {describeSos} from './sosQueries';
+import {
+  findMessage,
+  findRepliedMessage,
+  isOwnMessage,
+  listTimelinePage,
+} from '../../database/messages';
+import {getDeliveryMeter, listRecipients} from '../../database/receipts';
+import {listOpenSos} from '../../database/sosEvents';
+import {getContentType} from '../content/contentTypes';
+import {buildSosView, readSosDetails} from '../content/sosView';
+import {buildMessageView, decodeRowContent} from './messageView';
 
 const PAGE_SIZE = 40;
-const INCOMING_STATUSES = ['pending', 'received'];
 
-/** An arriving photo has the decodable start of its stream. The box of a direct one hides it. */
-const describePendingContent = row => {
-  if (row.kind === MessageKind.VOICE) {
-    return {type: 'voice', data: null};
-  }
-  const envelope = row.isDirect ? null : decodeEnvelope(getContiguousPrefix(row));
-  return {type: 'photo', data: decodeContent({kind: row.kind, body: envelope?.body}).data ?? null};
+const readContent = (transaction, row) => {
+  const content = decodeRowContent(row);
+  return {row, content, details: getContentType(content).readDetails(transaction, row)};
 };
 
-const describeContent = (transaction, row) => {
-  if (row.status === 'pending') {
-    return describePendingContent(row);
-  }
-  const content = decodeContent(row);
-  if (content.type === 'position') {
-    return {type: 'position', fix: convertToFix(content.position, row)};
-  }
-  if (content.type === 'sos') {
-    return {type: 'sos', sos: describeSos(transaction, findSos(transaction, row.localId))};
-  }
-  return content;
+const readQuotedContent = (transaction, row) => {
+  const quotedRow = row.replyMsgId === null ? null : findRepliedMessage(transaction, row);
+  const isVisible = quotedRow?.visibility === 'shown' && quotedRow.threadId === row.threadId;
+  return isVisible ? readContent(transaction, quotedRow) : null;
 };
 
-/** `content` is null while the quoted message has not arrived. */
-const describeQuote = (transaction, row) => {
-  const quotedRow = findRepliedMessage(transaction, row);
-  const isVisible = quotedRow?.threadId === row.threadId;
-  return {
-    senderNodeId: row.replyNodeId,
-    localId: isVisible ? quotedRow.localId : null,
-    content: isVisible ? describeContent(transaction, quotedRow) : null,
-  };
-};
+/** @returns {MessageView} */
+export const readMessageView = (transaction, row) =>
+  buildMessageView({
+    ...readContent(transaction, row),
+    meter: isOwnMessage(row) && row.msgId !== null ? getDeliveryMeter(transaction, row) : null,
+    quoted: readQuotedContent(transaction, row),
+  });
 
-const countTransferredFragments = ({status, fragmentCount, missingMask, sentFragmentCount}) =>
-  INCOMING_STATUSES.includes(status)
-    ? fragmentCount - listMissingIndices(missingMask).length
-    : sentFragmentCount;
-
-/**
- * The serializable form of a message that the screens show. Its `content` is as in
- * protocol/messageContent.js, except that a position is {fix} and an SOS is {sos}.
- */
-export const describeMessage = (transaction, row) => {
-  const isOwn = !INCOMING_STATUSES.includes(row.status);
-  const hasMeter = isOwn && row.msgId !== null;
-  return {
-    localId: row.localId,
-    packId: row.packId,
-    threadId: row.threadId,
-    senderNodeId: row.senderNodeId,
-    msgId: row.msgId,
-    isOwn,
-    content: describeContent(transaction, row),
-    quote: row.replyMsgId === null ? null : describeQuote(transaction, row),
-    status: row.status,
-    failureCode: row.failureCode,
-    meter: hasMeter ? getDeliveryMeter(transaction, row) : null,
-    fragmentCount: row.fragmentCount,
-    transferredFragmentCount: countTransferredFragments(row),
-    sentAt: Math.min(row.sentAt, row.storedAt),
-    storedAt: row.storedAt,
-    sortKey: row.sortKey,
-    isLate: !isOwn && (row.isTimeUnknown || isLateArrival(row.sentAt, row.storedAt)),
-    isUnread: row.isUnread,
-    canCancel: canCancelMessage(row) && row.kind !== MessageKind.SOS,
-  };
-};
-
-/** Returns null if the message is deleted or appears in no timeline. */
-export const getMessage = (transaction, localId) => {
-  const row = messageTable.findRow(transaction, {localId});
-  return row && row.threadId !== null ? describeMessage(transaction, row) : null;
-};
+/** Returns the MessageView of each of `localIds`, or null for one that is deleted or not shown. */
+export const getMessages = (transaction, localIds) =>
+  localIds
+    .map(localId => findMessage(transaction, localId))
+    .map(row => (row?.visibility === 'shown' ? readMessageView(transaction, row) : null));
 
 /** Returns the page before `cursor` ({sortKey, localId}), or the newest page, oldest first. */
 export const listMessages = (transaction, {packId, threadId, cursor, limit = PAGE_SIZE}) => {
   const rows = listTimelinePage(transaction, {packId, threadId, cursor, limit: limit + 1});
   const pageRows = rows.slice(0, limit).reverse();
   return {
-    messages: pageRows.map(row => describeMessage(transaction, row)),
+    messages: pageRows.map(row => readMessageView(transaction, row)),
     hasOlder: rows.length > limit,
   };
 };
 
 /** Returns [{nodeId, ackedAt}] for the members that the message's meter counts. */
 export const listDeliveries = (transaction, localId) => {
-  const row = messageTable.findRow(transaction, {localId});
+  const row = findMessage(transaction, localId);
   return row ? listRecipients(transaction, row) : [];
 };
+
+/** Returns the SosView of every SOS that has not ended, in all packs. */
+export const listSosEvents = transaction =>
+  listOpenSos(transaction).map(sos => buildSosView(readSosDetails(transaction, sos)));

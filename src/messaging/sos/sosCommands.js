@@ -1,14 +1,8 @@
-import {findSos, sosEventTable} from '../../database/sosEvents';
+import {updateMessage} from '../../database/messages';
+import {findSos, updateSosEvent} from '../../database/sosEvents';
 import {PACK_THREAD_ID} from '../../protocol/threads';
-import {updateMessage} from '../messageLog';
+import {findConfirmation, findOwnOpenSos, markSosEnded} from '../content/sos';
 import {queueContent} from '../outbox/outboxCommands';
-import {
-  findConfirmation,
-  findOwnOpenSos,
-  markSosEnded,
-  reportSosChange,
-  updateSosEvent,
-} from './sosState';
 
 const queueReply = (transaction, membership, sos, type) =>
   queueContent(transaction, membership, {
@@ -25,9 +19,7 @@ export const startSos = (transaction, membership, fix) => {
   }
   const content = {type: 'sos', attempt: 1, elapsedSeconds: 0, isEnded: false, fix};
   const {localId} = queueContent(transaction, membership, {threadId: PACK_THREAD_ID, content});
-  const fixedAt = fix?.fixedAt ?? null;
-  sosEventTable.insertRow(transaction, {localId, startedAt: transaction.now, fixedAt});
-  reportSosChange(transaction, {localId});
+  updateSosEvent(transaction, {localId}, {fixedAt: fix?.fixedAt ?? null});
   return localId;
 };
 
@@ -36,10 +28,9 @@ export const endSos = (transaction, membership) => {
   if (!sos) {
     return;
   }
-  markSosEnded(transaction, sos);
   if (sos.msgId === null) {
+    markSosEnded(transaction, sos);
     updateMessage(transaction, sos, {status: 'failed', failureCode: 'sosCancelled'});
-    transaction.emit('outboxChanged');
   } else {
     queueReply(transaction, membership, sos, 'sosEnd');
   }

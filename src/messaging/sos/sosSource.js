@@ -1,19 +1,22 @@
-import {findSos, listOpenSos} from '../../database/sosEvents';
+import {updateMessage} from '../../database/messages';
+import {findSos, listOpenSos, updateSosEvent} from '../../database/sosEvents';
 import {encodeEnvelope} from '../../protocol/envelope';
 import {SOS_REPEAT_INTERVAL_MS} from '../../protocol/limits';
+import {computeMessageDigest} from '../../protocol/messageDigest';
 import {Stream} from '../../protocol/messageId';
 import {createPosition} from '../../protocol/positionBody';
 import {encodeSosBody} from '../../protocol/sosBody';
 import {SECOND_MS} from '../../timeUnits';
-import {getRemainingMs} from '../elapsedTime';
-import {allocateLogMsgId, sealMessageFragment, updateMessage} from '../messageLog';
+import {listConfirmations} from '../content/sos';
+import {allocateLogMsgId, sealMessageFragment} from '../log/messageLog';
 import {addRecipients} from '../outbox/messageSealing';
-import {TrafficClass} from '../outbox/trafficClasses';
-import {listConfirmations, updateSosEvent} from './sosState';
+import {getRemainingMs} from '../transmission/elapsedTime';
+import {TrafficClass} from '../transmission/trafficClasses';
 
 const assignMsgId = (transaction, membership, sos, attemptColumns) => {
   const msgId = allocateLogMsgId(transaction, membership, Stream.MESSAGE);
-  return updateMessage(transaction, sos, {...attemptColumns, msgId, fragmentCount: 1});
+  const digest = computeMessageDigest({kind: sos.kind, payload: attemptColumns.payload});
+  return updateMessage(transaction, sos, {...attemptColumns, msgId, digest, fragmentCount: 1});
 };
 
 const prepareAttempt = (transaction, {membership, sos, fix}) => {

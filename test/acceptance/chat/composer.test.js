@@ -1,6 +1,6 @@
 import {fireEvent} from '@testing-library/react-native';
 
-import {memberTable} from '../../../src/database/members';
+import {updateRow} from '../../../src/database/rows';
 import {RALLY_POINT_FIX_TIMEOUT_MS} from '../../../src/redux/positions';
 import {openThread} from '../../support/appPhone';
 import {deletePackKeys} from '../../support/membershipScreens';
@@ -173,7 +173,7 @@ describe('a notice replaces the composer', () => {
   test('when the pack was full at the admission', async () => {
     const world = await createAppPack(2);
     const [, ben] = world.phones;
-    memberTable.updateRows(ben.services.database, {nodeId: ben.nodeId}, {status: 'refused'});
+    updateRow(ben.services.database, 'members', {nodeId: ben.nodeId}, {status: 'refused'});
     await ben.restart();
 
     const chat = await renderChat(world, ben);

@@ -3,29 +3,31 @@ import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 import uniq from 'lodash/uniq';
 
-import {ackTable} from '../../../src/database/acks';
 import {listMembers} from '../../../src/database/members';
-import {messageTable} from '../../../src/database/messages';
 import {MessageKind} from '../../../src/protocol/messageKinds';
 import {listSentFrames} from '../../support/testFrames';
 
 // Each function returns a description of every violation that it finds.
 
-const listRows = (table, phone, filter) => table.listRows(phone.services.database, filter);
+const listRows = (tableName, phone, filter) => {
+  const conditions = Object.keys(filter).map(column => `${column} = ?`);
+  const sql = `SELECT * FROM ${tableName} WHERE ${conditions.join(' AND ')}`;
+  return phone.services.database.execute(sql, Object.values(filter));
+};
 
 const listCopies = (recipient, {packId, senderNodeId, msgId, kind, body}) =>
-  listRows(messageTable, recipient, {packId, senderNodeId, msgId, status: 'received'}).filter(
+  listRows('messages', recipient, {packId, senderNodeId, msgId, status: 'received'}).filter(
     // The body of an SOS changes with each attempt.
-    copy => copy.threadId !== null && (kind === MessageKind.SOS || isEqual(copy.body, body)),
+    copy => copy.visibility === 'shown' && (kind === MessageKind.SOS || isEqual(copy.body, body)),
   );
 
 /** Role messages are left out: they also travel in welcomes, and the rosters are compared. */
 const listDeliveries = phones =>
   phones.flatMap(sender =>
-    listRows(messageTable, sender, {packId: sender.packId, senderNodeId: sender.nodeId})
+    listRows('messages', sender, {packId: sender.packId, senderNodeId: sender.nodeId})
       .filter(message => message.kind !== MessageKind.ROLE)
       .flatMap(message =>
-        listRows(ackTable, sender, {localId: message.localId}).map(({nodeId, ackedAt}) => {
+        listRows('acks', sender, {localId: message.localId}).map(({nodeId, ackedAt}) => {
           const recipient = phones.find(phone => phone.nodeId === nodeId);
           const name = `message ${message.msgId} from ${sender.callsign} to ${recipient.callsign}`;
           return {name, message, recipient, ackedAt};
@@ -43,7 +45,7 @@ export const findOverstatedMeters = phones =>
 
 export const findUndeliveredMessages = phones => [
   ...phones
-    .filter(phone => listRows(messageTable, phone, {status: 'queued'}).length > 0)
+    .filter(phone => listRows('messages', phone, {status: 'queued'}).length > 0)
     .map(phone => `${phone.callsign} has queued messages`),
   ...listDeliveries(phones)
     .filter(({recipient, message}) => listCopies(recipient, message).length !== 1)
@@ -53,7 +55,7 @@ export const findUndeliveredMessages = phones => [
 export const findLostOwnMessages = phones =>
   phones.flatMap(phone =>
     phone.acceptedLocalIds
-      .filter(localId => listRows(messageTable, phone, {localId}).length === 0)
+      .filter(localId => listRows('messages', phone, {localId}).length === 0)
       .map(localId => `${phone.callsign} lost its own message ${localId}`),
   );
 

@@ -14,7 +14,7 @@ export const DOWNLOAD_MS = 10 * SECOND_MS;
 export const createTestMaps = async providerOverrides => {
   const clock = createVirtualClock();
   const database = createSqlJsDatabase();
-  const connection = createConnection(database);
+  const connection = createConnection(database, clock);
   const mapProvider = {...createFakeMapProvider({clock}), ...providerOverrides};
   const maps = createMaps({connection, mapProvider, scheduler: createScheduler(clock), clock});
   const states = [];

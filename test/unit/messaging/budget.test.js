@@ -115,6 +115,18 @@ test('a duty-cycle refusal leaves a text queued and gives the time of the next t
   ]);
 });
 
+test('a duty-cycle refusal expires if nothing is left to retry', async () => {
+  const {ana, advanceTime} = await createTestPack({memberCount: 1});
+  ana.services.radioLink.refuseWrites('RADIO_DUTY_CYCLE');
+  await ana.sendText('At the hut');
+  await advanceTime(0);
+
+  ana.services.database.execute('DELETE FROM messages');
+  await advanceTime(2 * MINUTE_MS);
+
+  expect(await ana.messaging.getOutbox()).toMatchObject({radioProblem: null});
+});
+
 test('a lost own text is repaired from the reserve', async () => {
   const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   await setUsedBudget(ana, {usedMs: 27_000, releaseInMs: HOUR_MS});

@@ -1,10 +1,9 @@
 import {isSameDay} from '../../../locales/formatters';
-import {SYSTEM_CONTENT_TYPES} from '../../../protocol/messageContent';
 import {MINUTE_MS} from '../../../timeUnits';
 
 const MAX_GROUP_GAP_MS = 5 * MINUTE_MS;
 
-export const isSystemMessage = message => SYSTEM_CONTENT_TYPES.includes(message.content.type);
+export const isSystemMessage = message => message.isSystemLine;
 
 /** Unlike `sentAt`, this follows the order of the timeline when a sender's clock is wrong. */
 export const getTimelineTime = ({sortKey, storedAt}) => Math.min(sortKey, storedAt);

@@ -1,16 +1,20 @@
+import differenceBy from 'lodash/differenceBy';
 import isMatch from 'lodash/isMatch';
 
-import {listMembers, memberTable} from '../../database/members';
-import {messageTable} from '../../database/messages';
-import {packTable, roleOperationTable} from '../../database/packs';
+import {listActiveNodeIds, listMembers, saveMember} from '../../database/members';
+import {findMessageByMsgId, listQueuedMessages, updateMessage} from '../../database/messages';
+import {findPack} from '../../database/packs';
+import {
+  findRoleOperation,
+  listRoleOperations,
+  saveRoleOperation,
+  setRoleOperationApplied,
+} from '../../database/roleOperations';
 import {listOpenSos} from '../../database/sosEvents';
 import {createMsgId, getSequence, Stream} from '../../protocol/messageId';
 import {decodeSignedOperation} from '../../protocol/roleOperation';
 import {computeLegacyRoster, computeRoster} from '../../protocol/roster';
-import {PACK_THREAD_ID} from '../../protocol/threads';
-import {updateMessage} from '../messageLog';
-import {failMessagesToFormerMembers} from '../outbox/outboxCommands';
-import {markSosEnded} from '../sos/sosState';
+import {markSosEnded} from './sos';
 
 const saveMembers = (transaction, packId, members, storedMembers) => {
   members.forEach(({nodeId, callsign, publicKey, role, status}, joinIndex) => {
@@ -18,33 +22,42 @@ const saveMembers = (transaction, packId, members, storedMembers) => {
     const joinedAt = storedMember?.joinedAt ?? transaction.now;
     const row = {packId, nodeId, joinIndex, callsign, publicKey, role, status, joinedAt};
     if (!isMatch(storedMember, {joinIndex, callsign, role, status})) {
-      memberTable.upsertRow(transaction, row);
+      saveMember(transaction, row);
     }
   });
 
   // An operation that arrives late can void an admission. The key stays known.
-  for (const {nodeId} of storedMembers) {
-    if (!members.some(member => member.nodeId === nodeId)) {
-      memberTable.updateRows(transaction, {packId, nodeId}, {status: 'refused'});
+  for (const storedMember of differenceBy(storedMembers, members, 'nodeId')) {
+    saveMember(transaction, {...storedMember, status: 'refused'});
+  }
+};
+
+const failMessagesToFormerMembers = (transaction, packId) => {
+  const activeNodeIds = listActiveNodeIds(transaction, packId);
+  for (const message of listQueuedMessages(transaction)) {
+    const isUnsealedDirect =
+      message.packId === packId && message.isDirect && message.msgId === null;
+    if (isUnsealedDirect && !activeNodeIds.includes(message.threadId)) {
+      updateMessage(transaction, message, {status: 'failed', failureCode: 'recipientLeft'});
     }
   }
 };
 
 /** A role message is a system line in the chat only while its operation has an effect. */
 const setOperationApplied = (transaction, {packId, signerNodeId, sequence}, isApplied) => {
-  roleOperationTable.updateRows(transaction, {packId, signerNodeId, sequence}, {isApplied});
+  setRoleOperationApplied(transaction, {packId, signerNodeId, sequence}, isApplied);
   const msgId = createMsgId(Stream.ROLE, sequence);
-  const message = messageTable.findRow(transaction, {packId, senderNodeId: signerNodeId, msgId});
+  const message = findMessageByMsgId(transaction, {packId, senderNodeId: signerNodeId, msgId});
   if (message) {
-    updateMessage(transaction, message, {threadId: isApplied ? PACK_THREAD_ID : null});
+    updateMessage(transaction, message, {visibility: isApplied ? 'shown' : 'hidden'});
   }
 };
 
 /** Derives the members table from the pack's role operations. */
 export const refreshRoster = (transaction, packId) => {
   const storedMembers = listMembers(transaction, packId);
-  const operations = roleOperationTable.listRows(transaction, {packId});
-  const {members, appliedOperations} = packTable.findRow(transaction, {id: packId}).isLegacy
+  const operations = listRoleOperations(transaction, packId);
+  const {members, appliedOperations} = findPack(transaction, packId).isLegacy
     ? computeLegacyRoster(storedMembers, operations)
     : computeRoster(operations);
 
@@ -55,9 +68,7 @@ export const refreshRoster = (transaction, packId) => {
       setOperationApplied(transaction, operation, !operation.isApplied);
     }
   }
-  failMessagesToFormerMembers(transaction);
-  transaction.emit('packChanged', packId);
-  transaction.emit('rosterChanged', packId);
+  failMessagesToFormerMembers(transaction, packId);
 };
 
 // A member can leave only after ending their SOS, but that end may never have been sent.
@@ -72,11 +83,11 @@ export const applyRoleMessage = (transaction, message) => {
   const sequence = getSequence(message.msgId);
   const operation = decodeSignedOperation(message.body);
   // It stays hidden unless `refreshRoster` finds that it has an effect.
-  updateMessage(transaction, message, {threadId: null});
+  updateMessage(transaction, message, {visibility: 'hidden'});
 
   // An operation that came with the welcome is already stored.
-  if (operation && !roleOperationTable.findRow(transaction, {packId, signerNodeId, sequence})) {
-    roleOperationTable.insertRow(transaction, {packId, signerNodeId, sequence, ...operation});
+  if (operation && !findRoleOperation(transaction, {packId, signerNodeId, sequence})) {
+    saveRoleOperation(transaction, {packId, signerNodeId, sequence, ...operation});
     refreshRoster(transaction, packId);
   }
   if (operation?.type === 'leave') {

@@ -11,12 +11,22 @@ const PACING_FACTOR = 8;
 const RETRY_DELAY_MS = 5 * SECOND_MS;
 // The firmware frees duty cycle in one-minute steps.
 const DUTY_CYCLE_RETRY_DELAY_MS = MINUTE_MS;
+// A refusal expires if no write has begun this long after its `retryAt`.
+const REFUSAL_EXPIRY_MS = SECOND_MS;
 
 /** Writes frames to the radio, and knows how long each traffic class must wait before the next. */
-export const createRadioGate = ({radio, clock, getMonotonicTime}) => {
+export const createWriteThrottle = ({
+  radio,
+  clock,
+  scheduler,
+  getMonotonicTime,
+  onStatusChange,
+}) => {
   let state;
+  let cancelRefusalExpiry = null;
 
   const resetState = () => {
+    cancelRefusalExpiry?.();
     state = {queueLength: 0, urgentReadyAt: 0, readyAt: 0, pacedReadyAt: 0, refusal: null};
   };
   resetState();
@@ -25,6 +35,13 @@ export const createRadioGate = ({radio, clock, getMonotonicTime}) => {
     state.queueLength = queueLength;
     if (queueLength >= MAX_RADIO_QUEUE_LENGTH) {
       state.readyAt = getMonotonicTime() + QUEUE_POLL_INTERVAL_MS;
+    }
+  };
+
+  const clearRefusal = () => {
+    if (state.refusal) {
+      state.refusal = null;
+      onStatusChange();
     }
   };
 
@@ -38,6 +55,9 @@ export const createRadioGate = ({radio, clock, getMonotonicTime}) => {
     if (isUrgent) {
       state.urgentReadyAt = getMonotonicTime() + RETRY_DELAY_MS;
     }
+    cancelRefusalExpiry?.();
+    cancelRefusalExpiry = scheduler.scheduleTask(clearRefusal, delayMs + REFUSAL_EXPIRY_MS);
+    onStatusChange();
   };
 
   const getWaitMs = ({isUrgent, isPaced}) => {
@@ -53,6 +73,7 @@ export const createRadioGate = ({radio, clock, getMonotonicTime}) => {
 
   /** Resolves with whether the radio accepted the frame. */
   const writeFrame = async ({frame, hopLimit = DEFAULT_HOP_LIMIT}, {isUrgent = false}) => {
+    cancelRefusalExpiry?.();
     try {
       const {queueLength} = await radio.writeFrame(frame, {hopLimit, isUrgent});
       setQueueLength(queueLength);
@@ -60,10 +81,21 @@ export const createRadioGate = ({radio, clock, getMonotonicTime}) => {
       recordRefusal(error, isUrgent);
       return false;
     }
-    state.refusal = null;
+    clearRefusal();
     state.pacedReadyAt = getMonotonicTime() + PACING_FACTOR * getAirtimeMs(frame.length);
     return true;
   };
 
-  return {resetState, getWaitMs, pollQueueIfDue, writeFrame, getRefusal: () => state.refusal};
+  /** Returns the `radioProblem` and `radioRetryAt` of OutboxView. A failed write counts as 'disconnected'. */
+  const getRadioStatus = () => {
+    const {refusal} = state;
+    if (!radio.isConnected() || refusal?.code === 'RADIO_WRITE_FAILED') {
+      return {radioProblem: 'disconnected', radioRetryAt: null};
+    }
+    return refusal?.code === 'RADIO_DUTY_CYCLE'
+      ? {radioProblem: 'dutyCycle', radioRetryAt: refusal.retryAt}
+      : {radioProblem: null, radioRetryAt: null};
+  };
+
+  return {resetState, getWaitMs, pollQueueIfDue, writeFrame, getRadioStatus};
 };

@@ -1,20 +1,17 @@
-import clamp from 'lodash/clamp';
-
 import {countActiveMembers} from '../../database/members';
-import {packTable} from '../../database/packs';
+import {listPacks} from '../../database/packs';
+import {savePosition} from '../../database/positions';
+import {reportSosChange} from '../../database/sosEvents';
 import {encodeEnvelope} from '../../protocol/envelope';
 import {encodeContent} from '../../protocol/messageContent';
 import {createPosition} from '../../protocol/positionBody';
-import {MINUTE_MS, SECOND_MS} from '../../timeUnits';
-import {getRemainingMs} from '../elapsedTime';
-import {sealTransientFrame} from '../messageLog';
-import {replacePosition} from '../positions';
-import {findOwnOpenSos, listConfirmations, reportSosChange} from '../sos/sosState';
-import {TrafficClass} from './trafficClasses';
-
-/** At the shortest interval, live sharing uses about a quarter of the budget. */
-export const getLiveSharingIntervalMs = memberCount =>
-  clamp(15 * SECOND_MS * memberCount, 2 * MINUTE_MS, 15 * MINUTE_MS);
+import {MINUTE_MS} from '../../timeUnits';
+import {findOwnOpenSos, listConfirmations} from '../content/sos';
+import {sealTransientFrame} from '../log/messageLog';
+import {getSenderKey} from '../log/senders';
+import {getRemainingMs} from '../transmission/elapsedTime';
+import {TrafficClass} from '../transmission/trafficClasses';
+import {getLiveSharingIntervalMs, isSharingLive} from './liveSharing';
 
 const SOS_POSITION_INTERVAL_MS = 2 * MINUTE_MS;
 
@@ -24,11 +21,11 @@ const findConfirmedOwnSos = (transaction, packId) => {
 };
 
 /** A confirmation stops the repeats of an SOS, so its position then travels as live sharing. */
-const findSharingPace = (transaction, pack) => {
+const getSharingSchedule = (transaction, pack) => {
   if (findConfirmedOwnSos(transaction, pack.id)) {
     return {trafficClass: TrafficClass.SOS, intervalMs: SOS_POSITION_INTERVAL_MS};
   }
-  if (pack.liveSharingUntil > transaction.now) {
+  if (isSharingLive(pack, transaction.now)) {
     const intervalMs = getLiveSharingIntervalMs(countActiveMembers(transaction, pack.id));
     return {trafficClass: TrafficClass.LIVE_POSITION, intervalMs};
   }
@@ -43,7 +40,7 @@ export const createLivePositionSource = ({keyring, getLatestFix}) => {
     lastSentByPackId.set(packId, {sentAt: transaction.now, fixedAt: fix.fixedAt});
     const sos = findConfirmedOwnSos(transaction, packId);
     if (sos) {
-      replacePosition(transaction, sos, fix);
+      savePosition(transaction, getSenderKey(sos), fix);
       reportSosChange(transaction, sos);
     }
   };
@@ -60,11 +57,11 @@ export const createLivePositionSource = ({keyring, getLatestFix}) => {
 
   const listPackCandidates = (transaction, pack, fix) => {
     const lastSent = lastSentByPackId.get(pack.id) ?? {sentAt: null, fixedAt: null};
-    const pace = keyring.findMembership(pack.id) && findSharingPace(transaction, pack);
-    if (!pace || lastSent.fixedAt === fix.fixedAt) {
+    const schedule = keyring.findMembership(pack.id) && getSharingSchedule(transaction, pack);
+    if (!schedule || lastSent.fixedAt === fix.fixedAt) {
       return [];
     }
-    const {trafficClass, intervalMs} = pace;
+    const {trafficClass, intervalMs} = schedule;
     const delayMs = getRemainingMs({startedAt: lastSent.sentAt, intervalMs, now: transaction.now});
     return [
       {trafficClass, delayMs, prepareFrame: () => preparePosition(transaction, pack.id, fix)},
@@ -73,7 +70,7 @@ export const createLivePositionSource = ({keyring, getLatestFix}) => {
 
   const listCandidates = transaction => {
     const fix = getLatestFix();
-    const packs = fix ? packTable.listRows(transaction) : [];
+    const packs = fix ? listPacks(transaction) : [];
     return packs.flatMap(pack => listPackCandidates(transaction, pack, fix));
   };
 

@@ -1,20 +1,31 @@
+// The `acks` table has one row per recipient of an own message. A receipt sets its `ackedAt`.
 import {createMsgId, MAX_SEQUENCE, Stream} from '../protocol/messageId';
-import {defineTable, queryRows} from './table';
+import {queryRow, queryRows, upsertRow} from './rows';
 
 const MAX_MESSAGE_LOG_MSG_ID = createMsgId(Stream.MESSAGE, MAX_SEQUENCE);
 
-export const ackTable = defineTable('acks');
+export const saveRecipient = (transaction, {localId, packId, msgId}, nodeId) => {
+  upsertRow(transaction, 'acks', {localId, nodeId, packId, msgId});
+  transaction.reportChange('messageChanged', localId);
+};
 
-/** Records the awaited acks of `nodeId` in a msgId range, and returns their messages' localIds. */
-export const recordAcks = (transaction, {packId, nodeId, firstMsgId, lastMsgId, ackedAt}) =>
-  transaction
-    .execute(
-      `UPDATE acks SET ackedAt = ?
-       WHERE packId = ? AND nodeId = ? AND msgId BETWEEN ? AND ? AND ackedAt IS NULL
-       RETURNING localId`,
-      [ackedAt, packId, nodeId, firstMsgId, lastMsgId],
-    )
-    .map(row => row.localId);
+/** Records the receipts of `nodeId` for the own messages from `firstMsgId` to `lastMsgId`. */
+export const recordReceipts = (transaction, {packId, nodeId, firstMsgId, lastMsgId}) => {
+  const rows = transaction.execute(
+    `UPDATE acks SET ackedAt = ?
+     WHERE packId = ? AND nodeId = ? AND msgId BETWEEN ? AND ? AND ackedAt IS NULL
+     RETURNING localId`,
+    [transaction.now, packId, nodeId, firstMsgId, lastMsgId],
+  );
+  rows.forEach(({localId}) => transaction.reportChange('messageChanged', localId));
+};
+
+export const hasReceipt = (transaction, {localId, nodeId}) =>
+  queryRow(
+    transaction,
+    'SELECT 1 FROM acks WHERE localId = ? AND nodeId = ? AND ackedAt IS NOT NULL',
+    [localId, nodeId],
+  ) !== null;
 
 // A pack message no longer counts a recipient who has left. A direct message always does.
 const RECIPIENTS_CLAUSE = `FROM acks JOIN members USING (packId, nodeId)
@@ -26,13 +37,21 @@ export const listRecipients = (transaction, {localId, isDirect}) =>
     isDirect,
   ]);
 
+/**
+ * @typedef {object} DeliveryMeter
+ * @property {number} ackCount The recipients whose receipt has arrived.
+ * @property {number} recipientCount
+ */
+
+/** @returns {DeliveryMeter} */
 export const getDeliveryMeter = (transaction, {localId, isDirect}) =>
   transaction.execute(
     `SELECT COUNT(ackedAt) AS ackCount, COUNT(*) AS recipientCount ${RECIPIENTS_CLAUSE}`,
     [localId, isDirect],
   )[0];
 
-export const countUnconfirmedMessages = (transaction, packId) =>
+/** Counts the own messages that are queued or lack the receipt of an active member. */
+export const countUndeliveredMessages = (transaction, packId) =>
   queryRows(
     transaction,
     `SELECT localId FROM acks JOIN members USING (packId, nodeId)

@@ -2,10 +2,11 @@ import {concatBytes} from '@noble/hashes/utils.js';
 import {Mutex} from 'async-mutex';
 import memoize from 'lodash/memoize';
 
-import AppError from '../AppError';
-import {joinCardTable, packTable} from '../database/packs';
-import {derivePairwiseKey} from '../protocol/directMessage';
-import {getNodeId, KEY_BYTES} from '../protocol/keys';
+import AppError from '../../AppError';
+import {listJoinCards} from '../../database/joinCodes';
+import {listPacks} from '../../database/packs';
+import {derivePairwiseKey} from '../../protocol/directMessage';
+import {getNodeId, KEY_BYTES} from '../../protocol/keys';
 
 const getPackSecretName = (packId, nodeId) => `pack.${packId}.${nodeId}`;
 const getCardSecretName = nodeId => `joinCard.${nodeId}`;
@@ -14,7 +15,19 @@ const throwKeychainError = error => {
   throw new AppError('KEYCHAIN_FAILED', error.message);
 };
 
-/** A membership is this phone's keys for one pack. */
+/**
+ * This phone's keys for one pack.
+ *
+ * @typedef {object} Membership
+ * @property {string} packId
+ * @property {number} nodeId
+ * @property {Uint8Array} packKey
+ * @property {Uint8Array} secretKey
+ * @property {Uint8Array} publicKey
+ * @property {(member: MemberRow) => Uint8Array} getPairwiseKey The key of direct messages.
+ */
+
+/** @returns {Membership} */
 export const createMembership = ({packId, packKey, secretKey, publicKey}) => ({
   packId,
   packKey,
@@ -36,8 +49,8 @@ const parseMembership = (packId, secret) =>
   });
 
 const listUsedSecretNames = transaction => [
-  ...packTable.listRows(transaction).map(pack => getPackSecretName(pack.id, pack.ownNodeId)),
-  ...joinCardTable.listRows(transaction).map(card => getCardSecretName(card.nodeId)),
+  ...listPacks(transaction).map(pack => getPackSecretName(pack.id, pack.ownNodeId)),
+  ...listJoinCards(transaction).map(card => getCardSecretName(card.nodeId)),
 ];
 
 /**
@@ -69,7 +82,7 @@ export const createKeyring = ({secureStorage, runTransaction, reportFailure}) =>
     });
 
   const loadMemberships = async () => {
-    for (const pack of await commitChange(null, transaction => packTable.listRows(transaction))) {
+    for (const pack of await commitChange(null, listPacks)) {
       const secret = await getSecret(getPackSecretName(pack.id, pack.ownNodeId));
       if (secret) {
         membershipsByPackId.set(pack.id, parseMembership(pack.id, secret));

@@ -1,5 +1,5 @@
-import {findAdjacentSortKeys, findNewestMessage} from '../database/messages';
-import {DAY_MS, MINUTE_MS, SECOND_MS} from '../timeUnits';
+import {findAdjacentSortKeys, findNewestMessage} from '../../database/messages';
+import {DAY_MS, MINUTE_MS, SECOND_MS} from '../../timeUnits';
 
 const MAX_CLOCK_LEAD_MS = 5 * MINUTE_MS;
 const MAX_PLAUSIBLE_AGE_MS = 365 * DAY_MS;
@@ -19,18 +19,21 @@ export const getOwnSortFields = (transaction, thread) => {
   return {sortKey, sentAt: isAheadOfClock(sortKey, now) ? now : sortKey};
 };
 
-/** An implausible timestamp becomes the time of receipt, which says nothing about a repair's age. */
+/** Replaces an implausible `sentAt` with `now`. A repair can be of any age, so its time is unknown. */
 export const resolveSentAt = ({sentAt, isRepair, now}) => {
   const isPlausible = !isAheadOfClock(sentAt, now) && now - sentAt < MAX_PLAUSIBLE_AGE_MS;
   return isPlausible ? {sentAt, isTimeUnknown: false} : {sentAt: now, isTimeUnknown: isRepair};
 };
 
-const keepSenderOrder = (sortKey, {previousSortKey = -Infinity, nextSortKey = Infinity}) => {
-  const stepMs = Math.min(1, (nextSortKey - previousSortKey) / 2);
-  if (sortKey <= previousSortKey) {
+/** Moves `sortKey` between those of the sender's adjacent messages, either of which may be null. */
+const keepSenderOrder = (sortKey, {previousSortKey, nextSortKey}) => {
+  const hasPrevious = previousSortKey !== null;
+  const hasNext = nextSortKey !== null;
+  const stepMs = hasPrevious && hasNext ? Math.min(1, (nextSortKey - previousSortKey) / 2) : 1;
+  if (hasPrevious && sortKey <= previousSortKey) {
     return previousSortKey + stepMs;
   }
-  return sortKey >= nextSortKey ? nextSortKey - stepMs : sortKey;
+  return hasNext && sortKey >= nextSortKey ? nextSortKey - stepMs : sortKey;
 };
 
 /**

@@ -1,15 +1,43 @@
-import {findRepliedMessage, listReplies} from '../../database/messages';
-import {findSos, sosEventTable} from '../../database/sosEvents';
-import {decodeEnvelope} from '../../protocol/envelope';
+import {
+  findRepliedMessage,
+  isOwnMessage,
+  listReplies,
+  updateMessage,
+} from '../../database/messages';
+import {savePosition} from '../../database/positions';
+import {
+  findSos,
+  insertSosEvent,
+  listOpenSos,
+  reportSosChange,
+  updateSosEvent,
+} from '../../database/sosEvents';
+import {decodeEnvelope, encodeEnvelope} from '../../protocol/envelope';
 import {decodeContent} from '../../protocol/messageContent';
+import {MessageKind} from '../../protocol/messageKinds';
+import {encodeSosBody} from '../../protocol/sosBody';
 import {SECOND_MS} from '../../timeUnits';
-import {repeatAcks} from '../delivery/overdueAcks';
-import {updateMessage} from '../messageLog';
-import {convertToFix, recordPosition, replacePosition} from '../positions';
-import {resolveSentAt} from '../timeline';
-import {findConfirmation, markSosEnded, reportSosChange, updateSosEvent} from './sosState';
+import {getSenderKey} from '../log/senders';
+import {resolveSentAt} from '../log/timeline';
+import {convertToFix, savePositionIfNewer} from './positions';
 
-const isPowerOfTwo = value => (value & (value - 1)) === 0;
+export const findOwnOpenSos = (transaction, packId) =>
+  listOpenSos(transaction).find(sos => sos.isOwn && sos.packId === packId) ?? null;
+
+/** Returns the sosAck messages that refer to `sos`. */
+export const listConfirmations = (transaction, sos) =>
+  listReplies(transaction, sos).filter(reply => reply.kind === MessageKind.SOS_ACK);
+
+export const findConfirmation = (transaction, sos, nodeId) =>
+  listConfirmations(transaction, sos).find(({senderNodeId}) => senderNodeId === nodeId) ?? null;
+
+/** Also sets `isEnded` in the stored payload, so that a repair of this SOS raises no alarm. */
+export const markSosEnded = (transaction, message) => {
+  const body = encodeSosBody({...decodeContent(message), isEnded: true});
+  const payload = message.payload && encodeEnvelope({...decodeEnvelope(message.payload), body});
+  updateMessage(transaction, message, {body, payload});
+  updateSosEvent(transaction, message, {isEnded: true});
+};
 
 const decodeFrame = ({kind, data}) => {
   const envelope = decodeEnvelope(data);
@@ -33,19 +61,8 @@ const recordAttempt = (transaction, message, {attempt, position}, {isRepair, ...
   });
   if (fix) {
     // An attempt that is not a repair has the newest fix, whatever the sender's clock says.
-    const storePosition = isRepair ? recordPosition : replacePosition;
-    storePosition(transaction, message, fix);
-  }
-};
-
-// Another attempt means that the confirmation or the ack may have been lost.
-const answerRepeat = (transaction, membership, sos, attempt) => {
-  const confirmation = findConfirmation(transaction, sos, membership.nodeId);
-  if (confirmation?.status === 'sent') {
-    transaction.emit('sosAckMissed', confirmation);
-  }
-  if (isPowerOfTwo(attempt)) {
-    repeatAcks(transaction, sos);
+    const storePosition = isRepair ? savePositionIfNewer : savePosition;
+    storePosition(transaction, getSenderKey(message), fix);
   }
 };
 
@@ -54,9 +71,13 @@ export const isOpenSosFrame = frame => {
   return content.type === 'sos' && !content.isEnded;
 };
 
-export const receiveSos = (transaction, message, content, {isRepair}) => {
+export const applySos = (transaction, message, content, {isRepair}) => {
   const startedAt = Math.min(message.sentAt, transaction.now) - content.elapsedSeconds * SECOND_MS;
-  sosEventTable.insertRow(transaction, {localId: message.localId, startedAt});
+  insertSosEvent(transaction, {localId: message.localId, startedAt});
+  // An own attempt counts only once the radio has accepted it.
+  if (isOwnMessage(message)) {
+    return;
+  }
   recordAttempt(transaction, message, content, {...message, isRepair});
 
   const hasEnd = listReplies(transaction, message).some(reply => isEndOf(reply, message));
@@ -66,7 +87,7 @@ export const receiveSos = (transaction, message, content, {isRepair}) => {
 };
 
 /** Handles a frame of an SOS that is already stored, and returns whether it held anything new. */
-export const receiveSosRepeat = (transaction, membership, message, frame) => {
+export const receiveSosRepeat = (transaction, message, frame) => {
   const sos = findSos(transaction, message.localId);
   const {envelope, content} = decodeFrame(frame);
   if (!sos || sos.isEnded || content.type !== 'sos') {
@@ -88,20 +109,17 @@ export const receiveSosRepeat = (transaction, membership, message, frame) => {
     storedAt: transaction.now,
   });
   recordAttempt(transaction, sos, content, {...time, isRepair});
-  if (!isRepair) {
-    answerRepeat(transaction, membership, sos, content.attempt);
-  }
   return true;
 };
 
-export const receiveSosEnd = (transaction, message) => {
+export const applySosEnd = (transaction, message) => {
   const sos = findRepliedSos(transaction, message);
   if (sos && isEndOf(message, sos)) {
     markSosEnded(transaction, sos);
   }
 };
 
-export const receiveSosAck = (transaction, message) => {
+export const applySosConfirmation = (transaction, message) => {
   const sos = findRepliedSos(transaction, message);
   if (sos) {
     reportSosChange(transaction, sos);

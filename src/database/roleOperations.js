@@ -1,0 +1,18 @@
+import {queryRow, queryRows, updateRow, upsertRow} from './rows';
+
+/** Returns each RoleOperation with its `packId`, `signerNodeId`, `sequence` and `isApplied`. */
+export const listRoleOperations = (transaction, packId) =>
+  queryRows(transaction, 'SELECT * FROM roleOperations WHERE packId = ?', [packId]);
+
+export const findRoleOperation = (transaction, {packId, signerNodeId, sequence}) =>
+  queryRow(
+    transaction,
+    'SELECT * FROM roleOperations WHERE packId = ? AND signerNodeId = ? AND sequence = ?',
+    [packId, signerNodeId, sequence],
+  );
+
+export const saveRoleOperation = (transaction, operation) =>
+  upsertRow(transaction, 'roleOperations', operation);
+
+export const setRoleOperationApplied = (transaction, {packId, signerNodeId, sequence}, isApplied) =>
+  updateRow(transaction, 'roleOperations', {packId, signerNodeId, sequence}, {isApplied});

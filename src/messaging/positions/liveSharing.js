@@ -1,0 +1,55 @@
+import clamp from 'lodash/clamp';
+import min from 'lodash/min';
+import partition from 'lodash/partition';
+
+import {listPacks, setLiveSharingEnd} from '../../database/packs';
+import {MINUTE_MS, SECOND_MS} from '../../timeUnits';
+
+/** At the shortest interval, live sharing uses about a quarter of the budget. */
+export const getLiveSharingIntervalMs = memberCount =>
+  clamp(15 * SECOND_MS * memberCount, 2 * MINUTE_MS, 15 * MINUTE_MS);
+
+export const isSharingLive = ({liveSharingUntil}, now) =>
+  liveSharingUntil !== null && liveSharingUntil > now;
+
+/** Sets each pack's `liveSharingUntil`, and clears it when that time has passed. */
+export const createLiveSharing = ({
+  runTransaction,
+  scheduler,
+  scheduleTransmission,
+  reportFailure,
+}) => {
+  let cancelTimer = null;
+
+  const stop = () => cancelTimer?.();
+
+  const clearExpiredSharing = transaction => {
+    const {now} = transaction;
+    const [sharingPacks, expiredPacks] = partition(
+      listPacks(transaction).filter(pack => pack.liveSharingUntil !== null),
+      pack => isSharingLive(pack, now),
+    );
+    expiredPacks.forEach(pack => setLiveSharingEnd(transaction, pack.id, null));
+
+    const nextEndAt = min(sharingPacks.map(pack => pack.liveSharingUntil));
+    transaction.afterCommit(() => {
+      stop();
+      cancelTimer = nextEndAt ? scheduler.scheduleTask(start, nextEndAt - now) : null;
+    });
+  };
+
+  const start = () => runTransaction(clearExpiredSharing).catch(reportFailure);
+
+  /** A `durationMs` of null stops live sharing. */
+  const setDuration = (transaction, {packId, durationMs}) => {
+    setLiveSharingEnd(
+      transaction,
+      packId,
+      durationMs === null ? null : transaction.now + durationMs,
+    );
+    clearExpiredSharing(transaction);
+    transaction.afterCommit(scheduleTransmission);
+  };
+
+  return {start, stop, setDuration};
+};

@@ -1,0 +1,97 @@
+import {isOwnMessage} from '../../database/messages';
+import {decodeEnvelope} from '../../protocol/envelope';
+import {getContiguousPrefix, listMissingIndices} from '../../protocol/fragments';
+import {decodeContent} from '../../protocol/messageContent';
+import {MessageKind} from '../../protocol/messageKinds';
+import {getContentType} from '../content/contentTypes';
+import {isLateArrival} from '../log/timeline';
+import {canCancelMessage} from '../outbox/outboxCommands';
+
+/**
+ * The serializable form of a message. Properties without a description are those of MessageRow.
+ *
+ * @typedef {object} MessageView
+ * @property {number} localId
+ * @property {string} packId
+ * @property {number} threadId
+ * @property {number} senderNodeId
+ * @property {?number} msgId
+ * @property {boolean} isOwn
+ * @property {boolean} isSystemLine
+ * @property {object} content The result of its ContentType's `buildView`.
+ * @property {?{senderNodeId: number, localId: ?number, content: ?object}} quote `localId` and
+ *   `content` are null while the quoted message has not arrived.
+ * @property {string} status
+ * @property {?string} failureCode
+ * @property {?DeliveryMeter} meter Set for an own message that is sealed.
+ * @property {?number} fragmentCount
+ * @property {number} transferredFragmentCount The fragments that were sent or received.
+ * @property {number} sentAt
+ * @property {number} storedAt
+ * @property {number} sortKey
+ * @property {boolean} isLate It arrived long after it was written.
+ * @property {boolean} isUnread
+ * @property {boolean} canCancel
+ */
+
+/**
+ * Returns the content of a shown row. An incomplete photo has the decodable start of its stream,
+ * or `data: null` if `row.isDirect`, because a direct message decrypts only when complete.
+ */
+export const decodeRowContent = row => {
+  if (row.status !== 'pending') {
+    return decodeContent(row);
+  }
+  if (row.kind === MessageKind.VOICE) {
+    return {type: 'voice', data: null};
+  }
+  const envelope = row.isDirect ? null : decodeEnvelope(getContiguousPrefix(row));
+  return {type: 'photo', data: decodeContent({kind: row.kind, body: envelope?.body}).data ?? null};
+};
+
+const buildContentView = ({row, content = decodeRowContent(row), details}) =>
+  getContentType(content).buildView(content, row, details);
+
+const buildQuoteView = (row, quoted) => ({
+  senderNodeId: row.replyNodeId,
+  localId: quoted ? quoted.row.localId : null,
+  content: quoted ? buildContentView(quoted) : null,
+});
+
+const countTransferredFragments = row =>
+  isOwnMessage(row)
+    ? row.sentFragmentCount
+    : row.fragmentCount - listMissingIndices(row.missingMask).length;
+
+/**
+ * `row` is a MessageRow, `content` its decoded content (optional) and `details` the result of its
+ * ContentType's `readDetails`. `quoted` has the same three for the message that `row` replies to.
+ *
+ * @returns {MessageView}
+ */
+export const buildMessageView = ({row, content, details, meter = null, quoted = null}) => {
+  const isOwn = isOwnMessage(row);
+  const contentView = buildContentView({row, content, details});
+  return {
+    localId: row.localId,
+    packId: row.packId,
+    threadId: row.threadId,
+    senderNodeId: row.senderNodeId,
+    msgId: row.msgId,
+    isOwn,
+    isSystemLine: getContentType(contentView).isSystemLine,
+    content: contentView,
+    quote: row.replyMsgId === null ? null : buildQuoteView(row, quoted),
+    status: row.status,
+    failureCode: row.failureCode,
+    meter,
+    fragmentCount: row.fragmentCount,
+    transferredFragmentCount: countTransferredFragments(row),
+    sentAt: Math.min(row.sentAt, row.storedAt),
+    storedAt: row.storedAt,
+    sortKey: row.sortKey,
+    isLate: !isOwn && (row.isTimeUnknown || isLateArrival(row.sentAt, row.storedAt)),
+    isUnread: row.isUnread,
+    canCancel: canCancelMessage(row),
+  };
+};

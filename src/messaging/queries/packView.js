@@ -1,0 +1,75 @@
+import pick from 'lodash/pick';
+
+import {decodeContent} from '../../protocol/messageContent';
+import {isActive} from '../../protocol/roster';
+import {getLiveSharingIntervalMs} from '../positions/liveSharing';
+
+/**
+ * @typedef {object} MemberView
+ * @property {number} nodeId
+ * @property {string} callsign
+ * @property {'member' | 'commander' | 'none'} role
+ * @property {'active' | 'left' | 'refused'} status
+ * @property {number} joinIndex
+ * @property {number} joinedAt
+ * @property {?number} lastHeardAt
+ * @property {boolean} canShowWelcome This phone admitted the member, who has not been heard yet.
+ * @property {?Fix} fix
+ */
+
+/**
+ * @typedef {object} PackView
+ * @property {string} id
+ * @property {string} name
+ * @property {boolean} isLegacy
+ * @property {number} createdAt
+ * @property {number} ownNodeId
+ * @property {string} ownRole
+ * @property {string} ownStatus
+ * @property {boolean} hasKeys False if the keychain has lost the pack's keys.
+ * @property {number} memberCount The active members.
+ * @property {MemberView[]} members In order of admission, former members included.
+ * @property {object[]} rallyPoints [{localId, senderNodeId, sentAt, name, latitude, longitude}]
+ * @property {Object<number, number>} unreadCountByThreadId
+ * @property {?number} liveSharingUntil
+ * @property {number} liveSharingIntervalMs
+ */
+
+/** `member` is a result of `listMembers`, and `position` its Fix, if any. */
+export const buildMemberView = (member, position) => ({
+  ...pick(member, 'nodeId', 'callsign', 'role', 'status', 'joinIndex', 'joinedAt', 'lastHeardAt'),
+  canShowWelcome: member.isWelcomeStored && isActive(member) && member.lastHeardAt === null,
+  fix: position ? pick(position, 'latitude', 'longitude', 'accuracyM', 'fixedAt') : null,
+});
+
+const buildRallyPointView = row => ({
+  ...pick(row, 'localId', 'senderNodeId', 'sentAt'),
+  ...pick(decodeContent(row), 'name', 'latitude', 'longitude'),
+});
+
+/** @returns {PackView} */
+export const buildPackView = ({
+  pack,
+  hasKeys,
+  members,
+  positions,
+  rallyPointMessages,
+  unreadCounts,
+}) => {
+  const ownMember = members.find(member => member.nodeId === pack.ownNodeId);
+  const memberCount = members.filter(isActive).length;
+  const findPosition = member => positions.find(({nodeId}) => nodeId === member.nodeId);
+  return {
+    ...pick(pack, 'id', 'name', 'isLegacy', 'createdAt', 'ownNodeId', 'liveSharingUntil'),
+    ownRole: ownMember?.role ?? 'member',
+    ownStatus: ownMember?.status ?? 'refused',
+    hasKeys,
+    memberCount,
+    members: members.map(member => buildMemberView(member, findPosition(member))),
+    rallyPoints: rallyPointMessages.map(buildRallyPointView),
+    unreadCountByThreadId: Object.fromEntries(
+      unreadCounts.map(({threadId, unreadCount}) => [threadId, unreadCount]),
+    ),
+    liveSharingIntervalMs: getLiveSharingIntervalMs(memberCount),
+  };
+};
