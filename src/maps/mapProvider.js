@@ -20,7 +20,8 @@
  * @property {string} id
  * @property {{latitude, longitude}} point
  * @property {{x, y}} anchor The element's part at `point`, from 0 (top left) to 1.
- * @property {boolean} [isInFront] Draws it above the pins that lack this flag.
+ * @property {boolean} [isInFront] Draws it above the pins that lack this flag. The order of
+ *   `pins` decides nothing.
  * @property {React.ReactElement} element
  *
  * @typedef {object} MapViewProps A MapView fills its parent, with north at the top.

@@ -1,4 +1,5 @@
 import {Camera, CircleLayer, MapView, MarkerView, ShapeSource} from '@rnmapbox/maps';
+import sortBy from 'lodash/sortBy';
 import {StyleSheet} from 'react-native';
 
 import {DARK_PALETTE} from '../assets/palette';
@@ -45,6 +46,8 @@ const MapboxMapView = props => {
     <MapView
       style={StyleSheet.absoluteFill}
       styleURL={STYLE_URL}
+      // In Android's edge-to-edge window, the pins of a surface view stay invisible.
+      surfaceView={false}
       projection="mercator"
       rotateEnabled={false}
       pitchEnabled={false}
@@ -67,7 +70,8 @@ const MapboxMapView = props => {
           <CircleLayer id="ownAccuracy" style={getAccuracyStyle(ownFix)} />
         </ShapeSource>
       )}
-      {pins.map(renderPin)}
+      {/* iOS hides a pin whose index among the others changes, until the map moves. */}
+      {sortBy(pins, 'id').map(renderPin)}
     </MapView>
   );
 };

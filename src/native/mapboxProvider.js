@@ -52,11 +52,9 @@ const createMapboxProvider = accessToken => {
   let isDownloading = false;
   let hasUnusedTiles = false;
 
-  // On Android the telemetry setting constructs a map, which must already be offline.
   const start = once(async () => {
     await setAccessToken(accessToken);
     await setConnected(false);
-    setTelemetryEnabled(false);
   });
 
   const evictUnusedTiles = async () => {
@@ -70,6 +68,9 @@ const createMapboxProvider = accessToken => {
     isDownloading = true;
     try {
       await start();
+      // The SDK stores this setting, and no map is shown before a download. On Android the call
+      // constructs a map, which must be offline and is billed, so it is not part of `start`.
+      setTelemetryEnabled(false);
       await setDiskQuota(null);
       await setConnected(true);
       await runTileRegionDownload(tileRegion, options);

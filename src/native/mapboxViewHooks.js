@@ -1,12 +1,15 @@
 import isEqual from 'lodash/isEqual';
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState, useSyncExternalStore} from 'react';
 
 import {wrapLongitude} from '../maps/geometry/mercator';
 import {SECOND_MS} from '../timeUnits';
+import {createAppState} from './appState';
 
 const CAMERA_ANIMATION_MS = 250;
 const CAMERA_SETTLE_MS = 150;
-const STYLE_TIMEOUT_MS = 5 * SECOND_MS;
+const STYLE_TIMEOUT_MS = 10 * SECOND_MS;
+
+const appState = createAppState();
 
 export const convertToPosition = ({latitude, longitude}) => [longitude, latitude];
 
@@ -56,22 +59,24 @@ export const useCameraSync = ({latitude, longitude, zoom}, onCameraChange) => {
   return {cameraRef, defaultSettings, handleCameraChanged};
 };
 
-/** Every missing tile is a loading error too, so only one without a loaded style is a failure. */
+/**
+ * Reports a style that has not loaded after STYLE_TIMEOUT_MS in the foreground. Mapbox's own error
+ * event cannot tell: Android never emits it, and iOS emits it for every missing tile.
+ */
 export const useStyleWatch = onLoadFailure => {
-  const [hasError, setHasError] = useState(false);
   const [isStyleLoaded, setStyleLoaded] = useState(false);
+  const isForeground = useSyncExternalStore(appState.onForegroundChange, appState.isForeground);
   const reportFailure = useEffectEvent(onLoadFailure);
 
   useEffect(() => {
-    if (!hasError || isStyleLoaded) {
+    if (isStyleLoaded || !isForeground) {
       return undefined;
     }
     const timerId = setTimeout(() => reportFailure(), STYLE_TIMEOUT_MS);
     return () => clearTimeout(timerId);
-  }, [hasError, isStyleLoaded]);
+  }, [isStyleLoaded, isForeground]);
 
   return {
-    onMapLoadingError: () => setHasError(true),
     onDidFinishLoadingStyle: () => setStyleLoaded(true),
     onDidFinishLoadingMap: () => setStyleLoaded(true),
   };

@@ -40,11 +40,11 @@ const startDownload = async (pack = PACK) => {
 const storePack = counts => mapbox.packs.set(NAME, {counts, isRunning: false, canPause: false});
 
 describe('start', () => {
-  test('goes offline before it switches telemetry off', async () => {
+  test('goes offline, and omits the telemetry call that Android bills as a map view', async () => {
     await provider.start();
 
-    expect(mapbox.calls).toEqual(['setAccessToken', 'setConnected', 'setTelemetryEnabled']);
-    expect(mapbox).toMatchObject({isConnected: false, isTelemetryEnabled: false});
+    expect(mapbox.calls).toEqual(['setAccessToken', 'setConnected']);
+    expect(mapbox.isConnected).toBe(false);
   });
 
   test.each([undefined, '', ' '])('makes no Mapbox call with the token %p', async accessToken => {
@@ -83,6 +83,13 @@ describe('download', () => {
         [13, 45],
       ],
     });
+  });
+
+  test('switches telemetry off while it is still offline', async () => {
+    await startDownload();
+
+    const expectedCalls = ['setAccessToken', 'setConnected', 'setTelemetryEnabled'];
+    expect(mapbox.calls.slice(0, 3)).toEqual(expectedCalls);
   });
 
   test('is online and without telemetry while it runs', async () => {
@@ -203,6 +210,22 @@ describe('download', () => {
 
     expect(download).toMatchObject({outcome: 'pending', progresses: [{fraction: 0.4}]});
     expect(mapbox.packs.get(NAME)).toMatchObject({isRunning: true, canPause: true});
+  });
+
+  test('completes on a retry after the network was lost midway', async () => {
+    await startDownload();
+    emitPackProgress(NAME, SOME_RESOURCES);
+    emitPackError(NAME, 'The Internet connection appears to be offline.');
+    await jest.advanceTimersByTimeAsync(0);
+
+    const retry = await startDownload();
+    emitPackProgress(NAME, ALL_RESOURCES);
+    await jest.advanceTimersByTimeAsync(STYLE_DOWNLOAD_MS);
+
+    expect(retry).toMatchObject({
+      outcome: 'complete',
+      progresses: [{fraction: 0.4}, {fraction: 1}],
+    });
   });
 
   test('completes a stored pack that lacks no tile without an event', async () => {

@@ -32,7 +32,13 @@ export const usePins = ({markers, viewport, selectedId, onPress}) => {
     const Dot = marker.kind === 'own' ? OwnMarker : MarkerDot;
     const label = labels.find(({markers: group}) => group.includes(marker));
     const element = <Dot marker={marker} onPress={() => onPress(label?.markers ?? [marker])} />;
-    return {id: marker.id, point: marker, anchor: {x: 0.5, y: 0.5}, element};
+    return {
+      id: marker.id,
+      point: marker,
+      anchor: {x: 0.5, y: 0.5},
+      isInFront: marker.isUrgent,
+      element,
+    };
   };
 
   const createLabelPin = ({markers: group, side, rowCount}) => ({
@@ -51,7 +57,5 @@ export const usePins = ({markers, viewport, selectedId, onPress}) => {
     ),
   });
 
-  // A later dot is drawn on top of an earlier one.
-  const dotMarkers = sortBy(screenMarkers, 'isUrgent');
-  return [...dotMarkers.map(createDotPin), ...labels.map(createLabelPin)];
+  return [...screenMarkers.map(createDotPin), ...labels.map(createLabelPin)];
 };
