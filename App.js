@@ -1,3 +1,4 @@
+import {useMemo} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -10,8 +11,10 @@ import {ServicesContext} from './src/components/ServicesContext';
 import AppContent from './src/navigation/AppContent';
 import ErrorBoundary from './src/views/start/ErrorBoundary';
 
-const App = ({runtime}) => {
+/** `nativeViews` is {CameraView, MapView, QrScannerView}. */
+const App = ({runtime, nativeViews}) => {
   const styles = useStyles();
+  const services = useMemo(() => ({...runtime.viewServices, nativeViews}), [runtime, nativeViews]);
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle="light-content" />
@@ -19,9 +22,9 @@ const App = ({runtime}) => {
         <KeyboardProvider>
           <I18nextProvider i18n={runtime.i18n}>
             <Provider store={runtime.store}>
-              <ServicesContext value={runtime.services}>
+              <ServicesContext value={services}>
                 <ErrorBoundary>
-                  <AppContent createDemo={runtime.createDemo} />
+                  <AppContent />
                 </ErrorBoundary>
               </ServicesContext>
             </Provider>

@@ -20,6 +20,7 @@ import {createFileCache} from './src/native/fileCache';
 import {createImagePicker} from './src/native/imagePicker';
 import {createImageResizer} from './src/native/imageResizer';
 import {createLocation} from './src/native/location';
+import {createLogFile} from './src/native/logFile';
 import MapboxMapView from './src/native/MapboxMapView';
 import {createMapProvider} from './src/native/mapboxProvider';
 import {createNotifications} from './src/native/notifications';
@@ -28,16 +29,24 @@ import QrScannerView from './src/native/QrScannerView';
 import {createRandom} from './src/native/random';
 import {createSecureStorage} from './src/native/secureStorage';
 import {createSettingsStorage} from './src/native/settingsStorage';
+import {createSharing} from './src/native/sharing';
+import {logUncaughtErrors} from './src/native/uncaughtErrors';
 import {createVibration} from './src/native/vibration';
 import {createMeshtasticLink} from './src/radio/meshtastic/meshtasticLink';
 import {createAppRuntime} from './src/runtime/appRuntime';
+import {createLogger} from './src/runtime/logger';
+
+const NATIVE_VIEWS = {CameraView, MapView: MapboxMapView, QrScannerView};
 
 const clock = createClock();
 const random = createRandom();
+const logger = createLogger({clock, logFile: createLogFile()});
+logUncaughtErrors(logger);
 
 const runtime = createAppRuntime({
   clock,
   random,
+  logger,
   appInfo: createAppInfo(),
   appState: createAppState(),
   audioPlayer: createAudioPlayer(),
@@ -54,15 +63,15 @@ const runtime = createAppRuntime({
   permissions: createPermissions(),
   secureStorage: createSecureStorage(),
   settingsStorage: createSettingsStorage(),
+  sharing: createSharing(),
   vibration: createVibration(),
   mapProvider: createMapProvider({accessToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN}),
   radioLink: createMeshtasticLink({transport: createBluetoothTransport(), clock, random}),
-  nativeViews: {CameraView, MapView: MapboxMapView, QrScannerView},
 });
 
 // It starts here and not in a component, because iOS can launch the app without a screen.
 runtime.start();
 
-const Root = () => <App runtime={runtime} />;
+const Root = () => <App runtime={runtime} nativeViews={NATIVE_VIEWS} />;
 
 registerRootComponent(Root);

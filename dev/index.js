@@ -1,3 +1,7 @@
+import {onUnexpectedError} from '../test/fakes/fakeLogger';
+
+onUnexpectedError(console.error);
+
 // The host page and each phone's iframe load this bundle, and each evaluates only its own half.
 const phoneIndex = new URLSearchParams(window.location.search).get('phone');
 

@@ -10,6 +10,8 @@ import {createImageServices} from './imageServices';
 import QrScannerView from './QrScannerView';
 import {createSystemServices} from './systemServices';
 
+export const NATIVE_VIEWS = {MapView: FakeMapView, QrScannerView, CameraView};
+
 const selectBluetoothState = ({permissions, bluetoothState}) =>
   permissions.bluetooth === 'blocked' ? 'unauthorized' : bluetoothState;
 
@@ -51,7 +53,10 @@ export const createPhoneServices = (preview, phone) => {
     audioRecorder: createAudioRecorder(clock),
     audioPlayer: createAudioPlayer(clock),
     mapProvider,
-    appInfo: {getVersion: () => version, getLocale: () => navigator.language},
-    nativeViews: {MapView: FakeMapView, QrScannerView, CameraView},
+    appInfo: {
+      getVersion: () => version,
+      getSystem: () => 'Preview',
+      getLocale: () => navigator.language,
+    },
   };
 };

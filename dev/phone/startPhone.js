@@ -4,7 +4,7 @@ import {Dimensions} from 'react-native';
 import App from '../../App';
 import {createAppRuntime} from '../../src/runtime/appRuntime';
 import {PhoneContext} from './PhoneContext';
-import {createPhoneServices} from './phoneServices';
+import {createPhoneServices, NATIVE_VIEWS} from './phoneServices';
 
 // Long enough to see the connecting state.
 const CONNECT_DELAY_MS = 1200;
@@ -26,10 +26,10 @@ export const startPhone = async phoneIndex => {
 
   registerRootComponent(() => (
     <PhoneContext value={context}>
-      <App runtime={runtime} />
+      <App runtime={runtime} nativeViews={NATIVE_VIEWS} />
     </PhoneContext>
   ));
   await runtime.start();
   services.radioLink.setConnectDelay(CONNECT_DELAY_MS);
-  phone.attachApp({runtime, frameWindow: window, frameDimensions: Dimensions});
+  phone.attachApp({runtime, services, frameWindow: window, frameDimensions: Dimensions});
 };

@@ -1,6 +1,7 @@
 import mapValues from 'lodash/mapValues';
 import noop from 'lodash/noop';
 import sum from 'lodash/sum';
+import truncate from 'lodash/truncate';
 import without from 'lodash/without';
 
 import {
@@ -96,6 +97,26 @@ const createDialer = ({showDialog}) => ({
   },
 });
 
+const SHARE_PREVIEW_LENGTH = 400;
+
+const downloadFile = ({name, text, mimeType}) => {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], {type: mimeType}));
+  link.download = name;
+  link.click();
+  URL.revokeObjectURL(link.href);
+};
+
+const createSharing = ({showDialog}) => ({
+  shareText: text => showDialog({title: 'Share', body: text, choices: []}),
+  shareFile: async file => {
+    const body = truncate(file.text, {length: SHARE_PREVIEW_LENGTH});
+    if (await showDialog({title: `Share ${file.name}`, body, choices: ['Download']})) {
+      downloadFile(file);
+    }
+  },
+});
+
 /** The services of the operating system. What they show is drawn by the host, over the iframe. */
 export const createSystemServices = ({phone, clock}) => ({
   permissions: createPermissions(phone),
@@ -103,6 +124,7 @@ export const createSystemServices = ({phone, clock}) => ({
   appState: createAppState(phone),
   vibration: createVibration(phone, clock),
   dialer: createDialer(phone),
+  sharing: createSharing(phone),
   backgroundService: createFakeBackgroundService(),
   // A browser may refuse clipboard access; the phone's clipboard reports no failure either.
   clipboard: {copyText: text => navigator.clipboard.writeText(text).catch(noop)},

@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual';
 
 import {createFakeLocation} from '../../test/fakes/fakeLocation';
+import {createFakeLogger} from '../../test/fakes/fakeLogger';
 import {createFakePermissions} from '../../test/fakes/fakePermissions';
 import {createFakeRadioLink} from '../../test/fakes/mesh/fakeRadioLink';
 import {createOffsetClock} from '../../test/fakes/virtualClock';
@@ -30,6 +31,7 @@ export const createDeviceServices = ({mesh, clock: sharedClock, random}, device)
   return {
     clock,
     random,
+    logger: createFakeLogger(clock),
     database,
     secureStorage,
     settingsStorage,

@@ -20,7 +20,6 @@ export const startSimulatedMember = async (simulation, device) => {
   const services = createDeviceServices(simulation, device);
   const core = createCore(services);
   const {messaging} = core;
-  messaging.on('failure', error => window.reportError(error));
   await core.start();
 
   const getPack = async () => (await messaging.listPacks()).at(-1) ?? null;

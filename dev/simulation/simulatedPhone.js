@@ -28,8 +28,8 @@ export const createSimulatedPhone = ({index, device, mesh}) => {
       setSystem({dialog: {...dialog, onClose}});
     });
 
-  const attachApp = ({runtime, frameWindow, frameDimensions}) => {
-    Object.assign(phone, {runtime, frameWindow, frameDimensions, services: runtime.services});
+  const attachApp = ({runtime, services, frameWindow, frameDimensions}) => {
+    Object.assign(phone, {runtime, services, frameWindow, frameDimensions});
     reportChange();
   };
 

@@ -1,7 +1,7 @@
 import {useCallback, useState} from 'react';
 import {useDispatch} from 'react-redux';
 
-import {showFailure} from '../redux/app';
+import {logFailure, showFailure} from '../redux/app';
 
 /**
  * `runCommand(thunk, {onSuccess, onError})` dispatches a thunk and never rejects.
@@ -20,6 +20,7 @@ export const useCommand = () => {
         onSuccess?.(result);
       } catch (error) {
         if (onError && error.code !== 'DEMO_READ_ONLY') {
+          dispatch(logFailure(error));
           onError(error);
         } else {
           dispatch(showFailure(error));

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {getErrorCode} from '../redux/app';
+import {getErrorCode} from '../AppError';
 
 /** Returns the sentence that explains `error` to the user, or null for no error. */
 export const useErrorText = error => {

@@ -3,6 +3,7 @@ import merge from 'lodash/merge';
 import chat from './catalogs/chat.json';
 import common from './catalogs/common.json';
 import demo from './catalogs/demo.json';
+import diagnostics from './catalogs/diagnostics.json';
 import map from './catalogs/map.json';
 import media from './catalogs/media.json';
 import members from './catalogs/members.json';
@@ -19,6 +20,7 @@ const CATALOGS = [
   chat,
   common,
   demo,
+  diagnostics,
   map,
   media,
   members,

@@ -9,7 +9,7 @@ import StartFailureScreen from '../views/start/StartFailureScreen';
 import AppShell from './AppShell';
 import {Route} from './routes';
 
-const AppContent = ({createDemo}) => {
+const AppContent = () => {
   const status = useSelector(state => state.app.status);
   const startId = useSelector(state => state.app.startId);
   const isDemoOpen = useSelector(state => state.app.isDemoOpen);
@@ -24,7 +24,7 @@ const AppContent = ({createDemo}) => {
       return <StartFailureScreen />;
     }
     if (isDemoOpen) {
-      return <DemoSession createDemo={createDemo} />;
+      return <DemoSession />;
     }
     return <AppShell key={startId} initialRouteName={hasOpenSos ? Route.HOME : Route.START} />;
   };

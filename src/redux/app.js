@@ -1,6 +1,6 @@
 import {createSlice} from '@reduxjs/toolkit';
 
-import AppError from '../AppError';
+import {getErrorCode} from '../AppError';
 import {createThunk} from './createThunk';
 
 export const appSlice = createSlice({
@@ -53,14 +53,23 @@ export const {
 
 export const selectIsForeground = state => state.app.isForeground;
 
-export const getErrorCode = error => (error instanceof AppError ? error.code : 'UNEXPECTED');
-
-export const showFailure = error =>
+export const showFailureNotice = error =>
   showNotice({key: `errors.${getErrorCode(error)}`, values: error.details});
 
-export const restartApp = createThunk(({lifecycle}) => lifecycle.restart());
+/** For an `error` that its caller shows in its own way. */
+export const logFailure = createThunk(({logger}, error) => logger.logError(error));
 
-export const deleteAllData = createThunk(({lifecycle}) => lifecycle.deleteAllData());
+/** Logs `error` and explains it in the notice bar. */
+export const showFailure = createThunk(({logger, dispatch}, error) => {
+  logger.logError(error);
+  dispatch(showFailureNotice(error));
+});
+
+export const restartApp = createThunk(({lifecycle, dispatch}) => dispatch(lifecycle.restart));
+
+export const deleteAllData = createThunk(({lifecycle, dispatch}) =>
+  dispatch(lifecycle.deleteAllData),
+);
 
 export const copyText = createThunk(({clipboard, dispatch}, text) => {
   clipboard.copyText(text);

@@ -1,9 +1,11 @@
 /**
- * Returns an action creator. Its thunk calls `run(modules, ...args)` and returns the result.
- * `modules` holds the runtime's modules and services, with `dispatch` and `getState`.
+ * Returns an action creator whose thunk returns `runThunk(dependencies, ...args)`. `dependencies`
+ * has `dispatch`, `getState` and what `createAppRuntime` passes to `createStore`.
  */
-export const createThunk =
-  run =>
-  (...args) =>
-  (dispatch, getState, modules) =>
-    run({...modules, dispatch, getState}, ...args);
+export const createThunk = runThunk => {
+  const createAction = (...args) => {
+    return (dispatch, getState, dependencies) =>
+      runThunk({...dependencies, dispatch, getState}, ...args);
+  };
+  return createAction;
+};

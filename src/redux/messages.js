@@ -1,12 +1,13 @@
 import {createSlice, current} from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
 
 import {getThreadKey} from '../protocol/threads';
 import {keepUnchanged} from './keepUnchanged';
 
-const UNLOADED_THREAD = {localIds: [], hasOlder: false, isLoaded: false};
+const UNLOADED_THREAD = {localIds: [], hasOlder: false, isLoaded: false, cursor: null};
 
 const addToThread = (state, thread, localIds) => {
   const messagesById = current(state.byId);
@@ -28,13 +29,13 @@ const removeMessage = (state, localId) => {
   }
 };
 
-const isInLoadedRange = (state, thread, message) =>
-  !thread.hasOlder || message.sortKey >= state.byId[thread.localIds[0]].sortKey;
+const isInLoadedRange = (thread, message) =>
+  !thread.hasOlder || message.sortKey >= thread.cursor.sortKey;
 
 const setMessage = (state, message) => {
   const thread = state.threads[getThreadKey(message)];
   const oldMessage = state.byId[message.localId];
-  if (!thread || !(oldMessage || isInLoadedRange(state, thread, message))) {
+  if (!thread || !(oldMessage || isInLoadedRange(thread, message))) {
     return;
   }
   const hasMoved = oldMessage?.sortKey !== message.sortKey;
@@ -61,6 +62,7 @@ export const messagesSlice = createSlice({
       const localIds = messages.map(message => message.localId);
       addToThread(state, thread, localIds);
       thread.hasOlder = hasOlder;
+      thread.cursor = hasOlder ? pick(messages[0], 'localId', 'sortKey') : null;
       thread.isLoaded = true;
     },
     /** `messages[i]` is the new form of `localIds[i]`, or null if it is no longer shown. */
@@ -94,10 +96,13 @@ export const {addThread, addPage, updateMessages, removePackMessages, showThread
 
 export const selectMessage = (state, localId) => state.messages.byId[localId] ?? null;
 
-/** Returns {localIds, hasOlder, isLoaded}, with the oldest message first. */
+/**
+ * Returns {localIds, hasOlder, isLoaded, cursor}, with the oldest message first. While `hasOlder`,
+ * `cursor` is the {localId, sortKey} at which the loaded pages begin, even if that message is deleted.
+ */
 export const selectThread = (state, thread) =>
   state.messages.threads[getThreadKey(thread)] ?? UNLOADED_THREAD;
 
 /** The thread that the user is looking at, or null. */
-export const selectWatchedThread = state =>
+export const selectForegroundThread = state =>
   state.app.isForeground && !state.app.isDemoOpen ? state.messages.visibleThread : null;

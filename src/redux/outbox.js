@@ -1,5 +1,6 @@
 import {createSlice} from '@reduxjs/toolkit';
 
+import {createThunk} from './createThunk';
 import {keepUnchanged} from './keepUnchanged';
 
 /** Holds the queued messages and the budget, in the form of messaging/queries/outboxQueries.js. */
@@ -12,6 +13,10 @@ export const outboxSlice = createSlice({
 });
 
 export const {setOutbox} = outboxSlice.actions;
+
+export const loadOutbox = createThunk(async ({messaging, dispatch}) => {
+  dispatch(setOutbox(await messaging.getOutbox()));
+});
 
 export const selectWaitingCount = state => state.outbox.entries.length;
 

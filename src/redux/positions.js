@@ -1,26 +1,17 @@
+import {isFixCurrent} from '../maps/geometry/fixes';
 import {TrafficClass} from '../messaging/outbox/trafficClasses';
-import {MINUTE_MS, SECOND_MS} from '../timeUnits';
+import {SECOND_MS} from '../timeUnits';
 import {showFailure, showNotice} from './app';
 import {createThunk} from './createThunk';
-import {selectOwnFix, trackLocation} from './location';
+import {selectOwnFix} from './location';
 import {selectIsGranted} from './permissions';
 import {selectIsRadioConnected} from './radio';
 import {sendMessage} from './threads';
 
-const MAX_CURRENT_FIX_AGE_MS = MINUTE_MS;
-// Longer than the longest live sharing interval.
-const STALE_FIX_AGE_MS = 20 * MINUTE_MS;
 export const RALLY_POINT_FIX_TIMEOUT_MS = 15 * SECOND_MS;
 const LOCATION_POLL_INTERVAL_MS = 5 * SECOND_MS;
 // Rounded up, so that live sharing is never shown as running while it is paused.
 const POSITION_AIRTIME_MS = 500;
-
-/** Only a current fix may be sent as the user's present position. */
-export const isFixCurrent = (fix, now) =>
-  fix !== null && now - fix.fixedAt < MAX_CURRENT_FIX_AGE_MS;
-
-/** A stale fix is shown muted. One of unknown age counts as stale. */
-export const isFixStale = ({fixedAt}, now) => fixedAt === null || now - fixedAt >= STALE_FIX_AGE_MS;
 
 /** Returns 'running', or what live sharing is waiting for. */
 export const selectLiveSharingStatus = (state, now) => {
@@ -37,31 +28,7 @@ export const selectLiveSharingStatus = (state, now) => {
 };
 
 /** Returns this phone's fix if it is current, and otherwise null. */
-export const getCurrentFix = createThunk(({clock, getState}) => {
-  const fix = selectOwnFix(getState());
-  return isFixCurrent(fix, clock.getTime()) ? fix : null;
-});
-
-/** Tracks the location until it has a current fix. Resolves with null after `timeoutMs`. */
-const waitForCurrentFix = createThunk(
-  async ({locationTracker, scheduler, clock, dispatch}, timeoutMs) => {
-    let stopFunctions;
-    const currentFix = await new Promise(resolve => {
-      const handleFix = fix => {
-        if (isFixCurrent(fix, clock.getTime())) {
-          resolve(fix);
-        }
-      };
-      stopFunctions = [
-        locationTracker.on('fix', handleFix),
-        scheduler.scheduleTask(() => resolve(null), timeoutMs),
-        dispatch(trackLocation()),
-      ];
-    });
-    stopFunctions.forEach(stop => stop());
-    return currentFix;
-  },
-);
+export const getCurrentFix = createThunk(({locationTracker}) => locationTracker.getCurrentFix());
 
 export const sendPosition = (thread, fix) =>
   sendMessage({...thread, content: {type: 'position', fix}});
@@ -70,19 +37,20 @@ export const placeRallyPoint = (thread, {name, latitude, longitude}) =>
   sendMessage({...thread, content: {type: 'rallyPoint', name, latitude, longitude}});
 
 /** Takes {packId, threadId, name}. Shows a notice if no current fix is available soon. */
-export const placeRallyPointHere = createThunk(async ({dispatch, getState}, {name, ...thread}) => {
-  if (!selectIsGranted(getState(), 'location')) {
-    dispatch(showNotice({key: 'map.rallyPoint.stickerWithoutPermission'}));
-    return;
-  }
-  const fix =
-    dispatch(getCurrentFix()) ?? (await dispatch(waitForCurrentFix(RALLY_POINT_FIX_TIMEOUT_MS)));
-  if (!fix) {
-    dispatch(showNotice({key: 'map.rallyPoint.stickerWithoutFix'}));
-    return;
-  }
-  await dispatch(placeRallyPoint(thread, {...fix, name}));
-});
+export const placeRallyPointHere = createThunk(
+  async ({locationTracker, dispatch, getState}, {name, ...thread}) => {
+    if (!selectIsGranted(getState(), 'location')) {
+      dispatch(showNotice({key: 'map.rallyPoint.stickerWithoutPermission'}));
+      return;
+    }
+    const fix = await locationTracker.waitForCurrentFix(RALLY_POINT_FIX_TIMEOUT_MS);
+    if (!fix) {
+      dispatch(showNotice({key: 'map.rallyPoint.stickerWithoutFix'}));
+      return;
+    }
+    await dispatch(placeRallyPoint(thread, {...fix, name}));
+  },
+);
 
 /** Takes {packId, localId}. The other members keep the rally point. */
 export const removeRallyPoint = createThunk(({messaging}, rallyPoint) =>

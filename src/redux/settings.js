@@ -1,6 +1,6 @@
 import {createSlice} from '@reduxjs/toolkit';
 
-import AppError from '../AppError';
+import {wrapError} from '../AppError';
 import {createThunk} from './createThunk';
 
 const DEFAULT_SETTINGS = {
@@ -24,14 +24,23 @@ export const {setSettings} = settingsSlice.actions;
 export const selectMorseWordsPerMinute = state => state.settings.morseWordsPerMinute;
 
 const throwStorageError = error => {
-  throw new AppError('STORAGE_FAILED', error.message);
+  throw wrapError('STORAGE_FAILED', error);
+};
+
+/** Returns the default of the setting `name` if `json` is damaged. */
+const parseSetting = (name, json) => {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return DEFAULT_SETTINGS[name];
+  }
 };
 
 export const loadSettings = createThunk(async ({settingsStorage, dispatch}) => {
   for (const name of Object.keys(DEFAULT_SETTINGS)) {
     const json = await settingsStorage.getItem(name).catch(throwStorageError);
     if (json !== null) {
-      dispatch(setSettings({[name]: JSON.parse(json)}));
+      dispatch(setSettings({[name]: parseSetting(name, json)}));
     }
   }
 });

@@ -28,13 +28,13 @@ const reduceSlices = combineSlices(
   threadsSlice,
 );
 
-/** Thunks get `modules` as their extra argument. */
-export const createStore = modules =>
+/** `thunkDependencies` are the modules and services that thunks may use. */
+export const createStore = thunkDependencies =>
   configureStore({
     reducer: (state, action) => reduceSlices(resetState.match(action) ? undefined : state, action),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
-        thunk: {extraArgument: modules},
+        thunk: {extraArgument: thunkDependencies},
         // Both checks walk every loaded message on every action.
         immutableCheck: false,
         serializableCheck: false,

@@ -11,7 +11,6 @@ import {
   addThread,
   hideThread,
   removePackMessages,
-  selectMessage,
   selectThread,
   updateMessages,
 } from './messages';
@@ -80,8 +79,10 @@ export const markThreadRead = createThunk(async ({messaging, dispatch}, thread, 
 
 /** Loads the newest page, or the page before those already loaded. Changes then arrive by event. */
 export const loadNextPage = createThunk(async ({messaging, dispatch, getState}, thread) => {
-  const {isLoaded, localIds} = selectThread(getState(), thread);
-  const cursor = isLoaded ? selectMessage(getState(), localIds[0]) : null;
+  const {isLoaded, hasOlder, cursor} = selectThread(getState(), thread);
+  if (isLoaded && !hasOlder) {
+    return;
+  }
   dispatch(addThread(thread));
   const page = await messaging.listMessages({...thread, cursor});
   // The user may have left the pack while the page was loading.

@@ -1,15 +1,14 @@
-import {createDemoRuntime} from '../demo/demoRuntime';
-import {createI18n, resolveLanguage} from '../locales/i18n';
+import {createI18n} from '../locales/i18n';
 import {createMaps} from '../maps/maps';
 import {createMedia} from '../media/media';
-import {restartApp, setForeground, showFailure} from '../redux/app';
-import {setOwnFix} from '../redux/location';
+import {showFailure} from '../redux/app';
+import {selectAppEvent, selectRadioEvent} from '../redux/diagnostics';
 import {setMapsState} from '../redux/maps';
-import {refreshPermissions, selectIsGranted} from '../redux/permissions';
 import {setRadioState} from '../redux/radio';
 import {createStore} from '../redux/store';
 import {startBackgroundPolicy} from './backgroundPolicy';
 import {createCore} from './core';
+import {syncForeground, syncLanguage, syncOwnFix} from './deviceSync';
 import {startFailureAlerts} from './failureAlerts';
 import {createLifecycle} from './lifecycle';
 import {startMessageNotifications} from './messageNotifications';
@@ -19,71 +18,85 @@ import {startSosAlerts} from './sosAlerts';
 import {startLiveSharingExpiry, startReadMarking} from './storeReactions';
 import {syncStoreWithMessaging} from './storeSync';
 
-const syncLanguage = ({store, i18n, appInfo, notifications, reportFailure}) => {
-  const applyLanguage = language => {
-    i18n.changeLanguage(resolveLanguage(language ?? appInfo.getLocale()));
-    const channelNames = i18n.t('notifications.channels', {returnObjects: true});
-    notifications.nameChannels(channelNames).catch(reportFailure);
-  };
-  applyLanguage(null);
-  observeStore(store, state => state.settings.language, applyLanguage);
-};
-
-const syncDeviceState = context => {
-  const {store, radio, maps, locationTracker, appState, scheduler, reportFailure} = context;
-  const {dispatch} = store;
-  radio.on('change', state => dispatch(setRadioState(state)));
-  maps.on('change', state => dispatch(setMapsState(state)));
-  locationTracker.on('fix', fix => dispatch(setOwnFix(fix)));
-
-  const selectCanLocate = state => selectIsGranted(state, 'location');
-  observeStore(store, selectCanLocate, () =>
-    locationTracker.loadLastKnownFix().catch(reportFailure),
-  );
-
-  appState.onForegroundChange(isForeground => {
-    dispatch(setForeground(isForeground));
-    scheduler.runDueTasks();
-    dispatch(refreshPermissions()).catch(reportFailure);
-    if (isForeground && store.getState().app.status === 'failed') {
-      dispatch(restartApp());
-    }
-  });
-};
-
-/** The composition root. Once `start` is called, the app works with no screen mounted. */
+/**
+ * The composition root. Once `start` is called, the app works with no screen mounted.
+ *
+ * @param {import('./services').CoreServices & import('./services').AppServices} services
+ */
 export const createAppRuntime = services => {
+  const {clock, logger, appInfo, appState, backgroundService, notifications} = services;
+  const {fileCache, location, secureStorage, settingsStorage} = services;
+
   const core = createCore(services);
   const {messaging, radio, locationTracker, scheduler, connection} = core;
-  const media = createMedia(services);
-  const maps = createMaps({...services, connection, scheduler});
   const i18n = createI18n();
+  const maps = createMaps({connection, mapProvider: services.mapProvider, scheduler, clock});
+  const media = createMedia({
+    audioPlayer: services.audioPlayer,
+    audioRecorder: services.audioRecorder,
+    imagePicker: services.imagePicker,
+    imageResizer: services.imageResizer,
+    vibration: services.vibration,
+    fileCache,
+    clock,
+  });
+  const lifecycle = createLifecycle({
+    core,
+    maps,
+    media,
+    appState,
+    fileCache,
+    location,
+    logger,
+    notifications,
+    secureStorage,
+    settingsStorage,
+  });
 
-  const modules = {...services, messaging, radio, locationTracker, scheduler, media, maps, i18n};
-  const store = createStore(modules);
+  const store = createStore({
+    lifecycle,
+    locationTracker,
+    maps,
+    media,
+    messaging,
+    radio,
+    i18n,
+    appInfo,
+    clock,
+    location,
+    logger,
+    notifications,
+    settingsStorage,
+    clipboard: services.clipboard,
+    dialer: services.dialer,
+    permissions: services.permissions,
+    sharing: services.sharing,
+  });
   const reportFailure = error => store.dispatch(showFailure(error));
-  const context = {...modules, store, reportFailure};
 
-  const loadMessagingState = syncStoreWithMessaging(context);
-  syncLanguage(context);
-  syncDeviceState(context);
-  startMessageNotifications(context);
-  startSosAlerts(context);
-  startRadioAlerts(context);
-  startFailureAlerts(context);
-  startBackgroundPolicy(context);
-  startReadMarking(context);
-  startLiveSharingExpiry(context);
-  // The lifecycle needs the store and thunks need the lifecycle, so it joins `modules` last.
-  modules.lifecycle = createLifecycle({services, core, maps, media, store, loadMessagingState});
+  radio.on('change', state => store.dispatch(setRadioState(state)));
+  maps.on('change', state => store.dispatch(setMapsState(state)));
+  observeStore(store, selectAppEvent, fields => logger.logEvent('app', fields));
+  observeStore(store, selectRadioEvent, fields => logger.logEvent('radio', fields));
+  syncStoreWithMessaging({store, messaging, scheduler, clock, reportFailure});
+  syncLanguage({store, i18n, appInfo, notifications, reportFailure});
+  syncOwnFix({store, locationTracker, reportFailure});
+  syncForeground({store, appState, scheduler, reportFailure});
+
+  startMessageNotifications({store, messaging, notifications, i18n, reportFailure});
+  startSosAlerts({store, media, notifications, i18n, reportFailure});
+  startRadioAlerts({store, scheduler, notifications, i18n, reportFailure});
+  startFailureAlerts({store, messaging, notifications, i18n, reportFailure});
+  startBackgroundPolicy({store, backgroundService, locationTracker, i18n, reportFailure});
+  startReadMarking({store, reportFailure});
+  startLiveSharingExpiry({store, scheduler, clock, messaging, reportFailure});
 
   return {
     store,
     i18n,
-    services,
+    viewServices: {clock, appInfo},
     core,
-    start: modules.lifecycle.start,
-    stop: modules.lifecycle.stop,
-    createDemo: () => createDemoRuntime({services, i18n, settings: store.getState().settings}),
+    start: () => store.dispatch(lifecycle.start),
+    stop: () => store.dispatch(lifecycle.stop),
   };
 };

@@ -4,12 +4,25 @@ import {createRadioManager} from '../radio/radioManager';
 import {createLocationTracker} from './locationTracker';
 import {createScheduler} from './scheduler';
 
-/** The part of the app that receives, stores, acks and repairs. It needs no store and no screen. */
-export const createCore = services => {
-  const {clock, random, database, secureStorage, settingsStorage, radioLink} = services;
-  const scheduler = createScheduler(clock);
+/**
+ * The part of the app that receives, stores, acks and repairs. It needs no store and no screen.
+ *
+ * @param {import('./services').CoreServices} services
+ */
+export const createCore = ({
+  clock,
+  random,
+  logger,
+  database,
+  secureStorage,
+  settingsStorage,
+  radioLink,
+  location,
+  permissions,
+}) => {
+  const scheduler = createScheduler(clock, logger.logError);
   const connection = createConnection(database);
-  const locationTracker = createLocationTracker(services);
+  const locationTracker = createLocationTracker({location, permissions, scheduler, clock});
   const radio = createRadioManager({radioLink, settingsStorage, scheduler, clock});
   const messaging = createMessaging({
     connection,
@@ -20,6 +33,8 @@ export const createCore = services => {
     clock,
     random,
   });
+
+  messaging.on('failure', logger.logError);
 
   // Timers stop in the background, so every event that wakes the app checks the deadlines.
   for (const eventName of ['frame', 'telemetry', 'connect', 'disconnect']) {

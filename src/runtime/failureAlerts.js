@@ -1,4 +1,5 @@
-import {getErrorCode, selectIsForeground} from '../redux/app';
+import {getErrorCode} from '../AppError';
+import {selectIsForeground, showFailureNotice} from '../redux/app';
 import {observeStore} from './observeStore';
 
 /** Shows messaging failures. A locked phone gets one notification per cause until it is opened. */
@@ -24,7 +25,7 @@ export const startFailureAlerts = ({store, messaging, notifications, i18n, repor
   observeStore(store, selectIsForeground, () => notifiedCodes.clear());
   observeStore(store, state => state.app.failureCode, notifyOfFailure);
   messaging.on('failure', error => {
-    reportFailure(error);
+    store.dispatch(showFailureNotice(error));
     notifyOfFailure(getErrorCode(error));
   });
 };

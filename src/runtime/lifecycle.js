@@ -2,20 +2,32 @@ import {nanoid} from '@reduxjs/toolkit';
 import {Mutex} from 'async-mutex';
 import noop from 'lodash/noop';
 
-import AppError from '../AppError';
-import {getErrorCode, setAppStatus, setForeground, showFailure} from '../redux/app';
+import {getErrorCode, wrapError} from '../AppError';
+import {setAppStatus, setForeground, showFailure} from '../redux/app';
 import {refreshPermissions} from '../redux/permissions';
 import {loadSettings} from '../redux/settings';
 import {resetState} from '../redux/store';
+import {loadMessagingState} from './storeSync';
 
 // Set before a deletion and cleared by its last step, so the next start finishes an interrupted one.
 const DELETION_MARKER_KEY = 'isDeletionPending';
 
-/** Starts, restarts and wipes the app. A failure becomes the app status 'failed'. */
-export const createLifecycle = ({services, core, maps, media, store, loadMessagingState}) => {
-  const {settingsStorage, secureStorage} = services;
-  const {dispatch} = store;
-  const reportFailure = error => dispatch(showFailure(error));
+/**
+ * Returns the thunks `start`, `restart`, `deleteAllData` and `stop`, which run one at a time.
+ * A failure of the first three becomes the app status 'failed'.
+ */
+export const createLifecycle = ({
+  core,
+  maps,
+  media,
+  appState,
+  fileCache,
+  location,
+  logger,
+  notifications,
+  secureStorage,
+  settingsStorage,
+}) => {
   const mutex = new Mutex();
 
   const deleteSecrets = async () => {
@@ -29,32 +41,34 @@ export const createLifecycle = ({services, core, maps, media, store, loadMessagi
       core.connection.deleteFile(),
       deleteSecrets(),
       maps.deleteAllMaps(),
-      services.fileCache.clearCache(),
-      services.notifications.cancelAllNotifications(),
+      fileCache.clearCache(),
+      notifications.cancelAllNotifications(),
     ]);
     const failure = results.find(result => result.status === 'rejected');
     if (failure) {
-      throw new AppError('DELETION_INCOMPLETE', failure.reason.message);
+      throw wrapError('DELETION_INCOMPLETE', failure.reason);
     }
+    logger.clearEntries();
     await settingsStorage.clearItems();
   };
 
-  const startModules = async () => {
-    dispatch(setForeground(services.appState.isForeground()));
+  const startModules = async dispatch => {
+    const reportFailure = error => dispatch(showFailure(error));
+    dispatch(setForeground(appState.isForeground()));
     if (await settingsStorage.getItem(DELETION_MARKER_KEY)) {
       await wipeStoredData();
     }
     await dispatch(loadSettings());
     await dispatch(refreshPermissions()).catch(reportFailure);
-    await core.start({beforeRadioStart: loadMessagingState});
+    await core.start({beforeRadioStart: () => dispatch(loadMessagingState())});
     await maps.start();
     // A process that was killed during a photo or a recording has left its file behind.
-    await services.fileCache.clearCache().catch(reportFailure);
+    await fileCache.clearCache().catch(reportFailure);
     // This rejects if location access was revoked, in which case no updates are running.
-    await services.location.stopRestoredUpdates().catch(noop);
+    await location.stopRestoredUpdates().catch(noop);
   };
 
-  const stopModules = async () => {
+  const stopModules = async dispatch => {
     await maps.stop();
     await core.stop();
     await media.cancelRecording();
@@ -64,15 +78,16 @@ export const createLifecycle = ({services, core, maps, media, store, loadMessagi
     dispatch(resetState());
   };
 
-  const runSteps = (...steps) =>
+  const runSteps = (dispatch, steps) =>
     mutex.runExclusive(async () => {
       dispatch(setAppStatus({status: 'loading'}));
       try {
         for (const runStep of steps) {
-          await runStep();
+          await runStep(dispatch);
         }
         dispatch(setAppStatus({status: 'ready', startId: nanoid()}));
       } catch (error) {
+        logger.logError(error);
         dispatch(setAppStatus({status: 'failed', failureCode: getErrorCode(error)}));
       }
     });
@@ -81,9 +96,10 @@ export const createLifecycle = ({services, core, maps, media, store, loadMessagi
   const markDeletion = () => settingsStorage.setItem(DELETION_MARKER_KEY, 'true').catch(noop);
 
   return {
-    start: () => runSteps(startModules),
-    restart: () => runSteps(stopModules, startModules),
-    deleteAllData: () => runSteps(markDeletion, stopModules, wipeStoredData, startModules),
-    stop: () => mutex.runExclusive(stopModules),
+    start: dispatch => runSteps(dispatch, [startModules]),
+    restart: dispatch => runSteps(dispatch, [stopModules, startModules]),
+    deleteAllData: dispatch =>
+      runSteps(dispatch, [markDeletion, stopModules, wipeStoredData, startModules]),
+    stop: dispatch => mutex.runExclusive(() => stopModules(dispatch)),
   };
 };

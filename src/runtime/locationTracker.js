@@ -1,7 +1,9 @@
 import {createNanoEvents} from 'nanoevents';
 
+import {isFixCurrent} from '../maps/geometry/fixes';
+
 /** Holds the newest fix of this phone. The location service runs only while someone tracks. */
-export const createLocationTracker = ({location, permissions}) => {
+export const createLocationTracker = ({location, permissions, scheduler, clock}) => {
   const events = createNanoEvents();
   let latestFix = null;
 
@@ -22,13 +24,39 @@ export const createLocationTracker = ({location, permissions}) => {
     }
   };
 
+  const getCurrentFix = () => (isFixCurrent(latestFix, clock.getTime()) ? latestFix : null);
+
+  /** Returns a function that stops this caller's tracking. */
+  const startTracking = ({inBackground = false} = {}) =>
+    location.watchFixes(setLatestFix, {inBackground});
+
+  /** Tracks the location until it has a current fix. Resolves with null after `timeoutMs`. */
+  const waitForCurrentFix = async timeoutMs => {
+    if (getCurrentFix()) {
+      return latestFix;
+    }
+    let stopFunctions = [];
+    try {
+      return await new Promise((resolve, reject) => {
+        stopFunctions = [
+          events.on('fix', () => getCurrentFix() && resolve(latestFix)),
+          scheduler.scheduleTask(() => resolve(null), timeoutMs),
+          startTracking(),
+        ];
+        loadLastKnownFix().catch(reject);
+      });
+    } finally {
+      stopFunctions.forEach(stop => stop());
+    }
+  };
+
   return {
     getLatestFix: () => latestFix,
+    getCurrentFix,
+    waitForCurrentFix,
     loadLastKnownFix,
     clearFix: () => setLatestFix(null),
-    /** Returns a function that stops this caller's tracking. */
-    startTracking: ({inBackground = false} = {}) =>
-      location.watchFixes(setLatestFix, {inBackground}),
+    startTracking,
     /** The 'fix' event has the new fix, or null. */
     on: (eventName, listener) => events.on(eventName, listener),
   };

@@ -4,7 +4,7 @@ import {summarizeContent} from '../locales/contentSummary';
 import {URGENT_STICKER_TYPES} from '../protocol/stickers';
 import {getThreadKey, PACK_THREAD_ID} from '../protocol/threads';
 import {setDemoOpen, setRequestedThread} from '../redux/app';
-import {selectWatchedThread} from '../redux/messages';
+import {selectForegroundThread} from '../redux/messages';
 import {selectMember, selectPack, selectPacks} from '../redux/packs';
 import {observeStore} from './observeStore';
 
@@ -27,9 +27,9 @@ export const startMessageNotifications = ({
   i18n,
   reportFailure,
 }) => {
-  const isWatched = thread => {
-    const watchedThread = selectWatchedThread(store.getState());
-    return watchedThread !== null && getThreadKey(watchedThread) === getThreadKey(thread);
+  const isInForeground = thread => {
+    const foregroundThread = selectForegroundThread(store.getState());
+    return foregroundThread !== null && getThreadKey(foregroundThread) === getThreadKey(thread);
   };
 
   const createNotification = ({packId, threadId, senderNodeId, content}) => {
@@ -50,7 +50,7 @@ export const startMessageNotifications = ({
 
   const notifyOfMessage = async localId => {
     const [message] = await messaging.getMessages([localId]);
-    if (message && message.content.type !== 'sos' && !isWatched(message)) {
+    if (message && message.content.type !== 'sos' && !isInForeground(message)) {
       await notifications.showNotification(createNotification(message));
     }
   };
@@ -63,7 +63,7 @@ export const startMessageNotifications = ({
 
   messaging.on('messageReceived', localId => notifyOfMessage(localId).catch(reportFailure));
 
-  observeStore(store, selectWatchedThread, thread => {
+  observeStore(store, selectForegroundThread, thread => {
     if (thread) {
       cancelThreadNotifications(getThreadKey(thread));
     }

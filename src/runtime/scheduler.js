@@ -1,8 +1,9 @@
 /**
  * Runs each task once, when its timer fires or when `runDueTasks` finds its deadline passed.
  * The deadline covers timers that stop in the background; the timer covers a clock set backward.
+ * A task's exception goes to `onError`, so that it neither ends the process nor skips other tasks.
  */
-export const createScheduler = clock => {
+export const createScheduler = (clock, onError) => {
   const tasks = new Set();
 
   const cancelTask = task => {
@@ -11,8 +12,13 @@ export const createScheduler = clock => {
   };
 
   const runTask = task => {
-    if (cancelTask(task)) {
+    if (!cancelTask(task)) {
+      return;
+    }
+    try {
       task.callback();
+    } catch (error) {
+      onError(error);
     }
   };
 

@@ -1,13 +1,13 @@
 import isEqual from 'lodash/isEqual';
 import min from 'lodash/min';
 
-import {selectWatchedThread} from '../redux/messages';
+import {selectForegroundThread} from '../redux/messages';
 import {getThreadUnreadCount, selectPack, selectPacks} from '../redux/packs';
 import {markThreadRead} from '../redux/threads';
 import {observeDeadline, observeStore} from './observeStore';
 
-const selectWatchedUnread = state => {
-  const thread = selectWatchedThread(state);
+const selectForegroundUnread = state => {
+  const thread = selectForegroundThread(state);
   const pack = thread && selectPack(state, thread.packId);
   const unreadCount = pack ? getThreadUnreadCount(pack, thread.threadId) : 0;
   // The pack is part of the value, so each reload that still has unread messages marks them.
@@ -18,7 +18,7 @@ const selectLiveSharingEnd = state =>
   min(selectPacks(state).map(pack => pack.liveSharingUntil)) ?? null;
 
 export const startReadMarking = ({store, reportFailure}) =>
-  observeStore(store, selectWatchedUnread, ({thread, unreadPack}, previous) => {
+  observeStore(store, selectForegroundUnread, ({thread, unreadPack}, previous) => {
     if (unreadPack) {
       const isOpening = !isEqual(thread, previous.thread);
       store.dispatch(markThreadRead(thread, {isOpening})).catch(reportFailure);

@@ -1,5 +1,7 @@
+import {showFailure} from '../redux/app';
+import {createThunk} from '../redux/createThunk';
 import {removePackMessages, updateMessages} from '../redux/messages';
-import {setOutbox} from '../redux/outbox';
+import {loadOutbox} from '../redux/outbox';
 import {removePack, setPack} from '../redux/packs';
 import {loadSosEvents} from '../redux/sos';
 import {observeDeadline} from './observeStore';
@@ -20,11 +22,16 @@ const createBatchedReload = (reload, reportFailure) => {
   };
 };
 
-/** Turns messaging events into Redux actions. Returns a function that loads the initial state. */
+/** Fills the store at the start. Without the outbox, the app still receives and raises alarms. */
+export const loadMessagingState = createThunk(async ({messaging, dispatch}) => {
+  (await messaging.listPacks()).forEach(pack => dispatch(setPack(pack)));
+  await dispatch(loadSosEvents());
+  await dispatch(loadOutbox()).catch(error => dispatch(showFailure(error)));
+});
+
+/** Turns messaging events into Redux actions. */
 export const syncStoreWithMessaging = ({store, messaging, scheduler, clock, reportFailure}) => {
   const {dispatch, getState} = store;
-
-  const loadOutbox = async () => dispatch(setOutbox(await messaging.getOutbox()));
 
   const loadMessages = async localIds =>
     dispatch(updateMessages({localIds, messages: await messaging.getMessages(localIds)}));
@@ -37,13 +44,9 @@ export const syncStoreWithMessaging = ({store, messaging, scheduler, clock, repo
     }
   };
 
-  const reloadOutbox = createBatchedReload(loadOutbox, reportFailure);
+  const reloadOutbox = createBatchedReload(() => dispatch(loadOutbox()), reportFailure);
   const reloadMessage = createBatchedReload(loadMessages, reportFailure);
-  // The outbox goes first, so that an ended SOS is never shown without its queued all-clear.
-  const reloadSosEvents = createBatchedReload(
-    () => loadOutbox().then(() => dispatch(loadSosEvents())),
-    reportFailure,
-  );
+  const reloadSosEvents = createBatchedReload(() => dispatch(loadSosEvents()), reportFailure);
 
   const reloadMeters = packId => {
     Object.values(getState().messages.byId)
@@ -67,10 +70,4 @@ export const syncStoreWithMessaging = ({store, messaging, scheduler, clock, repo
 
   const timing = {store, scheduler, clock};
   observeDeadline(timing, state => state.outbox.budget?.nextReleaseAt ?? null, reloadOutbox);
-
-  return async () => {
-    (await messaging.listPacks()).forEach(pack => dispatch(setPack(pack)));
-    await loadOutbox();
-    await dispatch(loadSosEvents());
-  };
 };

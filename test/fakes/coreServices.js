@@ -1,4 +1,5 @@
 import {createFakeLocation} from './fakeLocation';
+import {createFakeLogger} from './fakeLogger';
 import {createFakePermissions} from './fakePermissions';
 import {createMemorySecureStorage, createMemorySettingsStorage} from './memoryStorage';
 import {createFakeRadioLink} from './mesh/fakeRadioLink';
@@ -11,6 +12,7 @@ export const createCoreServices = ({mesh, clock: sharedClock, random, nearbyRadi
   return {
     clock,
     random,
+    logger: createFakeLogger(clock),
     database: createSqlJsDatabase(),
     secureStorage: createMemorySecureStorage(),
     settingsStorage: createMemorySettingsStorage(),

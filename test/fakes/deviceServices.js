@@ -81,3 +81,13 @@ export const createFakeDialer = () => {
   const numbers = [];
   return {openDialer: async number => numbers.push(number), getDialedNumber: () => numbers.at(-1)};
 };
+
+export const createFakeSharing = () => {
+  const sharedItems = [];
+  return {
+    shareText: async text => sharedItems.push({text}),
+    shareFile: async file => sharedItems.push(file),
+    /** Returns {text} for a text, and {name, text, mimeType, uti} for a file. */
+    getSharedItem: () => sharedItems.at(-1),
+  };
+};

@@ -5,6 +5,7 @@ import {
   createFakeClipboard,
   createFakeDialer,
   createFakeNotifications,
+  createFakeSharing,
 } from '../fakes/deviceServices';
 import {createFakeMediaServices} from '../fakes/mediaServices';
 import {createFakeMapProvider} from '../../dev/maps/fakeMapProvider';
@@ -22,6 +23,11 @@ export const createAppServices = options => {
     backgroundService: createFakeBackgroundService(),
     clipboard: createFakeClipboard(),
     dialer: createFakeDialer(),
-    appInfo: {getVersion: () => '1.0.0', getLocale: () => options.locale ?? 'en-GB'},
+    sharing: createFakeSharing(),
+    appInfo: {
+      getVersion: () => '1.0.0',
+      getSystem: () => 'Android 15, Pixel 8',
+      getLocale: () => options.locale ?? 'en-GB',
+    },
   };
 };

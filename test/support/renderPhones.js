@@ -54,14 +54,11 @@ export const renderPhones = async (world, phones) => {
     };
   };
 
-  const renderPhone = ({services, runtime}, index) => {
-    services.nativeViews = NATIVE_VIEWS;
-    return (
-      <View key={index} testID={`phone-${index}`}>
-        <App runtime={runtime} />
-      </View>
-    );
-  };
+  const renderPhone = ({runtime}, index) => (
+    <View key={index} testID={`phone-${index}`}>
+      <App runtime={runtime} nativeViews={NATIVE_VIEWS} />
+    </View>
+  );
 
   render(<View>{phones.map(renderPhone)}</View>);
   await advanceTime(0);

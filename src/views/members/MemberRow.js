@@ -13,8 +13,8 @@ import UnreadBadge from '../../components/UnreadBadge';
 import {useFormatters} from '../../components/useFormatters';
 import {useMemberSubtitle} from '../../components/useMemberSubtitle';
 import {useNow} from '../../components/useNow';
+import {isFixStale} from '../../maps/geometry/fixes';
 import {getCourse} from '../../maps/geometry/geodesy';
-import {isFixStale} from '../../redux/positions';
 
 // In a narrower window, or with larger text, the course moves below the callsign.
 const MIN_WIDE_LAYOUT_WIDTH = 350;

@@ -17,6 +17,13 @@ export const createFileSystemMock = device => {
       device.files.set(resolveLink(this.uri), bytes);
     }
 
+    textSync() {
+      if (!this.exists) {
+        throw new Error('Unable to read file: path does not exist');
+      }
+      return device.files.get(resolveLink(this.uri));
+    }
+
     async bytes() {
       return device.files.get(resolveLink(this.uri));
     }
@@ -38,6 +45,8 @@ export const createFileSystemMock = device => {
     get parentDirectory() {
       return new Directory(this, '..');
     }
+
+    create() {}
 
     list() {
       const descendants = [...device.files.keys()].filter(uri => uri.startsWith(this.uri));

@@ -14,6 +14,7 @@ jest.mock('@react-native-clipboard/clipboard', () =>
 jest.mock('expo-file-system', () => require('./fileSystem').createFileSystemMock(mockDevice));
 jest.mock('expo-keep-awake', () => require('./services').createKeepAwakeMock(mockDevice));
 jest.mock('expo-location', () => require('./location').createLocationMock(mockDevice));
+jest.mock('expo-sharing', () => ({shareAsync: jest.fn(async () => {})}));
 jest.mock('expo-task-manager', () => require('./location').createTaskManagerMock(mockDevice));
 jest.mock('react-native-audio-api', () => require('./audio').createAudioApiMock(mockDevice));
 jest.mock('react-native-background-actions', () =>

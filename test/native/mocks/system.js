@@ -4,7 +4,12 @@ export const createClipboardMock = device => ({
   },
 });
 
-export const createDeviceInfoMock = () => ({getVersion: () => '1.0.0'});
+export const createDeviceInfoMock = () => ({
+  getVersion: () => '1.0.0',
+  getSystemName: () => 'iOS',
+  getSystemVersion: () => '26.0',
+  getModel: () => 'iPhone 15',
+});
 
 export const createHapticFeedbackMock = device => ({
   // Core Haptics plays concurrent patterns on top of each other.

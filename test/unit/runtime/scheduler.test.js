@@ -54,3 +54,16 @@ test('does not run a cancelled task', async () => {
 
   expect(task.runCount).toBe(0);
 });
+
+test('reports a task that throws, and runs the next one', () => {
+  const results = [];
+  const scheduler = createScheduler(createVirtualClock(), error => results.push(error.message));
+  scheduler.scheduleTask(() => {
+    throw new Error('first failed');
+  }, 0);
+  scheduler.scheduleTask(() => results.push('second ran'), 0);
+
+  scheduler.runDueTasks();
+
+  expect(results).toEqual(['first failed', 'second ran']);
+});

@@ -4,9 +4,9 @@ import {useSelector} from 'react-redux';
 
 import {useFormatters} from '../../../components/useFormatters';
 import {useNow} from '../../../components/useNow';
+import {isFixCurrent, isFixStale} from '../../../maps/geometry/fixes';
 import {selectOwnFix} from '../../../redux/location';
 import {selectActivePack} from '../../../redux/packs';
-import {isFixCurrent, isFixStale} from '../../../redux/positions';
 import {selectSosEvents} from '../../../redux/sos';
 import {listMarkers} from './markers';
 

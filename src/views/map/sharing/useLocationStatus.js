@@ -4,8 +4,9 @@ import {useDispatch, useSelector} from 'react-redux';
 import {useIsScreenVisible} from '../../../components/useIsScreenVisible';
 import {useNow} from '../../../components/useNow';
 import {useOwnFix} from '../../../components/useOwnFix';
+import {isFixCurrent} from '../../../maps/geometry/fixes';
 import {selectIsGranted} from '../../../redux/permissions';
-import {isFixCurrent, watchLocationEnabled} from '../../../redux/positions';
+import {watchLocationEnabled} from '../../../redux/positions';
 
 export const LOCATION_STATUS_ICONS = {
   denied: 'map-marker-off',

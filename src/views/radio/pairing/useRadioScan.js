@@ -3,9 +3,9 @@ import sortBy from 'lodash/sortBy';
 import {useEffect, useReducer, useState} from 'react';
 import {useDispatch} from 'react-redux';
 
+import {getErrorCode} from '../../../AppError';
 import {useServices} from '../../../components/ServicesContext';
 import {useIsScreenVisible} from '../../../components/useIsScreenVisible';
-import {getErrorCode} from '../../../redux/app';
 import {startRadioScan} from '../../../redux/pairing';
 import {SECOND_MS} from '../../../timeUnits';
 

@@ -1,0 +1,36 @@
+import {resolveLanguage} from '../locales/i18n';
+import {restartApp, setForeground} from '../redux/app';
+import {setOwnFix} from '../redux/location';
+import {refreshPermissions, selectIsGranted} from '../redux/permissions';
+import {observeStore} from './observeStore';
+
+/** Applies the language setting, or the phone's language if the setting is null. */
+export const syncLanguage = ({store, i18n, appInfo, notifications, reportFailure}) => {
+  const applyLanguage = language => {
+    i18n.changeLanguage(resolveLanguage(language ?? appInfo.getLocale()));
+    const channelNames = i18n.t('notifications.channels', {returnObjects: true});
+    notifications.nameChannels(channelNames).catch(reportFailure);
+  };
+  applyLanguage(null);
+  observeStore(store, state => state.settings.language, applyLanguage);
+};
+
+export const syncOwnFix = ({store, locationTracker, reportFailure}) => {
+  locationTracker.on('fix', fix => store.dispatch(setOwnFix(fix)));
+  observeStore(
+    store,
+    state => selectIsGranted(state, 'location'),
+    () => locationTracker.loadLastKnownFix().catch(reportFailure),
+  );
+};
+
+/** Permissions change outside the app, and a start that failed on a locked phone can succeed now. */
+export const syncForeground = ({store, appState, scheduler, reportFailure}) =>
+  appState.onForegroundChange(isForeground => {
+    store.dispatch(setForeground(isForeground));
+    scheduler.runDueTasks();
+    store.dispatch(refreshPermissions()).catch(reportFailure);
+    if (isForeground && store.getState().app.status === 'failed') {
+      store.dispatch(restartApp());
+    }
+  });

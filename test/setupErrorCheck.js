@@ -1,0 +1,9 @@
+import {takeUnexpectedErrors} from './support/unexpectedErrors';
+
+// An exception in work that no test awaits reaches only the logger.
+afterEach(() => {
+  const errors = takeUnexpectedErrors();
+  if (errors.length > 0) {
+    throw new Error(`the app logged ${errors.length} unexpected errors`, {cause: errors[0]});
+  }
+});
