@@ -1,7 +1,7 @@
 import {version} from '../../package.json';
 import AppError from '../../src/AppError';
-import {createFakeMapProvider} from '../maps/fakeMapProvider';
-import FakeMapView from '../maps/FakeMapView';
+import {createFakeMapProvider} from '../../test/fakes/fakeMapProvider';
+import FakeMapView from '../../test/fakes/FakeMapView';
 import {createDeviceServices, followControl} from '../simulation/deviceServices';
 import {createAudioPlayer} from './audioPlayer';
 import {createAudioRecorder} from './audioRecorder';

@@ -1,6 +1,6 @@
 import {createMaps} from '../../src/maps/maps';
 import {SECOND_MS} from '../../src/timeUnits';
-import {createFakeMapProvider} from '../maps/fakeMapProvider';
+import {createFakeMapProvider} from '../../test/fakes/fakeMapProvider';
 import {BASE_POSITION, offsetPosition} from '../simulation/positions';
 import {
   advanceToTime,

@@ -8,7 +8,7 @@ import {
   createFakeSharing,
 } from '../fakes/deviceServices';
 import {createFakeMediaServices} from '../fakes/mediaServices';
-import {createFakeMapProvider} from '../../dev/maps/fakeMapProvider';
+import {createFakeMapProvider} from '../fakes/fakeMapProvider';
 
 /** The services that `createAppRuntime` needs, except the native views. */
 export const createAppServices = options => {

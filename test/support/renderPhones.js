@@ -2,7 +2,7 @@ import {act, fireEvent, render, screen, within} from '@testing-library/react-nat
 import {View} from 'react-native';
 
 import App from '../../App';
-import FakeMapView from '../../dev/maps/FakeMapView';
+import FakeMapView from '../fakes/FakeMapView';
 import {FakeCameraView, FakeQrScannerView} from '../fakes/nativeViews';
 
 const NATIVE_VIEWS = {

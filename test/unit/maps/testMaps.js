@@ -1,4 +1,4 @@
-import {createFakeMapProvider} from '../../../dev/maps/fakeMapProvider';
+import {createFakeMapProvider} from '../../fakes/fakeMapProvider';
 import {createConnection} from '../../../src/database/connection';
 import {listMapRegions} from '../../../src/database/mapRegions';
 import {createMaps} from '../../../src/maps/maps';
