@@ -1,4 +1,4 @@
-import {takeUnexpectedErrors} from './support/unexpectedErrors';
+import {takeUnexpectedErrors} from '../support/unexpectedErrors';
 
 // An exception in work that no test awaits reaches only the logger.
 afterEach(() => {
