@@ -45,7 +45,7 @@ const setMessage = (state, message) => {
   }
 };
 
-/** Holds the loaded pages of the opened threads, in the form of queries/messageQueries.js. */
+/** Holds the loaded pages of the opened threads. `byId` maps a localId to its MessageView. */
 export const messagesSlice = createSlice({
   name: 'messages',
   initialState: {byId: {}, threads: {}, visibleThread: null},

@@ -3,7 +3,7 @@ import {createSlice} from '@reduxjs/toolkit';
 import {createThunk} from './createThunk';
 import {keepUnchanged} from './keepUnchanged';
 
-/** Holds the queued messages and the budget, in the form of messaging/queries/outboxQueries.js. */
+/** Holds the OutboxView. Its `budget` is null until it is loaded. */
 export const outboxSlice = createSlice({
   name: 'outbox',
   initialState: {entries: [], radioProblem: null, radioRetryAt: null, budget: null},

@@ -6,7 +6,7 @@ import {PACK_THREAD_ID} from '../protocol/threads';
 import {keepUnchanged} from './keepUnchanged';
 import {saveSetting} from './settings';
 
-/** Holds every pack, in the form of messaging/queries/packQueries.js. */
+/** Holds the PackView of every pack, by its `id`. */
 export const packsSlice = createSlice({
   name: 'packs',
   initialState: {},

@@ -1,5 +1,4 @@
 import {isFixCurrent} from '../maps/geometry/fixes';
-import {TrafficClass} from '../messaging/outbox/trafficClasses';
 import {SECOND_MS} from '../timeUnits';
 import {showFailure, showNotice} from './app';
 import {createThunk} from './createThunk';
@@ -10,18 +9,14 @@ import {sendMessage} from './threads';
 
 export const RALLY_POINT_FIX_TIMEOUT_MS = 15 * SECOND_MS;
 const LOCATION_POLL_INTERVAL_MS = 5 * SECOND_MS;
-// Rounded up, so that live sharing is never shown as running while it is paused.
-const POSITION_AIRTIME_MS = 500;
 
 /** Returns 'running', or what live sharing is waiting for. */
 export const selectLiveSharingStatus = (state, now) => {
   const {budget, radioProblem} = state.outbox;
-  const usedMs = budget ? budget.totalMs - budget.remainingMs : 0;
-  const isAffordable = usedMs + POSITION_AIRTIME_MS <= TrafficClass.LIVE_POSITION.limitMs;
   if (!selectIsRadioConnected(state)) {
     return 'waitingForRadio';
   }
-  if (!isAffordable || radioProblem === 'dutyCycle') {
+  if (!budget?.canSharePosition || radioProblem === 'dutyCycle') {
     return 'waitingForBudget';
   }
   return isFixCurrent(selectOwnFix(state), now) ? 'running' : 'waitingForFix';

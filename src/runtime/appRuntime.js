@@ -14,8 +14,8 @@ import {createLifecycle} from './lifecycle';
 import {startMessageNotifications} from './messageNotifications';
 import {observeStore} from './observeStore';
 import {startRadioAlerts} from './radioAlerts';
+import {startReadMarking} from './readMarking';
 import {startSosAlerts} from './sosAlerts';
-import {startLiveSharingExpiry, startReadMarking} from './storeReactions';
 import {syncStoreWithMessaging} from './storeSync';
 
 /**
@@ -89,7 +89,6 @@ export const createAppRuntime = services => {
   startFailureAlerts({store, messaging, notifications, i18n, reportFailure});
   startBackgroundPolicy({store, backgroundService, locationTracker, i18n, reportFailure});
   startReadMarking({store, reportFailure});
-  startLiveSharingExpiry({store, scheduler, clock, messaging, reportFailure});
 
   return {
     store,

@@ -21,7 +21,7 @@ export const createCore = ({
   permissions,
 }) => {
   const scheduler = createScheduler(clock, logger.logError);
-  const connection = createConnection(database);
+  const connection = createConnection(database, clock);
   const locationTracker = createLocationTracker({location, permissions, scheduler, clock});
   const radio = createRadioManager({radioLink, settingsStorage, scheduler, clock});
   const messaging = createMessaging({

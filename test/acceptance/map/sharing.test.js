@@ -140,7 +140,7 @@ describe('live sharing', () => {
     const {dispatch, getState} = ana.runtime.store;
     const {outbox} = getState();
 
-    const budget = {...outbox.budget, remainingMs: outbox.budget.totalMs / 4};
+    const budget = {...outbox.budget, canSharePosition: false};
     await view.runAction(() => dispatch(setOutbox({...outbox, budget})));
 
     expect(view.getByText('Paused: low on sending time')).toBeOnTheScreen();

@@ -1,1 +1,0 @@
-export {TrafficClass} from '../transmission/trafficClasses';
