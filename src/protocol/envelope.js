@@ -2,28 +2,60 @@ import {BinaryWriter} from '@bufbuild/protobuf/wire';
 
 import {assertInRange, decodeOrNull, writeTime} from './binary';
 
-const REPLY_FLAG = 0b1;
+/**
+ * @typedef {object} Envelope
+ * @property {number} sentAt By the author's clock, in whole seconds.
+ * @property {?number} replyNodeId With `replyMsgId`, the message that this one refers to.
+ * @property {?number} replyMsgId
+ * @property {?number} originalMsgId The first msgId of a message that was reissued under another.
+ * @property {Uint8Array} body
+ */
 
-/** `replyNodeId` and `replyMsgId` identify the message that this one refers to, or are null. */
-export const encodeEnvelope = ({sentAt, replyNodeId = null, replyMsgId = null, body}) => {
-  const hasReply = replyMsgId !== null;
-  const writer = new BinaryWriter().uint32(hasReply ? REPLY_FLAG : 0);
-  writeTime(writer, sentAt);
-  if (hasReply) {
+const REPLY_FLAG = 0b01;
+const REISSUE_FLAG = 0b10;
+const KNOWN_FLAG_COUNT = 2;
+
+export const encodeEnvelope = ({
+  sentAt,
+  replyNodeId = null,
+  replyMsgId = null,
+  originalMsgId = null,
+  body,
+}) => {
+  const isReply = replyMsgId !== null;
+  const isReissue = originalMsgId !== null;
+  const flags = (isReply ? REPLY_FLAG : 0) | (isReissue ? REISSUE_FLAG : 0);
+  const writer = writeTime(new BinaryWriter().uint32(flags), sentAt);
+  if (isReply) {
     writer.fixed32(replyNodeId).uint32(replyMsgId);
+  }
+  if (isReissue) {
+    writer.uint32(originalMsgId);
   }
   return writer.raw(body).finish();
 };
 
+/** Each flag of a later version announces one field that starts with its length. */
+const skipUnknownFields = (reader, flags) => {
+  for (let unknownFlags = flags >>> KNOWN_FLAG_COUNT; unknownFlags > 0; unknownFlags >>>= 1) {
+    if (unknownFlags & 1) {
+      reader.readRawBytes(reader.uint32());
+    }
+  }
+};
+
+/** @returns {?Envelope} */
 export const decodeEnvelope = bytes =>
   decodeOrNull(bytes, reader => {
-    const hasReply = Boolean(reader.readByte() & REPLY_FLAG);
-    const envelope = {
+    const flags = reader.uint32();
+    const fields = {
       sentAt: reader.readTime(),
-      replyNodeId: hasReply ? reader.fixed32() : null,
-      replyMsgId: hasReply ? reader.uint32() : null,
-      body: reader.readRemainingBytes(),
+      replyNodeId: flags & REPLY_FLAG ? reader.fixed32() : null,
+      replyMsgId: flags & REPLY_FLAG ? reader.uint32() : null,
+      originalMsgId: flags & REISSUE_FLAG ? reader.uint32() : null,
     };
-    assertInRange('body length', envelope.body.length, 1, bytes.length);
-    return envelope;
+    skipUnknownFields(reader, flags);
+    const body = reader.readRemainingBytes();
+    assertInRange('body length', body.length, 1, bytes.length);
+    return {...fields, body};
   });

@@ -8,10 +8,16 @@ import {MAX_CALLSIGN_LENGTH} from './limits';
 import {readName} from './userText';
 
 /**
- * An operation is {type, counter, targetNodeId, publicKey, callsign}, and is identified by its
- * `signerNodeId` and `sequence` in the role log. Unused fields are null. The target of 'leave' is
- * the successor, or the signer if there is none. 'create' travels only in a welcome.
+ * Identified by its `signerNodeId` and `sequence` in the role log.
+ *
+ * @typedef {object} RoleOperation
+ * @property {string} type One of OPERATION_TYPES. 'create' travels only in a welcome.
+ * @property {number} counter A Lamport counter.
+ * @property {number} targetNodeId For 'leave', the successor, or the signer if there is none.
+ * @property {?Uint8Array} publicKey With `callsign`, set for 'create' and 'admit'.
+ * @property {?string} callsign
  */
+
 const OPERATION_TYPES = ['create', 'admit', 'promote', 'demote', 'leave', 'markLeft'];
 
 const addsMember = type => type === 'create' || type === 'admit';
@@ -60,9 +66,10 @@ export const hasValidSignature = (body, publicKey, binding) => {
   return ed25519.verify(body.subarray(-SIGNATURE_BYTES), signedData, publicKey, {zip215: false});
 };
 
+/** The fields of a later version stand between the known ones and the signature. */
 export const readSignedOperation = reader => {
   const operation = readOperation(reader);
-  reader.readRawBytes(SIGNATURE_BYTES);
+  assertInRange('remaining length', reader.readRemainingBytes().length, SIGNATURE_BYTES, Infinity);
   return operation;
 };
 

@@ -4,9 +4,9 @@ import {getSenderKey} from '../log/senders';
 
 /** Converts the wire `position` of a message to a Fix. `fixedAt` is null if `isTimeUnknown`. */
 export const convertToFix = (position, {sentAt, isTimeUnknown, storedAt}) => {
-  const {latitude, longitude, accuracyM, fixAgeSeconds} = position;
+  const {latitude, longitude, altitudeM, accuracyM, fixAgeSeconds} = position;
   const fixedAt = isTimeUnknown ? null : Math.min(storedAt, sentAt - fixAgeSeconds * SECOND_MS);
-  return {latitude, longitude, accuracyM, fixedAt};
+  return {latitude, longitude, altitudeM, accuracyM, fixedAt};
 };
 
 /** Stores `fix` as the position of `member` ({packId, nodeId}), unless a newer one is stored. */

@@ -41,8 +41,14 @@ const getNewestFix = (sos, senderFix) => {
   if (!position) {
     return null;
   }
-  const {latitude, longitude, accuracyM} = position;
-  return {latitude, longitude, accuracyM, fixedAt: (isSenderFixNewer ? senderFix : sos).fixedAt};
+  const {latitude, longitude, altitudeM, accuracyM} = position;
+  return {
+    latitude,
+    longitude,
+    altitudeM,
+    accuracyM,
+    fixedAt: (isSenderFixNewer ? senderFix : sos).fixedAt,
+  };
 };
 
 const getOwnConfirmationStatus = (transaction, sos, confirmations) => {

@@ -3,6 +3,8 @@ import {DAY_MS, MINUTE_MS, SECOND_MS} from '../../timeUnits';
 
 const MAX_CLOCK_LEAD_MS = 5 * MINUTE_MS;
 const MAX_PLAUSIBLE_AGE_MS = 365 * DAY_MS;
+// Within this difference the author's timestamp is kept, so that all phones show the same order.
+const CLOCK_TOLERANCE_MS = 30 * SECOND_MS;
 const LATE_THRESHOLD_MS = 2 * MINUTE_MS;
 
 const getNewestSortKey = (transaction, thread) =>
@@ -19,10 +21,28 @@ export const getOwnSortFields = (transaction, thread) => {
   return {sortKey, sentAt: isAheadOfClock(sortKey, now) ? now : sortKey};
 };
 
-/** Replaces an implausible `sentAt` with `now`. A repair can be of any age, so its time is unknown. */
-export const resolveSentAt = ({sentAt, isRepair, now}) => {
-  const isPlausible = !isAheadOfClock(sentAt, now) && now - sentAt < MAX_PLAUSIBLE_AGE_MS;
-  return isPlausible ? {sentAt, isTimeUnknown: false} : {sentAt: now, isTimeUnknown: isRepair};
+const isPlausibleTime = (time, now) =>
+  !isAheadOfClock(time, now) && now - time < MAX_PLAUSIBLE_AGE_MS;
+
+/** Returns the `ageMs` for a frame of `message`, or null if it is unknown or the clock has jumped. */
+export const getMessageAgeMs = ({writtenAt}, now) =>
+  writtenAt !== null && isPlausibleTime(writtenAt, now) ? Math.max(0, now - writtenAt) : null;
+
+/** The inverse of `getMessageAgeMs`. `ageMs` includes the time in the radio's buffer. */
+export const getWrittenAt = ({ageMs = null}, now) => (ageMs === null ? null : now - ageMs);
+
+/**
+ * Converts an envelope's `sentAt` to this phone's clock. Without `writtenAt` it must trust the
+ * author's clock, and replaces an implausible time with `now`.
+ */
+export const resolveSentAt = ({sentAt, writtenAt = null, isRepair, now}) => {
+  if (writtenAt !== null) {
+    const isAgreed = Math.abs(sentAt - writtenAt) <= CLOCK_TOLERANCE_MS;
+    return {sentAt: isAgreed ? sentAt : writtenAt, isTimeUnknown: false};
+  }
+  return isPlausibleTime(sentAt, now)
+    ? {sentAt, isTimeUnknown: false}
+    : {sentAt: now, isTimeUnknown: isRepair};
 };
 
 /** Moves `sortKey` between those of the sender's adjacent messages, either of which may be null. */
@@ -37,17 +57,23 @@ const keepSenderOrder = (sortKey, {previousSortKey, nextSortKey}) => {
 };
 
 /**
- * A message sorts by its timestamp. It goes to the end instead if either clock is suspect,
- * so that a phone whose clock is slow cannot hide a new message in the history.
+ * A message sorts by its resolved `sentAt`. It goes to the end instead if that rests on a suspect
+ * clock, which could hide a new message in the history.
  */
 export const getIncomingSortFields = (transaction, message, {sentAt: claimedAt, isRepair}) => {
   const {now} = transaction;
-  const {sentAt, isTimeUnknown} = resolveSentAt({sentAt: claimedAt, isRepair, now});
+  const {writtenAt} = message;
+  const {sentAt, isTimeUnknown} = resolveSentAt({sentAt: claimedAt, writtenAt, isRepair, now});
   const newestSortKey = getNewestSortKey(transaction, message);
 
-  const isSenderClockSuspect = sentAt !== claimedAt || (!isRepair && isLateArrival(sentAt, now));
+  const isSenderClockSuspect =
+    writtenAt === null && (sentAt !== claimedAt || (!isRepair && isLateArrival(sentAt, now)));
   const sortsLast = isSenderClockSuspect || isAheadOfClock(newestSortKey, now);
   const sortKey = sortsLast ? Math.max(sentAt, newestSortKey + 1) : sentAt;
   const adjacentSortKeys = findAdjacentSortKeys(transaction, message);
   return {sentAt, isTimeUnknown, sortKey: keepSenderOrder(sortKey, adjacentSortKeys)};
 };
+
+/** A gap sorts just before the sender's next message, or at `noticedAt` if there is none. */
+export const getGapSortKey = (transaction, lastMissingMessage, noticedAt) =>
+  keepSenderOrder(noticedAt, findAdjacentSortKeys(transaction, lastMissingMessage));

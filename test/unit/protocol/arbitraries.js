@@ -24,7 +24,12 @@ const name = fc.constantFrom('Ana', 'Zoé', '🐐🐐', "O'Neil", '{{x}}', '\u20
 const publicKey = fc.constantFrom(...PUBLIC_KEYS);
 const packId = fc.constantFrom('0000000000000000', '0123456789abcdef');
 const coordinates = {latitude: createDegrees(90), longitude: createDegrees(180)};
-const position = createRecord({...coordinates, accuracyM: uint32, fixAgeSeconds: uint32});
+const position = createRecord({
+  ...coordinates,
+  altitudeM: fc.option(fc.integer({min: -999, max: 15_000})),
+  accuracyM: uint32,
+  fixAgeSeconds: uint32,
+});
 const mediaData = createBytes(1, 1400).map(bytes => base64.encode(bytes));
 
 export const frameFields = createRecord({
@@ -40,13 +45,21 @@ export const frameFields = createRecord({
 }).map(fields => ({...fields, fragmentCount: fields.fragmentIndex + 1}));
 
 export const envelope = fc
-  .tuple(time, fc.option(fc.tuple(uint32, uint32)), createBytes(1, 200))
-  .map(([sentAt, reply, body]) => ({
+  .tuple(time, fc.option(fc.tuple(uint32, uint32)), fc.option(uint32), createBytes(1, 200))
+  .map(([sentAt, reply, originalMsgId, body]) => ({
     sentAt,
     replyNodeId: reply?.[0] ?? null,
     replyMsgId: reply?.[1] ?? null,
+    originalMsgId,
     body,
   }));
+
+export const idConflict = createRecord({
+  senderNodeId: uint32,
+  msgId: uint32,
+  headMsgId: uint32,
+  digest: fc.nat(0xffff),
+});
 
 export const content = fc.oneof(
   createContent('text', {

@@ -4,6 +4,7 @@ import isEqual from 'lodash/isEqual';
 import AppError from '../../../src/AppError';
 import {decodeEnvelope, encodeEnvelope} from '../../../src/protocol/envelope';
 import {openFrame, sealFrame} from '../../../src/protocol/frame';
+import {decodeIdConflict, encodeIdConflict} from '../../../src/protocol/idConflict';
 import {decodeJoinCard, encodeJoinCard} from '../../../src/protocol/joinCard';
 import {decodeContent, encodeContent} from '../../../src/protocol/messageContent';
 import {decodeQrText, encodeQrText} from '../../../src/protocol/qrText';
@@ -34,6 +35,11 @@ const FORMATS = {
     decode: bytes => openFrame(bytes, () => PACK_KEY),
   },
   envelope: {values: arbitraries.envelope, encode: encodeEnvelope, decode: decodeEnvelope},
+  'id conflict': {
+    values: arbitraries.idConflict,
+    encode: encodeIdConflict,
+    decode: decodeIdConflict,
+  },
   'message body': {
     values: arbitraries.content,
     encode: content => Uint8Array.of(encodeContent(content).kind, ...encodeContent(content).body),

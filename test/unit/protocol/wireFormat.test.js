@@ -15,8 +15,9 @@ import {encodeStateVector} from '../../../src/protocol/stateVector';
 import {decodeWelcomePart, openWelcome} from '../../../src/protocol/welcome';
 
 const PACK_ID = '0102030405060708';
-const POSITION = {latitude: 1, longitude: -1, accuracyM: 8, fixAgeSeconds: 300};
+const POSITION = {latitude: 1, longitude: -1, altitudeM: 2864, accuracyM: 8, fixAgeSeconds: 300};
 const POSITION_HEX = '40420f00 c0bdf0ff 08 ac02';
+const ALTITUDE_HEX = '981e';
 
 const parseHex = spacedHex => hexToBytes(spacedHex.replaceAll(' ', ''));
 
@@ -65,12 +66,12 @@ test.each([
   [{type: 'voice', data: 'AQI='}, 2, '0102'],
   [{type: 'photo', data: 'AQI='}, 3, '0102'],
   [{type: 'sticker', sticker: 'wait', argument: 15}, 4, '06 0f0000'],
-  [{type: 'position', position: POSITION}, 5, POSITION_HEX],
+  [{type: 'position', position: POSITION}, 5, `${POSITION_HEX} 00 ${ALTITUDE_HEX}`],
   [{type: 'rallyPoint', name: 'Hut', ...POSITION}, 5, '40420f00 c0bdf0ff 00 00 03 487574'],
   [
     {type: 'sos', attempt: 3, elapsedSeconds: 60, position: POSITION},
     7,
-    `01 03 3c ${POSITION_HEX}`,
+    `01 03 3c ${POSITION_HEX} ${ALTITUDE_HEX}`,
   ],
   [{type: 'sos', attempt: 1, elapsedSeconds: 0, isEnded: true}, 7, '02 01 00'],
   [{type: 'sosEnd'}, 7, '04'],
