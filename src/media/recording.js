@@ -1,7 +1,8 @@
 import {Mutex} from 'async-mutex';
 import noop from 'lodash/noop';
 
-import {MAX_VOICE_DURATION_MS, VOICE_SAMPLE_RATE_HZ, encodeVoice} from '../codecs/voice';
+import AppError from '../AppError';
+import {encodeVoice, MAX_VOICE_DURATION_MS, VOICE_SAMPLE_RATE_HZ} from '../codecs/voice';
 import {SECOND_MS} from '../timeUnits';
 import {runWithErrorCode} from './errorCodes';
 import {createYieldToEventLoop} from './timeSlicing';
@@ -10,6 +11,8 @@ import {createYieldToEventLoop} from './timeSlicing';
 const MIN_HELD_MS = 500;
 // A recorder's start latency is below this. More missing audio means an interruption, such as a call.
 const MAX_MISSING_MS = SECOND_MS;
+// About -72 dB of full scale, which is below the noise of a working microphone.
+const MIN_AUDIBLE_DEVIATION = 8;
 const SAMPLES_PER_MS = VOICE_SAMPLE_RATE_HZ / SECOND_MS;
 
 const assertUninterrupted = (samples, heldMs) => {
@@ -17,6 +20,14 @@ const assertUninterrupted = (samples, heldMs) => {
   const expectedMs = Math.min(heldMs, MAX_VOICE_DURATION_MS);
   if (recordedMs === 0 || expectedMs - recordedMs > MAX_MISSING_MS) {
     throw new RangeError(`recording must last about ${expectedMs} ms, got ${recordedMs}`);
+  }
+};
+
+/** A muted or blocked microphone delivers a constant value, which need not be 0. */
+const assertAudible = samples => {
+  if (samples.every(sample => Math.abs(sample - samples[0]) < MIN_AUDIBLE_DEVIATION)) {
+    const message = `samples must vary by at least ${MIN_AUDIBLE_DEVIATION}`;
+    throw new AppError('RECORDING_SILENT', message);
   }
 };
 
@@ -84,6 +95,7 @@ export const createRecording = ({audioRecorder, clock}) => {
     const samples = await runOnRecorder('stopRecording', async () => {
       const recordedSamples = await audioRecorder.stopRecording();
       assertUninterrupted(recordedSamples, heldMs);
+      assertAudible(recordedSamples);
       return recordedSamples.subarray(0, MAX_VOICE_DURATION_MS * SAMPLES_PER_MS);
     });
     return encodeVoice(samples, {yieldToEventLoop: createYieldToEventLoop(clock)});

@@ -8,6 +8,12 @@ const DIGITS_AND_PUNCTUATION = parseTable(`
   @ .--.-.  & .-...   _ ..--.-
 `);
 
+// The procedural signals that no character shares: understood, error, start, end of contact, break
+// and closing. They are written as the letters that they join.
+const PROCEDURAL_SIGNALS = parseTable(`
+  <SN> ...-.  <HH> ........  <KA> -.-.-  <SK> ...-.-  <BK> -...-.-  <CL> -.-..-..
+`);
+
 const LATIN_LETTERS = parseTable(`
   A .-      B -...    C -.-.    D -..     E .       F ..-.    G --.     H ....
   I ..      J .---    K -.-     L .-..    M --      N -.      O ---     P .--.
@@ -24,7 +30,7 @@ const UKRAINIAN_LETTERS = parseTable(`
 `);
 
 const createAlphabet = letters => {
-  const entries = [...letters, ...DIGITS_AND_PUNCTUATION];
+  const entries = [...letters, ...DIGITS_AND_PUNCTUATION, ...PROCEDURAL_SIGNALS];
   return {
     // The keys are lowercase because toUpperCase expands 'ß' to 'SS'.
     signalsByCharacter: new Map(

@@ -11,6 +11,7 @@ import {analyzeEnvelopes} from './envelopeAnalysis';
 import {applyHighPass} from './filters';
 import {FRAME_MS, FRAME_SAMPLES, MAX_FRAME_COUNT} from './frames';
 import {readHeader} from './header';
+import {limitTransients} from './limiter';
 import {findPitchCandidates} from './pitchCandidates';
 import {choosePitchTrack} from './pitchTrack';
 import {writeStreamWithinBudget} from './rateControl';
@@ -29,6 +30,7 @@ export const encodeVoice = async (samples, {yieldToEventLoop = noop} = {}) => {
   const frameCount = Math.ceil(samples.length / FRAME_SAMPLES);
   const speech = applyHighPass(samples, HIGH_PASS_HZ);
   await yieldToEventLoop();
+  await limitTransients(speech, frameCount, yieldToEventLoop);
   const candidatesByFrame = await findPitchCandidates(speech, frameCount, yieldToEventLoop);
   const pitchTrack = choosePitchTrack(candidatesByFrame);
   await yieldToEventLoop();

@@ -1,6 +1,4 @@
 import {
-  MAX_MORSE_BYTES,
-  MORSE_ALPHABET_IDS,
   classifyKeyPress,
   convertCodeToText,
   convertTextToCode,
@@ -9,6 +7,8 @@ import {
   getKeyTimeouts,
   getMorseTimings,
   isMorseWithinLimit,
+  MAX_MORSE_BYTES,
+  MORSE_ALPHABET_IDS,
 } from '../../../src/codecs/morse';
 
 const LATIN = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
