@@ -41,7 +41,7 @@ const COLOR_LITERALS = [
 ].map(selector => ({selector, message: 'Add the color to both tables in src/assets/palette.js.'}));
 const SOURCE_RESTRICTIONS = [DEVELOPMENT_CODE, NATIVE_ADAPTERS, DEVICE_LIBRARIES];
 
-const VIEW_LAYERS = ['views', 'components', 'navigation'];
+const VIEW_LAYERS = ['app', 'views', 'components', 'navigation'];
 const STATE_LAYERS = ['redux', 'runtime', 'demo'];
 const SERVICE_LAYERS = ['messaging', 'media', 'maps', 'radio'];
 const BASE_LAYERS = ['protocol', 'codecs', 'database'];

@@ -30,6 +30,7 @@ import {createRandom} from './src/native/random';
 import {createSecureStorage} from './src/native/secureStorage';
 import {createSettingsStorage} from './src/native/settingsStorage';
 import {createSharing} from './src/native/sharing';
+import {createSystemAppearance} from './src/native/systemAppearance';
 import {logUncaughtErrors} from './src/native/uncaughtErrors';
 import {createVibration} from './src/native/vibration';
 import {createMeshtasticLink} from './src/radio/meshtastic/meshtasticLink';
@@ -64,6 +65,7 @@ const runtime = createAppRuntime({
   secureStorage: createSecureStorage(),
   settingsStorage: createSettingsStorage(),
   sharing: createSharing(),
+  systemAppearance: createSystemAppearance(),
   vibration: createVibration(),
   mapProvider: createMapProvider({accessToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN}),
   radioLink: createMeshtasticLink({transport: createBluetoothTransport(), clock, random}),

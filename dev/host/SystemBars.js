@@ -23,7 +23,8 @@ const SystemBars = ({time, isBluetoothOn}) => (
 );
 
 const styles = StyleSheet.create({
-  bars: {justifyContent: 'space-between', pointerEvents: 'none'},
+  // The blend mode inverts the bars over the daylight theme.
+  bars: {justifyContent: 'space-between', pointerEvents: 'none', mixBlendMode: 'difference'},
   statusBar: {
     height: STATUS_BAR_HEIGHT,
     paddingHorizontal: 28,

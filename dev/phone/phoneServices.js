@@ -1,5 +1,6 @@
 import {version} from '../../package.json';
 import AppError from '../../src/AppError';
+import {createFakeSystemAppearance} from '../../test/fakes/deviceServices';
 import {createFakeMapProvider} from '../../test/fakes/fakeMapProvider';
 import FakeMapView from '../../test/fakes/FakeMapView';
 import {createDeviceServices, followControl} from '../simulation/deviceServices';
@@ -53,10 +54,16 @@ export const createPhoneServices = (preview, phone) => {
     audioRecorder: createAudioRecorder(clock),
     audioPlayer: createAudioPlayer(clock),
     mapProvider,
+    systemAppearance: createFakeSystemAppearance(),
     appInfo: {
       getVersion: () => version,
       getSystem: () => 'Preview',
       getLocale: () => navigator.language,
+      getTimeSettings: () => {
+        const format = new Intl.DateTimeFormat(navigator.language, {hour: 'numeric'});
+        const {timeZone, hour12} = format.resolvedOptions();
+        return {timeZone, uses24HourClock: !hour12};
+      },
     },
   };
 };

@@ -80,6 +80,9 @@ export const THEMES = {
   daylight: createTheme({isDark: false, colors: DAYLIGHT_PALETTE}),
 };
 
+/** The values of the setting `appearance`: a key of THEMES, or 'system' to follow the phone. */
+export const APPEARANCES = [...Object.keys(THEMES), 'system'];
+
 export const ThemeContext = createContext(THEMES.dark);
 
 /** @returns {Theme} */

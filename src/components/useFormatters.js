@@ -1,14 +1,19 @@
-import memoize from 'lodash/memoize';
+import {createContext, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {createFormatters} from '../locales/formatters';
+import {getFormatters} from '../locales/formatters';
+import {MINUTE_MS} from '../timeUnits';
+import {useServices} from './ServicesContext';
+import {useNow} from './useNow';
 
-// Creating Intl formats is slow on Hermes, so all components share one set per language.
-const getFormatters = memoize((language, i18n) =>
-  createFormatters({t: i18n.getFixedT(language), language}),
-);
+const FormattersContext = createContext(null);
 
-export const useFormatters = () => {
+/** Reads the phone's time settings again every minute and on each return to the foreground. */
+export const FormattersProvider = ({children}) => {
   const {i18n} = useTranslation();
-  return getFormatters(i18n.language, i18n);
+  const {appInfo} = useServices();
+  useNow(MINUTE_MS);
+  return <FormattersContext value={getFormatters({i18n, appInfo})}>{children}</FormattersContext>;
 };
+
+export const useFormatters = () => useContext(FormattersContext);

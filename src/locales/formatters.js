@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize';
+
 import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from '../timeUnits';
 
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'];
@@ -7,25 +9,45 @@ const TIME_UNITS = [
   {unit: 'minute', unitMs: MINUTE_MS},
 ];
 
-export const isSameDay = (firstTime, secondTime) =>
-  new Date(firstTime).toDateString() === new Date(secondTime).toDateString();
+// Every zone's offset from UTC is a multiple of this, so no day begins within such an interval.
+const ZONE_OFFSET_UNIT_MS = 15 * MINUTE_MS;
 
-// Subtracting DAY_MS gives the wrong date around a daylight saving change.
-const getPreviousDayTime = time => {
-  const date = new Date(time);
-  return date.setDate(date.getDate() - 1);
+/** Returns `getDayIndex(time)`: the number of calendar days in `timeZone` since 1 January 1970. */
+const createDayIndexGetter = timeZone => {
+  const dateFormat = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+  });
+  const getDayOfInterval = memoize(intervalIndex => {
+    const dateText = dateFormat.format(intervalIndex * ZONE_OFFSET_UNIT_MS);
+    const [month, day, year] = dateText.match(/\d+/g).map(Number);
+    return Date.UTC(year, month - 1, day) / DAY_MS;
+  });
+  return time => getDayOfInterval(Math.floor(time / ZONE_OFFSET_UNIT_MS));
 };
 
-/** Formats times, numbers and distances for one language. */
-export const createFormatters = ({t, language}) => {
-  // The app is for Europe, where the 24-hour clock and day-first dates are usual in English too.
+/**
+ * Formats times, numbers and distances for one language. `timeZone` is passed in, because the
+ * JavaScript engine caches its default zone and misses a change while the app runs.
+ */
+export const createFormatters = ({t, language, timeZone, uses24HourClock = true}) => {
+  // The app is for Europe, where day-first dates are usual in English too.
   const locale = language === 'en' ? 'en-GB' : language;
-  const timeFormat = new Intl.DateTimeFormat(locale, {hour: '2-digit', minute: '2-digit'});
+  const timeFormat = new Intl.DateTimeFormat(locale, {
+    timeZone,
+    hourCycle: uses24HourClock ? 'h23' : 'h12',
+    hour: uses24HourClock ? '2-digit' : 'numeric',
+    minute: '2-digit',
+  });
   const dayFormat = new Intl.DateTimeFormat(locale, {
+    timeZone,
     day: 'numeric',
     month: 'long',
     year: 'numeric',
   });
+  const getDayIndex = createDayIndexGetter(timeZone);
   const numberFormat = new Intl.NumberFormat(locale, {maximumFractionDigits: 1});
 
   const formatInLargestUnit = (style, durationMs) => {
@@ -35,12 +57,20 @@ export const createFormatters = ({t, language}) => {
       : t(`time.${style}.now`);
   };
 
+  const isSameDay = (firstTime, secondTime) => getDayIndex(firstTime) === getDayIndex(secondTime);
+
+  const formatTime = time => timeFormat.format(time);
+
   const formatDay = (time, now) => {
-    if (isSameDay(time, now)) {
+    const elapsedDayCount = getDayIndex(now) - getDayIndex(time);
+    if (elapsedDayCount === 0) {
       return t('time.today');
     }
-    return isSameDay(time, getPreviousDayTime(now)) ? t('time.yesterday') : dayFormat.format(time);
+    return elapsedDayCount === 1 ? t('time.yesterday') : dayFormat.format(time);
   };
+
+  const formatTimestamp = (time, now) =>
+    isSameDay(time, now) ? formatTime(time) : `${formatDay(time, now)}, ${formatTime(time)}`;
 
   const formatCountdown = remainingMs => {
     const seconds = Math.max(0, Math.ceil(remainingMs / SECOND_MS));
@@ -58,10 +88,13 @@ export const createFormatters = ({t, language}) => {
     t(`directions.${COMPASS_POINTS[Math.round(degrees / 45) % 8]}`);
 
   return {
+    isSameDay,
     /** 1,234.5 */
     formatNumber: value => numberFormat.format(value),
-    /** 09:41 */
-    formatTime: time => timeFormat.format(time),
+    /** 09:41, 9:41 am */
+    formatTime,
+    /** "09:41" on the day of `now`, and otherwise "Yesterday, 09:41" */
+    formatTimestamp,
     /** Today, Yesterday, 12 June 2027 */
     formatDay,
     /** just now, 2 min ago */
@@ -80,3 +113,16 @@ export const createFormatters = ({t, language}) => {
     formatBearing: degrees => `${formatDirection(degrees)} · ${Math.round(degrees) % 360}°`,
   };
 };
+
+// Creating Intl formats is slow on Hermes, so all callers share one set per language and settings.
+const getCachedFormatters = memoize(createFormatters, ({language, timeZone, uses24HourClock}) =>
+  [language, timeZone, uses24HourClock].join(),
+);
+
+/** Returns the formatters for the app's language and the phone's current time settings. */
+export const getFormatters = ({i18n, appInfo}) =>
+  getCachedFormatters({
+    t: i18n.getFixedT(i18n.language),
+    language: i18n.language,
+    ...appInfo.getTimeSettings(),
+  });

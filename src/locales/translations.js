@@ -1,5 +1,6 @@
 import merge from 'lodash/merge';
 
+import appearance from './catalogs/appearance.json';
 import chat from './catalogs/chat.json';
 import common from './catalogs/common.json';
 import demo from './catalogs/demo.json';
@@ -17,6 +18,7 @@ import start from './catalogs/start.json';
 
 /** Each catalog has the texts of one subject in every language: {language: {section: {key}}}. */
 const CATALOGS = [
+  appearance,
   chat,
   common,
   demo,

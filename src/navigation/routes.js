@@ -36,6 +36,7 @@ export const Route = {
 
   /** The settings of a phone that has no pack, and so no Home tabs. */
   SETTINGS: 'Settings',
+  APPEARANCE: 'Appearance',
   LANGUAGE: 'Language',
   MORSE_SPEED: 'MorseSpeed',
   ALERTS: 'Alerts',

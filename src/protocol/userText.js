@@ -42,7 +42,7 @@ export const parseName = (input, maxLength) => {
 
 export const readName = (reader, maxLength) => parseName(reader.string(), maxLength);
 
-const normalizeText = input => input.trim().normalize('NFC');
+const normalizeText = input => (isBlank(normalizeName(input)) ? '' : input.trim().normalize('NFC'));
 
 export const getTextByteCount = input => encodeUtf8(normalizeText(input)).length;
 

@@ -6,6 +6,8 @@ import {createThunk} from './createThunk';
 const DEFAULT_SETTINGS = {
   // Null follows the phone's language.
   language: null,
+  // One of APPEARANCES in assets/theme.js.
+  appearance: 'dark',
   morseWordsPerMinute: 12,
   activePackId: null,
   hasAcceptedSafetyNotice: false,
@@ -20,6 +22,8 @@ export const settingsSlice = createSlice({
 });
 
 export const {setSettings} = settingsSlice.actions;
+
+export const selectAppearance = state => state.settings.appearance;
 
 export const selectMorseWordsPerMinute = state => state.settings.morseWordsPerMinute;
 

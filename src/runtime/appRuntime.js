@@ -8,7 +8,7 @@ import {setRadioState} from '../redux/radio';
 import {createStore} from '../redux/store';
 import {startBackgroundPolicy} from './backgroundPolicy';
 import {createCore} from './core';
-import {syncForeground, syncLanguage, syncOwnFix} from './deviceSync';
+import {syncAppearance, syncForeground, syncLanguage, syncOwnFix} from './deviceSync';
 import {startFailureAlerts} from './failureAlerts';
 import {createLifecycle} from './lifecycle';
 import {startMessageNotifications} from './messageNotifications';
@@ -80,6 +80,7 @@ export const createAppRuntime = services => {
   observeStore(store, selectRadioEvent, fields => logger.logEvent('radio', fields));
   syncStoreWithMessaging({store, messaging, scheduler, clock, reportFailure});
   syncLanguage({store, i18n, appInfo, notifications, reportFailure});
+  syncAppearance({store, systemAppearance: services.systemAppearance});
   syncOwnFix({store, locationTracker, reportFailure});
   syncForeground({store, appState, scheduler, reportFailure});
 

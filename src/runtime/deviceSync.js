@@ -2,6 +2,7 @@ import {resolveLanguage} from '../locales/i18n';
 import {restartApp, setForeground} from '../redux/app';
 import {setOwnFix} from '../redux/location';
 import {refreshPermissions, selectIsGranted} from '../redux/permissions';
+import {selectAppearance} from '../redux/settings';
 import {observeStore} from './observeStore';
 
 /** Applies the language setting, or the phone's language if the setting is null. */
@@ -13,6 +14,11 @@ export const syncLanguage = ({store, i18n, appInfo, notifications, reportFailure
   };
   applyLanguage(null);
   observeStore(store, state => state.settings.language, applyLanguage);
+};
+
+export const syncAppearance = ({store, systemAppearance}) => {
+  systemAppearance.setAppearance(selectAppearance(store.getState()));
+  observeStore(store, selectAppearance, systemAppearance.setAppearance);
 };
 
 export const syncOwnFix = ({store, locationTracker, reportFailure}) => {

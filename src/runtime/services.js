@@ -31,6 +31,7 @@
  * @property {import('../maps/mapProvider').MapProvider} mapProvider
  * @property {object} notifications
  * @property {Sharing} sharing
+ * @property {{setAppearance: (appearance: string) => void}} systemAppearance
  * @property {object} vibration
  */
 

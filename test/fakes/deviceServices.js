@@ -91,3 +91,11 @@ export const createFakeSharing = () => {
     getSharedItem: () => sharedItems.at(-1),
   };
 };
+
+export const createFakeSystemAppearance = () => {
+  const appearances = [];
+  return {
+    setAppearance: appearance => appearances.push(appearance),
+    getAppearance: () => appearances.at(-1),
+  };
+};

@@ -6,9 +6,10 @@ import {
   createFakeDialer,
   createFakeNotifications,
   createFakeSharing,
+  createFakeSystemAppearance,
 } from '../fakes/deviceServices';
-import {createFakeMediaServices} from '../fakes/mediaServices';
 import {createFakeMapProvider} from '../fakes/fakeMapProvider';
+import {createFakeMediaServices} from '../fakes/mediaServices';
 
 /** The services that `createAppRuntime` needs, except the native views. */
 export const createAppServices = options => {
@@ -24,10 +25,12 @@ export const createAppServices = options => {
     clipboard: createFakeClipboard(),
     dialer: createFakeDialer(),
     sharing: createFakeSharing(),
+    systemAppearance: createFakeSystemAppearance(),
     appInfo: {
       getVersion: () => '1.0.0',
       getSystem: () => 'Android 15, Pixel 8',
       getLocale: () => options.locale ?? 'en-GB',
+      getTimeSettings: () => ({uses24HourClock: true}),
     },
   };
 };

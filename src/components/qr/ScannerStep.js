@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 
 import {createStyleHook, radius, useTheme} from '../../assets/theme';
-import {isSameDay} from '../../locales/formatters';
 import {openAppSettings} from '../../redux/permissions';
 import AppText from '../AppText';
 import Banner from '../Banner';
@@ -47,21 +46,16 @@ const CornerMarkers = () => {
 const ScanErrorBanner = ({error}) => {
   const styles = useStyles();
   const {t} = useTranslation();
-  const {formatDay, formatTime} = useFormatters();
+  const {formatTimestamp} = useFormatters();
   const errorText = useErrorText(error);
   useAnnouncement(errorText);
 
   // A wrong clock on either phone makes a new card look expired, which the two times reveal.
-  const describeExpiry = ({expiresAt, now}) => {
-    const formatTimestamp = time =>
-      isSameDay(expiresAt, now)
-        ? formatTime(time)
-        : t('admission.timeWithDay', {time: formatTime(time), day: formatDay(time, now)});
-    return t('admission.expiredTimes', {
-      expiryTime: formatTimestamp(expiresAt),
-      ownTime: formatTimestamp(now),
+  const describeExpiry = ({expiresAt, now}) =>
+    t('admission.expiredTimes', {
+      expiryTime: formatTimestamp(expiresAt, now),
+      ownTime: formatTimestamp(now, now),
     });
-  };
 
   return (
     <View style={styles.bannerContainer}>

@@ -1,10 +1,13 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {fitContainer, ResumableZoom} from 'react-native-zoom-toolkit';
 import {useSelector} from 'react-redux';
 
 import {createStyleHook, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
+import DarkScreen from '../../components/DarkScreen';
 import Header from '../../components/Header';
 import {useFormatters} from '../../components/useFormatters';
 import {useMemberLabel} from '../../components/useMemberLabel';
@@ -14,6 +17,31 @@ import {selectMessage} from '../../redux/messages';
 import ArrivalProgress from './ArrivalProgress';
 import ProgressiveImage from './ProgressiveImage';
 import {useDecodedMedia} from './useDecodedMedia';
+
+const MAX_ZOOM_SCALE = 4;
+
+/** Fits `image`, which is null while it is decoded. A pinch or a double tap zooms it. */
+const ZoomablePhoto = ({image}) => {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const [frameSize, setFrameSize] = useState(null);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('content.photo')}
+      style={styles.picture}
+      onLayout={event => setFrameSize(event.nativeEvent.layout)}>
+      {image && frameSize && (
+        <ResumableZoom extendGestures maxScale={MAX_ZOOM_SCALE}>
+          <View style={fitContainer(image.width / image.height, frameSize)}>
+            <ProgressiveImage uri={image.uri} resizeMode="contain" />
+          </View>
+        </ResumableZoom>
+      )}
+    </View>
+  );
+};
 
 const PhotoViewer = ({message}) => {
   const {colors} = useTheme();
@@ -34,9 +62,7 @@ const PhotoViewer = ({message}) => {
           {`${formatDay(message.sentAt, now)} · ${formatTime(message.sentAt)}`}
         </AppText>
       </Header>
-      <View accessible role="img" aria-label={t('content.photo')} style={styles.picture}>
-        {image && <ProgressiveImage uri={image.uri} resizeMode="contain" />}
-      </View>
+      <ZoomablePhoto image={image} />
       <View style={styles.footer}>
         {message.status === 'pending' && <ArrivalProgress message={message} />}
       </View>
@@ -47,12 +73,12 @@ const PhotoViewer = ({message}) => {
 const PhotoViewerScreen = ({route}) => {
   const message = useSelector(state => selectMessage(state, route.params.localId));
   // The message disappears with its pack, and the navigator then closes this screen.
-  return message && <PhotoViewer message={message} />;
+  return <DarkScreen>{message && <PhotoViewer message={message} />}</DarkScreen>;
 };
 
 const useStyles = createStyleHook(colors => ({
   screen: {flex: 1, backgroundColor: colors.black},
-  picture: {flex: 1},
+  picture: {flex: 1, overflow: 'hidden'},
   // The height is reserved, so that the picture stays in place when the progress disappears.
   footer: {minHeight: 80, padding: 16},
 }));

@@ -8,13 +8,14 @@ import {LANGUAGE_NAMES} from '../../locales/i18n';
 import {Route} from '../../navigation/routes';
 import {selectWaitingCount} from '../../redux/outbox';
 import {selectAlertProblems} from '../../redux/permissions';
-import {selectMorseWordsPerMinute} from '../../redux/settings';
+import {selectAppearance, selectMorseWordsPerMinute} from '../../redux/settings';
 import {getAlertLevel} from './alertLevel';
 import OfflineMapsRow from './OfflineMapsRow';
 
 const AppSection = () => {
   const {colors} = useTheme();
   const {t, i18n} = useTranslation();
+  const appearance = useSelector(selectAppearance);
   const wordsPerMinute = useSelector(selectMorseWordsPerMinute);
   const waitingCount = useSelector(selectWaitingCount);
   const alertLevel = getAlertLevel(useSelector(selectAlertProblems));
@@ -31,6 +32,12 @@ const AppSection = () => {
         }
         valueColor={waitingCount > 0 ? colors.warning : colors.textSecondary}
         routeName={Route.OUTBOX}
+      />
+      <LinkRow
+        icon="theme-light-dark"
+        label={t('appearance.title')}
+        value={t(`appearance.${appearance}.name`)}
+        routeName={Route.APPEARANCE}
       />
       <LinkRow
         icon="translate"

@@ -32,6 +32,7 @@ const SCREENS = [
   [Route.SOS, 'Sending, attempt 1', ['Explore', 'When you call for help']],
   [Route.SOS, 'Jonas needs help', ['Explore', 'When someone needs help']],
   [Route.SETTINGS, 'Delete all data', ['Ridge', 'All packs', /^Settings$/]],
+  [Route.APPEARANCE, 'Daylight', ['Settings', 'Appearance']],
   [Route.LANGUAGE, 'Deutsch', ['Settings', 'Language']],
   [Route.MORSE_SPEED, 'Play sample', ['Settings', 'Morse speed']],
   [Route.ALERTS, 'Good to know', ['Settings', 'Alerts']],

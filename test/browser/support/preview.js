@@ -52,7 +52,12 @@ export const test = baseTest.extend({
     } = {}) => {
       const viewport = getViewport({phoneCount, width, height});
       const storageState = scenarioCache.getStorageState(scenario);
-      const context = await browser.newContext({viewport, locale, storageState});
+      const context = await browser.newContext({
+        viewport,
+        locale,
+        storageState,
+        colorScheme: 'dark',
+      });
       const page = await context.newPage();
       page.on('pageerror', error => pageErrors.push(error.stack || error.message));
       page.on('console', message => message.type() === 'error' && pageErrors.push(message.text()));

@@ -1,8 +1,8 @@
+import {expect} from '@playwright/test';
 import path from 'node:path';
 
-import {expect} from '@playwright/test';
-
 import {PACK_THREAD_ID} from '../../../src/protocol/threads';
+import {setSettings} from '../../../src/redux/settings';
 import {waitUntilSettled} from './settling';
 
 const SCREENSHOT_DIRECTORY = path.join(__dirname, '../../../screenshots');
@@ -37,9 +37,18 @@ export const createPreviewControls = (page, settings) => {
     expect(pageErrors, 'errors during start-up').toEqual([]);
   };
 
+  /** Lets `page.emulateMedia` choose the theme of every phone, and of a demo opened afterwards. */
+  const followColorScheme = async () => {
+    const action = setSettings({appearance: 'system'});
+    for (const phoneIndex of phones.keys()) {
+      await runInPhone(({runtime}, value) => runtime.store.dispatch(value), action, {phoneIndex});
+    }
+  };
+
   const loadPage = async url => {
     await page.goto(url);
     await waitForStart();
+    await followColorScheme();
     await runInHost(
       ({automaticReplies}, value) => automaticReplies.setEnabled(value),
       hasAutomaticReplies,
@@ -51,13 +60,27 @@ export const createPreviewControls = (page, settings) => {
     }, fontScale);
   };
 
-  /** Writes screenshots/<name>.png once the phone has stopped changing. */
+  const setColorScheme = async colorScheme => {
+    await page.emulateMedia({colorScheme});
+    // The browser reports the change before the next frame, and React has rendered by the second.
+    await page.evaluate(async () => {
+      await new Promise(requestAnimationFrame);
+      await new Promise(requestAnimationFrame);
+    });
+  };
+
+  /** Writes <name>.png to screenshots/ and screenshots/daylight/ once the phone has stopped changing. */
   const capture = async (name, {phoneIndex = 0, isSettled = true} = {}) => {
     if (isSettled) {
       await runInPhone(waitUntilSettled, null, {phoneIndex});
     }
     const clip = await systems[phoneIndex].boundingBox();
+    // A restart of the app has reset the setting.
+    await followColorScheme();
     await page.screenshot({clip, path: path.join(SCREENSHOT_DIRECTORY, `${name}.png`)});
+    await setColorScheme('light');
+    await page.screenshot({clip, path: path.join(SCREENSHOT_DIRECTORY, 'daylight', `${name}.png`)});
+    await setColorScheme('dark');
   };
 
   /** Opens the pack chat or, with `callsign`, a direct thread, as a pressed notification does. */

@@ -13,6 +13,9 @@ jest.mock('@react-native-clipboard/clipboard', () =>
 );
 jest.mock('expo-file-system', () => require('./fileSystem').createFileSystemMock(mockDevice));
 jest.mock('expo-keep-awake', () => require('./services').createKeepAwakeMock(mockDevice));
+jest.mock('expo-localization', () => ({
+  getCalendars: jest.fn(() => [{timeZone: 'Europe/Ljubljana', uses24hourClock: true}]),
+}));
 jest.mock('expo-location', () => require('./location').createLocationMock(mockDevice));
 jest.mock('expo-sharing', () => ({shareAsync: jest.fn(async () => {})}));
 jest.mock('expo-task-manager', () => require('./location').createTaskManagerMock(mockDevice));

@@ -1,4 +1,5 @@
 import {
+  chooseAlphabetId,
   classifyKeyPress,
   convertCodeToText,
   convertTextToCode,
@@ -128,4 +129,34 @@ describe('timing', () => {
   ])('leaves a beginner time between presses at %d words per minute', (speed, timeouts) => {
     expect(getKeyTimeouts(speed)).toEqual(timeouts);
   });
+});
+
+describe('signals without letter gaps', () => {
+  test.each([
+    ['...---...', 'en', 'SOS'],
+    ['...---...', 'uk', 'SOS'],
+    ['...---......---...', 'en', 'SOS'],
+    ['...-.', 'en', '<SN>'],
+    ['........', 'de', '<HH>'],
+    ['-.-.-', 'en', '<KA>'],
+    ['...-.-', 'uk', '<SK>'],
+  ])('%s reads in %s as %s', (code, alphabetId, expectedText) => {
+    expect(convertCodeToText(code, alphabetId)).toBe(expectedText);
+  });
+
+  test('can be typed as they are shown', () => {
+    expect(convertTextToCode('E <SK>', 'en')).toEqual({
+      code: '. / ...-.-',
+      unsupportedCharacters: [],
+    });
+  });
+});
+
+test.each([
+  ['привіт', 'en', 'uk'],
+  ['hut', 'uk', 'en'],
+  ['hut', 'de', 'de'],
+  ['#', 'de', 'de'],
+])('types "%s" with the preference %s in the alphabet %s', (text, preferredId, expectedId) => {
+  expect(chooseAlphabetId(text, preferredId)).toBe(expectedId);
 });

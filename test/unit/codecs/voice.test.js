@@ -5,12 +5,12 @@ import sum from 'lodash/sum';
 import {decodeVoice, encodeVoice, getVoiceDurationMs} from '../../../src/codecs/voice';
 import {computeDotProduct} from '../../../src/codecs/voice/vectors';
 import {
-  SAMPLES_PER_MS,
-  SAMPLE_RATE_HZ,
   createNoise,
   createSignal,
   createSpeech,
   createVowel,
+  SAMPLE_RATE_HZ,
+  SAMPLES_PER_MS,
 } from '../../fixtures/codecs/signals';
 
 const transcode = async samples => decodeVoice(await encodeVoice(samples));
@@ -153,5 +153,26 @@ describe('malformed streams', () => {
     const bytes = await encodeVoice(createSpeech(1000));
 
     await expect(decodeVoice(bytes.slice(0, 40))).rejects.toThrow(/ends before frame 50/);
+  });
+});
+
+describe('quiet speech', () => {
+  const getLevelDb = async samples =>
+    20 * Math.log10(computeRms(getExcerpt(await transcode(samples), 500, 3000)));
+
+  test.each([
+    ['a click', createNoise(2, 30000)],
+    [
+      'a knock',
+      createSignal(40, seconds => 30000 * Math.exp(-130 * seconds) * Math.sin(2400 * seconds)),
+    ],
+  ])('loses less than 6 dB to %s', async (_, transient) => {
+    const speech = createSpeech(3000).map(sample => sample / 10);
+    const disturbedSpeech = speech.slice();
+    disturbedSpeech.set(transient, 110 * SAMPLES_PER_MS);
+
+    const lossDb = (await getLevelDb(speech)) - (await getLevelDb(disturbedSpeech));
+
+    expect(lossDb).toBeLessThan(6);
   });
 });

@@ -123,3 +123,23 @@ describe('numbers', () => {
     expect(getFormatters('en').formatBearing(359.7)).toBe('North · 0°');
   });
 });
+
+describe("the phone's time settings", () => {
+  const TIME = Date.parse('2027-06-13T21:30Z');
+  const createWithSettings = settings => createFormatters({t: i18n.t, language: 'en', ...settings});
+
+  test.each([
+    ['Europe/Warsaw', true, /^23:30$/],
+    ['Europe/Kyiv', true, /^00:30$/],
+    ['Europe/Kyiv', false, /^12:30\sam$/],
+  ])('format a time in %s with uses24HourClock %s', (timeZone, uses24HourClock, expectedText) => {
+    expect(createWithSettings({timeZone, uses24HourClock}).formatTime(TIME)).toMatch(expectedText);
+  });
+
+  test.each([
+    ['Europe/Warsaw', '22:30'],
+    ['Europe/Kyiv', 'Yesterday, 23:30'],
+  ])('decide when a day ends in %s', (timeZone, expectedText) => {
+    expect(createWithSettings({timeZone}).formatTimestamp(TIME - HOUR_MS, TIME)).toBe(expectedText);
+  });
+});

@@ -145,3 +145,17 @@ test.each([
 
   await expect(media.finishRecording()).rejects.toMatchObject(RECORDING_FAILED);
 });
+
+test.each([0, -300])('refuses a recording whose samples are all %i', async value => {
+  const {media, audioRecorder} = await recordFor(5000);
+  audioRecorder.stopRecording = async () => createSpeech(5000).fill(value);
+
+  await expect(media.finishRecording()).rejects.toMatchObject({code: 'RECORDING_SILENT'});
+});
+
+test('accepts a whisper', async () => {
+  const {media, audioRecorder} = await recordFor(1000);
+  audioRecorder.stopRecording = async () => createSpeech(1000).map(sample => sample / 200);
+
+  expect(getVoiceDurationMs(await media.finishRecording())).toBe(1000);
+});

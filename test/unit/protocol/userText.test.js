@@ -1,4 +1,4 @@
-import {encodeText, getNameKey, parseName} from '../../../src/protocol/userText';
+import {encodeText, getNameKey, getTextByteCount, parseName} from '../../../src/protocol/userText';
 
 const hasCode = code => expect.objectContaining({code});
 
@@ -42,4 +42,12 @@ test('counts an emoji in a name as one character', () => {
 
 test('refuses a name that is one character too long', () => {
   expect(() => parseName('W'.repeat(13), 12)).toThrow(hasCode('NAME_TOO_LONG'));
+});
+
+test.each(['\u200b', ' \u2060\n', '\u3164', '\u0000'])('refuses the invisible text %j', text => {
+  expect(() => encodeText(text)).toThrow(RangeError);
+});
+
+test('keeps the joiners inside an emoji', () => {
+  expect(getTextByteCount('🧗\u200d♀\ufe0f')).toBe(13);
 });

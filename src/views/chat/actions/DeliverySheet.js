@@ -14,7 +14,6 @@ import {useFormatters} from '../../../components/useFormatters';
 import {useMemberLabel} from '../../../components/useMemberLabel';
 import {useLastHeard} from '../../../components/useMemberSubtitle';
 import {useNow} from '../../../components/useNow';
-import {isSameDay} from '../../../locales/formatters';
 import {listDeliveries} from '../../../redux/threads';
 import MeterSegments from '../bubble/MeterSegments';
 
@@ -25,7 +24,7 @@ const RecipientRow = ({packId, nodeId, ackedAt}) => {
   const {colors} = useTheme();
   const styles = useStyles();
   const {t} = useTranslation();
-  const {formatDay, formatTime} = useFormatters();
+  const {formatDay, formatTime, isSameDay} = useFormatters();
   const now = useNow();
   const {callsign} = useMemberLabel(packId, nodeId);
   const lastHeard = useLastHeard(packId, nodeId);
@@ -51,7 +50,7 @@ const RecipientRow = ({packId, nodeId, ackedAt}) => {
           <Icon name="clock-outline" color={colors.textSecondary} />
         )
       }
-      style={styles.rowRow}
+      style={styles.recipient}
     />
   );
 };
@@ -123,7 +122,7 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: radius.card,
     backgroundColor: colors.surfaceVariant,
   },
-  rowRow: {minHeight: 56, paddingHorizontal: 0, paddingVertical: 6},
+  recipient: {minHeight: 56, paddingHorizontal: 0, paddingVertical: 6},
 }));
 
 export default DeliverySheet;

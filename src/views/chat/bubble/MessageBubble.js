@@ -138,7 +138,7 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: radius.card,
     gap: 2,
   },
-  incoming: {borderBottomLeftRadius: radius.bubbleCorner, backgroundColor: colors.surfaceVariant},
+  incoming: {borderBottomLeftRadius: radius.bubbleCorner, backgroundColor: colors.incomingBubble},
   outgoing: {borderBottomRightRadius: radius.bubbleCorner, backgroundColor: colors.outgoingBubble},
   incomingContinuation: {borderTopLeftRadius: radius.bubbleCorner},
   outgoingContinuation: {borderTopRightRadius: radius.bubbleCorner},

@@ -50,7 +50,7 @@ const UnreadMarker = () => {
 };
 
 // The neighbors are reduced to flags, so that a change to one of them does not re-render this row.
-const selectRow = (state, localIds) => {
+const selectRow = (state, localIds, isSameDay) => {
   const [previousMessage, message, nextMessage] = localIds.map(id => selectMessage(state, id));
   if (!message) {
     return null;
@@ -59,15 +59,19 @@ const selectRow = (state, localIds) => {
   return {
     message,
     isFirstUnread,
-    startsDay: isFirstOfDay(previousMessage, message),
-    startsGroup: isFirstUnread || !isSameGroup(previousMessage, message),
-    endsGroup: !isSameGroup(message, nextMessage),
+    startsDay: isFirstOfDay(previousMessage, message, isSameDay),
+    startsGroup: isFirstUnread || !isSameGroup(previousMessage, message, isSameDay),
+    endsGroup: !isSameGroup(message, nextMessage, isSameDay),
   };
 };
 
 const TimelineRow = ({previousId, localId, nextId, ...bubbleProps}) => {
   const styles = useStyles();
-  const row = useSelector(state => selectRow(state, [previousId, localId, nextId]), shallowEqual);
+  const {isSameDay} = useFormatters();
+  const row = useSelector(
+    state => selectRow(state, [previousId, localId, nextId], isSameDay),
+    shallowEqual,
+  );
   if (!row) {
     return null;
   }

@@ -1,4 +1,3 @@
-import {isSameDay} from '../../../locales/formatters';
 import {MINUTE_MS} from '../../../timeUnits';
 
 const MAX_GROUP_GAP_MS = 5 * MINUTE_MS;
@@ -8,12 +7,12 @@ export const isSystemMessage = message => message.isSystemLine;
 /** Unlike `sentAt`, this follows the order of the timeline when a sender's clock is wrong. */
 export const getTimelineTime = ({sortKey, storedAt}) => Math.min(sortKey, storedAt);
 
-export const isFirstOfDay = (previousMessage, message) =>
+export const isFirstOfDay = (previousMessage, message, isSameDay) =>
   !previousMessage || !isSameDay(getTimelineTime(previousMessage), getTimelineTime(message));
 
 /** A group is a run of bubbles from one sender. Either message is null at an end of the list. */
-export const isSameGroup = (previousMessage, message) =>
+export const isSameGroup = (previousMessage, message, isSameDay) =>
   [previousMessage, message].every(item => item && !isSystemMessage(item)) &&
   previousMessage.senderNodeId === message.senderNodeId &&
   message.sortKey - previousMessage.sortKey < MAX_GROUP_GAP_MS &&
-  !isFirstOfDay(previousMessage, message);
+  !isFirstOfDay(previousMessage, message, isSameDay);

@@ -4,10 +4,10 @@ import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {useCommand} from '../components/useCommand';
+import {openHomeTab, Route} from '../navigation/routes';
 import {PACK_THREAD_ID} from '../protocol/threads';
 import {setRequestedThread} from '../redux/app';
 import {activatePack, selectActivePackId, selectPack} from '../redux/packs';
-import {openHomeTab, Route} from './routes';
 
 /** An open Home screen stays mounted, so that its tabs keep their state. */
 const openThreadScreen = (navigation, {threadId}) => {

@@ -2,12 +2,12 @@ import {useState} from 'react';
 import {useSelector} from 'react-redux';
 
 import {createDoubleTapGuard, DoubleTapGuardContext} from '../components/doubleTapGuard';
+import {Route} from '../navigation/routes';
 import {selectCurrentSosEvents} from '../redux/sos';
-import DemoSession from '../views/demo/DemoSession';
 import LoadingScreen from '../views/start/LoadingScreen';
 import StartFailureScreen from '../views/start/StartFailureScreen';
 import AppShell from './AppShell';
-import {Route} from './routes';
+import DemoSession from './DemoSession';
 
 const AppContent = () => {
   const status = useSelector(state => state.app.status);

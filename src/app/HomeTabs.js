@@ -1,3 +1,4 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
@@ -7,10 +8,14 @@ import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
 import UnreadBadge from '../components/UnreadBadge';
+import {Route} from '../navigation/routes';
 import {PACK_THREAD_ID} from '../protocol/threads';
 import {getDirectUnreadCount, getThreadUnreadCount, selectActivePack} from '../redux/packs';
+import ChatScreen from '../views/chat/ChatScreen';
+import MapScreen from '../views/map/MapScreen';
+import PackScreen from '../views/members/PackScreen';
 import AlertsWarningMark from '../views/settings/AlertsWarningMark';
-import {Route} from './routes';
+import SettingsScreen from '../views/settings/SettingsScreen';
 
 const TABS = {
   [Route.CHAT_TAB]: {labelKey: 'tabs.chat', icon: 'message-text'},
@@ -52,7 +57,7 @@ const TabBar = ({state, navigation, insets}) => {
           color={color}
           numberOfLines={1}
           maxFontSizeMultiplier={1}
-          style={styles.label}>
+          style={styles.barLabel}>
           {t(labelKey)}
         </AppText>
         <UnreadBadge count={unreadCounts[name] ?? 0} style={styles.badge} />
@@ -68,6 +73,19 @@ const TabBar = ({state, navigation, insets}) => {
   );
 };
 
+const Tab = createBottomTabNavigator();
+
+const renderTabBar = props => <TabBar {...props} />;
+
+const HomeTabs = () => (
+  <Tab.Navigator screenOptions={{headerShown: false}} tabBar={renderTabBar}>
+    <Tab.Screen name={Route.CHAT_TAB} component={ChatScreen} />
+    <Tab.Screen name={Route.MAP_TAB} component={MapScreen} />
+    <Tab.Screen name={Route.PACK_TAB} component={PackScreen} />
+    <Tab.Screen name={Route.SETTINGS_TAB} component={SettingsScreen} />
+  </Tab.Navigator>
+);
+
 const useStyles = createStyleHook(colors => ({
   bar: {flexDirection: 'row', backgroundColor: colors.surface},
   tab: {flex: 1, paddingVertical: 8, alignItems: 'center', gap: 2},
@@ -80,8 +98,8 @@ const useStyles = createStyleHook(colors => ({
     justifyContent: 'center',
   },
   selectedIndicator: {backgroundColor: colors.primaryContainer},
-  label: {fontWeight: '500'},
+  barLabel: {fontWeight: '500'},
   badge: {position: 'absolute', top: 3, left: '56%'},
 }));
 
-export default TabBar;
+export default HomeTabs;

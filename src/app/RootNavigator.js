@@ -1,6 +1,7 @@
 import {createStackNavigator} from '@react-navigation/stack';
 import {useSelector} from 'react-redux';
 
+import {Route} from '../navigation/routes';
 import {selectActivePackId} from '../redux/packs';
 import DirectThreadScreen from '../views/chat/DirectThreadScreen';
 import OutboxScreen from '../views/chat/OutboxScreen';
@@ -17,6 +18,7 @@ import PacksScreen from '../views/packs/PacksScreen';
 import PairingScreen from '../views/radio/PairingScreen';
 import RadioScreen from '../views/radio/RadioScreen';
 import AlertsScreen from '../views/settings/AlertsScreen';
+import AppearanceScreen from '../views/settings/AppearanceScreen';
 import BandScreen from '../views/settings/BandScreen';
 import DisclaimerScreen from '../views/settings/DisclaimerScreen';
 import LanguageScreen from '../views/settings/LanguageScreen';
@@ -26,7 +28,6 @@ import SettingsScreen from '../views/settings/SettingsScreen';
 import SosScreen from '../views/sos/SosScreen';
 import StartScreen from '../views/start/StartScreen';
 import HomeTabs from './HomeTabs';
-import {Route} from './routes';
 import {useRequestedThread} from './useRequestedThread';
 
 const Stack = createStackNavigator();
@@ -64,6 +65,7 @@ const RootNavigator = ({initialRouteName}) => {
       <Stack.Screen name={Route.OFFLINE_MAPS} component={OfflineMapsScreen} />
       <Stack.Screen name={Route.COUNTRY_SEARCH} component={CountrySearchScreen} />
       <Stack.Screen name={Route.SETTINGS} component={SettingsScreen} />
+      <Stack.Screen name={Route.APPEARANCE} component={AppearanceScreen} />
       <Stack.Screen name={Route.LANGUAGE} component={LanguageScreen} />
       <Stack.Screen name={Route.MORSE_SPEED} component={MorseSpeedScreen} />
       <Stack.Screen name={Route.ALERTS} component={AlertsScreen} />
