@@ -5,11 +5,13 @@ import 'intl-pluralrules';
 import {registerRootComponent} from 'expo';
 
 import App from './App';
+import {createAlarm} from './src/native/alarm';
 import {createAppInfo} from './src/native/appInfo';
 import {createAppState} from './src/native/appState';
 import {createAudioPlayer} from './src/native/audioPlayer';
 import {createAudioRecorder} from './src/native/audioRecorder';
 import {createBackgroundService} from './src/native/backgroundService';
+import {createBattery} from './src/native/battery';
 import {createBluetoothTransport} from './src/native/bluetoothTransport';
 import CameraView from './src/native/CameraView';
 import {createClipboard} from './src/native/clipboard';
@@ -48,11 +50,13 @@ const runtime = createAppRuntime({
   clock,
   random,
   logger,
+  alarm: createAlarm(),
   appInfo: createAppInfo(),
   appState: createAppState(),
   audioPlayer: createAudioPlayer(),
   audioRecorder: createAudioRecorder(),
   backgroundService: createBackgroundService(),
+  battery: createBattery(),
   clipboard: createClipboard(),
   database: createDatabase(),
   dialer: createDialer(),

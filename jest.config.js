@@ -23,6 +23,7 @@ const BABEL_PACKAGES = [
   '@react-native/',
   'expo/virtual',
   'react-native/',
+  'react-native-ble-plx',
   'react-native-reanimated',
   'react-native-worklets',
 ];

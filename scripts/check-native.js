@@ -16,6 +16,8 @@ const getPackagePath = (name, file) => path.join(PROJECT_ROOT, 'node_modules', n
 const listNativeLibraries = () =>
   Object.keys(dependencies).filter(name => fs.existsSync(getPackagePath(name, 'android')));
 
+const listLocalModules = () => fs.readdirSync(path.join(PROJECT_ROOT, 'modules'));
+
 const queryAutolinking = (command, platform) =>
   JSON.parse(runNodeScript(AUTOLINKING_SCRIPT, [command, '--json', '--platform', platform]));
 
@@ -27,7 +29,8 @@ const checkAutolinking = platform => {
     ...modules.map(expoModule => expoModule.packageName),
   ]);
 
-  const unlinkedNames = listNativeLibraries().filter(name => !linkedNames.has(name));
+  const expectedNames = [...listNativeLibraries(), ...listLocalModules()];
+  const unlinkedNames = expectedNames.filter(name => !linkedNames.has(name));
   if (unlinkedNames.length > 0) {
     throw new Error(`autolinking for ${platform} omits ${unlinkedNames.join(', ')}`);
   }

@@ -10,7 +10,7 @@ import NotificationCard from './NotificationCard';
 const DATE_FORMAT = {weekday: 'long', day: 'numeric', month: 'long'};
 
 const LockScreen = ({phone, time}) => {
-  const {radioService, trackingService} = phone.services?.backgroundService.getState() ?? {};
+  const service = phone.services?.backgroundService.getState().service;
   const unlockPhone = () => phone.setControls({isLocked: false});
   const openNotification = notification => {
     unlockPhone();
@@ -30,11 +30,10 @@ const LockScreen = ({phone, time}) => {
             key={notification.id}
             notification={notification}
             onPress={() => openNotification(notification)}
+            onAction={actionId => phone.services.notifications.pressAction(notification, actionId)}
           />
         ))}
-        {[trackingService, radioService].filter(Boolean).map(service => (
-          <NotificationCard key={service.title} notification={service} onPress={unlockPhone} />
-        ))}
+        {service && <NotificationCard notification={service.texts} onPress={unlockPhone} />}
       </ScrollView>
       <Button
         label="Unlock"

@@ -25,6 +25,7 @@ const NotificationBanner = ({phone, topInset, isHidden}) => {
       <NotificationCard
         notification={notification}
         onPress={() => phone.services.notifications.pressNotification(notification)}
+        onAction={actionId => phone.services.notifications.pressAction(notification, actionId)}
       />
     </View>
   );

@@ -17,7 +17,11 @@ const PERMISSION_LABELS = {
   notifications: 'Allow notifications',
 };
 const ALERT_PROBLEM_LABELS = {
+  doNotDisturb: 'Do Not Disturb blocks alarms',
+  alarmMuted: 'Alarm volume at zero',
+  alarmQuiet: 'Alarm volume low',
   sosChannelBlocked: 'SOS alerts silenced',
+  fullScreenDenied: 'No full-screen alerts',
   batteryOptimized: 'Battery saver limits the app',
 };
 const MAP_SCRIPTS = [
@@ -60,6 +64,16 @@ const PhoneTab = ({preview, phone, onSelectPhone}) => {
           value={controls.isLocked}
           onChange={isLocked => setControls({isLocked})}
         />
+        <SliderRow
+          label="Phone battery"
+          value={controls.batteryPct}
+          onChange={phoneBatteryPct => setControls({batteryPct: phoneBatteryPct})}
+        />
+        <SwitchRow
+          label="Phone plugged in"
+          value={controls.isCharging}
+          onChange={isOn => setControls({isCharging: isOn})}
+        />
       </Section>
       <Section title="Position" isPadded>
         <PositionControls device={phone.device} />
@@ -74,6 +88,18 @@ const PhoneTab = ({preview, phone, onSelectPhone}) => {
           maxValue={359}
           unit="°"
           onChange={headingDegrees => setControls({headingDegrees})}
+        />
+        <SwitchRow
+          label="Compass calibrated"
+          value={controls.isCompassCalibrated}
+          onChange={isCompassCalibrated => setControls({isCompassCalibrated})}
+        />
+        <SwitchRow
+          label="Precise location"
+          value={controls.permissions.location !== 'approximate'}
+          onChange={isOn =>
+            setControls({permissions: {location: isOn ? 'granted' : 'approximate'}})
+          }
         />
       </Section>
       <Section title="Permissions" isPadded>

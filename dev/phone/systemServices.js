@@ -1,4 +1,5 @@
 import mapValues from 'lodash/mapValues';
+import min from 'lodash/min';
 import noop from 'lodash/noop';
 import sum from 'lodash/sum';
 import truncate from 'lodash/truncate';
@@ -10,6 +11,10 @@ import {
   createFakeNotifications,
 } from '../../test/fakes/deviceServices';
 import {followControl} from '../simulation/deviceServices';
+import {createAlarm} from './alarm';
+
+const ALARM_VOLUME_PCT = 80;
+const ALARM_VOLUME_PCT_BY_PROBLEM = {doNotDisturb: 0, alarmMuted: 0, alarmQuiet: 14};
 
 const getPermissionStatus = (device, name) => device.getControls().permissions[name] ?? 'granted';
 
@@ -36,8 +41,8 @@ const createPermissions = ({device, showDialog}) => ({
   },
 });
 
-const createNotifications = ({device, setSystem}) => {
-  const notifications = createFakeNotifications();
+const createNotifications = ({device, setSystem}, clock) => {
+  const notifications = createFakeNotifications(clock);
   notifications.onChange(() => setSystem({notifications: notifications.listShown()}));
 
   const isAllowed = () => getPermissionStatus(device, 'notifications') === 'granted';
@@ -48,10 +53,19 @@ const createNotifications = ({device, setSystem}) => {
         await notifications.showNotification(notification);
       }
     },
-    getAlertProblems: async () => [
-      ...(isAllowed() ? [] : ['notificationsDenied']),
-      ...device.getControls().alertProblems,
-    ],
+    scheduleNotification: async (notification, delayMs) =>
+      isAllowed()
+        ? notifications.scheduleNotification(notification, delayMs)
+        : notifications.cancelNotification(notification.id),
+    getAlertSettings: async () => {
+      const {alertProblems} = device.getControls();
+      const volumesPct = alertProblems.map(problem => ALARM_VOLUME_PCT_BY_PROBLEM[problem]);
+      return {
+        problems: [...(isAllowed() ? [] : ['notificationsDenied']), ...alertProblems],
+        alarmVolumePct: min(volumesPct) ?? ALARM_VOLUME_PCT,
+        hasCriticalAlerts: false,
+      };
+    },
     // Stands for a user who fixes the problem in the system's settings.
     openAlertSettings: async problem =>
       device.setControls(
@@ -120,7 +134,8 @@ const createSharing = ({showDialog}) => ({
 /** The services of the operating system. What they show is drawn by the host, over the iframe. */
 export const createSystemServices = ({phone, clock}) => ({
   permissions: createPermissions(phone),
-  notifications: createNotifications(phone),
+  notifications: createNotifications(phone, clock),
+  alarm: createAlarm(phone),
   appState: createAppState(phone),
   vibration: createVibration(phone, clock),
   dialer: createDialer(phone),

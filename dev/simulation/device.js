@@ -15,12 +15,16 @@ const IN_MEMORY_PRAGMAS = ['journal_mode = MEMORY', 'locking_mode = EXCLUSIVE'];
 
 const DEFAULT_CONTROLS = {
   bluetoothState: 'on',
-  // By permission name: 'granted' (the default), 'denied' (not asked yet) or 'blocked'.
+  // By permission name: 'granted' (the default), 'denied' (not asked yet), 'blocked' or, for
+  // location, 'approximate'.
   permissions: {},
   alertProblems: [],
   position: BASE_POSITION,
   hasFix: true,
   headingDegrees: 0,
+  isCompassCalibrated: true,
+  batteryPct: 82,
+  isCharging: false,
   isLocked: false,
   mapScript: 'complete',
 };

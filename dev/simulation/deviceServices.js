@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 
+import {createFakeBattery} from '../../test/fakes/deviceServices';
 import {createFakeLocation} from '../../test/fakes/fakeLocation';
 import {createFakeLogger} from '../../test/fakes/fakeLogger';
 import {createFakePermissions} from '../../test/fakes/fakePermissions';
@@ -24,7 +25,17 @@ export const createDeviceServices = ({mesh, clock: sharedClock, random}, device)
   const clock = createOffsetClock(sharedClock);
   const location = createFakeLocation({clock});
   followControl(device, ({hasFix, position}) => (hasFix ? position : null), location.setPosition);
-  followControl(device, controls => controls.headingDegrees, location.setHeading);
+  followControl(
+    device,
+    controls => ({degrees: controls.headingDegrees, isCalibrated: controls.isCompassCalibrated}),
+    ({degrees, isCalibrated}) => location.setHeading(degrees, {isCalibrated}),
+  );
+  const battery = createFakeBattery();
+  followControl(
+    device,
+    ({batteryPct, isCharging}) => ({batteryPct, isCharging}),
+    battery.setBatteryState,
+  );
 
   const radioLink = createFakeRadioLink({mesh, clock: sharedClock, nearbyRadioIds});
   const permissions = createFakePermissions();
@@ -36,6 +47,7 @@ export const createDeviceServices = ({mesh, clock: sharedClock, random}, device)
     secureStorage,
     settingsStorage,
     radioLink,
+    battery,
     location,
     permissions,
   };

@@ -2,7 +2,12 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import {openAppSettings, requestPermission, selectIsGranted} from '../redux/permissions';
+import {
+  openAppSettings,
+  requestPermission,
+  selectIsGranted,
+  selectLocationAccess,
+} from '../redux/permissions';
 import ConfirmDialog from './ConfirmDialog';
 import {useCommand} from './useCommand';
 
@@ -11,11 +16,13 @@ const ICONS = {camera: 'camera-off', microphone: 'microphone-off', location: 'ma
 const PermissionDialog = ({name, onClose}) => {
   const {t} = useTranslation();
   const {runCommand} = useCommand();
+  const isApproximate = useSelector(selectLocationAccess) === 'approximate';
+  const subject = name === 'location' && isApproximate ? 'preciseLocation' : name;
   return (
     <ConfirmDialog
       icon={ICONS[name]}
-      title={t(`permissions.${name}.title`)}
-      message={t(`permissions.${name}.reason`)}
+      title={t(`permissions.${subject}.title`)}
+      message={t(`permissions.${subject}.reason`)}
       confirmLabel={t('common.openSettings')}
       cancelLabel={t('common.notNow')}
       onConfirm={() => runCommand(openAppSettings(), {onSuccess: onClose})}

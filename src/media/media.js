@@ -14,7 +14,7 @@ export const createMedia = ({
   clock,
 }) => {
   const decodeCache = createDecodeCache({clock});
-  const playback = createPlayback({audioPlayer, vibration, clock, decodeCache});
+  const playback = createPlayback({audioPlayer, vibration, decodeCache});
   const recording = createRecording({audioRecorder, clock});
   const photos = createPhotoPreparation({imagePicker, imageResizer, fileCache, decodeCache, clock});
 

@@ -3,7 +3,6 @@ import sum from 'lodash/sum';
 
 import {getMorseTimings} from '../codecs/morse';
 import {getVoiceDurationMs} from '../codecs/voice';
-import {createAlarm} from './alarm';
 import {createSoundOutput} from './soundOutput';
 import {createToneWav} from './tones';
 
@@ -16,7 +15,7 @@ const getFraction = (positionMs, durationMs) =>
  * `playVoice` and `playMorse` resolve once the sound has started. `onProgress` gets a fraction from
  * 0 to 1, and `onEnd` fires exactly once, also when the sound fails, is stopped or is replaced.
  */
-export const createPlayback = ({audioPlayer, vibration, clock, decodeCache}) => {
+export const createPlayback = ({audioPlayer, vibration, decodeCache}) => {
   const soundOutput = createSoundOutput({audioPlayer, vibration});
 
   const playVoice = (body, {onProgress = noop, onEnd} = {}) =>
@@ -37,12 +36,5 @@ export const createPlayback = ({audioPlayer, vibration, clock, decodeCache}) => 
     });
   };
 
-  /** Stops a voice note or Morse, but not the alarm. */
-  const stopPlayback = async () => {
-    if (soundOutput.isPlayingMessage()) {
-      await soundOutput.stopSound();
-    }
-  };
-
-  return {playVoice, playMorse, stopPlayback, ...createAlarm({soundOutput, vibration, clock})};
+  return {playVoice, playMorse, stopPlayback: soundOutput.stopSound};
 };

@@ -4,7 +4,7 @@ import {runWithErrorCode} from './errorCodes';
 
 /**
  * Plays one sound at a time. A sound is
- * `{getWav(), vibrationTimings?, isAlarm?, onPosition?(positionMs), onEnd?()}`.
+ * `{getWav(), vibrationTimings?, onPosition?(positionMs), onEnd?()}`.
  * Its `onEnd` fires exactly once: when it finishes, fails, is stopped or is replaced.
  */
 export const createSoundOutput = ({audioPlayer, vibration}) => {
@@ -63,9 +63,5 @@ export const createSoundOutput = ({audioPlayer, vibration}) => {
     }
   };
 
-  return {
-    playSound,
-    stopSound: () => replaceSound(null),
-    isPlayingMessage: () => currentSound !== null && !currentSound.isAlarm,
-  };
+  return {playSound, stopSound: () => replaceSound(null)};
 };

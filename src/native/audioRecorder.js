@@ -6,7 +6,7 @@ import Sound from 'react-native-nitro-sound';
 import {VOICE_SAMPLE_RATE_HZ} from '../codecs/voice';
 import {deleteTemporaryFile} from './fileCache';
 
-// Android cannot record PCM, so both platforms record AAC. The decoder is selected by extension.
+// nitro-sound cannot record PCM on Android, so it records AAC. The extension selects the decoder.
 const FILE_NAME = 'recording.m4a';
 const ENCODER_OPTIONS = {AudioSamplingRate: 16000, AudioChannels: 1, AudioEncodingBitRate: 32000};
 const IS_METERING_ENABLED = true;

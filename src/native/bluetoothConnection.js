@@ -1,12 +1,14 @@
 import {base64} from '@scure/base';
 import noop from 'lodash/noop';
+import {Platform} from 'react-native';
 import {BleErrorCode} from 'react-native-ble-plx';
 
 import AppError from '../AppError';
 import {SECOND_MS} from '../timeUnits';
 import {waitWithTimeout} from '../waitWithTimeout';
-import {convertBleError, isBondingError} from './bluetoothErrors';
+import {convertBleError, isBondingError, isDisconnectionError} from './bluetoothErrors';
 import {createClock} from './clock';
+import {systemModule} from './systemModule';
 
 export const SERVICE_UUID = '6ba1b218-15a8-461f-9fa8-5dcae273eafd';
 const TO_RADIO_UUID = 'f75c76d2-129e-4dad-a1dd-7866124401e7';
@@ -17,6 +19,12 @@ const MTU_BYTES = 512;
 const CONNECT_TIMEOUT_MS = 15 * SECOND_MS;
 const DISCONNECT_TIMEOUT_MS = 5 * SECOND_MS;
 const MAX_BONDING_ATTEMPTS = 3;
+// iOS runs an app this long after a Bluetooth event, while Android can sleep at once.
+const EVENT_HANDLING_MS = 10 * SECOND_MS;
+// Below EVENT_HANDLING_MS, because the library's timeout does not elapse while Android sleeps.
+const DIRECT_RECONNECT_TIMEOUT_MS = 8 * SECOND_MS;
+
+const delaySuspension = () => systemModule.delaySuspension(EVENT_HANDLING_MS);
 
 /** One GATT connection to a radio's Meshtastic service. It cannot be reopened. */
 export const createBluetoothConnection = (manager, radioId) => {
@@ -65,18 +73,36 @@ export const createBluetoothConnection = (manager, radioId) => {
       try {
         return await readFromRadio();
       } catch (error) {
+        // After a wrong PIN, the system or the radio can also end the connection.
+        if (attemptCount > 0 && isDisconnectionError(error)) {
+          break;
+        }
         if (!isBondingError(error)) {
           throw error;
         }
       }
     }
-    throw new AppError('RADIO_PIN_REJECTED', `bonding failed ${MAX_BONDING_ATTEMPTS} times`);
+    throw new AppError('RADIO_PIN_REJECTED', 'the encrypted read was refused');
   };
 
+  const connectWithOptions = options =>
+    runOperation(() => manager.connectToDevice(radioId, options));
+
+  // Without a timeout, the system completes the request whenever the radio comes into range.
+  const connectWhenInRange = () => connectWithOptions({autoConnect: true});
+
+  // Android scans rarely for `autoConnect`, so a direct attempt finds a nearby radio sooner.
+  const reconnect = () =>
+    Platform.OS === 'android'
+      ? connectWithOptions({timeout: DIRECT_RECONNECT_TIMEOUT_MS}).catch(connectWhenInRange)
+      : connectWhenInRange();
+
   const open = async ({isReconnection, onFirstMessage, onMessageAvailable, onDisconnect}) => {
-    // Without a timeout, the system completes the request whenever the radio comes into range.
-    const options = isReconnection ? {autoConnect: true} : {timeout: CONNECT_TIMEOUT_MS};
-    await runOperation(() => manager.connectToDevice(radioId, options));
+    delaySuspension();
+    const attempt = isReconnection
+      ? reconnect()
+      : connectWithOptions({timeout: CONNECT_TIMEOUT_MS});
+    await attempt.finally(delaySuspension);
     await runOperation(() => manager.discoverAllServicesAndCharacteristicsForDevice(radioId));
     await runOperation(requestMtu);
     // On a connection that iOS has restored, this read returns the packet that woke the app.
@@ -87,6 +113,7 @@ export const createBluetoothConnection = (manager, radioId) => {
     assertNotClosed();
 
     const handleNotification = error => {
+      delaySuspension();
       if (!error) {
         onMessageAvailable();
       } else if (!isClosed) {
@@ -107,6 +134,8 @@ export const createBluetoothConnection = (manager, radioId) => {
 
   const close = async () => {
     isClosed = true;
+    // The timeout below and the caller's retry are timers.
+    delaySuspension();
     subscriptions.forEach(subscription => subscription.remove());
     // This rejects if the radio is not connected, and on iOS after it cancels a pending attempt.
     const cancellation = manager.cancelDeviceConnection(radioId).catch(noop);

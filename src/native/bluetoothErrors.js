@@ -4,6 +4,8 @@ import AppError from '../AppError';
 
 // CBError.peerRemovedPairingInformation, which BleIOSErrorCode does not list.
 const IOS_STALE_BOND_ERROR_CODE = 14;
+// Android reports the HCI reason of a disconnection, which the library passes as `attErrorCode`.
+const HCI_KEY_MISSING_CODE = 6;
 
 const APP_CODES_BY_ERROR_CODE = {
   [BleErrorCode.BluetoothUnsupported]: 'BLUETOOTH_UNSUPPORTED',
@@ -12,8 +14,12 @@ const APP_CODES_BY_ERROR_CODE = {
   [BleErrorCode.LocationServicesDisabled]: 'BLUETOOTH_NEEDS_LOCATION',
 };
 
+const isStaleBondError = ({errorCode, attErrorCode, iosErrorCode}) =>
+  iosErrorCode === IOS_STALE_BOND_ERROR_CODE ||
+  (errorCode === BleErrorCode.DeviceDisconnected && attErrorCode === HCI_KEY_MISSING_CODE);
+
 const getSpecificCode = bleError => {
-  if (bleError.iosErrorCode === IOS_STALE_BOND_ERROR_CODE) {
+  if (isStaleBondError(bleError)) {
     return 'RADIO_BOND_STALE';
   }
   // On Android, a missing permission is an unknown error with the Java exception as its reason.
@@ -35,3 +41,6 @@ export const isBondingError = bleError =>
   bleError.attErrorCode === BleATTErrorCode.InsufficientAuthentication ||
   bleError.attErrorCode === BleATTErrorCode.InsufficientEncryption ||
   bleError.androidErrorCode === BleAndroidErrorCode.AuthFail;
+
+export const isDisconnectionError = bleError =>
+  [BleErrorCode.DeviceDisconnected, BleErrorCode.DeviceNotConnected].includes(bleError.errorCode);

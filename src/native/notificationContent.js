@@ -1,10 +1,16 @@
 import escapeHtml from 'lodash/escape';
-import {AndroidCategory, AndroidImportance, AndroidStyle} from 'react-native-notify-kit';
+import {AppState} from 'react-native';
+import {
+  AndroidCategory,
+  AndroidImportance,
+  AndroidStyle,
+  AndroidVisibility,
+} from 'react-native-notify-kit';
 
 import {DARK_PALETTE} from '../assets/palette';
 
-export const ANDROID_ICON_NAME = 'ic_notification';
-export const ANDROID_ICON_COLOR = DARK_PALETTE.primary;
+const ANDROID_ICON_NAME = 'ic_notification';
+const ANDROID_ICON_COLOR = DARK_PALETTE.primary;
 
 /**
  * `alert` configures the Android channel, and each notification on Android 7, which has no
@@ -25,51 +31,84 @@ const CHANNELS = {
     android: {category: AndroidCategory.MESSAGE, lightUpScreen: true},
     ios: {sound: 'default', interruptionLevel: 'timeSensitive'},
   },
-  // SosChannel.kt creates this channel first, with the alarm audio usage.
+  // The alarm service makes the sound. iOS plays it at the media volume, which can be 0, so in the
+  // background the notification sounds too.
   sos: {
-    alert: {importance: AndroidImportance.HIGH, sound: 'sos_alarm', vibrationPattern: [300, 700]},
-    android: {category: AndroidCategory.ALARM, lightUpScreen: true, loopSound: true},
-    ios: {sound: 'sos_alarm.wav', interruptionLevel: 'timeSensitive'},
+    androidChannelId: 'sosAlarm',
+    alert: {importance: AndroidImportance.HIGH, vibration: false},
+    android: {
+      category: AndroidCategory.ALARM,
+      visibility: AndroidVisibility.PUBLIC,
+      lightUpScreen: true,
+      ongoing: true,
+    },
+    ios: {
+      sound: 'sos_alarm.wav',
+      interruptionLevel: 'timeSensitive',
+      foregroundPresentationOptions: {banner: false, sound: false},
+    },
   },
   radio: {
     alert: {importance: AndroidImportance.DEFAULT, sound: 'default'},
     android: {category: AndroidCategory.STATUS},
     ios: {sound: 'default'},
   },
-  service: {
-    alert: {importance: AndroidImportance.LOW, badge: false, vibration: false},
-    android: {category: AndroidCategory.SERVICE, onlyAlertOnce: true, showTimestamp: false},
-    ios: {interruptionLevel: 'passive'},
-  },
+  // Only ServiceNotifications.kt posts to this channel.
+  service: {alert: {importance: AndroidImportance.LOW, badge: false, vibration: false}},
 };
 
-export const buildChannel = (id, name) => ({id, name, ...CHANNELS[id].alert});
+const CRITICAL_ALERT = {critical: true, criticalVolume: 1, interruptionLevel: 'critical'};
+const FULL_SCREEN = {fullScreenAction: {id: 'default'}};
+
+export const getAndroidChannelId = channel => CHANNELS[channel].androidChannelId ?? channel;
+
+export const buildChannel = (channel, name) => ({
+  id: getAndroidChannelId(channel),
+  name,
+  ...CHANNELS[channel].alert,
+});
 
 // The library passes titles and bodies to Android's HTML parser.
 const toHtml = text => escapeHtml(text).replaceAll('\n', '<br>');
 
-export const buildAndroidNotification = ({id, channel, title, body, data}, androidOptions) => ({
+// While the app is on screen, a full-screen action would only pin a banner over its alarm screen.
+const needsFullScreen = channel => channel === 'sos' && AppState.currentState !== 'active';
+
+export const buildAndroidNotification = ({id, channel, title, body, data, actions = []}) => ({
   id,
   title: toHtml(title),
   body: toHtml(body),
   data,
   android: {
-    channelId: channel,
+    channelId: getAndroidChannelId(channel),
     smallIcon: ANDROID_ICON_NAME,
     color: ANDROID_ICON_COLOR,
     showTimestamp: true,
     // This style makes a long body expandable. The library rejects it with empty text.
     style: body ? {type: AndroidStyle.BIGTEXT, text: toHtml(body)} : undefined,
+    actions: actions.map(action => ({title: toHtml(action.title), pressAction: {id: action.id}})),
     ...CHANNELS[channel].alert,
     ...CHANNELS[channel].android,
-    ...androidOptions,
+    ...(needsFullScreen(channel) && FULL_SCREEN),
   },
 });
 
-export const buildIosNotification = ({id, channel, title, body, data}) => ({
+export const buildIosCategory = actions => ({
+  id: actions.map(action => action.id).join('+'),
+  actions: actions.map(({id, title}) => ({id, title})),
+});
+
+export const buildIosNotification = (
+  {id, channel, title, body, data, actions},
+  {canBeCritical},
+) => ({
   id,
   title,
   body,
   data,
-  ios: CHANNELS[channel].ios,
+  ios: {
+    ...CHANNELS[channel].ios,
+    ...(actions && {categoryId: buildIosCategory(actions).id}),
+    ...(channel === 'sos' && canBeCritical && CRITICAL_ALERT),
+  },
 });

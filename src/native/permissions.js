@@ -1,16 +1,28 @@
 import {Platform} from 'react-native';
 import {
   PERMISSIONS,
+  checkLocationAccuracy,
   checkMultiple,
   checkNotifications,
   openSettings,
+  requestLocationAccuracy,
   requestMultiple,
   requestNotifications,
 } from 'react-native-permissions';
 
+/**
+ * 'approximate' is a location that is kilometers off, and therefore does not count as granted.
+ *
+ * @typedef {'granted' | 'approximate' | 'denied' | 'blocked' | 'unavailable'} PermissionStatus
+ */
+
 const {ANDROID, IOS} = PERMISSIONS;
 const ANDROID_12_API_LEVEL = 31;
 const STATUSES_BY_ACCESS = ['unavailable', 'blocked', 'denied', 'granted'];
+// iOS ignores 'criticalAlert' in a build without Apple's entitlement.
+const NOTIFICATION_OPTIONS = ['alert', 'sound', 'criticalAlert'];
+// An entry of NSLocationTemporaryUsageDescriptionDictionary in Info.plist.
+const PRECISE_LOCATION_PURPOSE_KEY = 'PreciseLocation';
 
 const SYSTEM_PERMISSIONS = {
   android: {
@@ -45,14 +57,16 @@ const getSystemPermissions = name => {
 
 const normalizeStatus = status => (status === 'limited' ? 'granted' : status);
 
-const combineStatuses = (name, statusByPermission) => {
+const combineStatuses = statusByPermission => {
   const statuses = Object.values(statusByPermission).map(normalizeStatus);
-  const isPresent = status => statuses.includes(status);
-  // Approximate location alone is usable, because each fix carries its accuracy.
-  return name === 'location'
-    ? STATUSES_BY_ACCESS.findLast(isPresent)
-    : STATUSES_BY_ACCESS.find(isPresent);
+  const status = STATUSES_BY_ACCESS.find(candidate => statuses.includes(candidate));
+  const hasCoarseLocation = statusByPermission[ANDROID.ACCESS_COARSE_LOCATION] === 'granted';
+  return status !== 'granted' && hasCoarseLocation ? 'approximate' : status;
 };
+
+// On iOS, precision is a setting of a granted permission.
+const hasPrecisionSetting = (name, status) =>
+  name === 'location' && status === 'granted' && Platform.OS === 'ios';
 
 /** On Android, only `requestPermission` can tell 'blocked' from 'denied'. */
 const checkPermission = async name => {
@@ -60,15 +74,22 @@ const checkPermission = async name => {
     const {status} = await checkNotifications();
     return normalizeStatus(status);
   }
-  return combineStatuses(name, await checkMultiple(getSystemPermissions(name)));
+  const status = combineStatuses(await checkMultiple(getSystemPermissions(name)));
+  const isReduced =
+    hasPrecisionSetting(name, status) && (await checkLocationAccuracy()) === 'reduced';
+  return isReduced ? 'approximate' : status;
 };
 
 const requestPermission = async name => {
   if (name === 'notifications') {
-    const {status} = await requestNotifications(['alert', 'sound']);
+    const {status} = await requestNotifications(NOTIFICATION_OPTIONS);
     return normalizeStatus(status);
   }
-  const status = combineStatuses(name, await requestMultiple(getSystemPermissions(name)));
+  const status = combineStatuses(await requestMultiple(getSystemPermissions(name)));
+  if (hasPrecisionSetting(name, status)) {
+    const accuracy = await requestLocationAccuracy({purposeKey: PRECISE_LOCATION_PURPOSE_KEY});
+    return accuracy === 'reduced' ? 'approximate' : status;
+  }
   // On iOS a request returns 'unavailable' while Bluetooth is off; a check returns the decision.
   return status === 'unavailable' ? checkPermission(name) : status;
 };

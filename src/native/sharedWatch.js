@@ -1,5 +1,5 @@
 import {Mutex} from 'async-mutex';
-import {createNanoEvents} from 'nanoevents';
+import min from 'lodash/min';
 
 import {SECOND_MS} from '../timeUnits';
 
@@ -8,16 +8,16 @@ const RETRY_DELAY_MS = 5 * SECOND_MS;
 /**
  * Shares one native subscription between listeners, and restarts it after a failure.
  *
- * @param subscribe `(onValue, onFailure) => Promise<{remove}>`, called for the first listener
- * @returns `watch(listener)`, which returns the function that removes the listener
+ * @param subscribe `({onValue, onFailure, intervalMs}) => Promise<{remove}>`. It is called for the
+ *   first listener, and again, without `remove`, when the listeners' shortest `intervalMs` changes.
+ * @returns `watch(listener, intervalMs)`, which returns the function that removes the listener
  */
 export const createSharedWatch = subscribe => {
-  const emitter = createNanoEvents();
+  const watches = new Set();
   const mutex = new Mutex();
   let subscription = null;
+  let subscribedIntervalMs;
   let retryTimerId;
-
-  const hasListeners = () => emitter.events.value?.length > 0;
 
   const scheduleRetry = () => {
     clearTimeout(retryTimerId);
@@ -31,15 +31,22 @@ export const createSharedWatch = subscribe => {
     await stoppedSubscription?.remove();
   };
 
-  const handleFailure = () =>
+  const onValue = value => [...watches].forEach(watch => watch.listener(value));
+
+  const onFailure = () =>
     mutex.runExclusive(async () => {
       await stopSubscription();
       scheduleRetry();
     });
 
   const startSubscription = async () => {
+    const intervalMs = min([...watches].map(watch => watch.intervalMs));
+    if (subscription && intervalMs === subscribedIntervalMs) {
+      return;
+    }
     try {
-      subscription ??= await subscribe(value => emitter.emit('value', value), handleFailure);
+      subscription = await subscribe({onValue, onFailure, intervalMs});
+      subscribedIntervalMs = intervalMs;
     } catch {
       // The permission is missing or the sensor is switched off. The user can change both.
       scheduleRetry();
@@ -47,13 +54,14 @@ export const createSharedWatch = subscribe => {
   };
 
   const updateSubscription = () =>
-    mutex.runExclusive(() => (hasListeners() ? startSubscription() : stopSubscription()));
+    mutex.runExclusive(() => (watches.size > 0 ? startSubscription() : stopSubscription()));
 
-  return listener => {
-    const unsubscribe = emitter.on('value', listener);
+  return (listener, intervalMs) => {
+    const watch = {listener, intervalMs};
+    watches.add(watch);
     updateSubscription();
     return () => {
-      unsubscribe();
+      watches.delete(watch);
       updateSubscription();
     };
   };

@@ -5,6 +5,7 @@ import {createThunk} from './createThunk';
 import {selectOwnFix} from './location';
 import {selectIsGranted} from './permissions';
 import {selectIsRadioConnected} from './radio';
+import {startPolling} from './startPolling';
 import {sendMessage} from './threads';
 
 export const RALLY_POINT_FIX_TIMEOUT_MS = 15 * SECOND_MS;
@@ -58,17 +59,13 @@ export const setLiveSharing = createThunk(({messaging}, request) =>
 );
 
 /** Reports whether the phone's location is switched on, until the returned function is called. */
-export const watchLocationEnabled = createThunk(({location, clock, dispatch}, onStatus) => {
-  let timerId;
-  const pollStatus = () => {
-    timerId = clock.setTimeout(pollStatus, LOCATION_POLL_INTERVAL_MS);
-    location.isLocationEnabled().then(onStatus, error => dispatch(showFailure(error)));
-  };
-  pollStatus();
-  return () => clock.clearTimeout(timerId);
-});
+export const watchLocationEnabled = createThunk(({location, clock, dispatch}, onStatus) =>
+  startPolling(clock, LOCATION_POLL_INTERVAL_MS, () =>
+    location.isLocationEnabled().then(onStatus, error => dispatch(showFailure(error))),
+  ),
+);
 
-/** Reports the phone's heading in degrees until the returned function is called. */
+/** Reports the phone's heading, {degrees, isCalibrated}, until the returned function is called. */
 export const watchHeading = createThunk(({location}, onHeading) =>
   location.watchHeading(onHeading),
 );

@@ -1,5 +1,6 @@
 import {combineSlices, configureStore, createAction} from '@reduxjs/toolkit';
 
+import {alarmTestSlice} from './alarmTest';
 import {appSlice} from './app';
 import {locationSlice} from './location';
 import {mapsSlice} from './maps';
@@ -8,6 +9,7 @@ import {outboxSlice} from './outbox';
 import {packsSlice} from './packs';
 import {permissionsSlice} from './permissions';
 import {radioSlice} from './radio';
+import {screenAwakeSlice} from './screenAwake';
 import {settingsSlice} from './settings';
 import {sosSlice} from './sos';
 import {threadsSlice} from './threads';
@@ -15,6 +17,7 @@ import {threadsSlice} from './threads';
 export const resetState = createAction('resetState');
 
 const reduceSlices = combineSlices(
+  alarmTestSlice,
   appSlice,
   locationSlice,
   mapsSlice,
@@ -23,6 +26,7 @@ const reduceSlices = combineSlices(
   packsSlice,
   permissionsSlice,
   radioSlice,
+  screenAwakeSlice,
   settingsSlice,
   sosSlice,
   threadsSlice,

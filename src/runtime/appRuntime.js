@@ -6,14 +6,21 @@ import {selectAppEvent, selectRadioEvent} from '../redux/diagnostics';
 import {setMapsState} from '../redux/maps';
 import {setRadioState} from '../redux/radio';
 import {createStore} from '../redux/store';
-import {startBackgroundPolicy} from './backgroundPolicy';
+import {startAlarmPolicy, startAlarmTestSteps} from './alarmPolicy';
+import {startBackgroundPolicy, startBackgroundTracking} from './backgroundPolicy';
 import {createCore} from './core';
-import {syncAppearance, syncForeground, syncLanguage, syncOwnFix} from './deviceSync';
+import {
+  syncAlertSettings,
+  syncAppearance,
+  syncForeground,
+  syncLanguage,
+  syncOwnFix,
+} from './deviceSync';
 import {startFailureAlerts} from './failureAlerts';
 import {createLifecycle} from './lifecycle';
 import {startMessageNotifications} from './messageNotifications';
 import {observeStore} from './observeStore';
-import {startRadioAlerts} from './radioAlerts';
+import {startConnectionAlerts, startRadioBatteryAlerts} from './radioAlerts';
 import {startReadMarking} from './readMarking';
 import {startSosAlerts} from './sosAlerts';
 import {syncStoreWithMessaging} from './storeSync';
@@ -24,7 +31,7 @@ import {syncStoreWithMessaging} from './storeSync';
  * @param {import('./services').CoreServices & import('./services').AppServices} services
  */
 export const createAppRuntime = services => {
-  const {clock, logger, appInfo, appState, backgroundService, notifications} = services;
+  const {clock, logger, alarm, appInfo, appState, backgroundService, notifications} = services;
   const {fileCache, location, secureStorage, settingsStorage} = services;
 
   const core = createCore(services);
@@ -62,6 +69,7 @@ export const createAppRuntime = services => {
     radio,
     i18n,
     appInfo,
+    backgroundService,
     clock,
     location,
     logger,
@@ -83,12 +91,17 @@ export const createAppRuntime = services => {
   syncAppearance({store, systemAppearance: services.systemAppearance});
   syncOwnFix({store, locationTracker, reportFailure});
   syncForeground({store, appState, scheduler, reportFailure});
+  syncAlertSettings({store, radio, reportFailure});
 
+  startAlarmPolicy({store, alarm, media, reportFailure});
+  startAlarmTestSteps({store, scheduler, notifications, i18n, reportFailure});
   startMessageNotifications({store, messaging, notifications, i18n, reportFailure});
-  startSosAlerts({store, media, notifications, i18n, reportFailure});
-  startRadioAlerts({store, scheduler, notifications, i18n, reportFailure});
+  startSosAlerts({store, notifications, i18n, reportFailure});
+  startConnectionAlerts({store, radio, notifications, clock, i18n, reportFailure});
+  startRadioBatteryAlerts({store, notifications, i18n, reportFailure});
   startFailureAlerts({store, messaging, notifications, i18n, reportFailure});
-  startBackgroundPolicy({store, backgroundService, locationTracker, i18n, reportFailure});
+  startBackgroundPolicy({store, backgroundService, i18n, reportFailure});
+  startBackgroundTracking({store, locationTracker, notifications, clock, i18n, reportFailure});
   startReadMarking({store, reportFailure});
 
   return {

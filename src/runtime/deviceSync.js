@@ -1,7 +1,7 @@
 import {resolveLanguage} from '../locales/i18n';
 import {restartApp, setForeground} from '../redux/app';
 import {setOwnFix} from '../redux/location';
-import {refreshPermissions, selectIsGranted} from '../redux/permissions';
+import {refreshAlertSettings, refreshPermissions, selectIsGranted} from '../redux/permissions';
 import {selectAppearance} from '../redux/settings';
 import {observeStore} from './observeStore';
 
@@ -40,3 +40,7 @@ export const syncForeground = ({store, appState, scheduler, reportFailure}) =>
       store.dispatch(restartApp());
     }
   });
+
+/** Volume and Do Not Disturb also change on a locked phone, which only the radio's events wake. */
+export const syncAlertSettings = ({store, radio, reportFailure}) =>
+  radio.on('telemetry', () => store.dispatch(refreshAlertSettings()).catch(reportFailure));

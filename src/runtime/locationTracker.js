@@ -26,9 +26,8 @@ export const createLocationTracker = ({location, permissions, scheduler, clock})
 
   const getCurrentFix = () => (isFixCurrent(latestFix, clock.getTime()) ? latestFix : null);
 
-  /** Returns a function that stops this caller's tracking. */
-  const startTracking = ({inBackground = false} = {}) =>
-    location.watchFixes(setLatestFix, {inBackground});
+  /** `options` is {inBackground, intervalMs}. Returns a function that stops this caller's tracking. */
+  const startTracking = options => location.watchFixes(setLatestFix, options);
 
   /** Tracks the location until it has a current fix. Resolves with null after `timeoutMs`. */
   const waitForCurrentFix = async timeoutMs => {

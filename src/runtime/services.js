@@ -10,6 +10,7 @@
  * @property {object} secureStorage
  * @property {object} settingsStorage
  * @property {import('../radio/radioLink').RadioLink} radioLink
+ * @property {{getBatteryState: () => import('../native/battery').BatteryState}} battery
  * @property {object} location
  * @property {object} permissions
  */
@@ -18,6 +19,7 @@
  * What `createAppRuntime` needs beside the CoreServices.
  *
  * @typedef {object} AppServices
+ * @property {{startAlarm: () => Promise, stopAlarm: () => Promise}} alarm
  * @property {object} appInfo
  * @property {object} appState
  * @property {object} audioPlayer

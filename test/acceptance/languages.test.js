@@ -90,6 +90,6 @@ describe('on a locked German phone', () => {
 
     await selectLanguage(ben, 'fr');
 
-    expect(ben.services.backgroundService.getState().radioService.title).toBe('Radio connectée');
+    expect(ben.services.backgroundService.getState().service.texts.title).toBe('Radio connectée');
   });
 });

@@ -17,6 +17,7 @@ const NATIVE_RESULTS = {
   state: 'Unknown',
   startDeviceScan: null,
   stopDeviceScan: null,
+  isDeviceConnected: false,
   connectToDevice: {id: RADIO_ID},
   cancelDeviceConnection: {id: RADIO_ID},
   discoverAllServicesAndCharacteristicsForDevice: {id: RADIO_ID},

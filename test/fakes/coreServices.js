@@ -1,3 +1,4 @@
+import {createFakeBattery} from './deviceServices';
 import {createFakeLocation} from './fakeLocation';
 import {createFakeLogger} from './fakeLogger';
 import {createFakePermissions} from './fakePermissions';
@@ -17,6 +18,7 @@ export const createCoreServices = ({mesh, clock: sharedClock, random, nearbyRadi
     secureStorage: createMemorySecureStorage(),
     settingsStorage: createMemorySettingsStorage(),
     radioLink: createFakeRadioLink({mesh, clock: sharedClock, nearbyRadioIds}),
+    battery: createFakeBattery(),
     location: createFakeLocation({clock}),
     permissions: createFakePermissions(),
   };

@@ -14,61 +14,101 @@ export const createFakeAppState = () => {
   };
 };
 
-export const createFakeNotifications = () => {
+export const createFakeNotifications = clock => {
   const events = createNanoEvents();
   const notificationsById = new Map();
+  const timerIdsById = new Map();
   const history = [];
-  let alertProblems = [];
+  let alertSettings = {problems: [], alarmVolumePct: null, hasCriticalAlerts: false};
+
+  const setAlertSettings = changes => {
+    alertSettings = {...alertSettings, ...changes};
+  };
+
+  const showNotification = async notification => {
+    notificationsById.set(notification.id, notification);
+    history.push(notification);
+    events.emit('change');
+  };
 
   const cancelNotification = async id => {
-    notificationsById.delete(id);
-    events.emit('change');
+    clock.clearTimeout(timerIdsById.get(id));
+    if (notificationsById.delete(id)) {
+      events.emit('change');
+    }
   };
 
   return {
     nameChannels: async () => {},
-    showNotification: async notification => {
-      notificationsById.set(notification.id, notification);
-      history.push(notification);
-      events.emit('change');
+    showNotification,
+    scheduleNotification: async (notification, delayMs) => {
+      cancelNotification(notification.id);
+      const timerId = clock.setTimeout(() => showNotification(notification), delayMs);
+      timerIdsById.set(notification.id, timerId);
     },
     cancelNotification,
-    cancelAllNotifications: async () => [...notificationsById.keys()].forEach(cancelNotification),
+    cancelAllNotifications: async () =>
+      [...notificationsById.keys(), ...timerIdsById.keys()].forEach(cancelNotification),
     onNotificationPress: listener => events.on('press', listener),
-    getAlertProblems: async () => alertProblems,
+    onNotificationAction: listener => events.on('action', listener),
+    getAlertSettings: async () => alertSettings,
     // Stands for a user who fixes the problem in the system's settings.
-    openAlertSettings: async problem => {
-      alertProblems = alertProblems.filter(item => item !== problem);
-    },
+    openAlertSettings: async problem =>
+      setAlertSettings({problems: alertSettings.problems.filter(item => item !== problem)}),
 
     listShown: () => [...notificationsById.values()],
     listHistory: () => history,
-    setAlertProblems: problems => {
-      alertProblems = problems;
-    },
+    setAlertSettings,
+    setAlertProblems: problems => setAlertSettings({problems}),
     pressNotification: ({id, data}) => {
       cancelNotification(id);
       if (data.packId) {
         events.emit('press', data);
       }
     },
+    pressAction: ({id, data}, actionId) => {
+      cancelNotification(id);
+      events.emit('action', {actionId, data});
+    },
     onChange: listener => events.on('change', listener),
   };
 };
 
 export const createFakeBackgroundService = () => {
-  const state = {radioService: null, trackingService: null, isScreenAwake: false};
+  const state = {service: null, isScreenAwake: false};
   const updateState = async changes => {
     Object.assign(state, changes);
   };
   return {
-    startRadioService: radioService => updateState({radioService}),
-    stopRadioService: () => updateState({radioService: null}),
-    startTrackingService: trackingService => updateState({trackingService}),
-    stopTrackingService: () => updateState({trackingService: null}),
+    setService: service => updateState({service}),
     setScreenAwake: isScreenAwake => updateState({isScreenAwake}),
+    delaySuspension: () => {},
 
     getState: () => ({...state}),
+  };
+};
+
+export const createFakeAlarm = () => {
+  let isSounding = false;
+  const setSounding = async value => {
+    isSounding = value;
+  };
+  return {
+    startAlarm: () => setSounding(true),
+    stopAlarm: () => setSounding(false),
+
+    isSounding: () => isSounding,
+  };
+};
+
+export const createFakeBattery = () => {
+  let batteryState = {batteryPct: 82, isCharging: false};
+  return {
+    getBatteryState: () => batteryState,
+
+    setBatteryState: changes => {
+      batteryState = {...batteryState, ...changes};
+    },
   };
 };
 

@@ -8,7 +8,7 @@ export const createFakeLocation = ({clock, position: initialPosition = null}) =>
   const fixWatches = new Set();
   const headingListeners = new Set();
   let position = initialPosition;
-  let headingDegrees = 0;
+  let heading = {degrees: 0, isCalibrated: true};
 
   const getFix = () =>
     position && {accuracyM: 6, altitudeM: null, ...position, fixedAt: clock.getTime()};
@@ -33,7 +33,7 @@ export const createFakeLocation = ({clock, position: initialPosition = null}) =>
 
   const watchHeading = onHeading => {
     headingListeners.add(onHeading);
-    onHeading(headingDegrees);
+    onHeading(heading);
     return () => {
       headingListeners.delete(onHeading);
     };
@@ -50,9 +50,9 @@ export const createFakeLocation = ({clock, position: initialPosition = null}) =>
       position = newPosition;
       [...fixWatches].forEach(reportFix);
     },
-    setHeading: newHeadingDegrees => {
-      headingDegrees = newHeadingDegrees;
-      headingListeners.forEach(listener => listener(headingDegrees));
+    setHeading: (degrees, {isCalibrated = true} = {}) => {
+      heading = {degrees, isCalibrated};
+      headingListeners.forEach(listener => listener(heading));
     },
     getSubscriptionCount: () => fixWatches.size + headingListeners.size,
     isWatchingInBackground: () => [...fixWatches].some(watch => watch.inBackground),

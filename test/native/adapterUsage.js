@@ -1,5 +1,4 @@
 import {device, resetDevice} from './mocks';
-import {createBackgroundService} from '../../src/native/backgroundService';
 import {createNotifications} from '../../src/native/notifications';
 import {createPermissions} from '../../src/native/permissions';
 
@@ -12,11 +11,10 @@ export const recordAdapterUsage = async os => {
     await createPermissions().requestPermission(name);
   }
   await createNotifications().showNotification({...CONTENT, id: 'sos', channel: 'sos'});
-  await createBackgroundService().startTrackingService({...CONTENT, hasLocationPermission: true});
 
   return {
     permissions: device.permissions.requested,
     sosNotification: device.notifications.displayed.get('sos'),
-    trackingOptions: device.services.tracking,
+    precisionPurposeKey: device.permissions.purposeKey,
   };
 };

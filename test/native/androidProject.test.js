@@ -2,11 +2,12 @@ import fs from 'node:fs';
 import path from 'node:path';
 import {parseStringPromise} from 'xml2js';
 
-import {dependencies, version} from '../../package.json';
+import {dependencies, expo, version} from '../../package.json';
 import {recordAdapterUsage} from './adapterUsage';
 
 const PROJECT_ROOT = path.join(__dirname, '../..');
 const MAIN_DIRECTORY = path.join(PROJECT_ROOT, 'android/app/src/main');
+const MODULE_DIRECTORY = path.join(PROJECT_ROOT, 'modules/ridgecall-system/android/src/main');
 
 const readText = file => fs.readFileSync(path.resolve(MAIN_DIRECTORY, file), 'utf8');
 const readXml = file => parseStringPromise(readText(file), {explicitRoot: false});
@@ -38,6 +39,7 @@ const listLibraryPermissions = async () => {
 };
 
 let manifest;
+let moduleManifest;
 let usage;
 
 /** Returns the permissions that the app has on every Android version. */
@@ -48,6 +50,7 @@ const listDeclaredPermissions = () =>
 
 beforeAll(async () => {
   manifest = await readXml('AndroidManifest.xml');
+  moduleManifest = await readXml(path.join(MODULE_DIRECTORY, 'AndroidManifest.xml'));
   usage = await recordAdapterUsage('android');
 });
 
@@ -67,16 +70,60 @@ test("declares or removes each permission in a library's manifest", async () => 
 });
 
 test.each([
-  ['app.notifee.core.ForegroundService', 'connectedDevice', 'CONNECTED_DEVICE'],
-  ['com.asterinet.react.bgactions.RNBackgroundActionsTask', 'connectedDevice', 'CONNECTED_DEVICE'],
-  ['com.asterinet.react.bgactions.RNBackgroundActionsTask', 'location', 'LOCATION'],
-])('allows %s to run with the type %s', (name, type, permissionSuffix) => {
-  const service = manifest.application[0].service.find(element => getName(element) === name);
+  ['connectedDevice', 'CONNECTED_DEVICE'],
+  ['location', 'LOCATION'],
+])('allows the service to run with the type %s', (type, permissionSuffix) => {
+  const [service] = moduleManifest.application[0].service;
 
   expect(service.$['android:foregroundServiceType'].split('|')).toContain(type);
   expect(listDeclaredPermissions()).toContain(
     `android.permission.FOREGROUND_SERVICE_${permissionSuffix}`,
   );
+});
+
+test('resumes the service after a reboot and an update', () => {
+  const [receiver] = moduleManifest.application[0].receiver;
+
+  expect(receiver['intent-filter'][0].action.map(getName)).toEqual([
+    'android.intent.action.BOOT_COMPLETED',
+    'android.intent.action.MY_PACKAGE_REPLACED',
+  ]);
+  expect(listDeclaredPermissions()).toContain('android.permission.RECEIVE_BOOT_COMPLETED');
+});
+
+test("has the class of each component in the module's manifest", () => {
+  const {service, receiver} = moduleManifest.application[0];
+  const expectedFiles = [...service, ...receiver].map(element => `${getName(element).slice(1)}.kt`);
+
+  const files = fs.readdirSync(path.join(MODULE_DIRECTORY, 'java/app/ridgecall/system'));
+
+  expect(files).toEqual(expect.arrayContaining(expectedFiles));
+});
+
+test('may show an SOS over the lock screen', () => {
+  expect(listDeclaredPermissions()).toContain('android.permission.USE_FULL_SCREEN_INTENT');
+});
+
+test.each(['VIEW', 'SEND'])('accepts a GPX file through the action %s', action => {
+  const filters = manifest.application[0].activity[0]['intent-filter'];
+
+  const filter = filters.find(({action: [element]}) => getName(element).endsWith(action));
+
+  expect(filter.data.map(data => data.$['android:mimeType'])).toContain('application/gpx+xml');
+});
+
+test('has the scheme without which expo-sharing reports no shared file', () => {
+  expect(listResources()).toContain('string/share_into_scheme');
+});
+
+test('compiles each patched Expo package, whose prebuilt library lacks the patch', () => {
+  const patchFiles = fs.readdirSync(path.join(PROJECT_ROOT, 'patches'));
+
+  const packageNames = patchFiles
+    .filter(file => file.startsWith('expo-'))
+    .map(file => file.split('+')[0]);
+
+  expect(expo.autolinking.android.buildFromSource).toEqual(packageNames);
 });
 
 test('can query for a dialer', () => {
@@ -106,19 +153,8 @@ test('contains each resource that its XML files reference', () => {
   expect(listResources()).toEqual(expect.arrayContaining(appReferences));
 });
 
-test('contains each resource that the adapters name', () => {
-  const {smallIcon, sound} = usage.sosNotification.android;
-  const {taskIcon} = usage.trackingOptions;
-
-  const references = [`drawable/${smallIcon}`, `raw/${sound}`, `${taskIcon.type}/${taskIcon.name}`];
-
-  expect(listResources()).toEqual(expect.arrayContaining(references));
-});
-
-test('natively creates the channel that SOS notifications use', () => {
-  const {channelId} = usage.sosNotification.android;
-
-  expect(readText('java/app/ridgecall/SosChannel.kt')).toContain(`SOS_CHANNEL_ID = "${channelId}"`);
+test('contains the icon that notifications name', () => {
+  expect(listResources()).toContain(`drawable/${usage.sosNotification.android.smallIcon}`);
 });
 
 test('has the version of package.json', () => {

@@ -154,3 +154,27 @@ describe('audio player', () => {
     expect(device.files.size).toBe(0);
   });
 });
+
+describe('the iOS audio session', () => {
+  let player;
+
+  beforeEach(async () => {
+    await resetDevice({os: 'ios'});
+    player = createAudioPlayer();
+    await player.playWav(WAV_BYTES);
+  });
+
+  test("is released after a sound, so that the user's music resumes", () => {
+    device.events.emit('playbackEnd');
+    jest.runAllTimers();
+
+    expect(device.audio.isSessionActive).toBe(false);
+  });
+
+  test('is kept for a sound that follows at once', async () => {
+    await player.playWav(WAV_BYTES);
+    jest.runAllTimers();
+
+    expect(device.audio.isSessionActive).toBe(true);
+  });
+});

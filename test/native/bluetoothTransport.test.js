@@ -1,6 +1,7 @@
 import {DeviceEventEmitter, NativeModules} from 'react-native';
 import {BleManager} from 'react-native-ble-plx';
 
+import {resetDevice} from './mocks';
 import {createBluetoothTransport} from '../../src/native/bluetoothTransport';
 import {
   createBleModuleStub,
@@ -38,7 +39,8 @@ const createTestTransport = () => {
 };
 
 jest.useFakeTimers();
-beforeEach(() => {
+beforeEach(async () => {
+  await resetDevice({os: 'ios'});
   Object.assign(nativeModule, createBleModuleStub());
 });
 
@@ -112,11 +114,45 @@ test.each([
   expect(nativeModule.connectToDevice).toHaveBeenCalledWith(RADIO_ID, expectedOptions);
 });
 
+describe('a reconnection on Android', () => {
+  const listAttempts = () => nativeModule.connectToDevice.mock.calls.map(([, options]) => options);
+
+  beforeEach(() => resetDevice({os: 'android'}));
+
+  test('connects directly to a radio in range', async () => {
+    await createTestTransport().connect({isReconnection: true});
+
+    expect(listAttempts()).toEqual([{timeout: 8000}]);
+  });
+
+  test('leaves the wait for an absent radio to the system', async () => {
+    nativeModule.connectToDevice.mockRejectedValueOnce(createNativeError({errorCode: 2}));
+
+    await createTestTransport().connect({isReconnection: true});
+
+    expect(listAttempts()).toEqual([{timeout: 8000}, {autoConnect: true}]);
+  });
+
+  test('makes no second attempt after its cancellation', async () => {
+    const {transport, connect} = createTestTransport();
+    const directAttempt = deferNextCall(nativeModule.connectToDevice);
+    const connection = connect({isReconnection: true});
+    await flushPromises();
+
+    await transport.disconnect();
+    directAttempt.reject(createNativeError({errorCode: 2}));
+    await Promise.allSettled([connection]);
+
+    expect(listAttempts()).toHaveLength(1);
+  });
+});
+
 test.each([
   [{errorCode: 3}, 'RADIO_CONNECTION_FAILED'],
   [{errorCode: 201, androidErrorCode: 133}, 'RADIO_CONNECTION_FAILED'],
   [{errorCode: 102}, 'BLUETOOTH_OFF'],
   [{errorCode: 200, iosErrorCode: 14}, 'RADIO_BOND_STALE'],
+  [{errorCode: 201, attErrorCode: 6}, 'RADIO_BOND_STALE'],
   [{errorCode: 0, reason: 'java.lang.SecurityException: BLUETOOTH_CONNECT'}, 'BLUETOOTH_DENIED'],
 ])('reports connection error %j as %s', async (fields, code) => {
   nativeModule.connectToDevice.mockRejectedValue(createNativeError(fields));
@@ -142,6 +178,17 @@ test.each([
   nativeModule.readCharacteristicForDevice.mockRejectedValue(createNativeError(fields));
 
   await expect(createTestTransport().connect()).rejects.toMatchObject({code});
+});
+
+test.each([
+  ['Android, which disconnects with the HCI reason 5', {errorCode: 201, attErrorCode: 5}],
+  ['iOS, which refuses the read', {errorCode: 402, attErrorCode: 15}],
+])('reports a wrong PIN that ends the connection on %s', async (title, fields) => {
+  nativeModule.readCharacteristicForDevice
+    .mockRejectedValueOnce(createNativeError(fields))
+    .mockRejectedValue(createNativeError({errorCode: 205}));
+
+  await expect(createTestTransport().connect()).rejects.toMatchObject({code: 'RADIO_PIN_REJECTED'});
 });
 
 test('delivers the message of the bonding read although no other read follows', async () => {

@@ -5,7 +5,7 @@ import xcode from 'xcode';
 
 import {version} from '../../package.json';
 import {recordAdapterUsage} from './adapterUsage';
-import {NOTIFICATION_PERMISSION} from './mocks/systemPermissions';
+import {LOCATION_ACCURACY_PERMISSION, NOTIFICATION_PERMISSION} from './mocks/systemPermissions';
 
 const IOS_DIRECTORY = path.join(__dirname, '../../ios');
 
@@ -21,6 +21,10 @@ const PERMISSION_REQUIREMENTS = {
     keys: ['NSLocationWhenInUseUsageDescription'],
   },
   'ios.permission.MICROPHONE': {handler: 'Microphone', keys: ['NSMicrophoneUsageDescription']},
+  [LOCATION_ACCURACY_PERMISSION]: {
+    handler: 'LocationAccuracy',
+    keys: ['NSLocationTemporaryUsageDescriptionDictionary'],
+  },
   [NOTIFICATION_PERMISSION]: {handler: 'Notifications', keys: []},
 };
 
@@ -102,7 +106,8 @@ describe.each(infoPlist.CFBundleLocalizations)('the localization %s', language =
   const stringsFile = `Ridgecall/${language}.lproj/InfoPlist.strings`;
 
   test('translates each usage description', () => {
-    const expectedKeys = Object.keys(infoPlist).filter(key => key.endsWith('UsageDescription'));
+    const descriptionKeys = Object.keys(infoPlist).filter(key => key.endsWith('UsageDescription'));
+    const expectedKeys = [...descriptionKeys, usage.precisionPurposeKey];
 
     const entries = [...readText(stringsFile).matchAll(/^"(\w+)" = "[^"]+";$/gm)];
 
@@ -114,15 +119,30 @@ describe.each(infoPlist.CFBundleLocalizations)('the localization %s', language =
   });
 });
 
-test('declares only the Bluetooth and location background modes', () => {
-  expect(infoPlist.UIBackgroundModes).toEqual(['bluetooth-central', 'location']);
+test('declares the background modes of the alarm, the radio and location, and no other', () => {
+  expect(infoPlist.UIBackgroundModes).toEqual(['audio', 'bluetooth-central', 'location']);
+});
+
+test('explains the purpose for which the adapter requests precise location', () => {
+  const purposes = infoPlist.NSLocationTemporaryUsageDescriptionDictionary;
+
+  expect(Object.keys(purposes)).toEqual([usage.precisionPurposeKey]);
+});
+
+test('opens the type that it declares for GPX files', () => {
+  const [declaration] = infoPlist.UTImportedTypeDeclarations;
+
+  expect(declaration.UTTypeTagSpecification['public.filename-extension']).toEqual(['gpx']);
+  expect(infoPlist.CFBundleDocumentTypes[0].LSItemContentTypes).toEqual([
+    declaration.UTTypeIdentifier,
+  ]);
 });
 
 test('stores the database in the directory that is excluded from backup', () => {
   expect(infoPlist.RNNitroSQLite_DatabaseLocation).toBe('ApplicationSupport');
 });
 
-test('is entitled to time-sensitive notifications', () => {
+test('needs no entitlement that Apple must approve', () => {
   const entitlementsFile = project.getBuildProperty('CODE_SIGN_ENTITLEMENTS', 'Release');
 
   const entitlements = plist.parse(readText(entitlementsFile));

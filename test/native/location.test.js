@@ -1,9 +1,14 @@
 import {device, resetDevice, setAppState, setPermissionStatus} from './mocks';
 import {createLocation} from '../../src/native/location';
 
-const POSITION = {coords: {latitude: 46, longitude: 8, accuracy: 4.2}, timestamp: 1000.4};
+// Sea level is 50 m above the ellipsoid here.
+const POINT = {latitude: 46.558, longitude: 7.835};
+const COORDS = {...POINT, accuracy: 4.2, altitude: 2000, altitudeAccuracy: 8};
+const POSITION = {coords: COORDS, timestamp: 1000.4};
+const TASK_POSITION = {...POSITION, coords: {...COORDS, altitude: 2050}};
 const INVALID_POSITION = {coords: {latitude: 0, longitude: 0, accuracy: -1}, timestamp: 900};
-const FIX = {latitude: 46, longitude: 8, accuracyM: 5, fixedAt: 1000};
+const GPS_FIX = {...POINT, accuracyM: 4.2, ellipsoidHeightM: 2050, ageMs: 0};
+const FIX = {...POINT, accuracyM: 5, altitudeM: expect.closeTo(2000, -0.5), fixedAt: 1000};
 const INTERVAL_MS = 5000;
 
 jest.useFakeTimers();
@@ -23,14 +28,14 @@ const collectValues = async (watch, options) => {
   return {values, stop};
 };
 
-describe('getLastKnownFix', () => {
+describe('getLastKnownFix on iOS', () => {
   test.each([
     ['returns the cached position', 'granted', POSITION, FIX],
     ['returns null without a position', 'granted', null, null],
     ['returns null for a negative accuracy', 'granted', INVALID_POSITION, null],
     ['returns null without the permission', 'denied', POSITION, null],
   ])('%s', async (title, status, position, expectedFix) => {
-    const location = await createTestLocation('android');
+    const location = await createTestLocation('ios');
     setPermissionStatus(device, 'location', status);
     device.location.position = position;
 
@@ -38,9 +43,9 @@ describe('getLastKnownFix', () => {
   });
 });
 
-describe('a foreground watch', () => {
+describe('a foreground watch on iOS', () => {
   test('leaves no subscription when it is stopped before it has started', async () => {
-    const location = await createTestLocation('android');
+    const location = await createTestLocation('ios');
 
     const stop = location.watchFixes(jest.fn());
     await Promise.resolve();
@@ -51,7 +56,7 @@ describe('a foreground watch', () => {
   });
 
   test('delivers fixes once a missing permission is granted', async () => {
-    const location = await createTestLocation('android');
+    const location = await createTestLocation('ios');
     setPermissionStatus(device, 'location', 'denied');
     const {values} = await collectValues(location.watchFixes);
 
@@ -70,6 +75,15 @@ describe('a foreground watch', () => {
     device.events.emit('position', POSITION);
 
     expect(values).toEqual([FIX]);
+  });
+
+  test('has no altitude if iOS marks it as invalid', async () => {
+    const location = await createTestLocation('ios');
+    const {values} = await collectValues(location.watchFixes);
+
+    device.events.emit('position', {...POSITION, coords: {...COORDS, altitudeAccuracy: -1}});
+
+    expect(values).toEqual([{...FIX, altitudeM: null}]);
   });
 
   test('stops retrying when it is stopped', async () => {
@@ -95,31 +109,72 @@ describe('a foreground watch', () => {
   });
 });
 
-describe('a background watch on Android', () => {
-  let watch;
+describe('Android', () => {
+  let location;
 
   beforeEach(async () => {
-    const location = await createTestLocation('android');
-    watch = await collectValues(location.watchFixes, {inBackground: true});
-    setAppState('background');
+    location = await createTestLocation('android');
   });
 
-  test('keeps polling after requests without a fix', async () => {
-    await jest.advanceTimersByTimeAsync(3 * INTERVAL_MS);
+  test.each([
+    ['converts the GPS height to one above sea level', 2050, FIX.altitudeM],
+    ['has no altitude if GPS has none', null, null],
+  ])('%s', async (title, ellipsoidHeightM, altitudeM) => {
+    const {values} = await collectValues(location.watchFixes);
 
-    device.location.position = POSITION;
-    await jest.advanceTimersByTimeAsync(2 * INTERVAL_MS);
+    device.events.emit('gpsFix', {...GPS_FIX, ellipsoidHeightM});
 
-    expect(watch.values).toEqual([FIX, FIX]);
+    expect(values).toEqual([{...FIX, altitudeM, fixedAt: Date.now()}]);
   });
 
-  test('delivers nothing after it is stopped', async () => {
-    device.location.position = POSITION;
+  test("dates a cached fix by its age on the phone's clock", async () => {
+    device.location.gpsFix = {...GPS_FIX, ageMs: 1_500_000.4};
 
-    watch.stop();
-    await jest.advanceTimersByTimeAsync(2 * INTERVAL_MS);
+    expect(await location.getLastKnownFix()).toEqual({...FIX, fixedAt: Date.now() - 1_500_000});
+  });
 
-    expect(watch.values).toEqual([]);
+  test('has no cached fix with approximate location', async () => {
+    device.location.gpsFix = GPS_FIX;
+    device.permissions.statuses['android.permission.ACCESS_FINE_LOCATION'] = 'denied';
+
+    expect(await location.getLastKnownFix()).toBeNull();
+  });
+
+  test('starts GPS once a missing permission is granted', async () => {
+    setPermissionStatus(device, 'location', 'denied');
+    await collectValues(location.watchFixes);
+
+    setPermissionStatus(device, 'location', 'granted');
+    await jest.advanceTimersByTimeAsync(INTERVAL_MS);
+
+    expect(device.location.gpsIntervalMs).toBe(INTERVAL_MS);
+  });
+
+  test('runs GPS at the shortest interval that a watch needs', async () => {
+    await collectValues(location.watchFixes, {inBackground: true, intervalMs: 60_000});
+
+    await collectValues(location.watchFixes);
+
+    expect(device.location.gpsIntervalMs).toBe(INTERVAL_MS);
+  });
+
+  test('slows GPS down when the faster watch stops', async () => {
+    await collectValues(location.watchFixes, {inBackground: true, intervalMs: 60_000});
+    const {stop} = await collectValues(location.watchFixes);
+
+    stop();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(device.location.gpsIntervalMs).toBe(60_000);
+  });
+
+  test('stops GPS with the last watch', async () => {
+    const {stop} = await collectValues(location.watchFixes);
+
+    stop();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(device.location.gpsIntervalMs).toBeNull();
   });
 });
 
@@ -135,7 +190,7 @@ describe('a background watch on iOS', () => {
 
   test('delivers fixes after a task error', () => {
     device.events.emit('locationError', 'kCLErrorLocationUnknown');
-    device.events.emit('position', POSITION);
+    device.events.emit('position', TASK_POSITION);
 
     expect(watch.values).toEqual([FIX]);
   });
@@ -144,12 +199,26 @@ describe('a background watch on iOS', () => {
     expect(device.location.taskOptions.pausesUpdatesAutomatically).toBe(false);
   });
 
+  test('continues at another interval without a stop, which iOS could not undo', async () => {
+    const slowWatch = await collectValues(location.watchFixes, {
+      inBackground: true,
+      intervalMs: 60_000,
+    });
+
+    watch.stop();
+    await jest.advanceTimersByTimeAsync(0);
+    device.events.emit('position', TASK_POSITION);
+
+    expect(slowWatch.values).toEqual([FIX]);
+    expect(device.location.taskOptions.deferredUpdatesInterval).toBe(60_000);
+  });
+
   test('continues when a second watch stops', async () => {
     const secondWatch = await collectValues(location.watchFixes, {inBackground: true});
 
     secondWatch.stop();
     await jest.advanceTimersByTimeAsync(0);
-    device.events.emit('position', POSITION);
+    device.events.emit('position', TASK_POSITION);
 
     expect(watch.values).toEqual([FIX]);
   });
@@ -163,7 +232,7 @@ describe('a background watch on iOS', () => {
 
   test('is not affected by stopRestoredUpdates', async () => {
     await location.stopRestoredUpdates();
-    device.events.emit('position', POSITION);
+    device.events.emit('position', TASK_POSITION);
 
     expect(watch.values).toEqual([FIX]);
   });
@@ -180,29 +249,5 @@ describe('stopRestoredUpdates', () => {
     await location.stopRestoredUpdates();
 
     expect(device.location.taskOptions).toBeNull();
-  });
-});
-
-describe('watchHeading', () => {
-  test.each([
-    ['reports the true heading', {trueHeading: 314, magHeading: 311}, 314],
-    ['uses the magnetic heading before the first fix', {trueHeading: -1, magHeading: 311}, 311],
-    ['wraps a negative true heading', {trueHeading: -3, magHeading: 2}, 357],
-  ])('%s', async (title, heading, expectedDegrees) => {
-    const location = await createTestLocation('android');
-    const {values} = await collectValues(location.watchHeading);
-
-    device.events.emit('heading', heading);
-
-    expect(values).toEqual([expectedDegrees]);
-  });
-
-  test('serves two listeners on Android', async () => {
-    const {watchHeading} = await createTestLocation('android');
-    const watches = [await collectValues(watchHeading), await collectValues(watchHeading)];
-
-    device.events.emit('heading', {trueHeading: 90, magHeading: 87});
-
-    expect(watches.map(watch => watch.values)).toEqual([[90], [90]]);
   });
 });

@@ -1,10 +1,18 @@
-import {AndroidImportance, EventType} from 'react-native-notify-kit';
+import {AlarmType, EventType, IOSNotificationSetting} from 'react-native-notify-kit';
 
 import {device, resetDevice, setAppState, setPermissionStatus} from './mocks';
 import {createNotifications} from '../../src/native/notifications';
 
 const MESSAGE = {id: 'thread', channel: 'message', title: 'Mara', body: 'Hi', data: {packId: 'a1'}};
 const SOS = {...MESSAGE, id: 'alarm', channel: 'sos'};
+const QUESTION = {
+  ...MESSAGE,
+  id: 'question',
+  actions: [
+    {id: 'ok', title: 'OK'},
+    {id: 'needHelp', title: 'Need help'},
+  ],
+};
 
 let notifications;
 
@@ -15,15 +23,15 @@ const setUpNotifications = async os => {
 };
 const listDisplayed = () => [...device.notifications.displayed.values()];
 const listScheduled = () => [...device.notifications.scheduled.values()];
-const emitEvent = (type, notification) =>
-  device.events.emit('notification', {type, detail: {notification}});
+const emitEvent = (type, notification, pressAction) =>
+  device.events.emit('notification', {type, detail: {notification, pressAction}});
 
 jest.useFakeTimers();
 
 describe.each(['android', 'ios'])('on %s', os => {
   beforeEach(() => setUpNotifications(os));
 
-  test.each(['message', 'urgent', 'sos', 'radio', 'service'])(
+  test.each(['message', 'urgent', 'sos', 'radio'])(
     'replaces a %s notification that has the same id',
     async channel => {
       await notifications.showNotification({...MESSAGE, channel, body: ''});
@@ -49,13 +57,36 @@ describe.each(['android', 'ios'])('on %s', os => {
     },
   );
 
-  test.each([
-    ['granted', []],
-    ['blocked', ['notificationsDenied']],
-  ])('reports the alert problems of a %s permission', async (status, expectedProblems) => {
-    setPermissionStatus(device, 'notifications', status);
+  test('hands the delay of a scheduled notification to the system', async () => {
+    await notifications.scheduleNotification(MESSAGE, 120_000);
 
-    expect(await notifications.getAlertProblems()).toEqual(expectedProblems);
+    expect(listScheduled()).toMatchObject([{trigger: {timestamp: Date.now() + 120_000}}]);
+  });
+
+  test('removes a shown notification when it is scheduled again', async () => {
+    await notifications.showNotification(MESSAGE);
+
+    await notifications.scheduleNotification(MESSAGE, 120_000);
+
+    expect(listDisplayed()).toEqual([]);
+  });
+
+  test('cancels a scheduled notification', async () => {
+    await notifications.scheduleNotification(MESSAGE, 120_000);
+
+    await notifications.cancelNotification(MESSAGE.id);
+
+    expect(listScheduled()).toEqual([]);
+  });
+
+  test('reports a button that is pressed in the background', () => {
+    const actions = [];
+    notifications.onNotificationAction(action => actions.push(action));
+    setAppState('background');
+
+    emitEvent(EventType.ACTION_PRESS, QUESTION, {id: 'needHelp'});
+
+    expect(actions).toEqual([{actionId: 'needHelp', data: QUESTION.data}]);
   });
 });
 
@@ -85,7 +116,7 @@ describe('presses', () => {
 
   test.each([
     ['a dismissal', EventType.DISMISSED, MESSAGE],
-    ['the service notification', EventType.PRESS, {id: 'radioService', data: {}}],
+    ['a notification without data', EventType.PRESS, {id: 'radioBattery', data: {}}],
   ])('exclude %s', (title, type, notification) => {
     const presses = collectPresses();
 
@@ -108,10 +139,50 @@ describe('Android', () => {
     ]);
   });
 
-  test('loops the SOS sound, also after an update', async () => {
+  test('gives an SOS no sound, which would play on top of the alarm', async () => {
+    await notifications.nameChannels({sos: 'SOS'});
+
     await notifications.showNotification(SOS);
 
-    expect(listDisplayed()[0].android).toMatchObject({loopSound: true, onlyAlertOnce: false});
+    const {channelId} = listDisplayed()[0].android;
+    expect(device.notifications.channels.get(channelId).soundURI).toBeUndefined();
+  });
+
+  test('deletes the SOS channel of release 1.0.0, which has a sound', async () => {
+    device.notifications.channels.set('sos', {name: 'SOS', soundURI: 'raw/sos_alarm'});
+
+    await notifications.nameChannels({sos: 'SOS'});
+
+    expect([...device.notifications.channels.keys()]).toEqual(['sosAlarm']);
+  });
+
+  test.each([
+    ['background', {id: 'default', launchActivity: 'default'}],
+    ['active', undefined],
+  ])(
+    'in the app state %s, gives an SOS the full-screen action %j',
+    async (state, expectedAction) => {
+      setAppState(state);
+
+      await notifications.showNotification(SOS);
+
+      expect(listDisplayed()[0].android.fullScreenAction).toEqual(expectedAction);
+    },
+  );
+
+  test('schedules with an alarm that fires in Doze and needs no permission', async () => {
+    await notifications.scheduleNotification(MESSAGE, 120_000);
+
+    expect(listScheduled()[0].trigger.alarmManager.type).toBe(AlarmType.SET_AND_ALLOW_WHILE_IDLE);
+  });
+
+  test('shows buttons that launch no activity, and so need no unlock', async () => {
+    await notifications.showNotification(QUESTION);
+
+    expect(listDisplayed()[0].android.actions).toEqual([
+      {title: 'OK', pressAction: {id: 'ok'}},
+      {title: 'Need help', pressAction: {id: 'needHelp'}},
+    ]);
   });
 
   test('creates and renames channels', async () => {
@@ -123,38 +194,6 @@ describe('Android', () => {
       message: {name: 'Nachrichten'},
       urgent: {name: 'Urgent'},
     });
-  });
-
-  test.each([
-    ['blocked', {importance: AndroidImportance.NONE}],
-    ['silent', {importance: AndroidImportance.LOW}],
-    ['without a sound', {soundURI: undefined}],
-  ])('reports an SOS channel that is %s', async (title, userChanges) => {
-    Object.assign(device.notifications.channels.get('sos'), userChanges);
-
-    expect(await notifications.getAlertProblems()).toEqual(['sosChannelBlocked']);
-  });
-
-  test('reports no channel problem on Android 7, which has no channels', async () => {
-    device.apiLevel = 25;
-
-    expect(await notifications.getAlertProblems()).toEqual([]);
-  });
-
-  test('reports battery optimization', async () => {
-    device.notifications.isBatteryOptimized = true;
-
-    expect(await notifications.getAlertProblems()).toEqual(['batteryOptimized']);
-  });
-
-  test.each([
-    ['notificationsDenied', 'notificationSettings'],
-    ['sosChannelBlocked', 'channelSettings/sos'],
-    ['batteryOptimized', 'batterySettings'],
-  ])('opens the settings page for %s', async (problem, expectedPage) => {
-    await notifications.openAlertSettings(problem);
-
-    expect(device.openedPages).toEqual([expectedPage]);
   });
 });
 
@@ -185,15 +224,37 @@ describe('iOS', () => {
     expect(listScheduled()).toEqual([]);
   });
 
-  test('reports that notification sounds are switched off', async () => {
-    device.notifications.isSoundEnabled = false;
+  test('makes an SOS and its repeats critical where the user has allowed that', async () => {
+    device.notifications.criticalAlert = IOSNotificationSetting.ENABLED;
 
-    expect(await notifications.getAlertProblems()).toEqual(['sosChannelBlocked']);
+    await notifications.showNotification(SOS);
+
+    const criticalAlert = {ios: {critical: true, criticalVolume: 1, interruptionLevel: 'critical'}};
+    expect([listDisplayed()[0], listScheduled()[0]]).toMatchObject([criticalAlert, criticalAlert]);
   });
 
-  test("opens the app's settings page for an alert problem", async () => {
-    await notifications.openAlertSettings('notificationsDenied');
+  test("makes an SOS time-sensitive in a build without Apple's entitlement", async () => {
+    await notifications.showNotification(SOS);
 
-    expect(device.openedPages).toEqual(['appSettings']);
+    expect(listDisplayed()[0].ios.interruptionLevel).toBe('timeSensitive');
+  });
+
+  test('never makes a message critical', async () => {
+    device.notifications.criticalAlert = IOSNotificationSetting.ENABLED;
+
+    await notifications.showNotification({...MESSAGE, channel: 'urgent'});
+
+    expect(listDisplayed()[0].ios.critical).toBeUndefined();
+  });
+
+  test("keeps a notification's buttons when a later one has others", async () => {
+    await notifications.showNotification(QUESTION);
+
+    await notifications.showNotification({...SOS, actions: [{id: 'silence', title: 'Silence'}]});
+
+    const {categoryId} = listDisplayed()[0].ios;
+    expect(device.notifications.categories.find(({id}) => id === categoryId).actions).toMatchObject(
+      QUESTION.actions.map(action => ({...action, authenticationRequired: false})),
+    );
   });
 });

@@ -33,8 +33,14 @@ describe('Android', () => {
     expect(device.permissions.requested).toEqual(['android.permission.ACCESS_FINE_LOCATION']);
   });
 
-  test('approximate location counts as granted', async () => {
+  test('approximate location does not count as granted', async () => {
     device.permissions.answers['android.permission.ACCESS_FINE_LOCATION'] = 'blocked';
+
+    expect(await permissions.requestPermission('location')).toBe('approximate');
+  });
+
+  test('a second request upgrades approximate location', async () => {
+    device.permissions.statuses['android.permission.ACCESS_COARSE_LOCATION'] = 'granted';
 
     expect(await permissions.requestPermission('location')).toBe('granted');
   });
@@ -57,6 +63,22 @@ describe('iOS', () => {
     setPermissionStatus(device, 'notifications', 'limited');
 
     expect(await permissions.checkPermission('notifications')).toBe('granted');
+  });
+
+  test('reduced accuracy does not count as granted', async () => {
+    setPermissionStatus(device, 'location', 'granted');
+    device.permissions.accuracy = 'reduced';
+
+    expect(await permissions.checkPermission('location')).toBe('approximate');
+  });
+
+  test.each([
+    ['full', 'granted'],
+    ['reduced', 'approximate'],
+  ])('a request for precision that is answered with %s is %s', async (accuracyAnswer, status) => {
+    Object.assign(device.permissions, {accuracy: 'reduced', accuracyAnswer});
+
+    expect(await permissions.requestPermission('location')).toBe(status);
   });
 
   test('a restricted permission is unavailable', async () => {

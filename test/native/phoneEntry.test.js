@@ -1,10 +1,8 @@
 import {render, screen} from '@testing-library/react-native';
-import {registerRootComponent} from 'expo';
 
 import {resetDevice} from './mocks';
 import {mapbox} from './mocks/mapbox';
 
-jest.mock('expo', () => ({registerRootComponent: jest.fn()}));
 jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-ble-plx', () => {
   const {createBleModuleStub} = require('../fakes/bleModuleStub');
@@ -14,7 +12,7 @@ jest.mock('react-native-ble-plx', () => {
 jest.useFakeTimers({doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask']});
 
 const renderRegisteredComponent = async () => {
-  const [Root] = registerRootComponent.mock.lastCall;
+  const [Root] = require('expo').registerRootComponent.mock.lastCall;
   render(<Root />);
   await screen.findByRole('button', {name: 'Pair radio'}, {timeout: 1_000_000});
 };

@@ -3,6 +3,7 @@ import {Linking} from 'react-native';
 import {device, resetDevice, setAppState} from './mocks';
 import {createAppInfo} from '../../src/native/appInfo';
 import {createAppState} from '../../src/native/appState';
+import {createBattery} from '../../src/native/battery';
 import {createClipboard} from '../../src/native/clipboard';
 import {createClock} from '../../src/native/clock';
 import {createDialer} from '../../src/native/dialer';
@@ -92,4 +93,23 @@ describe.each(['android', 'ios'])('vibration on %s', os => {
 
     expect(device.vibrationPulses).toEqual([]);
   });
+});
+
+test.each([
+  [
+    {batteryLevel: 0.29, batteryState: 'unplugged'},
+    {batteryPct: 29, isCharging: false},
+  ],
+  [
+    {batteryLevel: 1, batteryState: 'full'},
+    {batteryPct: 100, isCharging: true},
+  ],
+  [
+    {batteryLevel: -1, batteryState: 'unknown'},
+    {batteryPct: null, isCharging: false},
+  ],
+])('the battery reports %j as %j', (powerState, expectedState) => {
+  device.powerState = powerState;
+
+  expect(createBattery().getBatteryState()).toEqual(expectedState);
 });

@@ -1,5 +1,6 @@
 import {createCoreServices} from '../fakes/coreServices';
 import {
+  createFakeAlarm,
   createFakeAppState,
   createFakeBackgroundService,
   createFakeClipboard,
@@ -19,8 +20,9 @@ export const createAppServices = options => {
     ...coreServices,
     ...createFakeMediaServices({clock}),
     mapProvider: createFakeMapProvider({clock}),
+    alarm: createFakeAlarm(),
     appState: createFakeAppState(),
-    notifications: createFakeNotifications(),
+    notifications: createFakeNotifications(clock),
     backgroundService: createFakeBackgroundService(),
     clipboard: createFakeClipboard(),
     dialer: createFakeDialer(),

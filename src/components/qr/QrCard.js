@@ -3,6 +3,7 @@ import QRCode from 'react-native-qrcode-svg';
 
 import {createStyleHook, radius, useTheme} from '../../assets/theme';
 import AppText from '../AppText';
+import {useScreenAwake} from '../useScreenAwake';
 
 const SCREEN_PADDING = 16;
 const MAX_CARD_SIZE = 440;
@@ -20,6 +21,8 @@ const QrCard = ({qrTexts, visibleIndex = 0, label, caption}) => {
   const styles = useStyles();
   const {width} = useWindowDimensions();
   const size = Math.min(width - 2 * SCREEN_PADDING, MAX_CARD_SIZE);
+  useScreenAwake();
+
   return (
     <View style={[styles.card, {width: size}]}>
       <View accessible role="img" aria-label={label}>

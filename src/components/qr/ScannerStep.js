@@ -16,6 +16,7 @@ import {useCommand} from '../useCommand';
 import {useErrorText} from '../useErrorText';
 import {useFormatters} from '../useFormatters';
 import {useIsScreenVisible} from '../useIsScreenVisible';
+import {useScreenAwake} from '../useScreenAwake';
 import StepContent from './StepContent';
 
 const TOP_LEFT_PATH = 'M1 18V9a8 8 0 0 1 8-8h9';
@@ -80,6 +81,7 @@ const ScannerStep = ({header, step, scanError, progress, onCodeScanned}) => {
   const {runCommand} = useCommand();
   const {status, reportFailure, restartCamera} = useCamera();
   const isVisible = useIsScreenVisible();
+  useScreenAwake();
 
   if (status === 'denied') {
     const openSettings = () => runCommand(openAppSettings());

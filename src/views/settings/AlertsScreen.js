@@ -1,20 +1,56 @@
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Platform, View} from 'react-native';
-import {useSelector} from 'react-redux';
+import {View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
 
 import {useTheme} from '../../assets/theme';
+import ActionRow from '../../components/ActionRow';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
 import Header from '../../components/Header';
 import ProblemCard from '../../components/ProblemCard';
 import Screen from '../../components/Screen';
+import Section from '../../components/Section';
 import StatusMessage from '../../components/StatusMessage';
 import TipList from '../../components/TipList';
 import {useCommand} from '../../components/useCommand';
-import {openAlertSettings, requestPermission, selectAlertProblems} from '../../redux/permissions';
+import {useIsScreenVisible} from '../../components/useIsScreenVisible';
+import {
+  ALARM_TEST_DELAY_MS,
+  selectAlarmTestStatus,
+  startAlarmTest,
+  stopAlarmTest,
+} from '../../redux/alarmTest';
+import {
+  openAlertSettings,
+  openAppSettings,
+  requestPermission,
+  selectAlertLevel,
+  selectAlertSettings,
+  selectLocationAccess,
+  watchAlertSettings,
+} from '../../redux/permissions';
+import {SECOND_MS} from '../../timeUnits';
 import ConnectionProblem from '../radio/ConnectionProblem';
-import {getAlertLevel} from './alertLevel';
+
+const getIconsByLevel = colors => ({
+  on: {icon: 'bell-check-outline', color: colors.success},
+  limited: {icon: 'bell-alert-outline', color: colors.warning},
+  off: {icon: 'bell-off-outline', color: colors.warning},
+});
+
+const SettingProblem = ({problem, onFix}) => {
+  const {t} = useTranslation();
+  return (
+    <ProblemCard
+      title={t(`settings.alerts.problems.${problem}.title`)}
+      message={t(`settings.alerts.problems.${problem}.message`)}
+      fix={{label: t(`settings.alerts.problems.${problem}.fix`), onPress: onFix}}
+    />
+  );
+};
 
 const AlertProblem = ({problem}) => {
-  const {t} = useTranslation();
   const {runCommand} = useCommand();
   const canRequest = useSelector(state => state.permissions.statuses.notifications === 'denied');
 
@@ -25,45 +61,153 @@ const AlertProblem = ({problem}) => {
       onSuccess: status => status === 'blocked' && openSettings(),
     });
 
+  const needsRequest = problem === 'notificationsDenied' && canRequest;
   return (
-    <ProblemCard
-      title={t(`settings.alerts.problems.${problem}.title`)}
-      message={t(`settings.alerts.problems.${problem}.message`)}
-      fix={{
-        label: t(`settings.alerts.problems.${problem}.fix`),
-        onPress:
-          problem === 'notificationsDenied' && canRequest ? requestNotifications : openSettings,
-      }}
+    <SettingProblem problem={problem} onFix={needsRequest ? requestNotifications : openSettings} />
+  );
+};
+
+const LocationProblem = () => {
+  const {runCommand} = useCommand();
+  const locationAccess = useSelector(selectLocationAccess);
+
+  const openSettings = () => runCommand(openAppSettings());
+  const requestLocation = () =>
+    runCommand(requestPermission('location'), {
+      onSuccess: status => status === 'blocked' && openSettings(),
+    });
+
+  if (locationAccess === 'off') {
+    return <SettingProblem problem="locationOff" onFix={requestLocation} />;
+  }
+  // On iOS, a request grants precision only until the app is next suspended.
+  return (
+    locationAccess === 'approximate' && (
+      <SettingProblem problem="locationApproximate" onFix={openSettings} />
+    )
+  );
+};
+
+const SettingRow = ({name, icon, value, isProblem, onPress}) => {
+  const {colors} = useTheme();
+  const {t} = useTranslation();
+  return (
+    <ActionRow
+      icon={icon}
+      label={t(`settings.alerts.rows.${name}`)}
+      value={value}
+      valueColor={isProblem ? colors.warning : colors.success}
+      trailingIcon="open-in-new"
+      onPress={onPress}
     />
   );
 };
 
-const getIconsByLevel = colors => ({
-  on: {icon: 'bell-check-outline', color: colors.success},
-  limited: {icon: 'bell-alert-outline', color: colors.warning},
-  off: {icon: 'bell-off-outline', color: colors.warning},
-});
+const PhoneSettings = () => {
+  const {t} = useTranslation();
+  const {runCommand} = useCommand();
+  const {problems, alarmVolumePct} = useSelector(selectAlertSettings);
+  const locationAccess = useSelector(selectLocationAccess);
+  const areNotificationsOff = problems.includes('notificationsDenied');
+  const isAlarmBlocked = problems.includes('doNotDisturb');
+  const getValueText = value => t(`settings.alerts.values.${value}`);
 
-// The app cannot read these system settings, so it can only name them.
-const IOS_TIPS = [
-  {icon: 'volume-off', textKey: 'settings.alerts.mutedTip'},
-  {icon: 'moon-waning-crescent', textKey: 'settings.alerts.focusTip'},
-];
-const ANDROID_TIPS = [
-  {icon: 'minus-circle-outline', textKey: 'settings.alerts.doNotDisturbTip'},
-  {icon: 'volume-high', textKey: 'settings.alerts.alarmVolumeTip'},
-];
-const RADIO_TIP = {icon: 'radio-handheld', textKey: 'settings.alerts.radioTip'};
+  return (
+    <Section title={t('settings.alerts.phoneTitle')}>
+      <SettingRow
+        name="notifications"
+        icon="message-badge-outline"
+        value={getValueText(areNotificationsOff ? 'off' : 'allowed')}
+        isProblem={areNotificationsOff}
+        onPress={() => runCommand(openAlertSettings('notificationsDenied'))}
+      />
+      {alarmVolumePct !== null && (
+        <>
+          <SettingRow
+            name="alarmVolume"
+            icon={alarmVolumePct === 0 ? 'volume-off' : 'volume-high'}
+            value={t('units.percent', {value: alarmVolumePct})}
+            isProblem={alarmVolumePct === 0 || problems.includes('alarmQuiet')}
+            onPress={() => runCommand(openAlertSettings('alarmMuted'))}
+          />
+          <SettingRow
+            name="doNotDisturb"
+            icon="minus-circle-outline"
+            value={getValueText(isAlarmBlocked ? 'blocksAlarm' : 'allowsAlarm')}
+            isProblem={isAlarmBlocked}
+            onPress={() => runCommand(openAlertSettings('doNotDisturb'))}
+          />
+        </>
+      )}
+      <SettingRow
+        name="location"
+        icon="crosshairs-gps"
+        value={getValueText(locationAccess)}
+        isProblem={locationAccess !== 'precise'}
+        onPress={() => runCommand(openAppSettings())}
+      />
+    </Section>
+  );
+};
+
+const Tips = () => {
+  const {t} = useTranslation();
+  const {alarmVolumePct, hasCriticalAlerts} = useSelector(selectAlertSettings);
+  const radioTip = {icon: 'radio-handheld', text: t('settings.alerts.radioTip')};
+  // iOS reports no volume, so the screen can only say which one applies.
+  const volumeTip = {
+    icon: 'volume-high',
+    text: t(hasCriticalAlerts ? 'settings.alerts.criticalTip' : 'settings.alerts.mutedTip'),
+  };
+  const tips = alarmVolumePct === null ? [volumeTip, radioTip] : [radioTip];
+  return <TipList title={t('settings.alerts.tipsTitle')} tips={tips} />;
+};
+
+const AlarmTest = () => {
+  const {colors} = useTheme();
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const {runCommand} = useCommand();
+  const status = useSelector(selectAlarmTestStatus);
+  const hasProblems = useSelector(selectAlertLevel) !== 'on';
+
+  if (status === 'idle') {
+    return (
+      <Button
+        label={t('settings.alerts.test.start')}
+        icon="bell-ring-outline"
+        variant={hasProblems ? 'secondary' : 'primary'}
+        onPress={() => runCommand(startAlarmTest())}
+      />
+    );
+  }
+  return (
+    <>
+      <AppText color={colors.warning} isCentered aria-live="polite" maxFontSizeMultiplier={1.3}>
+        {t(`settings.alerts.test.${status}`, {seconds: ALARM_TEST_DELAY_MS / SECOND_MS})}
+      </AppText>
+      <Button
+        label={t('settings.alerts.test.stop')}
+        icon="stop"
+        variant="light"
+        onPress={() => dispatch(stopAlarmTest())}
+      />
+    </>
+  );
+};
 
 const AlertsScreen = () => {
   const {colors} = useTheme();
   const {t} = useTranslation();
-  const problems = useSelector(selectAlertProblems);
-  const level = getAlertLevel(problems);
-  const systemTips = Platform.OS === 'ios' ? IOS_TIPS : ANDROID_TIPS;
+  const dispatch = useDispatch();
+  const isVisible = useIsScreenVisible();
+  const {problems} = useSelector(selectAlertSettings);
+  const level = useSelector(selectAlertLevel);
+
+  useEffect(() => (isVisible ? dispatch(watchAlertSettings()) : undefined), [dispatch, isVisible]);
 
   return (
-    <Screen header={<Header title={t('settings.alerts.title')} />}>
+    <Screen header={<Header title={t('settings.alerts.title')} />} footer={<AlarmTest />}>
       <View>
         <StatusMessage
           {...getIconsByLevel(colors)[level]}
@@ -74,11 +218,10 @@ const AlertsScreen = () => {
       {problems.map(problem => (
         <AlertProblem key={problem} problem={problem} />
       ))}
+      <LocationProblem />
       <ConnectionProblem />
-      <TipList
-        title={t('settings.alerts.tipsTitle')}
-        tips={[...systemTips, RADIO_TIP].map(({icon, textKey}) => ({icon, text: t(textKey)}))}
-      />
+      <PhoneSettings />
+      <Tips />
     </Screen>
   );
 };

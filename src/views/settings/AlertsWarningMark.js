@@ -4,18 +4,15 @@ import {useSelector} from 'react-redux';
 
 import {createStyleHook, useTheme} from '../../assets/theme';
 import Icon from '../../components/Icon';
-import {selectAlertProblems} from '../../redux/permissions';
-
-// Battery optimization is Android's default, so a mark for it would be on nearly every phone.
-const SILENCING_PROBLEMS = ['notificationsDenied', 'sosChannelBlocked'];
+import {selectCanAlertsSound} from '../../redux/permissions';
 
 /** A mark that is shown while a system setting silences the SOS alarm. */
 const AlertsWarningMark = ({style}) => {
   const {colors} = useTheme();
   const styles = useStyles();
   const {t} = useTranslation();
-  const problems = useSelector(selectAlertProblems);
-  if (!problems.some(problem => SILENCING_PROBLEMS.includes(problem))) {
+  const canAlertsSound = useSelector(selectCanAlertsSound);
+  if (canAlertsSound) {
     return null;
   }
   return (

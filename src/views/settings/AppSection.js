@@ -7,9 +7,8 @@ import Section from '../../components/Section';
 import {LANGUAGE_NAMES} from '../../locales/i18n';
 import {Route} from '../../navigation/routes';
 import {selectWaitingCount} from '../../redux/outbox';
-import {selectAlertProblems} from '../../redux/permissions';
+import {selectAlertLevel} from '../../redux/permissions';
 import {selectAppearance, selectMorseWordsPerMinute} from '../../redux/settings';
-import {getAlertLevel} from './alertLevel';
 import OfflineMapsRow from './OfflineMapsRow';
 
 const AppSection = () => {
@@ -18,7 +17,7 @@ const AppSection = () => {
   const appearance = useSelector(selectAppearance);
   const wordsPerMinute = useSelector(selectMorseWordsPerMinute);
   const waitingCount = useSelector(selectWaitingCount);
-  const alertLevel = getAlertLevel(useSelector(selectAlertProblems));
+  const alertLevel = useSelector(selectAlertLevel);
 
   return (
     <Section title={t('settings.sections.app')}>

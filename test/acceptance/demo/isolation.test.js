@@ -169,7 +169,7 @@ describe('on a phone with a real pack', () => {
     await view.runAction(() => ben.startSos());
     await view.advanceTime(2 * SECOND_MS);
 
-    expect(ana.services.audioPlayer.playedWavs).toHaveLength(2);
-    expect(ana.services.audioPlayer.isPlaying()).toBe(true);
+    expect(ana.services.audioPlayer.isPlaying()).toBe(false);
+    expect(ana.services.alarm.isSounding()).toBe(true);
   });
 });

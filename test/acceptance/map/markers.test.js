@@ -212,6 +212,25 @@ describe('compass', () => {
     expect(view.getByText('Turn right')).toBeOnTheScreen();
   });
 
+  test('asks for calibration in place of a direction that may be wrong', async () => {
+    const {view, location} = await openCompass();
+
+    await view.runAction(() => location.setHeading(90, {isCalibrated: false}));
+
+    expect(view.getByText(/figure of eight/)).toBeOnTheScreen();
+    expect(view.queryByText('Turn left')).toBeNull();
+  });
+
+  test('keeps the screen on until it is left', async () => {
+    const {view, ana} = await openCompass();
+    const {backgroundService} = ana.services;
+    expect(backgroundService.getState().isScreenAwake).toBe(true);
+
+    await view.pressButton('Back');
+
+    expect(backgroundService.getState().isScreenAwake).toBe(false);
+  });
+
   test('follows a member who moves', async () => {
     const {view, ben, receivePosition} = await openCompass();
 

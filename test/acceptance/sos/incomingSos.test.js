@@ -93,7 +93,7 @@ describe('the alarm', () => {
 
     await view.pressButton(SILENCE_LABEL);
 
-    expect(ana.services.vibration.isVibrating()).toBe(false);
+    expect(ana.services.alarm.isSounding()).toBe(false);
     expect(await listSentConfirmations(ana)).toEqual([]);
   });
 

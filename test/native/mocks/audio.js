@@ -29,6 +29,8 @@ export const createSoundMock = device => {
 
   const startPlayer = uri => {
     device.audio.playingBytes = device.files.get(uri);
+    // The library never deactivates the iOS audio session.
+    device.audio.isSessionActive = true;
     return uri;
   };
 

@@ -1,7 +1,9 @@
+import noop from 'lodash/noop';
 import {createNanoEvents} from 'nanoevents';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 import {connectReactNative} from './reactNative';
+import {STOPPED_SERVICE} from './systemModule';
 
 const IOS_CONTAINER = 'file:///var/mobile/Containers/Data/Application/0A1B';
 const ANDROID_CONTAINER = 'file:///data/user/0/app.ridgecall';
@@ -28,7 +30,12 @@ const createInitialState = (os, apiLevel) => ({
   /** The messages of native exceptions that would terminate the process. */
   crashes: [],
   appState: 'active',
-  isScreenAwake: false,
+  /** A test with a process that can be suspended replaces these two. */
+  delaySuspension: noop,
+  onPowerChange: noop,
+  keepAwakeTags: new Set(),
+  powerState: {batteryLevel: 0.8, batteryState: 'unplugged'},
+  alarm: {isStarted: false, volumePct: 71, isBlockedByDoNotDisturb: false},
   hasTelephony: true,
   /** The URLs and system settings pages that the app opened. */
   openedPages: [],
@@ -41,19 +48,49 @@ const createInitialState = (os, apiLevel) => ({
   settings: new Map(),
   sqlite: {file: null, isNativeConnectionOpen: false, isConnectionOpen: false},
   /** `statuses` and `answers` are keyed by system permission. The default answer is 'granted'. */
-  permissions: {statuses: {}, answers: {}, requested: [], isBluetoothOn: true},
-  location: {isEnabled: true, position: null, watchCount: 0, taskOptions: null},
-  audio: {recordingUri: null, microphoneSamples: new Float32Array(800), playingBytes: null},
+  permissions: {
+    statuses: {},
+    answers: {},
+    requested: [],
+    isBluetoothOn: true,
+    accuracy: 'full',
+    accuracyAnswer: 'full',
+  },
+  location: {
+    isEnabled: true,
+    position: null,
+    watchCount: 0,
+    taskOptions: null,
+    isTaskActive: false,
+    gpsFix: null,
+    gpsIntervalMs: null,
+  },
+  audio: {
+    recordingUri: null,
+    microphoneSamples: new Float32Array(800),
+    playingBytes: null,
+    isSessionActive: false,
+  },
   pickerResponse: {didCancel: true},
   camera: {previewPixels: null, undisposedImages: new Set()},
   notifications: {
-    channels: new Map([['sos', {name: 'SOS', importance: 4, soundURI: 'raw/sos_alarm'}]]),
+    channels: new Map(),
+    categories: [],
     displayed: new Map(),
     scheduled: new Map(),
     isSoundEnabled: true,
+    /** IOSNotificationSetting.NOT_SUPPORTED, as in a build without the entitlement. */
+    criticalAlert: -1,
+    canUseFullScreen: true,
     isBatteryOptimized: false,
   },
-  services: {radio: null, tracking: null, trackingStartCount: 0, isTrackingStarting: false},
+  service: {
+    ...STOPPED_SERVICE,
+    isEnabled: false,
+    isExempt: false,
+    showsRefusal: false,
+    texts: null,
+  },
 });
 
 /** The state of the simulated phone, which all library mocks read and write. */
@@ -67,5 +104,7 @@ export const resetDevice = async ({os = 'android', apiLevel = 36} = {}) => {
 
 export const setAppState = state => {
   device.appState = state;
+  device.location.isTaskActive ||= state === 'active' && device.location.taskOptions !== null;
+  device.onPowerChange();
   device.events.emit('appState', state);
 };

@@ -11,8 +11,12 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-clipboard/clipboard', () =>
   require('./system').createClipboardMock(mockDevice),
 );
+jest.mock('expo', () => ({
+  registerRootComponent: jest.fn(),
+  requireNativeModule: () => require('./systemModule').createSystemModuleMock(mockDevice),
+}));
 jest.mock('expo-file-system', () => require('./fileSystem').createFileSystemMock(mockDevice));
-jest.mock('expo-keep-awake', () => require('./services').createKeepAwakeMock(mockDevice));
+jest.mock('expo-keep-awake', () => require('./keepAwake').createKeepAwakeMock(mockDevice));
 jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(() => [{timeZone: 'Europe/Ljubljana', uses24hourClock: true}]),
 }));
@@ -20,10 +24,7 @@ jest.mock('expo-location', () => require('./location').createLocationMock(mockDe
 jest.mock('expo-sharing', () => ({shareAsync: jest.fn(async () => {})}));
 jest.mock('expo-task-manager', () => require('./location').createTaskManagerMock(mockDevice));
 jest.mock('react-native-audio-api', () => require('./audio').createAudioApiMock(mockDevice));
-jest.mock('react-native-background-actions', () =>
-  require('./services').createBackgroundActionsMock(mockDevice),
-);
-jest.mock('react-native-device-info', () => require('./system').createDeviceInfoMock());
+jest.mock('react-native-device-info', () => require('./system').createDeviceInfoMock(mockDevice));
 jest.mock('react-native-haptic-feedback', () =>
   require('./system').createHapticFeedbackMock(mockDevice),
 );

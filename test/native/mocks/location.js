@@ -31,18 +31,11 @@ export const createLocationMock = device => {
   };
 
   return {
-    Accuracy: {Highest: 5},
+    Accuracy: {High: 4, Highest: 5},
     getForegroundPermissionsAsync: async () => ({granted: hasPermission(device, 'location')}),
     hasServicesEnabledAsync: async () => device.location.isEnabled,
     getLastKnownPositionAsync: async () => {
       assertPermission();
-      return device.location.position;
-    },
-    getCurrentPositionAsync: async () => {
-      assertPermission();
-      if (!device.location.position) {
-        throw new Error('Current location is unavailable');
-      }
       return device.location.position;
     },
     watchPositionAsync: async (options, onPosition, onError) => {
@@ -63,21 +56,25 @@ export const createLocationMock = device => {
       if (device.os === 'android' || !device.location.isEnabled) {
         throw new Error('Background location is unavailable');
       }
+      // With the when-in-use permission, iOS delivers nothing to a start in the background.
+      device.location.isTaskActive ||= device.appState === 'active';
       device.location.taskOptions = options;
+      device.onPowerChange();
     },
     hasStartedLocationUpdatesAsync: async () => device.location.taskOptions !== null,
     stopLocationUpdatesAsync: async taskName => {
       if (!device.location.taskOptions) {
         throw new Error(`Task '${taskName}' not found`);
       }
-      device.location.taskOptions = null;
+      Object.assign(device.location, {taskOptions: null, isTaskActive: false});
+      device.onPowerChange();
     },
   };
 };
 
 export const createTaskManagerMock = device => ({
   defineTask: (taskName, executeTask) => {
-    const executeIfStarted = body => device.location.taskOptions && executeTask(body);
+    const executeIfStarted = body => device.location.isTaskActive && executeTask(body);
     device.events.on('position', position =>
       executeIfStarted({data: {locations: [position]}, error: null}),
     );

@@ -1,5 +1,4 @@
 import {createFallibleFunctions} from './failures';
-import {startForegroundService} from './services';
 import {hasPermission} from './systemPermissions';
 
 const requireLibraryFile = file => jest.requireActual(`react-native-notify-kit/dist/${file}`);
@@ -16,9 +15,8 @@ const createChannelFunctions = device => {
   };
 
   return {
-    createChannel,
     createChannels: channels => channels.forEach(createChannel),
-    isChannelCreated: id => device.notifications.channels.has(id),
+    deleteChannel: id => device.notifications.channels.delete(id),
     getChannel: id => (device.apiLevel >= 26 && device.notifications.channels.get(id)) || null,
   };
 };
@@ -29,33 +27,18 @@ const createDisplayFunctions = device => {
       ? {...notification, android: validate('AndroidNotification', notification.android)}
       : {...notification, ios: validate('IOSNotification', notification.ios)};
 
-  const startService = notification => {
-    startForegroundService(device, 'connectedDevice');
-    if (!device.notifications.channels.has(notification.android.channelId)) {
-      device.crashes.push('Bad notification for startForeground');
-    }
-    device.services.radio = notification;
-  };
-
   return {
-    displayNotification: input => {
-      const notification = validateNotification(input);
-      if (notification.android?.asForegroundService) {
-        startService(notification);
-      } else if (hasPermission(device, 'notifications')) {
-        device.notifications.displayed.set(notification.id, notification);
-      } else {
+    displayNotification: notification => {
+      if (!hasPermission(device, 'notifications')) {
         throw new Error('POST_NOTIFICATIONS permission is not granted.');
       }
+      device.notifications.displayed.set(notification.id, validateNotification(notification));
     },
     createTriggerNotification: (notification, trigger) => {
       device.notifications.scheduled.set(notification.id, {
         ...validateNotification(notification),
         trigger: validate('Trigger', trigger),
       });
-    },
-    cancelDisplayedNotification: id => {
-      device.notifications.displayed.delete(id);
     },
     cancelAllNotifications: ids => {
       const {displayed, scheduled} = device.notifications;
@@ -64,12 +47,11 @@ const createDisplayFunctions = device => {
         scheduled.delete(id);
       }
     },
-    stopForegroundService: () => {
-      // The library starts a stopped service with a placeholder notification in order to stop it.
-      if (!device.services.radio) {
-        device.notifications.channels.set('notifee_fg_default', {name: 'Foreground Service'});
-      }
-      device.services.radio = null;
+    getNotificationCategories: () => device.notifications.categories,
+    setNotificationCategories: categories => {
+      device.notifications.categories = categories.map(category =>
+        validate('IOSCategory', category),
+      );
     },
   };
 };
@@ -77,7 +59,11 @@ const createDisplayFunctions = device => {
 const createSettingsFunctions = device => ({
   getNotificationSettings: () => ({
     authorizationStatus: Number(hasPermission(device, 'notifications')),
-    ios: {sound: Number(device.notifications.isSoundEnabled)},
+    android: {fullScreenIntent: Number(device.notifications.canUseFullScreen)},
+    ios: {
+      sound: Number(device.notifications.isSoundEnabled),
+      criticalAlert: device.notifications.criticalAlert,
+    },
   }),
   isBatteryOptimizationEnabled: () =>
     device.os === 'android' && device.notifications.isBatteryOptimized,
@@ -113,7 +99,6 @@ export const createNotifyKitMock = device => {
       }),
       onBackgroundEvent: handleEvent => subscribe(false, handleEvent),
       onForegroundEvent: handleEvent => subscribe(true, handleEvent),
-      registerForegroundService: () => {},
     },
   };
 };

@@ -1,4 +1,8 @@
-import {NOTIFICATION_PERMISSION} from './systemPermissions';
+import {
+  hasPermission,
+  LOCATION_ACCURACY_PERMISSION,
+  NOTIFICATION_PERMISSION,
+} from './systemPermissions';
 
 export const createPermissionsMock = device => {
   const {PERMISSIONS} = jest.requireActual('react-native-permissions/mock');
@@ -24,17 +28,35 @@ export const createPermissionsMock = device => {
     return isHiddenByPowerState ? 'unavailable' : statuses[permission];
   };
 
+  const checkLocationAccuracy = async () => {
+    if (device.os !== 'ios' || !hasPermission(device, 'location')) {
+      throw new Error("Location permission hasn't been requested first");
+    }
+    return device.permissions.accuracy;
+  };
+
+  const requestLocationAccuracy = async ({purposeKey}) => {
+    device.permissions.requested.push(LOCATION_ACCURACY_PERMISSION);
+    device.permissions.purposeKey = purposeKey;
+    if ((await checkLocationAccuracy()) === 'reduced') {
+      device.permissions.accuracy = device.permissions.accuracyAnswer;
+    }
+    return device.permissions.accuracy;
+  };
+
   const mapStatuses = (permissions, getStatus) =>
     Object.fromEntries(permissions.map(permission => [permission, getStatus(permission)]));
 
   return {
     PERMISSIONS,
+    checkLocationAccuracy,
+    requestLocationAccuracy,
     checkMultiple: async permissions => mapStatuses(permissions, check),
     requestMultiple: async permissions => mapStatuses(permissions, request),
     checkNotifications: async () => ({status: check(NOTIFICATION_PERMISSION), settings: {}}),
     requestNotifications: async () => ({status: request(NOTIFICATION_PERMISSION), settings: {}}),
-    openSettings: async () => {
-      device.openedPages.push('appSettings');
+    openSettings: async (page = 'appSettings') => {
+      device.openedPages.push(page);
     },
   };
 };

@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk';
 import sum from 'lodash/sum';
-import {AppState, Linking, Platform, Vibration} from 'react-native';
+import {AppRegistry, AppState, Linking, Platform, Vibration} from 'react-native';
 
 const defineGetter = (object, name, get) =>
   Object.defineProperty(object, name, {configurable: true, get});
@@ -14,8 +14,12 @@ export const connectReactNative = device => {
     remove: device.events.on(type === 'change' ? 'appState' : type, listener),
   }));
 
+  // React Native warns when a second adapter registers the same task.
+  jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation(() => {});
+
   Linking.canOpenURL.mockImplementation(async () => device.hasTelephony);
   Linking.openURL.mockImplementation(async url => device.openedPages.push(url));
+  Linking.sendIntent.mockImplementation(async action => device.openedPages.push(action));
   Linking.openSettings.mockImplementation(async () => device.openedPages.push('appSettings'));
 
   // Android's pattern alternates between a delay and a pulse duration.

@@ -4,7 +4,8 @@ export const createClipboardMock = device => ({
   },
 });
 
-export const createDeviceInfoMock = () => ({
+export const createDeviceInfoMock = device => ({
+  getPowerStateSync: () => device.powerState,
   getVersion: () => '1.0.0',
   getSystemName: () => 'iOS',
   getSystemVersion: () => '26.0',

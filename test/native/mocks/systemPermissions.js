@@ -1,4 +1,5 @@
 export const NOTIFICATION_PERMISSION = 'android.permission.POST_NOTIFICATIONS';
+export const LOCATION_ACCURACY_PERMISSION = 'ios.permission.LOCATION_ACCURACY';
 
 const PERMISSION_GROUPS = {
   bluetooth: [

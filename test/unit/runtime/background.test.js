@@ -2,6 +2,7 @@ import noop from 'lodash/noop';
 
 import {MessageKind} from '../../../src/protocol/messageKinds';
 import {deleteAllData} from '../../../src/redux/app';
+import {downloadCountry} from '../../../src/redux/maps';
 import {refreshPermissions} from '../../../src/redux/permissions';
 import {saveSetting} from '../../../src/redux/settings';
 import {startSos} from '../../../src/redux/sos';
@@ -20,10 +21,10 @@ const createLocatedPhone = async () => {
 
 const getHeldResources = ({services: {location, backgroundService}}) => ({
   subscriptionCount: location.getSubscriptionCount(),
-  hasWakeLock: backgroundService.getState().trackingService !== null,
+  hasLocationService: Boolean(backgroundService.getState().service?.needsLocation),
 });
-const HELD = {subscriptionCount: 1, hasWakeLock: true};
-const RELEASED = {subscriptionCount: 0, hasWakeLock: false};
+const HELD = {subscriptionCount: 1, hasLocationService: true};
+const RELEASED = {subscriptionCount: 0, hasLocationService: false};
 
 /** Lets time pass with no timer firing, then wakes the app with a frame of another pack. */
 const wakeUpAfter = ({services: {clock, radioLink}}, durationMs) => {
@@ -33,11 +34,11 @@ const wakeUpAfter = ({services: {clock, radioLink}}, durationMs) => {
 
 test('the radio service runs until the radio is forgotten', async () => {
   const {ana, backgroundService} = await createLocatedPhone();
-  expect(backgroundService.getState().radioService).toMatchObject({title: 'Radio connected'});
+  expect(backgroundService.getState().service.texts).toMatchObject({title: 'Radio connected'});
 
   await ana.core.radio.forgetRadio();
 
-  expect(backgroundService.getState().radioService).toBeNull();
+  expect(backgroundService.getState().service).toBeNull();
 });
 
 test('an SOS repeats with fresh fixes while the screen is locked', async () => {
@@ -74,7 +75,7 @@ test('an SOS does not wait for a location service that never answers', async () 
   expect(await ben.getSos()).toMatchObject({attemptCount: 1});
 });
 
-test('ending an SOS releases the location and the wake lock', async () => {
+test('ending an SOS releases the location', async () => {
   const {ana, advanceTime, dispatch} = await createLocatedPhone();
   await dispatch(startSos(ana.packId));
   expect(getHeldResources(ana)).toEqual(HELD);
@@ -83,6 +84,16 @@ test('ending an SOS releases the location and the wake lock', async () => {
   await advanceTime(0);
 
   expect(getHeldResources(ana)).toEqual(RELEASED);
+});
+
+test('a map download keeps the screen on until it ends', async () => {
+  const {advanceTime, dispatch, backgroundService} = await createLocatedPhone();
+  await dispatch(downloadCountry('SI'));
+  expect(backgroundService.getState().isScreenAwake).toBe(true);
+
+  await advanceTime(5 * MINUTE_MS);
+
+  expect(backgroundService.getState().isScreenAwake).toBe(false);
 });
 
 describe('when the clock jumps forward and no timer fires', () => {
@@ -148,7 +159,7 @@ describe('deleting all data during an SOS', () => {
     const {ana, backgroundService} = await deleteBusyPhone();
 
     expect(getHeldResources(ana)).toEqual(RELEASED);
-    expect(backgroundService.getState().radioService).toBeNull();
+    expect(backgroundService.getState().service).toBeNull();
   });
 
   test('stops transmitting', async () => {

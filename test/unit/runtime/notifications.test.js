@@ -168,7 +168,7 @@ test('leaving a pack removes its notifications', async () => {
   expect(notifications.listShown()).toEqual([]);
 });
 
-test('an SOS sounds its notification in the foreground too', async () => {
+test('an SOS has its notification in the foreground too', async () => {
   const {ana, ben, advanceTime, notifications} = await createLockedPhone();
   ana.services.appState.setForeground(true);
 

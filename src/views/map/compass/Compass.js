@@ -5,8 +5,10 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
+import ProblemCard from '../../../components/ProblemCard';
 import {useFormatters} from '../../../components/useFormatters';
 import {useIsScreenVisible} from '../../../components/useIsScreenVisible';
+import {useScreenAwake} from '../../../components/useScreenAwake';
 import {getCourse, getTurnDegrees} from '../../../maps/geometry/geodesy';
 import {selectIsGranted} from '../../../redux/permissions';
 import {watchHeading} from '../../../redux/positions';
@@ -26,17 +28,17 @@ const getTurnName = turnDegrees => {
 };
 
 /** Returns null until the phone has reported a heading. One without a sensor never does. */
-const useHeadingDegrees = () => {
+const useHeading = () => {
   const dispatch = useDispatch();
   const isVisible = useIsScreenVisible();
   const isGranted = useSelector(state => selectIsGranted(state, 'location'));
-  const [headingDegrees, setHeadingDegrees] = useState(null);
+  const [heading, setHeading] = useState(null);
   const isWatching = isVisible && isGranted;
   useEffect(
-    () => (isWatching ? dispatch(watchHeading(setHeadingDegrees)) : undefined),
+    () => (isWatching ? dispatch(watchHeading(setHeading)) : undefined),
     [dispatch, isWatching],
   );
-  return headingDegrees;
+  return heading;
 };
 
 /** Points from `ownFix`, which may be null, to `target`. */
@@ -44,17 +46,53 @@ const Compass = ({ownFix, target}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
   const {formatDistance, formatBearing} = useFormatters();
-  const headingDegrees = useHeadingDegrees();
+  const heading = useHeading();
   const course = ownFix && getCourse(ownFix, target);
   // Within the error of the two fixes, the bearing is noise.
   const hasBearing = course && course.distanceM > ownFix.accuracyM + (target.accuracyM ?? 0);
 
-  const renderCourse = () => {
+  useScreenAwake();
+
+  const renderAdvice = () => {
+    if (hasBearing && heading === null) {
+      return (
+        <AppText color={colors.warning} isCentered>
+          {t('map.compass.noHeading')}
+        </AppText>
+      );
+    }
+    if (hasBearing && !heading.isCalibrated) {
+      return (
+        <ProblemCard
+          title={t('map.compass.uncalibratedTitle')}
+          message={t('map.compass.uncalibratedMessage')}
+        />
+      );
+    }
     const turnName = hasBearing
-      ? getTurnName(getTurnDegrees(headingDegrees, course.bearingDegrees))
+      ? getTurnName(getTurnDegrees(heading.degrees, course.bearingDegrees))
       : 'near';
     return (
-      <>
+      <AppText
+        variant="heading"
+        color={turnName === 'ahead' ? colors.success : colors.primaryText}
+        isCentered
+        aria-live="polite">
+        {t(`map.compass.${turnName}`)}
+      </AppText>
+    );
+  };
+
+  return (
+    <View style={styles.compass}>
+      <View style={heading?.isCalibrated === false && styles.unreliable}>
+        <CompassDial
+          headingDegrees={heading?.degrees ?? 0}
+          bearingDegrees={hasBearing ? course.bearingDegrees : null}
+          centerIcon={course ? 'map-marker-radius' : 'crosshairs-question'}
+        />
+      </View>
+      {course && (
         <View style={styles.texts}>
           <AppText variant="display" style={styles.distance}>
             {formatDistance(course.distanceM)}
@@ -65,37 +103,15 @@ const Compass = ({ownFix, target}) => {
             </AppText>
           )}
         </View>
-        {hasBearing && headingDegrees === null ? (
-          <AppText color={colors.warning} isCentered>
-            {t('map.compass.noHeading')}
-          </AppText>
-        ) : (
-          <AppText
-            variant="heading"
-            color={turnName === 'ahead' ? colors.success : colors.primaryText}
-            isCentered
-            aria-live="polite">
-            {t(`map.compass.${turnName}`)}
-          </AppText>
-        )}
-      </>
-    );
-  };
-
-  return (
-    <View style={styles.compass}>
-      <CompassDial
-        headingDegrees={headingDegrees ?? 0}
-        bearingDegrees={hasBearing ? course.bearingDegrees : null}
-        centerIcon={course ? 'map-marker-radius' : 'crosshairs-question'}
-      />
-      {course && renderCourse()}
+      )}
+      {course && renderAdvice()}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   compass: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 16},
+  unreliable: {opacity: 0.35},
   texts: {alignItems: 'center'},
   distance: {fontSize: 44, lineHeight: 52},
 });

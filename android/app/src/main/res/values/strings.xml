@@ -1,4 +1,5 @@
 <resources>
   <string name="app_name" translatable="false">Ridgecall</string>
-  <string name="sos_channel_name" translatable="false">SOS</string>
+  <!-- expo-sharing reports a shared file as a URL with this scheme. -->
+  <string name="share_into_scheme" translatable="false">ridgecall</string>
 </resources>
