@@ -52,7 +52,7 @@ export const createConnection = (database, clock) => {
         afterCommit(() => events.emit('change', changeName, id));
       }
     };
-    return {now: clock?.getTime(), execute, afterCommit, reportChange};
+    return {now: clock.getTime(), execute, afterCommit, reportChange};
   };
 
   /** Runs the synchronous `callback(transaction)` and resolves with its result once committed. */

@@ -36,15 +36,11 @@ const addMember = (members, {targetNodeId, publicKey, callsign}) => {
 const RULES = {
   create: ({members, operation}) => members.length === 0 && addMember(members, operation),
 
-  // A former commander has already handed over the key, and a key holder must be visible.
+  // `canAdmit` outlasts a demotion: the joiner has the pack key by then, so must be in the roster.
   admit: ({members, operation, signer, target}) =>
     Boolean(signer?.canAdmit) && !target && addMember(members, operation),
 
   promote: ({signer, target}) => {
-    // The target may admit joiners before it learns that a concurrent demotion voided this.
-    if (signer?.canAdmit && target) {
-      target.canAdmit = true;
-    }
     if (!isCommander(signer) || !isActive(target) || isCommander(target)) {
       return false;
     }
@@ -83,6 +79,10 @@ const RULES = {
 const applyOperation = (members, operation) => {
   const signer = members.find(member => member.nodeId === operation.signerNodeId);
   const target = members.find(member => member.nodeId === operation.targetNodeId);
+  // Also if a concurrent demotion voids the promotion: `target` may admit before it learns of that.
+  if (operation.type === 'promote' && signer?.canAdmit && target) {
+    target.canAdmit = true;
+  }
   const isApplied = RULES[operation.type]({members, operation, signer, target});
 
   const earliestMember = members.find(isActive);
