@@ -1,7 +1,6 @@
 // Writes dev/fixtures/schema-N for the current schema. Run it once per released schema version:
 // npx tsx scripts/generate-database-fixture.js
 import fs from 'node:fs';
-import {bytesToHex} from '@noble/hashes/utils.js';
 
 import {MIGRATIONS} from '../src/database/migrations';
 import {SAMPLE_PHOTO_DATA, SAMPLE_VOICE_DATA} from '../src/demo/sampleMedia';
@@ -9,6 +8,7 @@ import {downloadCountry} from '../src/redux/maps';
 import {MINUTE_MS, SECOND_MS} from '../src/timeUnits';
 import {APP_PHONE} from '../test/support/appPhone';
 import {HUT_POSITION} from '../test/support/testContents';
+import {exportSecrets} from '../test/support/testStorage';
 import {createTestPack} from '../test/support/testWorld';
 
 const PHOTO_CONTENT = {type: 'photo', data: SAMPLE_PHOTO_DATA};
@@ -48,11 +48,8 @@ const generateFixture = async () => {
   await ana.sendText('Still queued');
   await world.advanceTime(0);
 
-  const {database, secureStorage} = ana.services;
-  const secrets = {};
-  for (const name of await secureStorage.listSecretNames()) {
-    secrets[name] = bytesToHex(await secureStorage.getSecret(name));
-  }
+  const {database} = ana.services;
+  const secrets = await exportSecrets(ana);
   // The flag refuses to overwrite the fixture of a released version.
   const basePath = `dev/fixtures/schema-${MIGRATIONS.length}`;
   fs.writeFileSync(`${basePath}.sqlite`, database.exportFile(), {flag: 'wx'});

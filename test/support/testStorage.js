@@ -1,5 +1,8 @@
+import {bytesToHex} from '@noble/hashes/utils.js';
+
 import {insertRow} from '../../src/database/rows';
 import {BUDGET_MS, BUDGET_WINDOW_MS} from '../../src/radio/airtimeBudget';
+import {createSqlJsDatabase} from '../fakes/sqlJsDatabase';
 
 /** Returns the rows of every table, by table name. */
 export const dumpTables = ({services: {database}}) => {
@@ -36,4 +39,20 @@ export const breakMethod = (service, methodName) => {
   const method = service[methodName];
   service[methodName] = () => Promise.reject(new Error(`${methodName} failed`));
   return () => Object.assign(service, {[methodName]: method});
+};
+
+/** Resolves with the keychain of `phone`, as hexadecimal secrets by name. */
+export const exportSecrets = async ({services: {secureStorage}}) => {
+  const secrets = {};
+  for (const name of await secureStorage.listSecretNames()) {
+    secrets[name] = bytesToHex(await secureStorage.getSecret(name));
+  }
+  return secrets;
+};
+
+/** Restarts `phone` on the database file `fileBytes`, as after a restore from a backup. */
+export const replaceDatabase = async (phone, fileBytes) => {
+  await phone.stop();
+  phone.services.database = createSqlJsDatabase(fileBytes);
+  await phone.start();
 };

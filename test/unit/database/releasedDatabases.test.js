@@ -1,36 +1,24 @@
-import fs from 'node:fs';
-import path from 'node:path';
-
-import {hexToBytes} from '@noble/hashes/utils.js';
 import {base64} from '@scure/base';
 
 import {decodePhoto} from '../../../src/codecs/photo';
 import {decodeVoice} from '../../../src/codecs/voice';
 import {MessageKind} from '../../../src/protocol/messageKinds';
 import {MINUTE_MS} from '../../../src/timeUnits';
-import {createSqlJsDatabase} from '../../fakes/sqlJsDatabase';
 import {APP_PHONE} from '../../support/appPhone';
+import {addRestoredPhone, readFixture} from '../../support/releasedPack';
 import {HUT_POSITION} from '../../support/testContents';
 import {listSentFrames} from '../../support/testFrames';
 import {createTestWorld} from '../../support/testWorld';
 
-const readFixture = name => fs.readFileSync(path.join(__dirname, '../../../dev/fixtures', name));
-
 describe.each(['schema-2'])('the database %s', fixtureName => {
-  const restoreStorage = async services => {
-    services.database = createSqlJsDatabase(Uint8Array.from(readFixture(`${fixtureName}.sqlite`)));
-    const secrets = JSON.parse(readFixture(`${fixtureName}.keychain.json`));
-    for (const [name, hex] of Object.entries(secrets)) {
-      await services.secureStorage.setSecret(name, hexToBytes(hex));
-    }
-  };
-
   const openFixture = async () => {
     const world = createTestWorld();
-    const phone = await world.addPhone({type: APP_PHONE, prepareServices: restoreStorage});
-    const [pack] = await phone.messaging.listPacks();
-    await world.selectPack(phone, pack.id);
-    return {world, phone, pack};
+    const phone = await addRestoredPhone(world, {
+      type: APP_PHONE,
+      databaseName: `${fixtureName}.sqlite`,
+      secrets: JSON.parse(readFixture(`${fixtureName}.keychain.json`)),
+    });
+    return {world, phone, pack: await phone.getPack()};
   };
 
   test('has its pack, roles, position and rally point', async () => {
