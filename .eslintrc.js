@@ -106,10 +106,11 @@ module.exports = {
           {target: getLayerPaths(STATE_LAYERS), from: getLayerPaths(VIEW_LAYERS)},
           {
             target: getLayerPaths(VIEW_LAYERS),
-            from: getLayerPaths(['messaging', 'media', 'radio', 'database', 'runtime']),
+            from: getLayerPaths(['messaging', 'media', 'database', 'runtime']),
           },
           {target: getLayerPaths(VIEW_LAYERS), from: './src/codecs', except: ['./morse']},
           {target: getLayerPaths(VIEW_LAYERS), from: './src/maps', except: ['./geometry']},
+          {target: getLayerPaths(VIEW_LAYERS), from: './src/radio', except: ['./rules']},
         ],
       },
     ],

@@ -1,5 +1,4 @@
 import {version} from '../../package.json';
-import AppError from '../../src/AppError';
 import {createFakeSystemAppearance} from '../../test/fakes/deviceServices';
 import {createFakeMapProvider} from '../../test/fakes/fakeMapProvider';
 import FakeMapView from '../../test/fakes/FakeMapView';
@@ -16,12 +15,8 @@ export const NATIVE_VIEWS = {MapView: FakeMapView, QrScannerView, CameraView};
 const selectBluetoothState = ({permissions, bluetoothState}) =>
   permissions.bluetooth === 'blocked' ? 'unauthorized' : bluetoothState;
 
-const throwLocalError = error => {
-  throw error.code ? new AppError(error.code, error.message) : error;
-};
-
 /** An iframe has its own constructors, so values from the host fail `instanceof` until copied. */
-const copyHostResults = ({database, secureStorage, radioLink}) => ({
+const copyHostResults = ({database, secureStorage}) => ({
   database: {
     ...database,
     execute: (sql, parameters) => window.structuredClone(database.execute(sql, parameters)),
@@ -29,11 +24,6 @@ const copyHostResults = ({database, secureStorage, radioLink}) => ({
   secureStorage: {
     ...secureStorage,
     getSecret: async name => window.structuredClone(await secureStorage.getSecret(name)),
-  },
-  radioLink: {
-    ...radioLink,
-    // The link runs in this iframe. Only a refused frame's error comes from the host's mesh.
-    writeFrame: (frame, options) => radioLink.writeFrame(frame, options).catch(throwLocalError),
   },
 });
 

@@ -16,7 +16,7 @@ const UNASKED_PERMISSIONS = {
 
 const buildFreshInstall = async simulation => {
   while (simulation.devices.length < MAX_PHONE_COUNT) {
-    const device = await simulation.addDevice({radioRole: null});
+    const device = await simulation.addDevice({radioState: {role: null}});
     device.setControls({permissions: UNASKED_PERMISSIONS});
   }
 };

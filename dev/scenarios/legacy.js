@@ -7,7 +7,7 @@ import {addPairedDevice, PHONE_CALLSIGNS} from './scenarioSteps';
 export const buildLegacyPack = async simulation => {
   const members = [];
   for (const callsign of [...PHONE_CALLSIGNS, 'Mara']) {
-    const device = await addPairedDevice(simulation, callsign);
+    const device = await addPairedDevice(simulation, callsign, {history: 'firstRelease'});
     members.push({callsign, services: createDeviceServices(simulation, device)});
   }
   await createLegacyPack({name: 'Dolomites', members});

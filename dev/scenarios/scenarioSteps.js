@@ -15,8 +15,8 @@ export const getLocalTime = (timeOfDay, {daysAgo = 0} = {}) => {
 export const advanceToTime = (clock, time) => clock.advanceTime(time - clock.getTime());
 
 /** Adds a device whose user has accepted the safety notice and paired a radio. */
-export const addPairedDevice = async (simulation, callsign) => {
-  const device = await simulation.addDevice({callsign});
+export const addPairedDevice = async (simulation, callsign, radioState) => {
+  const device = await simulation.addDevice({callsign, radioState});
   await device.settingsStorage.setItem('hasAcceptedSafetyNotice', 'true');
   await pairDevice(simulation, device);
   return device;

@@ -4,7 +4,7 @@ import {createFakeBattery} from '../../test/fakes/deviceServices';
 import {createFakeLocation} from '../../test/fakes/fakeLocation';
 import {createFakeLogger} from '../../test/fakes/fakeLogger';
 import {createFakePermissions} from '../../test/fakes/fakePermissions';
-import {createFakeRadioLink} from '../../test/fakes/mesh/fakeRadioLink';
+import {createFirmwareLink} from '../../test/fakes/mesh/firmwareLink';
 import {createOffsetClock} from '../../test/fakes/virtualClock';
 
 /** Calls `applyValue` with the selected value of the device's controls, now and on each change. */
@@ -37,7 +37,7 @@ export const createDeviceServices = ({mesh, clock: sharedClock, random}, device)
     battery.setBatteryState,
   );
 
-  const radioLink = createFakeRadioLink({mesh, clock: sharedClock, nearbyRadioIds});
+  const radioLink = createFirmwareLink({mesh, clock: sharedClock, nearbyRadioIds});
   const permissions = createFakePermissions();
   return {
     clock,

@@ -17,11 +17,11 @@ export const createSimulation = async snapshot => {
   radios.forEach(mesh.addRadio);
   const devices = await Promise.all(deviceSnapshots.map(createDevice));
 
-  /** Adds a device and its own radio. A `radioRole` of null makes that a factory radio. */
-  const addDevice = async ({callsign, radioRole = 'member'}) => {
+  /** Adds a device and its own radio. `radioState` is passed to `mesh.addRadio`. */
+  const addDevice = async ({callsign, radioState}) => {
     const radioId = getRadioId(devices.length);
     const controls = {position: getInitialPosition(devices.length)};
-    mesh.addRadio({id: radioId, role: radioRole});
+    mesh.addRadio({id: radioId, ...radioState});
     const device = await createDevice({radioId, callsign, controls});
     devices.push(device);
     return device;

@@ -2,7 +2,7 @@ import {CommonActions, StackActions} from '@react-navigation/native';
 
 export const Route = {
   START: 'Start',
-  /** {role: 'member' | 'repeater', radio}. With `radio`, {id, name}, it connects without a scan. */
+  /** {purpose: 'member' | 'repeater' | 'batch', radio}. With `radio`, {id, name}, it skips the scan. */
   PAIRING: 'Pairing',
   RADIO: 'Radio',
   PACKS: 'Packs',

@@ -4,20 +4,22 @@ import {createRadioStore} from './radioStore';
 import {startReconnector} from './reconnector';
 
 /**
- * The state of the paired radio and the connection to it.
+ * The RadioState and the connection to the paired radio.
  * Emits 'change', 'connect', 'disconnect' and 'telemetry' on `events`.
  */
 export const createPairedRadio = ({radioLink, settingsStorage, scheduler, clock, events}) => {
   const store = createRadioStore({settingsStorage, clock, onChange: () => publishState()});
-  let state = {...store.getRecords(), connectionStatus: 'none'};
   let linkStatus = 'connecting';
+  let channelUtilizationPct = 0;
+  let state = {...store.getRecords(), connectionStatus: 'none', channelUtilizationPct};
   let stopConnection = null;
 
   const isConnected = () => state.connectionStatus === 'connected';
 
   const publishState = () => {
     const {radio, knownRadios} = store.getRecords();
-    const nextState = {radio, knownRadios, connectionStatus: radio ? linkStatus : 'none'};
+    const connectionStatus = radio ? linkStatus : 'none';
+    const nextState = {radio, knownRadios, connectionStatus, channelUtilizationPct};
     if (isEqual(nextState, state)) {
       return;
     }
@@ -33,46 +35,46 @@ export const createPairedRadio = ({radioLink, settingsStorage, scheduler, clock,
     const isDisconnecting = isConnected() && status !== 'connected';
     linkStatus = status;
     if (isDisconnecting) {
-      store.updateLastSeenAt();
+      channelUtilizationPct = 0;
+      store.updatePairedRadio({});
     }
     publishState();
   };
 
-  const handleInfo = info => {
-    store.updatePairedRadio(info);
-    store.updateKnownRadio(state.radio.id, info);
-  };
-
   const handleTelemetry = telemetry => {
+    channelUtilizationPct = telemetry.channelUtilizationPct;
     store.updatePairedRadio(telemetry);
     events.emit('telemetry', telemetry);
   };
 
-  /** `connectedInfo` is the RadioInfo of a connection to the paired radio that is already open. */
-  const resumeConnection = (connectedInfo = null) => {
+  /** Gives `radioLink` to the paired radio, if there is one. An open connection to it is kept. */
+  const resumeConnection = async () => {
     if (!state.radio || stopConnection) {
       return;
+    }
+    const radioId = state.radio.id;
+    if (radioLink.getConnectedRadioId() !== radioId) {
+      await radioLink.disconnect();
     }
     const stopWatchingTelemetry = radioLink.on('telemetry', handleTelemetry);
     const stopReconnector = startReconnector({
       radioLink,
       scheduler,
-      radioId: state.radio.id,
-      connectedInfo,
+      radioId,
       onStatus: setLinkStatus,
-      onInfo: handleInfo,
+      onInfo: info => store.recordInfo(state.radio, info),
     });
     stopConnection = () => {
       stopWatchingTelemetry();
-      return stopReconnector();
+      stopReconnector();
     };
   };
 
-  const suspendConnection = async () => {
-    const disconnection = stopConnection?.();
+  /** Frees `radioLink` for another use. It reports `status`, but does not disconnect. */
+  const suspendConnection = status => {
+    stopConnection?.();
     stopConnection = null;
-    setLinkStatus('connecting');
-    await disconnection;
+    setLinkStatus(status);
   };
 
   return {store, getState: () => state, isConnected, resumeConnection, suspendConnection};

@@ -1,28 +1,30 @@
-import {Mutex} from 'async-mutex';
 import {createNanoEvents} from 'nanoevents';
 
 import AppError from '../AppError';
-import {createCandidateRadio} from './candidateRadio';
+import {createLinkArbiter} from './linkArbiter';
 import {createPairedRadio} from './pairedRadio';
-import {parsePin} from './pin';
+import {parseLabel, suggestLabel} from './rules/label';
+import {generatePin, parsePin} from './rules/pin';
+import {createFirmwareError, isFirmwareSupported} from './rules/support';
 
 /**
  * @typedef {object} RadioState
- * @property {?PairedRadio} radio
+ * @property {?import('./radioStore').PairedRadio} radio
  * @property {'none' | 'connecting' | 'connected' | 'bluetoothOff' | 'bluetoothDenied' |
- *   'needsSetup' | 'firmwareTooOld'} connectionStatus
- * @property {Object<string, {model: string, firmwareVersion: string}>} knownRadios
- *   By radio id. A scan cannot show these details, because radios do not advertise them.
+ *   'needsSetup' | 'firmwareTooOld' | 'changingSettings'} connectionStatus
+ * @property {Object<string, import('./radioStore').KnownRadio>} knownRadios By radio id.
+ * @property {number} channelUtilizationPct From the last RadioTelemetry, or 0 after a disconnection.
  */
 
-/**
- * @typedef {{id: string, name: string, model: string, firmwareVersion: string, batteryPct: ?number,
- *   isCharging: boolean, hasFactoryPin: boolean, lastSeenAt: number}} PairedRadio
- */
+const assertFirmwareSupported = info => {
+  if (!isFirmwareSupported(info)) {
+    throw createFirmwareError(info);
+  }
+};
 
 /**
- * The app's interface to the radio. `radioLink` serves either the paired radio, which reconnects
- * automatically, or a candidate from `connectCandidate` until it is adopted or released.
+ * The app's interface to its radios: the paired one, which reconnects automatically, and the
+ * candidate that the user has selected in the pairing flow.
  *
  * Events: 'change' (RadioState), 'connect', 'disconnect', 'telemetry' and 'frame'. A radio delivers
  * each frame only once, so 'frame' also fires during a handshake and for a candidate.
@@ -30,50 +32,40 @@ import {parsePin} from './pin';
 export const createRadioManager = ({radioLink, settingsStorage, scheduler, clock}) => {
   const events = createNanoEvents();
   const pairedRadio = createPairedRadio({radioLink, settingsStorage, scheduler, clock, events});
+  const arbiter = createLinkArbiter({radioLink, pairedRadio});
   const {store, getState, isConnected} = pairedRadio;
-  // Serializes the operations that transfer radioLink between the paired radio and a candidate.
-  const linkMutex = new Mutex();
+  // {id, name, info}, where `info` is its last RadioInfo.
   let candidate = null;
   let stopForwardingFrames = null;
 
-  const forwardFrames = () => {
-    stopForwardingFrames ??= radioLink.on('frame', event => events.emit('frame', event));
-  };
-
-  const releaseLink = async () => {
-    if (!candidate) {
-      await pairedRadio.suspendConnection();
-      return;
-    }
-    candidate.dispose();
-    candidate = null;
-    await radioLink.disconnect();
-  };
-
   const start = () =>
-    linkMutex.runExclusive(async () => {
+    arbiter.runSuspended(async () => {
       await store.loadRecords();
-      if (getState().radio) {
-        forwardFrames();
-        pairedRadio.resumeConnection();
-      }
+      stopForwardingFrames ??= radioLink.on('frame', event => events.emit('frame', event));
     });
 
-  const stop = () =>
-    linkMutex.runExclusive(async () => {
-      await releaseLink();
+  const stop = () => {
+    candidate = null;
+    arbiter.cancelOperations({includesWrites: true});
+    return arbiter.runSuspended(async () => {
+      await radioLink.disconnect();
       stopForwardingFrames?.();
       stopForwardingFrames = null;
       await store.unloadRecords();
     });
+  };
 
-  const getConnectedLink = () => {
+  const assertConnected = () => {
     if (!isConnected()) {
       throw new AppError(
         'RADIO_NOT_CONNECTED',
         `connectionStatus is ${getState().connectionStatus}`,
       );
     }
+  };
+
+  const getConnectedLink = () => {
+    assertConnected();
     return radioLink;
   };
 
@@ -84,61 +76,83 @@ export const createRadioManager = ({radioLink, settingsStorage, scheduler, clock
     return candidate;
   };
 
-  /** Cancels the candidate's pending operation and resumes the paired radio. Idempotent. */
-  const releaseCandidate = () =>
-    linkMutex.runExclusive(async () => {
-      if (candidate) {
-        await releaseLink();
-        pairedRadio.resumeConnection();
+  /** Writes the SettingsChanges `getChanges(radioInfo)` to `radio`. Resolves with its new RadioInfo. */
+  const changeSettings = (radio, getChanges, onProgress) =>
+    arbiter.runOperation({radioId: radio.id, isWrite: true}, async info => {
+      assertFirmwareSupported(info);
+      if (info.settingsErrorCode) {
+        throw new AppError(info.settingsErrorCode, 'the settings of this radio cannot be changed');
       }
+      const changes = getChanges(info);
+      // Saved before the write, so that no interruption leaves a radio with a PIN that nobody has.
+      if (changes.pin) {
+        await store.savePossiblePin(radio.id, changes.pin);
+      }
+      const newInfo = await radioLink.writeSettings(changes, onProgress);
+      store.recordInfo(radio, newInfo, {isCommitted: true});
+      return newInfo;
     });
 
-  /** Resolves with the RadioInfo and its support flags. A failure resumes the paired radio. */
-  const connectCandidate = async ({id, name}) => {
-    const newCandidate = await linkMutex.runExclusive(async () => {
-      await releaseLink();
-      forwardFrames();
-      candidate = createCandidateRadio({radioLink, scheduler, id, name});
-      return candidate;
-    });
-    try {
-      const info = await newCandidate.connect();
-      store.updateKnownRadio(id, info);
+  /** Makes the scanned radio the candidate, and resolves with its RadioInfo. */
+  const connectCandidate = ({id, name}) => {
+    candidate = null;
+    arbiter.cancelOperations();
+    return arbiter.runOperation({radioId: id}, info => {
+      candidate = {id, name, info};
+      store.recordInfo(candidate, info);
       return info;
-    } catch (error) {
-      if (candidate === newCandidate) {
-        await releaseCandidate();
-      }
-      throw error;
-    }
+    });
   };
 
-  /** Makes the candidate the paired radio, and keeps its connection open. */
-  const adoptCandidate = () =>
-    linkMutex.runExclusive(async () => {
-      const details = getCandidate().getMemberDetails();
-      await store.savePairedRadio(details);
-      const connectedInfo = candidate.isConnected() ? details : null;
-      candidate.dispose();
-      candidate = null;
-      pairedRadio.resumeConnection(connectedInfo);
-    });
+  const adoptRadio = async ({id, info}) => {
+    assertFirmwareSupported(info);
+    if (info.role !== 'member') {
+      throw new AppError('RADIO_NEEDS_SETUP', `role must be 'member', got ${info.role}`);
+    }
+    await arbiter.runSuspended(() => store.savePairedRadio(id, info));
+  };
 
-  const forgetRadio = () =>
-    linkMutex.runExclusive(async () => {
-      await releaseLink();
-      try {
-        await store.savePairedRadio(null);
-      } catch (error) {
-        pairedRadio.resumeConnection();
-        throw error;
+  /**
+   * Resolves with the new RadioInfo. Without `pin`, a factory PIN is replaced by a random one and
+   * any other is kept. With `adoptsRadio` it becomes the paired radio, even if released meanwhile.
+   */
+  const setUpCandidate = async (role, {label, pin, adoptsRadio = false, onProgress} = {}) => {
+    const radio = getCandidate();
+    const getChanges = info => ({
+      role,
+      label: label ?? suggestLabel(info, role),
+      pin: pin ?? (info.hasFactoryPin ? generatePin() : info.pin),
+    });
+    radio.info = await changeSettings(radio, getChanges, onProgress);
+    store.recordSetup(radio.id);
+    if (adoptsRadio) {
+      await adoptRadio(radio);
+    }
+    return radio.info;
+  };
+
+  /** Cancels a pending connection or beep, and waits for a set-up. Idempotent. */
+  const releaseCandidate = () => {
+    candidate = null;
+    arbiter.cancelOperations();
+    return arbiter.runExclusive(async () => {
+      // A paired radio has already taken the link back.
+      if (!getState().radio) {
+        await radioLink.disconnect();
       }
     });
+  };
 
-  /** Changes the PIN of the candidate or, without one, of the paired radio. The radio reboots. */
-  const changePin = async input => {
-    const pin = parsePin(input);
-    await (candidate ? candidate.changePin(pin) : getConnectedLink().writePin(pin));
+  const forgetRadio = () =>
+    arbiter.runSuspended(async () => {
+      await store.deletePairedRadio();
+      await radioLink.disconnect();
+    });
+
+  /** Resolves when the paired radio has rebooted with `changes`. */
+  const changePairedRadio = async changes => {
+    assertConnected();
+    await changeSettings(getState().radio, () => changes);
   };
 
   return {
@@ -149,14 +163,20 @@ export const createRadioManager = ({radioLink, settingsStorage, scheduler, clock
     on: (eventName, listener) => events.on(eventName, listener),
     writeFrame: async (frame, options) => getConnectedLink().writeFrame(frame, options),
     readQueueLength: async () => getConnectedLink().readQueueLength(),
+    playBeep: async () => getConnectedLink().playBeep(),
+    changePin: async pinText => changePairedRadio({pin: parsePin(pinText)}),
+    changeLabel: async labelText => changePairedRadio({label: parseLabel(labelText)}),
+    forgetRadio,
+    /** Reads `knownRadios` from storage, so it also works after a failed start. */
+    readKnownRadios: async () => (await store.readRecords()).knownRadios,
     watchBluetoothState: listener => radioLink.watchBluetoothState(listener),
     startScan: listeners => radioLink.startScan(listeners),
     connectCandidate,
-    /** Reports 'writing', 'restarting' and 'verifying', and resolves with the new RadioInfo. */
-    setUpCandidate: async (role, {onProgress} = {}) => getCandidate().setUp(role, onProgress),
-    adoptCandidate,
+    playCandidateBeep: async () =>
+      arbiter.runOperation({radioId: getCandidate().id}, () => radioLink.playBeep()),
+    setUpCandidate,
+    /** Makes the candidate the paired radio. */
+    adoptCandidate: async () => adoptRadio(getCandidate()),
     releaseCandidate,
-    forgetRadio,
-    changePin,
   };
 };

@@ -1,45 +1,39 @@
 import {MINUTE_MS, SECOND_MS} from '../timeUnits';
-import {addSupportFlags} from './radioSupport';
+import {isFirmwareSupported} from './rules/support';
 
 const MIN_RETRY_DELAY_MS = SECOND_MS;
 // iOS suspends a background app about 10 s after a Bluetooth event. With a longer delay, no
 // connection request would be pending, and nothing would wake the app.
 const MAX_RETRY_DELAY_MS = 8 * SECOND_MS;
-// Each attempt without a valid bond can open the system's PIN dialog.
+// Each attempt without a valid bond can open the system's PIN dialog, so only one retry is prompt.
 const BONDING_RETRY_DELAY_MS = MINUTE_MS;
 
 const STATUS_BY_ERROR_CODE = {
+  BLUETOOTH_OFF: 'bluetoothOff',
   BLUETOOTH_DENIED: 'bluetoothDenied',
   RADIO_BOND_STALE: 'needsSetup',
   RADIO_PIN_REJECTED: 'needsSetup',
 };
 
 const getConnectedStatus = info => {
-  if (!addSupportFlags(info).isFirmwareSupported) {
+  if (!isFirmwareSupported(info)) {
     return 'firmwareTooOld';
   }
   return info.role === 'member' ? 'connected' : 'needsSetup';
 };
 
 const getRetryDelayMs = (status, failureCount) =>
-  status === 'needsSetup'
+  status === 'needsSetup' && failureCount > 1
     ? BONDING_RETRY_DELAY_MS
     : Math.min(MIN_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
 
 /**
- * Keeps `radioLink` connected to `radioId` until the returned function is called, which also
- * disconnects. `connectedInfo` is the RadioInfo of a connection that is already open, or null.
- * Calls `onStatus(connectionStatus)`, and `onInfo(radioInfo)` after each handshake.
+ * Keeps `radioLink` connected to `radioId` until the returned function is called, which leaves an
+ * open connection as it is. Calls `onStatus(connectionStatus)`, and `onInfo(radioInfo)` after each
+ * handshake.
  */
-export const startReconnector = ({
-  radioLink,
-  scheduler,
-  radioId,
-  connectedInfo,
-  onStatus,
-  onInfo,
-}) => {
-  let isConnected = Boolean(connectedInfo);
+export const startReconnector = ({radioLink, scheduler, radioId, onStatus, onInfo}) => {
+  let isConnected = radioLink.getConnectedRadioId() === radioId;
   let pendingAttempt = null;
   let failureCount = 0;
   let cancelTask = null;
@@ -92,29 +86,29 @@ export const startReconnector = ({
     attemptConnection();
   };
 
-  const disconnect = () => {
+  const stopAttempts = () => {
     cancelTask?.();
-    isConnected = false;
     pendingAttempt = null;
-    return radioLink.disconnect();
   };
 
   const handleBluetoothState = bluetoothState => {
     if (bluetoothState !== 'on') {
-      disconnect();
+      stopAttempts();
+      isConnected = false;
+      radioLink.disconnect();
       onStatus(bluetoothState === 'unauthorized' ? 'bluetoothDenied' : 'bluetoothOff');
     } else if (!isConnected && !pendingAttempt) {
       connectImmediately();
     }
   };
 
-  onStatus(isConnected ? getConnectedStatus(connectedInfo) : 'connecting');
+  onStatus(isConnected ? getConnectedStatus(radioLink.getInfo()) : 'connecting');
   const stopWatchingConnection = radioLink.on('disconnect', connectImmediately);
   const stopWatchingBluetooth = radioLink.watchBluetoothState(handleBluetoothState);
 
   return () => {
     stopWatchingConnection();
     stopWatchingBluetooth();
-    return disconnect();
+    stopAttempts();
   };
 };

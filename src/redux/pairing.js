@@ -1,6 +1,5 @@
+// The thunks for the operations of radio/radioManager.js, which documents them.
 import {createThunk} from './createThunk';
-
-export {FACTORY_PIN} from '../radio/radioLink';
 
 /** Returns the unsubscribe function. On iOS the first call opens the permission prompt. */
 export const watchBluetoothState = createThunk(({radio}, listener) =>
@@ -10,13 +9,14 @@ export const watchBluetoothState = createThunk(({radio}, listener) =>
 /** Takes {onRadio({id, name, rssi}), onError(error)} and returns the function that stops it. */
 export const startRadioScan = createThunk(({radio}, listeners) => radio.startScan(listeners));
 
-/** Resolves with the RadioInfo. The paired radio is disconnected until adoption or release. */
 export const connectCandidate = createThunk(({radio}, candidate) =>
   radio.connectCandidate(candidate),
 );
 
-export const setUpCandidate = createThunk(({radio}, role, onProgress) =>
-  radio.setUpCandidate(role, {onProgress}),
+export const playCandidateBeep = createThunk(({radio}) => radio.playCandidateBeep());
+
+export const setUpCandidate = createThunk(({radio}, role, options) =>
+  radio.setUpCandidate(role, options),
 );
 
 export const adoptCandidate = createThunk(({radio}) => radio.adoptCandidate());
@@ -25,5 +25,10 @@ export const releaseCandidate = createThunk(({radio}) => radio.releaseCandidate(
 
 export const forgetRadio = createThunk(({radio}) => radio.forgetRadio());
 
-/** Applies to the candidate if there is one, and otherwise to the paired radio. */
 export const changeRadioPin = createThunk(({radio}, pinText) => radio.changePin(pinText));
+
+export const changeRadioLabel = createThunk(({radio}, labelText) => radio.changeLabel(labelText));
+
+export const playRadioBeep = createThunk(({radio}) => radio.playBeep());
+
+export const readKnownRadios = createThunk(({radio}) => radio.readKnownRadios());

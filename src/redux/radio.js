@@ -7,7 +7,7 @@ const LOW_BATTERY_PCT = 20;
 /** Holds the RadioState of radio/radioManager.js. */
 export const radioSlice = createSlice({
   name: 'radio',
-  initialState: {radio: null, connectionStatus: 'none', knownRadios: {}},
+  initialState: {radio: null, connectionStatus: 'none', knownRadios: {}, channelUtilizationPct: 0},
   reducers: {
     setRadioState: (state, {payload}) => keepUnchanged(state, payload),
   },
@@ -33,3 +33,10 @@ export const selectConnectionStatus = state => {
 
 export const selectIsBatteryLow = state =>
   (selectPairedRadio(state)?.batteryPct ?? 100) <= LOW_BATTERY_PCT;
+
+export const selectIsSetupOutdated = state =>
+  selectIsRadioConnected(state) && !selectPairedRadio(state).hasCurrentSettings;
+
+export const selectKnownRadios = state => state.radio.knownRadios;
+
+export const selectKnownRadio = (state, radioId) => selectKnownRadios(state)[radioId];

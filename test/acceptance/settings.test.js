@@ -43,6 +43,7 @@ describe('the radio card', () => {
 
     await view.pressButton('Pair radio');
     await view.pressButton(/Meshtastic_a000/);
+    await view.pressButton('Use it as my radio');
     await view.pressButton('I understand');
 
     expect(view.getByRole('tab', {name: 'Settings'})).toBeSelected();

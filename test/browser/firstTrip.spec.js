@@ -9,7 +9,7 @@ const RADIO_NAMES = ['Meshtastic_4f2a', 'Meshtastic_91c7'];
 const pairRadio = async (phone, radioName) => {
   await pressButtons(phone, 'Pair radio', 'Allow Bluetooth');
   await pressElement(phone.getByRole('button', {name: radioName}));
-  await pressButtons(phone, 'I understand', 'Set up radio');
+  await pressButtons(phone, 'I understand', 'Set up radio', 'Done');
   await pressButtons(phone, 'Allow notifications', 'Allow location');
 };
 

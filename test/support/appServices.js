@@ -11,6 +11,7 @@ import {
 } from '../fakes/deviceServices';
 import {createFakeMapProvider} from '../fakes/fakeMapProvider';
 import {createFakeMediaServices} from '../fakes/mediaServices';
+import {createFirmwareLink} from '../fakes/mesh/firmwareLink';
 
 /** The services that `createAppRuntime` needs, except the native views. */
 export const createAppServices = options => {
@@ -18,6 +19,7 @@ export const createAppServices = options => {
   const {clock} = coreServices;
   return {
     ...coreServices,
+    radioLink: createFirmwareLink(options),
     ...createFakeMediaServices({clock}),
     mapProvider: createFakeMapProvider({clock}),
     alarm: createFakeAlarm(),

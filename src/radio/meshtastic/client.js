@@ -1,27 +1,36 @@
-import AppError from '../../AppError';
+import AppError, {wrapError} from '../../AppError';
 import {SECOND_MS} from '../../timeUnits';
+import {AdminMessage, INPUT_EVENT} from './configMessages';
 import {createConnection} from './connection';
 import {INITIAL_DEVICE_STATE, reduceDeviceState} from './deviceState';
-import {PRIORITY, QUEUE_RESULT} from './messages';
+import {PORT, PRIORITY, QUEUE_RESULT, Routing, ROUTING_ERROR} from './messages';
 import {
+  createAdminPacket,
   createFramePacket,
   createPacketId,
   createTelemetryRequestPacket,
+  createTimePacket,
+  getPacketAgeMs,
   getReceivedFrame,
 } from './packets';
+import {decodeMessage} from './protobufCodec';
 import {getRadioInfo, getTelemetry} from './radioInfo';
-import {createPinMessage, createSetupMessages} from './radioSettings';
-import {runSettingsTransaction} from './settingsTransaction';
 
 // This id makes the firmware omit the records of other nodes from the config dump.
 const CONFIG_ONLY_REQUEST_ID = 69420;
 const CONFIG_DUMP_TIMEOUT_MS = 30 * SECOND_MS;
 // Nonce 1 makes the radio broadcast its node info.
 const FIRST_HEARTBEAT_NONCE = 2;
+// The firmware's only sound on request is its 62 ms key tone, which is easy to miss once.
+const BEEP_COUNT = 5;
 const ERROR_CODES_BY_QUEUE_RESULT = {
   [QUEUE_RESULT.DUTY_CYCLE_LIMIT]: 'RADIO_DUTY_CYCLE',
   [QUEUE_RESULT.QUEUE_FULL]: 'RADIO_QUEUE_FULL',
 };
+
+/** Whether `error` is what a request rejects with when its connection closes. */
+export const isConnectionLoss = error =>
+  ['RADIO_WRITE_FAILED', 'RADIO_NOT_CONNECTED'].includes(error.code);
 
 const getQueueLength = ({capacity, freeCount}) => Math.max(0, capacity - freeCount);
 
@@ -29,6 +38,7 @@ const getQueueLength = ({capacity, freeCount}) => Math.max(0, capacity - freeCou
 export const createClient = ({transport, clock, random, events}) => {
   let device = INITIAL_DEVICE_STATE;
   let isHandshakeComplete = false;
+  let hasReadBufferedPackets = false;
   let heartbeatNonce = FIRST_HEARTBEAT_NONCE;
 
   const handleMessage = message => {
@@ -39,7 +49,8 @@ export const createClient = ({transport, clock, random, events}) => {
     }
     const receivedFrame = getReceivedFrame(message.packet);
     if (receivedFrame) {
-      events.emit('frame', receivedFrame);
+      const ageMs = hasReadBufferedPackets ? 0 : getPacketAgeMs(message.packet, clock.getTime());
+      events.emit('frame', {...receivedFrame, ageMs});
     } else if (device.metrics !== previousMetrics) {
       events.emit('telemetry', getTelemetry(device.metrics));
     }
@@ -81,8 +92,12 @@ export const createClient = ({transport, clock, random, events}) => {
     if (device.nodeNumber === null) {
       throw new AppError('RADIO_CONNECTION_FAILED', 'the config dump has no node number');
     }
+    await connection.sendRequest({packet: createTimePacket(device.nodeNumber, clock.getTime())});
     // The battery level in the config dump can be absent or hours old.
     await enqueuePacket(createTelemetryRequestPacket(device.nodeNumber));
+    // A full buffer drops the responses to later requests, and a slow link would time them out.
+    await connection.readUntilEmpty();
+    hasReadBufferedPackets = true;
     if (connection.isClosed()) {
       throw new AppError('RADIO_CONNECTION_FAILED', 'the connection closed during the handshake');
     }
@@ -96,8 +111,7 @@ export const createClient = ({transport, clock, random, events}) => {
       return getRadioInfo(device);
     } catch (error) {
       await connection.close(error.message);
-      const isConnectionLost = ['RADIO_WRITE_FAILED', 'RADIO_NOT_CONNECTED'].includes(error.code);
-      throw isConnectionLost ? new AppError('RADIO_CONNECTION_FAILED', error.message) : error;
+      throw isConnectionLoss(error) ? wrapError('RADIO_CONNECTION_FAILED', error) : error;
     }
   };
 
@@ -119,17 +133,49 @@ export const createClient = ({transport, clock, random, events}) => {
     return getQueueLength(queueStatus);
   };
 
-  const writeSettings = adminMessages =>
-    runSettingsTransaction({connection, random, device}, adminMessages);
+  /** Resolves with the AdminMessage that answers a get request, and otherwise with null. */
+  const sendAdminMessage = async adminMessage => {
+    const packet = {
+      ...createAdminPacket(device.nodeNumber, adminMessage),
+      id: createPacketId(random),
+    };
+    const {packet: response} = await connection.sendRequest(
+      {packet},
+      {isResponse: message => message.packet?.decoded?.requestId === packet.id},
+    );
+    if (response.decoded.port === PORT.ADMIN) {
+      return decodeMessage(AdminMessage, response.decoded.payload);
+    }
+
+    // Its first region gives a 2.8 radio a new node number. That step succeeds, but is answered
+    // with NO_RESPONSE from the new number, which can precede the new MyNodeInfo.
+    const errorReason = decodeMessage(Routing, response.decoded.payload)?.errorReason;
+    const isRenumbered = errorReason === ROUTING_ERROR.NO_RESPONSE && response.from !== packet.to;
+    if (errorReason !== ROUTING_ERROR.NONE && !isRenumbered) {
+      const [messageName] = Object.keys(adminMessage);
+      throw new AppError('RADIO_SETUP_FAILED', `${messageName} got routing error ${errorReason}`);
+    }
+    // A channel applies without a reboot, so no new config dump reports it.
+    const {setChannel: channel} = decodeMessage(AdminMessage, packet.decoded.payload);
+    device = reduceDeviceState({...device, nodeNumber: response.from}, {channel});
+    return null;
+  };
+
+  const playBeep = async () => {
+    for (let count = 0; count < BEEP_COUNT; count++) {
+      await sendAdminMessage({sendInputEvent: {eventCode: INPUT_EVENT.USER_PRESS}});
+    }
+  };
 
   return {
     connect,
     disconnect: () => connection.close('disconnect was called'),
     isConnected: () => isHandshakeComplete && !connection.isClosed(),
-    getInfo: () => getRadioInfo(device),
+    waitUntilClosed: connection.waitUntilClosed,
+    getDevice: () => device,
     writeFrame,
     readQueueLength,
-    writeSetup: role => writeSettings(createSetupMessages(device, role)),
-    writePin: pin => writeSettings([createPinMessage(device, pin)]),
+    sendAdminMessage,
+    playBeep,
   };
 };

@@ -16,14 +16,19 @@ export const createConnection = ({transport, clock, onMessage, onLoss}) => {
   const requestMutex = new Mutex();
   let pendingOperation = null;
   let isClosed = false;
-  let isReading = false;
+  let pendingReading = null;
   let mayHaveUnreadMessages = false;
+  let resolveClosure;
+  const closure = new Promise(resolve => {
+    resolveClosure = resolve;
+  });
 
   const close = async reason => {
     if (isClosed) {
       return;
     }
     isClosed = true;
+    resolveClosure();
     pendingOperation?.reject(new AppError('RADIO_WRITE_FAILED', `connection closed: ${reason}`));
     await transport.disconnect();
   };
@@ -48,12 +53,7 @@ export const createConnection = ({transport, clock, onMessage, onLoss}) => {
     onMessage(message);
   };
 
-  const readUntilEmpty = async () => {
-    mayHaveUnreadMessages = true;
-    if (isReading) {
-      return;
-    }
-    isReading = true;
+  const readMessages = async () => {
     try {
       while (mayHaveUnreadMessages && !isClosed) {
         mayHaveUnreadMessages = false;
@@ -65,7 +65,16 @@ export const createConnection = ({transport, clock, onMessage, onLoss}) => {
         }
       }
     } finally {
-      isReading = false;
+      pendingReading = null;
+    }
+  };
+
+  /** Resolves when the radio has no more messages, or the connection has closed. */
+  const readUntilEmpty = async () => {
+    mayHaveUnreadMessages = true;
+    if (!isClosed) {
+      pendingReading ??= readMessages();
+      await pendingReading;
     }
   };
 
@@ -94,7 +103,8 @@ export const createConnection = ({transport, clock, onMessage, onLoss}) => {
       return await new Promise((resolve, reject) => {
         pendingOperation = {isResponse, resolve, reject};
         // The firmware sends no notification for the config dump or a heartbeat's response.
-        transport.writeMessage(bytes).then(readUntilEmpty, handleTransportError);
+        const handleWritten = isResponse ? readUntilEmpty : resolve;
+        transport.writeMessage(bytes).then(handleWritten, handleTransportError);
       });
     } finally {
       clock.clearTimeout(timerId);
@@ -102,8 +112,11 @@ export const createConnection = ({transport, clock, onMessage, onLoss}) => {
     }
   };
 
-  /** Resolves with the first FromRadio message that satisfies `isResponse`. */
-  const sendRequest = (request, {isResponse, isUrgent, timeoutMs = RESPONSE_TIMEOUT_MS}) => {
+  /**
+   * Resolves with the first FromRadio message that satisfies `isResponse`. Without `isResponse`, it
+   * resolves when `request` is written.
+   */
+  const sendRequest = (request, {isResponse, isUrgent, timeoutMs = RESPONSE_TIMEOUT_MS} = {}) => {
     const bytes = encodeMessage(ToRadio, request);
     const mutexPriority = isUrgent ? 1 : 0;
     return requestMutex.runExclusive(
@@ -112,5 +125,12 @@ export const createConnection = ({transport, clock, onMessage, onLoss}) => {
     );
   };
 
-  return {open, close, sendRequest, isClosed: () => isClosed};
+  return {
+    open,
+    close,
+    sendRequest,
+    readUntilEmpty,
+    isClosed: () => isClosed,
+    waitUntilClosed: () => closure,
+  };
 };

@@ -4,9 +4,13 @@ import {decodeMessage} from './protobufCodec';
 /** What a radio has reported about itself. It holds channel keys: never log or persist it. */
 export const INITIAL_DEVICE_STATE = {
   nodeNumber: null,
+  // The number of radios in its node database, itself included.
+  nodeCount: 0,
   user: null,
   metadata: null,
   metrics: null,
+  // Only from telemetry packets, because the metrics in the config dump can predate a reboot.
+  uptimeSeconds: null,
   channels: {},
   config: {},
   moduleConfig: {},
@@ -21,7 +25,7 @@ const decodeOwnMetrics = (device, packet) =>
 export const reduceDeviceState = (device, message) => {
   const {myInfo, nodeInfo, metadata, channel, config, moduleConfig, packet} = message;
   if (myInfo) {
-    return {...device, nodeNumber: myInfo.nodeNumber};
+    return {...device, nodeNumber: myInfo.nodeNumber, nodeCount: myInfo.nodeCount};
   }
   if (nodeInfo?.nodeNumber === device.nodeNumber) {
     return {...device, user: nodeInfo.user, metrics: nodeInfo.deviceMetrics};
@@ -39,5 +43,5 @@ export const reduceDeviceState = (device, message) => {
     return {...device, moduleConfig: {...device.moduleConfig, ...moduleConfig}};
   }
   const metrics = decodeOwnMetrics(device, packet);
-  return metrics ? {...device, metrics} : device;
+  return metrics ? {...device, metrics, uptimeSeconds: metrics.uptimeSeconds} : device;
 };

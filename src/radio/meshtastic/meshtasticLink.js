@@ -1,8 +1,11 @@
 import {createNanoEvents} from 'nanoevents';
 
 import AppError from '../../AppError';
-import {SECOND_MS} from '../../timeUnits';
+import {MINUTE_MS, SECOND_MS} from '../../timeUnits';
+import {waitWithTimeout} from '../../waitWithTimeout';
 import {createClient} from './client';
+import {getRadioInfo} from './radioInfo';
+import {runSettingsProcedure} from './settingsProcedure';
 
 /**
  * Carries one protobuf per write and per read. Failures are AppErrors.
@@ -29,6 +32,47 @@ import {createClient} from './client';
 
 // A radio advertises up to 50 times a second, which is more than a list should render.
 const SCAN_REPORT_INTERVAL_MS = SECOND_MS;
+const REBOOT_TIMEOUT_MS = MINUTE_MS;
+const RETRY_DELAY_MS = SECOND_MS;
+
+/** The link's use of `radioId` until `close`. It has a new client after each reboot. */
+const createSession = (radioId, dependencies) => {
+  const {clock} = dependencies;
+  let client = createClient(dependencies);
+  let isClosed = false;
+
+  const close = () => {
+    isClosed = true;
+    return client.disconnect();
+  };
+
+  const retryUntilConnected = async () => {
+    while (!client.isConnected()) {
+      if (isClosed) {
+        throw new AppError('RADIO_CONNECTION_FAILED', 'disconnect was called during a reboot');
+      }
+      client = createClient(dependencies);
+      try {
+        await client.connect(radioId, {isReconnection: true});
+      } catch (error) {
+        // An attempt can fail while the radio boots.
+        if (isClosed || error.code !== 'RADIO_CONNECTION_FAILED') {
+          throw error;
+        }
+        await new Promise(resolve => clock.setTimeout(resolve, RETRY_DELAY_MS));
+      }
+    }
+  };
+
+  const reconnect = async () => {
+    if (!(await waitWithTimeout(retryUntilConnected(), REBOOT_TIMEOUT_MS, clock))) {
+      await close();
+      throw new AppError('RADIO_RESTART_TIMEOUT', `no reconnection within ${REBOOT_TIMEOUT_MS} ms`);
+    }
+  };
+
+  return {radioId, getClient: () => client, reconnect, close};
+};
 
 /**
  * The RadioLink for radios with stock Meshtastic firmware.
@@ -38,13 +82,14 @@ const SCAN_REPORT_INTERVAL_MS = SECOND_MS;
  */
 export const createMeshtasticLink = ({transport, clock, random}) => {
   const events = createNanoEvents();
-  let client = null;
+  let session = null;
 
   const startScan = ({onRadio, onError}) => {
     const reportTimesById = new Map();
     const reportRadio = radio => {
       const elapsedMs = clock.getTime() - (reportTimesById.get(radio.id) ?? -Infinity);
-      if (elapsedMs >= SCAN_REPORT_INTERVAL_MS) {
+      // A negative `elapsedMs` means that the clock was set back.
+      if (Math.abs(elapsedMs) >= SCAN_REPORT_INTERVAL_MS) {
         reportTimesById.set(radio.id, clock.getTime());
         onRadio(radio);
       }
@@ -53,26 +98,32 @@ export const createMeshtasticLink = ({transport, clock, random}) => {
   };
 
   const connect = (radioId, {isReconnection = false} = {}) => {
-    client?.disconnect();
-    client = createClient({transport, clock, random, events});
-    return client.connect(radioId, {isReconnection});
+    session?.close();
+    session = createSession(radioId, {transport, clock, random, events});
+    return session.getClient().connect(radioId, {isReconnection});
   };
 
-  const getConnectedClient = () => {
-    if (!client?.isConnected()) {
+  const getConnectedRadioId = () => (session?.getClient().isConnected() ? session.radioId : null);
+
+  const getConnectedSession = () => {
+    if (getConnectedRadioId() === null) {
       throw new AppError('RADIO_NOT_CONNECTED', 'no radio is connected');
     }
-    return client;
+    return session;
   };
+
+  const getConnectedClient = () => getConnectedSession().getClient();
 
   return {
     watchBluetoothState: listener => transport.watchBluetoothState(listener),
     startScan,
     connect,
-    disconnect: async () => client?.disconnect(),
-    readInfo: async () => getConnectedClient().getInfo(),
-    writeSetup: async role => getConnectedClient().writeSetup(role),
-    writePin: async pin => getConnectedClient().writePin(pin),
+    disconnect: async () => session?.close(),
+    getConnectedRadioId,
+    getInfo: () => getRadioInfo(getConnectedClient().getDevice()),
+    writeSettings: async (changes, onProgress) =>
+      runSettingsProcedure({session: getConnectedSession(), clock, changes, onProgress}),
+    playBeep: async () => getConnectedClient().playBeep(),
     writeFrame: async (frame, options = {}) => getConnectedClient().writeFrame(frame, options),
     readQueueLength: async () => getConnectedClient().readQueueLength(),
     on: (eventName, listener) => events.on(eventName, listener),

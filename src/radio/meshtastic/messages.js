@@ -1,10 +1,10 @@
 // The firmware's client API messages, reduced to the fields that Ridgecall reads or writes.
-import {Channel, Config, ModuleConfig} from './configMessages';
+import {Channel, Config, ModuleConfig, User} from './configMessages';
 import {defineMessage} from './protobufCodec';
 
 export const BROADCAST_ADDRESS = 0xffffffff;
 export const PORT = {ROUTING: 5, ADMIN: 6, TELEMETRY: 67, PRIVATE: 256};
-export const PRIORITY = {UNSET: 0, ALERT: 110};
+export const PRIORITY = {HIGH: 100, ALERT: 110};
 export const ROUTING_ERROR = {NONE: 0, NO_RESPONSE: 8};
 export const QUEUE_RESULT = {ACCEPTED: 0, DUTY_CYCLE_LIMIT: 9, QUEUE_FULL: 32};
 export const HARDWARE_MODEL = {TRACKER_T1000_E: 71, WISMESH_TAG: 105};
@@ -21,6 +21,7 @@ const MeshPacket = defineMessage({
   to: [2, 'fixed32'],
   decoded: [4, Data],
   id: [6, 'fixed32'],
+  rxTimeSeconds: [7, 'fixed32'],
   hopLimit: [9, 'uint32'],
   priority: [11, 'int32'],
   hopStart: [15, 'uint32'],
@@ -33,11 +34,15 @@ const QueueStatus = defineMessage({
   packetId: [4, 'uint32'],
 });
 
-const DeviceMetrics = defineMessage({batteryLevel: [1, 'uint32'], airUtilTx: [4, 'float']});
+const DeviceMetrics = defineMessage({
+  batteryLevel: [1, 'uint32'],
+  channelUtilization: [3, 'float'],
+  uptimeSeconds: [5, 'uint32'],
+});
 
 const NodeInfo = defineMessage({
   nodeNumber: [1, 'uint32'],
-  user: [2, defineMessage({isLicensed: [6, 'bool']})],
+  user: [2, User],
   deviceMetrics: [6, DeviceMetrics],
 });
 
@@ -58,7 +63,7 @@ export const ToRadio = defineMessage({
 
 export const FromRadio = defineMessage({
   packet: [2, MeshPacket],
-  myInfo: [3, defineMessage({nodeNumber: [1, 'uint32']})],
+  myInfo: [3, defineMessage({nodeNumber: [1, 'uint32'], nodeCount: [15, 'uint32']})],
   nodeInfo: [4, NodeInfo],
   config: [5, Config],
   configCompleteId: [7, 'uint32'],

@@ -1,6 +1,7 @@
 import clamp from 'lodash/clamp';
 
 import {DEFAULT_HOP_LIMIT, MAX_FRAME_BYTES} from '../../protocol/limits';
+import {SECOND_MS} from '../../timeUnits';
 import {MAX_HOP_LIMIT} from '../radioLink';
 import {AdminMessage} from './configMessages';
 import {BROADCAST_ADDRESS, PORT, PRIORITY, Telemetry} from './messages';
@@ -20,7 +21,8 @@ export const createFramePacket = (frame, {hopLimit = DEFAULT_HOP_LIMIT, isUrgent
     to: BROADCAST_ADDRESS,
     decoded: {port: PORT.PRIVATE, payload: frame},
     hopLimit,
-    priority: isUrgent ? PRIORITY.ALERT : PRIORITY.UNSET,
+    // A relayed frame has priority 64 and wins a tie, and its delay would hold up own frames.
+    priority: isUrgent ? PRIORITY.ALERT : PRIORITY.HIGH,
   };
 };
 
@@ -33,6 +35,12 @@ const createLocalRequestPacket = (nodeNumber, port, payload) => ({
 export const createAdminPacket = (nodeNumber, adminMessage) =>
   createLocalRequestPacket(nodeNumber, PORT.ADMIN, encodeMessage(AdminMessage, adminMessage));
 
+/** Sets the radio's clock, without which it records no reception times. It gets no response. */
+export const createTimePacket = (nodeNumber, time) => {
+  const payload = encodeMessage(AdminMessage, {setTimeOnly: Math.floor(time / SECOND_MS)});
+  return {to: nodeNumber, decoded: {port: PORT.ADMIN, payload}};
+};
+
 export const createTelemetryRequestPacket = nodeNumber => {
   const payload = encodeMessage(Telemetry, {deviceMetrics: {}});
   return createLocalRequestPacket(nodeNumber, PORT.TELEMETRY, payload);
@@ -43,3 +51,9 @@ export const getReceivedFrame = ({decoded, hopStart, hopLimit}) =>
   decoded?.port === PORT.PRIVATE
     ? {frame: decoded.payload, hopCount: clamp(hopStart - hopLimit, 0, MAX_HOP_LIMIT)}
     : null;
+
+/** Returns how long the radio has held `packet`, or null if its clock was unset or ahead of `now`. */
+export const getPacketAgeMs = ({rxTimeSeconds}, now) => {
+  const ageMs = now - rxTimeSeconds * SECOND_MS;
+  return rxTimeSeconds > 0 && ageMs >= 0 ? ageMs : null;
+};

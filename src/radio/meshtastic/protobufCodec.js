@@ -1,3 +1,4 @@
+// The message tables are written by hand, because Meshtastic's .proto files and packages are GPL.
 import {BinaryReader, BinaryWriter, WireType} from '@bufbuild/protobuf/wire';
 
 // Each key is also the name of the BinaryReader and BinaryWriter method for that type.
@@ -11,13 +12,17 @@ const SCALAR_TYPES = {
   bytes: {wireType: WireType.LengthDelimited, defaultValue: new Uint8Array(0)},
 };
 
-const defineField = ([name, [number, type]]) =>
+/** The options of a scalar in a oneof, whose false or 0 must be encoded to select it. */
+export const WITHOUT_DEFAULT = {defaultValue: undefined};
+
+const defineField = ([name, [number, type, options]]) =>
   typeof type === 'string'
-    ? {name, number, scalarType: type, ...SCALAR_TYPES[type]}
+    ? {name, number, scalarType: type, ...SCALAR_TYPES[type], ...options}
     : {name, number, messageType: type, wireType: WireType.LengthDelimited};
 
 /**
- * Defines a message type from `{fieldName: [fieldNumber, scalar type name or message type]}`.
+ * Defines a message type from `{fieldName: [fieldNumber, type, options]}`, where `type` is a key of
+ * SCALAR_TYPES or another message type.
  * With `keepsUnknownFields`, other fields survive decoding and encoding in `unknownFields`.
  */
 export const defineMessage = (fieldTable, {keepsUnknownFields = false} = {}) => {
@@ -32,7 +37,7 @@ export const encodeMessage = (messageType, message) => {
   const writer = new BinaryWriter();
   for (const field of messageType.fields) {
     const value = message[field.name];
-    if (value === undefined || value === field.defaultValue) {
+    if (value === undefined || value === field.defaultValue || value.length === 0) {
       continue;
     }
     writer.tag(field.number, field.wireType);

@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 import ProblemCard from '../../components/ProblemCard';
 import {useCommand} from '../../components/useCommand';
 import {Route} from '../../navigation/routes';
+import {createFirmwareError} from '../../radio/rules/support';
 import {openAppSettings} from '../../redux/permissions';
 import {selectConnectionStatus, selectPairedRadio} from '../../redux/radio';
 
@@ -26,6 +27,7 @@ const ConnectionProblem = () => {
       fix: {label: t('start.pairRadio'), onPress: openPairing},
     },
     connecting: {message: t('radio.advice.connecting')},
+    changingSettings: {message: t('radio.advice.changingSettings')},
     bluetoothOff: {message: t('errors.BLUETOOTH_OFF')},
     bluetoothDenied: {
       message: t('errors.BLUETOOTH_DENIED'),
@@ -36,7 +38,7 @@ const ConnectionProblem = () => {
       fix: {label: t('radio.pairAgain'), onPress: openPairing},
     },
     firmwareTooOld: {
-      message: t('errors.RADIO_FIRMWARE_TOO_OLD', {firmwareVersion: radio?.firmwareVersion}),
+      message: t('errors.RADIO_FIRMWARE_TOO_OLD', radio ? createFirmwareError(radio).details : {}),
       fix: {label: t('radio.showUpdateSteps'), onPress: openPairing},
     },
   };

@@ -1,37 +1,41 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import ConfirmDialog from '../../components/ConfirmDialog';
 import Header from '../../components/Header';
 import {useBackButton} from '../../components/useBackButton';
-import {Route} from '../../navigation/routes';
-import ConnectingStep from './pairing/ConnectingStep';
-import ConsentStep from './pairing/ConsentStep';
-import FailureStep from './pairing/FailureStep';
-import FirmwareStep from './pairing/FirmwareStep';
-import OtherModelStep from './pairing/OtherModelStep';
+import {closeScreen, Route} from '../../navigation/routes';
+import {
+  FailureStep,
+  FirmwareStep,
+  InUseStep,
+  OtherModelStep,
+  SafetyStep,
+} from './pairing/DecisionSteps';
+import {BatchStep, ConsentStep} from './pairing/FormSteps';
 import {PERMISSION_STEPS, Step} from './pairing/pairingSteps';
 import PermissionStep from './pairing/PermissionStep';
-import RepeaterReadyStep from './pairing/RepeaterReadyStep';
-import SafetyStep from './pairing/SafetyStep';
+import {ConnectingStep, ReadyStep, SettingUpStep} from './pairing/ProgressSteps';
 import ScanStep from './pairing/ScanStep';
-import SetupProgressStep from './pairing/SetupProgressStep';
 import {usePairingFlow} from './pairing/usePairingFlow';
 
 const STEP_VIEWS = {
+  [Step.BATCH]: BatchStep,
   [Step.SCAN]: ScanStep,
   [Step.CONNECTING]: ConnectingStep,
   [Step.FIRMWARE]: FirmwareStep,
   [Step.OTHER_MODEL]: OtherModelStep,
+  [Step.IN_USE]: InUseStep,
   [Step.SAFETY]: SafetyStep,
   [Step.CONSENT]: ConsentStep,
-  [Step.SETTING_UP]: SetupProgressStep,
+  [Step.SETTING_UP]: SettingUpStep,
+  [Step.READY]: ReadyStep,
   [Step.NOTIFICATIONS]: PermissionStep,
   [Step.LOCATION]: PermissionStep,
-  [Step.REPEATER_READY]: RepeaterReadyStep,
   [Step.FAILURE]: FailureStep,
 };
-const STEPS_AFTER_SUCCESS = [...PERMISSION_STEPS, Step.REPEATER_READY];
+const STEPS_AFTER_SUCCESS = [...PERMISSION_STEPS, Step.READY];
 
 const finishPairing = navigation => {
   const previousRoute = navigation.getState().routes.at(-2);
@@ -42,12 +46,44 @@ const finishPairing = navigation => {
   }
 };
 
-/** Route params: `role`, and `radio` ({id, name}) to connect to it without a scan. */
+const BackHeader = ({title, onBack}) => {
+  useBackButton(onBack);
+  return <Header title={title} onBack={onBack} />;
+};
+
+/** The header while a set-up runs. Going back does not stop it, which a dialog says first. */
+const SetupHeader = ({title, navigation}) => {
+  const {t} = useTranslation();
+  const [isDialogOpen, setDialogOpen] = useState(false);
+
+  useEffect(() => {
+    navigation.setOptions({gestureEnabled: false});
+    return () => navigation.setOptions({gestureEnabled: undefined});
+  }, [navigation]);
+
+  return (
+    <>
+      <BackHeader title={title} onBack={() => setDialogOpen(true)} />
+      {isDialogOpen && (
+        <ConfirmDialog
+          title={t('pairing.leave.title')}
+          message={t('pairing.leave.message')}
+          confirmLabel={t('pairing.leave.confirm')}
+          cancelLabel={t('pairing.leave.stay')}
+          onConfirm={() => closeScreen(navigation)}
+          onCancel={() => setDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+};
+
+/** Route params: a PairingPurpose `purpose`, and `radio` ({id, name}) to connect without a scan. */
 const PairingScreen = ({navigation, route}) => {
   const {t} = useTranslation();
   const isFocused = useIsFocused();
-  const {role = 'member', radio: initialRadio} = route.params ?? {};
-  const flow = usePairingFlow({role, initialRadio});
+  const {purpose = 'member', radio: initialRadio} = route.params ?? {};
+  const flow = usePairingFlow({purpose, initialRadio});
 
   // An SOS can open another screen during a set-up. That screen must not be the one that closes.
   useEffect(() => {
@@ -58,19 +94,23 @@ const PairingScreen = ({navigation, route}) => {
 
   const handleBack = () => {
     if (STEPS_AFTER_SUCCESS.includes(flow.step)) {
-      finishPairing(navigation);
-    } else if (flow.step === Step.SCAN || flow.radio === initialRadio) {
+      flow.finishFlow();
+    } else if ([Step.BATCH, Step.SCAN].includes(flow.step) || flow.radio === initialRadio) {
       navigation.goBack();
     } else {
       flow.returnToScan();
     }
   };
-  useBackButton(handleBack);
 
+  const title = t(`pairing.titles.${purpose}`);
   const StepView = STEP_VIEWS[flow.step];
   return (
     <>
-      <Header title={t(`pairing.titles.${role}`)} onBack={handleBack} />
+      {flow.step === Step.SETTING_UP ? (
+        <SetupHeader title={title} navigation={navigation} />
+      ) : (
+        <BackHeader title={title} onBack={handleBack} />
+      )}
       <StepView key={flow.step} flow={flow} />
     </>
   );

@@ -1,13 +1,57 @@
+import floor from 'lodash/floor';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {createStyleHook, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
+import ProgressBar from '../../components/ProgressBar';
 import Section from '../../components/Section';
+import {useFormatters} from '../../components/useFormatters';
+import {useNow} from '../../components/useNow';
 import {selectBudget} from '../../redux/outbox';
-import {selectIsBatteryLow} from '../../redux/radio';
-import BudgetMeter from './BudgetMeter';
+import {selectIsBatteryLow, selectIsSetupOutdated} from '../../redux/radio';
+import {HOUR_MS, SECOND_MS} from '../../timeUnits';
 import RadioSummary from './RadioSummary';
+
+// The count is for a text of typical length, so a large one is not shown to the last digit.
+const roundEstimate = count => (count < 20 ? count : floor(count, -1));
+
+const describeCapacity = ({textCount, photoCount}, t) =>
+  t(photoCount > 0 ? 'radio.budget.textsAndPhotos' : 'radio.budget.textsOnly', {
+    texts: t('radio.budget.textCount', {count: roundEstimate(textCount)}),
+    photos: t('radio.budget.photoCount', {count: photoCount}),
+  });
+
+const BudgetMeter = ({budget}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const {formatCountdown} = useFormatters();
+  const {remainingMs, totalMs, textCount, textSendableAt} = budget;
+  const isExhausted = textCount === 0;
+  const now = useNow(isExhausted ? SECOND_MS : HOUR_MS);
+
+  return (
+    <View style={styles.meter}>
+      <View style={styles.titleLine}>
+        <AppText style={styles.title}>{t('radio.budget.title')}</AppText>
+        <AppText variant="bodyBold">
+          {t('radio.budget.seconds', {
+            remaining: Math.floor(remainingMs / SECOND_MS),
+            total: totalMs / SECOND_MS,
+          })}
+        </AppText>
+      </View>
+      <ProgressBar fraction={remainingMs / totalMs} label={t('radio.budget.title')} />
+      <AppText variant="caption" color={isExhausted ? colors.warning : colors.textSecondary}>
+        {isExhausted
+          ? t('radio.budget.exhausted', {countdown: formatCountdown(textSendableAt - now)})
+          : describeCapacity(budget, t)}
+      </AppText>
+    </View>
+  );
+};
 
 /** The paired radio with its connection, battery and airtime budget. */
 const RadioCard = ({title, radio, onPress}) => {
@@ -15,6 +59,7 @@ const RadioCard = ({title, radio, onPress}) => {
   const styles = useStyles();
   const {t} = useTranslation();
   const isBatteryLow = useSelector(selectIsBatteryLow);
+  const isSetupOutdated = useSelector(selectIsSetupOutdated);
   const budget = useSelector(selectBudget);
   return (
     <Section title={title}>
@@ -22,6 +67,12 @@ const RadioCard = ({title, radio, onPress}) => {
       {isBatteryLow && !radio.isCharging && (
         <AppText variant="caption" color={colors.warning} style={styles.warning}>
           {t('radio.battery.low')}
+        </AppText>
+      )}
+      {/* `onPress` opens the radio screen, which has the whole offer. */}
+      {isSetupOutdated && onPress && (
+        <AppText variant="caption" color={colors.warning} style={styles.warning} onPress={onPress}>
+          {t('radio.outdated.title')}
         </AppText>
       )}
       {budget && <BudgetMeter budget={budget} />}
@@ -39,6 +90,9 @@ const useStyles = createStyleHook(colors => ({
     overflow: 'hidden',
     backgroundColor: colors.warningContainer,
   },
+  meter: {paddingHorizontal: 16, paddingBottom: 16, gap: 6},
+  titleLine: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 12},
+  title: {flexGrow: 1, flexShrink: 1},
 }));
 
 export default RadioCard;

@@ -1,3 +1,4 @@
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
@@ -6,6 +7,18 @@ import AppText from '../../components/AppText';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import {useCommand} from '../../components/useCommand';
 import {deleteAllData} from '../../redux/app';
+import {readKnownRadios} from '../../redux/pairing';
+import {SavedPinReminder} from '../radio/SavedPinList';
+
+/** Reads the radios from storage, because the store has none after a failed start. */
+const StoredPinReminder = () => {
+  const {runCommand} = useCommand();
+  const [knownRadios, setKnownRadios] = useState({});
+  useEffect(() => {
+    runCommand(readKnownRadios(), {onSuccess: setKnownRadios});
+  }, [runCommand]);
+  return <SavedPinReminder radios={Object.values(knownRadios)} />;
+};
 
 const DeleteAllDataDialog = ({onClose}) => {
   const {colors} = useTheme();
@@ -23,6 +36,7 @@ const DeleteAllDataDialog = ({onClose}) => {
       onConfirm={() => runCommand(deleteAllData())}
       onCancel={onClose}>
       {hasOwnSos && <AppText color={colors.warning}>{t('common.deletingKeepsSos')}</AppText>}
+      <StoredPinReminder />
     </ConfirmDialog>
   );
 };

@@ -14,7 +14,7 @@ const SCREENS = [
   [Route.PACK_TAB, 'A pack from the first version', ['Ridge', 'Dolomites', 'Pack']],
   [Route.SETTINGS_TAB, '27 of 36 s', ['Settings']],
   [Route.PAIRING, 'Choose your radio', ['Explore', 'Pair a radio']],
-  [Route.RADIO, 'Forget this radio', ['Settings', 'Meshtastic_4f2a']],
+  [Route.RADIO, 'Forget this radio', ['Settings', 'RC01_4f2a']],
   [Route.PACKS, 'legacy', ['Ridge', 'All packs']],
   [Route.CREATE_PACK, 'Pack name', ['Ridge', 'Create pack']],
   [Route.JOIN_PACK, 'Show this to a commander', ['Explore', 'Join a pack']],

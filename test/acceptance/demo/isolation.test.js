@@ -41,7 +41,7 @@ test('check 1: shows sample content on every tab, calls no service and stores no
     Chat: 'Meet at the hut in an hour',
     Map: '5 of 7 on the map',
     Pack: 'Not heard for 1 hour',
-    Settings: 'Meshtastic_4f2a',
+    Settings: 'RC01_4f2a',
   };
 
   await pressControls(view, OPEN_DEMO_LABEL);
@@ -77,7 +77,7 @@ describe('an action that would write', () => {
       'setting up a radio',
       ['Explore', 'Pair a radio', 'Meshtastic_7b15', 'I understand', 'Set up radio'],
     ],
-    ['forgetting the radio', ['Settings', 'Meshtastic_4f2a', 'Forget this radio', 'Forget radio']],
+    ['forgetting the radio', ['Settings', 'RC01_4f2a', 'Forget this radio', 'Forget radio']],
     ['deleting all data', ['Settings', 'Delete all data', 'Delete everything']],
   ])('explains the demo and calls no service: %s', async (_, controlNames) => {
     const {phone, view} = await openDemo();

@@ -6,7 +6,7 @@ import {expect, test} from '../support/preview';
 import {openStart} from '../support/settingsSteps';
 
 const SETTINGS_PAGES = {
-  radio: 'Meshtastic_4f2a',
+  radio: 'RC01_4f2a',
   outbox: 'Outbox',
   language: 'Language',
   'morse-speed': 'Morse speed',

@@ -78,7 +78,7 @@ for (const variant of GERMAN_VARIANTS) {
 
     await app.pressButton('Meshtastic_4f2a');
     await app.pressTranslatedButton('pairing.safety.accept');
-    await app.captureScreen('pairing-consent', 'pairing.consent.member.title');
+    await app.captureScreen('pairing-consent', 'pairing.consent.titles.member');
   });
 }
 

@@ -1,4 +1,5 @@
 import {SECOND_MS} from '../../../src/timeUnits';
+import {pressElement} from '../support/commonSteps';
 import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
 import {test} from '../support/preview';
 import {openStart} from '../support/settingsSteps';
@@ -6,10 +7,11 @@ import {openStart} from '../support/settingsSteps';
 // The radios of dev/simulation/radios.js.
 const OWN_RADIO = 'Meshtastic_4f2a';
 const SPARE_RADIO = 'Meshtastic_7b15';
+const USED_RADIO = 'JD_e25b';
 const OUTDATED_RADIO = 'Meshtastic_a6e0';
 const OTHER_MODEL_RADIO = 'Meshtastic_38cd';
-// Longer than a simulated connection or restart.
-const OPERATION_MS = 3 * SECOND_MS;
+// Longer than a simulated connection or set-up.
+const OPERATION_MS = 45 * SECOND_MS;
 
 const runOperation = async (app, buttonName) => {
   await app.pressButton(buttonName);
@@ -41,7 +43,13 @@ test('pairing a factory radio', async ({openPreview}) => {
   await app.pressButton('Set up radio');
   await app.captureState('pairing/setup-progress', 'Setting up the radio');
 
+  await app.pressButton('Back');
+  await app.captureState('pairing/setup-leaving', 'Set-up is still running');
+
   await app.advanceTime(OPERATION_MS);
+  await app.captureState('pairing/ready', 'Your radio is ready');
+
+  await app.pressButton('Done');
   await app.captureState('pairing/notifications', 'Allow notifications');
 
   await app.pressButton('Allow notifications');
@@ -81,19 +89,35 @@ test('pairing problems', async ({openPreview}) => {
   await app.captureState('pairing/failed', 'Could not connect');
 });
 
-test('the radio screen and a repeater', async ({openPreview}) => {
-  const app = await openStart(openPreview, {scenario: 'alone'});
+const openRadioScreen = async (openPreview, options) => {
+  const app = await openStart(openPreview, {scenario: 'alone', ...options});
   await app.pauseTime();
   await app.openSettings();
   await app.pressButton(OWN_RADIO);
-  await app.captureState('radio/connected', 'Still the factory PIN');
+  return app;
+};
+
+test('the radio screen', async ({openPreview}) => {
+  const app = await openRadioScreen(openPreview);
+  await app.captureState('radio/connected', 'Make it beep');
 
   await app.pressButton('Change PIN');
-  await app.phone.getByRole('textbox', {name: 'New PIN'}).fill('4829');
+  await app.phone.getByRole('textbox', {name: 'PIN'}).fill('4829');
   await app.pressButton('Save PIN');
   await app.captureState('radio/change-pin', 'Enter 6 digits');
-  await app.pressButton('Cancel');
 
+  await app.phone.getByRole('textbox', {name: 'PIN'}).fill('482913');
+  await app.pressButton('Save PIN');
+  await app.captureState('radio/changing-pin', 'can no longer be cancelled');
+  await app.advanceTime(OPERATION_MS);
+
+  await app.callRadio('eraseSettings');
+  await app.advanceTime(OPERATION_MS);
+  await app.captureState('radio/needs-setup', 'This radio was reset');
+});
+
+test('a repeater, and forgetting the radio', async ({openPreview}) => {
+  const app = await openRadioScreen(openPreview);
   await app.pressButton('Set up a repeater');
   await runOperation(app, SPARE_RADIO);
   await app.captureState('pairing/repeater-consent', 'Make this radio a repeater?');
@@ -104,17 +128,66 @@ test('the radio screen and a repeater', async ({openPreview}) => {
 
   await app.pressButton('Pair a different radio');
   await app.captureState('pairing/different-radio', 'Paired with this phone');
-  await app.pressButton('Back');
 
-  await app.callRadioLink('writeSetup', 'repeater');
-  await app.advanceTime(OPERATION_MS);
-  await app.captureState('radio/needs-setup', 'This radio was reset');
+  await runOperation(app, 'RPT_7b15');
+  await app.captureState('pairing/in-use', 'This radio is a repeater');
+  await app.pressButton('Choose another radio');
+  await app.pressButton('Back');
 
   await app.pressButton('Forget this radio');
   await app.captureState('radio/forget', `Forget ${OWN_RADIO}?`);
 
   await app.pressButton('Forget radio');
   await app.captureState('radio/none', 'No radio paired');
+});
+
+test('preparing radios', async ({openPreview}) => {
+  const app = await openRadioScreen(openPreview);
+  await app.pressButton('Prepare radios');
+  await app.captureState('pairing/batch', 'Radios for a whole group');
+
+  await app.pressButton('Find the first radio');
+  await runOperation(app, USED_RADIO);
+  await runOperation(app, 'Set up radio');
+  await app.captureState('pairing/batch-ready', 'RC01 is ready');
+
+  await app.pressButton('Next radio');
+  await app.captureState('pairing/batch-scan', 'Which radio becomes RC02?');
+
+  await runOperation(app, SPARE_RADIO);
+  await app.pressButton('Set up radio');
+  await app.advanceTime(3 * SECOND_MS);
+  await app.setControls({bluetoothState: 'off'});
+  await app.captureState('pairing/setup-failed', 'Set-up did not finish');
+});
+
+test('a radio that release 1.0.0 set up', async ({openPreview}) => {
+  const app = await openRadioScreen(openPreview, {scenario: 'legacy'});
+  await app.captureState('radio/outdated', 'Set up again');
+
+  await app.pressButton('Back');
+  await app.captureState('radio/outdated-in-settings', 'New settings are available');
+});
+
+test('preparing radios in German, on a small phone with large text', async ({openPreview}) => {
+  const app = await openStart(openPreview, {
+    scenario: 'alone',
+    locale: 'de-DE',
+    ...SMALL_PHONE_WITH_LARGE_TEXT,
+  });
+  await app.pauseTime();
+  await app.pressButton('Weiter');
+  await pressElement(app.phone.getByRole('tab', {name: 'Einstellungen'}));
+  await app.pressButton(OWN_RADIO);
+  await app.pressButton('Funkgeräte vorbereiten');
+  await app.captureState('pairing/small-batch', 'Geräte für eine ganze Gruppe');
+
+  await app.pressButton('Erstes Gerät suchen');
+  await runOperation(app, SPARE_RADIO);
+  await app.captureState('pairing/small-batch-consent', 'Kürzel');
+
+  await runOperation(app, 'Funkgerät einrichten');
+  await app.captureState('pairing/small-batch-ready', 'RC01 ist bereit');
 });
 
 test('pairing on a small phone with large text', async ({openPreview}) => {

@@ -23,7 +23,7 @@ export const openStart = async (openPreview, options) => {
     /** Calls a method of test/fakes/mesh/radio.js on the phone's radio. */
     callRadio: (...call) =>
       preview.runInPhone(({getRadio}, [methodName, value]) => getRadio()[methodName](value), call),
-    /** Calls a method of test/fakes/mesh/fakeRadioLink.js. */
+    /** Calls a method of test/fakes/mesh/firmwareLink.js. */
     callRadioLink: (...call) =>
       preview.runInPhone(
         ({services}, [methodName, value]) => services.radioLink[methodName](value),

@@ -1,23 +1,22 @@
 import {createNanoEvents} from 'nanoevents';
 
 import AppError from '../../../src/AppError';
+import {ERROR_CODES_BY_BLUETOOTH_STATE} from '../../../src/radio/rules/support';
+import {SECOND_MS} from '../../../src/timeUnits';
 
-const ERROR_CODES_BY_BLUETOOTH_STATE = {
-  off: 'BLUETOOTH_OFF',
-  unauthorized: 'BLUETOOTH_DENIED',
-  unsupported: 'BLUETOOTH_UNSUPPORTED',
-};
+const ADVERTISING_INTERVAL_MS = SECOND_MS;
 
 /**
  * A phone's Bluetooth adapter: its state, scanning, and the connection to one radio.
- * `phone` is {onFrame, onTelemetry, onDisconnect}.
+ * `nearbyRadioIds` lists the radios in its range; without it, all are.
  */
-export const createFakeBluetooth = ({mesh, clock, nearbyRadioIds, phone}) => {
+export const createFakeBluetooth = ({mesh, clock, nearbyRadioIds}) => {
   const emitter = createNanoEvents();
   let bluetoothState = 'on';
   let connectDelayMs = 0;
   let attempt = null;
   let session = null;
+  let reportLoss = null;
 
   const isReachable = radioId => {
     const isNearby = !nearbyRadioIds || nearbyRadioIds.includes(radioId);
@@ -35,21 +34,28 @@ export const createFakeBluetooth = ({mesh, clock, nearbyRadioIds, phone}) => {
 
   const startScan = ({onRadio, onError}) => {
     let isScanning = true;
+    let timer = null;
     const reportRadio = ({id, name, rssi}) => {
       if (isScanning && bluetoothState === 'on' && isReachable(id)) {
         onRadio({id, name, rssi});
       }
+    };
+    const reportRadios = () => {
+      timer = clock.setTimeout(reportRadios, ADVERTISING_INTERVAL_MS);
+      mesh.getRadios().forEach(radio => reportRadio(radio.getState()));
     };
     const unsubscribe = mesh.on('change', reportRadio);
     // As on a phone, no callback runs before the caller has the stop function.
     Promise.resolve().then(() => {
       if (isScanning && bluetoothState !== 'on') {
         onError(createStateError());
+      } else if (isScanning) {
+        reportRadios();
       }
-      mesh.getRadios().forEach(radio => reportRadio(radio.getState()));
     });
     return () => {
       isScanning = false;
+      clock.clearTimeout(timer);
       unsubscribe();
     };
   };
@@ -69,15 +75,15 @@ export const createFakeBluetooth = ({mesh, clock, nearbyRadioIds, phone}) => {
 
   const handleSessionLoss = () => {
     session = null;
-    phone.onDisconnect();
+    reportLoss();
   };
 
   const settleAttempt = () => {
-    const {radioId, isReconnection} = attempt;
+    const {radioId, isReconnection, openSession} = attempt;
     if (bluetoothState !== 'on') {
       takeAttempt().reject(createStateError());
     } else if (isReachable(radioId)) {
-      session = mesh.getRadio(radioId).openSession({...phone, onDisconnect: handleSessionLoss});
+      session = openSession(mesh.getRadio(radioId), handleSessionLoss);
       takeAttempt().resolve(session);
     } else if (isReconnection) {
       attempt.unsubscribe ??= mesh.on('change', () => attempt && settleAttempt());
@@ -95,11 +101,15 @@ export const createFakeBluetooth = ({mesh, clock, nearbyRadioIds, phone}) => {
     closedSession?.closeSession();
   };
 
-  /** Replaces the current connection or attempt, and resolves with the radio's session. */
-  const connect = (radioId, {isReconnection = false} = {}) =>
+  /**
+   * Replaces the current connection or attempt. Resolves with the result of
+   * `openSession(radio, onSessionLoss)`, which must have `closeSession`.
+   */
+  const connect = (radioId, {isReconnection, openSession, onDisconnect}) =>
     new Promise((resolve, reject) => {
       disconnect();
-      attempt = {radioId, isReconnection, resolve, reject};
+      reportLoss = onDisconnect;
+      attempt = {radioId, isReconnection, openSession, resolve, reject};
       if (connectDelayMs > 0) {
         attempt.delayTimer = clock.setTimeout(settleAttempt, connectDelayMs);
       } else {
@@ -110,7 +120,7 @@ export const createFakeBluetooth = ({mesh, clock, nearbyRadioIds, phone}) => {
   const dropConnection = () => {
     if (session) {
       disconnect();
-      phone.onDisconnect();
+      reportLoss();
     }
   };
 
@@ -125,7 +135,15 @@ export const createFakeBluetooth = ({mesh, clock, nearbyRadioIds, phone}) => {
     emitter.emit('state', newState);
   };
 
+  const requireSession = () => {
+    if (!session) {
+      throw new AppError('RADIO_NOT_CONNECTED', 'no radio is connected');
+    }
+    return session;
+  };
+
   return {
+    requireSession,
     watchBluetoothState,
     startScan,
     connect,

@@ -14,7 +14,10 @@ const DEFAULT_RADIO_STATE = {
   isCharging: false,
   // 'member', 'repeater', or null for a factory radio, which neither sends nor receives.
   role: 'member',
-  hasFactoryPin: true,
+  // A key of RADIO_HISTORIES in firmware/initialSettings.js, or null.
+  history: null,
+  // The settings in flash memory. While this is null, they follow from `role` and `history`.
+  savedSettings: null,
   // The Bluetooth signal strength that a scan reports.
   rssi: -58,
   isPowered: true,

@@ -15,13 +15,14 @@ export const createPhonePort = ({clock, getTelemetry}) => {
 
   const drainBuffer = () => {
     while (phone && buffer.length > 0) {
-      phone.onFrame(buffer.shift());
+      const {receivedAt, ...frameEvent} = buffer.shift();
+      phone.onFrame({...frameEvent, ageMs: clock.getTime() - receivedAt});
     }
   };
 
   const deliverFrame = frameEvent => {
     if (phone || buffer.length < MAX_BUFFERED_FRAME_COUNT) {
-      buffer.push(frameEvent);
+      buffer.push({...frameEvent, receivedAt: clock.getTime()});
     }
     drainBuffer();
   };
@@ -46,12 +47,24 @@ export const createPhonePort = ({clock, getTelemetry}) => {
     clock.clearTimeout(drainTimer);
   };
 
-  const resetPort = () => {
+  const disconnectPhone = () => {
     const disconnectedPhone = phone;
-    buffer.length = 0;
     detachPhone();
     disconnectedPhone?.onDisconnect();
   };
 
-  return {attachPhone, detachPhone, deliverFrame, resetPort, hasPhone: () => phone !== null};
+  const resetPort = () => {
+    buffer.length = 0;
+    disconnectPhone();
+  };
+
+  return {
+    attachPhone,
+    detachPhone,
+    deliverFrame,
+    drainBuffer,
+    disconnectPhone,
+    resetPort,
+    hasPhone: () => phone !== null,
+  };
 };

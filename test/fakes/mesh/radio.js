@@ -1,13 +1,20 @@
+import once from 'lodash/once';
+
 import {SECOND_MS} from '../../../src/timeUnits';
+import {bootFirmware} from './firmware/firmware';
 import {createPhonePort} from './phonePort';
 import {createRouter} from './router';
 
-export const REBOOT_DELAY_MS = SECOND_MS;
+export const REBOOT_DELAY_MS = 7 * SECOND_MS;
 
 /** One simulated device. `onChange(state)` also fires when it becomes free for another phone. */
 export const createRadio = ({clock, simulationClock, random, channel, initialState, onChange}) => {
-  const state = {...initialState};
+  // `offMeshFrameCount` counts the frames that it transmitted while it had no `role`.
+  const state = {bootCount: 0, beepCount: 0, offMeshFrameCount: 0, ...initialState};
   let router = null;
+  let getFirmware = null;
+  let isAdvertising = true;
+  let rebootTimer = null;
 
   const getState = () => ({...state});
 
@@ -17,26 +24,44 @@ export const createRadio = ({clock, simulationClock, random, channel, initialSta
   };
 
   const getTelemetry = () => ({
-    batteryPct: state.batteryPct,
+    batteryPct: state.isCharging ? null : state.batteryPct,
     isCharging: state.isCharging,
-    airtimePct: 100 * router.getDutyCycle(),
+    channelUtilizationPct: 100 * router.getChannelUtilization(),
   });
 
   const phonePort = createPhonePort({clock, getTelemetry});
 
-  // The queue, the packet history and the airtime counters do not outlive their router.
-  const resetFirmware = () => {
+  const hardware = {
+    getState,
+    updateState,
+    disconnectPhone: ({keepsAdvertising}) => {
+      isAdvertising = keepsAdvertising;
+      phonePort.disconnectPhone();
+    },
+    scheduleReboot: () => {
+      clock.clearTimeout(rebootTimer);
+      rebootTimer = clock.setTimeout(() => restartWithState({}), REBOOT_DELAY_MS);
+    },
+  };
+
+  // The queue, the packet history, the airtime counters and unsaved settings do not outlive a boot.
+  const resetMemory = () => {
     const onFrame = phonePort.deliverFrame;
+    const bootTime = clock.getTime();
+    state.bootCount += Number(state.isPowered);
+    clock.clearTimeout(rebootTimer);
     router?.shutDown();
     router = state.isPowered
       ? createRouter({clock: simulationClock, random, channel, state, onFrame})
       : null;
+    getFirmware = once(() => bootFirmware({clock, bootTime, hardware}));
+    isAdvertising = true;
     phonePort.resetPort();
   };
 
   const restartWithState = changes => {
     Object.assign(state, changes);
-    resetFirmware();
+    resetMemory();
     onChange(getState());
   };
 
@@ -46,16 +71,22 @@ export const createRadio = ({clock, simulationClock, random, channel, initialSta
     }
   };
 
+  /** Saves `adminMessages` and reboots at once, as if another app had changed the settings. */
+  const changeSettings = adminMessages => {
+    getFirmware().saveAdminMessages(adminMessages);
+    restartWithState({});
+  };
+
   /** Attaches `phone` and returns the operations of a connected phone. */
   const openSession = phone => {
     phonePort.attachPhone(phone);
     return {
       getState,
+      getTelemetry,
+      firmware: getFirmware(),
       sendFrame: router.sendFrame,
       getQueueLength: router.getQueueLength,
-      commitSettings: settings => {
-        clock.setTimeout(() => restartWithState(settings), REBOOT_DELAY_MS);
-      },
+      drainBuffer: phonePort.drainBuffer,
       closeSession: () => {
         phonePort.detachPhone();
         onChange(getState());
@@ -63,17 +94,22 @@ export const createRadio = ({clock, simulationClock, random, channel, initialSta
     };
   };
 
-  resetFirmware();
+  resetMemory();
 
   return {
     id: state.id,
     getState,
+    /** The settings in RAM, in the form of INITIAL_DEVICE_STATE. */
+    getSettings: () => getFirmware().getSettings(),
+    changeSettings,
     setPower,
+    cyclePower: () => restartWithState({}),
+    eraseSettings: () => restartWithState({role: null, history: null, savedSettings: null}),
     setInRange: isInRange => updateState({isInRange}),
     setCluster: cluster => updateState({cluster}),
     setBatteryPct: batteryPct => updateState({batteryPct}),
     setCharging: isCharging => updateState({isCharging}),
-    isConnectable: () => state.isPowered && !phonePort.hasPhone(),
+    isConnectable: () => state.isPowered && isAdvertising && !phonePort.hasPhone(),
     openSession,
   };
 };

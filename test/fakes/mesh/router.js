@@ -89,7 +89,7 @@ export const createRouter = ({clock, random, channel, state, onFrame}) => {
   const transceiver = createTransceiver({clock, random, channel, state, onPacket: routePacket});
   const retransmitter = createRetransmitter({clock, transceiver});
 
-  const sendFrame = (frame, {hopLimit, isUrgent = false, wantAck = false}) => {
+  const sendFrame = (frame, {hopLimit, priority, wantAck = false}) => {
     const packet = {
       id: channel.createPacketId(),
       originatorId: state.id,
@@ -98,7 +98,7 @@ export const createRouter = ({clock, random, channel, state, onFrame}) => {
       wantAck,
       hopLimit,
       hopCount: 0,
-      priority: isUrgent ? PRIORITY.ALERT : getDefaultPriority(wantAck),
+      priority: priority || getDefaultPriority(wantAck),
       isRelay: false,
       snrDb: null,
     };
@@ -123,6 +123,6 @@ export const createRouter = ({clock, random, channel, state, onFrame}) => {
     sendFrame,
     shutDown,
     getQueueLength: transceiver.getQueueLength,
-    getDutyCycle: transceiver.getDutyCycle,
+    getChannelUtilization: transceiver.getChannelUtilization,
   };
 };

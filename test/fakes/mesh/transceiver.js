@@ -150,7 +150,6 @@ export const createTransceiver = ({clock, random, channel, state, onPacket}) => 
     shutDown,
     findQueuedPacket: queue.findPacket,
     getQueueLength: queue.getLength,
-    getDutyCycle: transmitAirtime.getUtilization,
     getChannelUtilization: channelAirtime.getUtilization,
   };
 };

@@ -1,6 +1,6 @@
-const MAX_PACKET_COUNT = 16;
+export const MAX_PACKET_COUNT = 16;
 
-export const PRIORITY = {DEFAULT: 64, RELIABLE: 70, ALERT: 110};
+export const PRIORITY = {DEFAULT: 64, RELIABLE: 70};
 
 export const isDeferred = packet => packet.deferredUntil !== undefined;
 

@@ -52,7 +52,7 @@ describe('transmit queue', () => {
     expect(getTags(transmissions)).toEqual([99, ...range(15)]);
   });
 
-  test("a relay goes before the radio's own packet of the same priority", async () => {
+  test("the radio's own frame goes before a relay", async () => {
     const {clock, addNodesInClusters, advanceToTransmission} = createTestMesh();
     const [sender, neighbor] = await addNodesInClusters([0, 0]);
     await sender.sendFrame(1, {hopLimit: 1});
@@ -61,7 +61,7 @@ describe('transmit queue', () => {
     await neighbor.sendFrame(2);
     await clock.advanceTime(MINUTE_MS);
 
-    expect(getTags(neighbor.getTransmissions())).toEqual([1, 2]);
+    expect(getTags(neighbor.getTransmissions())).toEqual([2, 1]);
   });
 });
 
@@ -158,19 +158,22 @@ describe('telemetry', () => {
     await clock.advanceTime(MINUTE_MS);
 
     expect(node.telemetryEvents).toEqual([
-      {batteryPct: 50, isCharging: false, airtimePct: 0},
-      {batteryPct: 51, isCharging: true, airtimePct: 0},
+      {batteryPct: 50, isCharging: false, channelUtilizationPct: 0},
+      {batteryPct: null, isCharging: true, channelUtilizationPct: 0},
     ]);
   });
 
-  test('counts relays in the airtime of the last hour', async () => {
+  test('counts receptions and relays in the channel utilization', async () => {
     const {clock, addNodesInClusters} = createTestMesh();
     const [sender, neighbor] = await addNodesInClusters([0, 0]);
 
+    await clock.advanceTime(MINUTE_MS / 2);
     await sender.sendFrame(1, {length: 200, hopLimit: 1});
-    await clock.advanceTime(MINUTE_MS);
+    await clock.advanceTime(MINUTE_MS / 2);
 
-    expect(neighbor.telemetryEvents[0].airtimePct).toBeCloseTo((100 * 569) / HOUR_MS, 6);
+    expect(neighbor.telemetryEvents[0].channelUtilizationPct).toBeCloseTo(
+      (100 * 2 * 569) / MINUTE_MS,
+    );
   });
 
   test('stops when the phone disconnects', async () => {

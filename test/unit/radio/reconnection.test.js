@@ -136,7 +136,7 @@ test('stops reporting a denied permission once an attempt stays pending', async 
 });
 
 test.each(['RADIO_BOND_STALE', 'RADIO_PIN_REJECTED'])(
-  'asks for set-up and retries only once a minute after %s',
+  'asks for set-up and retries at once, then once a minute, after %s',
   async code => {
     const context = await createPairedManager();
 
@@ -144,7 +144,7 @@ test.each(['RADIO_BOND_STALE', 'RADIO_PIN_REJECTED'])(
     await context.clock.advanceTime(2 * MINUTE_MS);
 
     expect(context.manager.getState().connectionStatus).toBe('needsSetup');
-    expect(attemptTimes).toEqual([0, 60, 120]);
+    expect(attemptTimes).toEqual([0, 1, 61]);
   },
 );
 
@@ -154,7 +154,7 @@ test.each([
   [{firmwareVersion: '2.6.11'}, 'firmwareTooOld'],
 ])('reports a radio that returns with %j as %s', async (infoChanges, expectedStatus) => {
   const {manager, radioLink} = await createPairedManager();
-  const changedInfo = {...(await radioLink.readInfo()), ...infoChanges};
+  const changedInfo = {...radioLink.getInfo(), ...infoChanges};
   radioLink.connect = async () => changedInfo;
 
   radioLink.dropConnection();

@@ -1,7 +1,7 @@
 import {createRadioManager} from '../../../src/radio/radioManager';
 import {createScheduler} from '../../../src/runtime/scheduler';
 import {createMemorySettingsStorage} from '../../fakes/memoryStorage';
-import {createFakeRadioLink} from '../../fakes/mesh/fakeRadioLink';
+import {createFirmwareLink} from '../../fakes/mesh/firmwareLink';
 import {createMesh} from '../../fakes/mesh/mesh';
 import {createSeededRandom} from '../../fakes/seededRandom';
 import {createOffsetClock, createVirtualClock} from '../../fakes/virtualClock';
@@ -23,11 +23,21 @@ export const createTestManager = async (spareRadioState = {}) => {
   const mesh = createMesh({clock, random: createSeededRandom(1)});
   const ownRadio = mesh.addRadio(OWN_RADIO);
   const spareRadio = mesh.addRadio({...SPARE_RADIO, role: null, ...spareRadioState});
-  const radioLink = createFakeRadioLink({mesh, clock});
+  const radioLink = createFirmwareLink({mesh, clock});
   const settingsStorage = createMemorySettingsStorage();
   const manager = createRadioManager({radioLink, settingsStorage, scheduler, clock: phoneClock});
   await manager.start();
-  return {manager, radioLink, settingsStorage, scheduler, clock, phoneClock, ownRadio, spareRadio};
+  return {
+    manager,
+    mesh,
+    radioLink,
+    settingsStorage,
+    scheduler,
+    clock,
+    phoneClock,
+    ownRadio,
+    spareRadio,
+  };
 };
 
 /** Like createTestManager, connected to OWN_RADIO. `events` holds what is emitted from then on. */
@@ -43,4 +53,17 @@ export const restartManager = async manager => {
   await manager.stop();
   await manager.start();
   await flushPromises();
+};
+
+/**
+ * A paired manager whose candidate is SPARE_RADIO, with its RadioInfo in `info`.
+ * `setUp(role, options)` runs a set-up to its end.
+ */
+export const createManagerWithCandidate = async spareRadioState => {
+  const context = await createPairedManager(spareRadioState);
+  const {manager, clock} = context;
+  const info = await manager.connectCandidate(SPARE_RADIO);
+  await flushPromises();
+  const setUp = (role, options) => clock.advanceUntilSettled(manager.setUpCandidate(role, options));
+  return {...context, info, setUp};
 };

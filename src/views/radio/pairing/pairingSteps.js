@@ -1,37 +1,71 @@
 import compact from 'lodash/compact';
 
+import {isFirmwareSupported, isModelSupported} from '../../../radio/rules/support';
+
+/**
+ * 'member' pairs the phone's own radio, 'repeater' sets up a repeater, and 'batch' sets up one
+ * member's radio after another without pairing them.
+ *
+ * @typedef {'member' | 'repeater' | 'batch'} PairingPurpose
+ */
+
 export const Step = {
+  BATCH: 'batch',
   SCAN: 'scan',
   CONNECTING: 'connecting',
   FIRMWARE: 'firmware',
   OTHER_MODEL: 'otherModel',
+  IN_USE: 'inUse',
   SAFETY: 'safety',
   CONSENT: 'consent',
   SETTING_UP: 'settingUp',
-  /** Saves the radio as the paired one. It has no view and needs no input. */
+  /** Pairs a radio that needs no set-up. It has no view and needs no input. */
   ADOPTION: 'adoption',
+  READY: 'ready',
   NOTIFICATIONS: 'notifications',
   LOCATION: 'location',
-  REPEATER_READY: 'repeaterReady',
   FAILURE: 'failure',
 };
 
 /** Each of these steps has the name of the permission that it requests. */
 export const PERMISSION_STEPS = [Step.NOTIFICATIONS, Step.LOCATION];
 
-/** Returns the steps that give `role` to a connected radio with the RadioInfo `info`. */
-export const listSteps = ({info, role, hasAcceptedSafetyNotice, permissionStatuses}) => {
-  if (!info.isFirmwareSupported) {
+export const getRadioRole = purpose => (purpose === 'repeater' ? 'repeater' : 'member');
+
+const needsSetup = (info, purpose) => {
+  if (purpose === 'batch' || info.role !== getRadioRole(purpose)) {
+    return true;
+  }
+  // A working radio whose settings are locked is used as it is.
+  return !info.settingsErrorCode && (!info.hasCurrentSettings || info.hasFactoryPin);
+};
+
+/** Whether using the radio for `purpose` can take it away from a person or a pack. */
+const mayBeInUse = ({role}, purpose, isPairedRadio) =>
+  role === 'repeater' ? purpose !== 'repeater' : role === 'member' && !isPairedRadio;
+
+/** Returns the steps that follow the connection to a radio with the RadioInfo `info`. */
+export const listSteps = ({
+  info,
+  purpose,
+  isPairedRadio,
+  hasAcceptedSafetyNotice,
+  permissionStatuses,
+}) => {
+  if (!isFirmwareSupported(info)) {
     return [Step.FIRMWARE];
   }
+  const isOwnRadio = purpose === 'member';
+  const stepWithoutSetup = isOwnRadio ? Step.ADOPTION : Step.READY;
   // The system shows its prompt only for the status 'denied', which includes "not asked yet".
-  const permissionSteps = PERMISSION_STEPS.filter(name => permissionStatuses[name] === 'denied');
-  const finalSteps =
-    role === 'repeater' ? [Step.REPEATER_READY] : [Step.ADOPTION, ...permissionSteps];
+  const permissionSteps = PERMISSION_STEPS.filter(
+    name => isOwnRadio && permissionStatuses[name] === 'denied',
+  );
   return compact([
-    !info.isModelSupported && Step.OTHER_MODEL,
+    !isModelSupported(info) && Step.OTHER_MODEL,
+    mayBeInUse(info, purpose, isPairedRadio) && Step.IN_USE,
     !hasAcceptedSafetyNotice && Step.SAFETY,
-    info.role !== role && Step.CONSENT,
-    ...finalSteps,
+    ...(needsSetup(info, purpose) ? [Step.CONSENT, Step.READY] : [stepWithoutSetup]),
+    ...permissionSteps,
   ]);
 };

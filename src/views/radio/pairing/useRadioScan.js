@@ -10,6 +10,8 @@ import {startRadioScan} from '../../../redux/pairing';
 import {SECOND_MS} from '../../../timeUnits';
 
 const SCAN_TIMEOUT_MS = 10 * SECOND_MS;
+// A radio in range is reported about once a second.
+const RESULT_LIFETIME_MS = 6 * SECOND_MS;
 const STRONG_SIGNAL_DBM = -65;
 const FAIR_SIGNAL_DBM = -80;
 
@@ -28,7 +30,7 @@ const mergeResult = (radios, {id, name, rssi}) => {
   if (!previous) {
     return sortBy([...radios, result], radio => -radio.firstRssi);
   }
-  // A radio advertises several times a second. The same array causes no re-render.
+  // Returning `radios` itself causes no re-render.
   return isEqual(previous, result)
     ? radios
     : radios.map(radio => (radio === previous ? result : radio));
@@ -55,14 +57,21 @@ export const useRadioScan = isEnabled => {
     setErrorCode(null);
     setHasTimedOut(false);
     const timerId = clock.setTimeout(() => setHasTimedOut(true), SCAN_TIMEOUT_MS);
+    const expiryTimerIds = new Map();
+    const handleResult = result => {
+      const removeResult = () => setRadios(current => current.filter(({id}) => id !== result.id));
+      clock.clearTimeout(expiryTimerIds.get(result.id));
+      expiryTimerIds.set(result.id, clock.setTimeout(removeResult, RESULT_LIFETIME_MS));
+      setRadios(current => mergeResult(current, result));
+    };
     const stopScan = dispatch(
       startRadioScan({
-        onRadio: result => setRadios(current => mergeResult(current, result)),
+        onRadio: handleResult,
         onError: error => setErrorCode(getErrorCode(error)),
       }),
     );
     return () => {
-      clock.clearTimeout(timerId);
+      [timerId, ...expiryTimerIds.values()].forEach(id => clock.clearTimeout(id));
       stopScan();
     };
   }, [clock, dispatch, isEnabled, isVisible, restartCount]);

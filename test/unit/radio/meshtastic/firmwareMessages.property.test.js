@@ -72,7 +72,7 @@ const assertWithinContract = message => {
 
   assert.ok(getValidVersion(info.firmwareVersion));
   assert.ok(info.batteryPct === null || isWithin(info.batteryPct, 100));
-  assert.ok(!device.metrics || isWithin(getTelemetry(device.metrics).airtimePct, 100));
+  assert.ok(!device.metrics || isWithin(getTelemetry(device.metrics).channelUtilizationPct, 100));
   assert.ok(!receivedFrame || isWithin(receivedFrame.hopCount, MAX_HOP_LIMIT));
   assert.equal(decodeMessage(AdminMessage, pinMessageBytes).setConfig.bluetooth.fixedPin, 481516);
 };

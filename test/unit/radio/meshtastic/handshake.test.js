@@ -7,6 +7,7 @@ import {createConnectedLink, createTestLink, decodeFromRadio, extendDump} from '
 const {factoryDump} = FIRMWARE_2_8;
 const {nodeNumber} = decodeFromRadio(factoryDump.responses[0]).myInfo;
 const CONNECTION_FAILED = {code: 'RADIO_CONNECTION_FAILED'};
+const NEEDS_RESET = {settingsErrorCode: 'RADIO_NEEDS_RESET'};
 
 describe.each(TRANSCRIPTS_BY_VERSION)('firmware %s', (firmwareVersion, transcript) => {
   test('starts with the recorded config request', async () => {
@@ -28,7 +29,11 @@ describe.each(TRANSCRIPTS_BY_VERSION)('firmware %s', (firmwareVersion, transcrip
       batteryPct: null,
       isCharging: false,
       role: null,
+      hasCurrentSettings: false,
+      label: null,
+      pin: 123456,
       hasFactoryPin: true,
+      settingsErrorCode: null,
     });
   });
 });
@@ -45,9 +50,22 @@ test.each([
   [
     'a changed PIN',
     {config: {bluetooth: {mode: PAIRING_MODE.FIXED_PIN, fixedPin: 481516}}},
-    {hasFactoryPin: false},
+    {pin: 481516, hasFactoryPin: false},
   ],
-  ['a disabled PIN', {config: {bluetooth: {mode: PAIRING_MODE.NO_PIN}}}, {hasFactoryPin: true}],
+  [
+    'a disabled PIN',
+    {config: {bluetooth: {mode: PAIRING_MODE.NO_PIN}}},
+    {pin: null, hasFactoryPin: true},
+  ],
+  [
+    'a label',
+    {nodeInfo: {nodeNumber, user: {longName: 'Ridgecall RC07', shortName: 'RC07'}}},
+    {label: 'RC07'},
+  ],
+  ['managed mode', {config: {security: {isManaged: true}}}, {settingsErrorCode: 'RADIO_MANAGED'}],
+  ['packet signing', {config: {security: {packetSignaturePolicy: 1}}}, NEEDS_RESET],
+  ['licensed mode', {nodeInfo: {nodeNumber, user: {isLicensed: true}}}, NEEDS_RESET],
+  ['the KNOWN_ONLY mode', {config: {device: {rebroadcastMode: 3}}}, NEEDS_RESET],
 ])('reports %s', async (description, message, expectedInfo) => {
   const {connect} = createTestLink();
 

@@ -6,7 +6,14 @@ test('discards the keys of the security section', () => {
 
   const {security} = messages.find(message => message.config?.security).config;
 
-  expect(security).toEqual({isManaged: false, packetSignaturePolicy: 0});
+  expect(security).toEqual({
+    adminKey: new Uint8Array(0),
+    isManaged: false,
+    serialEnabled: true,
+    debugLogApiEnabled: false,
+    adminChannelEnabled: false,
+    packetSignaturePolicy: 0,
+  });
 });
 
 test('skips a known field that has another wire type', () => {

@@ -36,7 +36,7 @@ describe.each(TRANSCRIPTS_BY_VERSION)('firmware %s', (firmwareVersion, transcrip
 
     await transport.pushMessages(transcript[name]);
 
-    expect(events.frame).toEqual([{frame: getPayload(transcript.remoteSend), hopCount}]);
+    expect(events.frame).toEqual([{frame: getPayload(transcript.remoteSend), hopCount, ageMs: 0}]);
   });
 
   test('ignores a packet on another port', async () => {
@@ -134,7 +134,7 @@ test('emits the telemetry that the radio pushes', async () => {
   await transport.pushMessages(pushedTelemetry);
 
   expect(events.telemetry).toEqual([
-    {batteryPct: null, isCharging: true, airtimePct: expect.closeTo(10.248)},
+    {batteryPct: null, isCharging: true, channelUtilizationPct: expect.closeTo(29.298)},
   ]);
 });
 
@@ -143,7 +143,7 @@ test('includes the latest telemetry in the info', async () => {
 
   await transport.pushMessages(pushedTelemetry);
 
-  expect(await link.readInfo()).toMatchObject({isCharging: true});
+  expect(link.getInfo()).toMatchObject({isCharging: true});
 });
 
 test('ignores the telemetry of another radio', async () => {

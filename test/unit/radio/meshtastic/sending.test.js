@@ -1,10 +1,22 @@
+import {hex} from '@scure/base';
+
 import AppError from '../../../../src/AppError';
+import {ToRadio} from '../../../../src/radio/meshtastic/messages';
+import {encodeMessage} from '../../../../src/radio/meshtastic/protobufCodec';
 import {FIRMWARE_2_8, TRANSCRIPTS_BY_VERSION} from '../../../fixtures/radio/transcripts';
 import {createConnectedLink, createTestLink, decodeToRadio, getPayload} from './testLink';
 
 const {send200Bytes, send50Bytes, sendIntoFullQueue, sendUrgentIntoFullQueue, heartbeat} =
   FIRMWARE_2_8;
 const UNANSWERED_SEND = {...send200Bytes, responses: []};
+
+/** The recorded requests for frames that are not urgent have no priority. The link writes 100. */
+const getExpectedRequest = ({request}) => {
+  const {packet} = decodeToRadio(request);
+  return packet.priority
+    ? request
+    : hex.encode(encodeMessage(ToRadio, {packet: {...packet, priority: 100}}));
+};
 
 const replaySend = ({link, transport}, exchange, options) => {
   transport.queueExchanges(exchange);
@@ -17,7 +29,7 @@ describe.each(TRANSCRIPTS_BY_VERSION)('firmware %s', (firmwareVersion, transcrip
 
     await replaySend(radio, transcript[name]);
 
-    expect(radio.transport.takeWrittenMessages()).toEqual([transcript[name].request]);
+    expect(radio.transport.takeWrittenMessages()).toEqual([getExpectedRequest(transcript[name])]);
   });
 
   test('returns the queue length of an accepted frame', async () => {
@@ -47,7 +59,7 @@ test.each([
 
   await replaySend(radio, exchange, options);
 
-  expect(radio.transport.takeWrittenMessages()).toEqual([exchange.request]);
+  expect(radio.transport.takeWrittenMessages()).toEqual([getExpectedRequest(exchange)]);
 });
 
 test('accepts the frame that fills the queue', async () => {
@@ -86,7 +98,7 @@ test('holds a frame back until the previous one has its status', async () => {
   replaySend(radio, send50Bytes);
   await radio.clock.advanceTime(0);
 
-  expect(radio.transport.takeWrittenMessages()).toEqual([send200Bytes.request]);
+  expect(radio.transport.takeWrittenMessages()).toEqual([getExpectedRequest(send200Bytes)]);
 });
 
 test('writes an urgent frame before the frames that are held back', async () => {
@@ -100,7 +112,7 @@ test('writes an urgent frame before the frames that are held back', async () => 
 
   expect(radio.transport.takeWrittenMessages().slice(1)).toEqual([
     sendUrgentIntoFullQueue.request,
-    send50Bytes.request,
+    getExpectedRequest(send50Bytes),
   ]);
 });
 

@@ -1,0 +1,62 @@
+import attempt from 'lodash/attempt';
+import isError from 'lodash/isError';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import TextField from '../../components/TextField';
+import {useErrorText} from '../../components/useErrorText';
+import {parseLabel} from '../../radio/rules/label';
+import {parsePin} from '../../radio/rules/pin';
+
+const SETTINGS = {
+  label: {parseText: parseLabel, inputProps: {autoCapitalize: 'characters'}},
+  pin: {parseText: parsePin, inputProps: {inputMode: 'numeric'}},
+};
+
+/**
+ * The state of a SettingField for `settingName`, 'label' or 'pin'. `submitValue(onValid)` passes the
+ * parsed value to `onValid`, or shows why the text is invalid.
+ */
+export const useSettingField = (settingName, initialText) => {
+  const [text, setText] = useState(initialText);
+  const [error, setError] = useState(null);
+
+  const changeText = newText => {
+    setText(newText);
+    setError(null);
+  };
+
+  const submitValue = onValid => {
+    const result = attempt(SETTINGS[settingName].parseText, text);
+    if (isError(result)) {
+      setError(result);
+    } else {
+      onValid(result);
+    }
+  };
+
+  return {settingName, initialText, error, changeText, submitValue};
+};
+
+export const SettingField = ({
+  field: {settingName, initialText, error, changeText},
+  ...inputProps
+}) => {
+  const {t} = useTranslation();
+  const errorText = useErrorText(error);
+  // Uncontrolled: a dialog's portal delivers a new `value` one render late, which moves the cursor.
+  return (
+    <TextField
+      label={t(`radio.${settingName}.title`)}
+      hint={t(`radio.${settingName}.hint`)}
+      errorText={errorText}
+      defaultValue={initialText}
+      autoComplete="off"
+      autoCorrect={false}
+      selectTextOnFocus
+      onChangeText={changeText}
+      {...SETTINGS[settingName].inputProps}
+      {...inputProps}
+    />
+  );
+};

@@ -1,0 +1,145 @@
+// The steps that tell the user something about the selected radio and ask whether to proceed.
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
+
+import {useTheme} from '../../../assets/theme';
+import Screen from '../../../components/Screen';
+import StatusMessage from '../../../components/StatusMessage';
+import TipList from '../../../components/TipList';
+import {useCommand} from '../../../components/useCommand';
+import {useErrorText} from '../../../components/useErrorText';
+import {createFirmwareError} from '../../../radio/rules/support';
+import {saveSetting} from '../../../redux/settings';
+import {SavedPinReminder} from '../SavedPinList';
+import {CandidateCard, StepButtons} from './StepParts';
+
+// In a lower window, the icon and the tips together push the first button out of view.
+const MIN_HEIGHT_FOR_ICON = 720;
+
+const DecisionPage = ({icon, color, title, message, tips, children, ...buttonProps}) => {
+  const {height} = useWindowDimensions();
+  const showsIcon = !tips || height >= MIN_HEIGHT_FOR_ICON;
+  return (
+    <Screen>
+      <StatusMessage icon={showsIcon && icon} color={color} title={title} message={message} />
+      {tips && <TipList tips={tips} />}
+      {children}
+      <StepButtons {...buttonProps} />
+    </Screen>
+  );
+};
+
+export const FirmwareStep = ({flow: {radio, info, selectRadio, returnToScan}}) => {
+  const {colors} = useTheme();
+  const {t} = useTranslation();
+  const errorText = useErrorText(createFirmwareError(info));
+  return (
+    <DecisionPage
+      icon="update"
+      color={colors.warning}
+      title={t('pairing.firmware.title')}
+      message={errorText}
+      tips={[
+        {icon: 'numeric-1-circle', text: t('pairing.firmware.cableTip')},
+        {icon: 'numeric-2-circle', text: t('pairing.firmware.flasherTip')},
+        {icon: 'numeric-3-circle', text: t('pairing.firmware.installTip')},
+      ]}
+      proceedLabel={t('pairing.firmware.checkAgain')}
+      onProceed={() => selectRadio(radio)}
+      onChooseAnother={returnToScan}
+    />
+  );
+};
+
+export const OtherModelStep = ({flow: {completeStep, returnToScan}}) => {
+  const {colors} = useTheme();
+  const {t} = useTranslation();
+  return (
+    <DecisionPage
+      icon="help-circle-outline"
+      color={colors.warning}
+      title={t('pairing.otherModel.title')}
+      message={t('pairing.otherModel.message')}
+      tips={[
+        {icon: 'access-point', text: t('pairing.otherModel.bandTip')},
+        {icon: 'clipboard-check-outline', text: t('pairing.otherModel.testTip')},
+      ]}
+      proceedLabel={t('pairing.otherModel.accept')}
+      onProceed={completeStep}
+      onChooseAnother={returnToScan}
+    />
+  );
+};
+
+export const InUseStep = ({flow: {purpose, info, knownRadio, completeStep, returnToScan}}) => {
+  const {colors} = useTheme();
+  const {t} = useTranslation();
+  const isRepeater = info.role === 'repeater';
+  return (
+    <DecisionPage
+      icon={isRepeater ? 'radio-tower' : 'account-question-outline'}
+      color={colors.warning}
+      title={t(`pairing.inUse.titles.${info.role}`)}
+      message={
+        isRepeater
+          ? t('pairing.inUse.repeaterConsequence')
+          : t(`pairing.inUse.memberConsequences.${purpose}`)
+      }
+      proceedLabel={t(purpose === 'member' ? 'pairing.inUse.adopt' : 'pairing.inUse.change')}
+      onProceed={completeStep}
+      onChooseAnother={returnToScan}>
+      <CandidateCard radio={knownRadio} />
+    </DecisionPage>
+  );
+};
+
+export const SafetyStep = ({flow: {completeStep}}) => {
+  const {t} = useTranslation();
+  const {runCommand, isPending} = useCommand();
+  const acceptNotice = () =>
+    runCommand(saveSetting('hasAcceptedSafetyNotice', true), {onSuccess: completeStep});
+  return (
+    <DecisionPage
+      icon="shield-alert-outline"
+      title={t('pairing.safety.title')}
+      message={t('pairing.safety.message')}
+      tips={[
+        {icon: 'access-point', title: t('settings.band.title'), text: t('settings.band.summary')},
+        {
+          icon: 'information-outline',
+          title: t('settings.disclaimer.title'),
+          text: t('settings.disclaimer.summary'),
+        },
+      ]}
+      proceedLabel={t('pairing.safety.accept')}
+      isPending={isPending}
+      onProceed={acceptNotice}
+    />
+  );
+};
+
+export const FailureStep = ({
+  flow: {failure, operationStep, setupStage, knownRadio, returnToScan},
+}) => {
+  const {colors} = useTheme();
+  const {t} = useTranslation();
+  const errorText = useErrorText(failure.error);
+  const isPartlyChanged = setupStage !== null;
+  return (
+    <DecisionPage
+      icon={!isPartlyChanged && 'alert-circle-outline'}
+      color={colors.warning}
+      title={t(`pairing.failureTitles.${operationStep}`)}
+      message={errorText}
+      tips={
+        isPartlyChanged && [
+          {icon: 'alert-outline', color: colors.warning, text: t('pairing.partlyChanged')},
+        ]
+      }
+      proceedLabel={t('common.tryAgain')}
+      onProceed={failure.retryOperation}
+      onChooseAnother={returnToScan}>
+      {isPartlyChanged && <SavedPinReminder radios={[knownRadio]} />}
+    </DecisionPage>
+  );
+};

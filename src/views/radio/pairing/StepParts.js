@@ -1,0 +1,79 @@
+// The parts that several steps of the pairing flow share.
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {useDispatch} from 'react-redux';
+
+import {TOUCH_TARGET_SIZE, useTheme} from '../../../assets/theme';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import IconButton from '../../../components/IconButton';
+import Section from '../../../components/Section';
+import {useCommand} from '../../../components/useCommand';
+import {showFailure} from '../../../redux/app';
+import {playCandidateBeep} from '../../../redux/pairing';
+import RadioRow from '../RadioRow';
+
+export const StepHeading = ({title, message}) => {
+  const {colors} = useTheme();
+  return (
+    <View style={styles.heading}>
+      <AppText role="heading" variant="title">
+        {title}
+      </AppText>
+      <AppText color={colors.textSecondary}>{message}</AppText>
+    </View>
+  );
+};
+
+/** These scroll with the text, because with large text a footer would hide what the user agrees to. */
+export const StepButtons = ({proceedLabel, isPending, onProceed, onChooseAnother, children}) => {
+  const {t} = useTranslation();
+  return (
+    <View style={styles.buttons}>
+      <Button label={proceedLabel} isLoading={isPending} onPress={onProceed} />
+      {onChooseAnother && (
+        <Button label={t('pairing.chooseAnother')} variant="text" onPress={onChooseAnother} />
+      )}
+      {children}
+    </View>
+  );
+};
+
+/** The selected KnownRadio `radio`, with a button that makes it beep. */
+export const CandidateCard = ({radio: {name, firmwareVersion}}) => {
+  const {colors} = useTheme();
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const {runCommand, isPending} = useCommand();
+
+  const playBeep = () =>
+    runCommand(playCandidateBeep(), {
+      onError: error => error.code !== 'RADIO_PAIRING_CANCELLED' && dispatch(showFailure(error)),
+    });
+
+  const beepButton = isPending ? (
+    <ActivityIndicator color={colors.primary} style={styles.indicator} />
+  ) : (
+    <IconButton
+      icon="volume-high"
+      label={t('radio.beep')}
+      backgroundColor={colors.surfaceVariant}
+      onPress={playBeep}
+    />
+  );
+  return (
+    <Section>
+      <RadioRow
+        name={name}
+        caption={t('pairing.scan.firmware', {firmwareVersion})}
+        trailing={beepButton}
+      />
+    </Section>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: {paddingHorizontal: 4, gap: 4},
+  buttons: {marginTop: 'auto', paddingTop: 8, gap: 10},
+  indicator: {width: TOUCH_TARGET_SIZE},
+});
