@@ -3,7 +3,6 @@ const os = require('node:os');
 const ESM_PACKAGES = [
   '@exodus/bytes',
   '@gorhom',
-  '@noble',
   '@react-native',
   '@react-navigation',
   '@reduxjs',
@@ -11,36 +10,39 @@ const ESM_PACKAGES = [
   '@shopify/flash-list',
   'cheap-ruler',
   'expo/virtual',
-  'geodesy',
   'immer',
   'nanoevents',
   'qr/',
   'react-native',
   'react-redux',
 ];
-// These need Babel for Flow or for worklets. esbuild converts the other packages much faster.
-const BABEL_PACKAGES = [
-  '@react-native/',
-  'expo/virtual',
-  'react-native/',
-  'react-native-ble-plx',
-  'react-native-reanimated',
-  'react-native-worklets',
+// Libraries without state or timers.
+const WORKER_PACKAGES = [
+  '@noble',
+  'geodesy',
+  'lodash/(?!uniqueId|_)',
+  'pako',
+  'pure-rand',
+  'qrcode/',
+  'semver',
+  'sql.js',
 ];
+const TRANSFORMED_PACKAGES = [...ESM_PACKAGES, ...WORKER_PACKAGES];
 
 const nodeProject = {
   testEnvironment: '<rootDir>/test/jest/environment.js',
-  setupFiles: ['<rootDir>/test/jest/setupWorkerModules.js'],
+  setupFiles: ['<rootDir>/test/jest/setupCurveCache.js'],
   setupFilesAfterEnv: ['<rootDir>/test/jest/setupErrorCheck.js'],
   // Reading a global through the sandbox is many times slower than reading a parameter.
   sandboxInjectedGlobals: ['Array', 'Math', 'Number', 'Object', 'Uint8Array'],
   transform: {
-    [`node_modules/(?!${BABEL_PACKAGES.join('|')}).+\\.[jt]sx?$`]:
-      '<rootDir>/test/jest/esbuildTransformer.js',
+    [`node_modules/(${WORKER_PACKAGES.join('|')})`]:
+      '<rootDir>/test/jest/workerModuleTransformer.js',
+    '/(node_modules|src/views)/.+\\.[jt]sx?$': '<rootDir>/test/jest/lazyImportTransformer.js',
     // The phone's engine keeps classes and async functions as they are.
     '\\.[jt]sx?$': ['babel-jest', {caller: {engine: 'hermes'}}],
   },
-  transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')}))`],
+  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
 };
 
 const reactNativeProject = {

@@ -1,10 +1,21 @@
-import zipObject from 'lodash/zipObject';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
+
+// sql.js emulates a file system in JavaScript, where reopening the journal for each transaction is slow.
+const LOCKING_PRAGMA = 'PRAGMA locking_mode = EXCLUSIVE';
 
 const assertBindable = parameter => {
   if (parameter === undefined || (parameter instanceof Uint8Array && parameter.length === 0)) {
     throw new TypeError(`the phone's driver cannot bind undefined or an empty BLOB`);
   }
+};
+
+/** lodash's `zipObject` does the same, and takes a tenth of a simulation's time to do it. */
+const buildRow = (columnNames, values) => {
+  const row = {};
+  columnNames.forEach((columnName, index) => {
+    row[columnName] = values[index];
+  });
+  return row;
 };
 
 /** The `database` service on real SQLite in memory. `fileBytes` is an existing database file. */
@@ -31,7 +42,7 @@ export const createSqlJsDatabase = fileBytes => {
     try {
       statement.bind(parameters);
       while (statement.step()) {
-        rows.push(zipObject(columnNames, statement.get()));
+        rows.push(buildRow(columnNames, statement.get()));
       }
     } finally {
       statement.reset();
@@ -45,7 +56,7 @@ export const createSqlJsDatabase = fileBytes => {
 
   const open = async () => {
     const {Database} = await initSqlJs();
-    connection ??= new Database(initialBytes);
+    connection ??= new Database(initialBytes).run(LOCKING_PRAGMA);
   };
 
   const deleteFile = async () => {
