@@ -32,7 +32,12 @@ class FieldReader extends BinaryReader {
   }
 
   readByte() {
-    return this.readRawBytes(1)[0];
+    assertInRange('byte offset', this.pos, 0, this.len - 1);
+    return this.source[this.pos++];
+  }
+
+  readUint16() {
+    return this.readByte() | (this.readByte() << 8);
   }
 
   readTime() {
@@ -52,6 +57,8 @@ export const assertInRange = (name, value, minimum, maximum) => {
   }
   return value;
 };
+
+export const writeUint16 = (writer, value) => writer.raw(Uint8Array.of(value & 0xff, value >> 8));
 
 export const writeTime = (writer, timeMs) =>
   writer.fixed32(clamp(Math.floor(timeMs / SECOND_MS), 0, MAX_UINT32));
