@@ -1,6 +1,11 @@
+import chunk from 'lodash/chunk';
+import range from 'lodash/range';
+
+import {findMessageByMsgId} from '../../src/database/messages';
 import {encodeJoinCard} from '../../src/protocol/joinCard';
 import {generateIdentity} from '../../src/protocol/keys';
 import {JOIN_CARD_LIFETIME_MS} from '../../src/protocol/limits';
+import {createRanking} from '../../src/protocol/ranks';
 import {decodeWelcomePart, openWelcome} from '../../src/protocol/welcome';
 import {SECOND_MS} from '../../src/timeUnits';
 import {CALLSIGNS} from '../simulation/callsigns';
@@ -26,6 +31,7 @@ const REPORTS = [
 const MESSAGE_INTERVAL_MS = 30 * SECOND_MS;
 const SILENT_MEMBER_COUNT = 5;
 const POSITION_COUNT = 24;
+const RECEIPTS_PER_STATUS = 6;
 
 const deliverFrame = (receivers, frame) =>
   receivers.forEach(({services}) => services.radioLink.injectFrame(frame));
@@ -58,6 +64,24 @@ const playConversation = async ({clock, commander, speakers, receivers}) => {
   }
 };
 
+/** Each speaker confirms the commander's texts, and the first POSITION_COUNT share a position. */
+const sendStatuses = async ({commander, speakers, receivers}) => {
+  const {id: packId, ownNodeId: senderNodeId, members} = await commander.getPack();
+  const ranking = createRanking(members.map(member => member.nodeId));
+  const texts = range(1, 2 * WAYPOINTS.length + 1).map(msgId =>
+    findMessageByMsgId(commander.services.database, {packId, senderNodeId, msgId}),
+  );
+  speakers.forEach((speaker, index) => {
+    for (const messages of chunk(texts, RECEIPTS_PER_STATUS)) {
+      deliverFrame([commander], speaker.sealStatus({ranking, messages, position: null}));
+    }
+    if (index < POSITION_COUNT) {
+      const position = getInitialPosition(receivers.length + index);
+      deliverFrame(receivers, speaker.sealStatus({ranking, messages: [], position}));
+    }
+  });
+};
+
 /** With the radios off, no timer has to be simulated on the way to `time`. */
 const skipToTime = async ({clock, mesh}, time) => {
   mesh.getRadios().forEach(radio => radio.setPower(false));
@@ -86,13 +110,7 @@ export const buildFullPack = async simulation => {
   await skipToTime(simulation, getLocalTime('09:02'));
   await playConversation({clock, commander, speakers, receivers});
 
-  const {ownNodeId} = await commander.getPack();
-  for (const speaker of speakers) {
-    deliverFrame([commander], speaker.sealAck(ownNodeId, 2 * WAYPOINTS.length));
-  }
-  speakers.slice(0, POSITION_COUNT).forEach((speaker, index) => {
-    deliverFrame(receivers, speaker.sealLivePosition(getInitialPosition(receivers.length + index)));
-  });
+  await sendStatuses({commander, speakers, receivers});
   await advanceToTime(clock, getLocalTime('09:41'));
   await Promise.all(receivers.map(member => markThreadRead(member)));
 };

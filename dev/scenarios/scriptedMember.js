@@ -1,11 +1,11 @@
+import {PLAIN_RECEIPT_CODE} from '../../src/protocol/answers';
 import {encodeEnvelope} from '../../src/protocol/envelope';
 import {getFragment} from '../../src/protocol/fragments';
 import {sealFrame} from '../../src/protocol/frame';
 import {encodeContent} from '../../src/protocol/messageContent';
 import {createMsgId, Stream} from '../../src/protocol/messageId';
 import {MessageKind} from '../../src/protocol/messageKinds';
-import {createPosition} from '../../src/protocol/positionBody';
-import {encodeStateVector} from '../../src/protocol/stateVector';
+import {encodeStatus} from '../../src/protocol/status';
 
 /** Seals a member's frames without running its core, for a pack that is too large to run whole. */
 export const createScriptedMember = ({packId, packKey, nodeId, clock}) => {
@@ -18,27 +18,20 @@ export const createScriptedMember = ({packId, packKey, nodeId, clock}) => {
     return sealFrame({...header, ...getFragment(payload, 0)}, packKey);
   };
 
-  const sealContent = (stream, content) => {
-    const {kind, body} = encodeContent(content);
-    return sealPayload(stream, kind, encodeEnvelope({sentAt: clock.getTime(), body}));
+  const sealText = text => {
+    const {kind, body} = encodeContent({type: 'text', text});
+    return sealPayload(Stream.MESSAGE, kind, encodeEnvelope({sentAt: clock.getTime(), body}));
   };
 
-  const sealLivePosition = coordinates => {
-    const now = clock.getTime();
-    const position = createPosition({...coordinates, fixedAt: now}, now);
-    return sealContent(Stream.TRANSIENT, {type: 'position', position});
+  /** Returns a status with the receipts of `messages`, and with `position` unless that is null. */
+  const sealStatus = ({ranking, messages, position}) => {
+    const receipts = new Map([[nodeId, PLAIN_RECEIPT_CODE]]);
+    const fields = {
+      entries: messages.map(message => ({...message, distance: 1, receipts})),
+      positions: position ? [{...position, nodeId, ageMs: 0}] : [],
+    };
+    return sealPayload(Stream.TRANSIENT, MessageKind.STATUS, encodeStatus(fields, {ranking}).bytes);
   };
 
-  /** Acks the first `messageCount` messages of the member `senderNodeId`. */
-  const sealAck = (senderNodeId, messageCount) => {
-    const heldRanges = [[1, messageCount]];
-    const entries = [{nodeId: senderNodeId, stream: Stream.MESSAGE, heldRanges, partials: []}];
-    return sealPayload(Stream.TRANSIENT, MessageKind.ACK, encodeStateVector({entries}));
-  };
-
-  return {
-    sealText: text => sealContent(Stream.MESSAGE, {type: 'text', text}),
-    sealLivePosition,
-    sealAck,
-  };
+  return {sealText, sealStatus};
 };

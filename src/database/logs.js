@@ -13,7 +13,6 @@ export const createLog = ({packId, nodeId, stream}, historyStart) => ({
   stream,
   ...createLogState(historyStart),
   changedAt: 0,
-  isReported: true,
 });
 
 /** Returns an empty log if none is stored. */
@@ -36,9 +35,3 @@ export const saveLog = (transaction, log) => {
     gapCheckpoint: JSON.stringify(log.gapCheckpoint),
   });
 };
-
-export const markLogsUnreported = (transaction, {packId, nodeId}) =>
-  transaction.execute('UPDATE logs SET isReported = 0 WHERE packId = ? AND nodeId = ?', [
-    packId,
-    nodeId,
-  ]);

@@ -19,8 +19,8 @@ import {insertRow, queryRow, queryRows, updateRow} from './rows';
  * @property {?Uint8Array} payload The bytes that travel: an envelope, or its direct box.
  * @property {?number} digest The result of `computeMessageDigest`, once sealed or received.
  * @property {?number} fragmentCount
- * @property {number} missingMask
- * @property {number} sentFragmentCount
+ * @property {number} missingCount While above 0, `payload` is that of an Assembly.
+ * @property {number} sentFragmentCount Includes parity.
  * @property {?Uint8Array} body The encoded content.
  * @property {?number} replyNodeId
  * @property {?number} replyMsgId
@@ -100,7 +100,7 @@ export const listRepairableMessages = (transaction, query) => {
     `SELECT * FROM messages ${indexClause}
      WHERE packId = ? AND senderNodeId = ? AND msgId BETWEEN ? AND ?
        AND storedAt > ? AND status IN ('sent', 'received')
-     ORDER BY kind IN (?, ?) DESC, msgId LIMIT ?`,
+     ORDER BY kind IN (?, ?) DESC, msgId DESC LIMIT ?`,
     [
       packId,
       senderNodeId,

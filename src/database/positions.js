@@ -4,6 +4,7 @@ import {queryRow, queryRows, upsertRow} from './rows';
  * @typedef {object} Fix
  * @property {number} latitude
  * @property {number} longitude
+ * @property {?number} altitudeM Above sea level.
  * @property {number} accuracyM
  * @property {?number} fixedAt By this phone's clock. Null if the age of the fix is unknown.
  */
@@ -20,8 +21,16 @@ export const findPosition = (transaction, {packId, nodeId}) =>
 
 /** Replaces the member's position, which the member's open SOS also shows. */
 export const savePosition = (transaction, {packId, nodeId}, fix) => {
-  const {latitude, longitude, accuracyM, fixedAt} = fix;
-  upsertRow(transaction, 'positions', {packId, nodeId, latitude, longitude, accuracyM, fixedAt});
+  const {latitude, longitude, altitudeM = null, accuracyM, fixedAt} = fix;
+  upsertRow(transaction, 'positions', {
+    packId,
+    nodeId,
+    latitude,
+    longitude,
+    altitudeM,
+    accuracyM,
+    fixedAt,
+  });
   transaction.reportChange('packChanged', packId);
   transaction.reportChange('sosChanged');
 };

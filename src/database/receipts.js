@@ -9,16 +9,19 @@ export const saveRecipient = (transaction, {localId, packId, msgId}, nodeId) => 
   transaction.reportChange('messageChanged', localId);
 };
 
-/** Records the receipts of `nodeId` for the own messages from `firstMsgId` to `lastMsgId`. */
-export const recordReceipts = (transaction, {packId, nodeId, firstMsgId, lastMsgId}) => {
-  const rows = transaction.execute(
-    `UPDATE acks SET ackedAt = ?
-     WHERE packId = ? AND nodeId = ? AND msgId BETWEEN ? AND ? AND ackedAt IS NULL
-     RETURNING localId`,
-    [transaction.now, packId, nodeId, firstMsgId, lastMsgId],
+/** Does nothing if `nodeId` is no recipient of the message, or its receipt is already stored. */
+export const recordReceipt = (transaction, {localId, nodeId}) => {
+  transaction.execute(
+    'UPDATE acks SET ackedAt = ? WHERE localId = ? AND nodeId = ? AND ackedAt IS NULL',
+    [transaction.now, localId, nodeId],
   );
-  rows.forEach(({localId}) => transaction.reportChange('messageChanged', localId));
+  transaction.reportChange('messageChanged', localId);
 };
+
+export const listReceiptNodeIds = (transaction, localId) =>
+  transaction
+    .execute('SELECT nodeId FROM acks WHERE localId = ? AND ackedAt IS NOT NULL', [localId])
+    .map(row => row.nodeId);
 
 export const hasReceipt = (transaction, {localId, nodeId}) =>
   queryRow(
@@ -66,15 +69,6 @@ const HAS_NO_ACK = `ackedAt IS NULL AND NOT EXISTS (
   SELECT 1 FROM acks AS other WHERE other.localId = acks.localId AND other.ackedAt IS NOT NULL
 )`;
 
-/** Returns the sent messages for `nodeId` that no recipient has acked. */
-export const listUnackedMessages = (transaction, {packId, nodeId}) =>
-  queryRows(
-    transaction,
-    `SELECT messages.* FROM acks CROSS JOIN messages USING (localId)
-     WHERE acks.packId = ? AND nodeId = ? AND acks.msgId <= ? AND ${HAS_NO_ACK} AND status = 'sent'`,
-    [packId, nodeId, MAX_MESSAGE_LOG_MSG_ID],
-  );
-
 /** Returns the localIds of the own messages, of either log, that no active recipient has acked. */
 export const listUnackedLocalIds = (transaction, packId) =>
   transaction
@@ -85,17 +79,20 @@ export const listUnackedLocalIds = (transaction, packId) =>
     )
     .map(row => row.localId);
 
-/** Returns the active members who have not acked an own message that was stored in a time range. */
-export const listAwaitedNodeIds = (
-  transaction,
-  {packId, senderNodeId, storedAfter, storedBefore},
-) =>
+/** Returns the active members whose receipt of an own message has not arrived. */
+export const listAwaitedNodeIds = (transaction, localId) =>
+  listRecipients(transaction, {localId, isDirect: false})
+    .filter(({ackedAt}) => ackedAt === null)
+    .map(({nodeId}) => nodeId);
+
+/** Returns the newest `limit` sent messages that lack the receipt of an active member. */
+export const listAwaitedLocalIds = (transaction, {packId, limit}) =>
   transaction
     .execute(
-      `SELECT DISTINCT acks.nodeId FROM messages INDEXED BY messagesByAge
-       CROSS JOIN acks USING (localId, packId) CROSS JOIN members USING (packId, nodeId)
-       WHERE packId = ? AND senderNodeId = ? AND storedAt BETWEEN ? AND ?
-         AND ackedAt IS NULL AND members.status = 'active'`,
-      [packId, senderNodeId, storedAfter, storedBefore],
+      `SELECT localId FROM messages WHERE status = 'sent' AND localId IN (
+         SELECT localId FROM acks JOIN members USING (packId, nodeId)
+         WHERE packId = ? AND ackedAt IS NULL AND status = 'active'
+       ) ORDER BY localId DESC LIMIT ?`,
+      [packId, limit],
     )
-    .map(row => row.nodeId);
+    .map(row => row.localId);

@@ -1,4 +1,4 @@
-import {insertRow, queryRow, updateRow, upsertRow} from './rows';
+import {insertRow, queryRow, upsertRow} from './rows';
 
 /**
  * A sender is any nodeId seen on the air, whether or not its admission has arrived.
@@ -7,8 +7,7 @@ import {insertRow, queryRow, updateRow, upsertRow} from './rows';
  * @property {string} packId
  * @property {number} nodeId
  * @property {number} transientSequence The sequence number of its newest transient frame.
- * @property {?number} lastHeardAt
- * @property {?number} hopCount The relays of the frame at `lastHeardAt`.
+ * @property {?number} lastHeardAt When its phone last transmitted, as far as this phone knows.
  */
 
 export const findSender = (transaction, {packId, nodeId}) =>
@@ -27,7 +26,7 @@ export const insertSender = (transaction, {packId, nodeId}) =>
 export const saveTransientSequence = (transaction, {packId, nodeId}, transientSequence) =>
   upsertRow(transaction, 'senders', {packId, nodeId, transientSequence});
 
-export const recordSenderHeard = (transaction, {packId, nodeId}, hopCount) => {
-  updateRow(transaction, 'senders', {packId, nodeId}, {lastHeardAt: transaction.now, hopCount});
+export const saveLastHeard = (transaction, {packId, nodeId}, lastHeardAt) => {
+  upsertRow(transaction, 'senders', {packId, nodeId, lastHeardAt});
   transaction.reportChange('packChanged', packId);
 };

@@ -1,8 +1,9 @@
 import mapValues from 'lodash/mapValues';
 
 import {saveDraft} from '../database/drafts';
-import {markThreadRead} from '../database/messages';
+import {findMessage, markThreadRead} from '../database/messages';
 import {deleteRallyPoint} from '../database/rallyPoints';
+import {saveOwnAnswer} from './content/answers';
 import {admitMember, inspectJoinCard} from './membership/admission';
 import {createPack} from './membership/createPack';
 import {createJoinCard, scanWelcome} from './membership/joining';
@@ -38,6 +39,15 @@ const ASYNC_COMMANDS = {
   scanWelcome,
   setLiveSharing: ({runTransaction, liveSharing}, request) =>
     runTransaction(transaction => liveSharing.setDuration(transaction, request)),
+  setMemberStatus: ({runTransaction, keyring, delivery}, {packId, status}) =>
+    runTransaction(transaction =>
+      delivery.setMemberStatus(transaction, keyring.getMembership(packId), status),
+    ),
+  answerMessage: ({runTransaction, keyring}, {localId, answer}) =>
+    runTransaction(transaction => {
+      const message = findMessage(transaction, localId);
+      saveOwnAnswer(transaction, keyring.getMembership(message.packId), message, answer);
+    }),
   startSos: ({runTransaction, keyring, getLatestFix}, {packId}) =>
     runTransaction(transaction =>
       startSos(transaction, keyring.getMembership(packId), getLatestFix()),

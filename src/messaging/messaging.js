@@ -6,11 +6,12 @@ import {createInbox} from './inbox/inbox';
 import {createDepartureSource} from './membership/departureSource';
 import {createKeyring} from './membership/keyring';
 import {createOutboxSource} from './outbox/outboxSource';
-import {createLivePositionSource} from './positions/livePositionSource';
 import {createLiveSharing} from './positions/liveSharing';
 import {createQueries} from './queries';
+import {createSosPositionSource} from './sos/sosPositionSource';
 import {createSosSource} from './sos/sosSource';
 import {createBudgetTracker} from './transmission/budgetTracker';
+import {createChannelLoad} from './transmission/channelLoad';
 import {createMonotonicTimeReader} from './transmission/elapsedTime';
 import {createTransmitter} from './transmission/transmitter';
 import {createWriteThrottle} from './transmission/writeThrottle';
@@ -41,7 +42,8 @@ export const createMessaging = ({
   const getMonotonicTime = createMonotonicTimeReader(clock);
 
   const keyring = createKeyring({secureStorage, runTransaction, reportFailure});
-  const budget = createBudgetTracker(clock);
+  const budget = createBudgetTracker({clock, getMonotonicTime});
+  const channelLoad = createChannelLoad();
   const writeThrottle = createWriteThrottle({
     radio,
     clock,
@@ -64,6 +66,8 @@ export const createMessaging = ({
     budget,
     random,
     getMonotonicTime,
+    getLatestFix,
+    getSlowdownFactor: channelLoad.getSlowdownFactor,
     scheduleTransmission,
   });
   const inbox = createInbox({keyring, delivery, runTransaction});
@@ -74,29 +78,26 @@ export const createMessaging = ({
     reportFailure,
   });
   const sources = [
-    createSosSource({keyring, getLatestFix}),
-    createOutboxSource({keyring, onMessageSent: delivery.handleMessageSent}),
+    createSosSource({keyring, delivery, getLatestFix}),
+    createOutboxSource({keyring, delivery}),
     createDepartureSource(),
-    createLivePositionSource({keyring, getLatestFix}),
-    ...delivery.sources,
+    createSosPositionSource({keyring, getLatestFix}),
+    delivery.source,
   ];
 
   connection.onChange((changeName, id) => {
     if (changeName === 'outboxChanged' || changeName === 'sosChanged') {
       scheduleTransmission();
     }
+    delivery.handleChange(changeName, id);
     events.emit(changeName, id);
   });
 
-  const handleConnect = async () => {
+  const handleConnect = () => {
     writeThrottle.resetState();
+    delivery.handleConnect();
     scheduleTransmission();
     reportOutboxChange();
-    await runTransaction(transaction => {
-      for (const {packId} of keyring.listMemberships()) {
-        delivery.handleContact(transaction, packId);
-      }
-    });
   };
 
   let unsubscribers = [];
@@ -107,9 +108,11 @@ export const createMessaging = ({
     await liveSharing.start();
     unsubscribers = [
       radio.on('frame', event => inbox.receiveFrame(event).catch(reportFailure)),
-      radio.on('connect', () => handleConnect().catch(reportFailure)),
+      radio.on('connect', handleConnect),
       radio.on('disconnect', reportOutboxChange),
-      locationTracker.on('fix', scheduleTransmission),
+      radio.on('disconnect', delivery.handleDisconnect),
+      radio.on('telemetry', channelLoad.recordTelemetry),
+      locationTracker.on('fix', delivery.handleFix),
     ];
     transmitter.start(sources);
   };
@@ -119,7 +122,6 @@ export const createMessaging = ({
     await transmitter.stop();
     writeThrottle.resetState();
     liveSharing.stop();
-    delivery.clearState();
     keyring.unloadMemberships();
   };
 
@@ -133,7 +135,8 @@ export const createMessaging = ({
       keyring,
       liveSharing,
       getLatestFix,
-      onPackJoined: delivery.handleContact,
+      delivery,
+      onPackJoined: delivery.handlePackJoined,
     }),
   };
 };

@@ -16,5 +16,7 @@ export const MAX_UNKNOWN_SENDER_COUNT = 64;
 export const JOIN_CARD_LIFETIME_MS = 10 * MINUTE_MS;
 export const SOS_REPEAT_INTERVAL_MS = 30 * SECOND_MS;
 export const REPAIR_WINDOW_MS = 48 * HOUR_MS;
+/** A member whose phone runs and is in reach is heard within this time. */
+export const SILENCE_THRESHOLD_MS = 20 * MINUTE_MS;
 /** After this time an incomplete voice note or photo is shown as partial. */
 export const FRAGMENT_TIMEOUT_MS = 60 * SECOND_MS;

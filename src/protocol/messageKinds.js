@@ -8,7 +8,7 @@ export const MessageKind = {
   MORSE: 6,
   SOS: 7,
   SOS_ACK: 8,
-  ACK: 9,
+  STATUS: 9,
   ROLE: 10,
 };
 

@@ -6,7 +6,6 @@ import {
   CONTACT_CODEC,
   ENTRY_CODEC,
   HEAD_CODEC,
-  MEMBER_CODEC,
   POSITION_CODEC,
   REPORT_CODEC,
   REQUEST_CODEC,
@@ -18,9 +17,8 @@ import {
  * @typedef {object} Status
  * @property {number} rosterDigest The digest of the sender's Ranking. The encoder sets it.
  * @property {?number} logDigest Equal on two phones if their logs have the same heads.
- * @property {boolean} isPoll The sender awaits the receipts that `entries` lack.
  * @property {Request[]} requests
- * @property {number[]} silentNodeIds The members for whom the sender needs a newer contact.
+ * @property {Contact[]} staleContacts The sender asks for newer ones.
  * @property {Head[]} heads
  * @property {Entry[]} entries
  * @property {Report[]} reports
@@ -33,16 +31,15 @@ export const MAX_STATUS_BYTES = 153;
 const MAX_FLAGS_BYTES = 2;
 const ITEM_COUNT_BYTES = 1;
 
-const POLL_FLAG = 1 << 0;
-const LOG_DIGEST_FLAG = 1 << 1;
+const LOG_DIGEST_FLAG = 1 << 0;
 const EXPLICIT_RANKS_FLAG = 1 << 7;
 
 // In wire order, which is also the order in which sections get space. A section of a later version
 // has a higher flag and comes last, where this version ignores it.
 const SECTIONS = [
-  {name: 'requests', flag: 1 << 2, codec: REQUEST_CODEC},
-  {name: 'silentNodeIds', flag: 1 << 8, codec: MEMBER_CODEC},
-  {name: 'heads', flag: 1 << 9, codec: HEAD_CODEC},
+  {name: 'requests', flag: 1 << 1, codec: REQUEST_CODEC},
+  {name: 'staleContacts', flag: 1 << 2, codec: CONTACT_CODEC},
+  {name: 'heads', flag: 1 << 8, codec: HEAD_CODEC},
   {name: 'entries', flag: 1 << 3, codec: ENTRY_CODEC},
   {name: 'reports', flag: 1 << 4, codec: REPORT_CODEC},
   {name: 'positions', flag: 1 << 5, codec: POSITION_CODEC},
@@ -51,7 +48,6 @@ const SECTIONS = [
 
 const EMPTY_STATUS = {
   logDigest: null,
-  isPoll: false,
   ...Object.fromEntries(SECTIONS.map(({name}) => [name, []])),
 };
 
@@ -92,9 +88,7 @@ export const encodeStatus = (fields, {ranking, explicitNodeIds = null}) => {
   const status = {...EMPTY_STATUS, ...fields, rosterDigest: ranking.digest};
   const rankedNodeIds = explicitNodeIds ?? ranking.nodeIds;
   let flags =
-    (status.isPoll ? POLL_FLAG : 0) |
-    (status.logDigest === null ? 0 : LOG_DIGEST_FLAG) |
-    (explicitNodeIds ? EXPLICIT_RANKS_FLAG : 0);
+    (status.logDigest === null ? 0 : LOG_DIGEST_FLAG) | (explicitNodeIds ? EXPLICIT_RANKS_FLAG : 0);
   let body = encodeHeaderFields(status, explicitNodeIds);
 
   for (const {name, flag, codec} of SECTIONS) {
@@ -126,7 +120,6 @@ export const decodeStatus = (bytes, ranking) =>
     const flags = reader.uint32();
     const status = {
       ...EMPTY_STATUS,
-      isPoll: Boolean(flags & POLL_FLAG),
       rosterDigest: reader.fixed32(),
       logDigest: flags & LOG_DIGEST_FLAG ? reader.readUint16() : null,
     };

@@ -21,6 +21,7 @@ import {readBitmap, readMember, writeBitmap, writeMember} from './ranks';
  * @property {number} digest Tells apart two messages with the same id.
  * @property {number} distance The links from the sender of the status to the author, from 0 to 7.
  * @property {boolean} isUrgent Traffic about this message is outside the budget.
+ * @property {boolean} isPoll The sender of the status awaits a reply.
  * @property {Map<number, number>} receipts The receipt code of each known holder, by nodeId.
  */
 
@@ -34,8 +35,11 @@ import {readBitmap, readMember, writeBitmap, writeMember} from './ranks';
  *   SharedPosition
  */
 
-const DISTANCE_MASK = 0b0111;
-const URGENT_FLAG = 0b1000;
+// The fields of an entry's descriptor.
+const DISTANCE_MASK = 0b111;
+const URGENT_FLAG = 1 << 3;
+const POLL_FLAG = 1 << 4;
+const CODE_COUNT_SHIFT = 5;
 // With more answer codes, an entry of a pack of 64 would not fit a frame.
 const MAX_ANSWER_CODE_COUNT = 9;
 
@@ -55,11 +59,6 @@ const writeMsgId = (writer, msgId) => writer.uint32(getSequence(msgId) * 4 + get
 const readMsgId = reader => {
   const value = reader.uint32();
   return createMsgId(value & 3, assertInRange('sequence', value >>> 2, 1, MAX_SEQUENCE));
-};
-
-export const MEMBER_CODEC = {
-  writeItem: (writer, nodeId, {rankedNodeIds}) => writeMember(writer, nodeId, rankedNodeIds),
-  readItem: (reader, {rankedNodeIds}) => readMember(reader, rankedNodeIds),
 };
 
 export const HEAD_CODEC = {
@@ -91,14 +90,18 @@ export const REQUEST_CODEC = {
 /** A bitmap of the holders, and one for each answer code. Holders without a rank are left out. */
 export const ENTRY_CODEC = {
   writeItem: (writer, entry, context) => {
-    const {digest, distance, isUrgent, receipts} = entry;
+    const {digest, distance, isUrgent, isPoll, receipts} = entry;
     const answerCodes = uniq([...receipts.values()])
       .filter(code => code !== PLAIN_RECEIPT_CODE)
       .slice(0, MAX_ANSWER_CODE_COUNT);
-    const descriptor = (answerCodes.length << 4) | (isUrgent ? URGENT_FLAG : 0) | distance;
+    const descriptor =
+      (answerCodes.length << CODE_COUNT_SHIFT) |
+      (isPoll ? POLL_FLAG : 0) |
+      (isUrgent ? URGENT_FLAG : 0) |
+      distance;
 
     HEAD_CODEC.writeItem(writer, entry, context);
-    writeUint16(writer, digest).raw(Uint8Array.of(descriptor));
+    writeUint16(writer, digest).uint32(descriptor);
     writeBitmap(writer, nodeId => receipts.has(nodeId), context.rankedNodeIds);
     for (const code of answerCodes) {
       writer.uint32(code);
@@ -108,14 +111,21 @@ export const ENTRY_CODEC = {
   readItem: (reader, context) => {
     const {senderNodeId, msgId} = HEAD_CODEC.readItem(reader, context);
     const digest = reader.readUint16();
-    const descriptor = reader.readByte();
+    const descriptor = reader.uint32();
     const receipts = new Map();
-    for (let index = 0; index <= descriptor >> 4; index++) {
+    for (let index = 0; index <= descriptor >>> CODE_COUNT_SHIFT; index++) {
       const code = index === 0 ? PLAIN_RECEIPT_CODE : reader.uint32();
       readBitmap(reader, context.rankedNodeIds).forEach(nodeId => receipts.set(nodeId, code));
     }
-    const isUrgent = Boolean(descriptor & URGENT_FLAG);
-    return {senderNodeId, msgId, digest, distance: descriptor & DISTANCE_MASK, isUrgent, receipts};
+    return {
+      senderNodeId,
+      msgId,
+      digest,
+      distance: descriptor & DISTANCE_MASK,
+      isUrgent: Boolean(descriptor & URGENT_FLAG),
+      isPoll: Boolean(descriptor & POLL_FLAG),
+      receipts,
+    };
   },
 };
 

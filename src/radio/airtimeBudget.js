@@ -1,17 +1,9 @@
 import sumBy from 'lodash/sumBy';
 
-import {getFragmentLengths} from '../protocol/fragments';
-import {FRAME_OVERHEAD_BYTES} from '../protocol/frame';
 import {HOUR_MS} from '../timeUnits';
-import {getAirtimeMs} from './airtime';
 
 export const BUDGET_WINDOW_MS = HOUR_MS;
 export const BUDGET_MS = 0.01 * BUDGET_WINDOW_MS;
-/** Deferrable traffic stops here, which reserves the last quarter for texts and acks. */
-export const DEFERRABLE_BUDGET_MS = 0.75 * BUDGET_MS;
-
-export const getPayloadAirtimeMs = payloadLength =>
-  sumBy(getFragmentLengths(payloadLength), length => getAirtimeMs(FRAME_OVERHEAD_BYTES + length));
 
 /** Returns the transmissions within the window, with future ones moved to `now`. */
 export const getCurrentTransmissions = (transmissions, now) =>

@@ -1,7 +1,12 @@
+import {listActiveNodeIds} from '../../src/database/members';
 import {encodeEnvelope} from '../../src/protocol/envelope';
 import {openFrame, sealFrame} from '../../src/protocol/frame';
 import {KEY_BYTES} from '../../src/protocol/keys';
 import {encodeContent} from '../../src/protocol/messageContent';
+import {createMsgId, Stream} from '../../src/protocol/messageId';
+import {MessageKind} from '../../src/protocol/messageKinds';
+import {createRanking} from '../../src/protocol/ranks';
+import {decodeStatus, encodeStatus} from '../../src/protocol/status';
 
 const getPackKey = async ({services, packId, nodeId}) =>
   (await services.secureStorage.getSecret(`pack.${packId}.${nodeId}`)).slice(0, KEY_BYTES);
@@ -25,7 +30,7 @@ export const loseFrames = async (phone, isLost) => {
 
 /** Gives `phone` an authentic frame, as any holder of the pack key could make it. */
 export const injectFrame = async (phone, fields) => {
-  const frameFields = {packId: phone.packId, fragmentIndex: 0, fragmentCount: 1, ...fields};
+  const frameFields = {packId: phone.packId, ...fields};
   phone.services.radioLink.injectFrame(sealFrame(frameFields, await getPackKey(phone)));
 };
 
@@ -34,3 +39,22 @@ export const injectMessage = (phone, {content, ...fields}) => {
   const data = encodeEnvelope({sentAt: phone.services.clock.getTime(), ...fields, body});
   return injectFrame(phone, {...fields, kind, data});
 };
+
+const readRanking = ({services, packId}) =>
+  createRanking(listActiveNodeIds(services.database, packId));
+
+/** Gives `phone` a status with `fields` from `senderNodeId`, under the roster of `phone`. */
+export const injectStatus = (phone, {senderNodeId, sequence = 1000, ...fields}) =>
+  injectFrame(phone, {
+    senderNodeId,
+    msgId: createMsgId(Stream.TRANSIENT, sequence),
+    kind: MessageKind.STATUS,
+    data: encodeStatus(fields, {ranking: readRanking(phone)}).bytes,
+  });
+
+/** Like `listSentFrames`, for the statuses, each with the fields of its Status. */
+export const listSentStatuses = async phone =>
+  (await listSentFrames(phone, MessageKind.STATUS)).map(frame => ({
+    ...frame,
+    ...decodeStatus(frame.data, readRanking(phone)),
+  }));

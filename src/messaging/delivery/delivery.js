@@ -1,133 +1,117 @@
-import {markLogsUnreported, saveLog} from '../../database/logs';
-import {countActiveMembers} from '../../database/members';
-import {updateMessage} from '../../database/messages';
-import {hasGaps} from '../../protocol/logState';
-import {decodeContent} from '../../protocol/messageContent';
-import {getSequence} from '../../protocol/messageId';
-import {MessageKind} from '../../protocol/messageKinds';
-import {includesValue} from '../../protocol/ranges';
-import {findConfirmation} from '../content/sos';
-import {getMessageLog} from '../log/messageLog';
-import {getSenderKey} from '../log/senders';
-import {createRepairSource} from './repairSource';
-import {receiveVector} from './vectorReceiver';
-import {createVectorSource} from './vectorSource';
-import {getSilenceThresholdMs} from './vectorTiming';
+import {MINUTE_MS} from '../../timeUnits';
+import {createPackDelivery} from './packDelivery';
 
-const isPowerOfTwo = value => (value & (value - 1)) === 0;
+// The radio buffers the frames of a shorter disconnection.
+const MIN_OUTAGE_MS = MINUTE_MS / 2;
 
-// A message that directly follows the newest one leaves the gaps as they were.
-const hasChangedGaps = (log, sequence) => {
-  const followsPrevious =
-    sequence === log.requestFrom || includesValue(log.heldRanges, sequence - 1);
-  return hasGaps(log) && !(followsPrevious && sequence === log.highestKnown);
-};
+/**
+ * Receipts, repairs and gossip for all packs. Each handler runs within the transaction of its cause.
+ * The state of a pack is in memory, and is rebuilt from the database after a restart or a rollback.
+ */
+export const createDelivery = ({
+  keyring,
+  scheduleTransmission,
+  getMonotonicTime,
+  ...dependencies
+}) => {
+  // {packDelivery, openTransaction, changeNames}. A pack that is left takes its entry with it.
+  const statesByMembership = new WeakMap();
+  let disconnectedAt = Infinity;
 
-/** Receipts and repairs. Each handler runs within the transaction of its cause. */
-export const createDelivery = dependencies => {
-  const vectorSource = createVectorSource(dependencies);
-  const repairSource = createRepairSource(dependencies);
-  const {requestVector} = vectorSource;
-
-  const changeRepairs = (transaction, applyChange) => {
-    transaction.afterCommit(applyChange);
-    transaction.afterCommit(dependencies.scheduleTransmission);
+  const getState = (transaction, membership) => {
+    const state = statesByMembership.get(membership);
+    const wasRolledBack = state?.openTransaction && state.openTransaction !== transaction;
+    if (!state || wasRolledBack) {
+      const packDelivery = createPackDelivery(transaction, membership, {
+        ...dependencies,
+        getTime: getMonotonicTime,
+      });
+      statesByMembership.set(membership, {
+        packDelivery,
+        openTransaction: null,
+        changeNames: new Set(),
+      });
+    }
+    return statesByMembership.get(membership);
   };
 
-  const repeatReceipts = (transaction, senderKey) => {
-    markLogsUnreported(transaction, senderKey);
-    requestVector(transaction, senderKey.packId, 'ackRepeat');
+  const openPack = (transaction, membership) => {
+    const state = getState(transaction, membership);
+    state.openTransaction = transaction;
+    transaction.afterCommit(() => {
+      state.openTransaction = null;
+    });
+    if (state.changeNames.delete('rosterChanged')) {
+      state.packDelivery.reloadRoster(transaction);
+    }
+    if (state.changeNames.delete('ownAnswerChanged')) {
+      state.packDelivery.reloadOwnAnswers(transaction);
+    }
+    return state.packDelivery;
   };
 
-  const handleCompletedMessage = (transaction, message) => {
-    const log = getMessageLog(transaction, message);
-    if (hasChangedGaps(log, getSequence(message.msgId))) {
-      requestVector(transaction, message.packId, 'gap');
-    }
-    if (message.visibility !== 'forOtherMember') {
-      saveLog(transaction, {...log, isReported: false});
-      const isSos = message.kind === MessageKind.SOS && decodeContent(message).type === 'sos';
-      requestVector(transaction, message.packId, isSos ? 'sos' : 'message');
-    }
-  };
-
-  // One repeated receipt per message, so that replaying the request cannot drain the budget.
-  const handleReceiptRequest = (transaction, message) => {
-    if (message.visibility === 'shown' && !message.isAckRepeated) {
-      updateMessage(transaction, message, {isAckRepeated: true});
-      repeatReceipts(transaction, getSenderKey(message));
-    }
-  };
-
-  // Another attempt means that the confirmation or the receipt may have been lost.
-  const handleSosAttempt = (transaction, membership, message) => {
-    const {attempt, isEnded} = decodeContent(message);
-    if (isEnded) {
-      return;
-    }
-    const confirmation = findConfirmation(transaction, message, membership.nodeId);
-    if (confirmation?.status === 'sent') {
-      changeRepairs(transaction, () => repairSource.scheduleSosAckRepeat(confirmation));
-    }
-    if (isPowerOfTwo(attempt)) {
-      repeatReceipts(transaction, getSenderKey(message));
+  /** Runs `applyChange(packDelivery)`, and wakes the transmitter if that has made a frame due sooner. */
+  const changePack = (transaction, membership, applyChange) => {
+    const packDelivery = openPack(transaction, membership);
+    applyChange(packDelivery);
+    if (packDelivery.hasEarlierPlan()) {
+      transaction.afterCommit(scheduleTransmission);
     }
   };
 
-  const handleLogFrame = (transaction, membership, frame, reception) => {
-    const {outcome, message, unblockedMessages = []} = reception;
-    transaction.afterCommit(() => repairSource.suppressRepair(frame));
-    if (frame.isAckRequested && (outcome === 'duplicate' || outcome === 'updated')) {
-      handleReceiptRequest(transaction, message);
-    }
-    if (outcome === 'completed') {
-      [message, ...unblockedMessages].forEach(item => handleCompletedMessage(transaction, item));
-    } else if (outcome === 'incomplete') {
-      requestVector(transaction, frame.packId, 'fragment');
-    } else if (outcome === 'senderUnknown') {
-      requestVector(transaction, frame.packId, 'contact');
-    } else if (outcome === 'updated' && !frame.isRepair) {
-      handleSosAttempt(transaction, membership, message);
+  const listPackDeliveries = () =>
+    keyring
+      .listMemberships()
+      .flatMap(membership => statesByMembership.get(membership)?.packDelivery ?? []);
+
+  /** Takes each committed change of the database. */
+  const handleChange = (changeName, packId) => {
+    if (changeName === 'rosterChanged' || changeName === 'ownAnswerChanged') {
+      statesByMembership.get(keyring.findMembership(packId))?.changeNames.add(changeName);
+      scheduleTransmission();
     }
   };
 
-  const handleTransientFrame = (transaction, membership, frame) => {
-    const result = frame.kind === MessageKind.ACK && receiveVector(transaction, membership, frame);
-    if (!result) {
-      return;
+  const handleConnect = () => {
+    if (getMonotonicTime() - disconnectedAt >= MIN_OUTAGE_MS) {
+      listPackDeliveries().forEach(packDelivery => packDelivery.handleOutage());
     }
-    if (result.hasNewGaps) {
-      requestVector(transaction, frame.packId, 'gap');
-    }
-    if (result.isReceiptOverdue) {
-      repeatReceipts(transaction, getSenderKey(frame));
-    }
-    changeRepairs(transaction, () => repairSource.scheduleRepairs(result.repairRequest));
-  };
-
-  /** `lastHeardAt` is that of the sender's previous frame. */
-  const handleSenderHeard = (transaction, {packId, lastHeardAt}) => {
-    const silenceThresholdMs = getSilenceThresholdMs(countActiveMembers(transaction, packId));
-    if (lastHeardAt !== null && transaction.now - lastHeardAt > silenceThresholdMs) {
-      requestVector(transaction, packId, 'silentMemberHeard');
-    }
-  };
-
-  const handleMessageSent = (transaction, message) => {
-    const memberCount = countActiveMembers(transaction, message.packId);
-    changeRepairs(transaction, () => repairSource.scheduleResend({message, memberCount}));
-    requestVector(transaction, message.packId, 'ackCheck');
-    requestVector(transaction, message.packId, 'periodic');
   };
 
   return {
-    sources: [vectorSource, repairSource],
-    handleLogFrame,
-    handleTransientFrame,
-    handleSenderHeard,
-    handleMessageSent,
-    /** This phone has joined the pack, or its radio has connected. */
-    handleContact: (transaction, packId) => requestVector(transaction, packId, 'contact'),
-    clearState: repairSource.clearRepairs,
+    /** The FrameSource of statuses and repairs. */
+    source: {
+      listCandidates: transaction =>
+        keyring
+          .listMemberships()
+          .flatMap(membership => openPack(transaction, membership).listCandidates(transaction)),
+    },
+    handleLogFrame: (transaction, membership, frame, reception) =>
+      changePack(transaction, membership, pack =>
+        pack.receiveLogFrame(transaction, frame, reception),
+      ),
+    handleStatusFrame: (transaction, membership, frame) =>
+      changePack(transaction, membership, pack => pack.receiveStatusFrame(transaction, frame)),
+    /** `frame` is transient, and not newer than its sender's `newestSequence`. */
+    handleStaleFrame: (transaction, membership, frame, newestSequence) =>
+      changePack(transaction, membership, pack => pack.reportStaleFrame(frame, newestSequence)),
+    handleMessageSent: (transaction, membership, message) =>
+      changePack(transaction, membership, pack => pack.handleMessageSent(transaction, message)),
+    handlePackJoined: (transaction, membership) =>
+      changePack(transaction, membership, pack => pack.sendHeartbeat()),
+    setMemberStatus: (transaction, membership, status) =>
+      changePack(transaction, membership, pack => pack.setMemberStatus(transaction, status)),
+    /** Returns {needsRelays, isBridged}, which decide the hop limit of an own message. */
+    getReach: (transaction, membership) => openPack(transaction, membership).getReach(),
+    handleChange,
+    handleConnect,
+    handleDisconnect: () => {
+      disconnectedAt = getMonotonicTime();
+    },
+    handleFix: () => {
+      if (listPackDeliveries().some(packDelivery => packDelivery.hasEarlierPlan())) {
+        scheduleTransmission();
+      }
+    },
   };
 };

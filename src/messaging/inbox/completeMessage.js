@@ -65,7 +65,7 @@ export const completeMessage = (transaction, membership, pendingMessage, {isRepa
 /** Completes and returns the direct and role messages whose sender's public key has arrived. */
 export const completeWaitingMessages = (transaction, membership) => {
   const messages = listPendingMessages(transaction, membership.packId)
-    .filter(message => message.missingMask === 0)
+    .filter(message => message.missingCount === 0)
     .map(message => completeMessage(transaction, membership, message, {isRepair: true}))
     .filter(({outcome}) => outcome === 'completed')
     .map(({message}) => message);

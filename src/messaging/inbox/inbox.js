@@ -1,10 +1,9 @@
 import AppError from '../../AppError';
-import {recordSenderHeard} from '../../database/senders';
 import {openFrame} from '../../protocol/frame';
 import {MAX_ROLE_OPERATIONS_PER_SIGNER} from '../../protocol/limits';
 import {isKnownKind} from '../../protocol/messageContent';
 import {getSequence, getStream, Stream} from '../../protocol/messageId';
-import {SOS_KINDS} from '../../protocol/messageKinds';
+import {MessageKind, SOS_KINDS} from '../../protocol/messageKinds';
 import {getKindRules} from '../content/contentTypes';
 import {isOpenSosFrame} from '../content/sos';
 import {getSenderKey, registerSender} from '../log/senders';
@@ -34,18 +33,15 @@ const isValidFrame = ({kind, msgId, isDirect, fragmentCount}) => {
 export const createInbox = ({keyring, delivery, runTransaction}) => {
   const findPackKey = packId => keyring.findMembership(packId)?.packKey;
 
-  /** Returns whether `frame` held anything new. */
   const storeFrame = (transaction, membership, sender, frame) => {
-    if (getStream(frame.msgId) === Stream.TRANSIENT) {
-      const isNew = receiveTransientFrame(transaction, sender, frame);
-      if (isNew) {
-        delivery.handleTransientFrame(transaction, membership, frame);
-      }
-      return isNew;
+    if (getStream(frame.msgId) !== Stream.TRANSIENT) {
+      const reception = receiveLogFrame(transaction, membership, frame);
+      delivery.handleLogFrame(transaction, membership, frame, reception);
+    } else if (!receiveTransientFrame(transaction, sender, frame)) {
+      delivery.handleStaleFrame(transaction, membership, frame, sender.transientSequence);
+    } else if (frame.kind === MessageKind.STATUS) {
+      delivery.handleStatusFrame(transaction, membership, frame);
     }
-    const reception = receiveLogFrame(transaction, membership, frame);
-    delivery.handleLogFrame(transaction, membership, frame, reception);
-    return reception.outcome !== 'dropped' && reception.outcome !== 'duplicate';
   };
 
   const handleFrame = (transaction, frame) => {
@@ -59,23 +55,20 @@ export const createInbox = ({keyring, delivery, runTransaction}) => {
       return;
     }
     const sender = registerSender(transaction, getSenderKey(frame));
-    if (!sender) {
-      return;
-    }
-    const isNew = storeFrame(transaction, membership, sender, frame);
-    if (isNew && !frame.isRepair) {
-      recordSenderHeard(transaction, sender, frame.hopCount);
-      delivery.handleSenderHeard(transaction, sender);
+    if (sender) {
+      storeFrame(transaction, membership, sender, frame);
     }
   };
 
-  const receiveFrame = async ({frame: bytes, hopCount}) => {
+  /** The handlers get the Frame with `hopCount`, and `bufferedMs`: its time in the radio's buffer. */
+  const receiveFrame = async ({frame: bytes, hopCount, ageMs = 0}) => {
     const fields = openFrame(bytes, findPackKey);
-    if (!fields) {
+    if (!fields || fields.isOtherVersion) {
       return;
     }
+    const frame = {...fields, hopCount, bufferedMs: ageMs ?? Infinity};
     try {
-      await runTransaction(transaction => handleFrame(transaction, {...fields, hopCount}));
+      await runTransaction(transaction => handleFrame(transaction, frame));
     } catch (error) {
       throw isOpenSosFrame(fields)
         ? new AppError('SOS_NOT_STORED', error.message, {}, {cause: error})

@@ -1,5 +1,6 @@
 import {saveLog} from '../../database/logs';
 import {
+  deleteMessage,
   findMessage,
   findMessageByMsgId,
   insertMessage,
@@ -11,7 +12,8 @@ import {
   addFragment,
   createAssembly,
   getContiguousPrefix,
-  isFragmentMissing,
+  hasFragment,
+  matchesAssembly,
 } from '../../protocol/fragments';
 import {addKnownSequence} from '../../protocol/logState';
 import {getSequence} from '../../protocol/messageId';
@@ -56,7 +58,6 @@ const insertPendingMessage = (transaction, frame) => {
     msgId,
     kind,
     isDirect,
-    fragmentCount,
     status: 'pending',
     visibility: 'unopened',
     sentAt: now,
@@ -65,11 +66,22 @@ const insertPendingMessage = (transaction, frame) => {
   });
 };
 
-const needsFragment = (message, frame) =>
-  message.kind === frame.kind &&
-  message.isDirect === frame.isDirect &&
-  message.fragmentCount === frame.fragmentCount &&
-  isFragmentMissing(message.missingMask, frame.fragmentIndex);
+/** An incomplete message that `frame` does not match is replaced, since either may be forged. */
+const findOrInsertMessage = (transaction, frame) => {
+  const message = findMessageByMsgId(transaction, frame);
+  const isMismatch =
+    message !== null &&
+    message.missingCount > 0 &&
+    !(
+      message.kind === frame.kind &&
+      message.isDirect === frame.isDirect &&
+      matchesAssembly(message, frame)
+    );
+  if (isMismatch) {
+    deleteMessage(transaction, message);
+  }
+  return message && !isMismatch ? message : insertPendingMessage(transaction, frame);
+};
 
 /** A voice note or photo appears while it arrives; a direct one, once its recipient is known. */
 const showIncompleteMedia = (transaction, membership, message, {isRepair}) => {
@@ -97,17 +109,16 @@ const receiveDuplicate = (transaction, message, frame) =>
 /** @returns {Reception} */
 export const receiveLogFrame = (transaction, membership, frame) => {
   const {isRepair} = frame;
-  const storedMessage =
-    findMessageByMsgId(transaction, frame) ?? insertPendingMessage(transaction, frame);
+  const storedMessage = findOrInsertMessage(transaction, frame);
   if (storedMessage?.status === 'received') {
     return receiveDuplicate(transaction, storedMessage, frame);
   }
-  if (!storedMessage || !needsFragment(storedMessage, frame)) {
+  if (!storedMessage || storedMessage.missingCount === 0 || hasFragment(storedMessage, frame)) {
     return {outcome: 'dropped'};
   }
 
   const message = updateMessage(transaction, storedMessage, addFragment(storedMessage, frame));
-  if (message.missingMask !== 0) {
+  if (message.missingCount > 0) {
     if (getKindRules(message.kind).isMedia && message.visibility === 'unopened') {
       showIncompleteMedia(transaction, membership, message, {isRepair});
     }

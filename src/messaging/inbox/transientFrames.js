@@ -7,6 +7,7 @@ import {MessageKind} from '../../protocol/messageKinds';
 import {convertToFix} from '../content/positions';
 import {getSenderKey} from '../log/senders';
 import {resolveSentAt} from '../log/timeline';
+import {isStaleSequence} from '../log/transientSequence';
 
 const receiveLivePosition = (transaction, frame) => {
   const {now} = transaction;
@@ -22,7 +23,7 @@ const receiveLivePosition = (transaction, frame) => {
 /** Returns false for a `frame` that is not newer than the last one of `sender`. */
 export const receiveTransientFrame = (transaction, sender, frame) => {
   const sequence = getSequence(frame.msgId);
-  if (sequence <= sender.transientSequence) {
+  if (isStaleSequence(sequence, sender.transientSequence)) {
     return false;
   }
   saveTransientSequence(transaction, sender, sequence);

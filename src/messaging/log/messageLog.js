@@ -1,10 +1,10 @@
 import {getLog, saveLog} from '../../database/logs';
 import {recordPackActivity} from '../../database/packs';
-import {findSender, saveTransientSequence} from '../../database/senders';
 import {getFragment} from '../../protocol/fragments';
 import {sealFrame} from '../../protocol/frame';
 import {addHeldSequence} from '../../protocol/logState';
-import {createMsgId, getSequence, getStream, Stream} from '../../protocol/messageId';
+import {createMsgId, getSequence, getStream} from '../../protocol/messageId';
+import {allocateTransientMsgId} from './transientSequence';
 
 export const getMessageLog = (transaction, {packId, senderNodeId, msgId}) =>
   getLog(transaction, {packId, nodeId: senderNodeId, stream: getStream(msgId)});
@@ -23,17 +23,19 @@ export const allocateLogMsgId = (transaction, {packId, nodeId}, stream) => {
   return msgId;
 };
 
-export const sealMessageFragment = (membership, message, fragmentIndex, flags) =>
+export const sealMessageFragment = (
+  membership,
+  message,
+  fragmentIndex,
+  flags = {isFlooded: true},
+) =>
   sealFrame(
     {...message, ...getFragment(message.payload, fragmentIndex), ...flags},
     membership.packKey,
   );
 
-export const sealTransientFrame = (transaction, membership, {kind, payload}) => {
-  const {packId, nodeId} = membership;
-  const sequence = (findSender(transaction, {packId, nodeId})?.transientSequence ?? 0) + 1;
-  saveTransientSequence(transaction, {packId, nodeId}, sequence);
-
-  const msgId = createMsgId(Stream.TRANSIENT, sequence);
-  return sealMessageFragment(membership, {packId, senderNodeId: nodeId, msgId, kind, payload}, 0);
+export const sealTransientFrame = (transaction, membership, {kind, payload, isFlooded = true}) => {
+  const {packId, nodeId: senderNodeId, packKey} = membership;
+  const msgId = allocateTransientMsgId(transaction, membership);
+  return sealFrame({packId, senderNodeId, msgId, kind, isFlooded, data: payload}, packKey);
 };

@@ -105,7 +105,7 @@ const joinPack = async ({keyring, onPackJoined}, card, parts) => {
   const membership = createMembership({...welcome, ...identity});
   await keyring.addMembership(membership, transaction => {
     storeWelcome(transaction, membership, welcome);
-    onPackJoined(transaction, welcome.packId);
+    onPackJoined(transaction, membership);
   });
   return welcome.packId;
 };

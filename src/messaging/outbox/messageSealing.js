@@ -3,11 +3,11 @@ import {updateMessage} from '../../database/messages';
 import {saveRecipient} from '../../database/receipts';
 import {DIRECT_OVERHEAD_BYTES, sealDirectPayload} from '../../protocol/directMessage';
 import {encodeEnvelope} from '../../protocol/envelope';
-import {FRAGMENT_BYTES, getFragmentCount} from '../../protocol/fragments';
+import {getFragmentCount} from '../../protocol/fragments';
 import {computeMessageDigest} from '../../protocol/messageDigest';
-import {getPayloadAirtimeMs} from '../../radio/airtimeBudget';
 import {getKindRules} from '../content/contentTypes';
 import {allocateLogMsgId} from '../log/messageLog';
+import {getPayloadAirtimeMs} from '../transmission/pacing';
 
 /** Returns the airtime of all fragments of a message that has no payload yet. */
 export const estimateAirtimeMs = message =>
@@ -17,7 +17,7 @@ export const estimateAirtimeMs = message =>
 
 export const getUnsentAirtimeMs = message =>
   message.payload
-    ? getPayloadAirtimeMs(message.payload.length - message.sentFragmentCount * FRAGMENT_BYTES)
+    ? getPayloadAirtimeMs(message.payload.length, message.sentFragmentCount)
     : estimateAirtimeMs(message);
 
 /** Fixes the delivery meter's denominator: the members who are active now. */

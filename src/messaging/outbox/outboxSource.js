@@ -5,6 +5,13 @@ import {decodeContent} from '../../protocol/messageContent';
 import {MessageKind} from '../../protocol/messageKinds';
 import {getMessageClass} from '../content/contentTypes';
 import {sealMessageFragment} from '../log/messageLog';
+import {
+  countFirstFrames,
+  getBurstDurationMs,
+  getHopLimit,
+  isSentAsBurst,
+  FLOOD_DURATION_MS,
+} from '../transmission/pacing';
 import {getUnsentAirtimeMs, sealMessage} from './messageSealing';
 
 const isOpenSos = message =>
@@ -19,15 +26,31 @@ export const listOutboxMessages = (transaction, keyring) =>
     message => getMessageClass(message).priority,
   );
 
-/** The FrameSource of queued messages. `onMessageSent(transaction, message)` follows the last fragment. */
-export const createOutboxSource = ({keyring, onMessageSent}) => {
-  const recordFragmentSent = (transaction, queuedMessage) => {
+/**
+ * Returns the `isFlooded` and `burstRemainingMs` of the next frame of `message`. Of a burst only the
+ * last frame is flooded, to announce it, unless a bridge keeps phones from passing it on.
+ */
+const planNextFrame = (message, {needsRelays, isBridged}) => {
+  const payloadLength = message.payload.length;
+  const frameCount = countFirstFrames(payloadLength) - message.sentFragmentCount - 1;
+  const isLastFlooded = needsRelays || Boolean(getMessageClass(message).isUrgent);
+  const isFlooded =
+    isLastFlooded && (frameCount === 0 || isBridged || !isSentAsBurst(message.fragmentCount));
+  const burstRemainingMs =
+    getBurstDurationMs({payloadLength, frameCount, isFlooded}) +
+    (isLastFlooded ? FLOOD_DURATION_MS : 0);
+  return {isFlooded, burstRemainingMs};
+};
+
+/** The FrameSource of queued messages. */
+export const createOutboxSource = ({keyring, delivery}) => {
+  const recordFragmentSent = (transaction, membership, queuedMessage) => {
     const sentFragmentCount = queuedMessage.sentFragmentCount + 1;
-    const isComplete = sentFragmentCount === queuedMessage.fragmentCount;
+    const isComplete = sentFragmentCount === countFirstFrames(queuedMessage.payload.length);
     const status = isComplete ? 'sent' : 'queued';
     const message = updateMessage(transaction, queuedMessage, {sentFragmentCount, status});
     if (isComplete) {
-      onMessageSent(transaction, message);
+      delivery.handleMessageSent(transaction, membership, message);
     }
   };
 
@@ -36,9 +59,11 @@ export const createOutboxSource = ({keyring, onMessageSent}) => {
     const message = queuedMessage.payload
       ? queuedMessage
       : sealMessage(transaction, membership, queuedMessage);
+    const plan = planNextFrame(message, delivery.getReach(transaction, membership));
     return {
-      frame: sealMessageFragment(membership, message, message.sentFragmentCount),
-      recordSent: sentTransaction => recordFragmentSent(sentTransaction, message),
+      frame: sealMessageFragment(membership, message, message.sentFragmentCount, plan),
+      hopLimit: getHopLimit(plan.isFlooded),
+      recordSent: sentTransaction => recordFragmentSent(sentTransaction, membership, message),
     };
   };
 

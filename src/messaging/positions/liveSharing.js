@@ -1,13 +1,11 @@
-import clamp from 'lodash/clamp';
 import min from 'lodash/min';
 import partition from 'lodash/partition';
 
 import {listPacks, setLiveSharingEnd} from '../../database/packs';
-import {MINUTE_MS, SECOND_MS} from '../../timeUnits';
+import {SECOND_MS} from '../../timeUnits';
 
-/** At the shortest interval, live sharing uses about a quarter of the budget. */
-export const getLiveSharingIntervalMs = memberCount =>
-  clamp(15 * SECOND_MS * memberCount, 2 * MINUTE_MS, 15 * MINUTE_MS);
+/** The frames of a larger pack hold more positions, so each phone sends fewer. */
+export const getLiveSharingIntervalMs = memberCount => (100 + 1.5 * memberCount) * SECOND_MS;
 
 export const isSharingLive = ({liveSharingUntil}, now) =>
   liveSharingUntil !== null && liveSharingUntil > now;

@@ -1,3 +1,4 @@
+import {listAnswers} from '../../database/answers';
 import {
   findMessage,
   findRepliedMessage,
@@ -28,6 +29,7 @@ export const readMessageView = (transaction, row) =>
   buildMessageView({
     ...readContent(transaction, row),
     meter: isOwnMessage(row) && row.msgId !== null ? getDeliveryMeter(transaction, row) : null,
+    answers: listAnswers(transaction, row.localId),
     quoted: readQuotedContent(transaction, row),
   });
 

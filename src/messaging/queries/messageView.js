@@ -1,6 +1,8 @@
+import pick from 'lodash/pick';
+
 import {isOwnMessage} from '../../database/messages';
 import {decodeEnvelope} from '../../protocol/envelope';
-import {getContiguousPrefix, listMissingIndices} from '../../protocol/fragments';
+import {getContiguousPrefix} from '../../protocol/fragments';
 import {decodeContent} from '../../protocol/messageContent';
 import {MessageKind} from '../../protocol/messageKinds';
 import {getContentType} from '../content/contentTypes';
@@ -24,6 +26,8 @@ import {canCancelMessage} from '../outbox/outboxCommands';
  * @property {string} status
  * @property {?string} failureCode
  * @property {?DeliveryMeter} meter Set for an own message that is sealed.
+ * @property {{nodeId: number, answer: string, answeredAt: number}[]} answers Oldest first.
+ * @property {?{answer: string, isDelivered: boolean}} ownAnswer `isDelivered`: the author has it.
  * @property {?number} fragmentCount
  * @property {number} transferredFragmentCount The fragments that were sent or received.
  * @property {number} sentAt
@@ -60,16 +64,25 @@ const buildQuoteView = (row, quoted) => ({
 
 const countTransferredFragments = row =>
   isOwnMessage(row)
-    ? row.sentFragmentCount
-    : row.fragmentCount - listMissingIndices(row.missingMask).length;
+    ? Math.min(row.sentFragmentCount, row.fragmentCount)
+    : row.fragmentCount - row.missingCount;
 
 /**
  * `row` is a MessageRow, `content` its decoded content (optional) and `details` the result of its
  * ContentType's `readDetails`. `quoted` has the same three for the message that `row` replies to.
+ * `answers` are the AnswerRows that are not withdrawn.
  *
  * @returns {MessageView}
  */
-export const buildMessageView = ({row, content, details, meter = null, quoted = null}) => {
+export const buildMessageView = ({
+  row,
+  content,
+  details,
+  meter = null,
+  quoted = null,
+  answers = [],
+}) => {
+  const ownAnswer = answers.find(answer => answer.isOwn);
   const isOwn = isOwnMessage(row);
   const contentView = buildContentView({row, content, details});
   return {
@@ -85,6 +98,8 @@ export const buildMessageView = ({row, content, details, meter = null, quoted = 
     status: row.status,
     failureCode: row.failureCode,
     meter,
+    answers: answers.map(answer => pick(answer, 'nodeId', 'answer', 'answeredAt')),
+    ownAnswer: ownAnswer ? pick(ownAnswer, 'answer', 'isDelivered') : null,
     fragmentCount: row.fragmentCount,
     transferredFragmentCount: countTransferredFragments(row),
     sentAt: Math.min(row.sentAt, row.storedAt),

@@ -1,3 +1,4 @@
+import {listMemberReports} from '../../database/memberReports';
 import {listMembers} from '../../database/members';
 import {listUnreadCounts} from '../../database/messages';
 import {findPack, listPacks} from '../../database/packs';
@@ -11,6 +12,7 @@ const readPackView = (transaction, keyring, pack) =>
     hasKeys: keyring.findMembership(pack.id) !== null,
     members: listMembers(transaction, pack.id),
     positions: listPositions(transaction, pack.id),
+    reports: listMemberReports(transaction, pack.id),
     rallyPointMessages: listRallyPointMessages(transaction, pack.id),
     unreadCounts: listUnreadCounts(transaction, pack.id),
   });

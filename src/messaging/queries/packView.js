@@ -1,5 +1,7 @@
+import keyBy from 'lodash/keyBy';
 import pick from 'lodash/pick';
 
+import {decodeMemberStatus} from '../../protocol/memberStatus';
 import {decodeContent} from '../../protocol/messageContent';
 import {isActive} from '../../protocol/roster';
 import {getLiveSharingIntervalMs} from '../positions/liveSharing';
@@ -12,9 +14,10 @@ import {getLiveSharingIntervalMs} from '../positions/liveSharing';
  * @property {'active' | 'left' | 'refused'} status
  * @property {number} joinIndex
  * @property {number} joinedAt
- * @property {?number} lastHeardAt
+ * @property {?number} lastHeardAt When its phone last transmitted, as heard directly or through others.
  * @property {boolean} canShowWelcome This phone admitted the member, who has not been heard yet.
  * @property {?Fix} fix
+ * @property {?(MemberStatus & {reportedAt: number})} memberStatus
  */
 
 /**
@@ -35,11 +38,16 @@ import {getLiveSharingIntervalMs} from '../positions/liveSharing';
  * @property {number} liveSharingIntervalMs
  */
 
-/** `member` is a result of `listMembers`, and `position` its Fix, if any. */
-export const buildMemberView = (member, position) => ({
+/** `member` is a result of `listMembers`, `position` its Fix and `report` its MemberReportRow, if any. */
+export const buildMemberView = (member, position, report) => ({
   ...pick(member, 'nodeId', 'callsign', 'role', 'status', 'joinIndex', 'joinedAt', 'lastHeardAt'),
   canShowWelcome: member.isWelcomeStored && isActive(member) && member.lastHeardAt === null,
-  fix: position ? pick(position, 'latitude', 'longitude', 'accuracyM', 'fixedAt') : null,
+  fix: position
+    ? pick(position, 'latitude', 'longitude', 'altitudeM', 'accuracyM', 'fixedAt')
+    : null,
+  memberStatus: report
+    ? {...decodeMemberStatus(report.bytes), reportedAt: report.reportedAt}
+    : null,
 });
 
 const buildRallyPointView = row => ({
@@ -53,19 +61,23 @@ export const buildPackView = ({
   hasKeys,
   members,
   positions,
+  reports = [],
   rallyPointMessages,
   unreadCounts,
 }) => {
   const ownMember = members.find(member => member.nodeId === pack.ownNodeId);
   const memberCount = members.filter(isActive).length;
-  const findPosition = member => positions.find(({nodeId}) => nodeId === member.nodeId);
+  const positionsByNodeId = keyBy(positions, 'nodeId');
+  const reportsByNodeId = keyBy(reports, 'nodeId');
   return {
     ...pick(pack, 'id', 'name', 'isLegacy', 'createdAt', 'ownNodeId', 'liveSharingUntil'),
     ownRole: ownMember?.role ?? 'member',
     ownStatus: ownMember?.status ?? 'refused',
     hasKeys,
     memberCount,
-    members: members.map(member => buildMemberView(member, findPosition(member))),
+    members: members.map(member =>
+      buildMemberView(member, positionsByNodeId[member.nodeId], reportsByNodeId[member.nodeId]),
+    ),
     rallyPoints: rallyPointMessages.map(buildRallyPointView),
     unreadCountByThreadId: Object.fromEntries(
       unreadCounts.map(({threadId, unreadCount}) => [threadId, unreadCount]),

@@ -19,7 +19,7 @@ const assignMsgId = (transaction, membership, sos, attemptColumns) => {
   return updateMessage(transaction, sos, {...attemptColumns, msgId, digest, fragmentCount: 1});
 };
 
-const prepareAttempt = (transaction, {membership, sos, fix}) => {
+const prepareAttempt = (transaction, {membership, sos, fix, delivery}) => {
   const {now} = transaction;
   const attempt = sos.attemptCount + 1;
   const body = encodeSosBody({
@@ -43,12 +43,15 @@ const prepareAttempt = (transaction, {membership, sos, fix}) => {
       });
       updateSosEvent(sentTransaction, sos, {fixedAt: fix?.fixedAt ?? null});
     }
+    if (attempt === 1) {
+      delivery.handleMessageSent(sentTransaction, membership, message);
+    }
   };
   return {frame: sealMessageFragment(membership, {...message, ...attemptColumns}, 0), recordSent};
 };
 
 /** The frame source that repeats each own SOS until it is confirmed or ended. */
-export const createSosSource = ({keyring, getLatestFix}) => {
+export const createSosSource = ({keyring, delivery, getLatestFix}) => {
   const createCandidate = (transaction, sos) => ({
     trafficClass: TrafficClass.SOS,
     delayMs: getRemainingMs({
@@ -58,7 +61,7 @@ export const createSosSource = ({keyring, getLatestFix}) => {
     }),
     prepareFrame: () => {
       const membership = keyring.getMembership(sos.packId);
-      return prepareAttempt(transaction, {membership, sos, fix: getLatestFix()});
+      return prepareAttempt(transaction, {membership, sos, fix: getLatestFix(), delivery});
     },
   });
 

@@ -6,13 +6,21 @@ import {
   trimTransmissions,
 } from '../../database/transmissions';
 import {BUDGET_WINDOW_MS, getCurrentTransmissions, getSendableAt} from '../../radio/airtimeBudget';
+import {SECOND_MS} from '../../timeUnits';
+
+// Idle traffic of all packs gets this much airtime per hour, of which it can save up IDLE_BURST_MS.
+const IDLE_BUDGET_MS = 6 * SECOND_MS;
+const IDLE_BURST_MS = 2 * SECOND_MS;
+const IDLE_WAIT_PER_AIRTIME = BUDGET_WINDOW_MS / IDLE_BUDGET_MS;
 
 const trimStoredTransmissions = transaction =>
   trimTransmissions(transaction, transaction.now - BUDGET_WINDOW_MS);
 
 /** Tracks the airtime of all packs. The copy in memory keeps the limit even if the disk is full. */
-export const createBudgetTracker = clock => {
+export const createBudgetTracker = ({clock, getMonotonicTime}) => {
   let transmissions = [];
+  // The monotonic time at which the idle airtime so far has been earned back.
+  let idleRepaidAt = 0;
 
   const listCurrentTransmissions = () => {
     transmissions = getCurrentTransmissions(transmissions, clock.getTime());
@@ -24,7 +32,10 @@ export const createBudgetTracker = clock => {
     transmissions = listTransmissions(transaction);
   };
 
-  const chargeAirtime = (transaction, airtimeMs) => {
+  const chargeAirtime = (transaction, airtimeMs, {isIdle}) => {
+    if (isIdle) {
+      idleRepaidAt = Math.max(idleRepaidAt, getMonotonicTime()) + airtimeMs * IDLE_WAIT_PER_AIRTIME;
+    }
     const transmission = {sentAt: transaction.now, airtimeMs};
     transmissions = [...listCurrentTransmissions(), transmission];
     trimStoredTransmissions(transaction);
@@ -36,9 +47,11 @@ export const createBudgetTracker = clock => {
     chargeAirtime,
     listTransmissions: listCurrentTransmissions,
     getUsedMs: () => sumBy(listCurrentTransmissions(), 'airtimeMs'),
-    getWaitMs: (airtimeMs, {limitMs}) => {
+    getWaitMs: (airtimeMs, {limitMs, isIdle}) => {
       const now = clock.getTime();
-      return getSendableAt(listCurrentTransmissions(), {airtimeMs, limitMs, now}) - now;
+      const idleWaitMs = idleRepaidAt - getMonotonicTime() - IDLE_BURST_MS * IDLE_WAIT_PER_AIRTIME;
+      const waitMs = getSendableAt(listCurrentTransmissions(), {airtimeMs, limitMs, now}) - now;
+      return isIdle ? Math.max(waitMs, idleWaitMs) : waitMs;
     },
   };
 };

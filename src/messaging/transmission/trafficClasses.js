@@ -1,12 +1,14 @@
-import {BUDGET_MS, DEFERRABLE_BUDGET_MS} from '../../radio/airtimeBudget';
+import {BUDGET_MS} from '../../radio/airtimeBudget';
+import {SECOND_MS} from '../../timeUnits';
 
-// Repairs of own texts may exceed DEFERRABLE_BUDGET_MS, but leave this much for new texts.
-const NEW_TEXT_RESERVE_MS = 4000;
-
+// Each limit reserves the airtime above it for the queues before it. The user's own texts and role
+// messages have the last 4 s to themselves.
 const URGENT = {queueName: 'urgent', limitMs: Infinity, isUrgent: true};
 const STANDARD = {queueName: 'standard', limitMs: BUDGET_MS};
-const OWN_REPAIR = {queueName: 'ownRepair', limitMs: BUDGET_MS - NEW_TEXT_RESERVE_MS};
-const DEFERRABLE = {queueName: 'deferrable', limitMs: DEFERRABLE_BUDGET_MS};
+const CONTROL = {queueName: 'control', limitMs: BUDGET_MS - 4 * SECOND_MS};
+const IDLE = {...CONTROL, queueName: 'idle', isIdle: true};
+const DEFERRABLE = {queueName: 'deferrable', limitMs: BUDGET_MS - 6 * SECOND_MS};
+const BACKGROUND = {queueName: 'background', limitMs: BUDGET_MS - 9 * SECOND_MS};
 
 /**
  * @typedef {object} TrafficClass
@@ -15,18 +17,20 @@ const DEFERRABLE = {queueName: 'deferrable', limitMs: DEFERRABLE_BUDGET_MS};
  * @property {number} limitMs The class waits while it would raise the hour's airtime above this.
  * @property {boolean} [isUrgent] Never waits, goes to the front of the radio's queue and is not
  *   charged to the budget.
- * @property {boolean} [isPaced] Waits for the relays of the previous frame, to avoid a collision.
+ * @property {boolean} [isPaced] Waits until the previous frame and its relays have ended.
+ * @property {boolean} [isIdle] Also has to fit the small share of the budget for idle traffic.
  */
 export const TrafficClass = {
   SOS: {...URGENT, priority: 0},
   ROLE: {...STANDARD, priority: 1},
   TEXT: {...STANDARD, priority: 2},
-  ACK: {...STANDARD, priority: 3},
-  ROLE_REPAIR: {...STANDARD, priority: 4, isPaced: true},
-  OWN_TEXT_REPAIR: {...OWN_REPAIR, priority: 5, isPaced: true},
-  TEXT_REPAIR: {...DEFERRABLE, priority: 5, isPaced: true},
-  LIVE_POSITION: {...DEFERRABLE, priority: 6, isPaced: true},
-  MEDIA_REPAIR: {...DEFERRABLE, priority: 7, isPaced: true},
+  REQUEST: {...CONTROL, priority: 3},
+  RECEIPT: {...CONTROL, priority: 4},
+  TEXT_REPAIR: {...CONTROL, priority: 5, isPaced: true},
+  IDLE: {...IDLE, priority: 6},
+  LIVE_POSITION: {...BACKGROUND, priority: 6, isPaced: true},
+  MEDIA_REPAIR: {...BACKGROUND, priority: 7, isPaced: true},
+  OWN_MEDIA_REPAIR: {...CONTROL, priority: 7, isPaced: true},
   VOICE: {...DEFERRABLE, priority: 8, isPaced: true},
   PHOTO: {...DEFERRABLE, priority: 9, isPaced: true},
 };
@@ -42,11 +46,8 @@ export const getRepairClass = (trafficClass, {isOwn}) => {
   if (trafficClass.isUrgent) {
     return trafficClass;
   }
-  if (trafficClass === TrafficClass.ROLE) {
-    return TrafficClass.ROLE_REPAIR;
+  if (!isDeferrable(trafficClass)) {
+    return TrafficClass.TEXT_REPAIR;
   }
-  if (isDeferrable(trafficClass)) {
-    return TrafficClass.MEDIA_REPAIR;
-  }
-  return isOwn ? TrafficClass.OWN_TEXT_REPAIR : TrafficClass.TEXT_REPAIR;
+  return isOwn ? TrafficClass.OWN_MEDIA_REPAIR : TrafficClass.MEDIA_REPAIR;
 };

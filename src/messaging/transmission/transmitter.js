@@ -103,7 +103,7 @@ export const createTransmitter = ({
     }
     await runTransaction(transaction => {
       if (!trafficClass.isUrgent) {
-        budget.chargeAirtime(transaction, getAirtimeMs(preparedFrame.frame.length));
+        budget.chargeAirtime(transaction, getAirtimeMs(preparedFrame.frame.length), trafficClass);
       }
       preparedFrame.recordSent(transaction);
     });

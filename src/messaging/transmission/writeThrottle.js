@@ -1,13 +1,11 @@
 import AppError from '../../AppError';
 import {DEFAULT_HOP_LIMIT} from '../../protocol/limits';
-import {getAirtimeMs} from '../../radio/airtime';
 import {MINUTE_MS, SECOND_MS} from '../../timeUnits';
+import {getFrameIntervalMs} from './pacing';
 
 // A short queue in the radio lets a text overtake a photo.
 const MAX_RADIO_QUEUE_LENGTH = 2;
 const QUEUE_POLL_INTERVAL_MS = 500;
-// The time for a frame to cross the mesh, in multiples of its airtime.
-const PACING_FACTOR = 8;
 const RETRY_DELAY_MS = 5 * SECOND_MS;
 // The firmware frees duty cycle in one-minute steps.
 const DUTY_CYCLE_RETRY_DELAY_MS = MINUTE_MS;
@@ -82,7 +80,7 @@ export const createWriteThrottle = ({
       return false;
     }
     clearRefusal();
-    state.pacedReadyAt = getMonotonicTime() + PACING_FACTOR * getAirtimeMs(frame.length);
+    state.pacedReadyAt = getMonotonicTime() + getFrameIntervalMs(frame.length, hopLimit > 0);
     return true;
   };
 

@@ -18,8 +18,8 @@ test.each([
 
 test.each([
   ['photo', 10, PHOTO_CONTENT],
-  ['voice note', 5, VOICE_CONTENT],
-])('the largest direct %s that is a reply takes %i frames', async (_, fragmentCount, content) => {
+  ['voice note', 6, VOICE_CONTENT],
+])('the largest direct %s that is a reply has %i fragments', async (_, fragmentCount, content) => {
   const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   const replyToLocalId = await ana.sendText('Look', {to: ben});
   await advanceTime(MINUTE_MS);

@@ -73,7 +73,7 @@ test('a member who has left is no longer counted', async () => {
 
 test('a photo with a missing fragment is not confirmed', async () => {
   const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
-  await loseFrames(ben, frame => frame.fragmentIndex === 4);
+  await loseFrames(ben, frame => frame.fragmentIndex >= 9);
   const localId = await ana.sendContent(PHOTO_CONTENT);
 
   await advanceTime(30 * MINUTE_MS);
@@ -81,9 +81,9 @@ test('a photo with a missing fragment is not confirmed', async () => {
   expect(await ana.getMeter(localId)).toEqual({ackCount: 0, recipientCount: 1});
 });
 
-test('the resend recovers a lost ack within a minute', async () => {
+test('a poll recovers a lost receipt within a minute', async () => {
   const {ana, advanceTime} = await createTestPack({memberCount: 2});
-  const stopLosing = await loseFrames(ana, frame => frame.kind === MessageKind.ACK);
+  const stopLosing = await loseFrames(ana, frame => frame.kind === MessageKind.STATUS);
   const localId = await ana.sendText('At the hut');
   await advanceTime(8 * SECOND_MS);
 

@@ -1,9 +1,7 @@
 import {ed25519} from '@noble/curves/ed25519.js';
 import {base64} from '@scure/base';
 import fc from 'fast-check';
-import chunk from 'lodash/chunk';
 import range from 'lodash/range';
-import sortBy from 'lodash/sortBy';
 
 import {getNodeId} from '../../../src/protocol/keys';
 import {MAX_SEQUENCE} from '../../../src/protocol/messageId';
@@ -32,17 +30,35 @@ const position = createRecord({
 });
 const mediaData = createBytes(1, 1400).map(bytes => base64.encode(bytes));
 
-export const frameFields = createRecord({
-  packId,
-  msgId: uint32,
-  senderNodeId: uint32,
-  kind: fc.nat(255),
-  fragmentIndex: fc.nat(15),
-  isRepair: fc.boolean(),
-  isDirect: fc.boolean(),
-  isAckRequested: fc.boolean(),
-  data: createBytes(1, 152),
-}).map(fields => ({...fields, fragmentCount: fields.fragmentIndex + 1}));
+const fragment = fc.oneof(
+  fc.constant({fragmentIndex: 0, fragmentCount: 1, paddingLength: 0, burstRemainingMs: 0}),
+  fc.integer({min: 2, max: 16}).chain(fragmentCount =>
+    createRecord({
+      fragmentIndex: fc.nat(255),
+      fragmentCount: fc.constant(fragmentCount),
+      paddingLength: fc.nat(fragmentCount - 1),
+      burstRemainingMs: fc.nat(255).map(unitCount => unitCount * 200),
+    }),
+  ),
+);
+
+export const frameFields = fc
+  .tuple(
+    fragment,
+    createRecord({
+      packId,
+      msgId: uint32,
+      senderNodeId: uint32,
+      kind: fc.nat(255),
+      isRepair: fc.boolean(),
+      isDirect: fc.boolean(),
+      isFlooded: fc.boolean(),
+      distance: fc.nat(7),
+      ageMs: fc.option(fc.nat(2 ** 21 - 2).map(seconds => seconds * 1000)),
+      data: createBytes(1, 147),
+    }),
+  )
+  .map(([fragmentFields, otherFields]) => ({...fragmentFields, ...otherFields}));
 
 export const envelope = fc
   .tuple(time, fc.option(fc.tuple(uint32, uint32)), fc.option(uint32), createBytes(1, 200))
@@ -83,31 +99,6 @@ export const content = fc.oneof(
   createContent('sosEnd'),
   createContent('sosAck'),
 );
-
-const heldRanges = fc
-  .uniqueArray(fc.integer({min: 2, max: MAX_SEQUENCE}), {maxLength: 6})
-  .map(bounds => chunk(sortBy(bounds), 2).map(([first, last = first]) => [first, last]));
-const logIdentity = {nodeId: uint32, stream: fc.nat(1)};
-const entry = fc.oneof(
-  createRecord({
-    ...logIdentity,
-    heldRanges: sequence.map(last => [[1, last]]),
-    requestFrom: fc.constant(1),
-    partials: fc.constant([]),
-  }),
-  createRecord({
-    ...logIdentity,
-    heldRanges,
-    requestFrom: sequence,
-    partials: fc.array(createRecord({sequence, missingMask: fc.nat(0xffff)}), {maxLength: 2}),
-  }),
-);
-
-export const stateVector = createRecord({
-  isExhaustive: fc.boolean(),
-  overdueTags: fc.array(fc.nat(255)),
-  entries: fc.array(entry, {maxLength: 4}),
-});
 
 export const joinCard = createRecord({publicKey, expiresAt: time, callsign: name}).map(card => ({
   ...card,

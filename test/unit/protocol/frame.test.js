@@ -11,23 +11,20 @@ const FIELDS = {
   fragmentCount: 1,
   isRepair: false,
   isDirect: false,
-  isAckRequested: false,
   data: Uint8Array.of(1, 2, 3),
 };
 const findPackKey = () => PACK_KEY;
 
-test('a full fragment makes a frame of exactly 200 bytes', () => {
-  const frame = sealFrame({...FIELDS, data: new Uint8Array(FRAGMENT_BYTES)}, PACK_KEY);
+test('a full fragment with the longest header makes a frame of exactly 200 bytes', () => {
+  const fields = {...FIELDS, fragmentCount: 2, ageMs: null, data: new Uint8Array(FRAGMENT_BYTES)};
 
-  expect(frame).toHaveLength(200);
+  expect(sealFrame(fields, PACK_KEY)).toHaveLength(200);
 });
 
-test('refuses to seal a fragment that would exceed 200 bytes', () => {
-  const fields = {...FIELDS, data: new Uint8Array(FRAGMENT_BYTES + 1)};
+test('refuses to seal a frame that would exceed 200 bytes', () => {
+  const fields = {...FIELDS, data: new Uint8Array(154)};
 
-  expect(() => sealFrame(fields, PACK_KEY)).toThrow(
-    'fragment length must be from 1 to 152, got 153',
-  );
+  expect(() => sealFrame(fields, PACK_KEY)).toThrow('frame length must be from 1 to 200, got 201');
 });
 
 test('uses a new nonce for each frame', () => {

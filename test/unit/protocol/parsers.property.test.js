@@ -8,7 +8,6 @@ import {decodeIdConflict, encodeIdConflict} from '../../../src/protocol/idConfli
 import {decodeJoinCard, encodeJoinCard} from '../../../src/protocol/joinCard';
 import {decodeContent, encodeContent} from '../../../src/protocol/messageContent';
 import {decodeQrText, encodeQrText} from '../../../src/protocol/qrText';
-import {decodeStateVector, encodeStateVector} from '../../../src/protocol/stateVector';
 import {decodeWelcome, decodeWelcomePart, encodeWelcome} from '../../../src/protocol/welcome';
 import {assertProperty, createMutatedBytesArbitrary} from '../../support/propertyTest';
 import * as arbitraries from './arbitraries';
@@ -44,11 +43,6 @@ const FORMATS = {
     values: arbitraries.content,
     encode: content => Uint8Array.of(encodeContent(content).kind, ...encodeContent(content).body),
     decode: bytes => decodeContent({kind: bytes[0] % KIND_COUNT, body: bytes.subarray(1)}),
-  },
-  'state vector': {
-    values: arbitraries.stateVector,
-    encode: encodeStateVector,
-    decode: decodeStateVector,
   },
   // The bytes get a valid checksum, so that mutations reach the parser behind it.
   'join card': {

@@ -1,4 +1,4 @@
-import {bytesToHex, concatBytes} from '@noble/hashes/utils.js';
+import {concatBytes} from '@noble/hashes/utils.js';
 import fc from 'fast-check';
 import isEqual from 'lodash/isEqual';
 import range from 'lodash/range';
@@ -24,6 +24,7 @@ const ENTRY = {
   digest: 0xbeef,
   distance: 1,
   isUrgent: false,
+  isPoll: false,
   receipts: new Map([
     [1001, PLAIN_RECEIPT_CODE],
     [1012, PLAIN_RECEIPT_CODE],
@@ -59,6 +60,7 @@ const entry = createRecord({
   digest: fc.nat(0xffff),
   distance: fc.nat(7),
   isUrgent: fc.boolean(),
+  isPoll: fc.boolean(),
   receipts: fc
     .array(fc.tuple(rankedNodeId, fc.constantFrom(0, 17, 36, 5000)))
     .map(pairs => new Map(pairs)),
@@ -74,10 +76,9 @@ const position = createRecord({
 });
 // The fields that are encoded without rounding.
 const exactFields = createRecord({
-  isPoll: fc.boolean(),
   logDigest: fc.option(fc.nat(0xffff)),
   requests: createList(request),
-  silentNodeIds: createList(nodeId),
+  staleContacts: createList(createRecord({nodeId, ageMs: fc.constant(0)})),
   heads: createList(createRecord({senderNodeId: nodeId, msgId})),
   entries: createList(entry),
   reports: createList(
@@ -123,14 +124,6 @@ describe('a status', () => {
       .map(([fields, positions]) => encodeStatus({...fields, positions}, {ranking}).bytes);
 
     assertProperty(fc.property(createMutatedBytesArbitrary(validBytes), isValueOrNull));
-  });
-
-  test('has the pinned layout of a receipt', () => {
-    const {bytes} = encodeStatus({entries: [ENTRY]}, {ranking: {...ranking, digest: 0x04030201}});
-
-    expect(bytesToHex(bytes)).toBe(
-      ['08', '01020304', '01', '02', '14', 'efbe', '01', '0108'].join(''),
-    );
   });
 
   test('yields no item under another roster', () => {

@@ -11,7 +11,7 @@ import {encodeJoinCard} from '../../../src/protocol/joinCard';
 import {getNodeId} from '../../../src/protocol/keys';
 import {encodeContent} from '../../../src/protocol/messageContent';
 import {signOperation} from '../../../src/protocol/roleOperation';
-import {encodeStateVector} from '../../../src/protocol/stateVector';
+import {encodeStatus} from '../../../src/protocol/status';
 import {decodeWelcomePart, openWelcome} from '../../../src/protocol/welcome';
 
 const PACK_ID = '0102030405060708';
@@ -33,19 +33,26 @@ const sealWithNode = (key, plaintext, associatedData) => {
 
 test('frame', () => {
   const packKey = new Uint8Array(32).fill(7);
-  const header = parseHex(`01 ${PACK_ID} 05000040 d4c3b2a1 0a`);
-  const frame = concatBytes(header, sealWithNode(packKey, parseHex('22 05 aabb'), header));
+  const header = parseHex(`02 ${PACK_ID} 05000040 d4c3b2a1 0a`);
+  const frame = concatBytes(
+    header,
+    sealWithNode(packKey, parseHex('ca ac02 12 20 05 aabb'), header),
+  );
 
   expect(openFrame(frame, () => packKey)).toEqual({
     packId: PACK_ID,
     msgId: 2 ** 30 + 5,
     senderNodeId: 0xa1b2c3d4,
     kind: 10,
-    fragmentIndex: 2,
+    fragmentIndex: 32,
     fragmentCount: 3,
+    paddingLength: 1,
     isRepair: true,
     isDirect: false,
-    isAckRequested: true,
+    isFlooded: false,
+    distance: 2,
+    ageMs: 300_000,
+    burstRemainingMs: 1000,
     data: parseHex('aabb'),
   });
 });
@@ -80,23 +87,49 @@ test.each([
   expect(encodeContent(content)).toEqual({kind, body: parseHex(bodyHex)});
 });
 
-test('state vector', () => {
-  const entries = [
-    {nodeId: 1, stream: 1, heldRanges: [[1, 7]], requestFrom: 1, partials: []},
-    {
-      nodeId: 2,
-      stream: 0,
-      heldRanges: [
-        [3, 4],
-        [8, 8],
-      ],
-      requestFrom: 3,
-      partials: [{sequence: 6, missingMask: 0b101}],
-    },
-  ];
+test('an authentic frame of version 1 is recognized', () => {
+  const packKey = new Uint8Array(32).fill(7);
+  const header = parseHex(`01 ${PACK_ID} 05000000 d4c3b2a1 01`);
+  const frame = concatBytes(header, sealWithNode(packKey, parseHex('00 00 aabb'), header));
 
-  expect(encodeStateVector({isExhaustive: true, overdueTags: [0xd4], entries})).toEqual(
-    parseHex('03 01d4  01000000 1f  02000000 0c 02 0301 0400 01 0605'),
+  expect(openFrame(frame, () => packKey)).toEqual({
+    packId: PACK_ID,
+    senderNodeId: 0xa1b2c3d4,
+    version: 1,
+    isOtherVersion: true,
+  });
+});
+
+test('status', () => {
+  const ranking = {nodeIds: [10, 20, 30], digest: 0x04030201};
+  const fields = {
+    logDigest: 0xbbaa,
+    requests: [{senderNodeId: 20, firstMsgId: 3, lastMsgId: 5, missingCount: 16}],
+    staleContacts: [{nodeId: 30, ageMs: 900_000}],
+    heads: [{senderNodeId: 99, msgId: 2 ** 30 + 2}],
+    entries: [
+      {
+        senderNodeId: 10,
+        msgId: 5,
+        digest: 0xbeef,
+        distance: 1,
+        isPoll: true,
+        receipts: new Map([
+          [20, 0],
+          [30, 19],
+        ]),
+      },
+    ],
+    reports: [{nodeId: 20, ageMs: 0, bytes: parseHex('cc')}],
+    positions: [{nodeId: 20, ageMs: 0, latitude: 1, longitude: -1, altitudeM: 0, accuracyM: 8}],
+    contacts: [{nodeId: 10, ageMs: 1000}],
+  };
+
+  expect(encodeStatus(fields, {ranking}).bytes).toEqual(
+    parseHex(
+      'ff02 01020304 aabb  01 010c0210  01 024c  01 ff6300000009  01 0014efbe31061304' +
+        '  01 010001cc  01 0100c09a0cbf9a0c720a  01 0001',
+    ),
   );
 });
 

@@ -108,16 +108,14 @@ describe('when the clock jumps forward and no timer fires', () => {
     expect(await ana.getSos()).toMatchObject({attemptCount: 2});
   });
 
-  test('the next wake-up sends the overdue ack', async () => {
-    const {ana, ben, advanceTime} = await createLocatedPhone();
-    await ben.sendText('At the hut');
-    await advanceTime(SECOND_MS);
-    const ackCount = (await listSentFrames(ana, MessageKind.ACK)).length;
+  test('the next wake-up sends the overdue heartbeat', async () => {
+    const {ana, advanceTime} = await createLocatedPhone();
+    const statusCount = (await listSentFrames(ana, MessageKind.STATUS)).length;
 
-    wakeUpAfter(ana, MINUTE_MS);
+    wakeUpAfter(ana, HOUR_MS);
     await advanceTime(0);
 
-    expect(await listSentFrames(ana, MessageKind.ACK)).toHaveLength(ackCount + 1);
+    expect(await listSentFrames(ana, MessageKind.STATUS)).toHaveLength(statusCount + 1);
   });
 
   test('the next wake-up ends expired live sharing', async () => {

@@ -1,4 +1,3 @@
-import {countActiveMembers} from '../../database/members';
 import {listPacks} from '../../database/packs';
 import {savePosition} from '../../database/positions';
 import {reportSosChange} from '../../database/sosEvents';
@@ -11,29 +10,17 @@ import {sealTransientFrame} from '../log/messageLog';
 import {getSenderKey} from '../log/senders';
 import {getRemainingMs} from '../transmission/elapsedTime';
 import {TrafficClass} from '../transmission/trafficClasses';
-import {getLiveSharingIntervalMs, isSharingLive} from './liveSharing';
 
 const SOS_POSITION_INTERVAL_MS = 2 * MINUTE_MS;
+const FIX_POLL_INTERVAL_MS = MINUTE_MS / 12;
 
 const findConfirmedOwnSos = (transaction, packId) => {
   const sos = findOwnOpenSos(transaction, packId);
   return sos && listConfirmations(transaction, sos).length > 0 ? sos : null;
 };
 
-/** A confirmation stops the repeats of an SOS, so its position then travels as live sharing. */
-const getSharingSchedule = (transaction, pack) => {
-  if (findConfirmedOwnSos(transaction, pack.id)) {
-    return {trafficClass: TrafficClass.SOS, intervalMs: SOS_POSITION_INTERVAL_MS};
-  }
-  if (isSharingLive(pack, transaction.now)) {
-    const intervalMs = getLiveSharingIntervalMs(countActiveMembers(transaction, pack.id));
-    return {trafficClass: TrafficClass.LIVE_POSITION, intervalMs};
-  }
-  return null;
-};
-
-/** The frame source for live sharing. It sends only a fix that it has not sent before. */
-export const createLivePositionSource = ({keyring, getLatestFix}) => {
+/** A confirmation stops the repeats of an SOS. This FrameSource then sends each new fix. */
+export const createSosPositionSource = ({keyring, getLatestFix}) => {
   const lastSentByPackId = new Map();
 
   const recordFixSent = (transaction, packId, fix) => {
@@ -57,12 +44,20 @@ export const createLivePositionSource = ({keyring, getLatestFix}) => {
 
   const listPackCandidates = (transaction, pack, fix) => {
     const lastSent = lastSentByPackId.get(pack.id) ?? {sentAt: null, fixedAt: null};
-    const schedule = keyring.findMembership(pack.id) && getSharingSchedule(transaction, pack);
-    if (!schedule || lastSent.fixedAt === fix.fixedAt) {
+    const isActive = keyring.findMembership(pack.id) && findConfirmedOwnSos(transaction, pack.id);
+    if (!isActive) {
       return [];
     }
-    const {trafficClass, intervalMs} = schedule;
-    const delayMs = getRemainingMs({startedAt: lastSent.sentAt, intervalMs, now: transaction.now});
+    const trafficClass = TrafficClass.SOS;
+    const remainingMs = getRemainingMs({
+      startedAt: lastSent.sentAt,
+      intervalMs: SOS_POSITION_INTERVAL_MS,
+      now: transaction.now,
+    });
+    const delayMs =
+      !fix || lastSent.fixedAt === fix.fixedAt
+        ? Math.max(remainingMs, FIX_POLL_INTERVAL_MS)
+        : remainingMs;
     return [
       {trafficClass, delayMs, prepareFrame: () => preparePosition(transaction, pack.id, fix)},
     ];
@@ -70,7 +65,7 @@ export const createLivePositionSource = ({keyring, getLatestFix}) => {
 
   const listCandidates = transaction => {
     const fix = getLatestFix();
-    const packs = fix ? listPacks(transaction) : [];
+    const packs = listPacks(transaction);
     return packs.flatMap(pack => listPackCandidates(transaction, pack, fix));
   };
 

@@ -1,0 +1,100 @@
+import {listOpenSos} from '../../database/sosEvents';
+import {SILENCE_THRESHOLD_MS} from '../../protocol/limits';
+import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from '../../timeUnits';
+import {TrafficClass} from '../transmission/trafficClasses';
+import {createEntry} from './receipts';
+import {drawJitterFactor, getHoldOffMs, getRoundMs, getStatusTurnMs} from './timing';
+
+const INTERVAL_MS = 12.5 * MINUTE_MS;
+const INTERVAL_SPREAD = 0.05;
+// By the time since a phone has heard anyone. One that has just lost its pack looks for it more often.
+const ISOLATION_INTERVALS = [
+  {minIsolationMs: 2 * DAY_MS, intervalMs: 30 * MINUTE_MS},
+  {minIsolationMs: 6 * HOUR_MS, intervalMs: INTERVAL_MS},
+  {minIsolationMs: 15 * MINUTE_MS, intervalMs: 4 * MINUTE_MS},
+];
+// A phone whose heartbeat is this near joins that of a neighbor, so that contacts cross the mesh in
+// one round instead of one link per interval.
+const JOINING_WINDOW_MS = INTERVAL_MS / 3;
+const MIN_INTERVAL_MS = 3 * MINUTE_MS;
+const START_DELAY_MS = 2 * SECOND_MS;
+
+/** The StatusReason of a phone that has sent nothing else for a while. */
+export const createHeartbeat = (context, {receiptTable, presence, logSync}) => {
+  const {packId, random, getTime} = context;
+  const drawStartTime = () =>
+    getTime() + START_DELAY_MS + 4 * getRoundMs(context) * random.getFloat();
+  let dueAt = drawStartTime();
+  let sentAt = -Infinity;
+  let summarySentAt = -Infinity;
+  let searchedAt = -Infinity;
+
+  /** Returns the fields from which another phone sees whether it has missed something. */
+  const readSummary = transaction => ({
+    logDigest: logSync.readLogDigest(transaction),
+    entries: listOpenSos(transaction)
+      .filter(sos => sos.packId === packId && sos.msgId !== null)
+      .map(sos => createEntry(receiptTable.getRecord(transaction, sos))),
+  });
+
+  /** A member who returns behind a repeater hears only floods, so one phone floods for all. */
+  const isSearchDue = () =>
+    presence.hasSilentMembers() && getTime() - searchedAt > SILENCE_THRESHOLD_MS;
+
+  const recordSearch = ({staleContacts}, {isFlooded}) => {
+    if (isFlooded && staleContacts.length > 0) {
+      searchedAt = getTime();
+    }
+  };
+
+  const receiveStatus = (status, frame) => {
+    recordSearch(status, frame);
+    const isNear = dueAt - getTime() < JOINING_WINDOW_MS && getTime() - sentAt > MIN_INTERVAL_MS;
+    if (status.contacts.length > 0 && isNear) {
+      dueAt = Math.min(
+        dueAt,
+        getTime() + getHoldOffMs(frame) + getStatusTurnMs(context, frame.senderNodeId),
+      );
+    }
+  };
+
+  const prepareStatus = transaction => {
+    const isFlooded = isSearchDue() || presence.getIsolationMs() > SILENCE_THRESHOLD_MS;
+    return {
+      ...readSummary(transaction),
+      contacts: presence.listContacts(),
+      staleContacts: isFlooded ? presence.listStaleContacts() : [],
+      isFlooded,
+    };
+  };
+
+  const recordSent = status => {
+    const isolationMs = presence.getIsolationMs();
+    const isolation = ISOLATION_INTERVALS.find(
+      ({minIsolationMs}) => isolationMs > minIsolationMs && isolationMs < Infinity,
+    );
+    sentAt = getTime();
+    dueAt =
+      sentAt + (isolation?.intervalMs ?? INTERVAL_MS) * drawJitterFactor(context, INTERVAL_SPREAD);
+    summarySentAt = status.logDigest === null ? summarySentAt : sentAt;
+    recordSearch(status, status);
+  };
+
+  return {
+    receiveStatus,
+    /** Other statuses postpone the heartbeat, so they carry its summary once per interval. */
+    readDueSummary: transaction =>
+      getTime() - summarySentAt > INTERVAL_MS ? readSummary(transaction) : {entries: []},
+    sendHeartbeat: () => {
+      dueAt = getTime();
+    },
+    /** Brings the heartbeat forward, since the phone may have missed frames. */
+    handleOutage: () => {
+      summarySentAt = -Infinity;
+      dueAt = Math.min(dueAt, drawStartTime());
+    },
+    listPlans: () => [{dueAt, trafficClass: TrafficClass.IDLE}],
+    prepareStatus,
+    recordSent,
+  };
+};

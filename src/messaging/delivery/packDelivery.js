@@ -1,0 +1,237 @@
+import noop from 'lodash/noop';
+
+import {listActiveNodeIds} from '../../database/members';
+import {getStream, Stream} from '../../protocol/messageId';
+import {createRanking} from '../../protocol/ranks';
+import {decodeStatus} from '../../protocol/status';
+import {MINUTE_MS} from '../../timeUnits';
+import {recordClaimedMessage} from '../log/logExchange';
+import {skipTransientSequence} from '../log/transientSequence';
+import {TrafficClass} from '../transmission/trafficClasses';
+import {createHeartbeat} from './heartbeat';
+import {createLogSync} from './logSync';
+import {createPolls} from './polls';
+import {createPositionGossip} from './positionGossip';
+import {createPresence} from './presence';
+import {createReceipts} from './receipts';
+import {createReceiptTable} from './receiptTable';
+import {createRepairs} from './repairs';
+import {createReportGossip} from './reportGossip';
+import {createRequests} from './requests';
+import {createStatusSender} from './statusSender';
+import {getRoundMs} from './timing';
+
+// A request that has waited this long in the radio's buffer has been answered or repeated.
+const MAX_REQUEST_AGE_MS = MINUTE_MS;
+
+/**
+ * What the parts of one pack's delivery share.
+ *
+ * @typedef {object} DeliveryContext
+ * @property {Membership} membership
+ * @property {string} packId
+ * @property {number} ownNodeId
+ * @property {Ranking} ranking Is replaced when the roster changes.
+ * @property {() => number} getTime Monotonic. Every time in this directory is one of its results.
+ * @property {() => number} getSlowdownFactor From 1, on a quiet channel.
+ * @property {() => ?Fix} getLatestFix
+ * @property {object} budget
+ * @property {object} random
+ */
+
+const createParts = context => {
+  const receiptTable = createReceiptTable(context);
+  const requests = createRequests(context);
+  const logSync = createLogSync(context);
+  const presence = createPresence(context, {
+    onContact: (nodeId, {wasSilent}) => {
+      polls.handleContact(nodeId);
+      if (wasSilent) {
+        requests.handleReturn(nodeId);
+        logSync.resetBackoff();
+        reportGossip.repeatReports();
+      }
+    },
+  });
+  const receipts = createReceipts(context, {presence});
+  const polls = createPolls(context, {receiptTable, receipts, presence});
+  const reportGossip = createReportGossip(context, {presence});
+  return {
+    receiptTable,
+    requests,
+    logSync,
+    presence,
+    receipts,
+    polls,
+    reportGossip,
+    repairs: createRepairs(context, {receiptTable}),
+    positionGossip: createPositionGossip(context, {presence}),
+    heartbeat: createHeartbeat(context, {receiptTable, presence, logSync}),
+  };
+};
+
+/** Passes the frames of one pack to the parts of the protocol, and collects what they want to send. */
+export const createPackDelivery = (initialTransaction, membership, dependencies) => {
+  const {packId, nodeId: ownNodeId} = membership;
+  const readRanking = transaction => createRanking(listActiveNodeIds(transaction, packId));
+  const context = {
+    ...dependencies,
+    membership,
+    packId,
+    ownNodeId,
+    ranking: readRanking(initialTransaction),
+  };
+  const parts = createParts(context);
+  const {receiptTable, receipts, polls, requests, repairs, logSync} = parts;
+  const {presence, heartbeat, positionGossip, reportGossip} = parts;
+  const statusSender = createStatusSender(context, parts);
+  let listedPlans = [];
+
+  presence.loadContacts(initialTransaction);
+  reportGossip.loadReports(initialTransaction);
+  requests.loadGaps(initialTransaction, 4 * getRoundMs(context) * context.random.getFloat());
+  polls.loadOwnMessages(initialTransaction);
+  polls.loadOwnAnswers(initialTransaction);
+
+  const receiveLogFrame = (transaction, frame, reception) => {
+    const {outcome, message, unblockedMessages = []} = reception;
+    repairs.recordFragment(frame);
+    requests.receiveFragment(transaction, frame, reception);
+    if (outcome !== 'dropped' && outcome !== 'duplicate' && !frame.isRepair) {
+      presence.receiveFrame(transaction, frame);
+    }
+    if (outcome === 'completed') {
+      logSync.handleLogChange(transaction);
+      receipts.addReceivedMessage(receiptTable.getRecord(transaction, message), frame);
+    }
+    for (const unblockedMessage of unblockedMessages) {
+      receipts.addReceivedMessage(receiptTable.getRecord(transaction, unblockedMessage), {
+        ...frame,
+        isRepair: true,
+      });
+    }
+  };
+
+  const receiveClaim = (transaction, claim, frame) => {
+    if (recordClaimedMessage(transaction, membership, claim)) {
+      requests.reloadLog(transaction, claim, frame);
+    }
+  };
+
+  const receiveEntry = (transaction, entry, frame) => {
+    const record = receiptTable.findRecord(transaction, entry);
+    if (!record) {
+      receiveClaim(transaction, entry, frame);
+      requests.receiveMissingEntry(entry, frame);
+      return;
+    }
+    const changedNodeIds = receiptTable.mergeReceipts(transaction, record, entry.receipts);
+    receipts.receiveEntry(record, entry, frame);
+    polls.receiveEntry(transaction, record, entry, changedNodeIds);
+    // A member's receipt shows that its phone transmitted after the author did.
+    if (record.firstSentAt !== null) {
+      const ageMs = context.getTime() - record.firstSentAt;
+      changedNodeIds
+        .filter(isMember)
+        .forEach(nodeId => presence.receiveContact(transaction, {nodeId, ageMs}));
+    }
+  };
+
+  const receiveHead = (transaction, head, frame) => {
+    if (getStream(head.msgId) !== Stream.TRANSIENT) {
+      receiveClaim(transaction, {...head, digest: null}, frame);
+    } else if (head.senderNodeId === ownNodeId) {
+      skipTransientSequence(transaction, membership, head.msgId);
+    }
+  };
+
+  const isMember = nodeId => context.ranking.nodeIds.includes(nodeId);
+
+  /** Keeps the items about members, and adds the time that the frame spent in the radio's buffer. */
+  const correctAges = (items, {bufferedMs}) =>
+    items
+      .filter(({nodeId}) => bufferedMs < Infinity && isMember(nodeId))
+      .map(item => ({...item, ageMs: item.ageMs + bufferedMs}));
+
+  const receiveStatusFrame = (transaction, frame) => {
+    const decodedStatus = decodeStatus(frame.data, context.ranking);
+    if (!decodedStatus) {
+      return;
+    }
+    const status = {
+      ...decodedStatus,
+      entries: decodedStatus.entries.filter(({msgId}) => getStream(msgId) !== Stream.TRANSIENT),
+      requests: frame.bufferedMs < MAX_REQUEST_AGE_MS ? decodedStatus.requests : [],
+      contacts: correctAges(decodedStatus.contacts, frame),
+      positions: correctAges(decodedStatus.positions, frame),
+      reports: correctAges(decodedStatus.reports, frame),
+    };
+    statusSender.recordRoster(frame.senderNodeId, status.rosterDigest);
+    presence.receiveFrame(transaction, frame);
+    presence.receiveStatus(transaction, status, frame);
+    status.entries.forEach(entry => receiveEntry(transaction, entry, frame));
+    status.heads.forEach(head => receiveHead(transaction, head, frame));
+    logSync.receiveStatus(transaction, status, frame);
+    requests.receiveStatus(status, frame);
+    repairs.receiveStatus(status, frame);
+    positionGossip.receiveStatus(transaction, status, frame);
+    reportGossip.receiveStatus(transaction, status);
+    heartbeat.receiveStatus(status, frame);
+  };
+
+  const handleMessageSent = (transaction, message) => {
+    const record = receiptTable.getRecord(transaction, message);
+    logSync.handleLogChange(transaction);
+    receipts.addOwnMessage(record);
+    polls.addOwnMessage(record);
+  };
+
+  /** A phone that is alone in its roster only replies. The last plan is the next turn for a repair. */
+  const listPlans = () => {
+    const isAlone = context.ranking.nodeIds.every(nodeId => nodeId === ownNodeId);
+    const isUnprompted = ({trafficClass}) =>
+      trafficClass === TrafficClass.IDLE || trafficClass === TrafficClass.LIVE_POSITION;
+    return [
+      ...statusSender.listPlans().filter(plan => !isAlone || !isUnprompted(plan)),
+      {dueAt: repairs.getNextTurnAt(), trafficClass: TrafficClass.TEXT_REPAIR, reason: null},
+    ];
+  };
+
+  const listCandidates = transaction => {
+    positionGossip.loadSharing(transaction);
+    const repairCandidates = repairs.listCandidates(transaction);
+    listedPlans = listPlans();
+    const planCandidates = listedPlans.map(({dueAt, trafficClass, reason}) => ({
+      trafficClass,
+      delayMs: dueAt - context.getTime(),
+      prepareFrame: reason ? () => statusSender.prepareFrame(transaction, reason) : noop,
+    }));
+    return [...planCandidates, ...repairCandidates];
+  };
+
+  /** Returns whether something has become due earlier than `listCandidates` last reported. */
+  const hasEarlierPlan = () =>
+    listPlans().some(
+      plan =>
+        plan.dueAt <
+        (listedPlans.find(({trafficClass}) => trafficClass === plan.trafficClass)?.dueAt ??
+          Infinity),
+    );
+
+  return {
+    receiveLogFrame,
+    receiveStatusFrame,
+    reportStaleFrame: logSync.reportStaleFrame,
+    handleMessageSent,
+    sendHeartbeat: heartbeat.sendHeartbeat,
+    handleOutage: heartbeat.handleOutage,
+    reloadOwnAnswers: polls.loadOwnAnswers,
+    reloadRoster: transaction => {
+      context.ranking = readRanking(transaction);
+    },
+    setMemberStatus: reportGossip.setOwnStatus,
+    getReach: () => ({needsRelays: presence.needsRelays(), isBridged: receipts.isPackBridged()}),
+    listCandidates,
+    hasEarlierPlan,
+  };
+};

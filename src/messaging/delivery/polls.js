@@ -1,0 +1,189 @@
+import {listUndeliveredAnswers, markAnswerDelivered} from '../../database/answers';
+import {findMessage} from '../../database/messages';
+import {listAwaitedNodeIds, listAwaitedLocalIds} from '../../database/receipts';
+import {decodeAnswer, PLAIN_RECEIPT_CODE} from '../../protocol/answers';
+import {UNKNOWN_DISTANCE} from '../../protocol/frame';
+import {HOUR_MS, SECOND_MS} from '../../timeUnits';
+import {isRepairable} from '../log/logExchange';
+import {TrafficClass} from '../transmission/trafficClasses';
+import {createEntry, getReceiptTimeoutMs} from './receipts';
+import {hasReceiptCode} from './receiptTable';
+import {drawBackoffMs, drawJitterFactor, getRoundMs} from './timing';
+
+// The timeout where only one phone has to reply: for a direct message, or a call for help.
+const SHORT_TIMEOUT_MS = 12 * SECOND_MS;
+// After this many polls, another one needs a sign that an awaited member is in reach.
+const BLIND_ATTEMPT_COUNT = 2;
+const BLIND_ATTEMPT_COUNT_WITHOUT_RECEIPT = 6;
+const MAX_LOADED_MESSAGE_COUNT = 256;
+
+const isCallForHelp = code => decodeAnswer(code) === 'needHelp';
+
+const getPollClass = ({attemptCount, ownAnswerCode}) => {
+  if (attemptCount >= BLIND_ATTEMPT_COUNT_WITHOUT_RECEIPT) {
+    return TrafficClass.IDLE;
+  }
+  return isCallForHelp(ownAnswerCode) ? TrafficClass.SOS : TrafficClass.RECEIPT;
+};
+
+/**
+ * The StatusReason of a phone that awaits something. An author polls for missing receipts, and to
+ * announce the answers that it has. A member who answered polls until the author has announced it.
+ */
+export const createPolls = (context, {receiptTable, receipts, presence}) => {
+  const {packId, ownNodeId, getTime} = context;
+  // {dueAt, attemptCount, polledAt, awaitedNodeIds, hasNewAnswers, ownAnswerCode}
+  const pollsByLocalId = new Map();
+
+  /** Starts the attempts over. An earlier due time stays. */
+  const schedulePoll = (localId, delayMs, changes) => {
+    const poll = pollsByLocalId.get(localId) ?? {
+      dueAt: Infinity,
+      hasNewAnswers: false,
+      ownAnswerCode: null,
+    };
+    const dueAt = Math.min(poll.dueAt, getTime() + delayMs);
+    pollsByLocalId.set(localId, {
+      ...poll,
+      dueAt,
+      attemptCount: 0,
+      polledAt: getTime(),
+      awaitedNodeIds: [],
+      ...changes,
+    });
+  };
+
+  const loadOwnMessages = transaction =>
+    listAwaitedLocalIds(transaction, {packId, limit: MAX_LOADED_MESSAGE_COUNT}).forEach(localId =>
+      schedulePoll(localId, getReceiptTimeoutMs(context)),
+    );
+
+  const addOwnMessage = ({localId, recipientNodeId}) =>
+    schedulePoll(
+      localId,
+      recipientNodeId === null ? getReceiptTimeoutMs(context) : SHORT_TIMEOUT_MS,
+    );
+
+  /** Starts to send the stored own answers that are not being sent yet. */
+  const loadOwnAnswers = transaction => {
+    for (const {localId, code} of listUndeliveredAnswers(transaction, packId)) {
+      if (pollsByLocalId.get(localId)?.ownAnswerCode !== code) {
+        receipts.addOwnAnswer(
+          receiptTable.getRecord(transaction, findMessage(transaction, localId)),
+          code,
+        );
+        const delayMs = isCallForHelp(code) ? 0 : 2 * getReceiptTimeoutMs(context);
+        schedulePoll(localId, delayMs, {ownAnswerCode: code});
+      }
+    }
+  };
+
+  /** `entry` has been merged into `record`, which changed the receipts of `changedNodeIds`. */
+  const receiveEntry = (transaction, record, entry, changedNodeIds) => {
+    const {localId} = record;
+    if (record.isOwn) {
+      const isAnswerPoll = entry.isPoll && entry.distance === UNKNOWN_DISTANCE;
+      const answerCodes = (isAnswerPoll ? [...entry.receipts.keys()] : changedNodeIds)
+        .map(nodeId => entry.receipts.get(nodeId))
+        .filter(code => code !== PLAIN_RECEIPT_CODE);
+      if (answerCodes.length > 0) {
+        const delayMs = answerCodes.some(isCallForHelp)
+          ? SHORT_TIMEOUT_MS / 2
+          : getReceiptTimeoutMs(context) - 2 * getRoundMs(context);
+        schedulePoll(localId, delayMs, {hasNewAnswers: true});
+      }
+      return;
+    }
+    const code = pollsByLocalId.get(localId)?.ownAnswerCode;
+    if (code && entry.distance === 0 && hasReceiptCode(entry.receipts, ownNodeId, code)) {
+      markAnswerDelivered(transaction, {localId, nodeId: ownNodeId, code});
+      pollsByLocalId.delete(localId);
+    }
+  };
+
+  /** Resumes the polls that have stopped for lack of a sign of `nodeId`. */
+  const handleContact = nodeId => {
+    let dueAt = null;
+    pollsByLocalId.forEach(poll => {
+      if (poll.dueAt === Infinity && poll.awaitedNodeIds.includes(nodeId)) {
+        dueAt ??= getTime() + 2 * getReceiptTimeoutMs(context) * drawJitterFactor(context);
+        poll.dueAt = dueAt;
+      }
+    });
+  };
+
+  const canExpectReply = ({attemptCount, polledAt, awaitedNodeIds, ownAnswerCode}, record) => {
+    if (awaitedNodeIds.some(nodeId => presence.getAgeMs(nodeId) < getTime() - polledAt)) {
+      return true;
+    }
+    return ownAnswerCode !== null || record.receipts.size === 0
+      ? attemptCount < BLIND_ATTEMPT_COUNT_WITHOUT_RECEIPT
+      : attemptCount < BLIND_ATTEMPT_COUNT && !awaitedNodeIds.every(presence.isSilent);
+  };
+
+  /** Returns the Entry of a poll that is due, or ends or suspends the poll and returns null. */
+  const prepareEntry = (transaction, localId, poll) => {
+    const message = findMessage(transaction, localId);
+    const record =
+      message && isRepairable(transaction, message) && receiptTable.getRecord(transaction, message);
+    if (record) {
+      poll.awaitedNodeIds = record.isOwn
+        ? listAwaitedNodeIds(transaction, localId)
+        : [record.senderNodeId];
+    }
+    if (!record || (poll.awaitedNodeIds.length === 0 && !poll.hasNewAnswers)) {
+      pollsByLocalId.delete(localId);
+      return null;
+    }
+    if (!poll.hasNewAnswers && !canExpectReply(poll, record)) {
+      poll.dueAt = Infinity;
+      return null;
+    }
+    const entry = {...createEntry(record), isPoll: true, poll};
+    const ownAnswer = new Map([[ownNodeId, poll.ownAnswerCode]]);
+    return record.isOwn ? entry : {...entry, distance: UNKNOWN_DISTANCE, receipts: ownAnswer};
+  };
+
+  const listPlans = () =>
+    Array.from(pollsByLocalId.values(), poll => ({
+      dueAt: poll.dueAt,
+      trafficClass: getPollClass(poll),
+    }));
+
+  const prepareStatus = transaction => {
+    const entries = [...pollsByLocalId]
+      .filter(([, poll]) => poll.dueAt <= getTime())
+      .flatMap(([localId, poll]) => prepareEntry(transaction, localId, poll) ?? []);
+    // The first poll for receipts is local, because the neighbors usually have the lost ones.
+    const isFlooded = entries.some(
+      ({poll}) =>
+        poll.attemptCount > 0 ||
+        ((poll.hasNewAnswers || poll.ownAnswerCode !== null) && presence.needsRelays()),
+    );
+    return entries.length > 0 ? {entries, isFlooded} : null;
+  };
+
+  const recordSent = ({entries}) => {
+    for (const {poll, recipientNodeId} of entries.filter(entry => entry.poll)) {
+      const isShort = recipientNodeId !== null || isCallForHelp(poll.ownAnswerCode);
+      const initialMs = isShort ? SHORT_TIMEOUT_MS : getReceiptTimeoutMs(context);
+      poll.dueAt =
+        getTime() +
+        drawBackoffMs(context, {initialMs, maxMs: HOUR_MS, attemptCount: poll.attemptCount});
+      poll.attemptCount += 1;
+      poll.polledAt = getTime();
+      poll.hasNewAnswers = false;
+    }
+  };
+
+  return {
+    loadOwnMessages,
+    loadOwnAnswers,
+    addOwnMessage,
+    receiveEntry,
+    handleContact,
+    listPlans,
+    prepareStatus,
+    recordSent,
+  };
+};

@@ -1,0 +1,213 @@
+import sortBy from 'lodash/sortBy';
+import union from 'lodash/union';
+
+import {UNKNOWN_DISTANCE} from '../../protocol/frame';
+import {SECOND_MS} from '../../timeUnits';
+import {isSentAsBurst} from '../transmission/pacing';
+import {TrafficClass} from '../transmission/trafficClasses';
+import {coversReceipts, hasReceiptCode} from './receiptTable';
+import {getHoldOffMs, getRoundMs, getStatusTurnMs} from './timing';
+
+// In a pack of this size, the receipts of a message that follows another within QUICK_REPLY_MS wait
+// up to MAX_DEFERRAL_MS for a third, so that one status covers two messages.
+const MIN_DEFERRING_MEMBER_COUNT = 8;
+const QUICK_REPLY_MS = 22 * SECOND_MS;
+const MAX_DEFERRAL_MS = 30 * SECOND_MS;
+const MIN_INTERVAL_ROUND_COUNT = 1.5;
+// Each further millisecond of airtime in the hour adds THROTTLE_FACTOR to the interval of receipts.
+const THROTTLE_THRESHOLD_MS = 26 * SECOND_MS;
+const THROTTLE_FACTOR = 30;
+const RECENT_MESSAGE_COUNT = 4;
+
+const getMaxDeferralMs = ({ranking}) =>
+  ranking.nodeIds.length >= MIN_DEFERRING_MEMBER_COUNT ? MAX_DEFERRAL_MS : 0;
+
+/** By this time after a message, each receipt that was not lost has reached the author. */
+export const getReceiptTimeoutMs = context =>
+  5 * SECOND_MS + 4 * getRoundMs(context) + getMaxDeferralMs(context);
+
+/** Returns the Entry for `record` as it is now. `record` tells `recordSent` where it came from. */
+export const createEntry = record => ({...record, receipts: new Map(record.receipts), record});
+
+const markForwarded = ({forwarded}, receipts) =>
+  receipts.forEach((code, nodeId) => {
+    if (!hasReceiptCode(forwarded, nodeId, code)) {
+      forwarded.set(nodeId, code);
+    }
+  });
+
+/** Each relay counts as a link, but only a frame without relays shows a phone that can forward. */
+const learnDistance = (record, senderDistance, hopCount) => {
+  record.hasUplink ||= hopCount === 0 && senderDistance < record.distance;
+  record.distance = Math.min(record.distance, senderDistance + hopCount + 1);
+};
+
+/** Without an uplink, a group collects its receipts locally once, and then one phone floods them. */
+const needsFlood = ({hasUplink, wasSent, recipientNodeId}) =>
+  !hasUplink && (wasSent || recipientNodeId !== null);
+
+/** The StatusReason that moves receipts and answers toward the author, from phone to phone. */
+export const createReceipts = (context, {presence}) => {
+  const {ownNodeId, getTime} = context;
+  const dueTimesByRecord = new Map();
+  // These were sent, but no nearer phone was heard with them. The next status repeats them.
+  const repeatedRecords = new Set();
+  let recentRecords = [];
+  let promptMessageAt = -Infinity;
+  let intervalEndAt = -Infinity;
+
+  /** Cancels the status for `record` if nothing is left to send. An earlier due time stays. */
+  const updateSchedule = (record, getDelayMs) => {
+    if (record.isOwn || (!record.isPoll && coversReceipts(record.forwarded, record.receipts))) {
+      dueTimesByRecord.delete(record);
+    } else if (!dueTimesByRecord.has(record)) {
+      dueTimesByRecord.set(record, getTime() + getDelayMs());
+    }
+  };
+
+  /** Notes the first transmission of a message, and returns the deferral of its receipts. */
+  const addNewMessage = (record, ageMs = 0) => {
+    record.firstSentAt = getTime() - ageMs;
+    if (record.recipientNodeId !== null) {
+      return 0;
+    }
+    recentRecords = [...recentRecords, record].slice(-RECENT_MESSAGE_COUNT);
+    const isDeferred = !record.isUrgent && getTime() - promptMessageAt < QUICK_REPLY_MS;
+    promptMessageAt = isDeferred ? -Infinity : getTime();
+    return isDeferred ? getMaxDeferralMs(context) : 0;
+  };
+
+  /** Schedules the receipt of a message that `frame` has completed. */
+  const addReceivedMessage = (record, frame) => {
+    const deferralMs = frame.isRepair ? 0 : addNewMessage(record, frame.bufferedMs);
+    const turnMs = getStatusTurnMs(context, record.senderNodeId);
+    // The author's neighbors take the second round of a flood, and so bring the first one's along.
+    const roundMs = frame.isFlooded && frame.hopCount === 0 ? getRoundMs(context) : 0;
+    // The receipt of a burst tells farther phones that they can request it here.
+    const packDelayMs = turnMs + (isSentAsBurst(frame.fragmentCount) ? 0 : deferralMs + roundMs);
+
+    learnDistance(record, frame.distance, frame.hopCount);
+    record.forwarded.delete(ownNodeId);
+    updateSchedule(
+      record,
+      () => getHoldOffMs(frame) + (record.recipientNodeId === null ? packDelayMs : 0),
+    );
+  };
+
+  const addOwnAnswer = (record, code) => {
+    record.receipts.set(ownNodeId, code);
+    record.forwarded.delete(ownNodeId);
+    updateSchedule(record, () => getStatusTurnMs(context, record.senderNodeId));
+  };
+
+  const lacksNeighborReceipt = ({senderNodeId, recipientNodeId, receipts}) =>
+    (recipientNodeId === null ? context.ranking.nodeIds : [recipientNodeId]).some(
+      nodeId => nodeId !== senderNodeId && !receipts.has(nodeId) && presence.isNeighbor(nodeId),
+    );
+
+  /** A poll from the author's side shows which receipts were lost on the way. */
+  const receivePoll = (record, entry, {hopCount}) => {
+    record.forwarded = new Map(entry.receipts);
+    record.isPoll = lacksNeighborReceipt(record);
+    if (hopCount > 0 && record.receipts.has(ownNodeId) && !entry.receipts.has(ownNodeId)) {
+      // The link to the uplink may be one-way, or gone.
+      record.hasUplink = false;
+    }
+  };
+
+  /** `entry` has been merged into `record`. */
+  const receiveEntry = (record, entry, frame) => {
+    learnDistance(record, entry.distance, frame.hopCount);
+    record.isBridged ||= frame.isFlooded && !entry.isPoll && entry.distance === UNKNOWN_DISTANCE;
+    const isSenderNearer = entry.distance < record.distance;
+    const isSenderAsNear = entry.distance <= record.distance && entry.distance < UNKNOWN_DISTANCE;
+
+    if (entry.isPoll && isSenderNearer) {
+      receivePoll(record, entry, frame);
+    } else if (
+      isSenderNearer ||
+      (frame.isFlooded ? record.distance > 1 : isSenderAsNear && record.hasUplink)
+    ) {
+      markForwarded(record, entry.receipts);
+    }
+    if (record.isPoll && ((entry.isPoll && !isSenderNearer) || !lacksNeighborReceipt(record))) {
+      record.isPoll = false;
+    }
+    if (isSenderNearer && coversReceipts(entry.receipts, record.receipts)) {
+      repeatedRecords.delete(record);
+    } else if (isSenderNearer) {
+      repeatedRecords.add(record);
+    }
+    updateSchedule(
+      record,
+      () =>
+        getHoldOffMs(frame) + getRoundMs(context) + getStatusTurnMs(context, frame.senderNodeId),
+    );
+  };
+
+  const getMinIntervalMs = () =>
+    MIN_INTERVAL_ROUND_COUNT * getRoundMs(context) * context.getSlowdownFactor() +
+    THROTTLE_FACTOR * Math.max(0, context.budget.getUsedMs() - THROTTLE_THRESHOLD_MS);
+
+  const listPlans = () =>
+    Array.from(dueTimesByRecord, ([{recipientNodeId, isUrgent}, dueAt]) => ({
+      dueAt: recipientNodeId === null ? Math.max(dueAt, intervalEndAt) : dueAt,
+      trafficClass: isUrgent ? TrafficClass.SOS : TrafficClass.RECEIPT,
+    }));
+
+  const isFloodDue = record =>
+    dueTimesByRecord.get(record) <= getTime() &&
+    needsFlood(record) &&
+    !coversReceipts(record.forwarded, record.receipts);
+
+  /** Returns the entries that every status carries, most important first. */
+  const listEntries = () => {
+    const scheduledRecords = sortBy(
+      [...dueTimesByRecord.keys()],
+      [record => !record.isUrgent, record => dueTimesByRecord.get(record)],
+    );
+    return union(scheduledRecords, [...repeatedRecords].reverse()).map(record => ({
+      ...createEntry(record),
+      distance: isFloodDue(record) ? UNKNOWN_DISTANCE : record.distance,
+    }));
+  };
+
+  const recordEntrySent = ({record, receipts}, isFlooded) => {
+    const dueAt = dueTimesByRecord.get(record);
+    if (dueAt === undefined) {
+      repeatedRecords.delete(record);
+      return;
+    }
+    intervalEndAt = getTime() + getMinIntervalMs();
+    Object.assign(record, {wasSent: true, isPoll: false});
+    repeatedRecords.add(record);
+    if (isFlooded || record.hasUplink) {
+      markForwarded(record, receipts);
+    }
+    dueTimesByRecord.delete(record);
+    // By then an uplink, if there is one, has had its turn.
+    updateSchedule(
+      record,
+      () =>
+        Math.max(0, dueAt - getTime()) +
+        2 * getRoundMs(context) +
+        2 * getStatusTurnMs(context, record.senderNodeId),
+    );
+  };
+
+  return {
+    addOwnMessage: addNewMessage,
+    addReceivedMessage,
+    addOwnAnswer,
+    receiveEntry,
+    listEntries,
+    /** Returns whether a radio without a phone seems to be the only link between two groups. */
+    isPackBridged: () =>
+      recentRecords.filter(record => record.isBridged).length >=
+      Math.max(1, recentRecords.length / 2),
+    listPlans,
+    prepareStatus: () => ({isFlooded: [...dueTimesByRecord.keys()].some(isFloodDue)}),
+    recordSent: ({entries, isFlooded}) =>
+      entries.forEach(entry => recordEntrySent(entry, isFlooded)),
+  };
+};

@@ -1,0 +1,196 @@
+import sortBy from 'lodash/sortBy';
+
+import {MAX_FRAGMENT_COUNT} from '../../protocol/fragments';
+import {getStream} from '../../protocol/messageId';
+import {MINUTE_MS, SECOND_MS} from '../../timeUnits';
+import {listLogGaps, listPackGaps} from '../log/logExchange';
+import {TrafficClass} from '../transmission/trafficClasses';
+import {getMessageKey} from './receiptTable';
+import {drawBackoffMs, getHoldOffMs, getStatusTurnMs} from './timing';
+
+const BACKOFF = {initialMs: 5 * SECOND_MS, maxMs: 30 * MINUTE_MS};
+// A request is flooded once the neighbors have had this many attempts and this much time.
+const LOCAL_ATTEMPT_COUNT = 2;
+const LOCAL_TIMEOUT_MS = 15 * SECOND_MS;
+const LOCAL_TIMEOUT_PER_FRAGMENT_MS = 3 * SECOND_MS;
+// A gap that outlasts these attempts is probably unfillable, and counts as idle traffic.
+const PROMPT_ATTEMPT_COUNT = 5;
+const MAX_URGENT_TURN_MS = 6 * SECOND_MS;
+const MAX_URGENT_GAP_COUNT = 32;
+
+export const includesMessage = (request, {senderNodeId, msgId}) =>
+  request.senderNodeId === senderNodeId &&
+  request.firstMsgId <= msgId &&
+  msgId <= request.lastMsgId;
+
+const includesRequest = (request, {senderNodeId, firstMsgId, lastMsgId}) =>
+  request.senderNodeId === senderNodeId &&
+  request.firstMsgId <= firstMsgId &&
+  lastMsgId <= request.lastMsgId;
+
+const isSameRequest = (first, second) =>
+  includesRequest(first, second) &&
+  includesRequest(second, first) &&
+  first.missingCount === second.missingCount;
+
+const getRequestClass = ({attemptCount, isUrgent}) => {
+  if (attemptCount >= PROMPT_ATTEMPT_COUNT) {
+    return TrafficClass.IDLE;
+  }
+  return isUrgent ? TrafficClass.SOS : TrafficClass.REQUEST;
+};
+
+/**
+ * The StatusReason of a phone that lacks messages. Each gap has its own backoff, so one that nobody
+ * can fill delays no other. A gap is a Request with {dueAt, attemptCount, changedAt, isUrgent}.
+ */
+export const createRequests = context => {
+  const {packId, ownNodeId, getTime} = context;
+  let logGaps = [];
+  // An urgent message is requested even if no log lacks it, as it may predate this phone's joining.
+  let urgentGaps = [];
+  const discardedKeys = new Set();
+  let channelFreeAt = -Infinity;
+
+  const listGaps = () => [...urgentGaps, ...logGaps];
+
+  const createGap = (request, delayMs) => ({
+    ...request,
+    dueAt: getTime() + delayMs,
+    attemptCount: 0,
+    changedAt: getTime(),
+    isUrgent: false,
+    holderNodeIds: [],
+  });
+
+  const getDelayAfterMs = frame =>
+    getHoldOffMs(frame) + getStatusTurnMs(context, frame.senderNodeId);
+
+  /** A gap that is new or has changed is due after `delayMs`. The others keep their backoff. */
+  const reuseGaps = (requests, delayMs) =>
+    requests.map(
+      request => logGaps.find(gap => isSameRequest(gap, request)) ?? createGap(request, delayMs),
+    );
+
+  const loadGaps = (transaction, delayMs) => {
+    logGaps = reuseGaps(listPackGaps(transaction, packId), delayMs);
+  };
+
+  /** Reloads the gaps in the log of `messageId`, which `frame` has changed. */
+  const reloadLog = (transaction, {senderNodeId, msgId}, frame) => {
+    const isInLog = gap =>
+      gap.senderNodeId === senderNodeId && getStream(gap.firstMsgId) === getStream(msgId);
+    logGaps = [
+      ...reuseGaps(listLogGaps(transaction, {packId, senderNodeId, msgId}), getDelayAfterMs(frame)),
+      ...logGaps.filter(gap => !isInLog(gap)),
+    ];
+  };
+
+  const receiveFragment = (transaction, frame, {outcome}) => {
+    if (urgentGaps.some(gap => includesMessage(gap, frame))) {
+      urgentGaps = urgentGaps.filter(gap => !includesMessage(gap, frame));
+      // If the inbox has not kept the message, another copy would not help.
+      discardedKeys.add(getMessageKey(frame));
+    }
+    if (outcome !== 'duplicate') {
+      reloadLog(transaction, frame, frame);
+    }
+    if (frame.isRepair || frame.fragmentCount > 1) {
+      channelFreeAt = getTime() + getDelayAfterMs(frame);
+    }
+  };
+
+  /** The sender of `frame` holds the message of `entry`, and this phone does not. */
+  const receiveMissingEntry = (entry, frame) => {
+    const {senderNodeId, msgId} = entry;
+    if (
+      entry.isUrgent &&
+      !discardedKeys.has(getMessageKey(entry)) &&
+      !urgentGaps.some(gap => includesMessage(gap, entry))
+    ) {
+      const request = {senderNodeId, firstMsgId: msgId, lastMsgId: msgId, missingCount: 1};
+      const gap = {
+        ...createGap(request, getDelayAfterMs(frame) % MAX_URGENT_TURN_MS),
+        isUrgent: true,
+      };
+      urgentGaps = [gap, ...urgentGaps].slice(0, MAX_URGENT_GAP_COUNT);
+    }
+    const gap = logGaps.find(item => includesMessage(item, entry));
+    const isNewNeighbor =
+      gap && frame.hopCount === 0 && !gap.holderNodeIds.includes(frame.senderNodeId);
+    if (isNewNeighbor && gap.holderNodeIds.length < PROMPT_ATTEMPT_COUNT) {
+      gap.holderNodeIds.push(frame.senderNodeId);
+      gap.changedAt = getTime();
+      gap.dueAt = Math.min(gap.dueAt, getTime() + getDelayAfterMs(frame));
+    }
+  };
+
+  /** A member who was out of reach may hold what the others lack. */
+  const handleReturn = nodeId => {
+    const dueAt = getTime() + BACKOFF.initialMs + getStatusTurnMs(context, nodeId);
+    for (const gap of logGaps) {
+      gap.dueAt = Math.min(gap.dueAt, dueAt);
+    }
+  };
+
+  const needsFlood = ({attemptCount, changedAt, missingCount}) => {
+    const burstMs =
+      missingCount < MAX_FRAGMENT_COUNT ? missingCount * LOCAL_TIMEOUT_PER_FRAGMENT_MS : 0;
+    return (
+      attemptCount >= LOCAL_ATTEMPT_COUNT && getTime() - changedAt >= LOCAL_TIMEOUT_MS + burstMs
+    );
+  };
+
+  /** A neighbor's request counts as this phone's own attempt, since both will hear the repair. */
+  const recordAttempt = ({requests, isFlooded}, requesterNodeId) => {
+    const turnMs = getStatusTurnMs(context, requesterNodeId);
+    // Gaps with the same count keep one due time, so that they stay in one request.
+    const backoffsMs = [];
+    for (const gap of listGaps()) {
+      if (
+        (isFlooded || !needsFlood(gap)) &&
+        requests.some(request => includesRequest(request, gap))
+      ) {
+        backoffsMs[gap.attemptCount] ??= drawBackoffMs(context, {
+          ...BACKOFF,
+          attemptCount: gap.attemptCount,
+        });
+        gap.dueAt = getTime() + backoffsMs[gap.attemptCount] + turnMs;
+        gap.attemptCount += 1;
+      }
+    }
+    urgentGaps = urgentGaps.filter(gap => gap.attemptCount < PROMPT_ATTEMPT_COUNT);
+  };
+
+  const receiveStatus = ({requests}, {senderNodeId, hopCount, isFlooded}) => {
+    if (hopCount === 0 && requests.length > 0) {
+      recordAttempt({requests, isFlooded}, senderNodeId);
+    }
+  };
+
+  const listPlans = () =>
+    listGaps().map(gap => ({
+      dueAt: gap.isUrgent ? gap.dueAt : Math.max(gap.dueAt, channelFreeAt),
+      trafficClass: getRequestClass(gap),
+    }));
+
+  const prepareStatus = transaction => {
+    loadGaps(transaction, 0);
+    const isDue = gap => gap.dueAt <= getTime();
+    const gaps = listGaps().filter(gap => isDue(gap) || gap.attemptCount === 0);
+    const requests = sortBy(gaps, [gap => !gap.isUrgent, 'attemptCount', gap => -gap.lastMsgId]);
+    return gaps.some(isDue) ? {requests, isFlooded: gaps.some(needsFlood)} : null;
+  };
+
+  return {
+    loadGaps,
+    reloadLog,
+    receiveFragment,
+    receiveMissingEntry,
+    receiveStatus,
+    handleReturn,
+    listPlans,
+    prepareStatus,
+    recordSent: status => recordAttempt(status, ownNodeId),
+  };
+};

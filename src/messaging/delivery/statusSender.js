@@ -1,0 +1,113 @@
+import unionBy from 'lodash/unionBy';
+import uniq from 'lodash/uniq';
+
+import {SILENCE_THRESHOLD_MS} from '../../protocol/limits';
+import {MessageKind} from '../../protocol/messageKinds';
+import {encodeStatus} from '../../protocol/status';
+import {sealTransientFrame} from '../log/messageLog';
+import {getHopLimit} from '../transmission/pacing';
+
+const MAX_EXPLICIT_RANK_COUNT = 12;
+
+/**
+ * One reason for sending a status.
+ *
+ * @typedef {object} StatusReason
+ * @property {() => {dueAt: number, trafficClass: TrafficClass}[]} listPlans
+ * @property {(transaction: Transaction) => ?object} prepareStatus Runs when a plan is due. Returns
+ *   fields of a Status and `isFlooded`, or postpones the due plans and returns null.
+ * @property {(status: Status, options: {isCause: boolean}) => void} recordSent Runs after every
+ *   status of this phone, which also has `isFlooded`.
+ */
+
+/** Builds the statuses of one pack. Each takes along what other reasons have waiting. */
+export const createStatusSender = (context, parts) => {
+  const {membership, ownNodeId, getTime} = context;
+  const {requests, receipts, polls, logSync, positionGossip, reportGossip, presence, heartbeat} =
+    parts;
+  const reasons = [
+    requests,
+    receipts,
+    polls,
+    logSync,
+    positionGossip,
+    reportGossip,
+    heartbeat,
+    presence,
+  ];
+  // {rosterDigest, heardAt}, for each phone whose last status had another roster than this one.
+  const otherRostersByNodeId = new Map();
+
+  const recordRoster = (nodeId, rosterDigest) => {
+    if (rosterDigest === context.ranking.digest) {
+      otherRostersByNodeId.delete(nodeId);
+    } else {
+      otherRostersByNodeId.set(nodeId, {rosterDigest, heardAt: getTime()});
+    }
+  };
+
+  /** Returns null if the roster's ranks will do: this phone has one, and all in reach share them. */
+  const selectExplicitNodeIds = entries => {
+    const hasOtherRoster = [...otherRostersByNodeId.values()].some(
+      ({rosterDigest, heardAt}) =>
+        rosterDigest !== context.ranking.digest && getTime() - heardAt < SILENCE_THRESHOLD_MS,
+    );
+    if (!hasOtherRoster && context.ranking.nodeIds.includes(ownNodeId)) {
+      return null;
+    }
+    const unforwardedNodeIds = entries.flatMap(({receipts: codes, forwarded}) =>
+      [...codes.keys()].filter(nodeId => codes.get(nodeId) !== forwarded.get(nodeId)),
+    );
+    const holderNodeIds = entries.flatMap(entry => [...entry.receipts.keys()]);
+    return uniq([ownNodeId, ...unforwardedNodeIds, ...holderNodeIds]).slice(
+      0,
+      MAX_EXPLICIT_RANK_COUNT,
+    );
+  };
+
+  const prepareFrame = (transaction, cause) => {
+    const causeFields = cause.prepareStatus(transaction);
+    if (!causeFields) {
+      return null;
+    }
+    const summary = heartbeat.readDueSummary(transaction);
+    const entries = unionBy(causeFields.entries, receipts.listEntries(), summary.entries, 'record');
+    const fields = {
+      ...summary,
+      positions: positionGossip.listDuePositions(transaction),
+      reports: reportGossip.listReports(),
+      ...causeFields,
+      entries,
+    };
+    const {bytes, status} = encodeStatus(fields, {
+      ranking: context.ranking,
+      explicitNodeIds: selectExplicitNodeIds(entries),
+    });
+    const {isFlooded} = status;
+    return {
+      frame: sealTransientFrame(transaction, membership, {
+        kind: MessageKind.STATUS,
+        payload: bytes,
+        isFlooded,
+      }),
+      hopLimit: getHopLimit(isFlooded),
+      recordSent: () =>
+        reasons.forEach(reason => reason.recordSent(status, {isCause: reason === cause})),
+    };
+  };
+
+  /** Returns the earliest plan of each traffic class, with its `reason`. */
+  const listPlans = () => {
+    const plansByClass = new Map();
+    for (const reason of reasons) {
+      for (const {dueAt, trafficClass} of reason.listPlans()) {
+        if (dueAt < (plansByClass.get(trafficClass)?.dueAt ?? Infinity)) {
+          plansByClass.set(trafficClass, {dueAt, trafficClass, reason});
+        }
+      }
+    }
+    return [...plansByClass.values()];
+  };
+
+  return {recordRoster, listPlans, prepareFrame};
+};

@@ -1,0 +1,45 @@
+import {SECOND_MS} from '../../timeUnits';
+import {FLOOD_DURATION_MS} from '../transmission/pacing';
+
+// A slot holds the radio's backoff and one frame: a short status, or a full fragment.
+export const STATUS_SLOT_MS = 500;
+export const FRAGMENT_SLOT_MS = 650;
+// The next frame of a batch of repairs starts within this time.
+const REPAIR_GAP_MS = SECOND_MS;
+
+/**
+ * Returns how many members take their turn between `nodeId` and this phone. Turns follow the ranks
+ * in a circle, so phones that react to the same frame do not collide, and no clocks need to agree.
+ */
+export const countTurnsAfter = ({ranking, ownNodeId}, nodeId) => {
+  const getOffset = otherNodeId => (otherNodeId - nodeId - 1) >>> 0;
+  return ranking.nodeIds.filter(other => getOffset(other) < getOffset(ownNodeId)).length;
+};
+
+export const getStatusTurnMs = (context, nodeId) =>
+  countTurnsAfter(context, nodeId) * STATUS_SLOT_MS;
+
+/** Returns the time in which every member has one turn for a status. */
+export const getRoundMs = ({ranking}) => ranking.nodeIds.length * STATUS_SLOT_MS;
+
+/** Returns the time until the relays of a received `frame`, and the rest of its burst, have ended. */
+export const getHoldOffMs = ({isFlooded, isRepair, fragmentCount, burstRemainingMs}) =>
+  Math.max(
+    burstRemainingMs,
+    isFlooded ? FLOOD_DURATION_MS : 0,
+    isRepair && fragmentCount === 1 ? REPAIR_GAP_MS : 0,
+  );
+
+/** Returns the delay of a reply to `frame`. The reply to a relayed frame is flooded, so it needs longer turns. */
+export const getReplyDelayMs = (context, frame) =>
+  getHoldOffMs(frame) +
+  countTurnsAfter(context, frame.senderNodeId) *
+    (frame.hopCount > 0 ? FLOOD_DURATION_MS : FRAGMENT_SLOT_MS);
+
+/** Returns a factor around 1 for the interval of a repeating timer. */
+export const drawJitterFactor = ({random}, spread = 0.2) =>
+  1 + spread * (2 * random.getFloat() - 1);
+
+/** Returns `initialMs` doubled `attemptCount` times, up to `maxMs`, with jitter. */
+export const drawBackoffMs = (context, {initialMs, maxMs, attemptCount}) =>
+  Math.min(maxMs, initialMs * 2 ** attemptCount) * drawJitterFactor(context);

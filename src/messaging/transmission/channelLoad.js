@@ -1,0 +1,25 @@
+import clamp from 'lodash/clamp';
+
+// The weight of the newest minute. A conversation of a few minutes then causes little slowdown.
+const SMOOTHING_WEIGHT = 0.25;
+// Above this utilization, the factor grows by 1 for each further UTILIZATION_STEP_PCT.
+const FREE_UTILIZATION_PCT = 25;
+const UTILIZATION_STEP_PCT = 10;
+const MAX_SLOWDOWN_FACTOR = 4;
+
+/** Follows the channel utilization that the radio reports, which includes other packs' traffic. */
+export const createChannelLoad = () => {
+  let meanUtilizationPct = 0;
+  return {
+    recordTelemetry: ({channelUtilizationPct}) => {
+      meanUtilizationPct += SMOOTHING_WEIGHT * (channelUtilizationPct - meanUtilizationPct);
+    },
+    /** Returns the factor for the intervals of traffic that can wait. */
+    getSlowdownFactor: () =>
+      clamp(
+        1 + (meanUtilizationPct - FREE_UTILIZATION_PCT) / UTILIZATION_STEP_PCT,
+        1,
+        MAX_SLOWDOWN_FACTOR,
+      ),
+  };
+};
