@@ -1,8 +1,28 @@
 import {createNanoEvents} from 'nanoevents';
 
-import {isFixCurrent} from '../maps/geometry/fixes';
+import {isFixCurrent, selectBetterFix} from '../maps/geometry/fixes';
+import {SECOND_MS} from '../timeUnits';
 
-/** Holds the newest fix of this phone. The location service runs only while someone tracks. */
+const MAX_DELIVERY_JITTER_MS = SECOND_MS / 2;
+
+/**
+ * Returns a function that takes the fixes of one watch in turn. If two arrive as far apart as their
+ * timestamps are, they are live and their lag is the offset of another clock, so it is removed.
+ */
+const createClockCorrection = clock => {
+  let previous = {fixedAt: Infinity, lagMs: 0};
+  return fix => {
+    const now = clock.getTime();
+    const lagMs = now - fix.fixedAt;
+    const isLive =
+      fix.fixedAt - previous.fixedAt > MAX_DELIVERY_JITTER_MS &&
+      Math.abs(lagMs - previous.lagMs) <= MAX_DELIVERY_JITTER_MS;
+    previous = {fixedAt: fix.fixedAt, lagMs};
+    return isLive ? {...fix, fixedAt: now} : fix;
+  };
+};
+
+/** Holds the best recent fix of this phone. The location service runs only while someone tracks. */
 export const createLocationTracker = ({location, permissions, scheduler, clock}) => {
   const events = createNanoEvents();
   let latestFix = null;
@@ -12,22 +32,31 @@ export const createLocationTracker = ({location, permissions, scheduler, clock})
     events.emit('fix', fix);
   };
 
-  /** Adopts the system's cached fix if it is newer, and forgets the fix if location is denied. */
+  const offerFix = fix => {
+    if (selectBetterFix(latestFix, fix, clock.getTime()) === fix) {
+      setLatestFix(fix);
+    }
+  };
+
+  /** Adopts the system's cached fix if it is better, and forgets the fix if location is denied. */
   const loadLastKnownFix = async () => {
     if ((await permissions.checkPermission('location')) !== 'granted') {
       setLatestFix(null);
       return;
     }
     const fix = await location.getLastKnownFix();
-    if (fix && fix.fixedAt > (latestFix?.fixedAt ?? 0)) {
-      setLatestFix(fix);
+    if (fix && fix.fixedAt !== latestFix?.fixedAt) {
+      offerFix(fix);
     }
   };
 
   const getCurrentFix = () => (isFixCurrent(latestFix, clock.getTime()) ? latestFix : null);
 
   /** `options` is {inBackground, intervalMs}. Returns a function that stops this caller's tracking. */
-  const startTracking = options => location.watchFixes(setLatestFix, options);
+  const startTracking = options => {
+    const correctClock = createClockCorrection(clock);
+    return location.watchFixes(fix => offerFix(correctClock(fix)), options);
+  };
 
   /** Tracks the location until it has a current fix. Resolves with null after `timeoutMs`. */
   const waitForCurrentFix = async timeoutMs => {

@@ -13,7 +13,6 @@ import UnreadBadge from '../../components/UnreadBadge';
 import {useFormatters} from '../../components/useFormatters';
 import {useMemberSubtitle} from '../../components/useMemberSubtitle';
 import {useNow} from '../../components/useNow';
-import {isFixStale} from '../../maps/geometry/fixes';
 import {getCourse} from '../../maps/geometry/geodesy';
 
 // In a narrower window, or with larger text, the course moves below the callsign.
@@ -26,31 +25,37 @@ const MemberCourse = ({ownFix, memberFix, isInline}) => {
   const {t} = useTranslation();
   const {formatAge, formatDirection, formatDistance} = useFormatters();
   const now = useNow();
-  const {distanceM, bearingDegrees} = getCourse(ownFix, memberFix);
+  const {distanceM, bearingDegrees, isApproximate, isOriginOld, isTargetOld} = getCourse(
+    ownFix,
+    memberFix,
+    now,
+  );
 
   // A course is as old as the older of its two fixes.
-  const isStale = isFixStale(ownFix, now) || isFixStale(memberFix, now);
+  const isStale = isOriginOld || isTargetOld;
   const ageMs = now - Math.min(ownFix.fixedAt, memberFix.fixedAt);
   return (
     <View style={isInline ? styles.inline : styles.stacked}>
       <View style={styles.course}>
         <AppText
-          variant={isStale ? 'body' : 'bodyBold'}
-          color={isStale ? colors.textSecondary : colors.text}
+          variant={isApproximate ? 'body' : 'bodyBold'}
+          color={isApproximate ? colors.textSecondary : colors.text}
           maxFontSizeMultiplier={1.6}>
           {formatDistance(distanceM)}
         </AppText>
-        <View
-          accessible
-          role="img"
-          aria-label={formatDirection(bearingDegrees)}
-          style={{transform: [{rotate: `${Math.round(bearingDegrees)}deg`}]}}>
-          <Icon
-            name={isStale ? 'navigation-outline' : 'navigation'}
-            size={18}
-            color={colors.textSecondary}
-          />
-        </View>
+        {bearingDegrees !== null && (
+          <View
+            accessible
+            role="img"
+            aria-label={formatDirection(bearingDegrees)}
+            style={{transform: [{rotate: `${Math.round(bearingDegrees)}deg`}]}}>
+            <Icon
+              name={isStale ? 'navigation-outline' : 'navigation'}
+              size={18}
+              color={colors.textSecondary}
+            />
+          </View>
+        )}
       </View>
       {isStale && (
         <AppText variant="small" color={colors.warning}>

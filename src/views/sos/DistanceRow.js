@@ -21,7 +21,7 @@ const DistanceRow = ({ownFix, targetFix}) => {
       />
     );
   }
-  const {distanceM, bearingDegrees} = getCourse(ownFix, targetFix);
+  const {distanceM, bearingDegrees} = getCourse(ownFix, targetFix, ownFix.fixedAt);
   return (
     <View accessible style={styles.row}>
       <Icon name="compass-outline" />

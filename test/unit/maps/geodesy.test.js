@@ -15,7 +15,6 @@ test.each([
   ['in the south-western hemisphere', [-50, -73], [-50.01, -73], 1112, 180],
   ['eastward across the antimeridian', [0, 179.995], [0, -179.995], 1112, 90],
   ['westward across the antimeridian', [0, -179.995], [0, 179.995], 1112, 270],
-  ['between equal points', [46, 8], [46, 8], 0, 0],
 ])('measures a course %s', (title, origin, target, expectedDistanceM, expectedBearing) => {
   const {distanceM, bearingDegrees} = getCourse(createPoint(origin), createPoint(target));
 

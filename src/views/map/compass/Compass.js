@@ -9,6 +9,7 @@ import ProblemCard from '../../../components/ProblemCard';
 import {useFormatters} from '../../../components/useFormatters';
 import {useIsScreenVisible} from '../../../components/useIsScreenVisible';
 import {useScreenAwake} from '../../../components/useScreenAwake';
+import {useNow} from '../../../components/useNow';
 import {getCourse, getTurnDegrees} from '../../../maps/geometry/geodesy';
 import {selectIsGranted} from '../../../redux/permissions';
 import {watchHeading} from '../../../redux/positions';
@@ -47,9 +48,9 @@ const Compass = ({ownFix, target}) => {
   const {t} = useTranslation();
   const {formatDistance, formatBearing} = useFormatters();
   const heading = useHeading();
-  const course = ownFix && getCourse(ownFix, target);
-  // Within the error of the two fixes, the bearing is noise.
-  const hasBearing = course && course.distanceM > ownFix.accuracyM + (target.accuracyM ?? 0);
+  const now = useNow();
+  const course = ownFix && getCourse(ownFix, target, now);
+  const hasBearing = course && course.bearingDegrees !== null;
 
   useScreenAwake();
 

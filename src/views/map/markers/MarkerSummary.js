@@ -5,6 +5,7 @@ import AppText from '../../../components/AppText';
 import Avatar from '../../../components/Avatar';
 import IconTile from '../../../components/IconTile';
 import {useFormatters} from '../../../components/useFormatters';
+import {useNow} from '../../../components/useNow';
 import {getCourse} from '../../../maps/geometry/geodesy';
 import {MAX_MAP_FONT_SCALE} from '../mapTheme';
 import SummaryRow, {SUMMARY_ICON_SIZE} from './SummaryRow';
@@ -15,7 +16,8 @@ const MarkerSummary = ({marker, ownMarker, distanceVariant = 'display'}) => {
   const {colors} = useTheme();
   const {formatDistance, formatBearing} = useFormatters();
   const {icon, color} = useMarkerStyle(marker);
-  const course = ownMarker && marker.kind !== 'own' && getCourse(ownMarker, marker);
+  const now = useNow();
+  const course = ownMarker && marker.kind !== 'own' && getCourse(ownMarker, marker, now);
   const leading = icon ? (
     <IconTile icon={icon} color={color} size={SUMMARY_ICON_SIZE} />
   ) : (
@@ -31,17 +33,19 @@ const MarkerSummary = ({marker, ownMarker, distanceVariant = 'display'}) => {
         <View style={styles.course}>
           <AppText
             variant={distanceVariant}
-            color={ownMarker.isStale ? colors.textSecondary : colors.text}
+            color={course.isApproximate ? colors.textSecondary : colors.text}
             maxFontSizeMultiplier={1}>
             {formatDistance(course.distanceM)}
           </AppText>
-          <AppText
-            variant="caption"
-            color={colors.textSecondary}
-            style={styles.bearing}
-            maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}>
-            {formatBearing(course.bearingDegrees)}
-          </AppText>
+          {course.bearingDegrees !== null && (
+            <AppText
+              variant="caption"
+              color={colors.textSecondary}
+              style={styles.bearing}
+              maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}>
+              {formatBearing(course.bearingDegrees)}
+            </AppText>
+          )}
         </View>
       )}
     </SummaryRow>

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useCommand} from '../../../components/useCommand';
 import {useFormatters} from '../../../components/useFormatters';
+import {useNow} from '../../../components/useNow';
 import {formatDecimalDegrees, getCourse} from '../../../maps/geometry/geodesy';
 import {MAX_RALLY_NAME_LENGTH} from '../../../protocol/limits';
 import {placeRallyPoint} from '../../../redux/positions';
@@ -11,10 +12,11 @@ const RallyPointDialog = ({thread, point, ownFix, onClose}) => {
   const {t} = useTranslation();
   const {formatDistance, formatBearing} = useFormatters();
   const {runCommand, isPending} = useCommand();
+  const now = useNow();
 
   const lines = [formatDecimalDegrees(point)];
-  const course = ownFix && getCourse(ownFix, point);
-  if (course && course.distanceM > ownFix.accuracyM) {
+  const course = ownFix && getCourse(ownFix, point, now);
+  if (course && course.bearingDegrees !== null) {
     lines.push(`${formatDistance(course.distanceM)} · ${formatBearing(course.bearingDegrees)}`);
   }
 
