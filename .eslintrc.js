@@ -1,3 +1,9 @@
+const path = require('node:path');
+
+const {listCycleZones} = require('./scripts/directory-cycles');
+
+const CODE_DIRECTORIES = ['src', 'dev', 'test', 'bench'].map(name => path.join(__dirname, name));
+
 const DEVELOPMENT_CODE = {
   group: ['**/dev/**', '**/test/**', '**/bench/**', 'sql.js', 'react-dom', 'react-native-web'],
   message: 'Phone code must not import development code.',
@@ -95,6 +101,7 @@ module.exports = {
       'error',
       {
         zones: [
+          ...listCycleZones(CODE_DIRECTORIES),
           {
             target: getLayerPaths(BASE_LAYERS),
             from: getLayerPaths([...SERVICE_LAYERS, ...STATE_LAYERS, ...VIEW_LAYERS]),

@@ -7,9 +7,10 @@ import {Provider} from 'react-redux';
 
 import AppContent from './src/app/AppContent';
 import ThemeProvider from './src/app/ThemeProvider';
+import ErrorBoundary from './src/components/ErrorBoundary';
 import {ServicesContext} from './src/components/ServicesContext';
 import {FormattersProvider} from './src/components/useFormatters';
-import ErrorBoundary from './src/views/start/ErrorBoundary';
+import {CrashScreen} from './src/views/start/FailureScreens';
 
 /** `nativeViews` is {CameraView, MapView, QrScannerView}. */
 const App = ({runtime, nativeViews}) => {
@@ -23,7 +24,7 @@ const App = ({runtime, nativeViews}) => {
               <ServicesContext value={services}>
                 <ThemeProvider>
                   <FormattersProvider>
-                    <ErrorBoundary>
+                    <ErrorBoundary Fallback={CrashScreen}>
                       <AppContent />
                     </ErrorBoundary>
                   </FormattersProvider>

@@ -4,8 +4,8 @@ import {useSelector} from 'react-redux';
 import {createDoubleTapGuard, DoubleTapGuardContext} from '../components/doubleTapGuard';
 import {Route} from '../navigation/routes';
 import {selectCurrentSosEvents} from '../redux/sos';
+import {StartFailureScreen} from '../views/start/FailureScreens';
 import LoadingScreen from '../views/start/LoadingScreen';
-import StartFailureScreen from '../views/start/StartFailureScreen';
 import AppShell from './AppShell';
 import DemoSession from './DemoSession';
 

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {createContext, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -8,14 +9,26 @@ import {closeScreen} from '../navigation/routes';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
+/** The SOS button, or null on a phone without a pack. */
+export const SosButtonContext = createContext(null);
+
 /**
- * A back arrow, a title and one action. `children` replaces the title.
+ * A back arrow, a title, one action and the SOS button. `children` replaces the title.
  * `isRaised` gives it the surface color, as on the Home tabs and in threads.
  */
-const Header = ({title, children, action, hasBackButton = true, onBack, isRaised}) => {
+const Header = ({
+  title,
+  children,
+  action,
+  hasBackButton = true,
+  hasSosButton = true,
+  onBack,
+  isRaised,
+}) => {
   const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const sosButton = useContext(SosButtonContext);
   const {top} = useSafeAreaInsets();
   return (
     <View style={[{paddingTop: top}, isRaised && styles.raised]}>
@@ -28,13 +41,15 @@ const Header = ({title, children, action, hasBackButton = true, onBack, isRaised
           />
         )}
         <View style={styles.title}>
-          {children ?? (
+          {children}
+          {!children && title && (
             <AppText role="heading" variant="title" numberOfLines={2}>
               {title}
             </AppText>
           )}
         </View>
         {action}
+        {hasSosButton && sosButton}
       </View>
     </View>
   );

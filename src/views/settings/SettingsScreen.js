@@ -9,7 +9,9 @@ import LinkRow from '../../components/LinkRow';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import {useServices} from '../../components/ServicesContext';
+import {useCommand} from '../../components/useCommand';
 import {Route} from '../../navigation/routes';
+import {shareDiagnostics} from '../../redux/diagnostics';
 import HomeHeader from '../home/HomeHeader';
 import AlertsBanner from './AlertsBanner';
 import AppSection from './AppSection';
@@ -20,6 +22,7 @@ const SettingsScreen = ({route}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
   const {appInfo} = useServices();
+  const {runCommand} = useCommand();
   const [isDialogOpen, setDialogOpen] = useState(false);
 
   const isTab = route.name === Route.SETTINGS_TAB;
@@ -48,6 +51,12 @@ const SettingsScreen = ({route}) => {
           icon="text-box-outline"
           label={t('settings.licences.title')}
           routeName={Route.LICENCES}
+        />
+        <ActionRow
+          icon="share-variant"
+          label={t('diagnostics.share')}
+          value={t('diagnostics.content')}
+          onPress={() => runCommand(shareDiagnostics())}
         />
       </Section>
       <AppText variant="caption" color={colors.textSecondary} isCentered>

@@ -12,6 +12,7 @@ import {openHomeTab, Route} from '../../navigation/routes';
 import {setDemoOpen} from '../../redux/app';
 import {selectActivePackId} from '../../redux/packs';
 import {selectHasPairedRadio} from '../../redux/radio';
+import SosButton from '../sos/SosButton';
 import Logo from './Logo';
 
 const APP_NAME = 'Ridgecall';
@@ -55,6 +56,11 @@ const StartScreen = ({navigation}) => {
   return (
     <View style={[styles.screen, {paddingTop: top, paddingBottom: bottom}]}>
       <ContourBackdrop />
+      {hasPack && (
+        <View style={styles.sosButton}>
+          <SosButton />
+        </View>
+      )}
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.introduction}>
           <Logo size={84} />
@@ -101,6 +107,7 @@ const styles = StyleSheet.create({
     paddingVertical: 16,
     gap: 36,
   },
+  sosButton: {alignSelf: 'flex-end', paddingHorizontal: 16, paddingVertical: 8},
   introduction: {gap: 8},
   name: {fontSize: 40, lineHeight: 48, letterSpacing: -0.8},
   tagline: {fontSize: 18, lineHeight: 26},
