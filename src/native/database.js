@@ -1,7 +1,10 @@
+import {File} from 'expo-file-system';
 import mapValues from 'lodash/mapValues';
 import {NitroSQLite} from 'react-native-nitro-sqlite';
 
 const CONNECTION_OPTIONS = {name: 'ridgecall.sqlite', location: 'database'};
+// `replaceFile` keeps the previous content under this suffix until the new one is complete.
+const PREVIOUS_FILE_SUFFIX = '.previous';
 
 const openConnection = () => {
   try {
@@ -28,13 +31,9 @@ const toArrayBuffer = bytes => {
 const toParameter = value => (value instanceof Uint8Array ? toArrayBuffer(value) : value);
 const fromColumn = value => (value instanceof ArrayBuffer ? new Uint8Array(value) : value);
 
-/** `execute` and `deleteFile` fail while an `executeAsync` call is pending. */
+/** `execute`, `replaceFile` and `deleteFile` fail while an `executeAsync` call is pending. */
 export const createDatabase = () => {
   let connection = null;
-
-  const open = async () => {
-    connection ??= openConnection();
-  };
 
   const getConnection = () => {
     if (!connection) {
@@ -52,6 +51,47 @@ export const createDatabase = () => {
     await getConnection().executeAsync(sql);
   };
 
+  const closeConnection = () => {
+    connection?.close();
+    connection = null;
+  };
+
+  const getFileUri = () => `file://${encodeURI(execute('PRAGMA database_list')[0].file)}`;
+
+  /** Undoes a `replaceFile` that has failed or was interrupted. */
+  const restorePreviousFile = () => {
+    const previousFile = new File(getFileUri() + PREVIOUS_FILE_SUFFIX);
+    if (!previousFile.exists) {
+      return;
+    }
+    // This read rolls back the new file's journal, which SQLite would apply to the restored file.
+    execute('PRAGMA user_version');
+    connection.delete();
+    connection = null;
+    previousFile.rename(CONNECTION_OPTIONS.name);
+    connection = openConnection();
+  };
+
+  const open = async () => {
+    connection ??= openConnection();
+    restorePreviousFile();
+  };
+
+  /** Opens an empty file for `fillFile`, and discards the previous one only if that succeeds. */
+  const replaceFile = async fillFile => {
+    const file = new File(getFileUri());
+    closeConnection();
+    try {
+      file.rename(CONNECTION_OPTIONS.name + PREVIOUS_FILE_SUFFIX);
+      connection = openConnection();
+      await fillFile();
+    } catch (error) {
+      await open();
+      throw error;
+    }
+    file.delete();
+  };
+
   const deleteFile = async () => {
     // `delete` throws for a missing file, and opening creates one.
     await open();
@@ -59,5 +99,5 @@ export const createDatabase = () => {
     connection = null;
   };
 
-  return {open, execute, executeAsync, deleteFile};
+  return {open, execute, executeAsync, replaceFile, deleteFile};
 };

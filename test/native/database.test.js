@@ -80,3 +80,42 @@ test('leaves no file when deleteFile precedes the first open', async () => {
 test('rejects a statement before open', () => {
   expect(() => createDatabase().execute('SELECT 1')).toThrow('not open');
 });
+
+describe('replaceFile', () => {
+  let database;
+
+  beforeEach(async () => {
+    database = await openTestDatabase();
+  });
+
+  const listTableNames = () =>
+    database.execute('SELECT name FROM sqlite_schema').map(row => row.name);
+  const createNewTable = () => database.execute('CREATE TABLE replacement (value)');
+
+  test('keeps only the new content', async () => {
+    await database.replaceFile(createNewTable);
+
+    expect(listTableNames()).toEqual(['replacement']);
+    expect(device.files.size).toBe(0);
+  });
+
+  test('keeps the previous content if the new one fails', async () => {
+    const previousNames = listTableNames();
+
+    const replacement = database.replaceFile(() => Promise.reject(new Error('disk is full')));
+
+    await expect(replacement).rejects.toThrow('disk is full');
+    expect(listTableNames()).toEqual(previousNames);
+  });
+
+  test('is undone by the next start if the process dies meanwhile', async () => {
+    const previousNames = listTableNames();
+    database.replaceFile(() => new Promise(createNewTable));
+    Object.assign(device.sqlite, {isConnectionOpen: false, isNativeConnectionOpen: false});
+
+    database = createDatabase();
+    await database.open();
+
+    expect(listTableNames()).toEqual(previousNames);
+  });
+});

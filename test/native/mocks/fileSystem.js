@@ -24,6 +24,13 @@ export const createFileSystemMock = device => {
       return device.files.get(resolveLink(this.uri));
     }
 
+    rename(name) {
+      const bytes = device.files.get(resolveLink(this.uri));
+      this.delete();
+      this.uri = new URL(name, this.uri).href;
+      this.write(bytes);
+    }
+
     async bytes() {
       return device.files.get(resolveLink(this.uri));
     }

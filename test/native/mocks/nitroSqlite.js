@@ -32,7 +32,11 @@ const runStatement = (file, sql, parameters = []) => {
   }
 };
 
-const createConnection = (sqlite, name) => {
+/** An open database is `device.sqlite.file`. A closed one is in `device.files`. */
+const getFileUri = (device, name) => `${device.directories.document}database/${name}`;
+
+const createConnection = (device, name) => {
+  const {sqlite} = device;
   let pendingCount = 0;
 
   const assertIdle = () => {
@@ -41,9 +45,20 @@ const createConnection = (sqlite, name) => {
     }
   };
 
+  const releaseFile = () => {
+    assertIdle();
+    const bytes = sqlite.file.export();
+    sqlite.file.close();
+    Object.assign(sqlite, {file: null, isNativeConnectionOpen: false, isConnectionOpen: false});
+    return bytes;
+  };
+
   return {
     execute: (sql, parameters) => {
       assertIdle();
+      if (sql === 'PRAGMA database_list') {
+        return {results: [{file: new URL(getFileUri(device, name)).pathname}]};
+      }
       return runStatement(sqlite.file, sql, parameters);
     },
     executeAsync: async (sql, parameters) => {
@@ -52,10 +67,10 @@ const createConnection = (sqlite, name) => {
       pendingCount -= 1;
       return runStatement(sqlite.file, sql, parameters);
     },
+    close: () => device.files.set(getFileUri(device, name), releaseFile()),
     delete: () => {
-      assertIdle();
-      sqlite.file.close();
-      Object.assign(sqlite, {file: null, isNativeConnectionOpen: false, isConnectionOpen: false});
+      releaseFile();
+      device.files.delete(getFileUri(device, name));
     },
   };
 };
@@ -66,10 +81,10 @@ export const createNitroSqliteMock = device => {
     if (sqlite.isConnectionOpen || sqlite.isNativeConnectionOpen) {
       throw new Error(`Database ${name} is already open.`);
     }
-    sqlite.file ??= new device.sqlJs.Database();
+    sqlite.file ??= new device.sqlJs.Database(device.files.get(getFileUri(device, name)));
     sqlite.isConnectionOpen = true;
     sqlite.isNativeConnectionOpen = true;
-    return createConnection(sqlite, name);
+    return createConnection(device, name);
   };
 
   const close = () => {
