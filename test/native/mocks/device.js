@@ -30,6 +30,7 @@ const createInitialState = (os, apiLevel) => ({
   /** The messages of native exceptions that would terminate the process. */
   crashes: [],
   appState: 'active',
+  bluetoothErrors: [],
   /** A test with a process that can be suspended replaces these two. */
   delaySuspension: noop,
   onPowerChange: noop,
@@ -78,6 +79,8 @@ const createInitialState = (os, apiLevel) => ({
     categories: [],
     displayed: new Map(),
     scheduled: new Map(),
+    /** Of every scheduled notification that was shown. */
+    deliveredTitles: [],
     isSoundEnabled: true,
     /** IOSNotificationSetting.NOT_SUPPORTED, as in a build without the entitlement. */
     criticalAlert: -1,

@@ -6,6 +6,19 @@ const requireLibraryFile = file => jest.requireActual(`react-native-notify-kit/d
 /** Runs one of the library's own validators, which also fills in its defaults. */
 const validate = (type, value) => requireLibraryFile(`validators/validate${type}`).default(value);
 
+/** Shows the scheduled notifications whose time has come, as the system does without the app. */
+export const deliverDueNotifications = ({
+  notifications: {displayed, scheduled, deliveredTitles},
+}) => {
+  for (const [id, notification] of scheduled) {
+    if (notification.trigger.timestamp <= Date.now()) {
+      scheduled.delete(id);
+      displayed.set(id, notification);
+      deliveredTitles.push(notification.title);
+    }
+  }
+};
+
 const createChannelFunctions = device => {
   // Android changes only the name of an existing channel.
   const createChannel = channel => {
@@ -41,6 +54,7 @@ const createDisplayFunctions = device => {
       });
     },
     cancelAllNotifications: ids => {
+      deliverDueNotifications(device);
       const {displayed, scheduled} = device.notifications;
       for (const id of ids ?? [...displayed.keys(), ...scheduled.keys()]) {
         displayed.delete(id);
