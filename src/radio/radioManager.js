@@ -2,6 +2,7 @@ import {createNanoEvents} from 'nanoevents';
 
 import AppError from '../AppError';
 import {createLinkArbiter} from './linkArbiter';
+import {createOwnFrameCounter} from './ownFrameCounter';
 import {createPairedRadio} from './pairedRadio';
 import {parseLabel, suggestLabel} from './rules/label';
 import {generatePin, parsePin} from './rules/pin';
@@ -33,6 +34,7 @@ export const createRadioManager = ({radioLink, settingsStorage, scheduler, clock
   const events = createNanoEvents();
   const pairedRadio = createPairedRadio({radioLink, settingsStorage, scheduler, clock, events});
   const arbiter = createLinkArbiter({radioLink, pairedRadio});
+  const ownFrameCounter = createOwnFrameCounter();
   const {store, getState, isConnected} = pairedRadio;
   // {id, name, info}, where `info` is its last RadioInfo.
   let candidate = null;
@@ -68,6 +70,15 @@ export const createRadioManager = ({radioLink, settingsStorage, scheduler, clock
     assertConnected();
     return radioLink;
   };
+
+  /** Like RadioLink's, but here and in `readQueueLength` the length excludes relayed packets. */
+  const writeFrame = async (frame, options) => {
+    const {queueLength} = await getConnectedLink().writeFrame(frame, options);
+    return {queueLength: ownFrameCounter.recordTotal(queueLength, 1)};
+  };
+
+  const readQueueLength = async () =>
+    ownFrameCounter.recordTotal(await getConnectedLink().readQueueLength(), 0);
 
   const getCandidate = () => {
     if (!candidate) {
@@ -161,8 +172,8 @@ export const createRadioManager = ({radioLink, settingsStorage, scheduler, clock
     getState,
     isConnected,
     on: (eventName, listener) => events.on(eventName, listener),
-    writeFrame: async (frame, options) => getConnectedLink().writeFrame(frame, options),
-    readQueueLength: async () => getConnectedLink().readQueueLength(),
+    writeFrame,
+    readQueueLength,
     playBeep: async () => getConnectedLink().playBeep(),
     changePin: async pinText => changePairedRadio({pin: parsePin(pinText)}),
     changeLabel: async labelText => changePairedRadio({label: parseLabel(labelText)}),

@@ -55,7 +55,10 @@ const selectTitleKey = state => {
 
 const selectBodyKey = state => {
   if (!selectIsConnected(state)) {
-    return 'notifications.reconnecting';
+    const {connectionStatus} = state.radio;
+    return connectionStatus === 'connecting'
+      ? 'notifications.reconnecting'
+      : `radio.statuses.${connectionStatus}`;
   }
   return 'notifications.listening';
 };

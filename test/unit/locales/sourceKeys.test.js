@@ -23,6 +23,8 @@ const TRANSLATE_ARGUMENT = /\bt\(\s*'([^']+)'/g;
 // Keys also stand in lookup tables and props, where only their section name identifies them.
 const KEY_LITERAL = new RegExp(`['"]((?:${SECTION_NAMES})\\.[\\w.]+)['"]`, 'g');
 const KEY_TEMPLATE = new RegExp(`\`((?:${SECTION_NAMES})\\.[\\w.]*\\$\\{[^\`]+)\``, 'g');
+// The `context` option of `t` selects a key with this suffix.
+const CONTEXT_SUFFIX = /_[a-z]\w*$/;
 const TEMPLATE_EXPRESSION = /\$\{.*?\}/;
 
 const listCaptures = pattern => Array.from(SOURCE_TEXT.matchAll(pattern), match => match[1]);
@@ -59,7 +61,8 @@ test('every key template in src matches a key', () => {
 test('every key is used in src, by itself, by a template or with its section', () => {
   const usedKeys = [...listLiteralKeys(), ...listCaptures(KEY_TEMPLATE).flatMap(listTemplateKeys)];
 
-  const unusedKeys = difference(ENGLISH_KEYS, usedKeys).filter(
+  const baseKeys = ENGLISH_KEYS.map(key => key.replace(CONTEXT_SUFFIX, ''));
+  const unusedKeys = difference(baseKeys, usedKeys).filter(
     key => !usedKeys.some(sectionKey => key.startsWith(`${sectionKey}.`)),
   );
 

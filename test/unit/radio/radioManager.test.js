@@ -127,6 +127,17 @@ describe('frames', () => {
     expect(transmissions).toMatchObject([{isRelay: false}, {isRelay: true}]);
   });
 
+  test('does not count a queued relay in the queue length', async () => {
+    const context = await createPairedManager({role: 'member'});
+    const {manager, clock} = context;
+    await sendFromSpareRadio(context);
+    await clock.advanceUntilSettled(new Promise(resolve => manager.on('frame', resolve)));
+
+    const result = await manager.writeFrame(FRAME, WRITE_OPTIONS);
+
+    expect(result).toEqual({queueLength: 1});
+  });
+
   test('reads the queue length of the paired radio', async () => {
     const {manager} = await createPairedManager();
 
