@@ -11,6 +11,7 @@ import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
 import StatusMessage from '../../../components/StatusMessage';
 import TipList from '../../../components/TipList';
+import {useScreenAwake} from '../../../components/useScreenAwake';
 import {FACTORY_PIN} from '../../../radio/rules/pin';
 import RadioActivity from './RadioActivity';
 import {StepButtons} from './StepParts';
@@ -64,6 +65,7 @@ export const ConnectingStep = ({flow: {radio, knownRadio, returnToScan}}) => {
 export const SettingUpStep = ({flow: {setupStage, info, knownRadio}}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
+  useScreenAwake();
   const currentIndex = STAGES.indexOf(setupStage ?? STAGES[0]);
   const [newPin] = knownRadio.pins;
 
