@@ -26,7 +26,9 @@ export const getLog = (transaction, {packId, nodeId, stream}) => {
 };
 
 export const listLogs = (transaction, packId) =>
-  queryRows(transaction, 'SELECT * FROM logs WHERE packId = ?', [packId]).map(parseLog);
+  queryRows(transaction, 'SELECT * FROM logs WHERE packId = ? ORDER BY nodeId, stream', [
+    packId,
+  ]).map(parseLog);
 
 export const saveLog = (transaction, log) => {
   upsertRow(transaction, 'logs', {

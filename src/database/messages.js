@@ -1,5 +1,7 @@
+import {MAX_SEQUENCE_LEAD} from '../protocol/limits';
 import {createMsgId, getStream, MAX_SEQUENCE} from '../protocol/messageId';
-import {SOS_KINDS} from '../protocol/messageKinds';
+import {MessageKind} from '../protocol/messageKinds';
+import {getActivityMs} from './packs';
 import {insertRow, queryRow, queryRows, updateRow} from './rows';
 
 /**
@@ -24,10 +26,15 @@ import {insertRow, queryRow, queryRows, updateRow} from './rows';
  * @property {?Uint8Array} body The encoded content.
  * @property {?number} replyNodeId
  * @property {?number} replyMsgId
- * @property {number} sentAt When it was written.
+ * @property {?number} originalMsgId The first msgId of a message that was reissued.
+ * @property {number} sentAt The time that the timeline shows.
+ * @property {?number} writtenAt The envelope's `sentAt` on this phone's clock, from which a
+ *   frame's `ageMs` is counted. Null if unknown.
+ * @property {number} activityMs The pack's `getActivityMs` when the row was inserted.
  * @property {number} storedAt When it was completed or, if own, sealed.
  * @property {number} sortKey Orders the timeline.
  * @property {boolean} isTimeUnknown `sentAt` is only the time of receipt.
+ * @property {boolean} isApplied False while `body` is of a kind or form that the app cannot decode.
  * @property {boolean} isUnread
  */
 
@@ -43,6 +50,15 @@ export const findMessageByMsgId = (transaction, {packId, senderNodeId, msgId}) =
     [packId, senderNodeId, msgId],
   );
 
+/** Returns the sender's messages that have `originalMsgId`, or had it before a reissue. */
+export const listMessagesByOriginalId = (transaction, {packId, senderNodeId}, originalMsgId) =>
+  queryRows(
+    transaction,
+    `SELECT * FROM messages
+     WHERE packId = ? AND senderNodeId = ? AND COALESCE(originalMsgId, msgId) = ?`,
+    [packId, senderNodeId, originalMsgId],
+  );
+
 export const listQueuedMessages = transaction =>
   queryRows(
     transaction,
@@ -55,6 +71,14 @@ export const listPendingMessages = (transaction, packId) =>
     `SELECT * FROM messages INDEXED BY pendingMessages
      WHERE packId = ? AND status = 'pending' ORDER BY senderNodeId, msgId`,
     [packId],
+  );
+
+export const listPendingLogMessages = (transaction, {packId, nodeId, stream}) =>
+  queryRows(
+    transaction,
+    `SELECT * FROM messages INDEXED BY pendingMessages
+     WHERE packId = ? AND senderNodeId = ? AND msgId BETWEEN ? AND ? AND status = 'pending'`,
+    [packId, nodeId, createMsgId(stream, 1), createMsgId(stream, MAX_SEQUENCE)],
   );
 
 /** Returns up to `limit` messages that sort before `cursor`, newest first. */
@@ -74,44 +98,45 @@ export const findNewestMessage = (transaction, {packId, threadId}) =>
 
 /** Returns the sort keys of the sender's previous and next message in the same thread and log. */
 export const findAdjacentSortKeys = (transaction, {packId, senderNodeId, threadId, msgId}) => {
-  const findSortKey = (firstMsgId, lastMsgId, direction) =>
+  const findSortKey = (fromMsgId, toMsgId, direction) =>
     transaction.execute(
       `SELECT sortKey FROM messages
        WHERE packId = ? AND senderNodeId = ? AND msgId BETWEEN ? AND ?
          AND threadId = ? AND visibility = 'shown'
        ORDER BY msgId ${direction} LIMIT 1`,
-      [packId, senderNodeId, firstMsgId, lastMsgId, threadId],
+      [packId, senderNodeId, fromMsgId, toMsgId, threadId],
     )[0]?.sortKey ?? null;
 
   const stream = getStream(msgId);
+  const lastMsgId = Math.min(msgId + MAX_SEQUENCE_LEAD, createMsgId(stream, MAX_SEQUENCE));
   return {
     previousSortKey: findSortKey(createMsgId(stream, 1), msgId - 1, 'DESC'),
-    nextSortKey: findSortKey(msgId + 1, createMsgId(stream, MAX_SEQUENCE), 'ASC'),
+    nextSortKey: findSortKey(msgId + 1, lastMsgId, 'ASC'),
   };
 };
 
-/** Returns the complete messages of a msgId range, SOS first. `storedAfter` may be null. */
-export const listRepairableMessages = (transaction, query) => {
-  const {packId, senderNodeId, firstMsgId, lastMsgId, storedAfter, limit} = query;
-  // A range can span the whole history, of which few messages are recent.
-  const indexClause = storedAfter === null ? '' : 'INDEXED BY messagesByAge';
-  return queryRows(
-    transaction,
-    `SELECT * FROM messages ${indexClause}
+/** Returns the complete messages in a msgId range, with only the columns that decide a repair. */
+export const listHeldMessages = (transaction, {packId, senderNodeId, firstMsgId, lastMsgId}) =>
+  transaction.execute(
+    `SELECT localId, msgId, kind, body, isDirect, status, activityMs FROM messages
      WHERE packId = ? AND senderNodeId = ? AND msgId BETWEEN ? AND ?
-       AND storedAt > ? AND status IN ('sent', 'received')
-     ORDER BY kind IN (?, ?) DESC, msgId DESC LIMIT ?`,
-    [
-      packId,
-      senderNodeId,
-      firstMsgId,
-      lastMsgId,
-      storedAfter ?? Number.MIN_SAFE_INTEGER,
-      ...SOS_KINDS,
-      limit,
-    ],
+       AND status IN ('sent', 'received')`,
+    [packId, senderNodeId, firstMsgId, lastMsgId],
   );
-};
+
+export const listUnappliedMessages = transaction =>
+  queryRows(
+    transaction,
+    'SELECT * FROM messages INDEXED BY unappliedMessages WHERE isApplied = 0 ORDER BY localId',
+  );
+
+export const listGapMarkers = (transaction, {packId, nodeId}) =>
+  queryRows(
+    transaction,
+    `SELECT * FROM messages INDEXED BY gapMarkers
+     WHERE packId = ? AND senderNodeId = ? AND kind = ${MessageKind.GAP_MARKER}`,
+    [packId, nodeId],
+  );
 
 export const listReplies = (transaction, {packId, senderNodeId, msgId}) =>
   queryRows(
@@ -142,7 +167,8 @@ const reportMessageChange = (transaction, {localId, packId, status, isUnread}) =
 
 /** @returns {MessageRow} */
 export const insertMessage = (transaction, columns) => {
-  const message = insertRow(transaction, 'messages', columns);
+  const activityMs = getActivityMs(transaction, columns.packId);
+  const message = insertRow(transaction, 'messages', {...columns, activityMs});
   reportMessageChange(transaction, message);
   return message;
 };

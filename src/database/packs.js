@@ -1,4 +1,9 @@
+import clamp from 'lodash/clamp';
+
+import {DAY_MS} from '../timeUnits';
 import {insertRow, queryRow, queryRows, updateRow} from './rows';
+
+const MAX_ACTIVITY_STEP_MS = DAY_MS;
 
 /**
  * @typedef {object} PackRow
@@ -8,6 +13,7 @@ import {insertRow, queryRow, queryRows, updateRow} from './rows';
  * @property {boolean} isLegacy The pack has no roles.
  * @property {number} createdAt When this phone created or joined the pack.
  * @property {number} lastActivityAt When a message was last added to a log.
+ * @property {number} activityMs The result of `getActivityMs` at `lastActivityAt`.
  * @property {?number} liveSharingUntil
  */
 
@@ -23,8 +29,19 @@ export const insertPack = (transaction, {id, name, ownNodeId}) => {
   transaction.reportChange('packChanged', id);
 };
 
-export const recordPackActivity = (transaction, packId) =>
-  updateRow(transaction, 'packs', {id: packId}, {lastActivityAt: transaction.now});
+/**
+ * Returns the time on which repair windows are measured. It follows the clock, but never backward
+ * and by at most MAX_ACTIVITY_STEP_MS between two messages, so a clock jump expires nothing recent.
+ */
+export const getActivityMs = (transaction, packId) => {
+  const {activityMs, lastActivityAt} = findPack(transaction, packId);
+  return activityMs + clamp(transaction.now - lastActivityAt, 0, MAX_ACTIVITY_STEP_MS);
+};
+
+export const recordPackActivity = (transaction, packId) => {
+  const changes = {lastActivityAt: transaction.now, activityMs: getActivityMs(transaction, packId)};
+  updateRow(transaction, 'packs', {id: packId}, changes);
+};
 
 export const setLiveSharingEnd = (transaction, packId, liveSharingUntil) => {
   updateRow(transaction, 'packs', {id: packId}, {liveSharingUntil});

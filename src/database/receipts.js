@@ -18,6 +18,11 @@ export const recordReceipt = (transaction, {localId, nodeId}) => {
   transaction.reportChange('messageChanged', localId);
 };
 
+export const deleteRecipients = (transaction, {localId}) => {
+  transaction.execute('DELETE FROM acks WHERE localId = ?', [localId]);
+  transaction.reportChange('messageChanged', localId);
+};
+
 export const listReceiptNodeIds = (transaction, localId) =>
   transaction
     .execute('SELECT nodeId FROM acks WHERE localId = ? AND ackedAt IS NOT NULL', [localId])

@@ -16,3 +16,11 @@ export const saveRoleOperation = (transaction, operation) =>
 
 export const setRoleOperationApplied = (transaction, {packId, signerNodeId, sequence}, isApplied) =>
   updateRow(transaction, 'roleOperations', {packId, signerNodeId, sequence}, {isApplied});
+
+/** Replaces a copy at `newSequence`, which a welcome may have brought. */
+export const moveRoleOperation = (transaction, {packId, signerNodeId, sequence}, newSequence) =>
+  transaction.execute(
+    `UPDATE OR REPLACE roleOperations SET sequence = ?
+     WHERE packId = ? AND signerNodeId = ? AND sequence = ?`,
+    [newSequence, packId, signerNodeId, sequence],
+  );

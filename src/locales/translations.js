@@ -9,6 +9,7 @@ import map from './catalogs/map.json';
 import media from './catalogs/media.json';
 import members from './catalogs/members.json';
 import membership from './catalogs/membership.json';
+import missingMessages from './catalogs/missingMessages.json';
 import notifications from './catalogs/notifications.json';
 import offlineMaps from './catalogs/offlineMaps.json';
 import radio from './catalogs/radio.json';
@@ -27,6 +28,7 @@ const CATALOGS = [
   media,
   members,
   membership,
+  missingMessages,
   notifications,
   offlineMaps,
   radio,

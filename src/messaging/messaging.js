@@ -1,7 +1,9 @@
 import {createNanoEvents} from 'nanoevents';
 
+import {createConflictSource} from './claims/conflictSource';
 import {createCommands} from './commands';
 import {createDelivery} from './delivery/delivery';
+import {applyStoredMessages} from './inbox/completeMessage';
 import {createInbox} from './inbox/inbox';
 import {createDepartureSource} from './membership/departureSource';
 import {createKeyring} from './membership/keyring';
@@ -81,6 +83,7 @@ export const createMessaging = ({
     createSosSource({keyring, delivery, getLatestFix}),
     createOutboxSource({keyring, delivery}),
     createDepartureSource(),
+    createConflictSource({keyring, random, getMonotonicTime}),
     createSosPositionSource({keyring, getLatestFix}),
     delivery.source,
   ];
@@ -105,6 +108,7 @@ export const createMessaging = ({
   const start = async () => {
     await keyring.loadMemberships();
     await runTransaction(budget.loadTransmissions);
+    await runTransaction(applyStoredMessages).catch(reportFailure);
     await liveSharing.start();
     unsubscribers = [
       radio.on('frame', event => inbox.receiveFrame(event).catch(reportFailure)),

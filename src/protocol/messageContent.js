@@ -1,10 +1,11 @@
+import {BinaryWriter} from '@bufbuild/protobuf/wire';
 import {base64} from '@scure/base';
 import findKey from 'lodash/findKey';
 
 import {decodeMorse, encodeMorse} from '../codecs/morse';
 import {assertInRange, decodeOrNull, decodeUtf8} from './binary';
 import {MAX_MEDIA_BYTES, MAX_TEXT_BYTES} from './limits';
-import {MessageKind} from './messageKinds';
+import {isSilentKind, MessageKind} from './messageKinds';
 import {encodePositionBody, encodeRallyPointBody, readPositionBody} from './positionBody';
 import {readSignedOperation} from './roleOperation';
 import {
@@ -23,7 +24,8 @@ import {encodeText} from './userText';
  * text {text}, voice {data}, photo {data}, sticker {sticker, argument}, morse {code},
  * position {position}, rallyPoint {name, latitude, longitude},
  * sos {attempt, elapsedSeconds, isEnded, position}, sosEnd, sosAck,
- * role {operationType, targetNodeId}, unreadable, unsupported.
+ * role {operationType, targetNodeId}, gap {firstSequence, lastSequence},
+ * unreadable {isSilent}, unsupported {isSilent}.
  *
  * `data` is the codec's stream in base64.
  */
@@ -50,6 +52,11 @@ const readRoleBody = reader => {
   return {operationType: operation.type, targetNodeId: operation.targetNodeId};
 };
 
+const encodeGapBody = ({firstSequence, lastSequence}) =>
+  new BinaryWriter().uint32(firstSequence).uint32(lastSequence).finish();
+
+const readGapBody = reader => ({firstSequence: reader.uint32(), lastSequence: reader.uint32()});
+
 /** Types that share a `kind` share its `readBody`, which returns the `type` that it finds. */
 const CODECS = {
   text: {kind: MessageKind.TEXT, encodeBody: ({text}) => encodeText(text), readBody: readText},
@@ -72,6 +79,7 @@ const CODECS = {
   sosAck: {kind: MessageKind.SOS_ACK, encodeBody: encodeSosAckBody, readBody: readSosAckBody},
   // `signOperation` encodes this body, since it needs the secret key and the msgId.
   role: {kind: MessageKind.ROLE, readBody: readRoleBody},
+  gap: {kind: MessageKind.GAP_MARKER, encodeBody: encodeGapBody, readBody: readGapBody},
 };
 
 /** Returns the first content type of `kind`, or 'unsupported'. */
@@ -84,11 +92,19 @@ export const encodeContent = content => {
   return {kind, body: encodeBody(content)};
 };
 
+/** Ignores the bytes after the known fields, where a later version can add its own. */
 export const decodeContent = ({kind, body}) => {
   const type = getTypeOfKind(kind);
   if (!CODECS[type]) {
-    return {type};
+    return {type, isSilent: isSilentKind(kind)};
   }
-  const fields = body && decodeOrNull(body, CODECS[type].readBody);
-  return fields ? {type, ...fields} : {type: 'unreadable'};
+  const readContent = reader => {
+    const fields = CODECS[type].readBody(reader);
+    reader.readRemainingBytes();
+    return {type, ...fields};
+  };
+  const content = body && decodeOrNull(body, readContent);
+  return content ?? {type: 'unreadable', isSilent: isSilentKind(kind)};
 };
+
+export const isDecodedContent = content => content.type in CODECS;

@@ -10,6 +10,14 @@ export const MessageKind = {
   SOS_ACK: 8,
   STATUS: 9,
   ROLE: 10,
+  ID_CONFLICT: 31,
+  // Exists only in the database. No frame can have it, since it exceeds a byte.
+  GAP_MARKER: 256,
 };
+
+const SILENT_KIND_FLAG = 0x80;
+
+/** A message of a silent kind has no timeline entry, also in a version that does not know the kind. */
+export const isSilentKind = kind => (kind & SILENT_KIND_FLAG) !== 0;
 
 export const SOS_KINDS = [MessageKind.SOS, MessageKind.SOS_ACK];

@@ -23,3 +23,6 @@ export const invertRanges = (ranges, minimum, maximum) => {
     .map((first, index) => [first, lastValues[index]])
     .filter(([first, last]) => first <= last);
 };
+
+export const removeValue = (ranges, value) =>
+  ranges.flatMap(([first, last]) => invertRanges([[value, value]], first, last));

@@ -1,7 +1,10 @@
+import {BinaryWriter} from '@bufbuild/protobuf/wire';
+import {concatBytes, hexToBytes} from '@noble/hashes/utils.js';
+
 import {listActiveNodeIds} from '../../src/database/members';
 import {encodeEnvelope} from '../../src/protocol/envelope';
 import {openFrame, sealFrame} from '../../src/protocol/frame';
-import {KEY_BYTES} from '../../src/protocol/keys';
+import {KEY_BYTES, sealBox} from '../../src/protocol/keys';
 import {encodeContent} from '../../src/protocol/messageContent';
 import {createMsgId, Stream} from '../../src/protocol/messageId';
 import {MessageKind} from '../../src/protocol/messageKinds';
@@ -32,6 +35,18 @@ export const loseFrames = async (phone, isLost) => {
 export const injectFrame = async (phone, fields) => {
   const frameFields = {packId: phone.packId, ...fields};
   phone.services.radioLink.injectFrame(sealFrame(frameFields, await getPackKey(phone)));
+};
+
+/** Gives `phone` an authentic frame whose header has another `version`. */
+export const injectOtherVersionFrame = async (phone, {senderNodeId, version}) => {
+  const header = new BinaryWriter()
+    .raw(Uint8Array.of(version, ...hexToBytes(phone.packId)))
+    .fixed32(1)
+    .fixed32(senderNodeId)
+    .raw(Uint8Array.of(MessageKind.TEXT))
+    .finish();
+  const box = sealBox(await getPackKey(phone), Uint8Array.of(0), header);
+  phone.services.radioLink.injectFrame(concatBytes(header, box));
 };
 
 export const injectMessage = (phone, {content, ...fields}) => {

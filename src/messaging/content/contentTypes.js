@@ -3,23 +3,27 @@ import noop from 'lodash/noop';
 
 import {isOwnMessage} from '../../database/messages';
 import {deleteRallyPoint, insertRallyPoint} from '../../database/rallyPoints';
-import {getTypeOfKind} from '../../protocol/messageContent';
-import {Stream} from '../../protocol/messageId';
+import {MEDIA_REPAIR_WINDOW_MS, MESSAGE_REPAIR_WINDOW_MS} from '../../protocol/limits';
+import {decodeContent, getTypeOfKind, isKnownKind} from '../../protocol/messageContent';
+import {getStream, Stream} from '../../protocol/messageId';
+import {URGENT_STICKER_TYPES} from '../../protocol/stickers';
 import {getRepairClass, getStartedClass, TrafficClass} from '../transmission/trafficClasses';
 import {applyPosition, buildPositionContent} from './positions';
-import {applyRoleMessage} from './roles';
+import {applyRoleMessage, moveRoleMessage, rebindRoleBody} from './roles';
 import {applySos, applySosConfirmation, applySosEnd} from './sos';
 import {buildSosContent, readSosDetails} from './sosView';
 
 /**
  * The rules for own and received messages of one content `type`. Types that share a MessageKind
- * have the same first four properties, which are also read for messages that are not opened.
+ * have the same first five properties, which are also read for messages that are not opened.
  *
  * @typedef {object} ContentType
  * @property {number} stream The Stream whose log holds the message.
  * @property {object} trafficClass The TrafficClass of its first transmission.
  * @property {boolean} isMedia Is shown while its fragments arrive.
  * @property {boolean} canBeDirect
+ * @property {number} repairWindowMs How long it is repaired, if its `stream` is MESSAGE.
+ * @property {(content: object) => boolean} isUrgent Is repaired before the others of its log.
  * @property {(content: object) => boolean} isShown Has an entry in the timeline.
  * @property {boolean} isSystemLine The entry is a line of text instead of a bubble.
  * @property {boolean} countsAsUnread Applies to a received message that is shown.
@@ -28,6 +32,8 @@ import {buildSosContent, readSosDetails} from './sosView';
  * @property {(transaction, message, content, {isRepair}) => void} applyContent Stores the effect
  *   of the message. Runs once: when it is queued, or opened. Messages are opened in any order.
  * @property {(transaction, message, content) => void} revertContent Runs when it is cancelled.
+ * @property {(transaction, message, msgId) => void} moveContent Runs when it is reissued as `msgId`.
+ * @property {(message, msgId, secretKey) => Uint8Array} rebindBody Returns the body of that reissue.
  * @property {(transaction, message) => *} readDetails Reads the `details` for `buildView`.
  * @property {(content, message, details) => object} buildView Returns MessageView's `content`.
  */
@@ -38,6 +44,8 @@ const BUBBLE = {
   trafficClass: TrafficClass.TEXT,
   isMedia: false,
   canBeDirect: true,
+  repairWindowMs: MESSAGE_REPAIR_WINDOW_MS,
+  isUrgent: () => false,
   isShown: () => true,
   isSystemLine: false,
   countsAsUnread: true,
@@ -45,6 +53,8 @@ const BUBBLE = {
   isCancellable: true,
   applyContent: noop,
   revertContent: noop,
+  moveContent: noop,
+  rebindBody: message => message.body,
   readDetails: noop,
   buildView: identity,
 };
@@ -58,27 +68,35 @@ const SYSTEM_LINE = {
   isAnnounced: false,
 };
 
+const MEDIA = {...BUBBLE, isMedia: true, repairWindowMs: MEDIA_REPAIR_WINDOW_MS};
+const UNDECODED = {...BUBBLE, isShown: ({isSilent}) => !isSilent};
+const SOS_TRAFFIC = {
+  trafficClass: TrafficClass.SOS,
+  repairWindowMs: Infinity,
+  isUrgent: () => true,
+};
+
 const CONTENT_TYPES = {
   text: BUBBLE,
-  sticker: BUBBLE,
+  sticker: {...BUBBLE, isUrgent: ({sticker}) => URGENT_STICKER_TYPES.includes(sticker)},
   morse: BUBBLE,
-  voice: {...BUBBLE, trafficClass: TrafficClass.VOICE, isMedia: true},
-  photo: {...BUBBLE, trafficClass: TrafficClass.PHOTO, isMedia: true},
+  voice: {...MEDIA, trafficClass: TrafficClass.VOICE},
+  photo: {...MEDIA, trafficClass: TrafficClass.PHOTO},
   position: {...BUBBLE, applyContent: applyPosition, buildView: buildPositionContent},
   rallyPoint: {...BUBBLE, applyContent: insertRallyPoint, revertContent: deleteRallyPoint},
   sos: {
     ...BUBBLE,
-    trafficClass: TrafficClass.SOS,
+    ...SOS_TRAFFIC,
     canBeDirect: false,
     isCancellable: false,
     applyContent: applySos,
     readDetails: readSosDetails,
     buildView: buildSosContent,
   },
-  sosAck: {...SYSTEM_LINE, trafficClass: TrafficClass.SOS, applyContent: applySosConfirmation},
+  sosAck: {...SYSTEM_LINE, ...SOS_TRAFFIC, applyContent: applySosConfirmation},
   sosEnd: {
     ...SYSTEM_LINE,
-    trafficClass: TrafficClass.SOS,
+    ...SOS_TRAFFIC,
     isAnnounced: true,
     isCancellable: false,
     applyContent: applySosEnd,
@@ -88,9 +106,12 @@ const CONTENT_TYPES = {
     stream: Stream.ROLE,
     trafficClass: TrafficClass.ROLE,
     applyContent: applyRoleMessage,
+    moveContent: moveRoleMessage,
+    rebindBody: rebindRoleBody,
   },
-  unreadable: BUBBLE,
-  unsupported: BUBBLE,
+  gap: SYSTEM_LINE,
+  unreadable: UNDECODED,
+  unsupported: UNDECODED,
 };
 
 /** @returns {ContentType} */
@@ -98,6 +119,20 @@ export const getContentType = content => CONTENT_TYPES[content.type];
 
 /** @returns {ContentType} The first type of `kind`, for a message whose content is not decoded. */
 export const getKindRules = kind => CONTENT_TYPES[getTypeOfKind(kind)];
+
+/** Returns whether a message or frame is in a stream and thread that its `kind` may use. */
+export const followsKindRules = ({kind, msgId, isDirect}) => {
+  if (!isKnownKind(kind)) {
+    return getStream(msgId) !== Stream.ROLE;
+  }
+  const {stream, canBeDirect} = getKindRules(kind);
+  return getStream(msgId) === stream && (canBeDirect || !isDirect);
+};
+
+export const isUrgentMessage = message => {
+  const content = decodeContent(message);
+  return getContentType(content).isUrgent(content);
+};
 
 /** Returns the TrafficClass in which the rest of a queued message is sent. */
 export const getMessageClass = ({kind, msgId}) => {

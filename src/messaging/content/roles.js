@@ -7,12 +7,13 @@ import {findPack} from '../../database/packs';
 import {
   findRoleOperation,
   listRoleOperations,
+  moveRoleOperation,
   saveRoleOperation,
   setRoleOperationApplied,
 } from '../../database/roleOperations';
 import {listOpenSos} from '../../database/sosEvents';
 import {createMsgId, getSequence, Stream} from '../../protocol/messageId';
-import {decodeSignedOperation} from '../../protocol/roleOperation';
+import {decodeSignedOperation, signOperation} from '../../protocol/roleOperation';
 import {computeLegacyRoster, computeRoster} from '../../protocol/roster';
 import {markSosEnded} from './sos';
 
@@ -94,3 +95,12 @@ export const applyRoleMessage = (transaction, message) => {
     endSosOfSender(transaction, message);
   }
 };
+
+export const moveRoleMessage = (transaction, {packId, senderNodeId, msgId}, newMsgId) => {
+  const operationKey = {packId, signerNodeId: senderNodeId, sequence: getSequence(msgId)};
+  moveRoleOperation(transaction, operationKey, getSequence(newMsgId));
+};
+
+/** The signature covers the msgId. */
+export const rebindRoleBody = ({packId, senderNodeId, body}, msgId, secretKey) =>
+  signOperation(decodeSignedOperation(body), secretKey, {packId, senderNodeId, msgId});

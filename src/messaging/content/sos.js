@@ -18,7 +18,7 @@ import {MessageKind} from '../../protocol/messageKinds';
 import {encodeSosBody} from '../../protocol/sosBody';
 import {SECOND_MS} from '../../timeUnits';
 import {getSenderKey} from '../log/senders';
-import {resolveSentAt} from '../log/timeline';
+import {getWrittenAt, resolveSentAt} from '../log/timeline';
 import {convertToFix, savePositionIfNewer} from './positions';
 
 export const findOwnOpenSos = (transaction, packId) =>
@@ -102,10 +102,12 @@ export const receiveSosRepeat = (transaction, message, frame) => {
   }
 
   const {isRepair} = frame;
-  const time = resolveSentAt({sentAt: envelope.sentAt, isRepair, now: transaction.now});
+  const writtenAt = getWrittenAt(frame, transaction.now);
+  const time = resolveSentAt({sentAt: envelope.sentAt, writtenAt, isRepair, now: transaction.now});
   updateMessage(transaction, sos, {
     payload: frame.data,
     body: envelope.body,
+    writtenAt,
     storedAt: transaction.now,
   });
   recordAttempt(transaction, sos, content, {...time, isRepair});

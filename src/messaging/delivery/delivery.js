@@ -92,6 +92,8 @@ export const createDelivery = ({
       ),
     handleStatusFrame: (transaction, membership, frame) =>
       changePack(transaction, membership, pack => pack.receiveStatusFrame(transaction, frame)),
+    handleConflictFrame: (transaction, membership, frame) =>
+      changePack(transaction, membership, pack => pack.receiveConflictFrame(transaction, frame)),
     /** `frame` is transient, and not newer than its sender's `newestSequence`. */
     handleStaleFrame: (transaction, membership, frame, newestSequence) =>
       changePack(transaction, membership, pack => pack.reportStaleFrame(frame, newestSequence)),

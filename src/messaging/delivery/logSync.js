@@ -5,7 +5,7 @@ import sortBy from 'lodash/sortBy';
 import {encodeUtf8} from '../../protocol/binary';
 import {createMsgId, getStream, Stream} from '../../protocol/messageId';
 import {MINUTE_MS, SECOND_MS} from '../../timeUnits';
-import {listLogHeads} from '../log/logExchange';
+import {listLogHeads} from '../log/gaps';
 import {TrafficClass} from '../transmission/trafficClasses';
 import {getMessageKey} from './receiptTable';
 import {drawBackoffMs, getReplyDelayMs} from './timing';

@@ -5,7 +5,7 @@ import {getStream, Stream} from '../../protocol/messageId';
 import {createRanking} from '../../protocol/ranks';
 import {decodeStatus} from '../../protocol/status';
 import {MINUTE_MS} from '../../timeUnits';
-import {recordClaimedMessage} from '../log/logExchange';
+import {receiveIdConflict, recordClaimedMessage} from '../claims/claims';
 import {skipTransientSequence} from '../log/transientSequence';
 import {TrafficClass} from '../transmission/trafficClasses';
 import {createHeartbeat} from './heartbeat';
@@ -118,6 +118,11 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
     }
   };
 
+  const receiveConflictFrame = (transaction, frame) =>
+    receiveIdConflict(transaction, membership, frame).forEach(claim =>
+      receiveClaim(transaction, claim, frame),
+    );
+
   const receiveEntry = (transaction, entry, frame) => {
     const record = receiptTable.findRecord(transaction, entry);
     if (!record) {
@@ -221,6 +226,7 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
   return {
     receiveLogFrame,
     receiveStatusFrame,
+    receiveConflictFrame,
     reportStaleFrame: logSync.reportStaleFrame,
     handleMessageSent,
     sendHeartbeat: heartbeat.sendHeartbeat,

@@ -4,7 +4,7 @@ import {listAwaitedNodeIds, listAwaitedLocalIds} from '../../database/receipts';
 import {decodeAnswer, PLAIN_RECEIPT_CODE} from '../../protocol/answers';
 import {UNKNOWN_DISTANCE} from '../../protocol/frame';
 import {HOUR_MS, SECOND_MS} from '../../timeUnits';
-import {isRepairable} from '../log/logExchange';
+import {isRepairable} from '../outbox/repairableMessages';
 import {TrafficClass} from '../transmission/trafficClasses';
 import {createEntry, getReceiptTimeoutMs} from './receipts';
 import {hasReceiptCode} from './receiptTable';

@@ -7,8 +7,8 @@ import {getFragmentCount, MAX_FRAGMENT_COUNT, MAX_FRAGMENT_INDEX} from '../../pr
 import {getSequence} from '../../protocol/messageId';
 import {MINUTE_MS} from '../../timeUnits';
 import {getKindRules, getMessageRepairClass} from '../content/contentTypes';
-import {listRequestedMessages} from '../log/logExchange';
 import {sealMessageFragment} from '../log/messageLog';
+import {listRepairableMessages} from '../outbox/repairableMessages';
 import {
   addParity,
   FLOOD_DURATION_MS,
@@ -127,7 +127,7 @@ export const createRepairs = (context, {receiptTable}) => {
   const listOffers = (transaction, requests, {repairCounts}) => {
     const limit = MAX_BATCH_FRAGMENT_COUNT + repairCounts.size;
     const offers = requests.flatMap(request =>
-      listRequestedMessages(transaction, {...request, packId, limit}).map((message, order) => {
+      listRepairableMessages(transaction, {...request, packId, limit}).map((message, order) => {
         const fragmentCount = getFragmentCount(message.payload.length);
         const missingCount = Math.min(request.missingCount, fragmentCount);
         return {
@@ -181,7 +181,7 @@ export const createRepairs = (context, {receiptTable}) => {
       return null;
     }
     const {fragmentIndex, frameCount, isFlooded} = repair;
-    const frame = sealMessageFragment(membership, message, fragmentIndex, {
+    const frame = sealMessageFragment(transaction, membership, message, fragmentIndex, {
       isRepair: true,
       isFlooded,
       distance: receiptTable.getRecord(transaction, message).distance,

@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy';
 import {MAX_FRAGMENT_COUNT} from '../../protocol/fragments';
 import {getStream} from '../../protocol/messageId';
 import {MINUTE_MS, SECOND_MS} from '../../timeUnits';
-import {listLogGaps, listPackGaps} from '../log/logExchange';
+import {listLogGaps, listPackGaps} from '../log/gaps';
 import {TrafficClass} from '../transmission/trafficClasses';
 import {getMessageKey} from './receiptTable';
 import {drawBackoffMs, getHoldOffMs, getStatusTurnMs} from './timing';

@@ -1,29 +1,30 @@
-import {deleteMessage, listPendingMessages, updateMessage} from '../../database/messages';
-import {decodeContent} from '../../protocol/messageContent';
+import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
+
+import {
+  deleteMessage,
+  listMessagesByOriginalId,
+  listPendingMessages,
+  listUnappliedMessages,
+  updateMessage,
+} from '../../database/messages';
+import {decodeContent, isDecodedContent} from '../../protocol/messageContent';
 import {computeMessageDigest} from '../../protocol/messageDigest';
-import {getContentType} from '../content/contentTypes';
-import {recordHeldMessage} from '../log/messageLog';
+import {followsKindRules, getContentType, getKindRules} from '../content/contentTypes';
+import {updateGapMarkers} from '../log/gapMarkers';
+import {moveMessage, recordHeldMessage} from '../log/messageLog';
 import {getIncomingSortFields} from '../log/timeline';
 import {openMessage} from './openMessage';
 
-const storeOpenedMessage = (transaction, unopenedMessage, {threadId, envelope, isRepair}) => {
-  const {
-    sentAt = transaction.now,
-    replyNodeId = null,
-    replyMsgId = null,
-    body = null,
-  } = envelope ?? {};
-  const content = decodeContent({kind: unopenedMessage.kind, body});
+/** Shows or hides an opened `message`, and stores its effect. */
+const applyMessage = (transaction, openedMessage, {isRepair}) => {
+  const content = decodeContent(openedMessage);
   const contentType = getContentType(content);
   const isShown = contentType.isShown(content);
-  const message = updateMessage(transaction, unopenedMessage, {
-    ...getIncomingSortFields(transaction, {...unopenedMessage, threadId}, {sentAt, isRepair}),
+  const message = updateMessage(transaction, openedMessage, {
     visibility: isShown ? 'shown' : 'hidden',
-    threadId,
-    body,
-    replyNodeId,
-    replyMsgId,
     isUnread: isShown && contentType.countsAsUnread,
+    isApplied: isDecodedContent(content),
   });
 
   contentType.applyContent(transaction, message, content, {isRepair});
@@ -31,6 +32,52 @@ const storeOpenedMessage = (transaction, unopenedMessage, {threadId, envelope, i
     transaction.reportChange('messageReceived', message.localId);
   }
   return message;
+};
+
+/** Returns the stored copy, under an earlier msgId, of a `message` that its author has reissued. */
+const findEarlierCopy = (transaction, message, envelope) => {
+  if (!envelope?.originalMsgId) {
+    return null;
+  }
+  const content = decodeContent({kind: message.kind, body: envelope.body});
+  return listMessagesByOriginalId(transaction, message, envelope.originalMsgId).find(
+    copy =>
+      copy.status === 'received' &&
+      copy.isDirect === message.isDirect &&
+      isDecodedContent(content) &&
+      isEqual(decodeContent(copy), content),
+  );
+};
+
+const storeOpenedMessage = (transaction, heldMessage, {threadId, envelope, isRepair}) => {
+  const {sentAt = transaction.now, ...envelopeColumns} = envelope ?? {};
+  const earlierCopy = findEarlierCopy(transaction, heldMessage, envelope);
+  if (earlierCopy) {
+    deleteMessage(transaction, heldMessage);
+    getKindRules(heldMessage.kind).moveContent(transaction, earlierCopy, heldMessage.msgId);
+    const wireColumns = pick(heldMessage, 'msgId', 'payload', 'digest', 'fragmentCount');
+    return moveMessage(transaction, earlierCopy, {...wireColumns, body: envelope.body});
+  }
+
+  const openedMessage = updateMessage(transaction, heldMessage, {
+    ...getIncomingSortFields(transaction, {...heldMessage, threadId}, {sentAt, isRepair}),
+    ...envelopeColumns,
+    threadId,
+  });
+  return applyMessage(transaction, openedMessage, {isRepair});
+};
+
+/** Applies the stored messages that an earlier version of the app could not decode. */
+export const applyStoredMessages = transaction => {
+  for (const message of listUnappliedMessages(transaction)) {
+    if (isDecodedContent(decodeContent(message))) {
+      if (followsKindRules(message)) {
+        applyMessage(transaction, message, {isRepair: true});
+      } else {
+        updateMessage(transaction, message, {visibility: 'hidden', isUnread: false});
+      }
+    }
+  }
 };
 
 /**
@@ -59,6 +106,7 @@ export const completeMessage = (transaction, membership, pendingMessage, {isRepa
     outcome === 'forOtherMember'
       ? updateMessage(transaction, heldMessage, {visibility: 'forOtherMember'})
       : storeOpenedMessage(transaction, heldMessage, {threadId, envelope, isRepair});
+  updateGapMarkers(transaction, message);
   return {outcome: 'completed', message};
 };
 

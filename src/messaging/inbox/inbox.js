@@ -1,32 +1,30 @@
 import AppError from '../../AppError';
+import {saveOtherVersion} from '../../database/otherVersions';
 import {openFrame} from '../../protocol/frame';
-import {MAX_ROLE_OPERATIONS_PER_SIGNER} from '../../protocol/limits';
-import {isKnownKind} from '../../protocol/messageContent';
-import {getSequence, getStream, Stream} from '../../protocol/messageId';
+import {getStream, isValidLogMsgId, Stream} from '../../protocol/messageId';
 import {MessageKind, SOS_KINDS} from '../../protocol/messageKinds';
-import {getKindRules} from '../content/contentTypes';
+import {followsKindRules} from '../content/contentTypes';
 import {isOpenSosFrame} from '../content/sos';
 import {getSenderKey, registerSender} from '../log/senders';
 import {receiveLogFrame} from './logFrames';
 import {receiveTransientFrame} from './transientFrames';
 
-const isValidFrame = ({kind, msgId, isDirect, fragmentCount}) => {
-  const stream = getStream(msgId);
-  const sequence = getSequence(msgId);
-  if (sequence === 0 || (stream === Stream.ROLE && sequence > MAX_ROLE_OPERATIONS_PER_SIGNER)) {
-    return false;
-  }
-  if (stream === Stream.TRANSIENT) {
+const isValidFrame = frame => {
+  const {kind, msgId, isDirect, fragmentCount} = frame;
+  if (getStream(msgId) === Stream.TRANSIENT) {
     return !isDirect && fragmentCount === 1;
   }
-  if (!isKnownKind(kind)) {
-    return stream !== Stream.ROLE;
+  const isSplitSos = SOS_KINDS.includes(kind) && fragmentCount > 1;
+  return isValidLogMsgId(msgId) && followsKindRules(frame) && !isSplitSos;
+};
+
+/** Of the frames in this phone's own name, only repairs of its log messages are read. */
+const isAcceptedFrame = (membership, frame) => {
+  const isOwn = frame.senderNodeId === membership.nodeId;
+  if (frame.isOtherVersion) {
+    return !isOwn;
   }
-  if (SOS_KINDS.includes(kind) && fragmentCount > 1) {
-    return false;
-  }
-  const rules = getKindRules(kind);
-  return stream === rules.stream && (rules.canBeDirect || !isDirect);
+  return isValidFrame(frame) && !(isOwn && getStream(frame.msgId) === Stream.TRANSIENT);
 };
 
 /** Stores received frames, and tells `delivery` of each within the same transaction. */
@@ -34,24 +32,24 @@ export const createInbox = ({keyring, delivery, runTransaction}) => {
   const findPackKey = packId => keyring.findMembership(packId)?.packKey;
 
   const storeFrame = (transaction, membership, sender, frame) => {
-    if (getStream(frame.msgId) !== Stream.TRANSIENT) {
+    if (frame.isOtherVersion) {
+      saveOtherVersion(transaction, sender, frame.version);
+    } else if (getStream(frame.msgId) !== Stream.TRANSIENT) {
       const reception = receiveLogFrame(transaction, membership, frame);
       delivery.handleLogFrame(transaction, membership, frame, reception);
     } else if (!receiveTransientFrame(transaction, sender, frame)) {
       delivery.handleStaleFrame(transaction, membership, frame, sender.transientSequence);
     } else if (frame.kind === MessageKind.STATUS) {
       delivery.handleStatusFrame(transaction, membership, frame);
+    } else if (frame.kind === MessageKind.ID_CONFLICT) {
+      delivery.handleConflictFrame(transaction, membership, frame);
     }
   };
 
   const handleFrame = (transaction, frame) => {
     // The user may have left the pack while this transaction waited.
     const membership = keyring.findMembership(frame.packId);
-    if (!membership || !isValidFrame(frame)) {
-      return;
-    }
-    if (frame.senderNodeId === membership.nodeId) {
-      delivery.handleLogFrame(transaction, membership, frame, {outcome: 'dropped'});
+    if (!membership || !isAcceptedFrame(membership, frame)) {
       return;
     }
     const sender = registerSender(transaction, getSenderKey(frame));
@@ -63,14 +61,14 @@ export const createInbox = ({keyring, delivery, runTransaction}) => {
   /** The handlers get the Frame with `hopCount`, and `bufferedMs`: its time in the radio's buffer. */
   const receiveFrame = async ({frame: bytes, hopCount, ageMs = 0}) => {
     const fields = openFrame(bytes, findPackKey);
-    if (!fields || fields.isOtherVersion) {
+    if (!fields) {
       return;
     }
     const frame = {...fields, hopCount, bufferedMs: ageMs ?? Infinity};
     try {
       await runTransaction(transaction => handleFrame(transaction, frame));
     } catch (error) {
-      throw isOpenSosFrame(fields)
+      throw !fields.isOtherVersion && isOpenSosFrame(fields)
         ? new AppError('SOS_NOT_STORED', error.message, {}, {cause: error})
         : error;
     }

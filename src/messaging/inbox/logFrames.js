@@ -15,14 +15,15 @@ import {
   hasFragment,
   matchesAssembly,
 } from '../../protocol/fragments';
-import {addKnownSequence} from '../../protocol/logState';
-import {getSequence} from '../../protocol/messageId';
+import {getSequence, getStream, Stream} from '../../protocol/messageId';
 import {MessageKind} from '../../protocol/messageKinds';
 import {PACK_THREAD_ID} from '../../protocol/threads';
+import {recordFrameClaim} from '../claims/claims';
 import {getKindRules} from '../content/contentTypes';
 import {isOpenSosFrame, receiveSosRepeat} from '../content/sos';
+import {updateGapMarkers} from '../log/gapMarkers';
 import {getMessageLog} from '../log/messageLog';
-import {getIncomingSortFields} from '../log/timeline';
+import {getIncomingSortFields, getWrittenAt} from '../log/timeline';
 import {completeMessage, completeWaitingMessages} from './completeMessage';
 
 /**
@@ -41,14 +42,12 @@ const insertPendingMessage = (transaction, frame) => {
   const {packId, senderNodeId, msgId, kind, isDirect, fragmentCount} = frame;
   const {now} = transaction;
   const sequence = getSequence(msgId);
-  const log = addKnownSequence(getMessageLog(transaction, frame), sequence);
-
-  if (sequence >= log.historyStart) {
-    saveLog(transaction, log);
-  } else if (isOpenSosFrame(frame)) {
+  const log = getMessageLog(transaction, frame);
+  if (sequence < log.historyStart) {
+    if (!isOpenSosFrame(frame)) {
+      return null;
+    }
     saveLog(transaction, {...log, historyStart: sequence, requestFrom: sequence});
-  } else {
-    return null;
   }
 
   return insertMessage(transaction, {
@@ -61,6 +60,7 @@ const insertPendingMessage = (transaction, frame) => {
     status: 'pending',
     visibility: 'unopened',
     sentAt: now,
+    writtenAt: getWrittenAt(frame, now),
     storedAt: now,
     sortKey: now,
   });
@@ -99,6 +99,7 @@ const showIncompleteMedia = (transaction, membership, message, {isRepair}) => {
     threadId,
     isUnread: true,
   });
+  updateGapMarkers(transaction, message);
 };
 
 const receiveDuplicate = (transaction, message, frame) =>
@@ -109,6 +110,11 @@ const receiveDuplicate = (transaction, message, frame) =>
 /** @returns {Reception} */
 export const receiveLogFrame = (transaction, membership, frame) => {
   const {isRepair} = frame;
+  recordFrameClaim(transaction, membership, frame);
+  // Own roles and pack state that a restored database lacks are stored again. Own chat is not.
+  if (frame.senderNodeId === membership.nodeId && getStream(frame.msgId) === Stream.MESSAGE) {
+    return {outcome: 'dropped'};
+  }
   const storedMessage = findOrInsertMessage(transaction, frame);
   if (storedMessage?.status === 'received') {
     return receiveDuplicate(transaction, storedMessage, frame);

@@ -1,9 +1,16 @@
 import {getLog, saveLog} from '../../database/logs';
+import {
+  deleteMessage,
+  findMessageByMsgId,
+  listReplies,
+  updateMessage,
+} from '../../database/messages';
 import {recordPackActivity} from '../../database/packs';
 import {getFragment} from '../../protocol/fragments';
 import {sealFrame} from '../../protocol/frame';
-import {addHeldSequence} from '../../protocol/logState';
-import {createMsgId, getSequence, getStream} from '../../protocol/messageId';
+import {addHeldSequence, getHeadSequence, removeHeldSequence} from '../../protocol/logState';
+import {createMsgId, getSequence, getStream, Stream} from '../../protocol/messageId';
+import {getMessageAgeMs} from './timeline';
 import {allocateTransientMsgId} from './transientSequence';
 
 export const getMessageLog = (transaction, {packId, senderNodeId, msgId}) =>
@@ -16,21 +23,54 @@ export const recordHeldMessage = (transaction, message) => {
   recordPackActivity(transaction, message.packId);
 };
 
+/** Role numbers are scarce, so an unsigned claim of a higher one does not use them up. */
+const getNextSequence = log => {
+  const highestClaimed = log.stream === Stream.ROLE ? 0 : log.highestKnown;
+  return Math.max(getHeadSequence(log), highestClaimed) + 1;
+};
+
 export const allocateLogMsgId = (transaction, {packId, nodeId}, stream) => {
-  const sequence = getLog(transaction, {packId, nodeId, stream}).highestKnown + 1;
-  const msgId = createMsgId(stream, sequence);
-  recordHeldMessage(transaction, {packId, senderNodeId: nodeId, msgId});
-  return msgId;
+  const sequence = getNextSequence(getLog(transaction, {packId, nodeId, stream}));
+  const messageKey = {packId, senderNodeId: nodeId, msgId: createMsgId(stream, sequence)};
+  // Fragments of a lost or forged own message may be stored under this id.
+  const pendingMessage = findMessageByMsgId(transaction, messageKey);
+  if (pendingMessage) {
+    deleteMessage(transaction, pendingMessage);
+  }
+  recordHeldMessage(transaction, messageKey);
+  return messageKey.msgId;
+};
+
+/**
+ * Applies `changes`, which give a reissued `message` its new `msgId`. Unless it is chat, the other
+ * message with the previous id is then requested.
+ */
+export const moveMessage = (transaction, message, changes) => {
+  for (const reply of listReplies(transaction, message)) {
+    updateMessage(transaction, reply, {replyMsgId: changes.msgId});
+  }
+  const log = getMessageLog(transaction, message);
+  if (log.stream !== Stream.MESSAGE) {
+    saveLog(transaction, removeHeldSequence(log, getSequence(message.msgId)));
+  }
+  const originalMsgId = message.originalMsgId ?? message.msgId;
+  return updateMessage(transaction, message, {...changes, originalMsgId});
 };
 
 export const sealMessageFragment = (
+  transaction,
   membership,
   message,
   fragmentIndex,
   flags = {isFlooded: true},
 ) =>
   sealFrame(
-    {...message, ...getFragment(message.payload, fragmentIndex), ...flags},
+    {
+      ...message,
+      ...getFragment(message.payload, fragmentIndex),
+      ...flags,
+      ageMs: getMessageAgeMs(message, transaction.now),
+    },
     membership.packKey,
   );
 

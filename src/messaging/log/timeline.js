@@ -28,14 +28,15 @@ const isPlausibleTime = (time, now) =>
 export const getMessageAgeMs = ({writtenAt}, now) =>
   writtenAt !== null && isPlausibleTime(writtenAt, now) ? Math.max(0, now - writtenAt) : null;
 
-/** The inverse of `getMessageAgeMs`. `ageMs` includes the time in the radio's buffer. */
-export const getWrittenAt = ({ageMs = null}, now) => (ageMs === null ? null : now - ageMs);
+/** Returns when the message of a received frame was written, on this phone's clock, or null. */
+export const getWrittenAt = ({ageMs, bufferedMs}, now) =>
+  ageMs === null || bufferedMs === Infinity ? null : now - ageMs - bufferedMs;
 
 /**
  * Converts an envelope's `sentAt` to this phone's clock. Without `writtenAt` it must trust the
  * author's clock, and replaces an implausible time with `now`.
  */
-export const resolveSentAt = ({sentAt, writtenAt = null, isRepair, now}) => {
+export const resolveSentAt = ({sentAt, writtenAt, isRepair, now}) => {
   if (writtenAt !== null) {
     const isAgreed = Math.abs(sentAt - writtenAt) <= CLOCK_TOLERANCE_MS;
     return {sentAt: isAgreed ? sentAt : writtenAt, isTimeUnknown: false};

@@ -37,7 +37,14 @@ const buildCardView = card => ({
 const receiveAdmission = (transaction, membership, {senderNodeId, msgId, payload}) => {
   const header = {packId: membership.packId, senderNodeId, msgId, kind: MessageKind.ROLE};
   for (const index of range(getFragmentCount(payload.length))) {
-    const frame = {...header, ...getFragment(payload, index), isDirect: false, isRepair: false};
+    const frame = {
+      ...header,
+      ...getFragment(payload, index),
+      isDirect: false,
+      isRepair: false,
+      ageMs: 0,
+      bufferedMs: 0,
+    };
     receiveLogFrame(transaction, membership, frame);
   }
 };

@@ -34,7 +34,7 @@ const storeDepartureFrames = (transaction, membership) => {
     .filter(message => message.kind === MessageKind.ROLE);
   for (const message of roleMessages) {
     for (const fragmentIndex of range(message.fragmentCount)) {
-      const frame = sealMessageFragment(membership, message, fragmentIndex);
+      const frame = sealMessageFragment(transaction, membership, message, fragmentIndex);
       insertDepartureFrame(transaction, frame);
     }
   }

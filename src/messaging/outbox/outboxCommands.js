@@ -22,6 +22,7 @@ export const insertOwnMessage = (transaction, {packId, nodeId}, threadId, getCol
     isDirect: threadId !== PACK_THREAD_ID,
     status: 'queued',
     visibility: getContentType(content).isShown(content) ? 'shown' : 'hidden',
+    writtenAt: sortFields.sentAt,
     storedAt: transaction.now,
   });
 };

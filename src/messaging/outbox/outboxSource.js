@@ -61,7 +61,7 @@ export const createOutboxSource = ({keyring, delivery}) => {
       : sealMessage(transaction, membership, queuedMessage);
     const plan = planNextFrame(message, delivery.getReach(transaction, membership));
     return {
-      frame: sealMessageFragment(membership, message, message.sentFragmentCount, plan),
+      frame: sealMessageFragment(transaction, membership, message, message.sentFragmentCount, plan),
       hopLimit: getHopLimit(plan.isFlooded),
       recordSent: sentTransaction => recordFragmentSent(sentTransaction, membership, message),
     };

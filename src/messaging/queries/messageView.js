@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy';
 import pick from 'lodash/pick';
 
 import {isOwnMessage} from '../../database/messages';
@@ -50,7 +51,9 @@ export const decodeRowContent = row => {
     return {type: 'voice', data: null};
   }
   const envelope = row.isDirect ? null : decodeEnvelope(getContiguousPrefix(row));
-  return {type: 'photo', data: decodeContent({kind: row.kind, body: envelope?.body}).data ?? null};
+  // A photo that release 1.0.0 half received has its start in `body`.
+  const body = maxBy([envelope?.body, row.body], 'length');
+  return {type: 'photo', data: decodeContent({kind: row.kind, body}).data ?? null};
 };
 
 const buildContentView = ({row, content = decodeRowContent(row), details}) =>

@@ -1,6 +1,7 @@
 import {listMemberReports} from '../../database/memberReports';
 import {listMembers} from '../../database/members';
 import {listUnreadCounts} from '../../database/messages';
+import {listOtherVersions} from '../../database/otherVersions';
 import {findPack, listPacks} from '../../database/packs';
 import {listPositions} from '../../database/positions';
 import {listRallyPointMessages} from '../../database/rallyPoints';
@@ -14,6 +15,7 @@ const readPackView = (transaction, keyring, pack) =>
     positions: listPositions(transaction, pack.id),
     reports: listMemberReports(transaction, pack.id),
     rallyPointMessages: listRallyPointMessages(transaction, pack.id),
+    otherVersions: listOtherVersions(transaction, pack.id),
     unreadCounts: listUnreadCounts(transaction, pack.id),
   });
 

@@ -1,6 +1,7 @@
 import keyBy from 'lodash/keyBy';
 import pick from 'lodash/pick';
 
+import {FRAME_VERSION} from '../../protocol/frame';
 import {decodeMemberStatus} from '../../protocol/memberStatus';
 import {decodeContent} from '../../protocol/messageContent';
 import {isActive} from '../../protocol/roster';
@@ -34,6 +35,8 @@ import {getLiveSharingIntervalMs} from '../positions/liveSharing';
  * @property {MemberView[]} members In order of admission, former members included.
  * @property {object[]} rallyPoints [{localId, senderNodeId, sentAt, name, latitude, longitude}]
  * @property {Object<number, number>} unreadCountByThreadId
+ * @property {{nodeId: number, isNewer: boolean, heardAt: number}[]} otherVersions The senders
+ *   whose frames have another version.
  * @property {?number} liveSharingUntil
  * @property {number} liveSharingIntervalMs
  */
@@ -64,6 +67,7 @@ export const buildPackView = ({
   reports = [],
   rallyPointMessages,
   unreadCounts,
+  otherVersions = [],
 }) => {
   const ownMember = members.find(member => member.nodeId === pack.ownNodeId);
   const memberCount = members.filter(isActive).length;
@@ -82,6 +86,9 @@ export const buildPackView = ({
     unreadCountByThreadId: Object.fromEntries(
       unreadCounts.map(({threadId, unreadCount}) => [threadId, unreadCount]),
     ),
+    otherVersions: otherVersions
+      .filter(({version}) => version !== FRAME_VERSION)
+      .map(({nodeId, version, heardAt}) => ({nodeId, isNewer: version > FRAME_VERSION, heardAt})),
     liveSharingIntervalMs: getLiveSharingIntervalMs(memberCount),
   };
 };

@@ -27,7 +27,12 @@ const prepareAttempt = (transaction, {membership, sos, fix, delivery}) => {
     elapsedSeconds: Math.max(0, Math.floor((now - sos.startedAt) / SECOND_MS)),
     position: fix && createPosition(fix, now),
   });
-  const attemptColumns = {body, payload: encodeEnvelope({sentAt: now, body}), storedAt: now};
+  const attemptColumns = {
+    body,
+    payload: encodeEnvelope({sentAt: now, body}),
+    writtenAt: now,
+    storedAt: now,
+  };
   const message =
     sos.msgId === null ? assignMsgId(transaction, membership, sos, attemptColumns) : sos;
   addRecipients(transaction, message);
@@ -47,7 +52,10 @@ const prepareAttempt = (transaction, {membership, sos, fix, delivery}) => {
       delivery.handleMessageSent(sentTransaction, membership, message);
     }
   };
-  return {frame: sealMessageFragment(membership, {...message, ...attemptColumns}, 0), recordSent};
+  return {
+    frame: sealMessageFragment(transaction, membership, {...message, ...attemptColumns}, 0),
+    recordSent,
+  };
 };
 
 /** The frame source that repeats each own SOS until it is confirmed or ended. */

@@ -3,12 +3,14 @@ import RadioBanner from '../radio/RadioBanner';
 import SosBanners from '../sos/SosBanners';
 import SosButton from '../sos/SosButton';
 import LiveSharingBanner from './LiveSharingBanner';
+import OtherVersionBanner from './OtherVersionBanner';
 
 /** What the user must see on every tab and in every thread, most urgent first. */
 const StatusBanners = () => (
   <>
     <SosBanners />
     <RadioBanner />
+    <OtherVersionBanner />
     <LiveSharingBanner />
   </>
 );

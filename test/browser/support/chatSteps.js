@@ -1,11 +1,11 @@
 import {BUDGET_MS, BUDGET_WINDOW_MS} from '../../../src/radio/airtimeBudget';
-import {injectMessage} from '../../support/testFrames';
+import {injectMessage, injectOtherVersionFrame} from '../../support/testFrames';
 import {getButton, pressButtons} from './commonSteps';
 
 const LONG_PRESS_MS = 800;
 
 /** Seals the frame in Node, with the key of the phone in the browser. */
-const receiveMessage = async (preview, fields) => {
+const receiveFrame = async (preview, injectFrame, fields) => {
   const {packId, nodeId, time, secret} = await preview.runInPhone(async ({getPack, services}) => {
     const {id, ownNodeId} = getPack();
     const bytes = await services.secureStorage.getSecret(`pack.${id}.${ownNodeId}`);
@@ -18,7 +18,7 @@ const receiveMessage = async (preview, fields) => {
     radioLink: {injectFrame: frame => frames.push([...frame])},
   };
   const sentAt = time - (fields.ageMs ?? 0);
-  await injectMessage({packId, nodeId, services}, {sentAt, ...fields});
+  await injectFrame({packId, nodeId, services}, {sentAt, ...fields});
   await preview.runInPhone(
     (phone, [frame]) => phone.services.radioLink.injectFrame(Uint8Array.from(frame)),
     frames,
@@ -53,7 +53,8 @@ export const openChat = async (openPreview, options) => {
     getButton: name => getButton(phone, name),
     pressButton,
     restartAfterSql,
-    receiveMessage: fields => receiveMessage(preview, fields),
+    receiveMessage: fields => receiveFrame(preview, injectMessage, fields),
+    receiveOtherVersion: fields => receiveFrame(preview, injectOtherVersionFrame, fields),
     sendText: async text => {
       await input.fill(text);
       await pressButton('Send');

@@ -1,3 +1,5 @@
+import {base64} from '@scure/base';
+
 import {MINUTE_MS} from '../../../src/timeUnits';
 import {createUpgradedPack} from '../../support/releasedPack';
 import {HUT_POSITION} from '../../support/testContents';
@@ -67,4 +69,14 @@ test('a third phone repairs a direct message that it stored under release 1.0.0'
   await advanceTime(10 * MINUTE_MS);
 
   expect(await cleo.listTexts(ana)).toEqual(['Only for Cleo']);
+});
+
+test('a half-received photo keeps its visible start while nobody can repair it', async () => {
+  const {ana, ben, advanceTime} = await createUpgradedPack({isPaired: false});
+  const wholeData = (await findMessageOfType(ana, 'photo')).content.data;
+
+  await advanceTime(MINUTE_MS);
+
+  const {data} = (await findMessageOfType(ben, 'photo')).content;
+  expect(base64.decode(data)).toEqual(base64.decode(wholeData).slice(0, 603));
 });

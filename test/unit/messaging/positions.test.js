@@ -36,13 +36,15 @@ test('a position that arrives 40 minutes late keeps the time of its fix', async 
   expect(await getMemberFix(ana, ben)).toMatchObject({...HUT_POSITION, accuracyM: 8, fixedAt});
 });
 
-test('a repaired position with an implausible timestamp has an unknown age', async () => {
+test('a position that is repaired after its sender’s clock has jumped has an unknown age', async () => {
   const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   ben.services.clock.shiftTime(DAY_MS);
   await loseFrames(ana, frame => frame.kind === MessageKind.POSITION && !frame.isRepair);
-
   await sharePosition(ben, HUT_POSITION);
-  await advanceTime(MINUTE_MS);
+  await advanceTime(0);
+
+  ben.services.clock.shiftTime(-DAY_MS);
+  await advanceTime(2 * MINUTE_MS);
 
   expect(await getMemberFix(ana, ben)).toMatchObject({fixedAt: null});
 });

@@ -1,6 +1,14 @@
 import {ADD_DELIVERY_STATE} from './delivery';
 import {ADD_MESSAGE_DIGESTS} from './messageDigests';
+import {EXTEND_MESSAGE_LOGS} from './messageLogs';
 import {ADD_MESSAGE_VISIBILITY} from './messageVisibility';
+import {KEEP_PARTIAL_PHOTOS} from './partialPhotos';
 
 /** Schema 3. Each subject has its steps in its own file. */
-export const SCHEMA_3 = [...ADD_MESSAGE_VISIBILITY, ...ADD_MESSAGE_DIGESTS, ...ADD_DELIVERY_STATE];
+export const SCHEMA_3 = [
+  ...ADD_MESSAGE_VISIBILITY,
+  ...ADD_MESSAGE_DIGESTS,
+  ...EXTEND_MESSAGE_LOGS,
+  ...KEEP_PARTIAL_PHOTOS,
+  ...ADD_DELIVERY_STATE,
+];

@@ -46,7 +46,7 @@ const getPerspective = (actor, target) => {
   return target.isOwn ? 'toYou' : 'others';
 };
 
-const SystemLine = ({message}) => {
+const EventLine = ({message}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
   const {eventName, targetNodeId} = describeEvent(message);
@@ -63,6 +63,26 @@ const SystemLine = ({message}) => {
     </View>
   );
 };
+
+// The count is an upper bound, since a gap can hold direct messages between other members.
+const GapLine = ({message: {packId, senderNodeId, content}}) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const {callsign} = useMemberLabel(packId, senderNodeId);
+  const count = content.lastSequence - content.firstSequence + 1;
+  return (
+    <View style={styles.line}>
+      <StatusLabel
+        icon="message-off-outline"
+        text={t('missingMessages.gap', {callsign, count})}
+        color={colors.warning}
+      />
+    </View>
+  );
+};
+
+const SystemLine = ({message}) =>
+  message.content.type === 'gap' ? <GapLine message={message} /> : <EventLine message={message} />;
 
 const styles = StyleSheet.create({
   line: {
