@@ -20,7 +20,6 @@ const DEVICE_LIBRARIES = {
     '@rnmapbox/*',
     'expo-*',
     'react-native-audio-api',
-    'react-native-background-actions',
     'react-native-ble-plx',
     'react-native-device-info',
     'react-native-haptic-feedback',
