@@ -1,7 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {shallowEqual, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 
 import {createStyleHook, useTheme} from '../assets/theme';
 import AppText from '../components/AppText';
@@ -9,8 +9,7 @@ import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
 import UnreadBadge from '../components/UnreadBadge';
 import {Route} from '../navigation/routes';
-import {PACK_THREAD_ID} from '../protocol/threads';
-import {getDirectUnreadCount, getThreadUnreadCount, selectActivePack} from '../redux/packs';
+import {getUnreadCount, selectActivePack} from '../redux/packs';
 import ChatScreen from '../views/chat/ChatScreen';
 import MapScreen from '../views/map/MapScreen';
 import PackScreen from '../views/members/PackScreen';
@@ -24,19 +23,16 @@ const TABS = {
   [Route.SETTINGS_TAB]: {labelKey: 'tabs.settings', icon: 'cog'},
 };
 
-const selectUnreadCounts = state => {
+const selectUnreadCount = state => {
   const pack = selectActivePack(state);
-  return {
-    [Route.CHAT_TAB]: pack && getThreadUnreadCount(pack, PACK_THREAD_ID),
-    [Route.PACK_TAB]: pack && getDirectUnreadCount(pack),
-  };
+  return pack ? getUnreadCount(pack) : 0;
 };
 
 const TabBar = ({state, navigation, insets}) => {
   const {colors} = useTheme();
   const styles = useStyles();
   const {t} = useTranslation();
-  const unreadCounts = useSelector(selectUnreadCounts, shallowEqual);
+  const unreadCount = useSelector(selectUnreadCount);
 
   const renderTab = ({key, name}, index) => {
     const {labelKey, icon} = TABS[name];
@@ -60,7 +56,7 @@ const TabBar = ({state, navigation, insets}) => {
           style={styles.barLabel}>
           {t(labelKey)}
         </AppText>
-        <UnreadBadge count={unreadCounts[name] ?? 0} style={styles.badge} />
+        {name === Route.CHAT_TAB && <UnreadBadge count={unreadCount} style={styles.badge} />}
         {name === Route.SETTINGS_TAB && <AlertsWarningMark style={styles.badge} />}
       </Touchable>
     );

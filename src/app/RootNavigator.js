@@ -4,7 +4,9 @@ import {useSelector} from 'react-redux';
 import {Route} from '../navigation/routes';
 import {selectActivePackId} from '../redux/packs';
 import DirectThreadScreen from '../views/chat/DirectThreadScreen';
+import DirectThreadsScreen from '../views/chat/DirectThreadsScreen';
 import OutboxScreen from '../views/chat/OutboxScreen';
+import SearchScreen from '../views/chat/SearchScreen';
 import CompassScreen from '../views/map/CompassScreen';
 import CountrySearchScreen from '../views/map/CountrySearchScreen';
 import OfflineMapsScreen from '../views/map/OfflineMapsScreen';
@@ -54,6 +56,8 @@ const RootNavigator = ({initialRouteName}) => {
           <Stack.Screen name={Route.ADD_MEMBER} component={AddMemberScreen} />
           <Stack.Screen name={Route.WELCOME} component={WelcomeScreen} />
           <Stack.Screen name={Route.DIRECT_THREAD} component={DirectThreadScreen} />
+          <Stack.Screen name={Route.DIRECT_THREADS} component={DirectThreadsScreen} />
+          <Stack.Screen name={Route.MESSAGE_SEARCH} component={SearchScreen} />
           <Stack.Screen name={Route.PHOTO_VIEWER} component={PhotoViewerScreen} />
           <Stack.Screen name={Route.SEND_PHOTO} component={SendPhotoScreen} />
           <Stack.Screen name={Route.COMPASS} component={CompassScreen} />

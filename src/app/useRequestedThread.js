@@ -1,24 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import isEqual from 'lodash/isEqual';
 import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {useCommand} from '../components/useCommand';
-import {openHomeTab, Route} from '../navigation/routes';
-import {PACK_THREAD_ID} from '../protocol/threads';
+import {openThreadScreen} from '../navigation/routes';
 import {setRequestedThread} from '../redux/app';
+import {jumpToMessage} from '../redux/messages';
 import {activatePack, selectActivePackId, selectPack} from '../redux/packs';
-
-/** An open Home screen stays mounted, so that its tabs keep their state. */
-const openThreadScreen = (navigation, {threadId}) => {
-  if (threadId === PACK_THREAD_ID) {
-    openHomeTab(navigation);
-    return;
-  }
-  const {routes} = navigation.getRootState();
-  const homeRoute = routes.find(route => route.name === Route.HOME) ?? {name: Route.HOME};
-  navigation.reset({routes: [homeRoute, {name: Route.DIRECT_THREAD, params: {nodeId: threadId}}]});
-};
 
 /** Opens the thread of a pressed notification: first its pack becomes active, then it is shown. */
 export const useRequestedThread = () => {
@@ -27,7 +15,6 @@ export const useRequestedThread = () => {
   const {runCommand} = useCommand();
   const thread = useSelector(state => state.app.requestedThread);
   const hasPack = useSelector(state => selectPack(state, thread?.packId) !== null);
-  const isVisible = useSelector(state => isEqual(state.messages.visibleThread, thread));
   const activePackId = useSelector(selectActivePackId);
 
   useEffect(() => {
@@ -38,10 +25,12 @@ export const useRequestedThread = () => {
       runCommand(activatePack(thread.packId));
       return;
     }
-    // A second screen for the visible thread would be reported as hidden when the first closes.
-    if (hasPack && !isVisible) {
-      openThreadScreen(navigation, thread);
+    if (hasPack) {
+      openThreadScreen(navigation, thread.threadId);
+    }
+    if (hasPack && thread.localId) {
+      dispatch(jumpToMessage(thread));
     }
     dispatch(setRequestedThread(null));
-  }, [activePackId, dispatch, hasPack, isVisible, navigation, runCommand, thread]);
+  }, [activePackId, dispatch, hasPack, navigation, runCommand, thread]);
 };

@@ -36,6 +36,8 @@ import {insertRow, queryRow, queryRows, updateRow} from './rows';
  * @property {boolean} isTimeUnknown `sentAt` is only the time of receipt.
  * @property {boolean} isApplied False while `body` is of a kind or form that the app cannot decode.
  * @property {boolean} isUnread
+ * @property {?string} searchText The result of `getSearchText`, once opened.
+ * @property {?string} morseAlphabetId The alphabet in which an own Morse message was written.
  */
 
 export const isOwnMessage = ({status}) => status !== 'pending' && status !== 'received';
@@ -93,6 +95,16 @@ export const listTimelinePage = (transaction, {packId, threadId, cursor, limit})
   );
 };
 
+/** Returns up to `limit` messages that sort after `cursor`, oldest first. */
+export const listNewerTimelinePage = (transaction, {packId, threadId, cursor, limit}) =>
+  queryRows(
+    transaction,
+    `SELECT * FROM messages
+     WHERE packId = ? AND threadId = ? AND visibility = 'shown' AND (sortKey, localId) > (?, ?)
+     ORDER BY sortKey, localId LIMIT ?`,
+    [packId, threadId, cursor.sortKey, cursor.localId, limit],
+  );
+
 export const findNewestMessage = (transaction, {packId, threadId}) =>
   listTimelinePage(transaction, {packId, threadId, limit: 1})[0] ?? null;
 
@@ -148,13 +160,6 @@ export const listReplies = (transaction, {packId, senderNodeId, msgId}) =>
 export const findRepliedMessage = (transaction, {packId, replyNodeId, replyMsgId}) =>
   findMessageByMsgId(transaction, {packId, senderNodeId: replyNodeId, msgId: replyMsgId});
 
-export const listUnreadCounts = (transaction, packId) =>
-  transaction.execute(
-    `SELECT threadId, COUNT(*) AS unreadCount FROM messages INDEXED BY unreadMessages
-     WHERE packId = ? AND isUnread = 1 GROUP BY threadId`,
-    [packId],
-  );
-
 const reportMessageChange = (transaction, {localId, packId, status, isUnread}) => {
   transaction.reportChange('messageChanged', localId);
   if (status === 'queued') {
@@ -191,17 +196,4 @@ export const updateMessage = (transaction, message, changes) => {
 export const deleteMessage = (transaction, message) => {
   transaction.execute('DELETE FROM messages WHERE localId = ?', [message.localId]);
   reportMessageChange(transaction, message);
-};
-
-/** Returns the {localId, sortKey} of the messages that were unread. */
-export const markThreadRead = (transaction, {packId, threadId}) => {
-  const readMessages = transaction.execute(
-    `UPDATE messages INDEXED BY unreadMessages SET isUnread = 0
-     WHERE packId = ? AND threadId = ? AND isUnread = 1 RETURNING localId, sortKey`,
-    [packId, threadId],
-  );
-  if (readMessages.length > 0) {
-    transaction.reportChange('packChanged', packId);
-  }
-  return readMessages;
 };

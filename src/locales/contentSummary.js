@@ -13,7 +13,9 @@ export const summarizeContent = ({t, language}, content) => {
     case 'sticker':
       return getStickerLabel(t, content);
     case 'morse':
-      return t('content.morse', {text: convertCodeToText(content.code, language)});
+      return t('content.morse', {
+        text: convertCodeToText(content.code, content.alphabetId ?? language),
+      });
     default:
       return t(`content.${content.type}`, {name: content.name});
   }

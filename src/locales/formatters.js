@@ -1,4 +1,5 @@
 import memoize from 'lodash/memoize';
+import round from 'lodash/round';
 
 import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from '../timeUnits';
 
@@ -84,6 +85,17 @@ export const createFormatters = ({t, language, timeZone, uses24HourClock = true}
       : t('units.kilometers', {value: numberFormat.format(distanceM / 1000)});
   };
 
+  // The altitude of a fix is accurate to about 10 m at best.
+  const formatHeightDifference = differenceM => {
+    const value = round(Math.abs(differenceM), -1);
+    if (value === 0) {
+      return t('units.sameHeight');
+    }
+    return t(differenceM > 0 ? 'units.metersHigher' : 'units.metersLower', {
+      value: numberFormat.format(value),
+    });
+  };
+
   const formatDirection = degrees =>
     t(`directions.${COMPASS_POINTS[Math.round(degrees / 45) % 8]}`);
 
@@ -107,6 +119,8 @@ export const createFormatters = ({t, language, timeZone, uses24HourClock = true}
     formatCountdown,
     /** 640 m, 1.2 km */
     formatDistance,
+    /** 310 m lower, same height */
+    formatHeightDifference,
     /** North-east */
     formatDirection,
     /** North-east · 38° */

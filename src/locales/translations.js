@@ -16,6 +16,7 @@ import radio from './catalogs/radio.json';
 import settings from './catalogs/settings.json';
 import sos from './catalogs/sos.json';
 import start from './catalogs/start.json';
+import threads from './catalogs/threads.json';
 
 /** Each catalog has the texts of one subject in every language: {language: {section: {key}}}. */
 const CATALOGS = [
@@ -35,6 +36,7 @@ const CATALOGS = [
   settings,
   sos,
   start,
+  threads,
 ];
 
 export const TRANSLATIONS = merge({}, ...CATALOGS);

@@ -1,8 +1,9 @@
 import mapValues from 'lodash/mapValues';
 
-import {saveDraft} from '../database/drafts';
-import {findMessage, markThreadRead} from '../database/messages';
+import {saveDraft, saveMorseDraft} from '../database/drafts';
+import {findMessage} from '../database/messages';
 import {deleteRallyPoint} from '../database/rallyPoints';
+import {markMessagesRead, markThreadRead} from '../database/unreadMessages';
 import {saveOwnAnswer} from './content/answers';
 import {admitMember, inspectJoinCard} from './membership/admission';
 import {createPack} from './membership/createPack';
@@ -16,7 +17,9 @@ import {confirmSos, endSos, silenceSos, startSos} from './sos/sosCommands';
 const TRANSACTION_COMMANDS = {
   cancelMessage,
   markThreadRead,
+  markMessagesRead,
   saveDraft,
+  saveMorseDraft,
   removeRallyPoint: deleteRallyPoint,
   silenceSos,
 };

@@ -1,10 +1,18 @@
-import {getDraft} from '../database/drafts';
+import {getDraft, getMorseDraft} from '../database/drafts';
 import {findWelcomeQrTexts} from '../database/joinCodes';
+import {listUnreadCursors} from '../database/unreadMessages';
 import {getJoinCard} from './membership/joining';
 import {getLeaveStatus} from './membership/leaving';
-import {getMessages, listDeliveries, listMessages, listSosEvents} from './queries/messageQueries';
+import {getMessages, listDeliveries, listSosEvents} from './queries/messageQueries';
 import {estimateCost, getOutbox} from './queries/outboxQueries';
 import {findPackView, listPackViews} from './queries/packQueries';
+import {
+  listDirectThreads,
+  listMessages,
+  listMessagesAround,
+  listNewerMessages,
+  searchMessages,
+} from './queries/threadQueries';
 
 /** The reading half of the messaging interface. Every result is serializable. */
 export const createQueries = ({runTransaction, keyring, budget, writeThrottle}) => {
@@ -18,9 +26,15 @@ export const createQueries = ({runTransaction, keyring, budget, writeThrottle}) 
     getJoinCard: createQuery(getJoinCard),
     getWelcomeQrTexts: createQuery(findWelcomeQrTexts),
     listMessages: createQuery(listMessages),
+    listNewerMessages: createQuery(listNewerMessages),
+    listMessagesAround: createQuery(listMessagesAround),
+    listUnreadCursors: createQuery(listUnreadCursors),
+    listDirectThreads: createQuery(listDirectThreads),
+    searchMessages: createQuery(searchMessages),
     getMessages: createQuery(getMessages),
     listDeliveries: createQuery(listDeliveries),
     getDraft: createQuery(getDraft),
+    getMorseDraft: createQuery(getMorseDraft),
     listSosEvents: createQuery(listSosEvents),
     getOutbox: createQuery(transaction => getOutbox(transaction, {keyring, budget, writeThrottle})),
     estimateCost: createQuery((transaction, request) =>

@@ -1,4 +1,7 @@
 import {CommonActions, StackActions} from '@react-navigation/native';
+import find from 'lodash/find';
+
+import {PACK_THREAD_ID} from '../protocol/threads';
 
 export const Route = {
   START: 'Start',
@@ -21,6 +24,8 @@ export const Route = {
   WELCOME: 'Welcome',
   /** {nodeId} */
   DIRECT_THREAD: 'DirectThread',
+  DIRECT_THREADS: 'DirectThreads',
+  MESSAGE_SEARCH: 'MessageSearch',
   OUTBOX: 'Outbox',
   /** {localId} */
   PHOTO_VIEWER: 'PhotoViewer',
@@ -60,5 +65,17 @@ export const openHomeTab = (navigation, tabName = Route.CHAT_TAB, params) => {
     return isHomeOpen
       ? StackActions.popTo(Route.HOME, homeParams)
       : CommonActions.reset({routes: [{name: Route.HOME, params: homeParams}]});
+  });
+};
+
+/** Shows a thread of the active pack. Home and the thread's own screen stay mounted if open. */
+export const openThreadScreen = (navigation, threadId) => {
+  if (threadId === PACK_THREAD_ID) {
+    openHomeTab(navigation);
+    return;
+  }
+  navigation.dispatch(state => {
+    const routes = [{name: Route.HOME}, {name: Route.DIRECT_THREAD, params: {nodeId: threadId}}];
+    return CommonActions.reset({routes: routes.map(route => find(state.routes, route) ?? route)});
   });
 };

@@ -14,9 +14,11 @@ export const STICKER_TYPES = [
   'turningBack',
   'arrived',
 ];
-export const URGENT_STICKER_TYPES = ['stop', 'needHelp', 'danger'];
+const URGENT_STICKER_TYPES = ['stop', 'needHelp', 'danger'];
 
 const MAX_ARGUMENT = 2 ** 24 - 1;
+
+export const isUrgentSticker = content => URGENT_STICKER_TYPES.includes(content.sticker);
 
 /** `argument` is the minutes of a 'wait' sticker, and otherwise zero. */
 export const encodeSticker = ({sticker, argument = 0}) => {

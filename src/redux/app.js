@@ -15,7 +15,7 @@ export const appSlice = createSlice({
     isDemoOpen: false,
     // {key, values}: a translation that the notice bar shows
     notice: null,
-    // {packId, threadId} of a pressed notification, until the navigator has opened it
+    // {packId, threadId, localId?} of a pressed notification, until the navigator has opened it
     requestedThread: null,
   },
   reducers: {

@@ -2,7 +2,6 @@ import {createSelector, createSlice} from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy';
 import sum from 'lodash/sum';
 
-import {PACK_THREAD_ID} from '../protocol/threads';
 import {keepUnchanged} from './keepUnchanged';
 import {saveSetting} from './settings';
 
@@ -45,8 +44,5 @@ export const selectLastHeardAt = (state, packId, nodeId) =>
 export const getUnreadCount = pack => sum(Object.values(pack.unreadCountByThreadId));
 
 export const getThreadUnreadCount = (pack, threadId) => pack.unreadCountByThreadId[threadId] ?? 0;
-
-export const getDirectUnreadCount = pack =>
-  getUnreadCount(pack) - getThreadUnreadCount(pack, PACK_THREAD_ID);
 
 export const activatePack = packId => saveSetting('activePackId', packId);

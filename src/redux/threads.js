@@ -1,106 +1,99 @@
 import {createSlice} from '@reduxjs/toolkit';
-import filter from 'lodash/filter';
-import minBy from 'lodash/minBy';
-import reject from 'lodash/reject';
-import sortBy from 'lodash/sortBy';
-import unionBy from 'lodash/unionBy';
 
+import {summarizeContent} from '../locales/contentSummary';
+import {isActive} from '../protocol/roster';
+import {getSearchTerms, getSearchText, hasAllTerms} from '../protocol/searchText';
+import {STICKER_TYPES} from '../protocol/stickers';
+import {getThreadKey, isSameThread, PACK_THREAD_ID} from '../protocol/threads';
 import {createThunk} from './createThunk';
-import {
-  addPage,
-  addThread,
-  hideThread,
-  removePackMessages,
-  selectThread,
-  updateMessages,
-} from './messages';
-import {selectPack} from './packs';
+import {selectMember, selectPack} from './packs';
 
 // A `thread` is {packId, threadId}.
 
-// More than a screenful, so that scrolling to a message does not load a page that displaces it.
-const MIN_PRECEDING_COUNT = 40;
+const WORDLESS_CONTENTS = [
+  ...STICKER_TYPES.map(sticker => ({type: 'sticker', sticker})),
+  ...['photo', 'voice', 'position', 'sos'].map(type => ({type})),
+];
 
-const removeUnseenMessages = (state, localIds) => {
-  const isRemoved = ({localId}) => localIds.includes(localId);
-  if (state.unseenMessages.some(isRemoved)) {
-    state.unseenMessages = reject(state.unseenMessages, isRemoved);
-  }
-};
-
-/**
- * Showing a thread marks all of it as read. Each of those messages then stays unseen until it has
- * been scrolled into view, whether or not its page is loaded.
- */
 export const threadsSlice = createSlice({
   name: 'threads',
   initialState: {
-    // [{packId, threadId, localId, sortKey}], in timeline order
-    unseenMessages: [],
-    // The localId of the first message that was unread when the visible thread was opened
-    firstUnreadId: null,
+    // The thread whose screen is focused.
+    visibleThread: null,
+    // By thread key, the number of messages that the user has sent since the start.
+    sentCounts: {},
   },
   reducers: {
-    addUnseenMessages: (state, {payload: {thread, messages, isOpening}}) => {
-      const newMessages = messages.map(({localId, sortKey}) => ({...thread, localId, sortKey}));
-      const allMessages = unionBy(newMessages, state.unseenMessages, 'localId');
-      state.unseenMessages = sortBy(allMessages, ['sortKey', 'localId']);
-      if (isOpening) {
-        state.firstUnreadId = minBy(newMessages, 'sortKey')?.localId ?? null;
+    showThread: (state, {payload: thread}) => {
+      state.visibleThread = thread;
+    },
+    hideThread: (state, {payload: thread}) => {
+      if (isSameThread(state.visibleThread, thread)) {
+        state.visibleThread = null;
       }
     },
-    markMessagesSeen: (state, {payload: localIds}) => removeUnseenMessages(state, localIds),
+    countSentMessage: (state, {payload: threadKey}) => {
+      state.sentCounts[threadKey] = (state.sentCounts[threadKey] ?? 0) + 1;
+    },
   },
-  extraReducers: builder =>
-    builder
-      .addCase(hideThread, state => {
-        state.firstUnreadId = null;
-      })
-      .addCase(updateMessages, (state, {payload: {localIds, messages}}) => {
-        const deletedIds = localIds.filter((_, index) => !messages[index]);
-        removeUnseenMessages(state, deletedIds);
-      })
-      .addCase(removePackMessages, (state, {payload: packId}) => {
-        state.unseenMessages = reject(state.unseenMessages, {packId});
-      }),
 });
 
-export const {markMessagesSeen} = threadsSlice.actions;
+export const {showThread, hideThread} = threadsSlice.actions;
 
-/** Returns a new array on every call, so compare it with `shallowEqual`. */
-export const selectUnseenIds = (state, thread) =>
-  filter(state.threads.unseenMessages, thread).map(message => message.localId);
+/** The thread that the user is looking at, or null. */
+export const selectForegroundThread = state =>
+  state.app.isForeground && !state.app.isDemoOpen ? state.threads.visibleThread : null;
 
-/** `isOpening` is false for messages that arrive while the user is looking at the thread. */
-export const markThreadRead = createThunk(async ({messaging, dispatch}, thread, {isOpening}) => {
-  const messages = await messaging.markThreadRead(thread);
-  dispatch(threadsSlice.actions.addUnseenMessages({thread, messages, isOpening}));
-});
-
-/** Loads the newest page, or the page before those already loaded. Changes then arrive by event. */
-export const loadNextPage = createThunk(async ({messaging, dispatch, getState}, thread) => {
-  const {isLoaded, hasOlder, cursor} = selectThread(getState(), thread);
-  if (isLoaded && !hasOlder) {
-    return;
+/** Returns why nothing can be sent to a thread, or null. */
+export const selectReadOnlyReason = (state, {packId, threadId}) => {
+  const pack = selectPack(state, packId);
+  if (!pack?.hasKeys) {
+    return 'keysMissing';
   }
-  dispatch(addThread(thread));
-  const page = await messaging.listMessages({...thread, cursor});
-  // The user may have left the pack while the page was loading.
-  if (selectPack(getState(), thread.packId)) {
-    dispatch(addPage({thread, ...page}));
+  if (pack.ownStatus === 'refused') {
+    return 'refused';
   }
-});
+  const hasRecipient =
+    threadId === PACK_THREAD_ID || isActive(selectMember(state, packId, threadId));
+  return hasRecipient ? null : 'memberLeft';
+};
 
-export const loadPagesUntilMessage = createThunk(async ({dispatch, getState}, thread, localId) => {
-  const needsPage = ({localIds, hasOlder}) =>
-    hasOlder && localIds.indexOf(localId) < MIN_PRECEDING_COUNT;
-  while (needsPage(selectThread(getState(), thread))) {
-    await dispatch(loadNextPage(thread));
-  }
+export const selectSentCount = (state, thread) =>
+  state.threads.sentCounts[getThreadKey(thread)] ?? 0;
+
+/** Resolves with the [{localId, sortKey}] of a thread's unread messages, in timeline order. */
+export const listUnreadCursors = createThunk(({messaging}, thread) =>
+  messaging.listUnreadCursors(thread),
+);
+
+/** Takes {packId, localIds}. */
+export const markMessagesRead = createThunk(({messaging}, request) =>
+  messaging.markMessagesRead(request),
+);
+
+/** Resolves with the newest MessageView of each direct thread, newest first. */
+export const listDirectThreads = createThunk(({messaging}, packId) =>
+  messaging.listDirectThreads(packId),
+);
+
+/**
+ * Resolves with up to `limit` MessageViews, newest first, that have every word of `query`, which
+ * is not blank. Stickers and media are found by their label in the app's language.
+ */
+export const searchMessages = createThunk(({messaging, i18n}, {packId, query, limit}) => {
+  const terms = getSearchTerms(query);
+  const exactTexts = WORDLESS_CONTENTS.filter(content =>
+    hasAllTerms(summarizeContent(i18n, content), terms),
+  ).map(getSearchText);
+  return messaging.searchMessages({packId, terms, exactTexts, limit});
 });
 
 /** Takes {packId, threadId, content, replyToLocalId} and resolves with the new localId. */
-export const sendMessage = createThunk(({messaging}, request) => messaging.sendMessage(request));
+export const sendMessage = createThunk(async ({messaging, dispatch}, request) => {
+  const localId = await messaging.sendMessage(request);
+  dispatch(threadsSlice.actions.countSentMessage(getThreadKey(request)));
+  return localId;
+});
 
 export const cancelMessage = createThunk(({messaging}, localId) =>
   messaging.cancelMessage(localId),
@@ -118,4 +111,10 @@ export const getDraft = createThunk(({messaging}, thread) => messaging.getDraft(
 
 export const saveDraft = createThunk(({messaging}, thread, text) =>
   messaging.saveDraft({...thread, text}),
+);
+
+export const getMorseDraft = createThunk(({messaging}, thread) => messaging.getMorseDraft(thread));
+
+export const saveMorseDraft = createThunk(({messaging}, thread, draft) =>
+  messaging.saveMorseDraft({...thread, draft}),
 );

@@ -21,7 +21,6 @@ import {createLifecycle} from './lifecycle';
 import {startMessageNotifications} from './messageNotifications';
 import {observeStore} from './observeStore';
 import {startConnectionAlerts, startRadioBatteryAlerts} from './radioAlerts';
-import {startReadMarking} from './readMarking';
 import {startSosAlerts} from './sosAlerts';
 import {syncStoreWithMessaging} from './storeSync';
 
@@ -95,14 +94,13 @@ export const createAppRuntime = services => {
 
   startAlarmPolicy({store, alarm, media, reportFailure});
   startAlarmTestSteps({store, scheduler, notifications, i18n, reportFailure});
-  startMessageNotifications({store, messaging, notifications, i18n, reportFailure});
+  startMessageNotifications({store, messaging, notifications, i18n, appInfo, clock, reportFailure});
   startSosAlerts({store, notifications, i18n, reportFailure});
   startConnectionAlerts({store, radio, notifications, clock, i18n, reportFailure});
   startRadioBatteryAlerts({store, notifications, i18n, reportFailure});
   startFailureAlerts({store, messaging, notifications, i18n, reportFailure});
   startBackgroundPolicy({store, backgroundService, i18n, reportFailure});
   startBackgroundTracking({store, locationTracker, notifications, clock, i18n, reportFailure});
-  startReadMarking({store, reportFailure});
 
   return {
     store,

@@ -74,3 +74,71 @@ test('scrolling up loads every page of the history', async ({openPreview}) => {
     await expect(chat.phone.getByText('Yesterday')).toBeInViewport({timeout: 500});
   }).toPass({intervals: [0]});
 });
+
+test('closing a photo returns to the same position', async ({openPreview}) => {
+  const chat = await openChat(openPreview);
+  await chat.runAsMember('Jonas', 'sendPhoto');
+  await chat.advanceTime(2 * MINUTE_MS);
+  for (let number = 1; number <= 8; number++) {
+    await chat.runAsMember('Mara', 'sendText', `Text ${number}`);
+  }
+  await chat.advanceTime(MINUTE_MS);
+  await expect(chat.phone.getByText('Text 8')).toBeInViewport();
+  await chat.scrollBy(-250);
+  await expect(chat.getButton('Jump to the newest message')).toBeVisible();
+  const getTop = async () => (await chat.timeline.getByText('Text 1').boundingBox()).y;
+  const expectedTop = await getTop();
+
+  await chat.getButton('Open photo').last().click();
+  await chat.pressButton('Back');
+
+  await expect.poll(getTop).toBeCloseTo(expectedTop, -1);
+});
+
+test('the notification of an urgent sticker scrolls to it', async ({openPreview}) => {
+  const chat = await openScrolledChat(openPreview);
+  await chat.runAsMember('Mara', 'sendSticker', 'danger');
+  await expect(chat.getButton('Danger · Mara')).toBeVisible();
+
+  await chat.runInPhone(({services: {notifications}}) =>
+    notifications.pressNotification(notifications.listShown().at(-1)),
+  );
+
+  await expect(chat.timeline.getByText('Danger')).toBeInViewport();
+  await expect(chat.getButton('Danger · Mara')).toBeHidden();
+});
+
+test('the newest message is reachable after a jump several pages back', async ({openPreview}) => {
+  const chat = await openChat(openPreview, {scenario: 'full-pack'});
+  await chat.sendText('The newest');
+  const content = {type: 'text', text: 'Rockfall in the east gully'};
+  await chat.receiveMessage({
+    senderNodeId: 7,
+    msgId: 1,
+    content,
+    ageMs: 24.2 * HOUR_MS,
+    isRepair: true,
+  });
+  await chat.pressButton('Search messages');
+  await chat.phone.getByRole('searchbox').fill('rockfall gully');
+  await chat.phone.getByRole('button', {name: /Rockfall in the east/}).click();
+  await expect(chat.timeline.getByText(content.text)).toBeInViewport();
+
+  await chat.pressButton('Jump to the newest message');
+
+  await expect(chat.timeline.getByText('The newest')).toBeInViewport();
+});
+
+test('a double tap zooms a photo', async ({openPreview}) => {
+  const chat = await openChat(openPreview);
+  await chat.runAsMember('Jonas', 'sendPhoto');
+  await chat.advanceTime(2 * MINUTE_MS);
+  await chat.getButton('Open photo').last().click();
+  const photo = chat.phone.getByRole('img', {name: 'Photo', exact: true});
+  const getWidth = async () => (await photo.locator('img').last().boundingBox()).width;
+  const fittedWidth = await getWidth();
+
+  await photo.dblclick({delay: 50});
+
+  await expect.poll(getWidth).toBeGreaterThan(2 * fittedWidth);
+});

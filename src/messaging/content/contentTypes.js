@@ -6,7 +6,7 @@ import {deleteRallyPoint, insertRallyPoint} from '../../database/rallyPoints';
 import {MEDIA_REPAIR_WINDOW_MS, MESSAGE_REPAIR_WINDOW_MS} from '../../protocol/limits';
 import {decodeContent, getTypeOfKind, isKnownKind} from '../../protocol/messageContent';
 import {getStream, Stream} from '../../protocol/messageId';
-import {URGENT_STICKER_TYPES} from '../../protocol/stickers';
+import {isUrgentSticker} from '../../protocol/stickers';
 import {getRepairClass, getStartedClass, TrafficClass} from '../transmission/trafficClasses';
 import {applyPosition, buildPositionContent} from './positions';
 import {applyRoleMessage, moveRoleMessage, rebindRoleBody} from './roles';
@@ -76,10 +76,14 @@ const SOS_TRAFFIC = {
   isUrgent: () => true,
 };
 
+/** The stream has no alphabet, so only an own message has an `alphabetId`. */
+const buildMorseContent = (content, {morseAlphabetId}) =>
+  morseAlphabetId ? {...content, alphabetId: morseAlphabetId} : content;
+
 const CONTENT_TYPES = {
   text: BUBBLE,
-  sticker: {...BUBBLE, isUrgent: ({sticker}) => URGENT_STICKER_TYPES.includes(sticker)},
-  morse: BUBBLE,
+  sticker: {...BUBBLE, isUrgent: isUrgentSticker},
+  morse: {...BUBBLE, buildView: buildMorseContent},
   voice: {...MEDIA, trafficClass: TrafficClass.VOICE},
   photo: {...MEDIA, trafficClass: TrafficClass.PHOTO},
   position: {...BUBBLE, applyContent: applyPosition, buildView: buildPositionContent},

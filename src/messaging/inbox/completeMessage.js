@@ -10,6 +10,7 @@ import {
 } from '../../database/messages';
 import {decodeContent, isDecodedContent} from '../../protocol/messageContent';
 import {computeMessageDigest} from '../../protocol/messageDigest';
+import {getSearchText} from '../../protocol/searchText';
 import {followsKindRules, getContentType, getKindRules} from '../content/contentTypes';
 import {updateGapMarkers} from '../log/gapMarkers';
 import {moveMessage, recordHeldMessage} from '../log/messageLog';
@@ -23,6 +24,7 @@ const applyMessage = (transaction, openedMessage, {isRepair}) => {
   const isShown = contentType.isShown(content);
   const message = updateMessage(transaction, openedMessage, {
     visibility: isShown ? 'shown' : 'hidden',
+    searchText: getSearchText(content),
     isUnread: isShown && contentType.countsAsUnread,
     isApplied: isDecodedContent(content),
   });

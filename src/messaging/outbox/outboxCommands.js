@@ -4,6 +4,7 @@ import {deleteMessage, findMessage, insertMessage} from '../../database/messages
 import {decodeContent, encodeContent} from '../../protocol/messageContent';
 import {createPosition} from '../../protocol/positionBody';
 import {isActive} from '../../protocol/roster';
+import {getSearchText} from '../../protocol/searchText';
 import {PACK_THREAD_ID} from '../../protocol/threads';
 import {getContentType} from '../content/contentTypes';
 import {getOwnSortFields} from '../log/timeline';
@@ -21,6 +22,7 @@ export const insertOwnMessage = (transaction, {packId, nodeId}, threadId, getCol
     senderNodeId: nodeId,
     isDirect: threadId !== PACK_THREAD_ID,
     status: 'queued',
+    searchText: getSearchText(content),
     visibility: getContentType(content).isShown(content) ? 'shown' : 'hidden',
     writtenAt: sortFields.sentAt,
     storedAt: transaction.now,
@@ -59,6 +61,7 @@ export const queueContent = (transaction, membership, request) => {
     ...encodeContent({...content, position: content.fix && createPosition(content.fix, sentAt)}),
     replyNodeId: isReply ? repliedMessage.senderNodeId : null,
     replyMsgId: isReply ? repliedMessage.msgId : null,
+    morseAlphabetId: content.alphabetId ?? null,
   }));
   applyOwnMessage(transaction, message);
   return message;

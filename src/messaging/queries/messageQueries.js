@@ -1,17 +1,10 @@
 import {listAnswers} from '../../database/answers';
-import {
-  findMessage,
-  findRepliedMessage,
-  isOwnMessage,
-  listTimelinePage,
-} from '../../database/messages';
+import {findMessage, findRepliedMessage, isOwnMessage} from '../../database/messages';
 import {getDeliveryMeter, listRecipients} from '../../database/receipts';
 import {listOpenSos} from '../../database/sosEvents';
 import {getContentType} from '../content/contentTypes';
 import {buildSosView, readSosDetails} from '../content/sosView';
 import {buildMessageView, decodeRowContent} from './messageView';
-
-const PAGE_SIZE = 40;
 
 const readContent = (transaction, row) => {
   const content = decodeRowContent(row);
@@ -38,16 +31,6 @@ export const getMessages = (transaction, localIds) =>
   localIds
     .map(localId => findMessage(transaction, localId))
     .map(row => (row?.visibility === 'shown' ? readMessageView(transaction, row) : null));
-
-/** Returns the page before `cursor` ({sortKey, localId}), or the newest page, oldest first. */
-export const listMessages = (transaction, {packId, threadId, cursor, limit = PAGE_SIZE}) => {
-  const rows = listTimelinePage(transaction, {packId, threadId, cursor, limit: limit + 1});
-  const pageRows = rows.slice(0, limit).reverse();
-  return {
-    messages: pageRows.map(row => readMessageView(transaction, row)),
-    hasOlder: rows.length > limit,
-  };
-};
 
 /** Returns [{nodeId, ackedAt}] for the members that the message's meter counts. */
 export const listDeliveries = (transaction, localId) => {

@@ -35,6 +35,7 @@ import {canCancelMessage} from '../outbox/outboxCommands';
  * @property {number} storedAt
  * @property {number} sortKey
  * @property {boolean} isLate It arrived long after it was written.
+ * @property {boolean} isTimeUnknown
  * @property {boolean} isUnread
  * @property {boolean} canCancel
  */
@@ -109,6 +110,7 @@ export const buildMessageView = ({
     storedAt: row.storedAt,
     sortKey: row.sortKey,
     isLate: !isOwn && (row.isTimeUnknown || isLateArrival(row.sentAt, row.storedAt)),
+    isTimeUnknown: row.isTimeUnknown,
     isUnread: row.isUnread,
     canCancel: canCancelMessage(row),
   };

@@ -1,10 +1,10 @@
 import {listMemberReports} from '../../database/memberReports';
 import {listMembers} from '../../database/members';
-import {listUnreadCounts} from '../../database/messages';
 import {listOtherVersions} from '../../database/otherVersions';
 import {findPack, listPacks} from '../../database/packs';
 import {listPositions} from '../../database/positions';
 import {listRallyPointMessages} from '../../database/rallyPoints';
+import {listUnreadCounts, listUnreadStickers} from '../../database/unreadMessages';
 import {buildPackView} from './packView';
 
 const readPackView = (transaction, keyring, pack) =>
@@ -17,6 +17,7 @@ const readPackView = (transaction, keyring, pack) =>
     rallyPointMessages: listRallyPointMessages(transaction, pack.id),
     otherVersions: listOtherVersions(transaction, pack.id),
     unreadCounts: listUnreadCounts(transaction, pack.id),
+    unreadStickers: listUnreadStickers(transaction, pack.id),
   });
 
 export const findPackView = (transaction, keyring, packId) => {

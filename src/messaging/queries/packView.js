@@ -5,6 +5,7 @@ import {FRAME_VERSION} from '../../protocol/frame';
 import {decodeMemberStatus} from '../../protocol/memberStatus';
 import {decodeContent} from '../../protocol/messageContent';
 import {isActive} from '../../protocol/roster';
+import {isUrgentSticker} from '../../protocol/stickers';
 import {getLiveSharingIntervalMs} from '../positions/liveSharing';
 
 /**
@@ -37,6 +38,7 @@ import {getLiveSharingIntervalMs} from '../positions/liveSharing';
  * @property {Object<number, number>} unreadCountByThreadId
  * @property {{nodeId: number, isNewer: boolean, heardAt: number}[]} otherVersions The senders
  *   whose frames have another version.
+ * @property {object[]} urgentMessages The unread urgent stickers: [{localId, senderNodeId, sticker}]
  * @property {?number} liveSharingUntil
  * @property {number} liveSharingIntervalMs
  */
@@ -58,6 +60,11 @@ const buildRallyPointView = row => ({
   ...pick(decodeContent(row), 'name', 'latitude', 'longitude'),
 });
 
+const buildStickerView = row => ({
+  ...pick(row, 'localId', 'senderNodeId'),
+  sticker: decodeContent(row).sticker,
+});
+
 /** @returns {PackView} */
 export const buildPackView = ({
   pack,
@@ -68,6 +75,7 @@ export const buildPackView = ({
   rallyPointMessages,
   unreadCounts,
   otherVersions = [],
+  unreadStickers = [],
 }) => {
   const ownMember = members.find(member => member.nodeId === pack.ownNodeId);
   const memberCount = members.filter(isActive).length;
@@ -89,6 +97,7 @@ export const buildPackView = ({
     otherVersions: otherVersions
       .filter(({version}) => version !== FRAME_VERSION)
       .map(({nodeId, version, heardAt}) => ({nodeId, isNewer: version > FRAME_VERSION, heardAt})),
+    urgentMessages: unreadStickers.map(buildStickerView).filter(isUrgentSticker),
     liveSharingIntervalMs: getLiveSharingIntervalMs(memberCount),
   };
 };

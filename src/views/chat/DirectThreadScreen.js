@@ -8,7 +8,7 @@ import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import {useMemberLabel} from '../../components/useMemberLabel';
 import {useLastHeard} from '../../components/useMemberSubtitle';
-import {selectActivePackId} from '../../redux/packs';
+import {selectActivePackId, selectPack} from '../../redux/packs';
 import HomeHeader from '../home/HomeHeader';
 import ThreadView from './ThreadView';
 
@@ -20,6 +20,7 @@ const MemberTitle = ({packId, nodeId}) => {
   const {t} = useTranslation();
   const {callsign, hasLeft} = useMemberLabel(packId, nodeId);
   const lastHeard = useLastHeard(packId, nodeId);
+  const packName = useSelector(state => selectPack(state, packId)?.name);
   const hasAvatar = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_AVATAR;
   return (
     <View style={styles.title}>
@@ -27,6 +28,9 @@ const MemberTitle = ({packId, nodeId}) => {
       <View style={styles.titleTexts}>
         <AppText role="heading" variant="title" numberOfLines={1}>
           {callsign}
+        </AppText>
+        <AppText variant="captionBold" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {packName}
         </AppText>
         <AppText variant="caption" color={lastHeard.color} maxFontSizeMultiplier={1.2}>
           {hasLeft ? t('chat.formerMember') : lastHeard.text}

@@ -73,7 +73,7 @@ const OutboxEntry = ({entry: {message, reason, sendableAt}, onCancel}) => {
           icon="close"
           label={t('chat.actions.cancel')}
           backgroundColor={colors.surfaceVariant}
-          onPress={() => onCancel(message)}
+          onPress={() => onCancel(message.localId)}
         />
       )}
     </View>
@@ -87,7 +87,8 @@ const OutboxScreen = ({navigation}) => {
   const entries = useSelector(state => state.outbox.entries);
   const isDisconnected = useSelector(state => state.outbox.radioProblem === 'disconnected');
   const hasRadio = useSelector(selectHasPairedRadio);
-  const [messageToCancel, setMessageToCancel] = useState(null);
+  const [cancelLocalId, setCancelLocalId] = useState(null);
+  const messageToCancel = entries.find(({message}) => message.localId === cancelLocalId)?.message;
 
   const radioButton = hasRadio ? (
     <Button
@@ -118,17 +119,13 @@ const OutboxScreen = ({navigation}) => {
           </AppText>
           <View role="list" style={styles.list}>
             {entries.map(entry => (
-              <OutboxEntry
-                key={entry.message.localId}
-                entry={entry}
-                onCancel={setMessageToCancel}
-              />
+              <OutboxEntry key={entry.message.localId} entry={entry} onCancel={setCancelLocalId} />
             ))}
           </View>
         </>
       )}
       {messageToCancel && (
-        <CancelMessageDialog message={messageToCancel} onClose={() => setMessageToCancel(null)} />
+        <CancelMessageDialog message={messageToCancel} onClose={() => setCancelLocalId(null)} />
       )}
     </Screen>
   );

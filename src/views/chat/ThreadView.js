@@ -9,10 +9,7 @@ import AppText from '../../components/AppText';
 import IconTile from '../../components/IconTile';
 import KeyboardAvoidingArea from '../../components/KeyboardAvoidingArea';
 import {useMemberLabel} from '../../components/useMemberLabel';
-import {isActive} from '../../protocol/roster';
-import {PACK_THREAD_ID} from '../../protocol/threads';
-import {hideThread, showThread} from '../../redux/messages';
-import {selectMember, selectPack} from '../../redux/packs';
+import {hideThread, selectReadOnlyReason, showThread} from '../../redux/threads';
 import {useMessageDialogs} from './actions/useMessageDialogs';
 import Composer from './composer/Composer';
 import Timeline from './timeline/Timeline';
@@ -40,19 +37,6 @@ const ReadOnlyNotice = ({thread, reason}) => {
   );
 };
 
-const selectReadOnlyReason = (state, {packId, threadId}) => {
-  const pack = selectPack(state, packId);
-  if (!pack?.hasKeys) {
-    return 'keysMissing';
-  }
-  if (pack.ownStatus === 'refused') {
-    return 'refused';
-  }
-  const hasRecipient =
-    threadId === PACK_THREAD_ID || isActive(selectMember(state, packId, threadId));
-  return hasRecipient ? null : 'memberLeft';
-};
-
 /**
  * The timeline and composer of one thread. Its state belongs to that thread, so key it by thread.
  * `bottomInset` is the height of a home bar below it, which the keyboard covers.
@@ -62,9 +46,9 @@ const ThreadView = ({packId, threadId, bottomInset = 0}) => {
   const dispatch = useDispatch();
   const thread = useMemo(() => ({packId, threadId}), [packId, threadId]);
   const readOnlyReason = useSelector(state => selectReadOnlyReason(state, thread));
-  const [replyToLocalId, setReplyToLocalId] = useState(null);
+  const [repliedMessage, setRepliedMessage] = useState(null);
   const {openActions, openDelivery, messageDialog} = useMessageDialogs({
-    onReply: readOnlyReason ? null : setReplyToLocalId,
+    onReply: readOnlyReason ? null : setRepliedMessage,
   });
 
   useFocusEffect(
@@ -83,8 +67,8 @@ const ThreadView = ({packId, threadId, bottomInset = 0}) => {
         ) : (
           <Composer
             thread={thread}
-            replyToLocalId={replyToLocalId}
-            onEndReply={() => setReplyToLocalId(null)}
+            repliedMessage={repliedMessage}
+            onEndReply={() => setRepliedMessage(null)}
           />
         )}
       </View>

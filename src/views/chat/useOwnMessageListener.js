@@ -1,20 +1,17 @@
-import {useEffect, useEffectEvent, useRef} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useSelector} from 'react-redux';
 
-import {selectMessage, selectThread} from '../../redux/messages';
+import {selectSentCount} from '../../redux/threads';
 
-/** Calls `listener` when the user adds a message to `thread`, from this or any other screen. */
+/** Calls `listener` when the user sends a message to `thread`, from this or any other screen. */
 export const useOwnMessageListener = (thread, listener) => {
-  const newestId = useSelector(state => selectThread(state, thread).localIds.at(-1) ?? 0);
-  const isOwn = useSelector(state => selectMessage(state, newestId)?.isOwn);
-  const previousIdRef = useRef(newestId);
+  const sentCount = useSelector(state => selectSentCount(state, thread));
+  const [initialCount] = useState(sentCount);
   const callListener = useEffectEvent(listener);
 
   useEffect(() => {
-    // A lower localId means that the newest message was cancelled.
-    if (isOwn && newestId > previousIdRef.current) {
+    if (sentCount > initialCount) {
       callListener();
     }
-    previousIdRef.current = newestId;
-  }, [isOwn, newestId]);
+  }, [initialCount, sentCount]);
 };

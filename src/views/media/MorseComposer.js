@@ -6,23 +6,46 @@ import {Platform, View} from 'react-native';
 import {createStyleHook, TOUCH_TARGET_SIZE, typography, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import AppTextInput from '../../components/AppTextInput';
+import ConfirmDialog from '../../components/ConfirmDialog';
 import IconButton from '../../components/IconButton';
+import {useBackButton} from '../../components/useBackButton';
 import AlphabetPicker from './AlphabetPicker';
-import CloseMorseButton from './CloseMorseButton';
 import {deleteLastLetterOrWordGap} from './morseDraft';
 import MorseDraftPreview from './MorseDraftPreview';
 import MorseKey from './MorseKey';
-import {useMorseAlphabet} from './useMorseAlphabet';
 import {useMorseDraft} from './useMorseDraft';
 
-const MorseComposer = ({onSend, onClose}) => {
+/** Leaves Morse mode, as Android's back button also does. With `hasDraft` it asks first. */
+const CloseMorseButton = ({hasDraft, onClose}) => {
+  const {t} = useTranslation();
+  const [isConfirming, setConfirming] = useState(false);
+  const requestClose = () => (hasDraft ? setConfirming(true) : onClose());
+  useBackButton(requestClose);
+
+  return (
+    <>
+      <IconButton icon="close" label={t('morse.close')} onPress={requestClose} />
+      {isConfirming && (
+        <ConfirmDialog
+          isDestructive
+          title={t('morse.discardTitle')}
+          confirmLabel={t('morse.discard')}
+          cancelLabel={t('morse.keep')}
+          onConfirm={onClose}
+          onCancel={() => setConfirming(false)}
+        />
+      )}
+    </>
+  );
+};
+
+const MorseComposer = ({storedDraft, onSend, onClose}) => {
   const {colors} = useTheme();
   const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const [alphabetId, setAlphabetId] = useMorseAlphabet();
-  const draft = useMorseDraft(alphabetId);
-  const {code, errorText, isTyped} = draft;
+  const draft = useMorseDraft(storedDraft);
+  const {code, alphabetId, errorText, isTyped} = draft;
   // Each deletion remounts the key, which cancels the gaps that its last press has scheduled.
   const [deletionCount, setDeletionCount] = useState(0);
   const [isSending, setSending] = useState(false);
@@ -37,13 +60,13 @@ const MorseComposer = ({onSend, onClose}) => {
   }, [navigation]);
 
   const handleDelete = () => {
-    draft.setKeyedCode(deleteLastLetterOrWordGap);
+    draft.editKeyedCode(deleteLastLetterOrWordGap);
     setDeletionCount(deletionCount + 1);
   };
 
   const sendDraft = async () => {
     setSending(true);
-    await onSend({type: 'morse', code}, {onSuccess: draft.clearDraft});
+    await onSend({type: 'morse', code, alphabetId}, {onSuccess: draft.clearDraft});
     setSending(false);
   };
 
@@ -54,7 +77,7 @@ const MorseComposer = ({onSend, onClose}) => {
         <AppText role="heading" variant="heading" numberOfLines={1} style={styles.title}>
           {t('morse.title')}
         </AppText>
-        <AlphabetPicker code={code} alphabetId={alphabetId} onChange={setAlphabetId} />
+        <AlphabetPicker code={code} alphabetId={alphabetId} onChange={draft.setAlphabetId} />
         <IconButton
           icon={isTyped ? 'gesture-tap-button' : 'keyboard-outline'}
           label={t(isTyped ? 'morse.useKey' : 'morse.useKeyboard')}
@@ -81,7 +104,7 @@ const MorseComposer = ({onSend, onClose}) => {
             onChangeText={draft.setTypedText}
           />
         ) : (
-          <MorseKey key={deletionCount} onEdit={draft.setKeyedCode} />
+          <MorseKey key={deletionCount} onEdit={draft.editKeyedCode} />
         )}
         <View style={styles.buttons}>
           {!isTyped && (

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -8,12 +9,12 @@ import {playMorse} from '../../redux/media';
 import AlphabetPicker from './AlphabetPicker';
 import MorseText from './MorseText';
 import PlayButton from './PlayButton';
-import {useMorseAlphabet} from './useMorseAlphabet';
 
 const MorseContent = ({message, onLongPress}) => {
   const {code} = message.content;
-  const {t} = useTranslation();
-  const [alphabetId, setAlphabetId] = useMorseAlphabet();
+  const {t, i18n} = useTranslation();
+  const [chosenAlphabetId, setAlphabetId] = useState(message.content.alphabetId);
+  const alphabetId = chosenAlphabetId ?? i18n.language;
   const playback = usePlayback(playMorse, code);
   return (
     <View style={styles.column}>

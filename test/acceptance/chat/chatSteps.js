@@ -1,8 +1,9 @@
 import {fireEvent} from '@testing-library/react-native';
 
-import {MINUTE_MS} from '../../../src/timeUnits';
+import {HOUR_MS, MINUTE_MS} from '../../../src/timeUnits';
 import {openThread} from '../../support/appPhone';
 import {renderPhones} from '../../support/renderPhones';
+import {injectMessage} from '../../support/testFrames';
 import {createAppPack} from '../commonSteps';
 
 /** Enough time for a reconnection, or for a message and its acks to cross a small pack. */
@@ -41,3 +42,34 @@ export const startChat = async memberCount => {
   const [ana, ben, cleo, dario] = world.phones;
   return {world, ana, ben, cleo, dario, chat: await renderChat(world, ana)};
 };
+
+// The sizes that FlashList's Jest setup reports.
+const ROW_HEIGHT = 100;
+const LIST_HEIGHT = 900;
+
+export const injectText = (phone, sender, {text, ...fields}) =>
+  injectMessage(phone, {senderNodeId: sender.nodeId, content: {type: 'text', text}, ...fields});
+
+/** Renders Ana's chat after she has read "Text 1" to "Text <textCount>" from Ben. */
+export const startLongChat = async textCount => {
+  const world = await createAppPack(3);
+  const [ana, ben, cleo] = world.phones;
+  await world.advanceTime(HOUR_MS);
+  for (let msgId = 1; msgId <= textCount; msgId++) {
+    await injectText(ana, ben, {msgId, text: `Text ${msgId}`});
+  }
+  await world.advanceTime(DELIVERY_TIME_MS);
+  await ana.messaging.markThreadRead(ana.getThread());
+  return {world, ana, ben, cleo, chat: await renderChat(world, ana)};
+};
+
+export const scrollToTop = (chat, rowCount) =>
+  chat.runAction(() =>
+    fireEvent.scroll(chat.getByTestId('timeline'), {
+      nativeEvent: {
+        contentOffset: {y: 0},
+        contentSize: {height: rowCount * ROW_HEIGHT},
+        layoutMeasurement: {height: LIST_HEIGHT},
+      },
+    }),
+  );

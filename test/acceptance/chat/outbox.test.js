@@ -179,3 +179,15 @@ describe('outbox', () => {
     expect(chat.getByRole('heading', {name: 'Radio'})).toBeOnTheScreen();
   });
 });
+
+test('the cancel dialog closes when the radio reconnects and sends the message', async () => {
+  const {chat, ana} = await startChat(2);
+  await chat.runAction(() => ana.radio.setPower(false));
+  await chat.sendText('At the lake');
+  await chat.runMessageAction('At the lake', 'Cancel sending');
+
+  await chat.runAction(() => ana.radio.setPower(true));
+  await chat.advanceTime(DELIVERY_TIME_MS);
+
+  expect(chat.queryByText('Cancel this message?')).not.toBeOnTheScreen();
+});

@@ -1,41 +1,18 @@
-import {fireEvent, within} from '@testing-library/react-native';
+import {within} from '@testing-library/react-native';
 
+import {restartApp} from '../../../src/redux/app';
 import {DAY_MS, HOUR_MS, SECOND_MS} from '../../../src/timeUnits';
-import {injectMessage} from '../../support/testFrames';
 import {breakMethod} from '../../support/testStorage';
 import {createAppPack} from '../commonSteps';
-import {DELIVERY_TIME_MS, renderChat, renderChats, startChat} from './chatSteps';
-
-// The sizes that FlashList's Jest setup reports.
-const ROW_HEIGHT = 100;
-const LIST_HEIGHT = 900;
-
-const injectText = (phone, sender, {text, ...fields}) =>
-  injectMessage(phone, {senderNodeId: sender.nodeId, content: {type: 'text', text}, ...fields});
-
-/** Renders Ana's chat after she has read "Text 1" to "Text <textCount>" from Ben. */
-const startLongChat = async textCount => {
-  const world = await createAppPack(3);
-  const [ana, ben, cleo] = world.phones;
-  await world.advanceTime(HOUR_MS);
-  for (let msgId = 1; msgId <= textCount; msgId++) {
-    await injectText(ana, ben, {msgId, text: `Text ${msgId}`});
-  }
-  await world.advanceTime(DELIVERY_TIME_MS);
-  await ana.messaging.markThreadRead(ana.getThread());
-  return {world, ana, ben, cleo, chat: await renderChat(world, ana)};
-};
-
-const scrollToTop = (chat, rowCount) =>
-  chat.runAction(() =>
-    fireEvent.scroll(chat.getByTestId('timeline'), {
-      nativeEvent: {
-        contentOffset: {y: 0},
-        contentSize: {height: rowCount * ROW_HEIGHT},
-        layoutMeasurement: {height: LIST_HEIGHT},
-      },
-    }),
-  );
+import {
+  DELIVERY_TIME_MS,
+  injectText,
+  renderChat,
+  renderChats,
+  scrollToTop,
+  startChat,
+  startLongChat,
+} from './chatSteps';
 
 describe('timeline', () => {
   test('invites a commander who is alone to add a member', async () => {
@@ -152,7 +129,7 @@ describe('new messages', () => {
     await chat.advanceTime(SECOND_MS);
 
     expect(chat.getByText('Rockfall ahead')).toBeOnTheScreen();
-    expect(chat.getByText('Arrived late')).toBeOnTheScreen();
+    expect(chat.getByText('Written 30 min ago')).toBeOnTheScreen();
   });
 
   test('above the visible part can be marked as read', async () => {
@@ -214,4 +191,45 @@ describe('replies', () => {
 
     expect(chat.getByRole('button', {name: 'Which path?'})).toBeOnTheScreen();
   });
+});
+
+describe('consecutive system lines', () => {
+  test('collapse to the newest', async () => {
+    const {chat} = await startChat(4);
+
+    expect(chat.getByText(/You added/)).toHaveTextContent('You added Dario');
+  });
+
+  test('can be expanded', async () => {
+    const {chat} = await startChat(4);
+
+    await chat.pressButton('2 earlier updates');
+
+    expect(chat.getAllByText(/You added/)).toHaveLength(3);
+  });
+});
+
+test('a text from yesterday that arrives today shows its age', async () => {
+  const {chat, world, ana, ben} = await startChat(2);
+  const sentAt = world.clock.getTime() - DAY_MS;
+
+  await chat.runAction(() => injectText(ana, ben, {msgId: 1, text: 'At the lake', sentAt}));
+
+  expect(chat.getByText('Written 1 day ago')).toBeOnTheScreen();
+});
+
+test('messages that were never in view are unread after a restart', async () => {
+  const world = await createAppPack(2);
+  const [ana, ben] = world.phones;
+  for (let msgId = 1; msgId <= 20; msgId++) {
+    await injectText(ana, ben, {msgId, text: `Text ${msgId}`});
+  }
+  await world.advanceTime(DELIVERY_TIME_MS);
+  const chat = await renderChat(world, ana);
+  await chat.advanceTime(SECOND_MS);
+
+  await chat.runAction(() => ana.runtime.store.dispatch(restartApp()));
+
+  const messages = await ana.listMessages();
+  expect([messages[0].isUnread, messages.at(-1).isUnread]).toEqual([true, false]);
 });

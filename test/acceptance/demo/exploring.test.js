@@ -22,6 +22,8 @@ const SCREENS = [
   [Route.ADD_MEMBER, 'Reject', ['Explore', 'Add a member', 'Scan the sample code']],
   [Route.WELCOME, 'Show this to Piet', ['Explore', 'Welcome a member']],
   [Route.DIRECT_THREAD, 'Which way at the fork?', ['Pack', 'Ilka']],
+  [Route.DIRECT_THREADS, 'Write to one person', ['Direct messages']],
+  [Route.MESSAGE_SEARCH, /^Find texts/, ['Search messages']],
   [Route.OUTBOX, 'Waiting for its turn', ['Settings', 'Outbox']],
   [Route.PHOTO_VIEWER, /day · \d+:\d+/, ['Pack', 'Ilka', 'Open photo']],
   [Route.SEND_PHOTO, 'Your camera stays off in the demo', ['Attach', 'Camera']],

@@ -110,7 +110,16 @@ describe('typed Morse', () => {
     await anaView.pressButton('Send Morse');
 
     const [{content}] = await ana.listMessages();
-    expect(content).toEqual({type: 'morse', code: '.- - / .... ..- -'});
+    expect(content).toEqual({type: 'morse', code: '.- - / .... ..- -', alphabetId: 'en'});
+  });
+
+  test('keeps Ukrainian letters in the own bubble of an English app', async () => {
+    const {anaView} = await openMorseMode();
+
+    await typeDraft(anaView, 'привіт');
+    await anaView.pressButton('Send Morse');
+
+    expect(anaView.getByText('ПРИВІТ')).toBeOnTheScreen();
   });
 
   test('is cleared once it is sent', async () => {

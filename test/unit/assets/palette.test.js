@@ -3,7 +3,14 @@ import {DARK_PALETTE, DAYLIGHT_PALETTE} from '../../../src/assets/palette';
 // WCAG 2, level AA, for text of normal size.
 const MIN_CONTRAST_RATIO = 4.5;
 
-const SURFACES = ['background', 'surface', 'surfaceVariant', 'incomingBubble', 'warningContainer'];
+const SURFACES = [
+  'background',
+  'surface',
+  'surfaceVariant',
+  'floatingSurface',
+  'incomingBubble',
+  'warningContainer',
+];
 const BACKGROUNDS_BY_TEXT_COLOR = {
   text: [...SURFACES, 'outgoingBubble', 'primaryContainer', 'sosBackground'],
   textSecondary: [...SURFACES, 'outgoingBubble', 'sosBackground'],

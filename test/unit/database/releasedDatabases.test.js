@@ -71,6 +71,16 @@ describe.each(['schema-2'])('the database %s', fixtureName => {
     expect(await phone.listTexts(pack.members[1])).toEqual(['Just for you']);
   });
 
+  test('can be searched', async () => {
+    const {phone, pack} = await openFixture();
+
+    const query = {packId: pack.id, terms: ['just'], exactTexts: [], limit: 10};
+
+    expect(await phone.messaging.searchMessages(query)).toMatchObject([
+      {content: {text: 'Just for you'}},
+    ]);
+  });
+
   test('has its draft', async () => {
     const {phone} = await openFixture();
 

@@ -1,8 +1,7 @@
 import {deleteAllData} from '../../../src/redux/app';
 import {shareDiagnostics} from '../../../src/redux/diagnostics';
-import {selectThread} from '../../../src/redux/messages';
+import {loadFirstPage, loadOlderPage, selectTimeline} from '../../../src/redux/messages';
 import {selectAlarmingSos} from '../../../src/redux/sos';
-import {loadNextPage} from '../../../src/redux/threads';
 import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
 import {APP_PHONE} from '../../support/appPhone';
 import {createTestPack} from '../../support/testWorld';
@@ -76,20 +75,20 @@ test('a damaged setting has its default value', async () => {
 test('a thread whose whole loaded page is cancelled shows new and older messages', async () => {
   const {ana, advanceTime} = await createAppPack(1);
   const {dispatch, getState} = ana.runtime.store;
-  const getLoadedIds = () => selectThread(getState(), ana.getThread()).localIds;
+  const getLoadedIds = () => selectTimeline(getState(), ana.getThread()).localIds;
   await ana.core.radio.forgetRadio();
   const oldestId = await ana.sendText('Oldest');
   for (let index = 0; index < 50; index++) {
     await ana.sendText(`Text ${index}`);
   }
-  await dispatch(loadNextPage(ana.getThread()));
+  await dispatch(loadFirstPage(ana.getThread()));
   for (const localId of getLoadedIds()) {
     await ana.messaging.cancelMessage(localId);
   }
 
   const newestId = await ana.sendText('Newest');
   await advanceTime(0);
-  await dispatch(loadNextPage(ana.getThread()));
+  await dispatch(loadOlderPage(ana.getThread()));
 
   expect(getLoadedIds()).toEqual(expect.arrayContaining([oldestId, newestId]));
 });

@@ -1,3 +1,4 @@
+import {ADD_CHAT_COLUMNS} from './chat';
 import {ADD_DELIVERY_STATE} from './delivery';
 import {ADD_MESSAGE_DIGESTS} from './messageDigests';
 import {EXTEND_MESSAGE_LOGS} from './messageLogs';
@@ -11,4 +12,5 @@ export const SCHEMA_3 = [
   ...EXTEND_MESSAGE_LOGS,
   ...KEEP_PARTIAL_PHOTOS,
   ...ADD_DELIVERY_STATE,
+  ...ADD_CHAT_COLUMNS,
 ];

@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import ConfirmDialog from '../../../components/ConfirmDialog';
@@ -5,9 +6,17 @@ import {useCommand} from '../../../components/useCommand';
 import {cancelMessage} from '../../../redux/threads';
 import Quote from '../Quote';
 
+/** Closes by itself when the radio starts to send `message`. */
 const CancelMessageDialog = ({message, onClose}) => {
   const {t} = useTranslation();
   const {runCommand, isPending} = useCommand();
+
+  useEffect(() => {
+    if (!message.canCancel) {
+      onClose();
+    }
+  }, [message.canCancel, onClose]);
+
   return (
     <ConfirmDialog
       title={t('chat.cancelDialog.title')}

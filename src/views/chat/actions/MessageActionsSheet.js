@@ -11,7 +11,9 @@ import {copyText} from '../../../redux/app';
 import Quote from '../Quote';
 
 const getCopyableText = (content, language) =>
-  content.type === 'morse' ? convertCodeToText(content.code, language) : content.text;
+  content.type === 'morse'
+    ? convertCodeToText(content.code, content.alphabetId ?? language)
+    : content.text;
 
 /** Without `onReply` the thread is read-only. */
 const MessageActionsSheet = ({message, onReply, onOpenDelivery, onOpenCancel, onClose}) => {
@@ -32,7 +34,7 @@ const MessageActionsSheet = ({message, onReply, onOpenDelivery, onOpenCancel, on
         <ActionRow
           icon="reply"
           label={t('chat.actions.reply')}
-          onPress={closeAndRun(() => onReply(message.localId))}
+          onPress={closeAndRun(() => onReply(message))}
         />
       )}
       {Boolean(copyableText) && (

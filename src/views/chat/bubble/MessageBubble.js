@@ -6,6 +6,7 @@ import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import {useMemberLabel} from '../../../components/useMemberLabel';
+import {isUrgentSticker} from '../../../protocol/stickers';
 import PositionContent from '../../map/PositionContent';
 import MorseContent from '../../media/MorseContent';
 import PhotoContent from '../../media/PhotoContent';
@@ -99,7 +100,12 @@ const MessageBubble = ({
       role="none"
       accessible={false}
       tabIndex={-1}
-      style={[styles.bubble, sideStyles, isHighlighted && styles.highlighted]}
+      style={[
+        styles.bubble,
+        sideStyles,
+        isUrgentSticker(message.content) && styles.urgent,
+        isHighlighted && styles.highlighted,
+      ]}
       onPress={message.isOwn ? openDetails : undefined}
       onLongPress={openActions}>
       {showsSender && <SenderName packId={packId} nodeId={message.senderNodeId} />}
@@ -142,6 +148,7 @@ const useStyles = createStyleHook(colors => ({
   outgoing: {borderBottomRightRadius: radius.bubbleCorner, backgroundColor: colors.outgoingBubble},
   incomingContinuation: {borderTopLeftRadius: radius.bubbleCorner},
   outgoingContinuation: {borderTopRightRadius: radius.bubbleCorner},
+  urgent: {backgroundColor: colors.warningContainer},
   highlighted: {boxShadow: `inset 0 0 0 2px ${colors.primaryText}`},
   quote: {marginTop: 4, marginBottom: 2},
   statusLine: {

@@ -3,7 +3,10 @@ import {StyleSheet, View} from 'react-native';
 
 import {useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
+import {useServices} from '../../../components/ServicesContext';
 import {useFormatters} from '../../../components/useFormatters';
+import {useNow} from '../../../components/useNow';
+import {getTimelineTime} from '../grouping';
 import StatusLabel from '../StatusLabel';
 import MeterSegments from './MeterSegments';
 import QueuedStatus from './QueuedStatus';
@@ -25,11 +28,21 @@ const DeliveryMeter = ({meter}) => {
   );
 };
 
+const LateLabel = ({message: {sentAt, isTimeUnknown}}) => {
+  const {colors} = useTheme();
+  const {t} = useTranslation();
+  const {formatAge} = useFormatters();
+  const age = formatAge(useNow() - sentAt);
+  const text = t(isTimeUnknown ? 'chat.status.late' : 'chat.status.written', {age});
+  return <StatusLabel icon="history" text={text} color={colors.warning} variant="captionBold" />;
+};
+
 /** The items of a bubble's last line. */
 const MessageStatus = ({message}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
-  const {formatTime} = useFormatters();
+  const {formatTime, formatTimestamp, isSameDay} = useFormatters();
+  const {clock} = useServices();
   const color = message.isOwn ? colors.onOutgoingBubble : colors.textSecondary;
 
   if (message.status === 'queued') {
@@ -39,12 +52,13 @@ const MessageStatus = ({message}) => {
     const cause = t(`chat.status.${message.failureCode}`);
     return <StatusLabel icon="alert-circle" text={cause} color={colors.warning} />;
   }
-  const time = formatTime(message.sentAt);
+  // A late message can stand below the heading of a later day.
+  const time = isSameDay(message.sentAt, getTimelineTime(message))
+    ? formatTime(message.sentAt)
+    : formatTimestamp(message.sentAt, clock.getTime());
   return (
     <>
-      {message.isLate && (
-        <StatusLabel icon="history" text={t('chat.status.late')} color={colors.warning} />
-      )}
+      {message.isLate && <LateLabel message={message} />}
       <AppText variant="small" color={color}>
         {message.content.type === 'morse' ? t('chat.status.morse', {time}) : time}
       </AppText>

@@ -1,27 +1,157 @@
-import {StyleSheet, View} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
+import compact from 'lodash/compact';
+import some from 'lodash/some';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
 
-import {useTheme} from '../../../assets/theme';
+import {createStyleHook, radius, TOUCH_TARGET_SIZE, useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
+import {bubbleContentStyles} from '../../../components/bubbleContent';
+import Button from '../../../components/Button';
+import Icon from '../../../components/Icon';
+import IconButton from '../../../components/IconButton';
 import IconTile from '../../../components/IconTile';
+import {useServices} from '../../../components/ServicesContext';
+import {useCommand} from '../../../components/useCommand';
+import {useFormatters} from '../../../components/useFormatters';
+import {useNow} from '../../../components/useNow';
+import {useOwnFix} from '../../../components/useOwnFix';
+import {isFixStale} from '../../../maps/geometry/fixes';
+import {getCourse} from '../../../maps/geometry/geodesy';
+import {openHomeTab, Route} from '../../../navigation/routes';
+import {isUrgentSticker} from '../../../protocol/stickers';
+import {selectMember} from '../../../redux/packs';
+import {selectReadOnlyReason, sendMessage} from '../../../redux/threads';
+import {HOUR_MS} from '../../../timeUnits';
 import {getStickerIcons} from '../stickerIcons';
 import {useContentSummary} from '../useContentSummary';
 
-const StickerContent = ({message: {content}}) => {
+const COMING_TO_YOU = {type: 'sticker', sticker: 'comingToYou'};
+// After this time, the sender's present position says nothing about the request.
+const HELP_REQUEST_LIFETIME_MS = 12 * HOUR_MS;
+
+/** The distance, direction and height from this phone to `fix`, and the age of a stale one. */
+const SenderCourse = ({fix}) => {
   const {colors} = useTheme();
+  const {formatAge, formatDirection, formatDistance, formatHeightDifference} = useFormatters();
+  const ownFix = useOwnFix();
+  const now = useNow();
+  if (!ownFix || isFixStale(ownFix, now) || fix.fixedAt === null) {
+    return null;
+  }
+  const {distanceM, bearingDegrees} = getCourse(ownFix, fix);
+  const hasAltitudes = Number.isFinite(fix.altitudeM) && Number.isFinite(ownFix.altitudeM);
+  const facts = [
+    `${formatDistance(distanceM)} ${formatDirection(bearingDegrees)}`,
+    hasAltitudes && formatHeightDifference(fix.altitudeM - ownFix.altitudeM),
+    isFixStale(fix, now) && formatAge(now - fix.fixedAt),
+  ];
+  return (
+    <AppText variant="caption" color={colors.warning}>
+      {compact(facts).join(' · ')}
+    </AppText>
+  );
+};
+
+const Sticker = ({content, children}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const label = useContentSummary(content);
+  const {icon, color} = getStickerIcons(colors)[content.sticker];
+  const isUrgent = isUrgentSticker(content);
   return (
     <View style={styles.sticker}>
-      <IconTile {...getStickerIcons(colors)[content.sticker]} />
-      <AppText variant="heading" style={styles.label}>
-        {label}
-      </AppText>
+      {isUrgent ? (
+        <View style={styles.urgentTile}>
+          <Icon name={icon} size={28} color={colors.onWarning} />
+        </View>
+      ) : (
+        <IconTile icon={icon} color={color} size={40} />
+      )}
+      <View style={styles.texts}>
+        <AppText variant={isUrgent ? 'title' : 'bodyBold'}>{label}</AppText>
+        {children}
+      </View>
     </View>
   );
 };
 
-const styles = StyleSheet.create({
+const selectIsAnswered = (state, localId) =>
+  some(state.messages.byId, {isOwn: true, content: COMING_TO_YOU, quote: {localId}});
+
+/** Another member's "Need help", with the way to them and the answer. */
+const HelpRequest = ({message, onLongPress}) => {
+  const {packId, threadId, localId, senderNodeId: nodeId} = message;
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {runCommand, isPending} = useCommand();
+  const fix = useSelector(state => selectMember(state, packId, nodeId)?.fix);
+  const canAnswer = useSelector(
+    state => !selectReadOnlyReason(state, message) && !selectIsAnswered(state, localId),
+  );
+
+  const sendAnswer = () =>
+    runCommand(sendMessage({packId, threadId, content: COMING_TO_YOU, replyToLocalId: localId}));
+  const showOnMap = () => openHomeTab(navigation, Route.MAP_TAB, {focus: {nodeId}});
+
+  return (
+    <View style={bubbleContentStyles.fullWidth}>
+      <Sticker content={message.content}>{fix && <SenderCourse fix={fix} />}</Sticker>
+      <View style={styles.actions}>
+        {canAnswer && (
+          <Button
+            variant="warning"
+            icon="run-fast"
+            label={t('stickers.comingToYou')}
+            isLoading={isPending}
+            style={styles.wideButton}
+            onPress={sendAnswer}
+            onLongPress={onLongPress}
+          />
+        )}
+        {fix && canAnswer && (
+          <IconButton
+            icon="map-outline"
+            label={t('chat.showOnMap')}
+            backgroundColor={colors.surface}
+            style={styles.mapButton}
+            onPress={showOnMap}
+          />
+        )}
+        {fix && !canAnswer && (
+          <Button
+            variant="translucent"
+            icon="map-outline"
+            label={t('chat.showOnMap')}
+            style={styles.wideButton}
+            onPress={showOnMap}
+          />
+        )}
+      </View>
+    </View>
+  );
+};
+
+const StickerContent = ({message, onLongPress}) => {
+  const {clock} = useServices();
+  const isRecent = clock.getTime() - message.storedAt < HELP_REQUEST_LIFETIME_MS;
+  return message.content.sticker === 'needHelp' && !message.isOwn && isRecent ? (
+    <HelpRequest message={message} onLongPress={onLongPress} />
+  ) : (
+    <Sticker content={message.content} />
+  );
+};
+
+const useStyles = createStyleHook(colors => ({
   sticker: {marginTop: 2, flexDirection: 'row', alignItems: 'center', gap: 10},
-  label: {flexShrink: 1},
-});
+  urgentTile: {padding: 10, borderRadius: radius.button, backgroundColor: colors.warning},
+  texts: {flexShrink: 1},
+  actions: {marginTop: 10, marginBottom: 4, flexDirection: 'row', gap: 8},
+  wideButton: {flex: 1, minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: 8},
+  mapButton: {borderRadius: radius.button},
+}));
 
 export default StickerContent;

@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useSelector} from 'react-redux';
 
 import {createStyleHook, useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
@@ -11,9 +10,10 @@ import IconButton from '../../../components/IconButton';
 import {Route} from '../../../navigation/routes';
 import {MAX_TEXT_BYTES} from '../../../protocol/limits';
 import {getTextByteCount} from '../../../protocol/userText';
-import {selectMessage} from '../../../redux/messages';
+import {getDraft, getMorseDraft, saveDraft, saveMorseDraft} from '../../../redux/threads';
 import {useSharePosition} from '../../map/useSharePosition';
 import MorseComposer from '../../media/MorseComposer';
+import {EMPTY_MORSE_DRAFT} from '../../media/useMorseDraft';
 import VoiceRecorder from '../../media/VoiceRecorder';
 import Quote from '../Quote';
 import {useOwnMessageListener} from '../useOwnMessageListener';
@@ -26,11 +26,14 @@ import {useSending} from './useSending';
 const MIN_SHOWN_BYTES = 120;
 const TEXT_PROPS = {variant: 'caption', maxFontSizeMultiplier: 1.3};
 
-const ReplyBar = ({localId, onCancel}) => {
+const TEXT_DRAFT = {emptyValue: '', loadValue: getDraft, saveValue: saveDraft};
+// The composer is in Morse mode while this draft is not null.
+const MORSE_DRAFT = {emptyValue: null, loadValue: getMorseDraft, saveValue: saveMorseDraft};
+
+const ReplyBar = ({message, onCancel}) => {
   const {colors} = useTheme();
   const styles = useStyles();
   const {t} = useTranslation();
-  const message = useSelector(state => selectMessage(state, localId));
   return (
     message && (
       <View style={styles.bar}>
@@ -69,16 +72,18 @@ const ByteCounter = ({byteCount}) => {
   );
 };
 
-const Composer = ({thread, replyToLocalId, onEndReply}) => {
+const Composer = ({thread, repliedMessage, onEndReply}) => {
+  const replyToLocalId = repliedMessage?.localId ?? null;
   const {colors} = useTheme();
   const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useNavigation();
   const inputRef = useRef(null);
   const [openSheetName, setOpenSheetName] = useState(null);
-  const [isMorseMode, setMorseMode] = useState(false);
   const [isRecording, setRecording] = useState(false);
-  const draft = useDraft(thread);
+  const draft = useDraft(thread, TEXT_DRAFT);
+  const morseDraft = useDraft(thread, MORSE_DRAFT);
+  const isMorseMode = morseDraft.value !== null;
   const {sendContent, sendDraft, sendSticker} = useSending({thread, replyToLocalId, draft});
   const {sharePosition, sharingDialogs} = useSharePosition({...thread, replyToLocalId});
 
@@ -96,10 +101,10 @@ const Composer = ({thread, replyToLocalId, onEndReply}) => {
     camera: () => openPhotoScreen('camera'),
     gallery: () => openPhotoScreen('gallery'),
     position: sharePosition,
-    morse: () => setMorseMode(true),
+    morse: () => morseDraft.setValue(EMPTY_MORSE_DRAFT),
   };
 
-  const byteCount = getTextByteCount(draft.text);
+  const byteCount = getTextByteCount(draft.value);
   const isOverLimit = byteCount > MAX_TEXT_BYTES;
 
   const renderInputRow = () => (
@@ -115,9 +120,9 @@ const Composer = ({thread, replyToLocalId, onEndReply}) => {
           <MessageInput
             ref={inputRef}
             thread={thread}
-            value={draft.text}
+            value={draft.value}
             isInvalid={isOverLimit}
-            onChangeText={draft.setText}
+            onChangeText={draft.setValue}
             onBlur={draft.flushDraft}
             onOpenStickers={() => setOpenSheetName('stickers')}
           />
@@ -141,10 +146,14 @@ const Composer = ({thread, replyToLocalId, onEndReply}) => {
 
   return (
     <View style={styles.composer}>
-      <ReplyBar localId={replyToLocalId} onCancel={onEndReply} />
+      <ReplyBar message={repliedMessage} onCancel={onEndReply} />
       {!isMorseMode && <ByteCounter byteCount={byteCount} />}
       {isMorseMode ? (
-        <MorseComposer onSend={sendContent} onClose={() => setMorseMode(false)} />
+        <MorseComposer
+          storedDraft={morseDraft}
+          onSend={sendContent}
+          onClose={() => morseDraft.setValue(null)}
+        />
       ) : (
         renderInputRow()
       )}

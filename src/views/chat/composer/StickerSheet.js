@@ -6,7 +6,7 @@ import {useTheme} from '../../../assets/theme';
 import Button from '../../../components/Button';
 import Sheet from '../../../components/Sheet';
 import {useBackButton} from '../../../components/useBackButton';
-import {STICKER_TYPES} from '../../../protocol/stickers';
+import {isUrgentSticker, STICKER_TYPES} from '../../../protocol/stickers';
 import {getStickerIcons} from '../stickerIcons';
 import TileGrid from './TileGrid';
 
@@ -62,6 +62,7 @@ const StickerSheet = ({onSend, onClose}) => {
 
   const stickerTiles = STICKER_TYPES.map(sticker => ({
     ...getStickerIcons(colors)[sticker],
+    isUrgent: isUrgentSticker({sticker}),
     label: t(`stickers.${sticker}`),
     onPress: () => (sticker === 'wait' ? setChoosingMinutes(true) : sendSticker(sticker)),
   }));

@@ -6,10 +6,13 @@ import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 
-const Tile = ({icon, color, label, onPress}) => {
+const Tile = ({icon, color, label, isUrgent, onPress}) => {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} style={styles.tile} onPress={onPress}>
+    <Touchable
+      aria-label={label}
+      style={[styles.tile, isUrgent && styles.urgentTile]}
+      onPress={onPress}>
       <Icon name={icon} size={34} color={color} />
       <AppText isCentered maxFontSizeMultiplier={1.2} style={styles.label}>
         {label}
@@ -18,7 +21,7 @@ const Tile = ({icon, color, label, onPress}) => {
   );
 };
 
-/** Large buttons for a gloved hand. `tiles` is [{icon, color, label, onPress}]. */
+/** Large buttons for a gloved hand. `tiles` is [{icon, color, label, isUrgent, onPress}]. */
 const TileGrid = ({tiles, columnCount}) => {
   const styles = useStyles();
   return (
@@ -48,6 +51,7 @@ const useStyles = createStyleHook(colors => ({
     gap: 6,
     backgroundColor: colors.surfaceVariant,
   },
+  urgentTile: {backgroundColor: colors.warningContainer},
   label: {maxWidth: '100%', fontSize: 14, lineHeight: 18, fontWeight: '500'},
 }));
 

@@ -1,54 +1,63 @@
+import isFunction from 'lodash/isFunction';
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {useDispatch} from 'react-redux';
 
 import AppError from '../../../AppError';
 import {useServices} from '../../../components/ServicesContext';
 import {useIsScreenVisible} from '../../../components/useIsScreenVisible';
-import {getDraft, saveDraft} from '../../../redux/threads';
 
 const SAVE_DELAY_MS = 1000;
 
-// The text stays in the input, and sending it reports the same failure.
+// The draft stays in the composer, and sending it reports the same failure.
 const ignoreAppError = error => {
   if (!(error instanceof AppError)) {
     throw error;
   }
 };
 
-/** The composer's text. It is saved after a pause in typing, and when the thread leaves view. */
-export const useDraft = thread => {
+/**
+ * A value of the composer, which is saved after a pause and when the thread leaves view.
+ * `loadValue(thread)` and `saveValue(thread, value)` are thunks.
+ */
+export const useDraft = (thread, {emptyValue, loadValue, saveValue}) => {
   const dispatch = useDispatch();
   const {clock} = useServices();
   const isVisible = useIsScreenVisible();
-  const [text, setRenderedText] = useState('');
-  const textRef = useRef('');
+  const [value, setRenderedValue] = useState(emptyValue);
+  const valueRef = useRef(emptyValue);
   const saveTimerRef = useRef(null);
 
   const flushDraft = useCallback(() => {
     if (saveTimerRef.current !== null) {
       clock.clearTimeout(saveTimerRef.current);
       saveTimerRef.current = null;
-      dispatch(saveDraft(thread, textRef.current)).catch(ignoreAppError);
+      dispatch(saveValue(thread, valueRef.current)).catch(ignoreAppError);
     }
-  }, [clock, dispatch, thread]);
+  }, [clock, dispatch, saveValue, thread]);
 
-  const setText = newText => {
-    textRef.current = newText;
-    setRenderedText(newText);
-    clock.clearTimeout(saveTimerRef.current);
-    saveTimerRef.current = clock.setTimeout(flushDraft, SAVE_DELAY_MS);
-  };
+  /** Like a setter of `useState`, this takes a value or a function of the latest value. */
+  const setValue = useCallback(
+    update => {
+      valueRef.current = isFunction(update) ? update(valueRef.current) : update;
+      setRenderedValue(valueRef.current);
+      clock.clearTimeout(saveTimerRef.current);
+      saveTimerRef.current = clock.setTimeout(flushDraft, SAVE_DELAY_MS);
+    },
+    [clock, flushDraft],
+  );
 
   useEffect(() => {
-    const restoreText = storedText => {
-      textRef.current ||= storedText;
-      setRenderedText(textRef.current);
+    const restoreValue = storedValue => {
+      valueRef.current ||= storedValue;
+      setRenderedValue(valueRef.current);
     };
-    dispatch(getDraft(thread)).then(restoreText, ignoreAppError);
-  }, [dispatch, thread]);
+    dispatch(loadValue(thread)).then(restoreValue, ignoreAppError);
+  }, [dispatch, loadValue, thread]);
 
-  // The cleanup runs on unmount, and when the screen or the app loses focus.
-  useEffect(() => flushDraft, [flushDraft, isVisible]);
+  useEffect(() => {
+    // The cleanup runs on unmount, and when `isVisible` changes.
+    return () => flushDraft();
+  }, [flushDraft, isVisible]);
 
-  return {text, setText, getLatestText: () => textRef.current, flushDraft};
+  return {value, setValue, getLatestValue: () => valueRef.current, flushDraft};
 };

@@ -18,13 +18,13 @@ export const useSending = ({thread, replyToLocalId, draft}) => {
 
   // What the user typed while the message was being stored stays in the input.
   const removeSentText = sentText => {
-    const latestText = draft.getLatestText();
-    draft.setText(latestText.startsWith(sentText) ? latestText.slice(sentText.length) : '');
+    const latestText = draft.getLatestValue();
+    draft.setValue(latestText.startsWith(sentText) ? latestText.slice(sentText.length) : '');
     draft.flushDraft();
   };
 
   const sendDraft = async () => {
-    const text = draft.getLatestText();
+    const text = draft.getLatestValue();
     if (isSendingDraftRef.current || getTextByteCount(text) === 0) {
       return;
     }

@@ -1,56 +1,32 @@
 import {FlashList} from '@shopify/flash-list';
-import {useCallback, useRef} from 'react';
+import map from 'lodash/map';
+import take from 'lodash/take';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useStore} from 'react-redux';
+import {useDispatch, useStore} from 'react-redux';
 
-import {createStyleHook, TOUCH_TARGET_SIZE, useTheme} from '../../../assets/theme';
-import AppText from '../../../components/AppText';
-import Icon from '../../../components/Icon';
+import {createStyleHook, useTheme} from '../../../assets/theme';
 import IconButton from '../../../components/IconButton';
-import Touchable from '../../../components/Touchable';
 import UnreadBadge from '../../../components/UnreadBadge';
-import {selectMessage} from '../../../redux/messages';
+import {useCommand} from '../../../components/useCommand';
+import {
+  evictDistantMessages,
+  jumpToMessage,
+  loadNewerPage,
+  loadOlderPage,
+  selectMessage,
+} from '../../../redux/messages';
 import TimelineRow from './TimelineRow';
-import {END_THRESHOLD, useEndAnchor} from './useEndAnchor';
-import {useMessageJump} from './useMessageJump';
-import {useUnseenMessages} from './useUnseenMessages';
+import UnreadChips from './UnreadChips';
+import {useCollapsedRuns} from './useCollapsedRuns';
+import {useScrollPosition} from './useScrollPosition';
+import {useUnreadMessages} from './useUnreadMessages';
 
-const BOTTOM_ANCHOR = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: END_THRESHOLD,
-  // An animation would fall behind a burst of messages or the opening keyboard.
-  animateAutoScrollToBottom: false,
-};
 const VIEWABILITY_CONFIG = {viewAreaCoveragePercentThreshold: 10};
+const MIN_PRECEDING_ROW_COUNT = 10;
 
-const UnseenAboveChip = ({count, onPress, onDismiss}) => {
-  const {colors} = useTheme();
-  const styles = useStyles();
-  const {t} = useTranslation();
-  return (
-    <View style={styles.chip}>
-      <Touchable style={styles.jumpButton} onPress={onPress}>
-        <Icon name="arrow-up" size={20} color={colors.primaryText} />
-        <AppText
-          variant="captionBold"
-          aria-live="polite"
-          maxFontSizeMultiplier={1.3}
-          style={styles.chipLabel}>
-          {t('chat.unseenAbove', {count})}
-        </AppText>
-      </Touchable>
-      <IconButton
-        icon="close"
-        label={t('chat.markAsRead')}
-        color={colors.textSecondary}
-        onPress={onDismiss}
-      />
-    </View>
-  );
-};
-
-const JumpToNewestButton = ({unseenCount, onPress}) => {
+const JumpToNewestButton = ({unreadCount, onPress}) => {
   const {colors} = useTheme();
   const styles = useStyles();
   const {t} = useTranslation();
@@ -59,23 +35,40 @@ const JumpToNewestButton = ({unseenCount, onPress}) => {
       <IconButton
         icon="chevron-double-down"
         label={t('chat.jumpToNewest')}
-        backgroundColor={colors.outline}
-        style={styles.button}
+        backgroundColor={colors.floatingSurface}
+        style={styles.jumpButton}
         onPress={onPress}
       />
-      <UnreadBadge count={unseenCount} style={styles.badge} />
+      <UnreadBadge count={unreadCount} style={styles.badge} />
     </View>
   );
 };
 
-/** `localIds` is not empty: FlashList anchors to the end only if it mounts with rows. */
-const MessageList = ({thread, localIds, header, onStartReached, onOpenActions, onOpenDelivery}) => {
+/** `timeline.localIds` is not empty: FlashList anchors to the end only if it mounts with rows. */
+const MessageList = ({thread, timeline, header, onOpenActions, onOpenDelivery}) => {
   const styles = useStyles();
   const store = useStore();
+  const dispatch = useDispatch();
+  const {runCommand} = useCommand();
   const listRef = useRef(null);
-  const {isAtEnd, scrollToEnd, restoreEndPosition, handleScroll} = useEndAnchor({listRef, thread});
-  const {jumpToMessage, highlightedId} = useMessageJump({listRef, thread});
-  const unseen = useUnseenMessages({listRef, thread, localIds});
+  const {rowIds, togglesById} = useCollapsedRuns(timeline.localIds);
+  const scrolling = useScrollPosition({listRef, thread, timeline, rowIds});
+  const unread = useUnreadMessages({listRef, thread, rowIds});
+
+  const [topRowId, setTopRowId] = useState(null);
+  const isNearStart = take(rowIds, MIN_PRECEDING_ROW_COUNT).includes(topRowId);
+
+  // `onStartReached` does not fire again after a page that collapses to a few rows.
+  useEffect(() => {
+    if (isNearStart && timeline.startCursor) {
+      runCommand(loadOlderPage(thread));
+    }
+  }, [isNearStart, runCommand, thread, timeline.startCursor]);
+
+  const showMessage = useCallback(
+    localId => dispatch(jumpToMessage({...thread, localId})),
+    [dispatch, thread],
+  );
 
   const getItemType = useCallback(
     localId => selectMessage(store.getState(), localId)?.content.type,
@@ -85,47 +78,70 @@ const MessageList = ({thread, localIds, header, onStartReached, onOpenActions, o
   const renderItem = useCallback(
     ({item: localId, index}) => (
       <TimelineRow
-        previousId={localIds[index - 1]}
+        previousId={rowIds[index - 1]}
         localId={localId}
-        nextId={localIds[index + 1]}
-        isHighlighted={localId === highlightedId}
+        nextId={rowIds[index + 1]}
+        runToggle={togglesById[localId]}
+        isFirstUnread={localId === unread.firstUnreadId}
+        isHighlighted={localId === timeline.targetLocalId}
         onOpenActions={onOpenActions}
         onOpenDelivery={onOpenDelivery}
-        onOpenQuote={jumpToMessage}
+        onOpenQuote={showMessage}
       />
     ),
-    [highlightedId, jumpToMessage, localIds, onOpenActions, onOpenDelivery],
+    [
+      onOpenActions,
+      onOpenDelivery,
+      rowIds,
+      showMessage,
+      timeline.targetLocalId,
+      togglesById,
+      unread.firstUnreadId,
+    ],
   );
 
+  const handleViewableItemsChange = ({viewableItems}) => {
+    const viewableIds = map(viewableItems, 'item');
+    if (viewableIds.length > 0) {
+      unread.handleViewableIds(viewableIds);
+      setTopRowId(viewableIds[0]);
+      dispatch(evictDistantMessages({thread, localId: viewableIds[0]}));
+    }
+  };
+
   return (
-    <View style={styles.container} onLayout={restoreEndPosition}>
+    <View style={styles.container} onLayout={scrolling.handleResize}>
       <FlashList
         ref={listRef}
         testID="timeline"
-        data={localIds}
+        data={rowIds}
         keyExtractor={String}
         getItemType={getItemType}
         renderItem={renderItem}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
-        maintainVisibleContentPosition={BOTTOM_ANCHOR}
         viewabilityConfig={VIEWABILITY_CONFIG}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         onStartReachedThreshold={1}
-        onStartReached={onStartReached}
-        onScroll={handleScroll}
-        onViewableItemsChanged={unseen.handleViewableItemsChange}
+        onStartReached={() => runCommand(loadOlderPage(thread))}
+        onEndReachedThreshold={1}
+        onEndReached={() => runCommand(loadNewerPage(thread))}
+        onViewableItemsChanged={handleViewableItemsChange}
+        {...scrolling.listProps}
       />
-      {unseen.aboveIds.length > 0 && (
-        <UnseenAboveChip
-          count={unseen.aboveIds.length}
-          onPress={() => jumpToMessage(unseen.aboveIds[0])}
-          onDismiss={unseen.dismissAbove}
+      <UnreadChips
+        packId={thread.packId}
+        aboveIds={unread.aboveIds}
+        belowIds={unread.belowIds}
+        onShow={showMessage}
+        onMarkRead={unread.markRead}
+      />
+      {!scrolling.isAtEnd && (
+        <JumpToNewestButton
+          unreadCount={unread.belowIds.length}
+          onPress={scrolling.scrollToNewest}
         />
-      )}
-      {!isAtEnd && (
-        <JumpToNewestButton unseenCount={unseen.belowIds.length} onPress={scrollToEnd} />
       )}
     </View>
   );
@@ -134,20 +150,8 @@ const MessageList = ({thread, localIds, header, onStartReached, onOpenActions, o
 const useStyles = createStyleHook(colors => ({
   container: {flex: 1},
   header: {paddingHorizontal: 16, paddingTop: 96, paddingBottom: 16},
-  chip: {
-    position: 'absolute',
-    top: 8,
-    maxWidth: '92%',
-    alignSelf: 'center',
-    flexDirection: 'row',
-    borderRadius: TOUCH_TARGET_SIZE / 2,
-    backgroundColor: colors.outline,
-    boxShadow: `0 2px 10px ${colors.shadow}`,
-  },
-  jumpButton: {flexShrink: 1, paddingLeft: 16, flexDirection: 'row', alignItems: 'center', gap: 8},
-  chipLabel: {flexShrink: 1},
   corner: {position: 'absolute', right: 12, bottom: 8},
-  button: {boxShadow: `0 2px 10px ${colors.shadow}`},
+  jumpButton: {boxShadow: `0 2px 10px ${colors.shadow}`},
   badge: {position: 'absolute', top: -8, right: -4, pointerEvents: 'none'},
 }));
 

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, ScrollView, StyleSheet} from 'react-native';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 
 import {useTheme} from '../../../assets/theme';
 import Button from '../../../components/Button';
@@ -12,10 +12,14 @@ import {useErrorText} from '../../../components/useErrorText';
 import {useMemberLabel} from '../../../components/useMemberLabel';
 import {Route} from '../../../navigation/routes';
 import {PACK_THREAD_ID} from '../../../protocol/threads';
-import {selectMessage, selectThread} from '../../../redux/messages';
+import {
+  loadFirstPage,
+  loadOlderPage,
+  selectMessage,
+  selectTimeline,
+  unloadTimeline,
+} from '../../../redux/messages';
 import {selectPack} from '../../../redux/packs';
-import {loadNextPage} from '../../../redux/threads';
-import {isSystemMessage} from './grouping';
 import MessageList from './MessageList';
 
 const selectIsAlone = (state, packId) => {
@@ -64,8 +68,8 @@ const EmptyThread = ({thread: {packId, threadId}}) => {
 };
 
 const selectHasOnlySystemLines = (state, thread) => {
-  const {localIds, hasOlder} = selectThread(state, thread);
-  return !hasOlder && localIds.every(localId => isSystemMessage(selectMessage(state, localId)));
+  const {localIds, startCursor, endCursor} = selectTimeline(state, thread);
+  return !startCursor && !endCursor && localIds.every(id => selectMessage(state, id).isSystemLine);
 };
 
 /** Loads the pages of `thread`, and shows its messages or its loading, error or empty state. */
@@ -73,24 +77,36 @@ const Timeline = ({thread, ...listProps}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
   const {runCommand} = useCommand();
-  const {localIds, hasOlder, isLoaded} = useSelector(state => selectThread(state, thread));
+  const dispatch = useDispatch();
+  const timeline = useSelector(state => selectTimeline(state, thread));
+  const {localIds, startCursor, isLoaded, targetLocalId} = timeline;
   const hasOnlySystemLines = useSelector(state => selectHasOnlySystemLines(state, thread));
   const [loadError, setLoadError] = useState(null);
   const errorText = useErrorText(loadError);
 
   useEffect(() => {
     if (!isLoaded && !loadError) {
-      runCommand(loadNextPage(thread), {onError: setLoadError});
+      runCommand(loadFirstPage(thread), {onError: setLoadError});
     }
-  }, [isLoaded, loadError, runCommand, thread]);
+  }, [isLoaded, loadError, runCommand, targetLocalId, thread]);
+
+  // Cancelling can remove every loaded message.
+  useEffect(() => {
+    if (localIds.length === 0 && startCursor) {
+      runCommand(loadOlderPage(thread));
+    }
+  }, [localIds, runCommand, startCursor, thread]);
+
+  useEffect(() => {
+    return () => dispatch(unloadTimeline(thread));
+  }, [dispatch, thread]);
 
   if (isLoaded && localIds.length > 0) {
     return (
       <MessageList
         thread={thread}
-        localIds={localIds}
+        timeline={timeline}
         header={hasOnlySystemLines ? <EmptyThread thread={thread} /> : null}
-        onStartReached={() => hasOlder && runCommand(loadNextPage(thread))}
         {...listProps}
       />
     );

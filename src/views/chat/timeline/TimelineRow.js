@@ -3,16 +3,18 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
 
-import {applyOpacity, createStyleHook, useTheme} from '../../../assets/theme';
+import {applyOpacity, createStyleHook, TOUCH_TARGET_SIZE, useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Avatar from '../../../components/Avatar';
+import Badge from '../../../components/Badge';
+import Touchable from '../../../components/Touchable';
 import {useFormatters} from '../../../components/useFormatters';
 import {useNow} from '../../../components/useNow';
 import {PACK_THREAD_ID} from '../../../protocol/threads';
 import {selectMessage} from '../../../redux/messages';
 import {MINUTE_MS} from '../../../timeUnits';
 import MessageBubble from '../bubble/MessageBubble';
-import {getTimelineTime, isFirstOfDay, isSameGroup, isSystemMessage} from './grouping';
+import {getTimelineTime, isFirstOfDay, isSameGroup} from '../grouping';
 import SystemLine from './SystemLine';
 
 const AVATAR_SIZE = 28;
@@ -49,23 +51,37 @@ const UnreadMarker = () => {
   );
 };
 
+const RunToggle = ({hiddenCount, onPress}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const isExpanded = hiddenCount === 0;
+  return (
+    <Touchable aria-expanded={isExpanded} style={styles.runToggle} onPress={onPress}>
+      <Badge
+        icon={isExpanded ? 'unfold-less-horizontal' : 'unfold-more-horizontal'}
+        label={isExpanded ? t('chat.hideUpdates') : t('chat.showUpdates', {count: hiddenCount})}
+        color={colors.textSecondary}
+      />
+    </Touchable>
+  );
+};
+
 // The neighbors are reduced to flags, so that a change to one of them does not re-render this row.
 const selectRow = (state, localIds, isSameDay) => {
   const [previousMessage, message, nextMessage] = localIds.map(id => selectMessage(state, id));
   if (!message) {
     return null;
   }
-  const isFirstUnread = state.threads.firstUnreadId === message.localId;
   return {
     message,
-    isFirstUnread,
     startsDay: isFirstOfDay(previousMessage, message, isSameDay),
-    startsGroup: isFirstUnread || !isSameGroup(previousMessage, message, isSameDay),
+    startsGroup: !isSameGroup(previousMessage, message, isSameDay),
     endsGroup: !isSameGroup(message, nextMessage, isSameDay),
   };
 };
 
-const TimelineRow = ({previousId, localId, nextId, ...bubbleProps}) => {
+const TimelineRow = ({previousId, localId, nextId, isFirstUnread, runToggle, ...bubbleProps}) => {
   const styles = useStyles();
   const {isSameDay} = useFormatters();
   const row = useSelector(
@@ -75,7 +91,8 @@ const TimelineRow = ({previousId, localId, nextId, ...bubbleProps}) => {
   if (!row) {
     return null;
   }
-  const {message, isFirstUnread, startsDay, startsGroup, endsGroup} = row;
+  const {message, startsDay, endsGroup} = row;
+  const startsGroup = row.startsGroup || isFirstUnread;
   const needsSender = !message.isOwn && message.threadId === PACK_THREAD_ID;
 
   const renderBubble = () => (
@@ -105,7 +122,8 @@ const TimelineRow = ({previousId, localId, nextId, ...bubbleProps}) => {
     <>
       {startsDay && <DaySeparator time={getTimelineTime(message)} />}
       {isFirstUnread && <UnreadMarker />}
-      {isSystemMessage(message) ? <SystemLine message={message} /> : renderBubble()}
+      {runToggle && <RunToggle {...runToggle} />}
+      {message.isSystemLine ? <SystemLine message={message} /> : renderBubble()}
     </>
   );
 };
@@ -115,6 +133,7 @@ const useStyles = createStyleHook(colors => ({
   incoming: {paddingLeft: 12, paddingRight: 40},
   outgoing: {paddingLeft: 56, paddingRight: 12, justifyContent: 'flex-end'},
   groupStart: {marginTop: 8},
+  runToggle: {minHeight: TOUCH_TARGET_SIZE, alignSelf: 'center', justifyContent: 'flex-end'},
   avatarColumn: {width: AVATAR_SIZE},
   day: {paddingTop: 16, fontWeight: '500'},
   marker: {padding: 12, paddingBottom: 4, flexDirection: 'row', alignItems: 'center', gap: 12},

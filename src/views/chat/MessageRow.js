@@ -1,0 +1,63 @@
+import {StyleSheet, View} from 'react-native';
+
+import {useTheme} from '../../assets/theme';
+import AppText from '../../components/AppText';
+import Avatar from '../../components/Avatar';
+import Touchable from '../../components/Touchable';
+import UnreadBadge from '../../components/UnreadBadge';
+import {useFormatters} from '../../components/useFormatters';
+import {useNow} from '../../components/useNow';
+import {isUrgentSticker} from '../../protocol/stickers';
+import {MINUTE_MS} from '../../timeUnits';
+
+/** A message in a list outside its thread. `children` is its summary, and `nodeId` the avatar's. */
+const MessageRow = ({message, nodeId, title, unreadCount = 0, children, onPress}) => {
+  const {colors} = useTheme();
+  const {formatDay, formatTime, isSameDay} = useFormatters();
+  const now = useNow(MINUTE_MS);
+  const {packId, sentAt, content} = message;
+  return (
+    <Touchable style={styles.row} onPress={onPress}>
+      <Avatar packId={packId} nodeId={nodeId} />
+      <View style={styles.fill}>
+        <View style={styles.titleLine}>
+          <AppText
+            variant="bodyBold"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}
+            style={styles.title}>
+            {title}
+          </AppText>
+          <AppText variant="small" color={colors.textSecondary} maxFontSizeMultiplier={1.5}>
+            {isSameDay(sentAt, now) ? formatTime(sentAt) : formatDay(sentAt, now)}
+          </AppText>
+        </View>
+        <View style={styles.summaryLine}>
+          <AppText
+            color={isUrgentSticker(content) ? colors.warning : colors.textSecondary}
+            maxFontSizeMultiplier={1.5}
+            style={styles.fill}>
+            {children}
+          </AppText>
+          <UnreadBadge count={unreadCount} />
+        </View>
+      </View>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {paddingHorizontal: 16, paddingVertical: 10, flexDirection: 'row', gap: 12},
+  fill: {flex: 1},
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  title: {maxWidth: '100%'},
+  summaryLine: {flexDirection: 'row', alignItems: 'flex-start', gap: 8},
+});
+
+export default MessageRow;

@@ -1,0 +1,106 @@
+import compact from 'lodash/compact';
+import filter from 'lodash/filter';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {createStyleHook, TOUCH_TARGET_SIZE, useTheme} from '../../../assets/theme';
+import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
+import IconButton from '../../../components/IconButton';
+import Touchable from '../../../components/Touchable';
+import {useMemberLabel} from '../../../components/useMemberLabel';
+import {selectPack} from '../../../redux/packs';
+
+const JumpButton = ({icon, label, color, style, onPress}) => {
+  const styles = useStyles();
+  return (
+    <Touchable style={[styles.jumpButton, style]} onPress={onPress}>
+      <Icon name={icon} size={20} color={color} />
+      <AppText
+        variant="captionBold"
+        color={color}
+        aria-live="polite"
+        maxFontSizeMultiplier={1.3}
+        style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+};
+
+/** `message` is one of a pack's `urgentMessages`, and `otherCount` the number of further ones. */
+const UrgentChip = ({packId, message, otherCount, isAbove, onPress}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const {callsign} = useMemberLabel(packId, message.senderNodeId);
+  const labels = [t(`stickers.${message.sticker}`), callsign, otherCount > 0 && `+${otherCount}`];
+  return (
+    <JumpButton
+      icon={isAbove ? 'arrow-up' : 'arrow-down'}
+      label={compact(labels).join(' · ')}
+      color={colors.onWarning}
+      style={[styles.chip, styles.urgentChip]}
+      onPress={onPress}
+    />
+  );
+};
+
+/** Leads to unread messages outside the view. An urgent one cannot be dismissed unseen. */
+const UnreadChips = ({packId, aboveIds, belowIds, onShow, onMarkRead}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const urgentMessages = filter(
+    useSelector(state => selectPack(state, packId)?.urgentMessages),
+    ({localId}) => aboveIds.includes(localId) || belowIds.includes(localId),
+  );
+  const newestUrgent = urgentMessages.at(-1);
+
+  return (
+    <View style={styles.chips}>
+      {newestUrgent && (
+        <UrgentChip
+          packId={packId}
+          message={newestUrgent}
+          otherCount={urgentMessages.length - 1}
+          isAbove={aboveIds.includes(newestUrgent.localId)}
+          onPress={() => onShow(newestUrgent.localId)}
+        />
+      )}
+      {!newestUrgent && aboveIds.length > 0 && (
+        <View style={styles.chip}>
+          <JumpButton
+            icon="arrow-up"
+            label={t('chat.unseenAbove', {count: aboveIds.length})}
+            color={colors.text}
+            onPress={() => onShow(aboveIds[0])}
+          />
+          <IconButton
+            icon="close"
+            label={t('chat.markAsRead')}
+            color={colors.textSecondary}
+            onPress={() => onMarkRead(aboveIds)}
+          />
+        </View>
+      )}
+    </View>
+  );
+};
+
+const useStyles = createStyleHook(colors => ({
+  chips: {position: 'absolute', top: 8, maxWidth: '92%', alignSelf: 'center'},
+  chip: {
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    borderRadius: TOUCH_TARGET_SIZE / 2,
+    backgroundColor: colors.floatingSurface,
+    boxShadow: `0 2px 10px ${colors.shadow}`,
+  },
+  urgentChip: {paddingRight: 20, backgroundColor: colors.warning},
+  jumpButton: {flexShrink: 1, paddingLeft: 16, flexDirection: 'row', alignItems: 'center', gap: 8},
+  label: {flexShrink: 1},
+}));
+
+export default UnreadChips;

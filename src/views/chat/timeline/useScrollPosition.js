@@ -1,0 +1,112 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useDispatch} from 'react-redux';
+
+import {useServices} from '../../../components/ServicesContext';
+import {clearJumpTarget, unloadTimeline} from '../../../redux/messages';
+import {SECOND_MS} from '../../../timeUnits';
+import {useOwnMessageListener} from '../useOwnMessageListener';
+
+// Within this fraction of its height from the end, the list follows new messages.
+const END_THRESHOLD = 0.2;
+const FOLLOW_END = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: END_THRESHOLD,
+  // An animation would fall behind a burst of messages or the opening keyboard.
+  animateAutoScrollToBottom: false,
+};
+const KEEP_POSITION = {startRenderingFromBottom: true};
+// Leaves room above the target for the chip of unread messages.
+const TARGET_OFFSET = {viewOffset: -72};
+const HIGHLIGHT_DURATION_MS = 2 * SECOND_MS;
+
+/** Returns the parameters of `scrollToItem` that restore the current position of `list`. */
+const getAnchor = list => {
+  const index = Math.max(0, list.getFirstVisibleIndex());
+  const rowOffset = list.getFirstItemOffset() + list.getLayout(index).y;
+  return {item: list.props.data[index], viewOffset: list.getAbsoluteLastScrollOffset() - rowOffset};
+};
+
+/**
+ * Keeps the list at its end until the user scrolls up or jumps to a message, and returns there
+ * when they send. `listProps` are for the FlashList of `rowIds`.
+ */
+export const useScrollPosition = ({listRef, thread, timeline, rowIds}) => {
+  const {endCursor, targetLocalId} = timeline;
+  const dispatch = useDispatch();
+  const {clock} = useServices();
+  const isFocused = useIsFocused();
+  const [initialIndex] = useState(rowIds.indexOf(targetLocalId));
+  const [isAtEnd, setAtEnd] = useState(initialIndex === -1 || initialIndex === rowIds.length - 1);
+  const previousOffsetRef = useRef(Infinity);
+  const anchorRef = useRef(null);
+
+  const scrollToNewest = () => {
+    if (endCursor) {
+      dispatch(unloadTimeline(thread));
+    } else {
+      listRef.current?.scrollToEnd({animated: false});
+    }
+  };
+  useOwnMessageListener(thread, scrollToNewest);
+
+  // A covered screen cannot follow new messages, and the navigator may discard its layout.
+  const restorePosition = useEffectEvent(() => {
+    if (rowIds.includes(targetLocalId)) {
+      listRef.current.scrollToItem({item: targetLocalId, ...TARGET_OFFSET, animated: false});
+    } else if (isAtEnd) {
+      scrollToNewest();
+    } else if (anchorRef.current) {
+      listRef.current.scrollToItem({...anchorRef.current, animated: false});
+    }
+  });
+
+  useEffect(() => {
+    if (isFocused) {
+      restorePosition();
+    }
+  }, [isFocused]);
+
+  useEffect(() => {
+    if (targetLocalId === null || !isFocused) {
+      return undefined;
+    }
+    restorePosition();
+    const timerId = clock.setTimeout(
+      () => dispatch(clearJumpTarget(thread)),
+      HIGHLIGHT_DURATION_MS,
+    );
+    return () => clock.clearTimeout(timerId);
+  }, [clock, dispatch, isFocused, targetLocalId, thread]);
+
+  const handleScroll = ({nativeEvent: {contentOffset, contentSize, layoutMeasurement}}) => {
+    if (!isFocused) {
+      return;
+    }
+    const endDistance = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    if (endDistance <= END_THRESHOLD * layoutMeasurement.height) {
+      setAtEnd(endCursor === null);
+    } else if (contentOffset.y < previousOffsetRef.current) {
+      setAtEnd(false);
+    }
+    previousOffsetRef.current = contentOffset.y;
+    anchorRef.current = getAnchor(listRef.current);
+  };
+
+  // The keyboard, a banner or the composer changes the list's height.
+  const handleResize = () => {
+    if (isAtEnd && isFocused && targetLocalId === null) {
+      scrollToNewest();
+    }
+  };
+
+  const listProps = {
+    maintainVisibleContentPosition: endCursor ? KEEP_POSITION : FOLLOW_END,
+    onScroll: handleScroll,
+    ...(initialIndex >= 0 && {
+      initialScrollIndex: initialIndex,
+      initialScrollIndexParams: TARGET_OFFSET,
+    }),
+  };
+  return {isAtEnd, scrollToNewest, handleResize, listProps};
+};

@@ -1,0 +1,76 @@
+import {within} from '@testing-library/react-native';
+
+import {SECOND_MS} from '../../../src/timeUnits';
+import {DELIVERY_TIME_MS, startChat, startLongChat} from './chatSteps';
+
+const searchFor = async (chat, query) => {
+  await chat.pressButton('Search messages');
+  await chat.typeText('Words to find', query);
+  await chat.advanceTime(SECOND_MS);
+};
+
+describe('search', () => {
+  test('jumps to a result on an older page', async () => {
+    const {chat} = await startLongChat(70);
+    await searchFor(chat, 'text 12');
+
+    await chat.pressButton(/Text 12/);
+
+    expect(chat.getByText('Text 13')).toBeOnTheScreen();
+  });
+
+  test('opens the direct thread of a result', async () => {
+    const {chat, ana, ben} = await startChat(2);
+    await ben.sendText('My knee hurts', {to: ana});
+    await chat.advanceTime(DELIVERY_TIME_MS);
+    await searchFor(chat, 'knee');
+
+    await chat.pressButton(/Ben to you/);
+
+    expect(chat.getByRole('heading', {name: 'Ben'})).toBeOnTheScreen();
+  });
+
+  test('says when nothing matches', async () => {
+    const {chat} = await startChat(1);
+
+    await searchFor(chat, 'glacier');
+
+    expect(chat.getByText('No message found')).toBeOnTheScreen();
+  });
+
+  test('a message sent after a jump far back is shown', async () => {
+    const {chat} = await startLongChat(110);
+    await searchFor(chat, 'text 12');
+    await chat.pressButton(/Text 12/);
+
+    await chat.sendText('Found it');
+
+    expect(chat.getByText('Found it')).toBeOnTheScreen();
+  });
+});
+
+describe('the Chat tab', () => {
+  const receiveDirectText = async () => {
+    const {chat, ana, ben} = await startChat(2);
+    await ben.sendText('My knee hurts', {to: ana});
+    await chat.advanceTime(DELIVERY_TIME_MS);
+    return chat;
+  };
+
+  test('counts unread direct messages', async () => {
+    const chat = await receiveDirectText();
+
+    const button = within(chat.getByRole('button', {name: /Direct messages/}));
+    expect(button.getByLabelText('1 unread message')).toBeOnTheScreen();
+  });
+
+  test('leads to a direct thread, which names its pack', async () => {
+    const chat = await receiveDirectText();
+
+    await chat.pressButton(/Direct messages/);
+    await chat.pressButton(/My knee hurts/);
+
+    expect(chat.getByRole('heading', {name: 'Ben'})).toBeOnTheScreen();
+    expect(chat.getByText('Ridge')).toBeOnTheScreen();
+  });
+});

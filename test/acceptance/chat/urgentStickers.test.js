@@ -1,0 +1,90 @@
+import {HOUR_MS} from '../../../src/timeUnits';
+import {injectMessage} from '../../support/testFrames';
+import {DELIVERY_TIME_MS, scrollToTop, startChat, startLongChat} from './chatSteps';
+
+const sendSticker = async (chat, phone, sticker) => {
+  await phone.sendContent({type: 'sticker', sticker});
+  await chat.advanceTime(DELIVERY_TIME_MS);
+};
+
+describe('Danger, while the user reads older messages,', () => {
+  const receiveDanger = async () => {
+    const {chat, ana, cleo} = await startLongChat(30);
+    await scrollToTop(chat, 32);
+    await sendSticker(chat, cleo, 'danger');
+    return {chat, notifications: ana.services.notifications};
+  };
+
+  test('is named above the list', async () => {
+    const {chat} = await receiveDanger();
+
+    expect(chat.getByRole('button', {name: 'Danger · Cleo'})).toBeOnTheScreen();
+  });
+
+  test('raises an urgent notification', async () => {
+    const {notifications} = await receiveDanger();
+
+    expect(notifications.listShown()).toMatchObject([{channel: 'urgent', body: 'Danger'}]);
+  });
+});
+
+test('the notification of an urgent sticker ends when the sticker is in view', async () => {
+  const {chat, ana, ben} = await startChat(2);
+
+  await sendSticker(chat, ben, 'stop');
+
+  expect(ana.services.notifications.listShown()).toEqual([]);
+});
+
+test('the notification of an urgent sticker leads to it, also pages back', async () => {
+  const {chat, world, ana, cleo} = await startLongChat(60);
+  const {notifications} = ana.services;
+  const fields = {msgId: 1, sentAt: world.clock.getTime() - HOUR_MS / 2, isRepair: true};
+  const content = {type: 'sticker', sticker: 'danger'};
+  await chat.runAction(() => injectMessage(ana, {...fields, senderNodeId: cleo.nodeId, content}));
+
+  await chat.runAction(() => notifications.pressNotification(notifications.listShown()[0]));
+
+  expect(chat.getByText('Danger')).toBeOnTheScreen();
+});
+
+describe('Need help', () => {
+  test('is answered with one tap on "Coming to you"', async () => {
+    const {chat, ben} = await startChat(2);
+    await sendSticker(chat, ben, 'needHelp');
+
+    await chat.pressButton('Coming to you');
+    await chat.advanceTime(DELIVERY_TIME_MS);
+
+    expect((await ben.listMessages()).at(-1)).toMatchObject({
+      content: {sticker: 'comingToYou'},
+      quote: {content: {sticker: 'needHelp'}},
+    });
+  });
+
+  test('offers no second answer', async () => {
+    const {chat, ben} = await startChat(2);
+    await sendSticker(chat, ben, 'needHelp');
+
+    await chat.pressButton('Coming to you');
+
+    expect(chat.queryByRole('button', {name: 'Coming to you'})).not.toBeOnTheScreen();
+  });
+
+  test('shows the way to its sender', async () => {
+    const {chat, world, ana, ben} = await startChat(2);
+    await chat.runAction(() => ana.setFix({latitude: 46.36, longitude: 13.83, altitudeM: 2100}));
+    const fix = {
+      latitude: 46.35,
+      longitude: 13.83,
+      altitudeM: 1790,
+      accuracyM: 5,
+      fixedAt: world.clock.getTime(),
+    };
+    await ben.sendContent({type: 'position', fix});
+
+    await sendSticker(chat, ben, 'needHelp');
+
+    expect(chat.getByText('1.1 km South · 310 m lower')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,64 @@
+import {TRANSLATIONS} from '../../../src/locales/translations';
+import {HOUR_MS, MINUTE_MS} from '../../../src/timeUnits';
+import {openChat} from '../support/chatSteps';
+import {expect, test} from '../support/preview';
+
+const {de, en} = TRANSLATIONS;
+const VARIANTS = [
+  {suffix: '', texts: en, options: {}},
+  {suffix: '-small-de', texts: de, options: {width: 320, height: 568, locale: 'de', fontScale: 2}},
+];
+
+for (const {suffix, texts, options} of VARIANTS) {
+  test(`urgent stickers, search, direct threads and appearance${suffix}`, async ({openPreview}) => {
+    const chat = await openChat(openPreview, options);
+    const capture = name => chat.capture(`threads-${name}${suffix}`);
+
+    await chat.runAsMember('Mara', 'sendSticker', 'ok');
+    await chat.runAsMember('Mara', 'sendSticker', 'stop');
+    await chat.advanceTime(MINUTE_MS);
+    await chat.runAsMember('Jonas', 'sendSticker', 'needHelp');
+    await chat.advanceTime(MINUTE_MS);
+    await capture('need-help');
+
+    const content = {type: 'sticker', sticker: 'danger'};
+    await chat.receiveMessage({
+      senderNodeId: 7,
+      msgId: 1,
+      content,
+      ageMs: 2 * HOUR_MS,
+      isRepair: true,
+    });
+    const urgentChip = chat.phone.getByRole('button', {name: `${texts.stickers.danger} · `});
+    await expect(urgentChip).toBeVisible();
+    await capture('urgent-unseen');
+    await urgentChip.click();
+    await capture('urgent-late');
+
+    await chat.pressButton(texts.search.title);
+    await capture('search-start');
+    await chat.phone.getByRole('searchbox').fill('the');
+    await expect(chat.phone.getByText(texts.search.hint)).toBeHidden();
+    await capture('search-results');
+    await chat.phone.getByRole('searchbox').fill('glacier');
+    await expect(chat.phone.getByText(texts.search.noneTitle)).toBeVisible();
+    await capture('search-none');
+    await chat.pressButton(texts.common.back);
+
+    await chat.pressButton(new RegExp(texts.directThreads.title));
+    await capture('direct-list');
+    await chat.pressButton(/^Mara/);
+    await capture('direct-thread');
+
+    await chat.openThread();
+    await chat.phone.getByRole('tab', {name: texts.tabs.settings}).click();
+    await chat.pressButton(new RegExp(texts.appearance.title));
+    await capture('appearance');
+  });
+}
+
+test('the direct threads of a full pack', async ({openPreview}) => {
+  const chat = await openChat(openPreview, {scenario: 'full-pack'});
+  await chat.pressButton(/Direct messages/);
+  await chat.capture('threads-direct-list-crowded');
+});
