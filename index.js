@@ -18,6 +18,7 @@ import {createClipboard} from './src/native/clipboard';
 import {createClock} from './src/native/clock';
 import {createDatabase} from './src/native/database';
 import {createDialer} from './src/native/dialer';
+import {createDocuments} from './src/native/documents';
 import {createFileCache} from './src/native/fileCache';
 import {createImagePicker} from './src/native/imagePicker';
 import {createImageResizer} from './src/native/imageResizer';
@@ -60,6 +61,7 @@ const runtime = createAppRuntime({
   clipboard: createClipboard(),
   database: createDatabase(),
   dialer: createDialer(),
+  documents: createDocuments(),
   fileCache: createFileCache(),
   imagePicker: createImagePicker(),
   imageResizer: createImageResizer(),

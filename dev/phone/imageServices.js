@@ -1,15 +1,8 @@
 import {SAMPLE_PHOTO_URI} from '../assets';
+import {pickComputerFile} from './pickComputerFile';
 
 const SAMPLE_CHOICE = 'Use this photo';
 const FILE_CHOICE = 'Choose a file';
-
-const pickFile = () =>
-  new Promise(resolve => {
-    const input = Object.assign(document.createElement('input'), {type: 'file', accept: 'image/*'});
-    input.addEventListener('change', () => resolve(URL.createObjectURL(input.files[0])));
-    input.addEventListener('cancel', () => resolve(null));
-    input.click();
-  });
 
 export const loadImage = async uri => {
   const image = Object.assign(new Image(), {src: uri});
@@ -38,7 +31,7 @@ export const createImageServices = phone => {
       choices: [SAMPLE_CHOICE, FILE_CHOICE],
     });
     if (choice === FILE_CHOICE) {
-      return pickFile();
+      return pickComputerFile('image/*');
     }
     return choice === SAMPLE_CHOICE ? SAMPLE_PHOTO_URI : null;
   };

@@ -12,6 +12,7 @@ import {
 } from '../../test/fakes/deviceServices';
 import {followControl} from '../simulation/deviceServices';
 import {createAlarm} from './alarm';
+import {createDocuments} from './documents';
 
 const ALARM_VOLUME_PCT = 80;
 const ALARM_VOLUME_PCT_BY_PROBLEM = {doNotDisturb: 0, alarmMuted: 0, alarmQuiet: 14};
@@ -139,6 +140,7 @@ export const createSystemServices = ({phone, clock}) => ({
   appState: createAppState(phone),
   vibration: createVibration(phone, clock),
   dialer: createDialer(phone),
+  documents: createDocuments(phone),
   sharing: createSharing(phone),
   backgroundService: createFakeBackgroundService(),
   // A browser may refuse clipboard access; the phone's clipboard reports no failure either.

@@ -1,3 +1,6 @@
+import {insertTrackPoint} from '../../src/database/trackPoints';
+import {SCREE_POSITION, TRAILHEAD_POSITION} from '../../src/demo/samplePositions';
+import {createSampleRoute, createSampleTrack} from '../../src/demo/sampleRoute';
 import {createMaps} from '../../src/maps/maps';
 import {SECOND_MS} from '../../src/timeUnits';
 import {createFakeMapProvider} from '../../test/fakes/fakeMapProvider';
@@ -11,8 +14,14 @@ import {
   startMembers,
 } from './scenarioSteps';
 
-const CAR_PARK_POSITION = offsetPosition(BASE_POSITION, 3200, 205);
-const HUT_POSITION = offsetPosition(BASE_POSITION, 1550, 8);
+const PLAN = {
+  routes: [createSampleRoute('Up to the hut')],
+  places: [
+    {kind: 'rallyPoint', name: 'Car park', ...TRAILHEAD_POSITION},
+    {kind: 'hazard', name: 'Loose scree', ...SCREE_POSITION},
+  ],
+};
+const HUT = {kind: 'hut', name: 'Planika hut', ...offsetPosition(BASE_POSITION, 1550, 8)};
 const POSITIONS = {
   Lena: BASE_POSITION,
   Mara: {...offsetPosition(BASE_POSITION, 1200, 38), accuracyM: 8},
@@ -36,7 +45,7 @@ const listEvents = ({Lena, Mara, Jonas, Ilka, Teo, Noor, Piet}) => ({
   '07:59': () => Piet.startSos(),
   '08:00': () => Lena.confirmSos(),
   '08:01': () => Piet.endSos(),
-  '08:03': () => Lena.sendContent({type: 'rallyPoint', name: 'Car park', ...CAR_PARK_POSITION}),
+  '08:03': async () => Lena.messaging.sendImport({...(await Lena.getThread()), ...PLAN}),
   '08:05': () => Lena.sendMorse('GO'),
   '08:06': () => Piet.sendMorse('OK'),
   '08:14': () => Lena.sendPhoto(),
@@ -53,7 +62,7 @@ const listEvents = ({Lena, Mara, Jonas, Ilka, Teo, Noor, Piet}) => ({
   '08:55': () => Noor.sendReply('Perfect, thanks!'),
   '09:02': () => Piet.sendContent({type: 'sticker', sticker: 'wait', argument: 10}),
   '09:05': () => Lena.sharePosition(),
-  '09:08': () => Mara.sendContent({type: 'rallyPoint', name: 'Hut', ...HUT_POSITION}),
+  '09:08': async () => Mara.messaging.addPlace({...(await Mara.getThread()), place: HUT}),
   '09:12': () => Jonas.sendPhoto(),
   '09:20': () => Mara.sendVoice(),
   '09:31': () => Lena.sendText('Bridge is out. Take the upper path.'),
@@ -72,10 +81,16 @@ const downloadMap = async ({core, services: {clock}}) => {
   await maps.downloadCountry('SI');
 };
 
+/** The tracks are stored directly, because hours of live sharing would slow the scenario's start. */
 const preparePhone = async member => {
-  const {id: packId, rallyPoints} = await member.getPack();
-  const {localId} = rallyPoints.find(({name}) => name === 'Car park');
-  await member.messaging.removeRallyPoint({packId, localId});
+  const {id: packId, members} = await member.getPack();
+  await member.core.connection.runTransaction(transaction => {
+    for (const {nodeId, fix} of members.filter(other => other.fix)) {
+      createSampleTrack(fix).forEach(point =>
+        insertTrackPoint(transaction, {packId, nodeId}, point),
+      );
+    }
+  });
   await markThreadRead(member);
 };
 

@@ -7,18 +7,23 @@ import DirectThreadScreen from '../views/chat/DirectThreadScreen';
 import DirectThreadsScreen from '../views/chat/DirectThreadsScreen';
 import OutboxScreen from '../views/chat/OutboxScreen';
 import SearchScreen from '../views/chat/SearchScreen';
-import CompassScreen from '../views/map/CompassScreen';
-import CountrySearchScreen from '../views/map/CountrySearchScreen';
-import OfflineMapsScreen from '../views/map/OfflineMapsScreen';
+import ExportScreen from '../views/export/ExportScreen';
+import CompassScreen from '../views/map/compass/CompassScreen';
+import MapListScreen from '../views/map/MapListScreen';
+import NewPlaceScreen from '../views/map/NewPlaceScreen';
 import PhotoViewerScreen from '../views/media/PhotoViewerScreen';
 import SendPhotoScreen from '../views/media/SendPhotoScreen';
 import AddMemberScreen from '../views/members/AddMemberScreen';
 import WelcomeScreen from '../views/members/WelcomeScreen';
+import CountrySearchScreen from '../views/offlineMaps/CountrySearchScreen';
+import OfflineMapsScreen from '../views/offlineMaps/OfflineMapsScreen';
 import CreatePackScreen from '../views/packs/CreatePackScreen';
 import JoinPackScreen from '../views/packs/JoinPackScreen';
 import PacksScreen from '../views/packs/PacksScreen';
 import PairingScreen from '../views/radio/PairingScreen';
 import RadioScreen from '../views/radio/RadioScreen';
+import ImportScreen from '../views/routes/ImportScreen';
+import RoutesScreen from '../views/routes/RoutesScreen';
 import AlertsScreen from '../views/settings/AlertsScreen';
 import AppearanceScreen from '../views/settings/AppearanceScreen';
 import BandScreen from '../views/settings/BandScreen';
@@ -30,6 +35,7 @@ import SettingsScreen from '../views/settings/SettingsScreen';
 import SosScreen from '../views/sos/SosScreen';
 import StartScreen from '../views/start/StartScreen';
 import HomeTabs from './HomeTabs';
+import {useOpenedFiles} from './useOpenedFiles';
 import {useRequestedThread} from './useRequestedThread';
 
 const Stack = createStackNavigator();
@@ -39,6 +45,7 @@ const SCREEN_OPTIONS = {headerShown: false, cardStyle: {flex: 1}};
 const RootNavigator = ({initialRouteName}) => {
   const activePackId = useSelector(selectActivePackId);
   useRequestedThread();
+  useOpenedFiles();
 
   return (
     <Stack.Navigator initialRouteName={initialRouteName} screenOptions={SCREEN_OPTIONS}>
@@ -61,11 +68,16 @@ const RootNavigator = ({initialRouteName}) => {
           <Stack.Screen name={Route.PHOTO_VIEWER} component={PhotoViewerScreen} />
           <Stack.Screen name={Route.SEND_PHOTO} component={SendPhotoScreen} />
           <Stack.Screen name={Route.COMPASS} component={CompassScreen} />
+          <Stack.Screen name={Route.MAP_LIST} component={MapListScreen} />
+          <Stack.Screen name={Route.NEW_PLACE} component={NewPlaceScreen} />
         </Stack.Group>
       )}
 
       <Stack.Screen name={Route.SOS} component={SosScreen} />
       <Stack.Screen name={Route.OUTBOX} component={OutboxScreen} />
+      <Stack.Screen name={Route.ROUTES} component={RoutesScreen} />
+      <Stack.Screen name={Route.IMPORT} component={ImportScreen} />
+      <Stack.Screen name={Route.EXPORT} component={ExportScreen} />
       <Stack.Screen name={Route.OFFLINE_MAPS} component={OfflineMapsScreen} />
       <Stack.Screen name={Route.COUNTRY_SEARCH} component={CountrySearchScreen} />
       <Stack.Screen name={Route.SETTINGS} component={SettingsScreen} />

@@ -2,6 +2,7 @@ const FIXED_COLORS = {
   sos: '#D91E45',
   onSos: '#FFFFFF',
   ownPosition: '#1A6FE8',
+  attentionRing: '#E08A00',
   // For what must not follow the theme: QR codes, camera previews, photos and the rims of pins.
   white: '#FFFFFF',
   black: '#000000',
@@ -14,6 +15,7 @@ export const DARK_PALETTE = {
   surfaceVariant: '#2A2624',
   floatingSurface: '#383230',
   outline: '#383230',
+  mapGrid: '#302B29',
   primary: '#E05E3F',
   onPrimary: '#1A0803',
   primaryText: '#FF9678',
@@ -44,6 +46,7 @@ export const DAYLIGHT_PALETTE = {
   surfaceVariant: '#ECE4E0',
   floatingSurface: '#FFFFFF',
   outline: '#D5CAC4',
+  mapGrid: '#E9ECDF',
   primary: '#B83E1E',
   onPrimary: '#FFFFFF',
   primaryText: '#A33517',

@@ -1,15 +1,26 @@
 import {StyleSheet, Text, View} from 'react-native';
 
-import {applyOpacity} from '../assets/theme';
+import {applyOpacity, useTheme} from '../assets/theme';
 import {useMemberLabel} from './useMemberLabel';
 
-const Avatar = ({packId, nodeId, size = 40}) => {
+/** With `fillColor` it is opaque, for use on the map. */
+const Avatar = ({packId, nodeId, size = 40, fillColor}) => {
+  const {colors} = useTheme();
   const {callsign, color, isKnown} = useMemberLabel(packId, nodeId);
   const [initial] = isKnown ? callsign.toUpperCase() : '?';
-  const circleStyle = {width: size, height: size, backgroundColor: applyOpacity(color, 0.16)};
+  const circleStyle = {
+    width: size,
+    height: size,
+    backgroundColor: fillColor ?? applyOpacity(color, 0.16),
+  };
   return (
     <View style={[styles.circle, circleStyle]} aria-hidden>
-      <Text allowFontScaling={false} style={[styles.initial, {color, fontSize: size * 0.42}]}>
+      <Text
+        allowFontScaling={false}
+        style={[
+          styles.initial,
+          {color: fillColor ? colors.surface : color, fontSize: size * 0.42},
+        ]}>
         {initial}
       </Text>
     </View>

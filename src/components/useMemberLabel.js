@@ -4,7 +4,7 @@ import {shallowEqual, useSelector} from 'react-redux';
 import {useTheme} from '../assets/theme';
 import {selectMember, selectPack} from '../redux/packs';
 
-const getColor = (colors, member, isOwn) => {
+export const getMemberColor = (colors, member, isOwn) => {
   if (!member) {
     return colors.textSecondary;
   }
@@ -22,7 +22,7 @@ export const useMemberLabel = (packId, nodeId) => {
     const isOwn = selectPack(state, packId)?.ownNodeId === nodeId;
     return {
       callsign: member?.callsign ?? t('common.unknownMember'),
-      color: getColor(colors, member, isOwn),
+      color: getMemberColor(colors, member, isOwn),
       isOwn,
       isKnown: member !== null,
       hasLeft: member?.status === 'left',

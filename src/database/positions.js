@@ -1,4 +1,5 @@
 import {queryRow, queryRows, upsertRow} from './rows';
+import {insertTrackPoint} from './trackPoints';
 
 /**
  * @typedef {object} Fix
@@ -31,6 +32,7 @@ export const savePosition = (transaction, {packId, nodeId}, fix) => {
     accuracyM,
     fixedAt,
   });
+  insertTrackPoint(transaction, {packId, nodeId}, fix);
   transaction.reportChange('packChanged', packId);
   transaction.reportChange('sosChanged');
 };

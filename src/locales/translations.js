@@ -12,11 +12,14 @@ import membership from './catalogs/membership.json';
 import missingMessages from './catalogs/missingMessages.json';
 import notifications from './catalogs/notifications.json';
 import offlineMaps from './catalogs/offlineMaps.json';
+import places from './catalogs/places.json';
 import radio from './catalogs/radio.json';
+import routes from './catalogs/routes.json';
 import settings from './catalogs/settings.json';
 import sos from './catalogs/sos.json';
 import start from './catalogs/start.json';
 import threads from './catalogs/threads.json';
+import tripExport from './catalogs/tripExport.json';
 
 /** Each catalog has the texts of one subject in every language: {language: {section: {key}}}. */
 const CATALOGS = [
@@ -32,11 +35,14 @@ const CATALOGS = [
   missingMessages,
   notifications,
   offlineMaps,
+  places,
   radio,
+  routes,
   settings,
   sos,
   start,
   threads,
+  tripExport,
 ];
 
 export const TRANSLATIONS = merge({}, ...CATALOGS);

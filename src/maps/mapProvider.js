@@ -24,9 +24,19 @@
  *   `pins` decides nothing.
  * @property {React.ReactElement} element
  *
+ * @typedef {object} MapLine A route or a track. A segment of one point is drawn as a dot.
+ * @property {string} id
+ * @property {{latitude, longitude}[][]} segments
+ * @property {string} color
+ * @property {number} widthPx
+ * @property {string} casingColor Of the wider line below it.
+ * @property {number} casingWidthPx
+ *
  * @typedef {object} MapViewProps A MapView fills its parent, with north at the top.
  * @property {{latitude, longitude, zoom, width, height}} viewport
  * @property {MapPin[]} pins
+ * @property {MapLine[]} lines The same array as long as they do not change.
+ * @property {number} dimOpacity Of the black layer between the base map and the lines.
  * @property {{latitude, longitude, accuracyM} | null} ownFix Its accuracy is drawn as a circle.
  * @property {number} bottomInset The covered height, above which the attribution must stay.
  * @property {(camera) => void} onCameraChange Called when a pan or zoom by the user has ended.
@@ -41,6 +51,7 @@ export const MapErrorCode = {
   LIMIT_REACHED: 'MAP_LIMIT_REACHED',
   STORAGE_FULL: 'MAP_STORAGE_FULL',
   DOWNLOAD_STOPPED: 'MAP_DOWNLOAD_STOPPED',
+  DOWNLOAD_INTERRUPTED: 'MAP_DOWNLOAD_INTERRUPTED',
   DOWNLOAD_INCOMPLETE: 'MAP_DOWNLOAD_INCOMPLETE',
   DOWNLOAD_FAILED: 'MAP_DOWNLOAD_FAILED',
 };

@@ -8,6 +8,7 @@ import {
   listMapRegions,
   updateMapRegion,
 } from '../database/mapRegions';
+import {MapErrorCode} from './mapProvider';
 import {startRegionDownload} from './regionDownload';
 import {
   assertWithinTileBundleLimit,
@@ -52,6 +53,12 @@ export const createMaps = ({connection, mapProvider, scheduler, clock}) => {
     }
   };
 
+  /** Every download hides the finished maps, so none runs unless the user is waiting for it. */
+  const failPendingRegions = failureCode =>
+    state.regions
+      .filter(region => region.state === 'downloading')
+      .forEach(region => updateRegion(region.id, {state: 'failed', failureCode}));
+
   const startNextDownload = () => {
     if (cancelDownload) {
       return;
@@ -66,6 +73,9 @@ export const createMaps = ({connection, mapProvider, scheduler, clock}) => {
     const onEnd = changes => {
       cancelDownload = null;
       updateRegion(region.id, changes);
+      if (changes.failureCode === MapErrorCode.DOWNLOAD_STOPPED) {
+        failPendingRegions(changes.failureCode);
+      }
       startNextDownload();
     };
     cancelDownload = startRegionDownload({region, mapProvider, scheduler, onProgress, onEnd});
@@ -76,9 +86,15 @@ export const createMaps = ({connection, mapProvider, scheduler, clock}) => {
     cancelDownload = null;
   };
 
+  const interruptDownloads = async () => {
+    await stopDownload();
+    failPendingRegions(MapErrorCode.DOWNLOAD_INTERRUPTED);
+    startNextDownload();
+  };
+
   const start = async () => {
     updateState({...INITIAL_MAPS_STATE, regions: await connection.runTransaction(listMapRegions)});
-    startNextDownload();
+    await interruptDownloads();
   };
 
   const retryRegion = id => {
@@ -125,9 +141,10 @@ export const createMaps = ({connection, mapProvider, scheduler, clock}) => {
   const createCommand = runCommand => argument => mutex.runExclusive(() => runCommand(argument));
 
   return {
-    /** Loads the regions and resumes the interrupted downloads. */
+    /** Loads the regions. An interrupted download waits for `retryRegion`. */
     start: createCommand(start),
     stop: createCommand(stopDownload),
+    interruptDownloads: createCommand(interruptDownloads),
     downloadCountry: createCommand(countryCode => addRegion(defineCountryRegion(countryCode))),
     /** Takes {name, bounds}. */
     downloadArea: createCommand(area => addRegion(defineAreaRegion(area))),

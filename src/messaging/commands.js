@@ -2,9 +2,10 @@ import mapValues from 'lodash/mapValues';
 
 import {saveDraft, saveMorseDraft} from '../database/drafts';
 import {findMessage} from '../database/messages';
-import {deleteRallyPoint} from '../database/rallyPoints';
 import {markMessagesRead, markThreadRead} from '../database/unreadMessages';
+import {deleteSavedImport, saveImport} from '../database/savedImports';
 import {saveOwnAnswer} from './content/answers';
+import {addPlace, removeMapItem, renameMapItem, sendImport} from './mapItems/mapItemCommands';
 import {admitMember, inspectJoinCard} from './membership/admission';
 import {createPack} from './membership/createPack';
 import {createJoinCard, scanWelcome} from './membership/joining';
@@ -20,7 +21,8 @@ const TRANSACTION_COMMANDS = {
   markMessagesRead,
   saveDraft,
   saveMorseDraft,
-  removeRallyPoint: deleteRallyPoint,
+  saveImport,
+  deleteSavedImport,
   silenceSos,
 };
 
@@ -28,6 +30,10 @@ const TRANSACTION_COMMANDS = {
 const PACK_COMMANDS = {
   sendMessage: (transaction, membership, request) =>
     queueContent(transaction, membership, request).localId,
+  addPlace,
+  sendImport,
+  renameMapItem,
+  removeMapItem,
   inspectJoinCard,
   admitMember,
   changeMember,

@@ -5,10 +5,12 @@ import {createCommands} from './commands';
 import {createDelivery} from './delivery/delivery';
 import {applyStoredMessages} from './inbox/completeMessage';
 import {createInbox} from './inbox/inbox';
+import {republishRallyPoints} from './mapItems/mapItemCommands';
 import {createDepartureSource} from './membership/departureSource';
 import {createKeyring} from './membership/keyring';
 import {createOutboxSource} from './outbox/outboxSource';
 import {createLiveSharing} from './positions/liveSharing';
+import {createOwnTrackRecorder} from './positions/ownTrack';
 import {createQueries} from './queries';
 import {createSosPositionSource} from './sos/sosPositionSource';
 import {createSosSource} from './sos/sosSource';
@@ -96,6 +98,13 @@ export const createMessaging = ({
     events.emit(changeName, id);
   });
 
+  events.on('rosterChanged', packId =>
+    runTransaction(transaction =>
+      republishRallyPoints(transaction, keyring.findMembership(packId)),
+    ).catch(reportFailure),
+  );
+  const recordOwnFix = createOwnTrackRecorder(runTransaction);
+
   const handleConnect = () => {
     writeThrottle.resetState();
     delivery.handleConnect();
@@ -116,6 +125,7 @@ export const createMessaging = ({
       radio.on('disconnect', reportOutboxChange),
       radio.on('disconnect', delivery.handleDisconnect),
       radio.on('telemetry', channelLoad.recordTelemetry),
+      locationTracker.on('fix', fix => recordOwnFix(fix).catch(reportFailure)),
       locationTracker.on('fix', delivery.handleFix),
     ];
     transmitter.start(sources);

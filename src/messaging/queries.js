@@ -1,6 +1,8 @@
 import {getDraft, getMorseDraft} from '../database/drafts';
 import {findWelcomeQrTexts} from '../database/joinCodes';
 import {listUnreadCursors} from '../database/unreadMessages';
+import {listSavedImports} from '../database/savedImports';
+import {listEarlierPoints, listTrackPoints} from '../database/trackPoints';
 import {getJoinCard} from './membership/joining';
 import {getLeaveStatus} from './membership/leaving';
 import {getMessages, listDeliveries, listSosEvents} from './queries/messageQueries';
@@ -22,6 +24,9 @@ export const createQueries = ({runTransaction, keyring, budget, writeThrottle}) 
   return {
     listPacks: createQuery(transaction => listPackViews(transaction, keyring)),
     getPack: createQuery((transaction, packId) => findPackView(transaction, keyring, packId)),
+    listSavedImports: createQuery(listSavedImports),
+    listTrackPoints: createQuery(listTrackPoints),
+    listEarlierPoints: createQuery(listEarlierPoints),
     getLeaveStatus: createQuery(getLeaveStatus),
     getJoinCard: createQuery(getJoinCard),
     getWelcomeQrTexts: createQuery(findWelcomeQrTexts),

@@ -1,5 +1,14 @@
-import {Camera, CircleLayer, MapView, MarkerView, ShapeSource} from '@rnmapbox/maps';
+import {
+  BackgroundLayer,
+  Camera,
+  CircleLayer,
+  LineLayer,
+  MapView,
+  MarkerView,
+  ShapeSource,
+} from '@rnmapbox/maps';
 import sortBy from 'lodash/sortBy';
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {DARK_PALETTE} from '../assets/palette';
@@ -19,10 +28,45 @@ const getAccuracyStyle = ({latitude, accuracyM}) => {
   ]);
   return {
     circleRadius: ['interpolate', ['exponential', 2], ['zoom'], ...radiusStops],
-    circleColor: DARK_PALETTE.primary,
+    circleColor: DARK_PALETTE.ownPosition,
     circleOpacity: 0.14,
   };
 };
+
+const convertToFeatures = ({segments, color, widthPx, casingColor, casingWidthPx}) =>
+  segments.map(points => ({
+    type: 'Feature',
+    properties: {color, widthPx, casingColor, casingWidthPx},
+    geometry:
+      points.length > 1
+        ? {type: 'LineString', coordinates: points.map(convertToPosition)}
+        : {type: 'Point', coordinates: convertToPosition(points[0])},
+  }));
+
+const getLineStyle = (colorName, widthName) => ({
+  lineColor: ['get', colorName],
+  lineWidth: ['get', widthName],
+  lineCap: 'round',
+  lineJoin: 'round',
+});
+
+const DOT_STYLE = {
+  circleColor: ['get', 'color'],
+  circleRadius: ['get', 'widthPx'],
+  circleStrokeColor: ['get', 'casingColor'],
+  circleStrokeWidth: 1,
+};
+
+// A source serializes its whole shape in every render.
+const LineSource = memo(({lines}) => (
+  <ShapeSource
+    id="lines"
+    shape={{type: 'FeatureCollection', features: lines.flatMap(convertToFeatures)}}>
+    <LineLayer id="lineCasings" style={getLineStyle('casingColor', 'casingWidthPx')} />
+    <LineLayer id="lineFills" style={getLineStyle('color', 'widthPx')} />
+    <CircleLayer id="lineDots" filter={['==', ['geometry-type'], 'Point']} style={DOT_STYLE} />
+  </ShapeSource>
+));
 
 const renderPin = ({id, point, anchor, isInFront, element}) => (
   <MarkerView
@@ -36,10 +80,20 @@ const renderPin = ({id, point, anchor, isInFront, element}) => (
 );
 
 /** The MapView of maps/mapProvider.js. Mapbox's own location components are never used. */
-const MapboxMapView = props => {
-  const {viewport, pins, ownFix, bottomInset, onCameraChange, onLongPress, onLoadFailure} = props;
+const MapboxMapView = ({
+  viewport,
+  pins,
+  lines,
+  ownFix,
+  dimOpacity,
+  bottomInset,
+  onCameraChange,
+  onLongPress,
+  onLoadFailure,
+}) => {
   const {cameraRef, defaultSettings, handleCameraChanged} = useCameraSync(viewport, onCameraChange);
   const styleHandlers = useStyleWatch(onLoadFailure);
+  const dimStyle = {backgroundColor: DARK_PALETTE.black, backgroundOpacity: dimOpacity};
   const bottom = bottomInset + ORNAMENT_MARGIN;
 
   return (
@@ -65,6 +119,8 @@ const MapboxMapView = props => {
         minZoomLevel={MIN_ZOOM}
         maxZoomLevel={MAX_ZOOM}
       />
+      <BackgroundLayer id="dimming" style={dimStyle} />
+      <LineSource lines={lines} />
       {ownFix && (
         <ShapeSource id="ownFix" shape={{type: 'Point', coordinates: convertToPosition(ownFix)}}>
           <CircleLayer id="ownAccuracy" style={getAccuracyStyle(ownFix)} />

@@ -14,7 +14,7 @@ export const Route = {
 
   HOME: 'Home',
   CHAT_TAB: 'ChatTab',
-  /** {focus: {nodeId} | {sosLocalId} | {bounds} | a position or rally point with its nodeId} */
+  /** {focus}, a MapFocus of views/map/markers/markers.js */
   MAP_TAB: 'MapTab',
   PACK_TAB: 'PackTab',
   SETTINGS_TAB: 'SettingsTab',
@@ -33,6 +33,14 @@ export const Route = {
   SEND_PHOTO: 'SendPhoto',
   /** {markerId, focus} */
   COMPASS: 'Compass',
+  MAP_LIST: 'MapList',
+  /** {point, mapCenter}, both optional */
+  NEW_PLACE: 'NewPlace',
+  ROUTES: 'Routes',
+  /** {uri} */
+  IMPORT: 'Import',
+  /** {packId} */
+  EXPORT: 'Export',
   /** {areaBounds}, optional */
   OFFLINE_MAPS: 'OfflineMaps',
   COUNTRY_SEARCH: 'CountrySearch',
@@ -79,3 +87,7 @@ export const openThreadScreen = (navigation, threadId) => {
     return CommonActions.reset({routes: routes.map(route => find(state.routes, route) ?? route)});
   });
 };
+
+/** Takes a MapFocus. It is copied, because the map moves only for a new object. */
+export const showOnMap = (navigation, focus) =>
+  openHomeTab(navigation, Route.MAP_TAB, {focus: {...focus}});

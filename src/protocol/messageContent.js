@@ -5,6 +5,16 @@ import findKey from 'lodash/findKey';
 import {decodeMorse, encodeMorse} from '../codecs/morse';
 import {assertInRange, decodeOrNull, decodeUtf8} from './binary';
 import {MAX_MEDIA_BYTES, MAX_TEXT_BYTES} from './limits';
+import {
+  encodeMapItemEditBody,
+  encodePlaceBody,
+  encodePlaceListBody,
+  encodeRouteBody,
+  readMapItemEditBody,
+  readPlaceBody,
+  readPlaceListBody,
+  readRouteBody,
+} from './mapItemBodies';
 import {isSilentKind, MessageKind} from './messageKinds';
 import {encodePositionBody, encodeRallyPointBody, readPositionBody} from './positionBody';
 import {readSignedOperation} from './roleOperation';
@@ -23,6 +33,8 @@ import {encodeText} from './userText';
  *
  * text {text}, voice {data}, photo {data}, sticker {sticker, argument}, morse {code},
  * position {position}, rallyPoint {name, latitude, longitude},
+ * place {itemId, ...Place}, placeList {places}, route {itemId, ...EncodedRoute},
+ * mapItemEdit {itemId, revision, name},
  * sos {attempt, elapsedSeconds, isEnded, position}, sosEnd, sosAck,
  * role {operationType, targetNodeId}, gap {firstSequence, lastSequence},
  * unreadable {isSilent}, unsupported {isSilent}.
@@ -73,6 +85,18 @@ const CODECS = {
     kind: MessageKind.POSITION,
     encodeBody: encodeRallyPointBody,
     readBody: readPositionBody,
+  },
+  place: {kind: MessageKind.PLACE, encodeBody: encodePlaceBody, readBody: readPlaceBody},
+  placeList: {
+    kind: MessageKind.PLACE_LIST,
+    encodeBody: encodePlaceListBody,
+    readBody: readPlaceListBody,
+  },
+  route: {kind: MessageKind.ROUTE, encodeBody: encodeRouteBody, readBody: readRouteBody},
+  mapItemEdit: {
+    kind: MessageKind.MAP_ITEM_EDIT,
+    encodeBody: encodeMapItemEditBody,
+    readBody: readMapItemEditBody,
   },
   sos: {kind: MessageKind.SOS, encodeBody: encodeSosBody, readBody: readSosBody},
   sosEnd: {kind: MessageKind.SOS, encodeBody: encodeSosEndBody, readBody: readSosBody},

@@ -10,6 +10,10 @@ export const MessageKind = {
   SOS_ACK: 8,
   STATUS: 9,
   ROLE: 10,
+  PLACE: 11,
+  PLACE_LIST: 12,
+  ROUTE: 13,
+  MAP_ITEM_EDIT: 142,
   ID_CONFLICT: 31,
   // Exists only in the database. No frame can have it, since it exceeds a byte.
   GAP_MARKER: 256,

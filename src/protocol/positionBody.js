@@ -35,16 +35,21 @@ export const createPosition = (
   fixAgeSeconds: clamp(Math.round((sentAt - fixedAt) / SECOND_MS), 0, MAX_VARINT),
 });
 
-const writeHorizontalFields = (writer, {latitude, longitude, accuracyM, fixAgeSeconds}) =>
+export const writeCoordinates = (writer, {latitude, longitude}) =>
   writer
     .sfixed32(Math.round(assertInRange('latitude', latitude, -90, 90) * UNITS_PER_DEGREE))
-    .sfixed32(Math.round(assertInRange('longitude', longitude, -180, 180) * UNITS_PER_DEGREE))
-    .uint32(accuracyM)
-    .uint32(fixAgeSeconds);
+    .sfixed32(Math.round(assertInRange('longitude', longitude, -180, 180) * UNITS_PER_DEGREE));
 
-const readHorizontalFields = reader => ({
+export const readCoordinates = reader => ({
   latitude: assertInRange('latitude', reader.sfixed32() / UNITS_PER_DEGREE, -90, 90),
   longitude: assertInRange('longitude', reader.sfixed32() / UNITS_PER_DEGREE, -180, 180),
+});
+
+const writeHorizontalFields = (writer, position) =>
+  writeCoordinates(writer, position).uint32(position.accuracyM).uint32(position.fixAgeSeconds);
+
+const readHorizontalFields = reader => ({
+  ...readCoordinates(reader),
   accuracyM: reader.uint32(),
   fixAgeSeconds: reader.uint32(),
 });

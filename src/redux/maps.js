@@ -41,3 +41,5 @@ export const downloadArea = createThunk(({maps}, area) => maps.downloadArea(area
 export const retryRegion = createThunk(({maps}, regionId) => maps.retryRegion(regionId));
 
 export const deleteRegion = createThunk(({maps}, regionId) => maps.deleteRegion(regionId));
+
+export const interruptDownloads = createThunk(({maps}) => maps.interruptDownloads());

@@ -1,8 +1,10 @@
 import {isFixCurrent} from '../maps/geometry/fixes';
+import {PACK_THREAD_ID} from '../protocol/threads';
 import {SECOND_MS} from '../timeUnits';
-import {showFailure, showNotice} from './app';
+import {hideNotice, showFailure, showNotice} from './app';
 import {createThunk} from './createThunk';
 import {selectOwnFix} from './location';
+import {addPlace} from './mapItems';
 import {selectIsGranted} from './permissions';
 import {selectIsRadioConnected} from './radio';
 import {startPolling} from './startPolling';
@@ -29,28 +31,35 @@ export const getCurrentFix = createThunk(({locationTracker}) => locationTracker.
 export const sendPosition = (thread, fix) =>
   sendMessage({...thread, content: {type: 'position', fix}});
 
-export const placeRallyPoint = (thread, {name, latitude, longitude}) =>
-  sendMessage({...thread, content: {type: 'rallyPoint', name, latitude, longitude}});
-
-/** Takes {packId, threadId, name}. Shows a notice if no current fix is available soon. */
-export const placeRallyPointHere = createThunk(
-  async ({locationTracker, dispatch, getState}, {name, ...thread}) => {
-    if (!selectIsGranted(getState(), 'location')) {
-      dispatch(showNotice({key: 'map.rallyPoint.stickerWithoutPermission'}));
-      return;
+/**
+ * Takes {packId, threadId, replyToLocalId}, and queues one message: a place at this phone's position
+ * or, if no fix is available soon, the plain sticker.
+ */
+export const sendRallyPoint = createThunk(
+  async ({locationTracker, i18n, dispatch, getState}, request) => {
+    const isGranted = selectIsGranted(getState(), 'location');
+    const isWaiting = isGranted && !locationTracker.getCurrentFix();
+    if (isWaiting) {
+      dispatch(showNotice({key: 'map.location.waiting.title'}));
     }
-    const fix = await locationTracker.waitForCurrentFix(RALLY_POINT_FIX_TIMEOUT_MS);
+    const fix = isGranted && (await locationTracker.waitForCurrentFix(RALLY_POINT_FIX_TIMEOUT_MS));
     if (!fix) {
-      dispatch(showNotice({key: 'map.rallyPoint.stickerWithoutFix'}));
+      await dispatch(sendMessage({...request, content: {type: 'sticker', sticker: 'rallyPoint'}}));
+      const cause = isGranted ? 'stickerWithoutFix' : 'stickerWithoutPermission';
+      dispatch(showNotice({key: `map.rallyPoint.${cause}`}));
       return;
     }
-    await dispatch(placeRallyPoint(thread, {...fix, name}));
+    if (isWaiting) {
+      dispatch(hideNotice());
+    }
+    const {latitude, longitude} = fix;
+    const place = {kind: 'rallyPoint', name: i18n.t('stickers.rallyPoint'), latitude, longitude};
+    await dispatch(
+      request.threadId === PACK_THREAD_ID
+        ? addPlace({...request, place})
+        : sendMessage({...request, content: {...place, type: 'rallyPoint'}}),
+    );
   },
-);
-
-/** Takes {packId, localId}. The other members keep the rally point. */
-export const removeRallyPoint = createThunk(({messaging}, rallyPoint) =>
-  messaging.removeRallyPoint(rallyPoint),
 );
 
 /** Takes {packId, durationMs}. A `durationMs` of null stops live sharing. */

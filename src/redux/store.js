@@ -2,6 +2,7 @@ import {combineSlices, configureStore, createAction} from '@reduxjs/toolkit';
 
 import {alarmTestSlice} from './alarmTest';
 import {appSlice} from './app';
+import {savedImportsSlice} from './imports';
 import {locationSlice} from './location';
 import {mapsSlice} from './maps';
 import {messagesSlice} from './messages';
@@ -27,6 +28,7 @@ const reduceSlices = combineSlices(
   permissionsSlice,
   radioSlice,
   screenAwakeSlice,
+  savedImportsSlice,
   settingsSlice,
   sosSlice,
   threadsSlice,

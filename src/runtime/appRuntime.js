@@ -76,6 +76,7 @@ export const createAppRuntime = services => {
     settingsStorage,
     clipboard: services.clipboard,
     dialer: services.dialer,
+    documents: services.documents,
     permissions: services.permissions,
     sharing: services.sharing,
   });

@@ -27,6 +27,7 @@
  * @property {object} backgroundService
  * @property {object} clipboard
  * @property {object} dialer
+ * @property {Documents} documents
  * @property {object} fileCache
  * @property {object} imagePicker
  * @property {object} imageResizer
@@ -44,4 +45,13 @@
  * @property {(text: string) => Promise} shareText
  * @property {(file: {name: string, text: string, mimeType: string, uti: string}) => Promise} shareFile
  *   `name` has no path separator. `uti` is the file's Uniform Type Identifier, for iOS.
+ */
+
+/**
+ * @typedef {object} Documents
+ * @property {() => Promise<?string>} pickFile Resolves with a URI, or null if the user cancels.
+ * @property {(uri: string, options: {assertSize: Function}) => Promise<Uint8Array>} readFile
+ *   First calls `assertSize(byteCount)`. A URI can be read once. Rejects with FILE_UNREADABLE.
+ * @property {(onFile: (uri: string) => void) => Function} watchOpenedFiles Reports the files that
+ *   other apps open with this one, including one that started it. Returns a function that stops it.
  */

@@ -1,5 +1,6 @@
 import {showFailure} from '../redux/app';
 import {createThunk} from '../redux/createThunk';
+import {loadSavedImports} from '../redux/imports';
 import {removePackMessages, updateMessages} from '../redux/messages';
 import {loadOutbox} from '../redux/outbox';
 import {removePack, setPack} from '../redux/packs';
@@ -26,7 +27,9 @@ const createBatchedReload = (reload, reportFailure) => {
 export const loadMessagingState = createThunk(async ({messaging, dispatch}) => {
   (await messaging.listPacks()).forEach(pack => dispatch(setPack(pack)));
   await dispatch(loadSosEvents());
-  await dispatch(loadOutbox()).catch(error => dispatch(showFailure(error)));
+  await Promise.all([loadOutbox(), loadSavedImports()].map(dispatch)).catch(error =>
+    dispatch(showFailure(error)),
+  );
 });
 
 /** Turns messaging events into Redux actions. */

@@ -139,3 +139,22 @@ export const createFakeSystemAppearance = () => {
     getAppearance: () => appearances.at(-1),
   };
 };
+
+export const createFakeDocuments = () => {
+  const events = createNanoEvents();
+  let fileBytes = null;
+  return {
+    pickFile: async () => fileBytes && 'content://file',
+    readFile: async (uri, {assertSize}) => {
+      assertSize(fileBytes.length);
+      return fileBytes;
+    },
+    watchOpenedFiles: onFile => events.on('open', onFile),
+
+    /** Sets the file that the user picks or opens. */
+    setFileText: text => {
+      fileBytes = new TextEncoder().encode(text);
+    },
+    openFile: () => events.emit('open', 'content://file'),
+  };
+};

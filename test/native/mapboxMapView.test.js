@@ -7,6 +7,7 @@ import MapboxMapView from '../../src/native/MapboxMapView';
 
 const VIEWPORT = {latitude: -49.3, longitude: -73, zoom: 13, width: 390, height: 500};
 const PIN = {id: 'pin', point: VIEWPORT, anchor: {x: 0.5, y: 1}, element: <Text>Ben</Text>};
+const LINES = [{id: 'track', segments: [[VIEWPORT, {latitude: -49, longitude: -72}], [VIEWPORT]]}];
 const SETTLE_MS = 10_000;
 
 jest.useFakeTimers();
@@ -18,6 +19,8 @@ const renderMap = () => {
     <MapboxMapView
       viewport={viewport}
       pins={pins}
+      lines={LINES}
+      dimOpacity={0.5}
       ownFix={{latitude: 0, longitude: 0, accuracyM: 60}}
       bottomInset={24}
       onCameraChange={camera => events.cameras.push(camera)}
@@ -155,4 +158,21 @@ test('does not time the style out in the background, where Mapbox does not load'
   advanceTimers();
 
   expect(loadFailures).toEqual([]);
+});
+
+test('draws each segment of a line by itself, and a lone point as a dot', () => {
+  renderMap();
+
+  expect(screen.root.findByProps({id: 'lines'}).props.shape.features).toMatchObject([
+    {
+      geometry: {
+        type: 'LineString',
+        coordinates: [
+          [-73, -49.3],
+          [-72, -49],
+        ],
+      },
+    },
+    {geometry: {type: 'Point', coordinates: [-73, -49.3]}},
+  ]);
 });

@@ -5,6 +5,7 @@ import {
   createFakeBackgroundService,
   createFakeClipboard,
   createFakeDialer,
+  createFakeDocuments,
   createFakeNotifications,
   createFakeSharing,
   createFakeSystemAppearance,
@@ -28,6 +29,7 @@ export const createAppServices = options => {
     backgroundService: createFakeBackgroundService(),
     clipboard: createFakeClipboard(),
     dialer: createFakeDialer(),
+    documents: createFakeDocuments(),
     sharing: createFakeSharing(),
     systemAppearance: createFakeSystemAppearance(),
     appInfo: {

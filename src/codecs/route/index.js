@@ -25,7 +25,8 @@ export const DETAIL_LEVELS = [
   {maxErrorM: 100, toleranceM: 80, cellM: 25, altitudeStepM: 10},
 ];
 
-const listSegmentChunks = segments => segments.filter(points => points.length > 0).map(splitIntoChunks);
+const listSegmentChunks = segments =>
+  segments.filter(points => points.length > 0).map(splitIntoChunks);
 
 const encodeSimplifiedSegments = (segments, detailLevel) => {
   assertIntegerInRange('segment count', segments.length, 1, Infinity);

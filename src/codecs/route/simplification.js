@@ -26,7 +26,8 @@ export const splitIntoChunks = points =>
     points.slice(startIndex, startIndex + MAX_CHUNK_POINT_COUNT + 1),
   );
 
-export const joinChunks = chunks => chunks.flatMap((chunk, index) => chunk.slice(index > 0 ? 1 : 0));
+export const joinChunks = chunks =>
+  chunks.flatMap((chunk, index) => chunk.slice(index > 0 ? 1 : 0));
 
 /** Returns the `points` that keep a line within `toleranceM` of all the others, seen from above. */
 export const simplifyLine = (points, toleranceM) =>

@@ -1,8 +1,13 @@
 // Bounds are {west, south, east, north} in degrees. Across the antimeridian, `west` exceeds `east`.
+import CheapRuler from 'cheap-ruler';
 import clamp from 'lodash/clamp';
+import max from 'lodash/max';
+import min from 'lodash/min';
+import sortBy from 'lodash/sortBy';
 
+import countryBounds from './countryBounds.json';
 import {getCourse} from './geodesy';
-import {getMetersPerPixel, getWorldSizePx} from './mercator';
+import {getMetersPerPixel, getWorldSizePx, wrapLongitude} from './mercator';
 import {unprojectFromScreen} from './viewport';
 
 /** Returns one or two bounds, none of which crosses the antimeridian. */
@@ -68,3 +73,41 @@ export const measureBounds = ({west, south, east, north}) => {
     heightM: measureDiagonal({west, east: west, south, north}),
   };
 };
+
+/** Returns the bounds of `points`, the short way around the globe, or null if there are none. */
+export const getEnclosingBounds = points => {
+  if (points.length === 0) {
+    return null;
+  }
+  const origin = points[0].longitude;
+  const latitudes = points.map(point => point.latitude);
+  const offsets = points.map(point => wrapLongitude(point.longitude - origin));
+  return {
+    west: wrapLongitude(origin + min(offsets)),
+    south: min(latitudes),
+    east: wrapLongitude(origin + max(offsets)),
+    north: max(latitudes),
+  };
+};
+
+export const expandBounds = (bounds, marginM) => {
+  const ruler = new CheapRuler((bounds.south + bounds.north) / 2, 'meters');
+  const box = [bounds.west, bounds.south, bounds.east, bounds.north];
+  const [west, south, east, north] = ruler.bufferBBox(box, marginM);
+  return {
+    west: wrapLongitude(west),
+    south: Math.max(south, -90),
+    east: wrapLongitude(east),
+    north: Math.min(north, 90),
+  };
+};
+
+const getSquareDegrees = ({west, south, east, north}) =>
+  ((east - west + 360) % 360) * (north - south);
+
+/** Lists the codes of the countries whose bounds reach into `bounds`, the smallest first. */
+export const listCountriesIn = bounds =>
+  sortBy(
+    Object.keys(countryBounds).filter(code => doBoundsIntersect(countryBounds[code], bounds)),
+    code => getSquareDegrees(countryBounds[code]),
+  );

@@ -27,7 +27,8 @@ export const MINUS_SIGN = '[-−–]';
 
 const GEO_LINK = /^GEO:([-+\d.]+), ?([-+\d.]+)(?:,[-+\d.]+)?((?:;[^?]*)?)(?:\?(.*))?$/;
 const GEO_QUERY_POINT = /^([-+\d.]+)(?:,|%2C)(?: |%20)?([-+\d.]+)(?: |%20|\+)?(?:$|\(|%28)/;
-const UTM = /^(?:UTM:? ?)?(\d\d?) ?([A-Z]) ?(0?\d{6}(?:\.\d+)?) ?M?E?[ ,;/]+(\d{1,8}(?:\.\d+)?) ?M?N?$/;
+const UTM =
+  /^(?:UTM:? ?)?(\d\d?) ?([A-Z]) ?(0?\d{6}(?:\.\d+)?) ?M?E?[ ,;/]+(\d{1,8}(?:\.\d+)?) ?M?N?$/;
 const MGRS = /^(?:MGRS:? ?)?(\d\d?) ?([A-Z]) ?([A-Z]{2}) ?(\d{2,10})(?: (\d{2,5}))?$/;
 const AXIS_LABEL = '(?:(LAT)(?:ITUDE)?|(LON|LNG)(?:G|GITUDE)?)[.:= ]*';
 const createPartPattern = maxDigitCount => String.raw`(\d{1,${maxDigitCount}}(?:[.,]\d+)?)`;
@@ -89,7 +90,7 @@ const convertGridReference = createUtm => {
     const {lat, lon} = createUtm().toLatLon();
     return {latitude: lat, longitude: lon};
   } catch (error) {
-    throw error instanceof RangeError ? createGridError('grid reference does not exist') : error;
+    throw error.name === 'RangeError' ? createGridError('grid reference does not exist') : error;
   }
 };
 
@@ -103,7 +104,9 @@ const assertInBand = (point, band) => {
 /** `letter` is a latitude band. N and S name a hemisphere if the northing is outside that band. */
 const parseUtm = ([, zone, letter, easting, northing]) => {
   const convertToPoint = hemisphere =>
-    convertGridReference(() => new Utm(Number(zone), hemisphere, Number(easting), Number(northing)));
+    convertGridReference(
+      () => new Utm(Number(zone), hemisphere, Number(easting), Number(northing)),
+    );
   const point = convertToPoint(letter >= 'N' ? 'N' : 'S');
   const isHemisphere = ['N', 'S'].includes(letter) && !isInBand(point, letter);
   return isHemisphere ? convertToPoint(letter) : assertInBand(point, letter);

@@ -17,11 +17,14 @@
  * @property {number} descentM
  */
 import CheapRuler from 'cheap-ruler';
+import inRange from 'lodash/inRange';
 import last from 'lodash/last';
 import minBy from 'lodash/minBy';
 
 /** GPS error in a gorge and the route's own simplification stay below this distance. */
 export const ON_ROUTE_DISTANCE_M = 100;
+/** Someone further from a route is not walking it. */
+export const NEAR_ROUTE_DISTANCE_M = 10_000;
 // Two legs whose distances from a position differ by less are equally likely to be the right one.
 const PASS_TOLERANCE_M = 30;
 // Nearer points than this along the route are the same pass, such as two hairpin bends.
@@ -115,6 +118,11 @@ export const locateOnRoute = (vertices, point, earlierPoint = null) => {
     );
   return minBy(passes, getAdvanceM);
 };
+
+/** Whether the owner of `fix` has left a route that is `offRouteM` away, which may be null. */
+export const isOffRoute = (offRouteM, fix) =>
+  offRouteM !== null &&
+  inRange(offRouteM - fix.accuracyM, ON_ROUTE_DISTANCE_M, NEAR_ROUTE_DISTANCE_M);
 
 /** Lists where the route passes each of `places`, as a RouteLocation with its `place`, in order. */
 export const listStops = (vertices, places) =>

@@ -6,3 +6,10 @@ import {getTimes} from 'suncalc';
  */
 export const getSunsetTime = ({latitude, longitude}, nowMs) =>
   getTimes(new Date(nowMs), latitude, longitude).sunset?.getTime() ?? null;
+
+export const isNight = ({latitude, longitude}, nowMs) => {
+  const {sunrise, sunset, alwaysDown} = getTimes(new Date(nowMs), latitude, longitude);
+  return sunrise && sunset
+    ? nowMs < sunrise.getTime() || nowMs > sunset.getTime()
+    : Boolean(alwaysDown);
+};

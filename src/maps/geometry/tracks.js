@@ -9,8 +9,8 @@ import {MINUTE_MS} from '../../timeUnits';
 const GAP = {intervalFactor: 2.5, minMs: 6 * MINUTE_MS, maxMs: 40 * MINUTE_MS};
 const INTERVAL_SAMPLE_COUNT = 200;
 /** The points of all tracks that the map draws at once. */
-export const MAX_DRAWN_POINT_COUNT = 6400;
-const TOLERANCES_M = [5, 20, 80, 320, 1280];
+export const MAX_DRAWN_POINT_COUNT = 12_800;
+const TOLERANCES_M = [10, 40, 80, 160, 320, 640, 1280];
 
 const getMinGapMs = points => {
   const sample = points.slice(-INTERVAL_SAMPLE_COUNT);

@@ -6,8 +6,8 @@ import {getWorldSizePx, projectToWorld, unprojectFromWorld} from './mercator';
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 17;
 const MAX_FIT_ZOOM = 14.5;
-// Labels stand above their points, and the map's buttons are on the right and at the bottom.
-const FIT_PADDING_PX = {left: 64, right: 100, top: 72, bottom: 100};
+// The scale is at the top, the buttons are on the right, and the panel overlaps the bottom.
+const FIT_PADDING_PX = {left: 48, right: 88, top: 60, bottom: 60};
 // A fitted camera moves in steps, so that GPS noise does not shake the map.
 const FIT_ZOOM_STEP = 0.125;
 const FIT_CENTER_STEP_PX = 16;
@@ -55,8 +55,13 @@ const getExtent = values => {
 };
 
 /** Returns the camera that shows all `points`, of which there is at least one. */
-export const fitCamera = (points, {width, height}) => {
-  const {left, right, top, bottom} = FIT_PADDING_PX;
+export const fitCamera = (points, {width, height}, options = {}) => {
+  const {
+    padding = FIT_PADDING_PX,
+    maxZoom = MAX_FIT_ZOOM,
+    centerStepPx = FIT_CENTER_STEP_PX,
+  } = options;
+  const {left, right, top, bottom} = padding;
   const offsets = points.map(point => getWorldOffset(points[0], point));
   const extentX = getExtent(offsets.map(({x}) => x));
   const extentY = getExtent(offsets.map(({y}) => y));
@@ -66,10 +71,10 @@ export const fitCamera = (points, {width, height}) => {
     Math.max(height - top - bottom, height / 3) / extentY.length,
   );
   const exactZoom = Math.log2(fittingWorldSizePx / getWorldSizePx(0));
-  const zoom = clamp(Math.floor(exactZoom / FIT_ZOOM_STEP) * FIT_ZOOM_STEP, MIN_ZOOM, MAX_FIT_ZOOM);
+  const zoom = clamp(Math.floor(exactZoom / FIT_ZOOM_STEP) * FIT_ZOOM_STEP, MIN_ZOOM, maxZoom);
 
   const worldSizePx = getWorldSizePx(zoom);
-  const centerStep = FIT_CENTER_STEP_PX / worldSizePx;
+  const centerStep = centerStepPx / worldSizePx;
   const roundToStep = value => Math.round(value / centerStep) * centerStep;
   const origin = projectToWorld(points[0]);
   const center = unprojectFromWorld({

@@ -1,13 +1,14 @@
 import identity from 'lodash/identity';
 import noop from 'lodash/noop';
 
+import {deleteMapItemRows, insertMapItemEdit, insertPlace} from '../../database/mapItems';
 import {isOwnMessage} from '../../database/messages';
-import {deleteRallyPoint, insertRallyPoint} from '../../database/rallyPoints';
 import {MEDIA_REPAIR_WINDOW_MS, MESSAGE_REPAIR_WINDOW_MS} from '../../protocol/limits';
 import {decodeContent, getTypeOfKind, isKnownKind} from '../../protocol/messageContent';
 import {getStream, Stream} from '../../protocol/messageId';
 import {isUrgentSticker} from '../../protocol/stickers';
 import {getRepairClass, getStartedClass, TrafficClass} from '../transmission/trafficClasses';
+import {applyPlaceList, applyRallyPoint, applyRoute, buildRallyPointContent} from './mapItems';
 import {applyPosition, buildPositionContent} from './positions';
 import {applyRoleMessage, moveRoleMessage, rebindRoleBody} from './roles';
 import {applySos, applySosConfirmation, applySosEnd} from './sos';
@@ -80,6 +81,14 @@ const SOS_TRAFFIC = {
 const buildMorseContent = (content, {morseAlphabetId}) =>
   morseAlphabetId ? {...content, alphabetId: morseAlphabetId} : content;
 
+/** @type {ContentType} */
+const MAP_ITEM = {
+  ...BUBBLE,
+  stream: Stream.STATE,
+  canBeDirect: false,
+  revertContent: deleteMapItemRows,
+};
+
 const CONTENT_TYPES = {
   text: BUBBLE,
   sticker: {...BUBBLE, isUrgent: isUrgentSticker},
@@ -87,7 +96,17 @@ const CONTENT_TYPES = {
   voice: {...MEDIA, trafficClass: TrafficClass.VOICE},
   photo: {...MEDIA, trafficClass: TrafficClass.PHOTO},
   position: {...BUBBLE, applyContent: applyPosition, buildView: buildPositionContent},
-  rallyPoint: {...BUBBLE, applyContent: insertRallyPoint, revertContent: deleteRallyPoint},
+  // A place in a direct thread, or one that release 1.0.0 sent.
+  rallyPoint: {
+    ...BUBBLE,
+    applyContent: applyRallyPoint,
+    revertContent: deleteMapItemRows,
+    buildView: buildRallyPointContent,
+  },
+  place: {...MAP_ITEM, applyContent: insertPlace},
+  placeList: {...MAP_ITEM, trafficClass: TrafficClass.VOICE, applyContent: applyPlaceList},
+  route: {...MAP_ITEM, trafficClass: TrafficClass.VOICE, applyContent: applyRoute},
+  mapItemEdit: {...MAP_ITEM, isShown: () => false, applyContent: insertMapItemEdit},
   sos: {
     ...BUBBLE,
     ...SOS_TRAFFIC,

@@ -1,4 +1,5 @@
 import {findPosition, savePosition} from '../../database/positions';
+import {insertTrackPoint} from '../../database/trackPoints';
 import {SECOND_MS} from '../../timeUnits';
 import {getSenderKey} from '../log/senders';
 
@@ -9,13 +10,12 @@ export const convertToFix = (position, {sentAt, isTimeUnknown, storedAt}) => {
   return {latitude, longitude, altitudeM, accuracyM, fixedAt};
 };
 
-/** Stores `fix` as the position of `member` ({packId, nodeId}), unless a newer one is stored. */
+/** Stores `fix` as the position of `member` or, if a newer one is stored, only in their track. */
 export const savePositionIfNewer = (transaction, member, fix) => {
   const storedFixedAt = findPosition(transaction, member)?.fixedAt ?? 0;
   const isStoredNewer = storedFixedAt > (fix.fixedAt ?? 0) && storedFixedAt <= transaction.now;
-  if (!isStoredNewer) {
-    savePosition(transaction, member, fix);
-  }
+  const storeFix = isStoredNewer ? insertTrackPoint : savePosition;
+  storeFix(transaction, member, fix);
 };
 
 export const applyPosition = (transaction, message, {position}) =>

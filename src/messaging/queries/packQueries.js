@@ -1,9 +1,9 @@
+import {listMapItemRows} from '../../database/mapItems';
 import {listMemberReports} from '../../database/memberReports';
 import {listMembers} from '../../database/members';
 import {listOtherVersions} from '../../database/otherVersions';
 import {findPack, listPacks} from '../../database/packs';
 import {listPositions} from '../../database/positions';
-import {listRallyPointMessages} from '../../database/rallyPoints';
 import {listUnreadCounts, listUnreadStickers} from '../../database/unreadMessages';
 import {buildPackView} from './packView';
 
@@ -14,7 +14,7 @@ const readPackView = (transaction, keyring, pack) =>
     members: listMembers(transaction, pack.id),
     positions: listPositions(transaction, pack.id),
     reports: listMemberReports(transaction, pack.id),
-    rallyPointMessages: listRallyPointMessages(transaction, pack.id),
+    mapItemRows: listMapItemRows(transaction, pack.id),
     otherVersions: listOtherVersions(transaction, pack.id),
     unreadCounts: listUnreadCounts(transaction, pack.id),
     unreadStickers: listUnreadStickers(transaction, pack.id),

@@ -6,6 +6,7 @@ import {decodeMemberStatus} from '../../protocol/memberStatus';
 import {decodeContent} from '../../protocol/messageContent';
 import {isActive} from '../../protocol/roster';
 import {isUrgentSticker} from '../../protocol/stickers';
+import {buildMapItemViews} from '../content/mapItems';
 import {getLiveSharingIntervalMs} from '../positions/liveSharing';
 
 /**
@@ -34,7 +35,8 @@ import {getLiveSharingIntervalMs} from '../positions/liveSharing';
  * @property {boolean} hasKeys False if the keychain has lost the pack's keys.
  * @property {number} memberCount The active members.
  * @property {MemberView[]} members In order of admission, former members included.
- * @property {object[]} rallyPoints [{localId, senderNodeId, sentAt, name, latitude, longitude}]
+ * @property {PlaceView[]} places
+ * @property {RouteView[]} routes
  * @property {Object<number, number>} unreadCountByThreadId
  * @property {{nodeId: number, isNewer: boolean, heardAt: number}[]} otherVersions The senders
  *   whose frames have another version.
@@ -55,11 +57,6 @@ export const buildMemberView = (member, position, report) => ({
     : null,
 });
 
-const buildRallyPointView = row => ({
-  ...pick(row, 'localId', 'senderNodeId', 'sentAt'),
-  ...pick(decodeContent(row), 'name', 'latitude', 'longitude'),
-});
-
 const buildStickerView = row => ({
   ...pick(row, 'localId', 'senderNodeId'),
   sticker: decodeContent(row).sticker,
@@ -72,7 +69,7 @@ export const buildPackView = ({
   members,
   positions,
   reports = [],
-  rallyPointMessages,
+  mapItemRows,
   unreadCounts,
   otherVersions = [],
   unreadStickers = [],
@@ -90,7 +87,7 @@ export const buildPackView = ({
     members: members.map(member =>
       buildMemberView(member, positionsByNodeId[member.nodeId], reportsByNodeId[member.nodeId]),
     ),
-    rallyPoints: rallyPointMessages.map(buildRallyPointView),
+    ...buildMapItemViews(mapItemRows),
     unreadCountByThreadId: Object.fromEntries(
       unreadCounts.map(({threadId, unreadCount}) => [threadId, unreadCount]),
     ),

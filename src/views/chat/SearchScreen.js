@@ -9,6 +9,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {createStyleHook, useTheme} from '../../assets/theme';
 import Header from '../../components/Header';
 import KeyboardAvoidingArea from '../../components/KeyboardAvoidingArea';
+import SearchField from '../../components/SearchField';
 import {useServices} from '../../components/ServicesContext';
 import StatusMessage from '../../components/StatusMessage';
 import {useCommand} from '../../components/useCommand';
@@ -21,7 +22,6 @@ import {PACK_THREAD_ID} from '../../protocol/threads';
 import {jumpToMessage} from '../../redux/messages';
 import {selectActivePack, selectActivePackId} from '../../redux/packs';
 import {searchMessages} from '../../redux/threads';
-import SearchField from '../map/offline/SearchField';
 import MessageRow from './MessageRow';
 import {useContentSummary} from './useContentSummary';
 

@@ -1,104 +1,209 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
+import {getEnclosingBounds, listCorners, measureBounds} from '../../maps/geometry/bounds';
 import {Route} from '../../navigation/routes';
-import {PACK_THREAD_ID} from '../../protocol/threads';
 import {showNotice} from '../../redux/app';
-import {selectActivePackId} from '../../redux/packs';
+import {getRouteGeometry} from '../../redux/mapItems';
+import {selectActivePack} from '../../redux/packs';
+import PackHeader from '../home/PackHeader';
+import {PANEL_OVERLAP} from './base/mapStyle';
 import {useBaseMap} from './base/useBaseMap';
-import MapHeader from './MapHeader';
+import MapOverlay, {listOverlayBoxes} from './MapOverlay';
 import MapPanel from './MapPanel';
-import MapSheets from './MapSheets';
-import {findOwnMarker} from './markers/markers';
+import {ClusterSheet, MapMenuSheet, openOfflineMaps} from './MapSheets';
+import {findFocusedMarker, findOwnMarker, isPerson} from './markers/markers';
+import MarkerSheet from './markers/MarkerSheet';
 import {useMarkers} from './markers/useMarkers';
 import {usePins} from './markers/usePins';
-import PackMap from './PackMap';
-import {canLocate, useLocationStatus} from './sharing/useLocationStatus';
+import {findCurrentRoute} from './RouteProgress';
+import {useLocationStatus} from './sharing/useLocationStatus';
 import {useMapCamera} from './useMapCamera';
-import {useMapFocus} from './useMapFocus';
+import {useMapLines} from './useMapLines';
 
-/** The selected marker, or else the most important one that the user could walk to. */
-const findPanelMarker = (markers, selectedId) => {
-  const destinations = markers.filter(({kind, isOwn}) => !isOwn || !['own', 'sos'].includes(kind));
-  return destinations.find(marker => marker.id === selectedId) ?? destinations[0];
+// A pair of buttons. The map gets lower only once the panel has reached its own minimum.
+const MIN_MAP_HEIGHT = 128 + PANEL_OVERLAP;
+// Markers that are nearer to each other than this stay in one pin at CLUSTER_ZOOM.
+const MIN_SEPARABLE_DISTANCE_M = 40;
+const CLUSTER_ZOOM = 16;
+
+const MapHeader = ({pack, markers, isWaitingForFix}) => {
+  const {t} = useTranslation();
+  const people = markers.filter(isPerson);
+  const shownCount = new Set(people.map(marker => marker.nodeId)).size;
+  const status = isWaitingForFix
+    ? t('map.location.waiting.title')
+    : t('map.subtitle', {shownCount, memberCount: pack.memberCount});
+  // Without other members on the map, the panel makes the one statement about it.
+  return <PackHeader subtitle={people.some(marker => !marker.isOwn) ? status : null} />;
 };
 
-const MapScreen = ({navigation, route}) => {
+const PackMap = ({pack, focus, navigation}) => {
   const dispatch = useDispatch();
-  const focus = route.params?.focus;
-  const packId = useSelector(selectActivePackId);
   const isFocused = useIsFocused();
   const locationStatus = useLocationStatus();
   const markers = useMarkers(focus);
   const ownMarker = findOwnMarker(markers);
-  const camera = useMapCamera(markers, ownMarker);
-  const baseMap = useBaseMap(camera.viewport);
-  const [selectedId, setSelectedId] = useMapFocus({packId, focus, markers, camera});
+  const [selectedId, setSelectedId] = useState(null);
+  const [trackChoice, setTrackChoice] = useState(null);
+  // Null, 'menu', or the ids of the markers of a pressed pin.
   const [sheet, setSheet] = useState(null);
-  const thread = {packId, threadId: PACK_THREAD_ID};
-  const hasReferencePosition = markers.length > 0 || baseMap.problem === null;
+  const selectedRoute = pack.routes.find(({itemId}) => itemId === selectedId);
+  const route = selectedRoute ?? findCurrentRoute(pack.routes, ownMarker?.point);
+  const camera = useMapCamera(markers, route);
+  const {viewport} = camera;
+  const baseMap = useBaseMap(viewport);
+  const {lines, trackSegments} = useMapLines(route, trackChoice);
+  // An empty grid is nowhere in particular.
+  const knownViewport = markers.length > 0 || route || !baseMap.isGrid ? viewport : null;
+  const closeSheet = () => setSheet(null);
+
+  const showFocus = useEffectEvent(() => {
+    const marker = findFocusedMarker(markers, focus);
+    const focusedRoute = pack.routes.find(({itemId}) => itemId === focus.itemId);
+    const bounds = focusedRoute ? getRouteGeometry(focusedRoute).bounds : focus.bounds;
+    setSelectedId(marker?.id ?? focusedRoute?.itemId ?? null);
+    if (focus.type === 'track') {
+      setTrackChoice({nodeId: focus.nodeId, durationMs: Infinity});
+    } else if (bounds) {
+      camera.showPoints(listCorners(bounds));
+    } else if (marker) {
+      camera.showPoint(marker.point);
+    } else {
+      dispatch(showNotice({key: 'map.memberHasNoPosition'}));
+    }
+  });
+
+  useEffect(() => {
+    if (focus) {
+      showFocus();
+    }
+  }, [focus]);
+
+  const showTrack = useEffectEvent(() =>
+    camera.showPoints(listCorners(getEnclosingBounds(trackSegments.flat()))),
+  );
+  const hasMemberTrack = trackSegments?.length > 0 && trackChoice.nodeId !== null;
+
+  useEffect(() => {
+    if (hasMemberTrack) {
+      showTrack();
+    }
+  }, [hasMemberTrack]);
 
   // A sheet would stay above the next screen, or cover what another screen asks the map to show.
-  useEffect(() => setSheet(null), [isFocused, packId, focus]);
+  useEffect(() => setSheet(null), [isFocused, focus]);
 
   const openMarker = marker => {
     setSelectedId(marker.id);
-    setSheet({type: 'marker', markerId: marker.id});
+    setSheet([marker.id]);
   };
 
-  const openMarkers = group =>
-    group.length === 1
-      ? openMarker(group[0])
-      : setSheet({type: 'group', markerIds: group.map(marker => marker.id)});
-
-  const showMarker = marker => {
-    camera.showPoint(marker);
-    setSelectedId(marker.id);
-    setSheet(null);
+  /** Zooms in on a cluster if that separates its markers, and otherwise lists them. */
+  const openCluster = clusterMarkers => {
+    const points = clusterMarkers.map(marker => marker.point);
+    const {widthM, heightM} = measureBounds(getEnclosingBounds(points));
+    if (Math.max(widthM, heightM) > MIN_SEPARABLE_DISTANCE_M && viewport.zoom < CLUSTER_ZOOM - 1) {
+      camera.showPoints(points, {maxZoom: CLUSTER_ZOOM});
+    } else {
+      setSheet(clusterMarkers.map(marker => marker.id));
+    }
   };
 
-  const nameRallyPoint = point =>
-    hasReferencePosition
-      ? setSheet({type: 'rallyPoint', point})
+  const addPlaceAt = point =>
+    knownViewport
+      ? navigation.navigate(Route.NEW_PLACE, {point})
       : dispatch(showNotice({key: 'map.noReference'}));
 
-  const pins = usePins({markers, viewport: camera.viewport, selectedId, onPress: openMarkers});
+  const {pins, pinBoxes} = usePins({
+    markers,
+    viewport,
+    selectedId,
+    listObstacles: boxes => listOverlayBoxes(viewport, baseMap, boxes),
+    onPress: group => (group.length === 1 ? openMarker(group[0]) : openCluster(group)),
+  });
+
+  const solveMapProblem = () =>
+    baseMap.problem === 'broken' ? baseMap.repairMap() : openOfflineMaps(navigation, knownViewport);
+
+  const renderSheet = () => {
+    if (sheet === 'menu') {
+      return (
+        <MapMenuSheet
+          pack={pack}
+          mapProblem={baseMap.problem}
+          trackChoice={trackChoice}
+          onTrackChoice={setTrackChoice}
+          onOfflineMapsPress={solveMapProblem}
+          onClose={closeSheet}
+        />
+      );
+    }
+    const shownMarkers = markers.filter(marker => sheet.includes(marker.id));
+    const sheetProps = {ownMarker, onClose: closeSheet};
+    return sheet.length > 1 ? (
+      <ClusterSheet markers={shownMarkers} onSelect={openMarker} {...sheetProps} />
+    ) : (
+      shownMarkers[0] && <MarkerSheet marker={shownMarkers[0]} focus={focus} {...sheetProps} />
+    );
+  };
 
   return (
     <>
-      <MapHeader />
-      <PackMap
-        camera={camera}
-        baseMap={baseMap}
-        pins={pins}
-        ownFix={ownMarker}
-        isWaitingForFix={locationStatus === 'waiting'}
-        hasReferencePosition={hasReferencePosition}
-        onLongPress={nameRallyPoint}
-      />
+      <MapHeader pack={pack} markers={markers} isWaitingForFix={locationStatus === 'waiting'} />
+      <View style={styles.map} onLayout={camera.handleLayout}>
+        <baseMap.MapView
+          viewport={viewport}
+          pins={pins}
+          lines={lines}
+          ownFix={ownMarker?.point ?? null}
+          dimOpacity={baseMap.dimOpacity}
+          bottomInset={PANEL_OVERLAP}
+          onCameraChange={camera.setCamera}
+          onLongPress={addPlaceAt}
+          onLoadFailure={baseMap.reportLoadFailure}
+        />
+        <MapOverlay
+          camera={camera}
+          baseMap={baseMap}
+          pinBoxes={pinBoxes}
+          onOpenMenu={() => setSheet('menu')}
+          onProblemPress={solveMapProblem}
+          onRecenter={() => setSelectedId(null)}
+        />
+      </View>
       <MapPanel
-        thread={thread}
-        marker={findPanelMarker(markers, selectedId)}
-        ownMarker={ownMarker}
+        pack={pack}
+        markers={markers}
+        selectedId={selectedId}
+        route={route}
+        tracks={trackChoice && {...trackChoice, segments: trackSegments}}
+        mapCenter={knownViewport}
         locationStatus={locationStatus}
         onOpenMarker={openMarker}
-        onOpenActions={() => setSheet({type: 'actions'})}
+        onHideTracks={() => setTrackChoice(null)}
       />
-      <MapSheets
-        sheet={sheet}
-        thread={thread}
-        markers={markers}
-        ownMarker={ownMarker}
-        center={hasReferencePosition ? camera.viewport : null}
-        canShare={canLocate(locationStatus)}
-        onSheetChange={setSheet}
-        onOpenMarker={openMarker}
-        onShowMarker={showMarker}
-        onOpenCompass={marker => navigation.navigate(Route.COMPASS, {markerId: marker.id, focus})}
-      />
+      {sheet && renderSheet()}
     </>
   );
 };
+
+/** The `focus` parameter is a MapFocus. Another pack starts with a new view and without it. */
+const MapScreen = ({navigation, route: {params}}) => {
+  const pack = useSelector(selectActivePack);
+  const [focusOwner, setFocusOwner] = useState({packId: pack?.id, focus: params?.focus});
+  if (focusOwner.focus !== params?.focus) {
+    setFocusOwner({packId: pack?.id, focus: params?.focus});
+  }
+  const focus = focusOwner.packId === pack?.id ? focusOwner.focus : undefined;
+  return pack && <PackMap key={pack.id} pack={pack} focus={focus} navigation={navigation} />;
+};
+
+const styles = StyleSheet.create({
+  map: {flexGrow: 1, flexShrink: 1, flexBasis: MIN_MAP_HEIGHT, overflow: 'hidden'},
+});
 
 export default MapScreen;

@@ -1,82 +1,135 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
-import MapActionsSheet from './MapActionsSheet';
-import MarkerListSheet from './markers/MarkerListSheet';
-import MarkerSheet from './markers/MarkerSheet';
-import LiveSharingSheet from './sharing/LiveSharingSheet';
-import RallyPointDialog from './sharing/RallyPointDialog';
-import {useCurrentFix} from './sharing/useCurrentFix';
+import {useTheme} from '../../assets/theme';
+import AppText from '../../components/AppText';
+import Icon from '../../components/Icon';
+import IconTile from '../../components/IconTile';
+import ListRow from '../../components/ListRow';
+import OptionTiles from '../../components/OptionTiles';
+import Sheet from '../../components/Sheet';
+import Touchable from '../../components/Touchable';
+import {useFormatters} from '../../components/useFormatters';
+import {getVisibleBounds} from '../../maps/geometry/bounds';
+import {Route} from '../../navigation/routes';
+import {HOUR_MS} from '../../timeUnits';
+import MarkerSummary from './markers/MarkerSummary';
 
-/**
- * Shows `sheet`, which is null or has a `type`: 'marker' with a `markerId`, 'group' with
- * `markerIds`, 'rallyPoint' with a `point`, 'list', 'actions' or 'liveSharing'.
- * `center` is the middle of the map, or null if the map shows no known position.
- */
-const MapSheets = props => {
-  const {sheet, thread, markers, ownMarker, center, canShare} = props;
-  const {onSheetChange, onOpenMarker, onShowMarker, onOpenCompass} = props;
+const RECENT_TRACK_MS = 12 * HOUR_MS;
+// A closer view still downloads enough for a day's walk.
+const MIN_AREA_SIDE_M = 10_000;
+
+/** Offers the area of `viewport`, unless it is null. */
+export const openOfflineMaps = (navigation, viewport) =>
+  navigation.navigate(Route.OFFLINE_MAPS, {
+    areaBounds: viewport && getVisibleBounds(viewport, MIN_AREA_SIDE_M),
+  });
+
+const TrackOptions = ({choice, onChange}) => {
   const {t} = useTranslation();
-  const {runWithFix, fixDialogs} = useCurrentFix();
-  const onClose = () => onSheetChange(null);
-  const nameRallyPoint = point => onSheetChange({type: 'rallyPoint', point});
-
-  const actions = {
-    shareLive: {isEnabled: canShare, onPress: () => onSheetChange({type: 'liveSharing'})},
-    placeRallyPointHere: {isEnabled: canShare, onPress: () => runWithFix(nameRallyPoint)},
-    placeRallyPointAtCenter: {isEnabled: center !== null, onPress: () => nameRallyPoint(center)},
-    showList: {isEnabled: markers.length > 0, onPress: () => onSheetChange({type: 'list'})},
-  };
-
-  switch (sheet?.type) {
-    case 'marker': {
-      const marker = markers.find(({id}) => id === sheet.markerId);
-      return (
-        marker && (
-          <MarkerSheet
-            marker={marker}
-            ownMarker={ownMarker}
-            onOpenCompass={() => onOpenCompass(marker)}
-            onClose={onClose}
-          />
-        )
-      );
-    }
-    case 'group':
-      return (
-        <MarkerListSheet
-          title={t('map.list.group')}
-          markers={markers.filter(({id}) => sheet.markerIds.includes(id))}
-          ownMarker={ownMarker}
-          onSelect={onOpenMarker}
-          onClose={onClose}
-        />
-      );
-    case 'list':
-      return (
-        <MarkerListSheet
-          title={t('map.list.all')}
-          markers={markers}
-          ownMarker={ownMarker}
-          onSelect={onShowMarker}
-          onClose={onClose}
-        />
-      );
-    case 'actions':
-      return <MapActionsSheet actions={actions} onClose={onClose} />;
-    case 'liveSharing':
-      return <LiveSharingSheet onClose={onClose} />;
-    case 'rallyPoint':
-      return (
-        <RallyPointDialog
-          thread={thread}
-          point={sheet.point}
-          ownFix={ownMarker}
-          onClose={onClose}
-        />
-      );
-    default:
-      return fixDialogs;
-  }
+  const {colors} = useTheme();
+  const {formatDuration} = useFormatters();
+  const options = [
+    {value: null, label: t('map.tracks.off')},
+    {value: RECENT_TRACK_MS, label: formatDuration(RECENT_TRACK_MS)},
+    {value: Infinity, label: t('map.tracks.wholeTrip')},
+  ];
+  return (
+    <View style={styles.tracks}>
+      <AppText variant="captionBold" color={colors.textSecondary}>
+        {t('map.tracks.everyone')}
+      </AppText>
+      <OptionTiles
+        label={t('map.tracks.everyone')}
+        options={options}
+        value={choice?.nodeId === null ? choice.durationMs : null}
+        minTileWidth={88}
+        onChange={durationMs => onChange(durationMs && {nodeId: null, durationMs})}
+      />
+    </View>
+  );
 };
 
-export default MapSheets;
+export const MapMenuSheet = ({
+  pack,
+  mapProblem,
+  trackChoice,
+  onTrackChoice,
+  onOfflineMapsPress,
+  onClose,
+}) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const {navigate} = useNavigation();
+  const links = [
+    {
+      icon: 'magnify',
+      title: t('map.list.title'),
+      subtitle: t('map.list.hint'),
+      onPress: () => navigate(Route.MAP_LIST),
+    },
+    {
+      icon: 'map-marker-path',
+      title: t('routes.title'),
+      subtitle: t('routes.hint'),
+      onPress: () => navigate(Route.ROUTES),
+    },
+    {
+      icon: 'download',
+      title: t('offlineMaps.title'),
+      subtitle: t(mapProblem ? `map.baseMap.${mapProblem}` : 'offlineMaps.hint'),
+      subtitleColor: mapProblem ? colors.warning : undefined,
+      onPress: onOfflineMapsPress,
+    },
+    {
+      icon: 'export-variant',
+      title: t('tripExport.title'),
+      subtitle: t('tripExport.hint'),
+      onPress: () => navigate(Route.EXPORT, {packId: pack.id}),
+    },
+  ];
+
+  const renderLink = ({icon, onPress, ...texts}) => (
+    <ListRow
+      key={icon}
+      leading={<IconTile icon={icon} size={44} />}
+      trailing={<Icon name="chevron-right" size={20} color={colors.textSecondary} />}
+      onPress={() => {
+        onClose();
+        onPress();
+      }}
+      {...texts}
+    />
+  );
+
+  const chooseTracks = choice => {
+    onClose();
+    onTrackChoice(choice);
+  };
+
+  return (
+    <Sheet onClose={onClose}>
+      <TrackOptions choice={trackChoice} onChange={chooseTracks} />
+      {links.map(renderLink)}
+    </Sheet>
+  );
+};
+
+export const ClusterSheet = ({markers, ownMarker, onSelect, onClose}) => {
+  const {t} = useTranslation();
+  return (
+    <Sheet title={t('map.list.group')} onClose={onClose}>
+      {markers.map(marker => (
+        <Touchable key={marker.id} style={styles.row} onPress={() => onSelect(marker)}>
+          <MarkerSummary marker={marker} ownMarker={ownMarker} distanceVariant="bodyBold" />
+        </Touchable>
+      ))}
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  tracks: {paddingHorizontal: 16, paddingBottom: 12, gap: 8},
+  row: {paddingHorizontal: 16, paddingVertical: 8},
+});

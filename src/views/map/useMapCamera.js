@@ -3,30 +3,52 @@ import {useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {listCorners} from '../../maps/geometry/bounds';
+import {getStepDistanceM} from '../../maps/geometry/routeGeometry';
 import {fitCamera} from '../../maps/geometry/viewport';
+import {getRouteGeometry} from '../../redux/mapItems';
 import {selectNewestReadyRegion} from '../../redux/maps';
+import {findOwnMarker, isPerson} from './markers/markers';
 
 const POINT_ZOOM = 14;
+const NEARBY_DISTANCE_M = 2000;
 // An empty grid looks the same everywhere.
 const DEFAULT_CAMERA = {latitude: 46, longitude: 10, zoom: POINT_ZOOM};
 
 const createCamera = ({latitude, longitude}, zoom) => ({latitude, longitude, zoom});
 
-/** Returns the map's `viewport` and the functions that move it. It starts fitted to `markers`. */
-export const useMapCamera = (markers, ownMarker) => {
+const listNearbyPoints = (points, references) =>
+  points.filter(point =>
+    references.some(reference => getStepDistanceM(point, reference) < NEARBY_DISTANCE_M),
+  );
+
+/** The pack and the places around it or, until someone else shares a position, the plan. */
+const listOverviewPoints = (markers, route) => {
+  const people = markers.filter(isPerson);
+  const personPoints = people.map(marker => marker.point);
+  const places = markers.filter(marker => !isPerson(marker)).map(marker => marker.point);
+  const planPoints = route ? listCorners(getRouteGeometry(route).bounds) : places;
+  return people.some(marker => marker.kind !== 'own') || planPoints.length === 0
+    ? [...personPoints, ...listNearbyPoints(places, personPoints.slice(0, 1))]
+    : [...planPoints, ...listNearbyPoints(personPoints, planPoints)];
+};
+
+/** Returns the map's `viewport` and the functions that move it. It starts with an overview. */
+export const useMapCamera = (markers, route) => {
   const dimensions = useWindowDimensions();
   const region = useSelector(selectNewestReadyRegion);
+  const ownMarker = findOwnMarker(markers);
   const [size, setSize] = useState({width: dimensions.width, height: dimensions.height / 2});
-  // {camera} holds the view still, {followZoom} follows the own fix, and neither fits the pack.
-  const [{camera, followZoom}, setTarget] = useState({});
-  const isFollowingOwnFix = Boolean(followZoom && ownMarker);
+  // {camera} holds the view still, {points, maxZoom} fits them, {followZoom} follows the own fix,
+  // and none of them is the overview.
+  const [{camera, points, maxZoom, followZoom}, setTarget] = useState({});
 
   const getAutomaticCamera = () => {
-    if (isFollowingOwnFix) {
-      return createCamera(ownMarker, followZoom);
+    if (followZoom && ownMarker) {
+      return createCamera(ownMarker.point, followZoom);
     }
-    if (markers.length > 0) {
-      return fitCamera(markers, size);
+    const shownPoints = points ?? listOverviewPoints(markers, route);
+    if (shownPoints.length > 0) {
+      return fitCamera(shownPoints, size, {maxZoom});
     }
     return region ? fitCamera(listCorners(region), size) : DEFAULT_CAMERA;
   };
@@ -42,11 +64,11 @@ export const useMapCamera = (markers, ownMarker) => {
   const pointZoom = Math.max(viewport.zoom, POINT_ZOOM);
   return {
     viewport,
-    isFollowingOwnFix,
+    canFollowOwnFix: ownMarker !== null && !followZoom,
     handleLayout,
     setCamera: newCamera => setTarget({camera: newCamera}),
     showPoint: point => setTarget({camera: createCamera(point, pointZoom)}),
-    showBounds: bounds => setTarget({camera: fitCamera(listCorners(bounds), size)}),
+    showPoints: (newPoints, options) => setTarget({points: newPoints, ...options}),
     followOwnFix: () => setTarget({followZoom: pointZoom}),
     fitPack: () => setTarget({}),
   };

@@ -51,6 +51,7 @@ const LeavePackDialog = ({pack, leaveStatus, onClose}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
   const {runCommand, isPending} = useCommand();
+  const navigation = useNavigation();
   const [successorNodeId, setSuccessorNodeId] = useState(null);
 
   const {unconfirmedCount} = leaveStatus;
@@ -61,6 +62,11 @@ const LeavePackDialog = ({pack, leaveStatus, onClose}) => {
   // A refusal means that `leaveStatus` is out of date, so the dialog closes then too.
   const confirmLeaving = () =>
     runCommand(leavePack({packId: pack.id, successorNodeId})).then(onClose);
+
+  const openExport = () => {
+    onClose();
+    navigation.navigate(Route.EXPORT, {packId: pack.id});
+  };
 
   return (
     <ConfirmDialog
@@ -85,6 +91,12 @@ const LeavePackDialog = ({pack, leaveStatus, onClose}) => {
           onSelect={setSuccessorNodeId}
         />
       )}
+      <Button
+        variant="secondary"
+        icon="export-variant"
+        label={t('tripExport.title')}
+        onPress={openExport}
+      />
     </ConfirmDialog>
   );
 };

@@ -57,6 +57,7 @@ const AppSection = () => {
         valueColor={alertLevel === 'on' ? colors.textSecondary : colors.warning}
         routeName={Route.ALERTS}
       />
+      <LinkRow icon="map-marker-path" label={t('routes.title')} routeName={Route.ROUTES} />
       <OfflineMapsRow />
     </Section>
   );

@@ -18,7 +18,7 @@ const IncomingSosActions = ({sos, hasPosition, onConfirmed}) => {
   const silenceAlarm = () => silencing.runCommand(silenceSos(sos.localId));
 
   const showOnMap = async () => {
-    const focus = sos.fix ? {sosLocalId: sos.localId} : {nodeId: sos.senderNodeId};
+    const focus = {type: 'member', nodeId: sos.senderNodeId};
     await openPackTab(Route.MAP_TAB, {focus});
     // The overlay would cover the map for as long as the alarm sounds.
     if (sos.isAlarming) {

@@ -89,6 +89,14 @@ const StartScreen = ({navigation}) => {
             variant="secondary"
             onPress={() => dispatch(setDemoOpen(true))}
           />
+          {!hasPack && (
+            <Button
+              label={t('routes.prepare')}
+              icon="map-marker-path"
+              variant="text"
+              onPress={() => navigation.navigate(Route.ROUTES)}
+            />
+          )}
           <AppText variant="caption" color={colors.textSecondary} isCentered style={styles.note}>
             {t('start.bandNote')}
           </AppText>

@@ -120,7 +120,7 @@ describe('stickers', () => {
     await chat.pressButton('Rally point');
     await chat.advanceTime(DELIVERY_TIME_MS);
 
-    expect((await ben.getPack()).rallyPoints).toMatchObject([HUT_POSITION]);
+    expect((await ben.getPack()).places).toMatchObject([HUT_POSITION]);
   });
 
   test.each([

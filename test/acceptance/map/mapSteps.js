@@ -7,6 +7,14 @@ export const TRANSFER_MS = 10 * SECOND_MS;
 export const OWN_POSITION = {latitude: 46, longitude: 8, accuracyM: 6};
 /** 1.1 km north of OWN_POSITION. */
 export const NORTH_POSITION = {latitude: 46.01, longitude: 8, accuracyM: 8};
+export const HUT = {
+  type: 'place',
+  itemId: 7,
+  kind: 'hut',
+  name: 'Planika',
+  latitude: 46,
+  longitude: 8.01,
+};
 
 /** Opens the Map tab on Ana's phone, which is at `position` or, with null, has no fix. */
 export const openMap = async ({position = OWN_POSITION, ...options} = {}) => {

@@ -1,10 +1,15 @@
 import {fireEvent} from '@testing-library/react-native';
 
 import {deleteAllData} from '../../../src/redux/app';
-import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
+import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
 import {NORTH_POSITION, openMap} from './mapSteps';
 
 const DOWNLOAD_MS = 10 * SECOND_MS;
+
+const openOfflineMaps = async view => {
+  await view.pressButton('More map actions');
+  await view.pressButton('Offline maps');
+};
 
 const addCountry = async (view, name) => {
   await view.pressButton('Add a country');
@@ -18,7 +23,7 @@ const downloadSwitzerland = async (script = 'complete', durationMs = DOWNLOAD_MS
   const {mapProvider} = map.ana.services;
   mapProvider.setScript(script);
   await map.receivePosition(map.ben, NORTH_POSITION);
-  await map.view.pressButton('Offline maps');
+  await openOfflineMaps(map.view);
   await addCountry(map.view, 'Switzerland');
   await map.view.advanceTime(durationMs);
   return {...map, mapProvider};
@@ -77,6 +82,39 @@ test('shows the grid while another region downloads', async () => {
   expect(view.getByText('Map hidden while downloading')).toBeOnTheScreen();
 });
 
+test('shows the finished map and the failure once a stalled download is stopped', async () => {
+  const {view, mapProvider} = await downloadSwitzerland();
+  mapProvider.setScript('stall');
+  await addCountry(view, 'Slovenia');
+
+  await view.pressButton('Stop downloading');
+  await view.pressButton('Back');
+
+  expect(view.getByTestId('map-terrain')).toBeOnTheScreen();
+  expect(view.getByText('A map download failed')).toBeOnTheScreen();
+});
+
+test('dims a downloaded map only at night', async () => {
+  const {view, world, ana} = await downloadSwitzerland();
+  const getDimming = () => view.getByTestId('map-dimming', {includeHiddenElements: true});
+  await view.pressButton('Back');
+  expect(getDimming()).toHaveStyle({opacity: 0});
+
+  ana.services.clock.shiftTime((23 - new Date(world.clock.getTime()).getUTCHours()) * HOUR_MS);
+  await view.advanceTime(MINUTE_MS);
+
+  expect(getDimming()).toHaveStyle({opacity: 0.62});
+});
+
+test('starts the country list with where the user is', async () => {
+  const {view} = await openMap();
+  await openOfflineMaps(view);
+
+  await view.pressButton('Add a country');
+
+  expect(view.getAllByText(/^(Switzerland|Afghanistan)$/)[0]).toHaveTextContent('Switzerland');
+});
+
 test('falls back to the grid if the downloaded map cannot be displayed', async () => {
   const {view} = await downloadSwitzerland();
   await view.pressButton('Back');
@@ -109,7 +147,7 @@ test('"Delete all data" also ends a running download and deletes its data', asyn
 
 test('shows a distant country only once its row is pressed', async () => {
   const {view} = await openMap();
-  await view.pressButton('Offline maps');
+  await openOfflineMaps(view);
   await addCountry(view, 'Slovenia');
   await view.advanceTime(DOWNLOAD_MS);
   expect(view.getByTestId('map-grid', {includeHiddenElements: true})).toBeOnTheScreen();
@@ -121,7 +159,7 @@ test('shows a distant country only once its row is pressed', async () => {
 
 test('downloads the shown area with trail detail', async () => {
   const {view, ana} = await openMap();
-  await view.pressButton('Offline maps');
+  await openOfflineMaps(view);
 
   await view.pressButton('Download this area');
   await view.pressButton('Download');
@@ -135,7 +173,7 @@ test('downloads the shown area with trail detail', async () => {
 
 test('explains the limit instead of starting a download', async () => {
   const {view} = await openMap();
-  await view.pressButton('Offline maps');
+  await openOfflineMaps(view);
   await addCountry(view, 'China');
 
   await addCountry(view, 'Greenland');
@@ -150,7 +188,7 @@ test.each([
   ['Holland', 'Netherlands'],
 ])('the search for %s finds %s', async (query, expectedName) => {
   const {view} = await openMap();
-  await view.pressButton('Offline maps');
+  await openOfflineMaps(view);
   await view.pressButton('Add a country');
 
   await view.typeText('Search countries', query);

@@ -1,3 +1,4 @@
+import {HOUR_MS} from '../../../src/timeUnits';
 import {pressTab} from '../support/commonSteps';
 import {openMap} from '../support/mapSteps';
 import {WIDEST_CALLSIGN} from '../support/membershipSteps';
@@ -17,16 +18,19 @@ test('base map', async ({openPreview}) => {
   await pressButtons('Back', /^Teo · /);
   await capture('map/stale-member-sheet');
   await map.pressBackdrop();
-  await pressButtons('Hut');
-  await capture('map/rally-point-sheet');
-  await pressButtons('Remove from my map');
-  await capture('map/remove-rally-point');
+  await pressButtons('Planika hut');
+  await capture('map/place-sheet');
+  await pressButtons('Remove Planika hut');
+  await capture('map/remove-place');
   await pressButtons('Cancel');
   await map.pressBackdrop();
 
   await map.longPressAt(80, 240);
   await phone.getByLabel('Name', {exact: true}).fill('Upper bridge');
-  await capture('map/naming-rally-point');
+  await capture('map/new-place');
+  await phone.getByLabel('Coordinates').fill('46,382 N 13,84 O');
+  await capture('map/new-place-ambiguous');
+  await phone.getByLabel('Coordinates').fill('46,382 N 13,84 E');
   await pressButtons('Send to the pack', 'Zoom out', 'Zoom out');
   await capture('map/zoomed-out');
   await pressButtons('Show my position', 'Zoom in');
@@ -35,10 +39,14 @@ test('base map', async ({openPreview}) => {
 
   await pressButtons('Show my position', 'Show the whole pack', 'More map actions');
   await capture('map/actions');
-  await pressButtons(/^Show as a list/);
+  await phone.getByRole('radio', {name: 'Whole trip'}).click();
+  await pressButtons('Zoom out');
+  await capture('map/tracks');
+  await pressButtons('Hide tracks', 'More map actions', /^Members and places/);
   await capture('map/list');
-  await map.pressBackdrop();
-  await pressButtons('More map actions', /^Share live/);
+  await phone.getByRole('searchbox').fill('zz');
+  await capture('map/list-no-match');
+  await pressButtons('Back', 'Share live');
   await capture('map/live-sharing-sheet');
   await pressButtons('Start sharing');
   await capture('map/live-sharing');
@@ -57,7 +65,7 @@ test('base map', async ({openPreview}) => {
 test('grid', async ({openPreview}) => {
   const map = await openMap(openPreview);
   const {capture, pressButtons, setControls} = map;
-  await pressButtons('Offline maps', 'Delete Slovenia', 'Delete', 'Back');
+  await pressButtons('More map actions', /^Offline maps/, 'Delete Slovenia', 'Delete', 'Back');
   await capture('map/grid');
 
   await setControls({hasFix: false});
@@ -74,8 +82,14 @@ test('grid', async ({openPreview}) => {
   await capture('map/location-off');
   await setControls({permissions: {location: 'blocked'}});
   await capture('map/location-denied');
-  await pressButtons('Hut', 'Open compass');
+  await pressButtons('Planika hut', 'Open compass');
   await capture('map/compass-location-denied');
+});
+
+test('night', async ({openPreview}) => {
+  const {capture, advanceTime} = await openMap(openPreview);
+  await advanceTime(13 * HOUR_MS);
+  await capture('map/night');
 });
 
 test('no positions', async ({openPreview}) => {
@@ -88,22 +102,22 @@ test('members standing together', async ({openPreview}) => {
   await capture('map/full-pack');
   await pressButtons('Zoom out', 'Zoom out');
   await capture('map/group');
-  await pressButtons(/\+\d+ more/);
-  await capture('map/group-sheet');
+  await pressButtons(/\+\d+$/);
+  await capture('map/group-opened');
 });
 
 test('small phone with large text', async ({openPreview}) => {
   const map = await openMap(openPreview, SMALL_PHONE_WITH_LARGE_TEXT);
   const {capture, pressButtons} = map;
   await capture('map/small');
-  await pressButtons(/^Mara.*within/);
+  await pressButtons(/^Teo · /);
   await capture('map/small-member-sheet');
   await pressButtons('Open compass');
   await capture('map/small-compass');
-  await pressButtons('Back', 'More map actions', /^Rally point at/);
+  await pressButtons('Back', 'Add a place', 'Map centre');
   await map.phone.getByLabel('Name', {exact: true}).fill(WIDEST_CALLSIGN);
-  await capture('map/small-naming-rally-point');
-  await pressButtons('Send to the pack', 'More map actions', /^Share live/);
+  await capture('map/small-new-place');
+  await pressButtons('Send to the pack', 'Share live');
   await capture('map/small-live-sharing-sheet');
   await pressButtons('Start sharing');
   await map.setControls({permissions: {location: 'blocked'}});

@@ -8,7 +8,7 @@ test('offline maps', async ({openPreview}) => {
   const map = await openMap(openPreview, {scenario: 'alone'});
   const {capture, pressButtons, addCountry, setControls, advanceTime} = map;
   const searchBox = map.phone.getByRole('searchbox');
-  await pressButtons('Offline maps');
+  await pressButtons('More map actions', /^Offline maps/);
   await capture('offline-maps/empty');
 
   await pressButtons('Add a country');
@@ -41,7 +41,7 @@ test('offline maps', async ({openPreview}) => {
 
 test('offline maps on a small phone with large text', async ({openPreview}) => {
   const map = await openMap(openPreview, SMALL_PHONE_WITH_LARGE_TEXT);
-  await map.pressButtons('Offline maps');
+  await map.pressButtons('More map actions', /^Offline maps/);
   await map.capture('offline-maps/small');
   await map.setControls({mapScript: 'noToken'});
   await map.pressButtons('Download this area', 'Download');

@@ -1,11 +1,9 @@
 import {openTab, pressButtons} from './commonSteps';
 
-/** Opens the preview on the Map tab, and adds the steps of the map to its controls. */
-export const openMap = async (openPreview, options) => {
-  const preview = await openPreview({scenario: 'trip', ...options});
+/** Adds the steps of the map to the controls of `preview`. */
+export const addMapSteps = preview => {
   const {mouse} = preview.page;
   const [phone] = preview.phones;
-  await openTab(phone, 'Map');
 
   return {
     ...preview,
@@ -19,10 +17,27 @@ export const openMap = async (openPreview, options) => {
       await mouse.move(...end, {steps: 8});
       await mouse.up();
     },
+    /** Takes the name of a sample file, or a file for Playwright's file chooser. */
+    importFile: async file => {
+      const chooser = file.buffer && preview.page.waitForEvent('filechooser');
+      await pressButtons(phone, 'Import a GPX file');
+      await preview.systems[0]
+        .getByRole('button', {name: chooser ? 'Choose a file' : file})
+        .click();
+      await (await chooser)?.setFiles(file);
+      await phone.getByText(/^(Keep on this phone|Nothing was imported)$/).waitFor();
+    },
     addCountry: async name => {
       await pressButtons(phone, 'Add a country');
       await phone.getByRole('searchbox').fill(name);
       await pressButtons(phone, name);
     },
   };
+};
+
+/** Opens the preview on the Map tab. */
+export const openMap = async (openPreview, options) => {
+  const preview = await openPreview({scenario: 'trip', ...options});
+  await openTab(preview.phones[0], 'Map');
+  return addMapSteps(preview);
 };

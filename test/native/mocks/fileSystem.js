@@ -13,6 +13,10 @@ export const createFileSystemMock = device => {
       return device.files.has(resolveLink(this.uri));
     }
 
+    get size() {
+      return device.files.get(resolveLink(this.uri))?.length ?? 0;
+    }
+
     write(bytes) {
       device.files.set(resolveLink(this.uri), bytes);
     }

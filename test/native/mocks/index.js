@@ -17,11 +17,16 @@ jest.mock('expo', () => ({
 }));
 jest.mock('expo-file-system', () => require('./fileSystem').createFileSystemMock(mockDevice));
 jest.mock('expo-keep-awake', () => require('./keepAwake').createKeepAwakeMock(mockDevice));
+jest.mock('expo-linking', () => require('./system').createLinkingMock());
 jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(() => [{timeZone: 'Europe/Ljubljana', uses24hourClock: true}]),
 }));
 jest.mock('expo-location', () => require('./location').createLocationMock(mockDevice));
-jest.mock('expo-sharing', () => ({shareAsync: jest.fn(async () => {})}));
+jest.mock('expo-sharing', () => ({
+  shareAsync: jest.fn(async () => {}),
+  getSharedPayloads: jest.fn(() => []),
+  clearSharedPayloads: () => {},
+}));
 jest.mock('expo-task-manager', () => require('./location').createTaskManagerMock(mockDevice));
 jest.mock('react-native-audio-api', () => require('./audio').createAudioApiMock(mockDevice));
 jest.mock('react-native-device-info', () => require('./system').createDeviceInfoMock(mockDevice));

@@ -106,6 +106,8 @@ const mockCreateModule = () => ({
       }),
   }),
   Camera: 'RNMBXCamera',
+  BackgroundLayer: 'RNMBXBackgroundLayer',
+  LineLayer: 'RNMBXLineLayer',
   CircleLayer: 'RNMBXCircleLayer',
   MapView: 'RNMBXMapView',
   MarkerView: 'RNMBXMarkerView',

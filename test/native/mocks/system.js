@@ -21,3 +21,23 @@ export const createHapticFeedbackMock = device => ({
     device.vibrationPulses = [];
   },
 });
+
+/** `receiveUrl` stands for the system, which stores the URL and tells the listeners. */
+export const createLinkingMock = () => {
+  const listeners = new Set();
+  let linkingUrl = null;
+  return {
+    getLinkingURL: () => linkingUrl,
+    clearInitialURL: () => {
+      linkingUrl = null;
+    },
+    addEventListener: (eventName, listener) => {
+      listeners.add(listener);
+      return {remove: () => listeners.delete(listener)};
+    },
+    receiveUrl: url => {
+      linkingUrl = url;
+      listeners.forEach(listener => listener({url}));
+    },
+  };
+};

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import sortBy from 'lodash/sortBy';
 
 import {MAX_GPX_BYTES, parseGpx, writeGpx} from '../../../src/codecs/gpx';
-import {createHike} from '../../fixtures/codecs/hikes';
+import {createHike} from '../../fakes/hikes';
 import {assertProperty, createMutatedBytesArbitrary} from '../../support/propertyTest';
 
 const POINT = '<trkpt lat="46.5" lon="13.75"><ele>1200.5</ele></trkpt>';
@@ -24,7 +24,7 @@ describe('reads the same track from', () => {
     ['GPX 1.0 without a declaration', `<gpx version="1.0"><name>File</name>${TRACK}</gpx>`],
     ['prefixed elements', createDocument(TRACK).replace(/<(\/?)(?=\w)/g, '<$1g:')],
     ['Windows line ends', createDocument(TRACK).replaceAll('><', '>\r\n  <')],
-    ['single quotes and spaces', createDocument(TRACK).replace(/="(.*?)"/g, " = '$1' ")],
+    ['single quotes and spaces', createDocument(TRACK).replace(/[=]"(.*?)"/g, " = '$1' ")],
     ['decimal commas', createDocument(TRACK.replaceAll('.', ','))],
     ['a character reference', createDocument(TRACK.replace('ü', '&#252;'))],
     ['a combining accent', createDocument(TRACK.normalize('NFD'))],

@@ -9,7 +9,7 @@ import {
 } from '../../../src/codecs/route';
 import {getLineLengthM} from '../../../src/maps/geometry/routeGeometry';
 import {decodeOrNull} from '../../fixtures/codecs/decodeOrNull';
-import {createHike, createLine, getMaxDeviationM} from '../../fixtures/codecs/hikes';
+import {createHike, createLine, getMaxDeviationM} from '../../fakes/hikes';
 import {assertProperty, createMutatedBytesArbitrary} from '../../support/propertyTest';
 
 const HIKE = createHike({pointCount: 2000});
@@ -73,7 +73,13 @@ test('gives no stream for a route above the limit', async () => {
 });
 
 test('decodes a version 1 stream', () => {
-  expect(decodeRoute(hex.decode(VERSION_1_STREAM))).toEqual([[{"latitude":46.3,"longitude":13.799994,"altitudeM":1000},{"latitude":46.298209,"longitude":13.803895,"altitudeM":1120}],[{"latitude":46.300448,"longitude":13.788321,"altitudeM":null}]]);
+  expect(decodeRoute(hex.decode(VERSION_1_STREAM))).toEqual([
+    [
+      {latitude: 46.3, longitude: 13.799994, altitudeM: 1000},
+      {latitude: 46.298209, longitude: 13.803895, altitudeM: 1120},
+    ],
+    [{latitude: 46.300448, longitude: 13.788321, altitudeM: null}],
+  ]);
 });
 
 test('refuses a truncated stream', () => {

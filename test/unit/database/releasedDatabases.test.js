@@ -32,7 +32,7 @@ describe.each(['schema-2'])('the database %s', fixtureName => {
         {callsign: 'Ben', role: 'commander', fix: HUT_POSITION},
         {callsign: 'Cleo', role: 'member'},
       ],
-      rallyPoints: [{name: 'Hut'}],
+      places: [{name: 'Hut'}],
     });
   });
 

@@ -2,6 +2,7 @@ import difference from 'lodash/difference';
 import partition from 'lodash/partition';
 
 import {createDemoMessaging} from '../../../src/demo/demoMessaging';
+import {createSampleRoute} from '../../../src/demo/sampleRoute';
 import {SAMPLE_PACK_ID} from '../../../src/demo/sampleTrips';
 import {createI18n} from '../../../src/locales/i18n';
 import {PACK_THREAD_ID} from '../../../src/protocol/threads';
@@ -34,7 +35,7 @@ const collectObjects = async messaging => {
   return {
     pack: packs,
     member: members,
-    rallyPoint: packs.flatMap(pack => pack.rallyPoints),
+    mapItem: packs.flatMap(pack => [...pack.places, ...pack.routes]),
     message: messages,
     content: contents,
     quote: messages.flatMap(message => message.quote ?? []),
@@ -61,7 +62,8 @@ const createBusyPhone = async () => {
     () => ana.sendContent(PHOTO_CONTENT),
     () => ana.sendContent(VOICE_CONTENT),
     () => ana.sendContent({type: 'morse', code: '.-'}),
-    () => ben.sendContent({type: 'rallyPoint', name: 'Hut', ...HUT_POSITION}),
+    () => ben.sendContent({type: 'place', itemId: 1, kind: 'hut', name: 'Hut', ...HUT_POSITION}),
+    () => ben.sendContent({type: 'route', itemId: 2, ...createSampleRoute('Day 1')}),
     () => ben.sendContent({type: 'position', fix}),
     () => ben.startSos(),
     () => ana.confirmSos(),
@@ -94,7 +96,7 @@ describe('compared with real messaging', () => {
   test.each([
     'pack',
     'member',
-    'rallyPoint',
+    'mapItem',
     'message',
     'content',
     'quote',

@@ -99,7 +99,9 @@ describe('parseCoordinates', () => {
 
     assertProperty(
       fc.property(pointArbitrary, point => {
-        expect(getCourse(point, parseCoordinates(formatPoint(point)).point).distanceM).toBeLessThan(2);
+        expect(getCourse(point, parseCoordinates(formatPoint(point)).point).distanceM).toBeLessThan(
+          2,
+        );
       }),
     );
   });
@@ -142,7 +144,7 @@ describe('splitAtCoordinates', () => {
     'At 46.5580 7.8350 W',
     'At 46,5580 N 7,8350 O',
     'At S 46.5580 7.8350',
-    "At 46°33'28\" 7°50'06\"W",
+    'At 46°33\'28" 7°50\'06"W',
     'At 1146.5580, 7.8350',
   ])('leaves %j as text', text => {
     expect(splitAtCoordinates(text)).toEqual([{text, point: null}]);

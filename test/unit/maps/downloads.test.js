@@ -113,6 +113,15 @@ describe('failures', () => {
     expect(getState().regions[0].state).toBe(expectedState);
   });
 
+  test('does not try the waiting regions after a download has stalled', async () => {
+    const {maps, advanceTime, getState} = await downloadSlovenia('stall');
+    await maps.downloadCountry('AT');
+
+    await advanceTime(INACTIVITY_TIMEOUT_MS);
+
+    expect(getState().regions).toMatchObject([{state: 'failed'}, {state: 'failed'}]);
+  });
+
   test('completes a failed region on retry', async () => {
     const {maps, mapProvider, advanceTime, getState} = await downloadSlovenia('fail');
 
@@ -134,14 +143,20 @@ describe('failures', () => {
 });
 
 describe('restart', () => {
-  test('resumes an interrupted download', async () => {
-    const {maps, advanceTime, getState} = await downloadSlovenia('complete', DOWNLOAD_MS / 2);
+  test('shows the finished maps at once, and an interrupted download as failed', async () => {
+    const {maps, mapProvider, advanceTime, getState} = await downloadSlovenia('complete');
+    mapProvider.setScript('stall');
+    await maps.downloadCountry('AT');
 
     await maps.stop();
     await maps.start();
-    await advanceTime(DOWNLOAD_MS / 2);
+    await advanceTime(0);
 
-    expect(getState().regions).toMatchObject([{state: 'ready'}]);
+    expect(getState()).toMatchObject({
+      activeRegionId: null,
+      isProviderStarted: true,
+      regions: [{state: 'ready'}, {state: 'failed', failureCode: 'MAP_DOWNLOAD_INTERRUPTED'}],
+    });
   });
 
   test('leaves a failed download for the user to retry', async () => {

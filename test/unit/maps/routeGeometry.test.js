@@ -5,7 +5,7 @@ import {
   measureRoute,
 } from '../../../src/maps/geometry/routeGeometry';
 import {getSunsetTime} from '../../../src/maps/geometry/sunset';
-import {createLine} from '../../fixtures/codecs/hikes';
+import {createLine} from '../../fakes/hikes';
 
 const OVER_A_PASS = measureRoute([createLine([0, 0, 1000], [2000, 0, 1600], [3000, 0, 1400])]);
 const SUMMIT_AND_BACK = measureRoute([createLine([0, 0, 1000], [2000, 0, 1600], [0, 5, 1000])]);
@@ -15,7 +15,11 @@ const createPoint = (eastM, northM = 0) => createLine([eastM, northM])[0];
 const matchMeters = expectedM => expect.closeTo(expectedM, -1);
 
 test('adds up distance, climb and descent', () => {
-  expect(OVER_A_PASS.at(-1)).toMatchObject({distanceM: matchMeters(3000), climbM: 600, descentM: 200});
+  expect(OVER_A_PASS.at(-1)).toMatchObject({
+    distanceM: matchMeters(3000),
+    climbM: 600,
+    descentM: 200,
+  });
 });
 
 test('counts no distance or climb across a gap', () => {
@@ -40,11 +44,14 @@ test.each([
   ['up without an earlier position', null, 500],
   ['up after a lower position', createPoint(300), 500],
   ['down after a higher position', createPoint(700), 3500],
-])('takes a walker on a there-and-back route to be on the way %s', (title, earlierPoint, expectedM) => {
-  const location = locateOnRoute(SUMMIT_AND_BACK, createPoint(500), earlierPoint);
+])(
+  'takes a walker on a there-and-back route to be on the way %s',
+  (title, earlierPoint, expectedM) => {
+    const location = locateOnRoute(SUMMIT_AND_BACK, createPoint(500), earlierPoint);
 
-  expect(location.distanceM).toEqual(matchMeters(expectedM));
-});
+    expect(location.distanceM).toEqual(matchMeters(expectedM));
+  },
+);
 
 describe('the next leg', () => {
   const getLeg = (eastM, places) =>

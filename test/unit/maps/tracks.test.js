@@ -2,7 +2,7 @@ import noop from 'lodash/noop';
 
 import {splitAtGaps, thinTrack} from '../../../src/maps/geometry/tracks';
 import {MINUTE_MS} from '../../../src/timeUnits';
-import {createHike} from '../../fixtures/codecs/hikes';
+import {createHike} from '../../fakes/hikes';
 
 test.each([
   ['bridges one lost update', [0, 2, 4, 8, 10], [5]],

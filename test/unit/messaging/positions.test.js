@@ -69,7 +69,7 @@ test('a rally point appears on the map and does not move its sender’s pin', as
   await ben.sendContent({type: 'rallyPoint', name: ' Hut ', latitude: -33.5, longitude: -70.25});
   await advanceTime(MINUTE_MS);
 
-  expect((await ana.getPack()).rallyPoints).toMatchObject([
+  expect((await ana.getPack()).places).toMatchObject([
     {name: 'Hut', latitude: -33.5, longitude: -70.25},
   ]);
   expect(await getMemberFix(ana, ben)).toBeNull();

@@ -1,9 +1,11 @@
 import {ADD_CHAT_COLUMNS} from './chat';
 import {ADD_DELIVERY_STATE} from './delivery';
+import {ADD_MAP_ITEMS} from './mapItems';
 import {ADD_MESSAGE_DIGESTS} from './messageDigests';
 import {EXTEND_MESSAGE_LOGS} from './messageLogs';
 import {ADD_MESSAGE_VISIBILITY} from './messageVisibility';
 import {KEEP_PARTIAL_PHOTOS} from './partialPhotos';
+import {ADD_TRACK_POINTS} from './trackPoints';
 
 /** Schema 3. Each subject has its steps in its own file. */
 export const SCHEMA_3 = [
@@ -13,4 +15,6 @@ export const SCHEMA_3 = [
   ...KEEP_PARTIAL_PHOTOS,
   ...ADD_DELIVERY_STATE,
   ...ADD_CHAT_COLUMNS,
+  ...ADD_MAP_ITEMS,
+  ...ADD_TRACK_POINTS,
 ];

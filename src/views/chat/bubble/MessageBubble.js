@@ -7,7 +7,13 @@ import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import {useMemberLabel} from '../../../components/useMemberLabel';
 import {isUrgentSticker} from '../../../protocol/stickers';
-import PositionContent from '../../map/PositionContent';
+import {
+  PlaceContent,
+  PlaceListContent,
+  PositionContent,
+  RouteContent,
+  TextContent,
+} from '../../map/MapContents';
 import MorseContent from '../../media/MorseContent';
 import PhotoContent from '../../media/PhotoContent';
 import VoiceContent from '../../media/VoiceContent';
@@ -41,8 +47,6 @@ const SenderName = ({packId, nodeId}) => {
   );
 };
 
-const TextContent = ({message}) => <AppText>{message.content.text}</AppText>;
-
 const UnavailableContent = ({message: {content}}) => {
   const {colors} = useTheme();
   const styles = useStyles();
@@ -64,7 +68,10 @@ const CONTENT_COMPONENTS = {
   photo: PhotoContent,
   morse: MorseContent,
   position: PositionContent,
-  rallyPoint: PositionContent,
+  rallyPoint: PlaceContent,
+  place: PlaceContent,
+  placeList: PlaceListContent,
+  route: RouteContent,
   sos: SosContent,
   unreadable: UnavailableContent,
   unsupported: UnavailableContent,

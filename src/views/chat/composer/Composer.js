@@ -11,7 +11,7 @@ import {Route} from '../../../navigation/routes';
 import {MAX_TEXT_BYTES} from '../../../protocol/limits';
 import {getTextByteCount} from '../../../protocol/userText';
 import {getDraft, getMorseDraft, saveDraft, saveMorseDraft} from '../../../redux/threads';
-import {useSharePosition} from '../../map/useSharePosition';
+import {useSharePosition} from '../../map/sharing/useSharePosition';
 import MorseComposer from '../../media/MorseComposer';
 import {EMPTY_MORSE_DRAFT} from '../../media/useMorseDraft';
 import VoiceRecorder from '../../media/VoiceRecorder';

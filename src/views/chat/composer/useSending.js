@@ -1,14 +1,12 @@
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {useCommand} from '../../../components/useCommand';
 import {getTextByteCount} from '../../../protocol/userText';
-import {placeRallyPointHere} from '../../../redux/positions';
+import {sendRallyPoint} from '../../../redux/positions';
 import {sendMessage} from '../../../redux/threads';
 
 /** The composer's ways to queue a message. `draft` is the result of `useDraft`. */
 export const useSending = ({thread, replyToLocalId, draft}) => {
-  const {t} = useTranslation();
   const {runCommand} = useCommand();
   // A ref, because the second tap of a double tap can come before the next render.
   const isSendingDraftRef = useRef(false);
@@ -33,11 +31,10 @@ export const useSending = ({thread, replyToLocalId, draft}) => {
     isSendingDraftRef.current = false;
   };
 
-  const placeRallyPoint = () =>
-    runCommand(placeRallyPointHere({...thread, name: t('stickers.rallyPoint')}));
-
   const sendSticker = content =>
-    sendContent(content, {onSuccess: content.sticker === 'rallyPoint' ? placeRallyPoint : null});
+    content.sticker === 'rallyPoint'
+      ? runCommand(sendRallyPoint({...thread, replyToLocalId}))
+      : sendContent(content);
 
   return {sendContent, sendDraft, sendSticker};
 };

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {useTheme} from '../../../assets/theme';
 import {useMemberLabel} from '../../../components/useMemberLabel';
+import {getSystemEvent} from '../../../locales/systemEvents';
 import QueuedStatus from '../bubble/QueuedStatus';
 import StatusLabel from '../StatusLabel';
 
@@ -18,27 +19,6 @@ const EVENT_ICONS = {
   sosEnd: 'shield-check',
 };
 
-const getOperationName = (operationType, isSenderTarget) => {
-  if (operationType === 'demote' && isSenderTarget) {
-    return 'demoteSelf';
-  }
-  if (operationType === 'leave' && !isSenderTarget) {
-    return 'leaveWithSuccessor';
-  }
-  return operationType;
-};
-
-const describeEvent = ({content, quote, senderNodeId}) => {
-  if (content.type === 'sosAck') {
-    return {eventName: 'sosAck', targetNodeId: quote?.senderNodeId};
-  }
-  if (content.type === 'sosEnd') {
-    return {eventName: 'sosEnd', targetNodeId: senderNodeId};
-  }
-  const {operationType, targetNodeId} = content;
-  return {eventName: getOperationName(operationType, targetNodeId === senderNodeId), targetNodeId};
-};
-
 const getPerspective = (actor, target) => {
   if (actor.isOwn) {
     return 'byYou';
@@ -49,7 +29,7 @@ const getPerspective = (actor, target) => {
 const EventLine = ({message}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
-  const {eventName, targetNodeId} = describeEvent(message);
+  const {eventName, targetNodeId} = getSystemEvent(message);
   const actor = useMemberLabel(message.packId, message.senderNodeId);
   const target = useMemberLabel(message.packId, targetNodeId);
   const text = t(`chat.system.${eventName}.${getPerspective(actor, target)}`, {

@@ -1,18 +1,14 @@
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useDispatch, useSelector} from 'react-redux';
 
 import {useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import ProblemCard from '../../../components/ProblemCard';
 import {useFormatters} from '../../../components/useFormatters';
-import {useIsScreenVisible} from '../../../components/useIsScreenVisible';
+import {useHeading} from '../../../components/useHeading';
 import {useScreenAwake} from '../../../components/useScreenAwake';
 import {useNow} from '../../../components/useNow';
 import {getCourse, getTurnDegrees} from '../../../maps/geometry/geodesy';
-import {selectIsGranted} from '../../../redux/permissions';
-import {watchHeading} from '../../../redux/positions';
 import CompassDial from './CompassDial';
 
 const MAX_AHEAD_DEGREES = 15;
@@ -26,20 +22,6 @@ const getTurnName = turnDegrees => {
     return 'behind';
   }
   return turnDegrees > 0 ? 'right' : 'left';
-};
-
-/** Returns null until the phone has reported a heading. One without a sensor never does. */
-const useHeading = () => {
-  const dispatch = useDispatch();
-  const isVisible = useIsScreenVisible();
-  const isGranted = useSelector(state => selectIsGranted(state, 'location'));
-  const [heading, setHeading] = useState(null);
-  const isWatching = isVisible && isGranted;
-  useEffect(
-    () => (isWatching ? dispatch(watchHeading(setHeading)) : undefined),
-    [dispatch, isWatching],
-  );
-  return heading;
 };
 
 /** Points from `ownFix`, which may be null, to `target`. */

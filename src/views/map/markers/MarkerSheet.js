@@ -1,65 +1,116 @@
-import {useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
 
+import {createStyleHook, radius, useTheme} from '../../../assets/theme';
 import Button from '../../../components/Button';
-import ConfirmDialog from '../../../components/ConfirmDialog';
+import Icon from '../../../components/Icon';
+import ListRow from '../../../components/ListRow';
 import Sheet from '../../../components/Sheet';
 import {useCommand} from '../../../components/useCommand';
-import {removeRallyPoint} from '../../../redux/positions';
-import MarkerFacts from './MarkerFacts';
-import MarkerSummary from './MarkerSummary';
-import OwnFixNote from './OwnFixNote';
+import {useFormatters} from '../../../components/useFormatters';
+import {useNow} from '../../../components/useNow';
+import {formatDecimalDegrees, formatUtm} from '../../../maps/geometry/geodesy';
+import {Route, showOnMap} from '../../../navigation/routes';
+import {copyText} from '../../../redux/app';
+import {selectLastHeardAt} from '../../../redux/packs';
+import {useMapItemEditing} from '../../routes/useMapItemEditing';
+import {isPerson} from './markers';
+import MarkerSummary, {OwnFixNote} from './MarkerSummary';
 
-const MarkerSheet = ({marker, ownMarker, onOpenCompass, onClose}) => {
+/** A marker's coordinates, which a press copies, and when its member was last heard. */
+const MarkerFacts = ({marker}) => {
   const {t} = useTranslation();
-  const {runCommand, isPending} = useCommand();
-  const [isConfirmingRemoval, setConfirmingRemoval] = useState(false);
-  const {packId, localId} = marker;
-  const isDestination = marker.kind !== 'own';
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const {formatAge} = useFormatters();
+  const {runCommand} = useCommand();
+  const now = useNow();
+  const lastHeardAt = useSelector(state => selectLastHeardAt(state, marker.packId, marker.nodeId));
 
-  if (isConfirmingRemoval) {
-    return (
-      <ConfirmDialog
-        isDestructive
-        icon="flag-variant-remove"
-        title={t('map.rallyPoint.removeTitle', {name: marker.name})}
-        message={t('map.rallyPoint.removeMessage')}
-        confirmLabel={t('map.rallyPoint.remove')}
-        isPending={isPending}
-        onConfirm={() => runCommand(removeRallyPoint({packId, localId}), {onSuccess: onClose})}
-        onCancel={() => setConfirmingRemoval(false)}
+  const renderCoordinates = (text, formatName) =>
+    text && (
+      <ListRow
+        title={text}
+        subtitle={formatName}
+        trailing={<Icon name="content-copy" size={20} color={colors.primaryText} />}
+        accessibilityHint={t('map.marker.copyHint')}
+        style={styles.row}
+        onPress={() => runCommand(copyText(text))}
       />
     );
-  }
 
   return (
-    <Sheet onClose={onClose}>
-      <View style={styles.content}>
-        <MarkerSummary marker={marker} ownMarker={ownMarker} />
-        {isDestination && <OwnFixNote ownMarker={ownMarker} />}
-        <MarkerFacts marker={marker} />
-        {isDestination && (
-          <Button
-            icon="compass-outline"
-            label={t('map.marker.openCompass')}
-            onPress={onOpenCompass}
-          />
-        )}
-        {localId !== undefined && (
-          <Button
-            variant="text"
-            label={t('map.rallyPoint.remove')}
-            onPress={() => setConfirmingRemoval(true)}
-          />
-        )}
-      </View>
-    </Sheet>
+    <View style={styles.card}>
+      {renderCoordinates(formatDecimalDegrees(marker.point), t('map.marker.decimalDegrees'))}
+      {renderCoordinates(formatUtm(marker.point), t('map.marker.utm'))}
+      {isPerson(marker) && !marker.isOwn && lastHeardAt !== null && (
+        <ListRow
+          title={formatAge(now - lastHeardAt)}
+          subtitle={t('map.marker.lastHeard')}
+          style={styles.row}
+        />
+      )}
+    </View>
   );
 };
 
-const styles = StyleSheet.create({
+/** `focus` is the Map tab's parameter, which the compass needs to find a point from the chat. */
+const MarkerSheet = ({marker, ownMarker, focus, onClose}) => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const {kind, packId, nodeId, point} = marker;
+  const {editButtons, editDialog} = useMapItemEditing(packId, kind === 'place' ? point : null);
+  const isDestination = kind !== 'own';
+
+  return (
+    editDialog ?? (
+      <Sheet onClose={onClose}>
+        <View style={styles.content}>
+          <MarkerSummary marker={marker} ownMarker={ownMarker} />
+          {isDestination && <OwnFixNote ownMarker={ownMarker} />}
+          <MarkerFacts marker={marker} />
+          {isDestination && (
+            <View style={styles.buttons}>
+              <Button
+                icon="compass-outline"
+                label={t('map.marker.openCompass')}
+                style={styles.mainButton}
+                onPress={() => navigation.navigate(Route.COMPASS, {markerId: marker.id, focus})}
+              />
+              {editButtons}
+            </View>
+          )}
+          {isPerson(marker) && (
+            <Button
+              variant="secondary"
+              icon="map-marker-path"
+              label={t('map.tracks.show')}
+              onPress={() => showOnMap(navigation, {type: 'track', nodeId})}
+            />
+          )}
+          {kind === 'point' && (
+            <Button
+              variant="secondary"
+              icon="flag-plus"
+              label={t('places.add')}
+              onPress={() => navigation.navigate(Route.NEW_PLACE, {point})}
+            />
+          )}
+        </View>
+      </Sheet>
+    )
+  );
+};
+
+const useStyles = createStyleHook(colors => ({
   content: {paddingHorizontal: 16, gap: 12},
-});
+  card: {paddingVertical: 4, borderRadius: radius.card, backgroundColor: colors.surfaceVariant},
+  row: {minHeight: 56, paddingVertical: 8},
+  buttons: {flexDirection: 'row', gap: 8},
+  mainButton: {flex: 1},
+}));
 
 export default MarkerSheet;

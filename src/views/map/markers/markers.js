@@ -1,93 +1,79 @@
-// A marker is {id, kind, packId, nodeId, callsign, latitude, longitude, accuracyM, fixedAt}.
-// Its `kind` is 'sos', 'rallyPoint', 'member', 'pastPosition' or 'own'. A rally point also has a
-// `name` and a `localId`; its `nodeId` is the sender's and its `fixedAt` is when it was sent.
+/**
+ * @typedef {object} Marker Something that the map shows at a position.
+ * @property {string} id A member keeps it during an SOS, so that a selection outlasts the SOS.
+ * @property {'sos' | 'member' | 'own' | 'place' | 'point'} kind A point comes from the chat.
+ * @property {string} packId
+ * @property {number} nodeId The member, or the sender of the place or point.
+ * @property {?string} callsign
+ * @property {boolean} isOwn
+ * @property {Fix | PlaceView} point The object from the store, so that it can key a cache.
+ *
+ * @typedef {object} MapFocus What another screen asks the Map tab to show, by `type`:
+ *   'member' and 'track' {nodeId}; 'item' {itemId}; 'point' {nodeId, point}; 'bounds' {bounds}.
+ */
+import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
 import uniqBy from 'lodash/uniqBy';
 
 import {isActive} from '../../../protocol/roster';
 
 const findMember = (pack, nodeId) => pack.members.find(member => member.nodeId === nodeId);
 
-const getSenderFields = (pack, nodeId) => ({
+const createMarker = (pack, {id, kind, nodeId, point}) => ({
+  id: id ?? `member/${nodeId}`,
+  kind,
   packId: pack.id,
   nodeId,
   callsign: findMember(pack, nodeId)?.callsign ?? null,
   isOwn: nodeId === pack.ownNodeId,
+  point,
 });
 
-/** A member keeps the same id during an SOS, so that a selection outlasts it. */
-const createMemberMarker = (pack, nodeId, fix) => ({
-  id: `member/${pack.id}/${nodeId}`,
-  kind: 'member',
-  ...getSenderFields(pack, nodeId),
-  ...fix,
-});
+export const listOtherMembers = pack =>
+  pack.members.filter(member => isActive(member) && member.nodeId !== pack.ownNodeId);
 
-export const listLocatedMembers = pack =>
-  pack.members.filter(member => isActive(member) && member.fix && member.nodeId !== pack.ownNodeId);
+export const isPerson = marker => ['sos', 'member', 'own'].includes(marker.kind);
 
-/** An SOS without a position is shown where its sender was last known to be. */
-const listSosMarkers = (pack, sosEvents) =>
-  sosEvents
-    .filter(sos => sos.packId === pack.id)
-    .flatMap(({localId, senderNodeId, fix: sosFix}) => {
-      const fix = sosFix ?? findMember(pack, senderNodeId)?.fix;
-      return fix
-        ? {...createMemberMarker(pack, senderNodeId, fix), kind: 'sos', sosLocalId: localId}
-        : [];
-    });
+export const findOwnMarker = markers => markers.find(marker => marker.kind === 'own') ?? null;
 
-const listRallyPointMarkers = pack =>
-  pack.rallyPoints.map(({senderNodeId, sentAt, ...rallyPoint}) => ({
-    id: `rallyPoint/${rallyPoint.localId}`,
-    kind: 'rallyPoint',
-    ...getSenderFields(pack, senderNodeId),
-    ...rallyPoint,
-    fixedAt: sentAt,
-  }));
+const isSamePosition = (...points) =>
+  isEqual(...points.map(point => pick(point, 'latitude', 'longitude')));
 
-const isAtPoint = (marker, {latitude, longitude, name}) =>
-  marker.latitude === latitude && marker.longitude === longitude && marker.name === name;
+const MATCHERS_BY_FOCUS_TYPE = {
+  member: (marker, {nodeId}) => isPerson(marker) && marker.nodeId === nodeId,
+  item: (marker, {itemId}) => marker.point.itemId === itemId,
+  point: (marker, {nodeId, point}) =>
+    marker.nodeId === nodeId && isSamePosition(marker.point, point),
+};
 
-/** Finds the marker for the Map tab's `focus` parameter. */
 export const findFocusedMarker = (markers, focus) =>
-  markers.find(marker => {
-    if ('sosLocalId' in focus) {
-      return marker.sosLocalId === focus.sosLocalId;
-    }
-    if (marker.nodeId !== focus.nodeId) {
-      return false;
-    }
-    return 'latitude' in focus ? isAtPoint(marker, focus) : marker.kind !== 'rallyPoint';
-  });
-
-/** A point from the chat that is not on the map: an earlier position or a removed rally point. */
-const createPointMarker = (pack, {nodeId, ...point}) => ({
-  id: 'focusedPoint',
-  kind: point.name ? 'rallyPoint' : 'pastPosition',
-  ...getSenderFields(pack, nodeId),
-  fixedAt: null,
-  ...point,
-});
-
-const createOwnMarker = (pack, ownFix) => ({
-  ...createMemberMarker(pack, pack.ownNodeId, ownFix),
-  id: 'own',
-  kind: 'own',
-});
+  markers.find(marker => MATCHERS_BY_FOCUS_TYPE[focus.type]?.(marker, focus));
 
 /** Lists what the map shows, the most important first, including the point that `focus` needs. */
 export const listMarkers = ({pack, sosEvents, ownFix, focus}) => {
-  const memberMarkers = listLocatedMembers(pack).map(({nodeId, fix}) =>
-    createMemberMarker(pack, nodeId, fix),
-  );
-  const markers = [
-    ...uniqBy([...listSosMarkers(pack, sosEvents), ...memberMarkers], 'id'),
-    ...listRallyPointMarkers(pack),
+  const definitions = [
+    ...sosEvents
+      .filter(sos => sos.packId === pack.id)
+      .map(({senderNodeId: nodeId, fix}) => ({
+        kind: 'sos',
+        nodeId,
+        // An SOS without a position is shown where its sender was last known to be.
+        point: fix ?? findMember(pack, nodeId)?.fix,
+      })),
+    {id: 'own', kind: 'own', nodeId: pack.ownNodeId, point: ownFix},
+    ...listOtherMembers(pack).map(({nodeId, fix}) => ({kind: 'member', nodeId, point: fix})),
+    ...pack.places.map(place => ({
+      id: `item/${place.itemId}`,
+      kind: 'place',
+      nodeId: place.senderNodeId,
+      point: place,
+    })),
   ];
-  if (focus && 'latitude' in focus && !findFocusedMarker(markers, focus)) {
-    markers.push(createPointMarker(pack, focus));
-  }
-  return ownFix ? [...markers, createOwnMarker(pack, ownFix)] : markers;
+  const markers = uniqBy(
+    definitions.filter(({point}) => point).map(definition => createMarker(pack, definition)),
+    'id',
+  );
+  return focus?.type === 'point' && !findFocusedMarker(markers, focus)
+    ? [...markers, createMarker(pack, {...focus, id: 'point', kind: 'point'})]
+    : markers;
 };
-
-export const findOwnMarker = markers => markers.find(marker => marker.kind === 'own') ?? null;

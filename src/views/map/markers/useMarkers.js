@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import sortBy from 'lodash/sortBy';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
@@ -7,41 +8,55 @@ import {useNow} from '../../../components/useNow';
 import {isFixCurrent, isFixStale} from '../../../maps/geometry/fixes';
 import {selectOwnFix} from '../../../redux/location';
 import {selectActivePack} from '../../../redux/packs';
-import {selectSosEvents} from '../../../redux/sos';
+import {selectCurrentSosEvents} from '../../../redux/sos';
 import {listMarkers} from './markers';
 
 const selectMarkers = (state, focus) => {
   const pack = selectActivePack(state);
-  return pack
-    ? listMarkers({pack, sosEvents: selectSosEvents(state), ownFix: selectOwnFix(state), focus})
-    : [];
+  const sosEvents = selectCurrentSosEvents(state);
+  return pack ? listMarkers({pack, sosEvents, ownFix: selectOwnFix(state), focus}) : [];
 };
 
-/** Returns the active pack's markers, each with its `title`, `shortAge`, `caption` and `isStale`. */
+/**
+ * Returns the active pack's Markers, the urgent ones first. Each also has a `title`, a `caption`, the
+ * short `note` of its label or null, `isStale`, `needsLook` and `isUrgent`.
+ */
 export const useMarkers = focus => {
   const {t} = useTranslation();
   const {formatAge, formatShortAge, formatDistance} = useFormatters();
   const now = useNow();
   const markers = useSelector(state => selectMarkers(state, focus), isEqual);
 
-  const describeMarker = marker => {
-    const {kind, fixedAt} = marker;
+  const getTexts = ({kind, point, ...marker}) => {
     const callsign = marker.callsign ?? t('common.unknownMember');
-    const getAge = format =>
-      fixedAt === null ? t('map.marker.unknownAge') : format(now - fixedAt);
-    if (kind === 'rallyPoint') {
-      const caption = t('map.marker.placedBy', {callsign, age: getAge(formatAge)});
-      return {title: marker.name, shortAge: null, caption, isStale: false};
+    if (kind === 'place') {
+      const origin = t('map.marker.placedBy', {callsign, age: formatAge(now - point.sentAt)});
+      return {title: point.name, caption: `${t(`places.kinds.${point.kind}`)} · ${origin}`};
     }
+    if (point.fixedAt === undefined) {
+      const title = point.name ?? t('places.coordinates');
+      return {title, caption: t('map.marker.fromMessage', {callsign})};
+    }
+    const getAge = format =>
+      point.fixedAt === null ? t('map.marker.unknownAge') : format(now - point.fixedAt);
     const titles = {own: t('common.you'), sos: t('map.marker.sos', {callsign})};
-    const accuracy = t('map.marker.accuracy', {distance: formatDistance(marker.accuracyM)});
+    const accuracy = t('map.marker.accuracy', {distance: formatDistance(point.accuracyM)});
     return {
       title: titles[kind] ?? callsign,
-      shortAge: getAge(formatShortAge),
+      note: getAge(formatShortAge),
       caption: `${getAge(formatAge)} · ${accuracy}`,
-      isStale: kind === 'own' ? !isFixCurrent(marker, now) : isFixStale(marker, now),
+      isStale: kind === 'own' ? !isFixCurrent(point, now) : isFixStale(point, now),
     };
   };
 
-  return markers.map(marker => ({...marker, ...describeMarker(marker)}));
+  const addTexts = marker => ({
+    ...marker,
+    note: null,
+    isStale: false,
+    needsLook: false,
+    isUrgent: marker.kind === 'sos',
+    ...getTexts(marker),
+  });
+
+  return sortBy(markers.map(addTexts), marker => !marker.isUrgent);
 };

@@ -1,61 +1,69 @@
-import partition from 'lodash/partition';
-import sortBy from 'lodash/sortBy';
 import {useWindowDimensions} from 'react-native';
 
-import {LABEL_ANCHORS, layOutLabels} from '../../../maps/geometry/labelLayout';
+import {
+  clusterMarkers,
+  LABEL_ANCHORS,
+  layOutLabels,
+  separatePins,
+} from '../../../maps/geometry/pinLayout';
 import {projectToScreen} from '../../../maps/geometry/viewport';
-import {MAX_MAP_FONT_SCALE, PANEL_OVERLAP} from '../mapTheme';
-import {listLabelObstacles} from './labelObstacles';
-import MarkerDot from './MarkerDot';
-import MarkerLabel from './MarkerLabel';
-import {estimateRowHeight, estimateRowWidth} from './MarkerLabelRow';
-import OwnMarker from './OwnMarker';
+import {MAX_MAP_FONT_SCALE, PANEL_OVERLAP} from '../base/mapStyle';
+import {estimateLabelSize, getPinFrameSize, MarkerPin, OwnPin, PinLabel} from './MarkerPins';
 
-/** Returns the MapPins (see maps/mapProvider.js) of `markers`. `onPress` gets a list of markers. */
-export const usePins = ({markers, viewport, selectedId, onPress}) => {
+/** Members merge with members and places with places. Whoever needs attention stays visible. */
+export const getClusterKey = (marker, selectedId) =>
+  marker.isUrgent || marker.id === selectedId ? null : marker.kind;
+
+/**
+ * Returns the MapPins (see maps/mapProvider.js) of `markers`, and the `pinBoxes` that they cover.
+ * Labels avoid the rectangles of `listObstacles(pinBoxes)`. `onPress` gets the markers of one pin.
+ */
+export const usePins = ({markers, viewport, selectedId, listObstacles, onPress}) => {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_MAP_FONT_SCALE);
   const screenMarkers = markers.map(marker => ({
     ...marker,
-    ...projectToScreen(viewport, marker),
-    labelWidth: estimateRowWidth(marker, fontScale),
-    isUrgent: marker.kind === 'sos',
+    ...projectToScreen(viewport, marker.point),
+    clusterKey: getClusterKey(marker, selectedId),
   }));
-  const [ownMarkers, labelledMarkers] = partition(screenMarkers, {kind: 'own'});
-  const membersLast = sortBy(labelledMarkers, marker => marker.kind === 'member');
-  const labels = layOutLabels(membersLast, {
-    rowHeight: estimateRowHeight(fontScale),
-    mapSize: {width: viewport.width, height: viewport.height - PANEL_OVERLAP},
-    obstacles: [...ownMarkers, ...listLabelObstacles(viewport)],
+  const unlabelledPins = separatePins(clusterMarkers(screenMarkers)).map(pin => ({
+    ...pin,
+    isUrgent: pin.markers[0].clusterKey === null,
+    labelSize: pin.markers[0].kind === 'own' ? null : estimateLabelSize(pin.markers, fontScale),
+  }));
+  const pinBoxes = unlabelledPins.map(pin => pin.box);
+  const labelledPins = layOutLabels(unlabelledPins, {
+    mapBox: {left: 0, top: 0, right: viewport.width, bottom: viewport.height - PANEL_OVERLAP},
+    obstacles: listObstacles(pinBoxes),
   });
 
-  const createDotPin = marker => {
-    const Dot = marker.kind === 'own' ? OwnMarker : MarkerDot;
-    const label = labels.find(({markers: group}) => group.includes(marker));
-    const element = <Dot marker={marker} onPress={() => onPress(label?.markers ?? [marker])} />;
-    return {
-      id: marker.id,
-      point: marker,
-      anchor: {x: 0.5, y: 0.5},
-      isInFront: marker.isUrgent,
-      element,
+  const createMapPins = pin => {
+    const [{id, kind, point}] = pin.markers;
+    const Pin = kind === 'own' ? OwnPin : MarkerPin;
+    const frameSize = getPinFrameSize(kind);
+    const handlePress = () => onPress(pin.markers);
+    const discPin = {
+      id,
+      point,
+      anchor: {x: 0.5 - pin.shift.x / frameSize, y: 0.5 - pin.shift.y / frameSize},
+      isInFront: pin.isUrgent,
+      element: <Pin pin={pin} onPress={handlePress} />,
     };
+    const labelPin = pin.label && {
+      id: `${id}/label`,
+      point,
+      anchor: LABEL_ANCHORS[pin.label.side],
+      isInFront: true,
+      element: (
+        <PinLabel
+          pin={pin}
+          fontScale={fontScale}
+          isSelected={id === selectedId}
+          onPress={handlePress}
+        />
+      ),
+    };
+    return labelPin ? [discPin, labelPin] : [discPin];
   };
 
-  const createLabelPin = ({markers: group, side, rowCount}) => ({
-    id: `label/${group[0].id}`,
-    point: group[0],
-    anchor: LABEL_ANCHORS[side],
-    isInFront: true,
-    element: (
-      <MarkerLabel
-        markers={group}
-        side={side}
-        rowCount={rowCount}
-        isSelected={group.some(marker => marker.id === selectedId)}
-        onPress={() => onPress(group)}
-      />
-    ),
-  });
-
-  return [...screenMarkers.map(createDotPin), ...labels.map(createLabelPin)];
+  return {pins: labelledPins.flatMap(createMapPins), pinBoxes};
 };

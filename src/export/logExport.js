@@ -1,0 +1,155 @@
+import partition from 'lodash/partition';
+
+import {summarizeContent} from '../locales/contentSummary';
+import {getSystemEvent} from '../locales/systemEvents';
+import {formatDecimalDegrees} from '../maps/geometry/geodesy';
+import {PACK_THREAD_ID} from '../protocol/threads';
+import {MINUTE_MS} from '../timeUnits';
+
+// Only the first line of an entry starts in the first column, so no text can pose as an entry.
+const TEXT_INDENT = '          | ';
+const DETAIL_INDENT = '          ';
+const LINE_BREAKS = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/g;
+const CONTROL_CHARACTERS = /[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu;
+
+/** Returns the ISO 8601 `date`, `clock` time and UTC `offset` of `time` in the phone's zone. */
+const splitTime = time => {
+  const offsetMs = -new Date(time).getTimezoneOffset() * MINUTE_MS;
+  const [date, clock] = new Date(time + offsetMs).toISOString().split(/[T.]/);
+  const offsetClock = new Date(Math.abs(offsetMs)).toISOString().slice(11, 16);
+  return {date, clock, offset: `UTC${offsetMs < 0 ? '-' : '+'}${offsetClock}`};
+};
+
+const formatDay = time => `${splitTime(time).date} (${splitTime(time).offset})`;
+
+/** Leaves out the date if it is that of `referenceTime`. */
+const formatTime = (time, referenceTime = 0) => {
+  const {date, clock} = splitTime(time);
+  return date === splitTime(referenceTime).date ? clock : `${date} ${clock}`;
+};
+
+const indentText = text =>
+  text
+    .split(LINE_BREAKS)
+    .map(line => line.replace(CONTROL_CHARACTERS, ' '))
+    .join(`\n${TEXT_INDENT}`);
+
+const listHeadingLines = title => ['', title, '='.repeat(title.length)];
+
+/** Returns the functions that turn the records of a PackView into lines. */
+const createLogFormatter = (pack, {t, language}) => {
+  const getName = nodeId =>
+    pack.members.find(member => member.nodeId === nodeId)?.callsign ?? t('common.unknownMember');
+
+  const formatPoint = (point, referenceTime) =>
+    [
+      formatDecimalDegrees(point),
+      Number.isFinite(point.altitudeM) && t('units.meters', {value: point.altitudeM}),
+      point.accuracyM && `±${t('units.meters', {value: point.accuracyM})}`,
+      point.fixedAt && formatTime(point.fixedAt, referenceTime),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+
+  /** Takes texts by label, and leaves out the empty ones. */
+  const listDetailLines = details =>
+    Object.entries(details)
+      .filter(([, text]) => text)
+      .map(([label, text]) => `${DETAIL_INDENT}${t(`tripExport.log.labels.${label}`)}: ${text}`);
+
+  const listMemberLines = ({callsign, role, lastHeardAt, fix}) => [
+    role === 'commander' ? `- ${callsign} (${t('roles.commander')})` : `- ${callsign}`,
+    ...listDetailLines({
+      lastHeard: lastHeardAt && formatTime(lastHeardAt),
+      position: fix && formatPoint(fix),
+    }),
+  ];
+
+  const formatSystemLine = message => {
+    const {eventName, targetNodeId} = getSystemEvent(message);
+    return t(`chat.system.${eventName}.others`, {
+      actor: getName(message.senderNodeId),
+      target: getName(targetNodeId),
+    });
+  };
+
+  const listMessageLines = (message, deliveries) => {
+    const {content, sentAt, status} = message;
+    const {sos} = content;
+    const point = sos?.fix ?? content.fix ?? ('latitude' in content && content);
+    const text = message.isSystemLine
+      ? formatSystemLine(message)
+      : `${getName(message.senderNodeId)}: ${summarizeContent({t, language}, content)}`;
+    const isUnsent = ['queued', 'failed'].includes(status);
+    const formatReceipt = ({nodeId, ackedAt}) =>
+      `${getName(nodeId)} ${formatTime(ackedAt, sentAt)}`;
+    const [receipts, missingReceipts] = partition(deliveries, 'ackedAt');
+    return [
+      `${splitTime(sentAt).clock}  ${indentText(text)}`,
+      ...(content.places ?? []).map(place => `${TEXT_INDENT}${place.name}: ${formatPoint(place)}`),
+      ...listDetailLines({
+        position: point && formatPoint(point, sentAt),
+        attempts: sos?.attemptCount,
+        confirmers: sos?.confirmerNodeIds.map(getName).join(', '),
+        arrived: message.isLate && formatTime(message.storedAt, sentAt),
+        receipts: receipts.map(formatReceipt).join(', '),
+        noReceipts: missingReceipts.map(({nodeId}) => getName(nodeId)).join(', '),
+      }),
+      ...(isUnsent ? [DETAIL_INDENT + t('tripExport.log.notSent')] : []),
+    ];
+  };
+
+  return {getName, listMemberLines, listMessageLines};
+};
+
+/** Resolves with every MessageView of `thread`, oldest first. */
+const listThreadMessages = async (thread, {messaging, yieldToEventLoop}) => {
+  const pages = [];
+  let page = {messages: [], hasOlder: true};
+  while (page.hasOlder) {
+    page = await messaging.listMessages({...thread, cursor: page.messages[0]});
+    pages.push(page.messages);
+    await yieldToEventLoop();
+  }
+  return pages.reverse().flat();
+};
+
+/** Resolves with a plain text of the members and the messages of a PackView, in the app's language. */
+export const exportLog = async (pack, {messaging, i18n, now, includesDirect, yieldToEventLoop}) => {
+  const {t} = i18n;
+  const {getName, listMemberLines, listMessageLines} = createLogFormatter(pack, i18n);
+  const directThreads = pack.members.map(({nodeId, callsign}) => ({
+    threadId: nodeId,
+    title: t('tripExport.log.directMessages', {callsign}),
+  }));
+  const threads = [
+    {threadId: PACK_THREAD_ID, title: t('tripExport.log.messages')},
+    ...(includesDirect ? directThreads : []),
+  ];
+  const lines = [
+    `${t('tripExport.files.txt.title')}: ${pack.name}`,
+    t('tripExport.log.origin', {callsign: getName(pack.ownNodeId), time: formatTime(now)}),
+    ...listHeadingLines(t('tripExport.log.members')),
+    ...pack.members.flatMap(listMemberLines),
+  ];
+
+  for (const {threadId, title} of threads) {
+    const messages = await listThreadMessages(
+      {packId: pack.id, threadId},
+      {messaging, yieldToEventLoop},
+    );
+    lines.push(...(messages.length > 0 ? listHeadingLines(title) : []));
+    let previousDay = null;
+    for (const message of messages) {
+      const day = formatDay(message.sentAt);
+      const deliveries = message.meter ? await messaging.listDeliveries(message.localId) : [];
+      lines.push(
+        ...(day === previousDay ? [] : ['', day]),
+        ...listMessageLines(message, deliveries),
+      );
+      previousDay = day;
+      await yieldToEventLoop();
+    }
+  }
+  return `${lines.join('\n')}\n`;
+};

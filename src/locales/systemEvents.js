@@ -1,0 +1,21 @@
+const getOperationName = (operationType, isSenderTarget) => {
+  if (operationType === 'demote' && isSenderTarget) {
+    return 'demoteSelf';
+  }
+  if (operationType === 'leave' && !isSenderTarget) {
+    return 'leaveWithSuccessor';
+  }
+  return operationType;
+};
+
+/** Returns the `eventName` under `chat.system` and the `targetNodeId` of a system line. */
+export const getSystemEvent = ({content, quote, senderNodeId}) => {
+  if (content.type === 'sosAck') {
+    return {eventName: 'sosAck', targetNodeId: quote?.senderNodeId};
+  }
+  if (content.type === 'sosEnd') {
+    return {eventName: 'sosEnd', targetNodeId: senderNodeId};
+  }
+  const {operationType, targetNodeId} = content;
+  return {eventName: getOperationName(operationType, targetNodeId === senderNodeId), targetNodeId};
+};

@@ -1,0 +1,171 @@
+// The three elements that the map attaches to positions.
+import sumBy from 'lodash/sumBy';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import Svg, {Defs, Path, RadialGradient, Stop} from 'react-native-svg';
+
+import {
+  applyOpacity,
+  createStyleHook,
+  TOUCH_TARGET_SIZE,
+  typography,
+  useTheme,
+} from '../../../assets/theme';
+import AppText from '../../../components/AppText';
+import Touchable from '../../../components/Touchable';
+import {useHeading} from '../../../components/useHeading';
+import {LABEL_ANCHORS, LABEL_OFFSET_PX, PIN_SIZE_PX} from '../../../maps/geometry/pinLayout';
+import {getFloatingStyle, MAX_MAP_FONT_SCALE} from '../base/mapStyle';
+import MarkerDisc from './MarkerDisc';
+
+const OWN_DOT_SIZE = 20;
+const CONE_RADIUS = 48;
+// A sector of 60 degrees that points up.
+const CONE_PATH = `M0 0L-24 -41.6A${CONE_RADIUS} ${CONE_RADIUS} 0 0 1 24 -41.6Z`;
+const LABEL_PADDING = {x: 10, y: 4};
+const MAX_LABEL_WIDTH = 180;
+// Labels are laid out before they are measured, from these generous averages.
+const NARROW_CHARACTER_WIDTH = 6.6;
+const WIDE_CHARACTER_WIDTH = 10;
+const NARROW_CHARACTER = /[\p{Ll}\p{P}\d ]/u;
+
+export const getLabelText = ([{title, note}, ...others]) =>
+  others.length > 0 ? `${title} +${others.length}` : [title, note].filter(Boolean).join(' · ');
+
+export const estimateLabelSize = (markers, fontScale) => {
+  const textWidth = sumBy([...getLabelText(markers)], character =>
+    NARROW_CHARACTER.test(character) ? NARROW_CHARACTER_WIDTH : WIDE_CHARACTER_WIDTH,
+  );
+  return {
+    width: Math.min(textWidth, MAX_LABEL_WIDTH) * fontScale + 2 * LABEL_PADDING.x,
+    height: typography.captionBold.lineHeight * fontScale + 2 * LABEL_PADDING.y,
+  };
+};
+
+/** Returns the paddings before and after a label, on one axis, that move it beside its pin. */
+const getPaddings = (anchor, shiftPx) => {
+  if (anchor === 0.5) {
+    return [Math.max(0, 2 * shiftPx), Math.max(0, -2 * shiftPx)];
+  }
+  return anchor === 0 ? [LABEL_OFFSET_PX + shiftPx, 0] : [0, LABEL_OFFSET_PX - shiftPx];
+};
+
+export const PinLabel = ({pin: {markers, label, shift}, fontScale, isSelected, onPress}) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const [{kind, needsLook, isStale}] = markers;
+  const anchor = LABEL_ANCHORS[label.side];
+  const [paddingLeft, paddingRight] = getPaddings(anchor.x, shift.x);
+  const [paddingTop, paddingBottom] = getPaddings(anchor.y, shift.y);
+
+  const getColors = () => {
+    if (kind === 'sos') {
+      return [colors.sos, colors.onSos];
+    }
+    if (needsLook) {
+      return [colors.warningContainer, colors.warning];
+    }
+    if (isSelected) {
+      return [colors.primary, colors.onPrimary];
+    }
+    return [colors.surface, isStale ? colors.textSecondary : colors.text];
+  };
+  const [backgroundColor, color] = getColors();
+
+  return (
+    <View style={[styles.labelFrame, {paddingLeft, paddingRight, paddingTop, paddingBottom}]}>
+      <Touchable
+        accessibilityHint={t('map.marker.openHint')}
+        style={[styles.label, {backgroundColor}]}
+        onPress={onPress}>
+        <AppText
+          variant="captionBold"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}
+          style={{maxWidth: MAX_LABEL_WIDTH * fontScale}}>
+          {getLabelText(markers)}
+        </AppText>
+      </Touchable>
+    </View>
+  );
+};
+
+/** Screen readers get the label instead, if the pin has one. */
+export const MarkerPin = ({pin: {markers, label}, onPress}) => {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-hidden={label !== null}
+      aria-label={getLabelText(markers)}
+      style={[styles.target, markers[0].kind === 'sos' && styles.sosHalo]}
+      onPress={onPress}>
+      <MarkerDisc markers={markers} size={PIN_SIZE_PX} />
+    </Touchable>
+  );
+};
+
+const HeadingCone = () => {
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const heading = useHeading();
+  const size = 2 * CONE_RADIUS;
+  return (
+    heading?.isCalibrated && (
+      <View
+        testID="heading-cone"
+        style={[styles.cone, {transform: [{rotate: `${Math.round(heading.degrees)}deg`}]}]}>
+        <Svg width={size} height={size} viewBox={`${-CONE_RADIUS} ${-CONE_RADIUS} ${size} ${size}`}>
+          <Defs>
+            <RadialGradient id="cone" cx={0} cy={0} r={CONE_RADIUS} gradientUnits="userSpaceOnUse">
+              <Stop offset={0.2} stopColor={colors.ownPosition} stopOpacity={0.6} />
+              <Stop offset={1} stopColor={colors.ownPosition} stopOpacity={0.08} />
+            </RadialGradient>
+          </Defs>
+          <Path d={CONE_PATH} fill="url(#cone)" />
+        </Svg>
+      </View>
+    )
+  );
+};
+
+export const OwnPin = ({pin: {markers}, onPress}) => {
+  const styles = useStyles();
+  const [{title, caption, isStale}] = markers;
+  return (
+    <View style={styles.ownFrame}>
+      {!isStale && <HeadingCone />}
+      <Touchable
+        aria-label={`${title} · ${caption}`}
+        style={[styles.target, !isStale && styles.ownHalo]}
+        onPress={onPress}>
+        <MarkerDisc markers={markers} size={OWN_DOT_SIZE} />
+      </Touchable>
+    </View>
+  );
+};
+
+/** The side of the square that the pin of `kind` fills. */
+export const getPinFrameSize = kind => (kind === 'own' ? 2 * CONE_RADIUS : TOUCH_TARGET_SIZE);
+
+const useStyles = createStyleHook(colors => ({
+  target: {
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    borderRadius: TOUCH_TARGET_SIZE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  sosHalo: {backgroundColor: applyOpacity(colors.sos, 0.35)},
+  ownHalo: {backgroundColor: applyOpacity(colors.ownPosition, 0.16)},
+  ownFrame: {padding: CONE_RADIUS - TOUCH_TARGET_SIZE / 2, pointerEvents: 'box-none'},
+  cone: {position: 'absolute', left: 0, top: 0, pointerEvents: 'none'},
+  labelFrame: {pointerEvents: 'box-none'},
+  label: {
+    ...getFloatingStyle(colors),
+    paddingHorizontal: LABEL_PADDING.x,
+    paddingVertical: LABEL_PADDING.y,
+    borderRadius: 999,
+  },
+}));

@@ -1,0 +1,60 @@
+import {pressTab} from '../support/commonSteps';
+import {addMapSteps, openMap} from '../support/mapSteps';
+import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
+import {test} from '../support/preview';
+
+test('import before a radio is paired', async ({openPreview}) => {
+  const map = addMapSteps(await openPreview());
+  const {capture, pressButtons, importFile} = map;
+  await pressButtons('Prepare a route');
+  await capture('routes/empty');
+  await importFile({name: 'notes.txt', mimeType: 'text/plain', buffer: Buffer.from('Sunscreen')});
+  await capture('routes/import-refused');
+  await pressButtons('Back');
+  await importFile('long-trail.gpx');
+  await capture('routes/import-too-long');
+  await pressButtons('Choose parts');
+  await map.phone.getByText('Alpine trail 2/2').waitFor();
+  await capture('routes/import-parts');
+  await pressButtons('Back');
+  await importFile('hut-walk.gpx');
+  await pressButtons('Keep on this phone');
+  await capture('routes/kept');
+  await pressButtons('Offline maps');
+  await capture('routes/offline-map');
+  await pressButtons('Add a country');
+  await capture('routes/nearby-countries');
+});
+
+test('routes of a pack', async ({openPreview}) => {
+  const {capture, pressButtons, importFile, phone} = await openMap(openPreview, {
+    scenario: 'alone',
+  });
+  await pressButtons('More map actions', /^Routes/);
+  await importFile('hut-walk.gpx');
+  await capture('routes/import-preview');
+  await pressButtons('Send to Ridge');
+  await capture('routes/sent');
+  await pressButtons('More map actions', /^Routes/);
+  await capture('routes/list');
+  await pressButtons(/^Rename/);
+  await capture('routes/rename');
+  await pressButtons('Cancel', 'Back', 'More map actions', /^Export the trip/);
+  await capture('routes/export');
+  await pressButtons('Back');
+  await pressTab(phone, 'Chat');
+  await capture('routes/bubbles');
+});
+
+test('routes on a small phone with large text', async ({openPreview}) => {
+  const {capture, pressButtons, importFile} = await openMap(
+    openPreview,
+    SMALL_PHONE_WITH_LARGE_TEXT,
+  );
+  await pressButtons('More map actions', /^Routes/);
+  await capture('routes/small-list');
+  await importFile('hut-walk.gpx');
+  await capture('routes/small-import-preview');
+  await pressButtons('Back', 'Back', 'More map actions', /^Export the trip/);
+  await capture('routes/small-export');
+});

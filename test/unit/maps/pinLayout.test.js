@@ -1,0 +1,79 @@
+import fc from 'fast-check';
+
+import {
+  clusterMarkers,
+  getOverlapArea,
+  layOutLabels,
+  separatePins,
+} from '../../../src/maps/geometry/pinLayout';
+import {MAX_MEMBER_COUNT} from '../../../src/protocol/limits';
+import {assertProperty} from '../../support/propertyTest';
+
+const MAP_BOX = {left: 0, top: 0, right: 390, bottom: 500};
+
+const createMarker = ([x, y, clusterKey = 'member']) => ({x, y, clusterKey});
+
+const layOutPins = (points, {obstacles = [], isUrgent = false} = {}) =>
+  layOutLabels(
+    separatePins(clusterMarkers(points.map(createMarker))).map(pin => ({
+      ...pin,
+      isUrgent,
+      labelSize: {width: 100, height: 26},
+    })),
+    {mapBox: MAP_BOX, obstacles},
+  );
+
+test('merges overlapping markers into one pin', () => {
+  const pins = layOutPins([
+    [100, 100],
+    [110, 105],
+    [200, 300],
+  ]);
+
+  expect(pins.map(pin => pin.markers.length)).toEqual([2, 1]);
+});
+
+test('moves a cluster aside for a marker that must not merge', () => {
+  const [urgentPin, cluster] = layOutPins([
+    [100, 100, null],
+    [100, 100],
+    [100, 100],
+  ]);
+
+  expect(urgentPin).toMatchObject({x: 100, y: 100, markers: {length: 1}});
+  expect(Math.hypot(cluster.x - 100, cluster.y - 100)).toBeCloseTo(24);
+});
+
+test.each([
+  [100, 'right'],
+  [350, 'left'],
+])('puts the label of a pin at x = %d on the %s', (x, expectedSide) => {
+  expect(layOutPins([[x, 100]])[0].label.side).toBe(expectedSide);
+});
+
+test('leaves out a label that has no room', () => {
+  expect(layOutPins([[100, 100]], {obstacles: [MAP_BOX]})[0].label).toBeNull();
+});
+
+test('always labels an urgent pin', () => {
+  expect(layOutPins([[100, 100]], {obstacles: [MAP_BOX], isUrgent: true})[0].label).not.toBeNull();
+});
+
+test('lets no label of a crowd cover a pin or another label', () => {
+  const crowd = fc.array(fc.tuple(fc.nat(390), fc.nat(500)), {
+    maxLength: MAX_MEMBER_COUNT,
+    size: 'max',
+  });
+
+  assertProperty(
+    fc.property(crowd, points => {
+      const pins = layOutPins(points);
+      const labels = pins.flatMap(pin => pin.label ?? []);
+      const boxes = [...labels, ...pins.map(pin => pin.box)];
+      return labels.every(label =>
+        boxes.every(box => box === label || getOverlapArea(label, box) === 0),
+      );
+    }),
+    50,
+  );
+});
