@@ -1,7 +1,14 @@
+import once from 'lodash/once';
+
 import {resolveLanguage} from '../locales/i18n';
-import {restartApp, setForeground} from '../redux/app';
+import {restartApp, selectIsForeground, setForeground} from '../redux/app';
 import {setOwnFix} from '../redux/location';
-import {refreshAlertSettings, refreshPermissions, selectIsGranted} from '../redux/permissions';
+import {
+  refreshAlertSettings,
+  refreshPermissions,
+  requestPermission,
+  selectIsGranted,
+} from '../redux/permissions';
 import {selectAppearance} from '../redux/settings';
 import {observeStore} from './observeStore';
 
@@ -41,6 +48,16 @@ export const syncForeground = ({store, appState, scheduler, reportFailure}) =>
     }
   });
 
-/** Volume and Do Not Disturb also change on a locked phone, which only the radio's events wake. */
-export const syncAlertSettings = ({store, radio, reportFailure}) =>
+export const syncAlertSettings = ({store, radio, reportFailure}) => {
+  // Volume and Do Not Disturb also change on a locked phone, which only the radio's events wake.
   radio.on('telemetry', () => store.dispatch(refreshAlertSettings()).catch(reportFailure));
+
+  // A granted permission prompts again only for an option that an update has added, as iOS's
+  // critical alerts are once the build has Apple's entitlement.
+  const requestNewOptions = once(() =>
+    store.dispatch(requestPermission('notifications')).catch(reportFailure),
+  );
+  const selectCanPrompt = state =>
+    selectIsForeground(state) && selectIsGranted(state, 'notifications');
+  observeStore(store, selectCanPrompt, canPrompt => canPrompt && requestNewOptions());
+};

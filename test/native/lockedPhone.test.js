@@ -224,3 +224,15 @@ describe('Android', () => {
     expect(listTitles()).toEqual([]);
   });
 });
+
+test("an iPhone gets critical alerts from an update that has Apple's entitlement", async () => {
+  const pack = await createLockedPack('ios');
+  device.notifications.hasCriticalEntitlement = true;
+  await pack.restartWithoutScreen();
+  pack.openApp();
+
+  await pack.ben.startSos();
+  await pack.advanceTime(5 * SECOND_MS);
+
+  expect(pack.listNotifications()).toMatchObject([{ios: {critical: true}}]);
+});

@@ -82,7 +82,8 @@ const createInitialState = (os, apiLevel) => ({
     /** Of every scheduled notification that was shown. */
     deliveredTitles: [],
     isSoundEnabled: true,
-    /** IOSNotificationSetting.NOT_SUPPORTED, as in a build without the entitlement. */
+    hasCriticalEntitlement: false,
+    /** An IOSNotificationSetting: -1 until a build with the entitlement has asked, then 0 or 1. */
     criticalAlert: -1,
     canUseFullScreen: true,
     isBatteryOptimized: false,

@@ -54,7 +54,12 @@ export const createPermissionsMock = device => {
     checkMultiple: async permissions => mapStatuses(permissions, check),
     requestMultiple: async permissions => mapStatuses(permissions, request),
     checkNotifications: async () => ({status: check(NOTIFICATION_PERMISSION), settings: {}}),
-    requestNotifications: async () => ({status: request(NOTIFICATION_PERMISSION), settings: {}}),
+    requestNotifications: async options => {
+      if (device.notifications.hasCriticalEntitlement && options.includes('criticalAlert')) {
+        device.notifications.criticalAlert = 1;
+      }
+      return {status: request(NOTIFICATION_PERMISSION), settings: {}};
+    },
     openSettings: async (page = 'appSettings') => {
       device.openedPages.push(page);
     },
