@@ -52,6 +52,7 @@ export const setLiveSharingEnd = (transaction, packId, liveSharingUntil) => {
 export const deletePack = (transaction, packId) => {
   transaction.execute('DELETE FROM packs WHERE id = ?', [packId]);
   transaction.reportChange('packChanged', packId);
+  transaction.reportChange('rosterChanged', packId);
   transaction.reportChange('sosChanged');
   transaction.reportChange('outboxChanged');
 };

@@ -19,6 +19,8 @@ export const getMembershipProblem = ({hasKeys, ownStatus}) => {
   return ownStatus === 'active' ? null : ownStatus;
 };
 
+export const selectPacksWithoutKeys = state => selectPacks(state).filter(pack => !pack.hasKeys);
+
 export const canManageMembers = pack =>
   pack.ownRole === 'commander' && getMembershipProblem(pack) === null;
 

@@ -10,6 +10,7 @@ import {outboxSlice} from './outbox';
 import {packsSlice} from './packs';
 import {permissionsSlice} from './permissions';
 import {radioSlice} from './radio';
+import {repairReportSlice} from './repairReport';
 import {screenAwakeSlice} from './screenAwake';
 import {settingsSlice} from './settings';
 import {sosSlice} from './sos';
@@ -27,6 +28,7 @@ const reduceSlices = combineSlices(
   packsSlice,
   permissionsSlice,
   radioSlice,
+  repairReportSlice,
   screenAwakeSlice,
   savedImportsSlice,
   settingsSlice,

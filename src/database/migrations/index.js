@@ -9,21 +9,25 @@ import {SCHEMA_3} from './schema3';
  */
 export const MIGRATIONS = [CREATE_MESSAGING_SCHEMA, ADD_ROLES, SCHEMA_3];
 
-export const migrateSchema = transaction => {
-  const [{user_version: storedVersion}] = transaction.execute('PRAGMA user_version');
-  if (storedVersion > MIGRATIONS.length) {
-    const message = `schema version must be at most ${MIGRATIONS.length}, got ${storedVersion}`;
+export const getSchemaVersion = transaction =>
+  transaction.execute('PRAGMA user_version')[0].user_version;
+
+export const migrateSchema = (transaction, targetVersion = MIGRATIONS.length) => {
+  const storedVersion = getSchemaVersion(transaction);
+  const highestVersion = Math.max(storedVersion, targetVersion);
+  if (highestVersion > MIGRATIONS.length) {
+    const message = `schema version must be at most ${MIGRATIONS.length}, got ${highestVersion}`;
     throw new AppError('DATA_NEEDS_UPDATE', message);
   }
-  if (storedVersion === MIGRATIONS.length) {
+  if (storedVersion === targetVersion) {
     return;
   }
-  for (const step of MIGRATIONS.slice(storedVersion).flat()) {
+  for (const step of MIGRATIONS.slice(storedVersion, targetVersion).flat()) {
     if (typeof step === 'function') {
       step(transaction);
     } else {
       transaction.execute(step);
     }
   }
-  transaction.execute(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  transaction.execute(`PRAGMA user_version = ${targetVersion}`);
 };

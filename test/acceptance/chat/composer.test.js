@@ -189,7 +189,7 @@ describe('a notice replaces the composer', () => {
 
     const chat = await renderChat(world, ana);
 
-    expect(chat.getByText(/no longer has the keys/)).toBeOnTheScreen();
+    expect(chat.getByText(/cannot read the keys/)).toBeOnTheScreen();
     expect(chat.queryByLabelText('Message')).not.toBeOnTheScreen();
   });
 });
