@@ -75,7 +75,12 @@ export const createFormatters = ({t, language, timeZone, uses24HourClock = true}
 
   const formatCountdown = remainingMs => {
     const seconds = Math.max(0, Math.ceil(remainingMs / SECOND_MS));
-    return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+    const minutes = Math.floor(seconds / 60);
+    const [firstField, ...fields] =
+      minutes < 60
+        ? [minutes, seconds % 60]
+        : [Math.floor(minutes / 60), minutes % 60, seconds % 60];
+    return [firstField, ...fields.map(field => String(field).padStart(2, '0'))].join(':');
   };
 
   const formatDistance = distanceM => {
@@ -115,7 +120,7 @@ export const createFormatters = ({t, language, timeZone, uses24HourClock = true}
     formatShortAge: ageMs => formatInLargestUnit('short', ageMs),
     /** 15 minutes, 1 hour. In the nominative, so a text that embeds it must not need another case. */
     formatDuration: durationMs => formatInLargestUnit('duration', durationMs),
-    /** 9:42 */
+    /** 9:42, 1:54:00 */
     formatCountdown,
     /** 640 m, 1.2 km */
     formatDistance,

@@ -37,13 +37,13 @@ test('the newest message stays in view while the composer grows', async ({openPr
 test('a new message is counted, and shown only after a jump', async ({openPreview}) => {
   const chat = await openScrolledChat(openPreview);
   await chat.runAsMember('Mara', 'sendText', 'We are at the hut.');
-  await expect(chat.phone.getByLabel('1 unread message')).toBeVisible();
+  await expect(chat.phone.getByLabel('1 unread message').first()).toBeVisible();
   await expect(chat.phone.getByText('We are at the hut.')).not.toBeInViewport();
 
   await chat.pressButton('Jump to the newest message');
 
   await expect(chat.phone.getByText('We are at the hut.')).toBeInViewport();
-  await expect(chat.phone.getByLabel('1 unread message')).toBeHidden();
+  await expect(chat.phone.getByLabel('1 unread message')).toHaveCount(0);
 });
 
 test('sending scrolls to the end', async ({openPreview}) => {

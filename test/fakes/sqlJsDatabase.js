@@ -18,8 +18,11 @@ const buildRow = (columnNames, values) => {
   return row;
 };
 
-/** The `database` service on real SQLite in memory. `fileBytes` is an existing database file. */
-export const createSqlJsDatabase = fileBytes => {
+/**
+ * The `database` service on real SQLite in memory. `fileBytes` is an existing database file.
+ * The statement cache speeds up tests, but the phone's driver has none.
+ */
+export const createSqlJsDatabase = (fileBytes, {hasStatementCache = true} = {}) => {
   const statementsBySql = new Map();
   let initialBytes = fileBytes;
   let connection = null;
@@ -46,6 +49,10 @@ export const createSqlJsDatabase = fileBytes => {
       }
     } finally {
       statement.reset();
+      if (!hasStatementCache) {
+        statement.free();
+        statementsBySql.delete(sql);
+      }
     }
     // A schema change makes the cached column names stale.
     if (sql.startsWith('ALTER')) {

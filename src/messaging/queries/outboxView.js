@@ -1,3 +1,6 @@
+import filter from 'lodash/filter';
+import map from 'lodash/map';
+import reject from 'lodash/reject';
 import sumBy from 'lodash/sumBy';
 
 import {MAX_MEDIA_BYTES} from '../../protocol/limits';
@@ -19,6 +22,7 @@ const TYPICAL_TEXT_BYTES = 40;
  * @property {number} photoCount
  * @property {boolean} canSharePosition A live position fits now.
  * @property {number} textSendableAt
+ * @property {?number} repairSendableAt Set while the repair of an own message has to wait.
  * @property {?number} nextReleaseAt When `remainingMs` next rises.
  */
 
@@ -43,11 +47,30 @@ const getBodyAirtimeMs = byteCount =>
 const getBudgetWaitMs = ({transmissions, now}, airtimeMs, {limitMs}) =>
   getSendableAt(transmissions, {airtimeMs, limitMs, now}) - now;
 
+/**
+ * Returns the wait for the budget of each of `rows`, which are sent in this order. Each message
+ * occupies the budget for BUDGET_WINDOW_MS from its own start, so a long queue takes several hours.
+ */
+const forecastWaitsMs = (rows, usage) => {
+  // Idle traffic goes on at the same rate, so its airtime never becomes free.
+  const idleAirtimeMs = sumBy(filter(usage.transmissions, 'isIdle'), 'airtimeMs');
+  const transmissions = reject(usage.transmissions, 'isIdle');
+  let sentAt = usage.now;
+  return rows.map(row => {
+    const airtimeMs = getUnsentAirtimeMs(row);
+    const limitMs = getMessageClass(row).limitMs - idleAirtimeMs;
+    sentAt = getSendableAt(transmissions, {airtimeMs, limitMs, now: sentAt});
+    transmissions.push({sentAt, airtimeMs});
+    return sentAt - usage.now;
+  });
+};
+
 const buildBudgetView = usage => {
   const usedMs = sumBy(usage.transmissions, 'airtimeMs');
   const textAirtimeMs = getBodyAirtimeMs(TYPICAL_TEXT_BYTES);
   const countWithinBudget = (airtimeMs, {limitMs}) =>
     Math.max(0, Math.floor((limitMs - usedMs) / airtimeMs));
+  const repairWaitMs = getBudgetWaitMs(usage, FULL_FRAME_AIRTIME_MS, TrafficClass.OWN_MEDIA_REPAIR);
   const [oldestTransmission] = usage.transmissions;
   return {
     totalMs: BUDGET_MS,
@@ -56,6 +79,7 @@ const buildBudgetView = usage => {
     photoCount: countWithinBudget(getBodyAirtimeMs(MAX_MEDIA_BYTES), TrafficClass.PHOTO),
     canSharePosition: countWithinBudget(FULL_FRAME_AIRTIME_MS, TrafficClass.LIVE_POSITION) > 0,
     textSendableAt: usage.now + getBudgetWaitMs(usage, textAirtimeMs, TrafficClass.TEXT),
+    repairSendableAt: repairWaitMs > 0 ? usage.now + repairWaitMs : null,
     nextReleaseAt: oldestTransmission ? oldestTransmission.sentAt + BUDGET_WINDOW_MS : null,
   };
 };
@@ -67,10 +91,9 @@ const buildBudgetView = usage => {
  * @returns {OutboxView}
  */
 export const buildOutboxView = ({queue, usage, radioProblem = null, radioRetryAt = null}) => {
-  let queuedAirtimeMs = 0;
+  const waitsMs = forecastWaitsMs(map(queue, 'row'), usage);
   const entries = queue.map(({row, message}, index) => {
-    queuedAirtimeMs += getUnsentAirtimeMs(row);
-    const budgetWaitMs = getBudgetWaitMs(usage, queuedAirtimeMs, getMessageClass(row));
+    const budgetWaitMs = waitsMs[index];
     if (radioProblem) {
       return {message, reason: radioProblem, sendableAt: radioRetryAt};
     }
@@ -91,6 +114,5 @@ export const buildCostEstimate = ({threadId, content, queuedRows, usage}) => {
   const rowsAhead = queuedRows.filter(
     row => getMessageClass(row).priority <= trafficClass.priority,
   );
-  const totalAirtimeMs = sumBy(rowsAhead, getUnsentAirtimeMs) + airtimeMs;
-  return {airtimeMs, waitMs: getBudgetWaitMs(usage, totalAirtimeMs, trafficClass)};
+  return {airtimeMs, waitMs: forecastWaitsMs([...rowsAhead, message], usage).at(-1)};
 };

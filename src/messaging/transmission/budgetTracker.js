@@ -37,7 +37,7 @@ export const createBudgetTracker = ({clock, getMonotonicTime}) => {
       idleRepaidAt = Math.max(idleRepaidAt, getMonotonicTime()) + airtimeMs * IDLE_WAIT_PER_AIRTIME;
     }
     const transmission = {sentAt: transaction.now, airtimeMs};
-    transmissions = [...listCurrentTransmissions(), transmission];
+    transmissions = [...listCurrentTransmissions(), {...transmission, isIdle}];
     trimStoredTransmissions(transaction);
     insertTransmission(transaction, transmission);
   };

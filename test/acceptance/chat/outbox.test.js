@@ -1,4 +1,4 @@
-import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
+import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
 import {openThread} from '../../support/appPhone';
 import {PHOTO_CONTENT} from '../../support/testContents';
 import {setUsedBudget} from '../../support/testStorage';
@@ -190,4 +190,17 @@ test('the cancel dialog closes when the radio reconnects and sends the message',
   await chat.advanceTime(DELIVERY_TIME_MS);
 
   expect(chat.queryByText('Cancel this message?')).not.toBeOnTheScreen();
+});
+
+test('a sent photo says that its repair waits for sending time', async () => {
+  const world = await createAppPack(2);
+  const [ana, ben] = world.phones;
+  ben.radio.setPower(false);
+  await ana.sendContent(PHOTO_CONTENT);
+  await world.advanceTime(DELIVERY_TIME_MS);
+  await setUsedBudget(ana, {releaseInMs: HOUR_MS});
+
+  const chat = await renderChat(world, ana);
+
+  expect(chat.getByText(/^Resending waits for sending time/)).toBeOnTheScreen();
 });

@@ -110,7 +110,7 @@ describe('new messages', () => {
     expect(ana.services.notifications.listHistory()).toEqual([]);
   });
 
-  test('are counted on the jump button while the user reads older ones', async () => {
+  test('are counted on the jump button and the tab while the user reads older ones', async () => {
     const {chat, cleo} = await startLongChat(30);
     await scrollToTop(chat, 32);
 
@@ -119,7 +119,7 @@ describe('new messages', () => {
     await chat.advanceTime(DELIVERY_TIME_MS);
 
     expect(chat.getByRole('button', {name: 'Jump to the newest message'})).toBeOnTheScreen();
-    expect(chat.getByLabelText('2 unread messages')).toBeOnTheScreen();
+    expect(chat.getAllByLabelText('2 unread messages')).toHaveLength(2);
   });
 
   test('can be reached when they arrive late and sort before the loaded pages', async () => {
@@ -213,7 +213,9 @@ test('a text from yesterday that arrives today shows its age', async () => {
   const {chat, world, ana, ben} = await startChat(2);
   const sentAt = world.clock.getTime() - DAY_MS;
 
-  await chat.runAction(() => injectText(ana, ben, {msgId: 1, text: 'At the lake', sentAt}));
+  await chat.runAction(() =>
+    injectText(ana, ben, {msgId: 1, text: 'At the lake', sentAt, ageMs: DAY_MS}),
+  );
 
   expect(chat.getByText('Written 1 day ago')).toBeOnTheScreen();
 });

@@ -143,3 +143,7 @@ describe("the phone's time settings", () => {
     expect(createWithSettings({timeZone}).formatTimestamp(TIME - HOUR_MS, TIME)).toBe(expectedText);
   });
 });
+
+test('a countdown of more than an hour shows the hours', () => {
+  expect(getFormatters('en').formatCountdown(114 * MINUTE_MS)).toBe('1:54:00');
+});

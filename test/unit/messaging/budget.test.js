@@ -146,3 +146,34 @@ test('the cost of a photo includes the wait behind queued photos', async () => {
 
   expect(cost.waitMs).toBeGreaterThan(50 * MINUTE_MS);
 });
+
+describe('of ten queued photos, the last', () => {
+  const queueNinePhotos = async () => {
+    const world = await createTestPack({memberCount: 2});
+    await Promise.all(range(9).map(() => world.ana.sendContent(PHOTO_CONTENT)));
+    return world;
+  };
+
+  test('is sent when the outbox says, hours later', async () => {
+    const {ana, clock, advanceTime} = await queueNinePhotos();
+    const localId = await ana.sendContent(PHOTO_CONTENT);
+    const {sendableAt} = (await ana.messaging.getOutbox()).entries.at(-1);
+
+    await advanceTime(sendableAt + 2 * MINUTE_MS - clock.getTime());
+
+    const {status, storedAt} = await ana.getMessage(localId);
+    expect(status).toBe('sent');
+    expect(storedAt).toBeGreaterThan(sendableAt - MINUTE_MS);
+  });
+
+  test('has that wait in its estimate', async () => {
+    const {ana, clock} = await queueNinePhotos();
+
+    const {waitMs} = await ana.messaging.estimateCost({...ana.getThread(), content: PHOTO_CONTENT});
+    await ana.sendContent(PHOTO_CONTENT);
+
+    expect((await ana.messaging.getOutbox()).entries.at(-1).sendableAt).toBe(
+      clock.getTime() + waitMs,
+    );
+  });
+});

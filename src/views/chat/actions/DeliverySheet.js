@@ -16,6 +16,7 @@ import {useLastHeard} from '../../../components/useMemberSubtitle';
 import {useNow} from '../../../components/useNow';
 import {listDeliveries} from '../../../redux/threads';
 import MeterSegments from '../bubble/MeterSegments';
+import RepairWaitLabel from '../bubble/RepairWaitLabel';
 
 // Enough to fill the sheet. The other rows of a large pack follow in a deferred render.
 const INITIAL_ROW_COUNT = 12;
@@ -95,6 +96,7 @@ const DeliverySheet = ({message: {localId, packId, meter}, onClose}) => {
             {hasRecipients ? t('chat.delivery.summary', meter) : t('chat.delivery.noRecipients')}
           </AppText>
           {hasRecipients && <MeterSegments meter={meter} isWide />}
+          <RepairWaitLabel meter={meter} color={colors.warning} variant="caption" />
           <AppText variant="caption" color={colors.textSecondary} maxFontSizeMultiplier={1.4}>
             {t(hasRecipients ? 'chat.delivery.note' : 'chat.delivery.noRecipientsNote')}
           </AppText>

@@ -10,6 +10,7 @@ import {getTimelineTime} from '../grouping';
 import StatusLabel from '../StatusLabel';
 import MeterSegments from './MeterSegments';
 import QueuedStatus from './QueuedStatus';
+import RepairWaitLabel from './RepairWaitLabel';
 
 const DeliveryMeter = ({meter}) => {
   const {colors} = useTheme();
@@ -63,6 +64,9 @@ const MessageStatus = ({message}) => {
         {message.content.type === 'morse' ? t('chat.status.morse', {time}) : time}
       </AppText>
       {message.meter && <DeliveryMeter meter={message.meter} />}
+      {message.meter && message.fragmentCount > 1 && (
+        <RepairWaitLabel meter={message.meter} color={colors.warning} />
+      )}
     </>
   );
 };
