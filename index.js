@@ -34,6 +34,7 @@ import {createSecureStorage} from './src/native/secureStorage';
 import {createSettingsStorage} from './src/native/settingsStorage';
 import {createSharing} from './src/native/sharing';
 import {createSystemAppearance} from './src/native/systemAppearance';
+import {createSpaceReserve} from './src/native/spaceReserve';
 import {logUncaughtErrors} from './src/native/uncaughtErrors';
 import {createVibration} from './src/native/vibration';
 import {createMeshtasticLink} from './src/radio/meshtastic/meshtasticLink';
@@ -72,6 +73,7 @@ const runtime = createAppRuntime({
   settingsStorage: createSettingsStorage(),
   sharing: createSharing(),
   systemAppearance: createSystemAppearance(),
+  spaceReserve: createSpaceReserve(),
   vibration: createVibration(),
   mapProvider: createMapProvider({accessToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN}),
   radioLink: createMeshtasticLink({transport: createBluetoothTransport(), clock, random}),

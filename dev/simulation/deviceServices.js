@@ -4,6 +4,7 @@ import {createFakeBattery} from '../../test/fakes/deviceServices';
 import {createFakeLocation} from '../../test/fakes/fakeLocation';
 import {createFakeLogger} from '../../test/fakes/fakeLogger';
 import {createFakePermissions} from '../../test/fakes/fakePermissions';
+import {createFakeSpaceReserve} from '../../test/fakes/memoryStorage';
 import {createFirmwareLink} from '../../test/fakes/mesh/firmwareLink';
 import {createOffsetClock} from '../../test/fakes/virtualClock';
 
@@ -42,6 +43,7 @@ export const createDeviceServices = ({mesh, clock: sharedClock, random}, device)
   return {
     clock,
     random,
+    spaceReserve: createFakeSpaceReserve(),
     logger: createFakeLogger(clock),
     database,
     secureStorage,

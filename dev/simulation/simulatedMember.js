@@ -80,7 +80,7 @@ export const startSimulatedMember = async (simulation, device) => {
       sendContent({type: 'morse', code: convertTextToCode(text, 'en').code}, options),
     sharePosition,
     startSos,
-    endSos: async () => messaging.endSos(await getThread()),
+    endSos: () => messaging.endSos(),
     confirmSos,
     changeMember,
     leavePack: async () => messaging.leavePack(await getThread()),

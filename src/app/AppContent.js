@@ -3,7 +3,7 @@ import {useSelector} from 'react-redux';
 
 import {createDoubleTapGuard, DoubleTapGuardContext} from '../components/doubleTapGuard';
 import {Route} from '../navigation/routes';
-import {selectCurrentSosEvents} from '../redux/sos';
+import {selectSosEvents} from '../redux/sos';
 import {StartFailureScreen} from '../views/start/FailureScreens';
 import LoadingScreen from '../views/start/LoadingScreen';
 import AppShell from './AppShell';
@@ -13,7 +13,7 @@ const AppContent = () => {
   const status = useSelector(state => state.app.status);
   const startId = useSelector(state => state.app.startId);
   const isDemoOpen = useSelector(state => state.app.isDemoOpen);
-  const hasOpenSos = useSelector(state => selectCurrentSosEvents(state).length > 0);
+  const hasOpenSos = useSelector(state => selectSosEvents(state).length > 0);
   const [doubleTapGuard] = useState(createDoubleTapGuard);
 
   const renderContent = () => {

@@ -32,7 +32,9 @@ import LanguageScreen from '../views/settings/LanguageScreen';
 import LicencesScreen from '../views/settings/LicencesScreen';
 import MorseSpeedScreen from '../views/settings/MorseSpeedScreen';
 import SettingsScreen from '../views/settings/SettingsScreen';
+import RescueDetailsScreen from '../views/sos/RescueDetailsScreen';
 import SosScreen from '../views/sos/SosScreen';
+import {renderScreenBoundary} from '../views/start/FailureScreens';
 import StartScreen from '../views/start/StartScreen';
 import HomeTabs from './HomeTabs';
 import {useOpenedFiles} from './useOpenedFiles';
@@ -48,7 +50,10 @@ const RootNavigator = ({initialRouteName}) => {
   useOpenedFiles();
 
   return (
-    <Stack.Navigator initialRouteName={initialRouteName} screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator
+      initialRouteName={initialRouteName}
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={renderScreenBoundary}>
       <Stack.Screen name={Route.START} component={StartScreen} />
       <Stack.Screen name={Route.PAIRING} component={PairingScreen} />
       <Stack.Screen name={Route.RADIO} component={RadioScreen} />
@@ -74,6 +79,7 @@ const RootNavigator = ({initialRouteName}) => {
       )}
 
       <Stack.Screen name={Route.SOS} component={SosScreen} />
+      <Stack.Screen name={Route.RESCUE_DETAILS} component={RescueDetailsScreen} />
       <Stack.Screen name={Route.OUTBOX} component={OutboxScreen} />
       <Stack.Screen name={Route.ROUTES} component={RoutesScreen} />
       <Stack.Screen name={Route.IMPORT} component={ImportScreen} />

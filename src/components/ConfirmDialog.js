@@ -18,6 +18,7 @@ const ConfirmDialog = ({
   confirmLabel,
   cancelLabel,
   isDestructive,
+  isCancelPreferred,
   isPending,
   isConfirmDisabled,
   onConfirm,
@@ -57,7 +58,7 @@ const ConfirmDialog = ({
             )}
             <Button
               label={cancelLabel ?? t('common.cancel')}
-              variant="secondary"
+              variant={isCancelPreferred ? 'light' : 'secondary'}
               onPress={onCancel}
             />
           </View>

@@ -2,6 +2,7 @@ import {MAX_SEQUENCE_LEAD} from '../protocol/limits';
 import {createMsgId, getStream, MAX_SEQUENCE} from '../protocol/messageId';
 import {MessageKind} from '../protocol/messageKinds';
 import {getActivityMs} from './packs';
+import {SOS_KINDS} from '../protocol/messageKinds';
 import {insertRow, queryRow, queryRows, updateRow} from './rows';
 
 /**
@@ -160,8 +161,11 @@ export const listReplies = (transaction, {packId, senderNodeId, msgId}) =>
 export const findRepliedMessage = (transaction, {packId, replyNodeId, replyMsgId}) =>
   findMessageByMsgId(transaction, {packId, senderNodeId: replyNodeId, msgId: replyMsgId});
 
-const reportMessageChange = (transaction, {localId, packId, status, isUnread}) => {
+const reportMessageChange = (transaction, {localId, packId, kind, status, isUnread}) => {
   transaction.reportChange('messageChanged', localId);
+  if (SOS_KINDS.includes(kind)) {
+    transaction.reportChange('sosChanged');
+  }
   if (status === 'queued') {
     transaction.reportChange('outboxChanged');
   }

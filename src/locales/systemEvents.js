@@ -14,7 +14,8 @@ export const getSystemEvent = ({content, quote, senderNodeId}) => {
     return {eventName: 'sosAck', targetNodeId: quote?.senderNodeId};
   }
   if (content.type === 'sosEnd') {
-    return {eventName: 'sosEnd', targetNodeId: senderNodeId};
+    const targetNodeId = quote?.senderNodeId ?? senderNodeId;
+    return {eventName: targetNodeId === senderNodeId ? 'sosEnd' : 'sosClosure', targetNodeId};
   }
   const {operationType, targetNodeId} = content;
   return {eventName: getOperationName(operationType, targetNodeId === senderNodeId), targetNodeId};

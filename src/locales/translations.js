@@ -14,6 +14,7 @@ import notifications from './catalogs/notifications.json';
 import offlineMaps from './catalogs/offlineMaps.json';
 import places from './catalogs/places.json';
 import radio from './catalogs/radio.json';
+import rescue from './catalogs/rescue.json';
 import routes from './catalogs/routes.json';
 import settings from './catalogs/settings.json';
 import sos from './catalogs/sos.json';
@@ -37,6 +38,7 @@ const CATALOGS = [
   offlineMaps,
   places,
   radio,
+  rescue,
   routes,
   settings,
   sos,

@@ -12,7 +12,7 @@ import {createJoinCard, scanWelcome} from './membership/joining';
 import {leavePack} from './membership/leaving';
 import {changeMember} from './membership/roleCommands';
 import {cancelMessage, queueContent} from './outbox/outboxCommands';
-import {confirmSos, endSos, silenceSos, startSos} from './sos/sosCommands';
+import {SOS_COMMAND_NAMES} from './sos/sos';
 
 /** Called with (transaction, argument). */
 const TRANSACTION_COMMANDS = {
@@ -23,7 +23,6 @@ const TRANSACTION_COMMANDS = {
   saveMorseDraft,
   saveImport,
   deleteSavedImport,
-  silenceSos,
 };
 
 /** Called with (transaction, membership, argument), for the Membership of `argument.packId`. */
@@ -37,7 +36,6 @@ const PACK_COMMANDS = {
   inspectJoinCard,
   admitMember,
   changeMember,
-  endSos,
 };
 
 /** Called with (dependencies, argument). These run their own transactions. */
@@ -57,19 +55,16 @@ const ASYNC_COMMANDS = {
       const message = findMessage(transaction, localId);
       saveOwnAnswer(transaction, keyring.getMembership(message.packId), message, answer);
     }),
-  startSos: ({runTransaction, keyring, getLatestFix}, {packId}) =>
-    runTransaction(transaction =>
-      startSos(transaction, keyring.getMembership(packId), getLatestFix()),
-    ),
-  confirmSos: ({runTransaction, keyring}, localId) =>
-    runTransaction(transaction => confirmSos(transaction, keyring, localId)),
 };
 
-export const COMMAND_NAMES = Object.keys({
-  ...TRANSACTION_COMMANDS,
-  ...PACK_COMMANDS,
-  ...ASYNC_COMMANDS,
-});
+export const COMMAND_NAMES = [
+  ...Object.keys({
+    ...TRANSACTION_COMMANDS,
+    ...PACK_COMMANDS,
+    ...ASYNC_COMMANDS,
+  }),
+  ...SOS_COMMAND_NAMES,
+];
 
 /** The writing half of the messaging interface. Each command resolves once it is committed. */
 export const createCommands = dependencies => {

@@ -12,8 +12,7 @@ import {createOutboxSource} from './outbox/outboxSource';
 import {createLiveSharing} from './positions/liveSharing';
 import {createOwnTrackRecorder} from './positions/ownTrack';
 import {createQueries} from './queries';
-import {createSosPositionSource} from './sos/sosPositionSource';
-import {createSosSource} from './sos/sosSource';
+import {createSos} from './sos/sos';
 import {createBudgetTracker} from './transmission/budgetTracker';
 import {createChannelLoad} from './transmission/channelLoad';
 import {createMonotonicTimeReader} from './transmission/elapsedTime';
@@ -33,6 +32,8 @@ export const createMessaging = ({
   secureStorage,
   radio,
   locationTracker,
+  battery,
+  spaceReserve,
   scheduler,
   clock,
   random,
@@ -74,7 +75,18 @@ export const createMessaging = ({
     getSlowdownFactor: channelLoad.getSlowdownFactor,
     scheduleTransmission,
   });
-  const inbox = createInbox({keyring, delivery, runTransaction});
+  const sos = createSos({
+    keyring,
+    locationTracker,
+    battery,
+    spaceReserve,
+    random,
+    getMonotonicTime,
+    runTransaction,
+    scheduleTransmission,
+    onMessageSent: delivery.handleMessageSent,
+  });
+  const inbox = createInbox({keyring, delivery, sos, runTransaction});
   const liveSharing = createLiveSharing({
     runTransaction,
     scheduler,
@@ -82,11 +94,10 @@ export const createMessaging = ({
     reportFailure,
   });
   const sources = [
-    createSosSource({keyring, delivery, getLatestFix}),
+    ...sos.sources,
     createOutboxSource({keyring, delivery}),
     createDepartureSource(),
     createConflictSource({keyring, random, getMonotonicTime}),
-    createSosPositionSource({keyring, getLatestFix}),
     delivery.source,
   ];
 
@@ -119,6 +130,7 @@ export const createMessaging = ({
     await runTransaction(budget.loadTransmissions);
     await runTransaction(applyStoredMessages).catch(reportFailure);
     await liveSharing.start();
+    await sos.start().catch(reportFailure);
     unsubscribers = [
       radio.on('frame', event => inbox.receiveFrame(event).catch(reportFailure)),
       radio.on('connect', handleConnect),
@@ -127,6 +139,8 @@ export const createMessaging = ({
       radio.on('telemetry', channelLoad.recordTelemetry),
       locationTracker.on('fix', fix => recordOwnFix(fix).catch(reportFailure)),
       locationTracker.on('fix', delivery.handleFix),
+      locationTracker.on('fix', () => sos.handleFix().catch(reportFailure)),
+      events.on('failure', error => sos.handleFailure(error).catch(reportFailure)),
     ];
     transmitter.start(sources);
   };
@@ -144,11 +158,11 @@ export const createMessaging = ({
     stop,
     on: (eventName, listener) => events.on(eventName, listener),
     ...createQueries({runTransaction, keyring, budget, writeThrottle}),
+    ...sos.commands,
     ...createCommands({
       runTransaction,
       keyring,
       liveSharing,
-      getLatestFix,
       delivery,
       onPackJoined: delivery.handlePackJoined,
     }),

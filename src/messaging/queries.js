@@ -15,6 +15,7 @@ import {
   listNewerMessages,
   searchMessages,
 } from './queries/threadQueries';
+import {listSosPackIds} from './sos/sosCommands';
 
 /** The reading half of the messaging interface. Every result is serializable. */
 export const createQueries = ({runTransaction, keyring, budget, writeThrottle}) => {
@@ -41,6 +42,9 @@ export const createQueries = ({runTransaction, keyring, budget, writeThrottle}) 
     getDraft: createQuery(getDraft),
     getMorseDraft: createQuery(getMorseDraft),
     listSosEvents: createQuery(listSosEvents),
+    listSosPackIds: createQuery((transaction, packId) =>
+      listSosPackIds(transaction, keyring, packId),
+    ),
     getOutbox: createQuery(transaction => getOutbox(transaction, {keyring, budget, writeThrottle})),
     estimateCost: createQuery((transaction, request) =>
       estimateCost(transaction, {keyring, budget}, request),

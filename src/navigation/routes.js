@@ -46,6 +46,8 @@ export const Route = {
   COUNTRY_SEARCH: 'CountrySearch',
   /** {localId} */
   SOS: 'Sos',
+  /** {packId, nodeId}, or {packId, place: {name, latitude, longitude, altitudeM}} */
+  RESCUE_DETAILS: 'RescueDetails',
 
   /** The settings of a phone that has no pack, and so no Home tabs. */
   SETTINGS: 'Settings',

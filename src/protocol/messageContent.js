@@ -35,7 +35,7 @@ import {encodeText} from './userText';
  * position {position}, rallyPoint {name, latitude, longitude},
  * place {itemId, ...Place}, placeList {places}, route {itemId, ...EncodedRoute},
  * mapItemEdit {itemId, revision, name},
- * sos {attempt, elapsedSeconds, isEnded, position}, sosEnd, sosAck,
+ * sos (an SosContent), sosEnd {sosId, ending}, sosAck,
  * role {operationType, targetNodeId}, gap {firstSequence, lastSequence},
  * unreadable {isSilent}, unsupported {isSilent}.
  *

@@ -1,3 +1,4 @@
+import {BinaryWriter} from '@bufbuild/protobuf/wire';
 import {sha256} from '@noble/hashes/sha2.js';
 import {concatBytes, createView} from '@noble/hashes/utils.js';
 
@@ -7,10 +8,9 @@ import {MessageKind} from './messageKinds';
 
 /** Returns the part of `payload` that never changes. An SOS changes with each attempt. */
 const getConstantBytes = ({kind, payload}) => {
-  const isSos =
-    kind === MessageKind.SOS &&
-    decodeContent({kind, body: decodeEnvelope(payload)?.body}).type === 'sos';
-  return isSos ? new Uint8Array() : payload;
+  const content =
+    kind === MessageKind.SOS ? decodeContent({kind, body: decodeEnvelope(payload)?.body}) : null;
+  return content?.type === 'sos' ? new BinaryWriter().fixed32(content.sosId).finish() : payload;
 };
 
 /** Returns 16 bits that tell apart two messages with the same sender and msgId. */

@@ -21,8 +21,9 @@ import {readOperation, writeOperation} from './roleOperation';
 import {readName} from './userText';
 
 /**
- * A welcome is {packId, packName, packKey, operations, historyStarts, admission}.
- * `historyStarts` is [{nodeId, sequence}]. `admission` is {senderNodeId, msgId, payload}: the
+ * A welcome is {packId, packName, packKey, operations, historyStarts, admission, sosStarts}.
+ * `historyStarts` and `sosStarts` are [{nodeId, sequence}].
+ * `admission` is {senderNodeId, msgId, payload}: the
  * signed role message that admits the joiner, which the joiner can then repair.
  */
 const KEY_LABEL = 'ridgecall/1/welcome';
@@ -51,6 +52,9 @@ export const encodeWelcome = welcome => {
   writeList(writer, operations, writeLoggedOperation);
   writeList(writer, historyStarts, writeHistoryStart);
   writer.fixed32(admission.senderNodeId).fixed32(admission.msgId).bytes(admission.payload);
+  if (welcome.sosStarts?.length > 0) {
+    writeList(writer, welcome.sosStarts, writeHistoryStart);
+  }
   return writer.finish();
 };
 
@@ -62,6 +66,7 @@ export const decodeWelcome = bytes =>
     operations: reader.readList(readLoggedOperation),
     historyStarts: reader.readList(readHistoryStart),
     admission: {senderNodeId: reader.fixed32(), msgId: reader.fixed32(), payload: reader.bytes()},
+    sosStarts: reader.isAtEnd() ? [] : reader.readList(readHistoryStart),
   }));
 
 /** Seals `welcome` to the joiner's key and returns the QR text of each part. */

@@ -75,3 +75,5 @@ export const copyText = createThunk(({clipboard, dispatch}, text) => {
   clipboard.copyText(text);
   dispatch(showNotice({key: 'common.copied'}));
 });
+
+export const shareText = createThunk(({sharing}, text) => sharing.shareText(text));

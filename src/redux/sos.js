@@ -1,7 +1,8 @@
 import {createSelector, createSlice} from '@reduxjs/toolkit';
+import orderBy from 'lodash/orderBy';
 
-import {isActive} from '../protocol/roster';
 import {waitWithTimeout} from '../waitWithTimeout';
+import {showFailure} from './app';
 import {createThunk} from './createThunk';
 import {keepUnchanged} from './keepUnchanged';
 
@@ -9,7 +10,7 @@ import {keepUnchanged} from './keepUnchanged';
 const CACHED_FIX_TIMEOUT_MS = 300;
 const EMERGENCY_NUMBER = '112';
 
-/** Holds the SOS events that have not ended, in the form of messaging/queries/sosQueries.js. */
+/** Holds the SosView of every open SOS, once for each pack that it is in. */
 export const sosSlice = createSlice({
   name: 'sos',
   initialState: [],
@@ -22,32 +23,46 @@ export const sosSlice = createSlice({
 
 export const selectSosEvents = state => state.sos;
 
-/** A sender whose admission has not arrived is unknown, not a former member. */
-const isFromFormerMember = (sos, packsById) =>
-  packsById[sos.packId]?.members.some(
-    member => member.nodeId === sos.senderNodeId && !isActive(member),
-  );
-
-/** Leaves out each stale SOS, and each silenced one of a former member. */
-export const selectCurrentSosEvents = createSelector(
-  [selectSosEvents, state => state.packs],
-  (sosEvents, packsById) =>
-    sosEvents
-      .filter(sos => !sos.isStale)
-      .filter(sos => sos.isOwn || sos.isAlarming || !isFromFormerMember(sos, packsById)),
+/** Each open SOS once, however many packs it is in: the own one first, then the newest. */
+export const selectDistinctSosEvents = createSelector(selectSosEvents, sosEvents =>
+  orderBy(
+    sosEvents.filter(sos => sos.isPrimary),
+    ['isOwn', 'localId'],
+    ['desc', 'desc'],
+  ),
 );
 
 export const selectOpenSos = (state, localId) =>
   state.sos.find(sos => sos.localId === localId) ?? null;
 
-export const selectOwnSosLocalId = (state, packId) =>
-  state.sos.find(sos => sos.isOwn && sos.packId === packId)?.localId ?? null;
+export const selectOpenSosOfSender = (state, {packId, senderNodeId}) =>
+  state.sos.findLast(sos => sos.packId === packId && sos.senderNodeId === senderNodeId) ?? null;
 
-export const selectAlarmingSos = state => state.sos.find(sos => sos.isAlarming) ?? null;
+export const selectOwnSos = state => state.sos.find(sos => sos.isOwn) ?? null;
+
+export const selectAlarms = state => state.sos.filter(sos => sos.isAlarming);
+
+export const selectAlarmingSos = state => selectAlarms(state)[0] ?? null;
 
 export const loadSosEvents = createThunk(async ({messaging, dispatch}) => {
   dispatch(sosSlice.actions.setSosEvents(await messaging.listSosEvents()));
 });
+
+/** Reports the SosView of `localId`, open or not, or null, until the returned function is called. */
+export const watchSos = createThunk(({messaging, dispatch}, localId, onSos) => {
+  const reportSos = () =>
+    messaging.getMessages([localId]).then(
+      ([message]) => onSos(message?.content.sos ?? null),
+      error => dispatch(showFailure(error)),
+    );
+  reportSos();
+  return messaging.on('sosChanged', reportSos);
+});
+
+/** Resolves with the packs to which an SOS that starts in the pack `packId` goes. */
+export const listSosPackIds = createThunk(({messaging}, packId) =>
+  messaging.listSosPackIds(packId),
+);
 
 /** Resolves with the localId of the SOS, which is then in the store. */
 export const startSos = createThunk(
@@ -60,7 +75,14 @@ export const startSos = createThunk(
   },
 );
 
-export const endSos = createThunk(({messaging}, packId) => messaging.endSos({packId}));
+/** Takes {cause} or {peopleCount}. */
+export const setSosDetails = createThunk(({messaging}, details) =>
+  messaging.setSosDetails(details),
+);
+
+export const endSos = createThunk(({messaging}) => messaging.endSos());
+
+export const closeSos = createThunk(({messaging}, localId) => messaging.closeSos(localId));
 
 export const confirmSos = createThunk(({messaging}, localId) => messaging.confirmSos(localId));
 

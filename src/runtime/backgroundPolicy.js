@@ -7,6 +7,7 @@ import {selectPacks} from '../redux/packs';
 import {selectIsGranted} from '../redux/permissions';
 import {selectHasPairedRadio} from '../redux/radio';
 import {selectHasScreenAwakeRequest} from '../redux/screenAwake';
+import {selectOwnSos} from '../redux/sos';
 import {MINUTE_MS, SECOND_MS} from '../timeUnits';
 import {observeStore} from './observeStore';
 
@@ -18,8 +19,8 @@ const CURRENT_FIX_INTERVAL_MS = 30 * SECOND_MS;
 const LOCATION_ALERT_ID = 'locationPaused';
 const LOCATION_ALERT_DELAY_MS = MINUTE_MS;
 
-const selectHasOwnSos = state => state.sos.some(sos => sos.isOwn);
-const selectIsSosRepeating = state => state.sos.some(sos => sos.isOwn && sos.state === 'active');
+const selectHasOwnSos = state => selectOwnSos(state) !== null;
+const selectIsSosRepeating = state => selectOwnSos(state)?.state === 'active';
 const selectSharingPacks = state =>
   selectPacks(state).filter(pack => pack.liveSharingUntil !== null);
 

@@ -19,6 +19,8 @@ export const createCore = ({
   radioLink,
   location,
   permissions,
+  battery,
+  spaceReserve,
 }) => {
   const scheduler = createScheduler(clock, logger.logError);
   const connection = createConnection(database, clock);
@@ -29,6 +31,8 @@ export const createCore = ({
     secureStorage,
     radio,
     locationTracker,
+    battery,
+    spaceReserve,
     scheduler,
     clock,
     random,

@@ -14,7 +14,7 @@ export const startFailureAlerts = ({store, messaging, notifications, i18n, repor
     const isSos = code === 'SOS_NOT_STORED';
     const notification = {
       id: `failure/${code}`,
-      channel: isSos ? 'urgent' : 'radio',
+      channel: isSos ? 'sos' : 'radio',
       title: i18n.t(isSos ? 'content.sos' : 'notifications.failureTitle'),
       body: i18n.t(`errors.${code}`),
       data: {},

@@ -13,6 +13,7 @@
  * @property {{getBatteryState: () => import('../native/battery').BatteryState}} battery
  * @property {object} location
  * @property {object} permissions
+ * @property {{reserveSpace: Function, releaseSpace: Function}} spaceReserve Disk space for an SOS.
  */
 
 /**

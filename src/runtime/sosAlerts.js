@@ -3,19 +3,19 @@ import differenceBy from 'lodash/differenceBy';
 import {PACK_THREAD_ID} from '../protocol/threads';
 import {setDemoOpen} from '../redux/app';
 import {selectMember, selectPack} from '../redux/packs';
-import {selectAlarmingSos, silenceSos} from '../redux/sos';
+import {selectAlarmingSos, selectAlarms, silenceSos} from '../redux/sos';
+import {MINUTE_MS} from '../timeUnits';
 import {observeNotificationAction} from './notificationActions';
 import {observeStore} from './observeStore';
 
 const SILENCE_ACTION_ID = 'silenceSos';
 // A notification can be dismissed, and iOS stops sounding one after five minutes.
-const ATTEMPTS_PER_ALARM = 8;
+const RENEWAL_INTERVAL_MS = 4 * MINUTE_MS;
 
 const getNotificationId = sos => `sos/${sos.localId}`;
 
-const selectAlarmingEvents = state => state.sos.filter(sos => sos.isAlarming);
-
-const getAlarmKey = sos => `${sos.localId}/${Math.floor(sos.attemptCount / ATTEMPTS_PER_ALARM)}`;
+const getAlarmKey = sos =>
+  `${sos.localId}/${Math.floor(Math.abs(sos.lastAttemptAt - sos.startedAt) / RENEWAL_INTERVAL_MS)}`;
 
 /** Announces an incoming SOS until the user confirms or silences it, or its sender ends it. */
 export const startSosAlerts = ({store, notifications, i18n, reportFailure}) => {
@@ -40,7 +40,7 @@ export const startSosAlerts = ({store, notifications, i18n, reportFailure}) => {
     store.dispatch(silenceSos(Number(localId))),
   );
 
-  observeStore(store, selectAlarmingEvents, (events, previousEvents) => {
+  observeStore(store, selectAlarms, (events, previousEvents) => {
     for (const sos of differenceBy(events, previousEvents, getAlarmKey)) {
       notifications.showNotification(createNotification(sos)).catch(reportFailure);
     }

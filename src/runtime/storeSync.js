@@ -4,7 +4,7 @@ import {loadSavedImports} from '../redux/imports';
 import {removePackMessages, updateMessages} from '../redux/messages';
 import {loadOutbox} from '../redux/outbox';
 import {removePack, setPack} from '../redux/packs';
-import {loadSosEvents} from '../redux/sos';
+import {loadSosEvents, selectSosEvents} from '../redux/sos';
 import {observeDeadline} from './observeStore';
 
 /** Returns `requestReload(key)`. Keys that are requested together reach `reload(keys)` together. */
@@ -59,17 +59,25 @@ export const syncStoreWithMessaging = ({store, messaging, scheduler, clock, repo
 
   const handleMessageChange = localId => {
     reloadMessage(localId);
-    // An ack of an SOS or of a confirmation changes the SOS screens.
-    if (getState().sos.length > 0) {
-      reloadSosEvents();
+    // A receipt for an SOS or for a confirmation changes the SosView.
+    if (selectSosEvents(getState()).length > 0) {
+      handleSosChange();
     }
+  };
+
+  // A bubble also shows the copies and the end of its SOS.
+  const handleSosChange = () => {
+    reloadSosEvents();
+    Object.values(getState().messages.byId)
+      .filter(message => message.content.type === 'sos')
+      .forEach(message => reloadMessage(message.localId));
   };
 
   messaging.on('packChanged', createBatchedReload(loadPacks, reportFailure));
   messaging.on('rosterChanged', reloadMeters);
   messaging.on('messageChanged', handleMessageChange);
   messaging.on('outboxChanged', reloadOutbox);
-  messaging.on('sosChanged', reloadSosEvents);
+  messaging.on('sosChanged', handleSosChange);
 
   const timing = {store, scheduler, clock};
   observeDeadline(timing, state => state.outbox.budget?.nextReleaseAt ?? null, reloadOutbox);

@@ -2,7 +2,11 @@ import {createFakeBattery} from './deviceServices';
 import {createFakeLocation} from './fakeLocation';
 import {createFakeLogger} from './fakeLogger';
 import {createFakePermissions} from './fakePermissions';
-import {createMemorySecureStorage, createMemorySettingsStorage} from './memoryStorage';
+import {
+  createFakeSpaceReserve,
+  createMemorySecureStorage,
+  createMemorySettingsStorage,
+} from './memoryStorage';
 import {createFakeRadioLink} from './mesh/fakeRadioLink';
 import {createSqlJsDatabase} from './sqlJsDatabase';
 import {createOffsetClock} from './virtualClock';
@@ -17,6 +21,7 @@ export const createCoreServices = ({mesh, clock: sharedClock, random, nearbyRadi
     database: createSqlJsDatabase(),
     secureStorage: createMemorySecureStorage(),
     settingsStorage: createMemorySettingsStorage(),
+    spaceReserve: createFakeSpaceReserve(),
     radioLink: createFakeRadioLink({mesh, clock: sharedClock, nearbyRadioIds}),
     battery: createFakeBattery(),
     location: createFakeLocation({clock}),

@@ -18,3 +18,17 @@ export const createMemorySettingsStorage = (items = new Map()) => ({
   },
   clearItems: async () => items.clear(),
 });
+
+export const createFakeSpaceReserve = () => {
+  let isReserved = false;
+  return {
+    reserveSpace: () => {
+      isReserved = true;
+    },
+    releaseSpace: () => {
+      isReserved = false;
+    },
+
+    isReserved: () => isReserved,
+  };
+};

@@ -53,7 +53,7 @@ export const startTestPhone = async ({services, radio, callsign, createInstance}
       services.location.setPosition(position);
       return phone.core.locationTracker.loadLastKnownFix();
     },
-    endSos: () => phone.messaging.endSos({packId: phone.packId}),
+    endSos: () => phone.messaging.endSos(),
   });
   await start();
   return phone;

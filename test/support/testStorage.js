@@ -22,11 +22,13 @@ export const setUsedBudget = async (phone, {usedMs = BUDGET_MS, releaseInMs}) =>
   await phone.start();
 };
 
-/** Makes every write fail as SQLite does on a full disk. Returns an undo function. */
-export const fillDisk = ({services: {database}}) => {
+/** Makes every write fail as on a full disk, until the app releases its reserve. Returns an undo function. */
+export const fillDisk = ({services: {database, spaceReserve}}) => {
+  const hadReserve = spaceReserve.isReserved();
+  const isFull = () => !hadReserve || spaceReserve.isReserved();
   const {execute} = database;
   database.execute = (sql, parameters) => {
-    if (/^\s*(INSERT|UPDATE|DELETE|CREATE|ALTER)/.test(sql)) {
+    if (isFull() && /^\s*(INSERT|UPDATE|DELETE|CREATE|ALTER)/.test(sql)) {
       throw new Error('database or disk is full');
     }
     return execute(sql, parameters);

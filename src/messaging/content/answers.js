@@ -1,6 +1,7 @@
 import {findAnswerCode, saveAnswer} from '../../database/answers';
 import {findMessage} from '../../database/messages';
 import {decodeAnswer, encodeAnswer, PLAIN_RECEIPT_CODE} from '../../protocol/answers';
+import {applySosAnswer} from './sos/sosConfirmations';
 
 /** Stores this phone's `answer`, one of ANSWERS or null, to a received `message`. Delivery then sends it. */
 export const saveOwnAnswer = (transaction, {nodeId}, message, answer) => {
@@ -33,4 +34,5 @@ export const receiveAnswer = (transaction, {localId, nodeId, code, isOwnAnswer})
   if (ownCode !== null) {
     saveOwnAnswer(transaction, {nodeId}, message, decodeAnswer(ownCode));
   }
+  applySosAnswer(transaction, message);
 };

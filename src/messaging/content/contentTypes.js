@@ -11,8 +11,10 @@ import {getRepairClass, getStartedClass, TrafficClass} from '../transmission/tra
 import {applyPlaceList, applyRallyPoint, applyRoute, buildRallyPointContent} from './mapItems';
 import {applyPosition, buildPositionContent} from './positions';
 import {applyRoleMessage, moveRoleMessage, rebindRoleBody} from './roles';
-import {applySos, applySosConfirmation, applySosEnd} from './sos';
-import {buildSosContent, readSosDetails} from './sosView';
+import {applySos} from './sos/sosAttempts';
+import {applyConfirmationMessage} from './sos/sosConfirmations';
+import {applyEndMessage} from './sos/sosEndings';
+import {buildSosContent, readSosDetails} from './sos/sosView';
 
 /**
  * The rules for own and received messages of one content `type`. Types that share a MessageKind
@@ -116,13 +118,14 @@ const CONTENT_TYPES = {
     readDetails: readSosDetails,
     buildView: buildSosContent,
   },
-  sosAck: {...SYSTEM_LINE, ...SOS_TRAFFIC, applyContent: applySosConfirmation},
+  sosAck: {...SYSTEM_LINE, ...SOS_TRAFFIC, applyContent: applyConfirmationMessage},
   sosEnd: {
     ...SYSTEM_LINE,
     ...SOS_TRAFFIC,
     isAnnounced: true,
     isCancellable: false,
-    applyContent: applySosEnd,
+    applyContent: applyEndMessage,
+    buildView: ({type}) => ({type}),
   },
   role: {
     ...SYSTEM_LINE,

@@ -11,11 +11,10 @@ import {
   saveRoleOperation,
   setRoleOperationApplied,
 } from '../../database/roleOperations';
-import {listOpenSos} from '../../database/sosEvents';
 import {createMsgId, getSequence, Stream} from '../../protocol/messageId';
 import {decodeSignedOperation, signOperation} from '../../protocol/roleOperation';
 import {computeLegacyRoster, computeRoster} from '../../protocol/roster';
-import {markSosEnded} from './sos';
+import {applyRosterToSos} from './sos/sosAttempts';
 
 const saveMembers = (transaction, packId, members, storedMembers) => {
   members.forEach(({nodeId, callsign, publicKey, role, status}, joinIndex) => {
@@ -70,13 +69,8 @@ export const refreshRoster = (transaction, packId) => {
     }
   }
   failMessagesToFormerMembers(transaction, packId);
+  applyRosterToSos(transaction, packId);
 };
-
-// A member can leave only after ending their SOS, but that end may never have been sent.
-const endSosOfSender = (transaction, {packId, senderNodeId}) =>
-  listOpenSos(transaction)
-    .filter(sos => sos.packId === packId && sos.senderNodeId === senderNodeId)
-    .forEach(sos => markSosEnded(transaction, sos));
 
 /** `message` is an own role message, or one whose signature has been verified. */
 export const applyRoleMessage = (transaction, message) => {
@@ -90,9 +84,6 @@ export const applyRoleMessage = (transaction, message) => {
   if (operation && !findRoleOperation(transaction, {packId, signerNodeId, sequence})) {
     saveRoleOperation(transaction, {packId, signerNodeId, sequence, ...operation});
     refreshRoster(transaction, packId);
-  }
-  if (operation?.type === 'leave') {
-    endSosOfSender(transaction, message);
   }
 };
 

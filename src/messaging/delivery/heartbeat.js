@@ -1,6 +1,6 @@
-import {listOpenSos} from '../../database/sosEvents';
 import {SILENCE_THRESHOLD_MS} from '../../protocol/limits';
 import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from '../../timeUnits';
+import {listOpenSos} from '../content/sos/sosState';
 import {TrafficClass} from '../transmission/trafficClasses';
 import {createEntry} from './receipts';
 import {drawJitterFactor, getHoldOffMs, getRoundMs, getStatusTurnMs} from './timing';

@@ -36,6 +36,12 @@ const applyMessage = (transaction, openedMessage, {isRepair}) => {
   return message;
 };
 
+// The body of an SOS changes with each attempt.
+const isSameContent = (first, second) =>
+  first.type === 'sos' && second.type === 'sos'
+    ? first.sosId === second.sosId
+    : isEqual(first, second);
+
 /** Returns the stored copy, under an earlier msgId, of a `message` that its author has reissued. */
 const findEarlierCopy = (transaction, message, envelope) => {
   if (!envelope?.originalMsgId) {
@@ -47,7 +53,7 @@ const findEarlierCopy = (transaction, message, envelope) => {
       copy.status === 'received' &&
       copy.isDirect === message.isDirect &&
       isDecodedContent(content) &&
-      isEqual(decodeContent(copy), content),
+      isSameContent(decodeContent(copy), content),
   );
 };
 

@@ -4,7 +4,7 @@ import {openFrame} from '../../protocol/frame';
 import {getStream, isValidLogMsgId, Stream} from '../../protocol/messageId';
 import {MessageKind, SOS_KINDS} from '../../protocol/messageKinds';
 import {followsKindRules} from '../content/contentTypes';
-import {isOpenSosFrame} from '../content/sos';
+import {isOpenSosFrame} from '../content/sos/sosAttempts';
 import {getSenderKey, registerSender} from '../log/senders';
 import {receiveLogFrame} from './logFrames';
 import {receiveTransientFrame} from './transientFrames';
@@ -27,8 +27,8 @@ const isAcceptedFrame = (membership, frame) => {
   return isValidFrame(frame) && !(isOwn && getStream(frame.msgId) === Stream.TRANSIENT);
 };
 
-/** Stores received frames, and tells `delivery` of each within the same transaction. */
-export const createInbox = ({keyring, delivery, runTransaction}) => {
+/** Stores received frames, and tells `delivery` and `sos` of each within the same transaction. */
+export const createInbox = ({keyring, delivery, sos, runTransaction}) => {
   const findPackKey = packId => keyring.findMembership(packId)?.packKey;
 
   const storeFrame = (transaction, membership, sender, frame) => {
@@ -37,6 +37,7 @@ export const createInbox = ({keyring, delivery, runTransaction}) => {
     } else if (getStream(frame.msgId) !== Stream.TRANSIENT) {
       const reception = receiveLogFrame(transaction, membership, frame);
       delivery.handleLogFrame(transaction, membership, frame, reception);
+      sos.handleLogFrame(transaction, frame, reception);
     } else if (!receiveTransientFrame(transaction, sender, frame)) {
       delivery.handleStaleFrame(transaction, membership, frame, sender.transientSequence);
     } else if (frame.kind === MessageKind.STATUS) {
@@ -55,6 +56,7 @@ export const createInbox = ({keyring, delivery, runTransaction}) => {
     const sender = registerSender(transaction, getSenderKey(frame));
     if (sender) {
       storeFrame(transaction, membership, sender, frame);
+      sos.handlePackHeard(transaction, membership, {sender, frame});
     }
   };
 
@@ -65,8 +67,11 @@ export const createInbox = ({keyring, delivery, runTransaction}) => {
       return;
     }
     const frame = {...fields, hopCount, bufferedMs: ageMs ?? Infinity};
+    const runFrameTransaction = SOS_KINDS.includes(frame.kind)
+      ? sos.runWithReserve
+      : runTransaction;
     try {
-      await runTransaction(transaction => handleFrame(transaction, frame));
+      await runFrameTransaction(transaction => handleFrame(transaction, frame));
     } catch (error) {
       throw !fields.isOtherVersion && isOpenSosFrame(fields)
         ? new AppError('SOS_NOT_STORED', error.message, {}, {cause: error})

@@ -1,4 +1,3 @@
-import {saveLog} from '../../database/logs';
 import {
   deleteMessage,
   findMessage,
@@ -20,7 +19,7 @@ import {MessageKind} from '../../protocol/messageKinds';
 import {PACK_THREAD_ID} from '../../protocol/threads';
 import {recordFrameClaim} from '../claims/claims';
 import {getKindRules} from '../content/contentTypes';
-import {isOpenSosFrame, receiveSosRepeat} from '../content/sos';
+import {isInheritedSosFrame, isUnprovenSosEnd, receiveSosRepeat} from '../content/sos/sosAttempts';
 import {updateGapMarkers} from '../log/gapMarkers';
 import {getMessageLog} from '../log/messageLog';
 import {getIncomingSortFields, getWrittenAt} from '../log/timeline';
@@ -37,17 +36,14 @@ import {completeMessage, completeWaitingMessages} from './completeMessage';
  * @property {MessageRow[]} [unblockedMessages] Were completed because `message` admits their sender.
  */
 
-/** Returns null for a message from before this phone joined. An open SOS extends the history. */
+/** Returns null for a message from before this phone joined. An open SOS is the exception. */
 const insertPendingMessage = (transaction, frame) => {
   const {packId, senderNodeId, msgId, kind, isDirect, fragmentCount} = frame;
   const {now} = transaction;
   const sequence = getSequence(msgId);
   const log = getMessageLog(transaction, frame);
-  if (sequence < log.historyStart) {
-    if (!isOpenSosFrame(frame)) {
-      return null;
-    }
-    saveLog(transaction, {...log, historyStart: sequence, requestFrom: sequence});
+  if (sequence < log.historyStart && !isInheritedSosFrame(transaction, frame)) {
+    return null;
   }
 
   return insertMessage(transaction, {
@@ -110,6 +106,9 @@ const receiveDuplicate = (transaction, message, frame) =>
 /** @returns {Reception} */
 export const receiveLogFrame = (transaction, membership, frame) => {
   const {isRepair} = frame;
+  if (isUnprovenSosEnd(transaction, frame)) {
+    return {outcome: 'dropped'};
+  }
   recordFrameClaim(transaction, membership, frame);
   // Own roles and pack state that a restored database lacks are stored again. Own chat is not.
   if (frame.senderNodeId === membership.nodeId && getStream(frame.msgId) === Stream.MESSAGE) {

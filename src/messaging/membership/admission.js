@@ -6,15 +6,15 @@ import {listLogs} from '../../database/logs';
 import {listMembers} from '../../database/members';
 import {findPack} from '../../database/packs';
 import {listRoleOperations} from '../../database/roleOperations';
-import {listOpenSos} from '../../database/sosEvents';
 import {decodeJoinCard} from '../../protocol/joinCard';
 import {MAX_MEMBER_COUNT} from '../../protocol/limits';
-import {getSequence, Stream} from '../../protocol/messageId';
+import {Stream} from '../../protocol/messageId';
 import {getHighestValue} from '../../protocol/ranges';
 import {isActive} from '../../protocol/roster';
 import {getNameKey} from '../../protocol/userText';
 import {sealWelcome} from '../../protocol/welcome';
 import {assertCommander, issueOperation} from './roleCommands';
+import {listSosStarts} from './sosStarts';
 
 const assertSameActiveMember = (member, card) => {
   const {callsign, nodeId} = card;
@@ -53,21 +53,14 @@ const readCard = (transaction, membership, qrText) => {
   return {card, welcomeQrTexts: findWelcomeQrTexts(transaction, member)};
 };
 
-/** The joiner's history starts after the messages so far, or at an SOS that has not ended. */
-const listHistoryStarts = (transaction, packId) => {
-  const openSosList = listOpenSos(transaction).filter(
-    sos => sos.packId === packId && sos.msgId !== null,
-  );
-  return listLogs(transaction, packId)
+/** The joiner's history starts after the messages so far. */
+const listHistoryStarts = (transaction, packId) =>
+  listLogs(transaction, packId)
     .filter(log => log.stream === Stream.MESSAGE)
-    .map(({nodeId, heldRanges, historyStart}) => {
-      const nextSequence = Math.max(historyStart, getHighestValue(heldRanges) + 1);
-      const sosSequences = openSosList
-        .filter(sos => sos.senderNodeId === nodeId)
-        .map(sos => getSequence(sos.msgId));
-      return {nodeId, sequence: Math.min(nextSequence, ...sosSequences)};
-    });
-};
+    .map(({nodeId, heldRanges, historyStart}) => ({
+      nodeId,
+      sequence: Math.max(historyStart, getHighestValue(heldRanges) + 1),
+    }));
 
 /** Checks a scanned card without storing anything. */
 export const inspectJoinCard = (transaction, membership, {qrText}) => {
@@ -91,6 +84,7 @@ export const admitMember = (transaction, membership, {qrText}) => {
     packName: findPack(transaction, packId).name,
     operations: listRoleOperations(transaction, packId),
     historyStarts: listHistoryStarts(transaction, packId),
+    sosStarts: listSosStarts(transaction, packId),
     admission,
   };
   const qrTexts = sealWelcome(welcome, publicKey);

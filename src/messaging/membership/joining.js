@@ -9,6 +9,7 @@ import {
 } from '../../database/joinCodes';
 import {createLog, saveLog} from '../../database/logs';
 import {findPack} from '../../database/packs';
+import {saveSosStart} from '../../database/sosEvents';
 import {getFragment, getFragmentCount} from '../../protocol/fragments';
 import {encodeJoinCard} from '../../protocol/joinCard';
 import {generateIdentity} from '../../protocol/keys';
@@ -69,6 +70,7 @@ const storeWelcome = (transaction, membership, welcome) => {
   for (const {nodeId, sequence} of welcome.historyStarts) {
     saveLog(transaction, createLog({packId, nodeId, stream: Stream.MESSAGE}, sequence));
   }
+  welcome.sosStarts.forEach(sosStart => saveSosStart(transaction, {packId, ...sosStart}));
   receiveAdmission(transaction, membership, admission);
   deleteJoinCards(transaction);
 };

@@ -8,7 +8,7 @@ import {deletePack, findPack} from '../../database/packs';
 import {countUndeliveredMessages, listUnackedLocalIds} from '../../database/receipts';
 import {MessageKind} from '../../protocol/messageKinds';
 import {isActive, isLastCommander} from '../../protocol/roster';
-import {findOwnOpenSos} from '../content/sos';
+import {findOwnOpenSos} from '../content/sos/sosState';
 import {sealMessageFragment} from '../log/messageLog';
 import {issueOperation} from './roleCommands';
 

@@ -1,9 +1,9 @@
 import {listAnswers} from '../../database/answers';
 import {findMessage, findRepliedMessage, isOwnMessage} from '../../database/messages';
 import {getDeliveryMeter, listRecipients} from '../../database/receipts';
-import {listOpenSos} from '../../database/sosEvents';
 import {getContentType} from '../content/contentTypes';
-import {buildSosView, readSosDetails} from '../content/sosView';
+import {buildSosView, readSosDetails} from '../content/sos/sosView';
+import {listOpenSos} from '../content/sos/sosState';
 import {buildMessageView, decodeRowContent} from './messageView';
 
 const readContent = (transaction, row) => {
@@ -38,6 +38,6 @@ export const listDeliveries = (transaction, localId) => {
   return row ? listRecipients(transaction, row) : [];
 };
 
-/** Returns the SosView of every SOS that has not ended, in all packs. */
+/** Returns the SosView of every open SOS, in all packs. */
 export const listSosEvents = transaction =>
   listOpenSos(transaction).map(sos => buildSosView(readSosDetails(transaction, sos)));

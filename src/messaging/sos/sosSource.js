@@ -1,83 +1,90 @@
 import {updateMessage} from '../../database/messages';
-import {findSos, listOpenSos, updateSosEvent} from '../../database/sosEvents';
+import {findSos, updateSos} from '../../database/sosEvents';
+import {selectBetterFix} from '../../maps/geometry/fixes';
 import {encodeEnvelope} from '../../protocol/envelope';
-import {SOS_REPEAT_INTERVAL_MS} from '../../protocol/limits';
-import {computeMessageDigest} from '../../protocol/messageDigest';
-import {Stream} from '../../protocol/messageId';
 import {createPosition} from '../../protocol/positionBody';
 import {encodeSosBody} from '../../protocol/sosBody';
-import {SECOND_MS} from '../../timeUnits';
-import {listConfirmations} from '../content/sos';
-import {allocateLogMsgId, sealMessageFragment} from '../log/messageLog';
-import {addRecipients} from '../outbox/messageSealing';
-import {getRemainingMs} from '../transmission/elapsedTime';
+import {getElapsedSeconds, getNextAttemptTime, MAX_LEAD_MS} from '../content/sos/sosSchedule';
+import {isOpenSos, listOwnOpenSos, SosState} from '../content/sos/sosState';
+import {sealMessageFragment} from '../log/messageLog';
+import {addRecipients, sealMessage} from '../outbox/messageSealing';
 import {TrafficClass} from '../transmission/trafficClasses';
 
-const assignMsgId = (transaction, membership, sos, attemptColumns) => {
-  const msgId = allocateLogMsgId(transaction, membership, Stream.MESSAGE);
-  const digest = computeMessageDigest({kind: sos.kind, payload: attemptColumns.payload});
-  return updateMessage(transaction, sos, {...attemptColumns, msgId, digest, fragmentCount: 1});
-};
+/** Once the SOS is confirmed, its frames are position updates and no longer count as attempts. */
+const getNextAttemptCount = ({state, attemptCount}) =>
+  state === SosState.ACTIVE ? attemptCount + 1 : Math.max(1, attemptCount);
 
-const prepareAttempt = (transaction, {membership, sos, fix, delivery}) => {
-  const {now} = transaction;
-  const attempt = sos.attemptCount + 1;
-  const body = encodeSosBody({
-    attempt,
-    elapsedSeconds: Math.max(0, Math.floor((now - sos.startedAt) / SECOND_MS)),
-    position: fix && createPosition(fix, now),
-  });
-  const attemptColumns = {
-    body,
-    payload: encodeEnvelope({sentAt: now, body}),
-    writtenAt: now,
-    storedAt: now,
-  };
-  const message =
-    sos.msgId === null ? assignMsgId(transaction, membership, sos, attemptColumns) : sos;
-  addRecipients(transaction, message);
-
-  // The screens show the stored attempt, so it is stored only once the radio has accepted it.
-  const recordSent = sentTransaction => {
-    updateSosEvent(sentTransaction, sos, {attemptCount: attempt, lastAttemptAt: now});
-    if (!findSos(sentTransaction, sos.localId)?.isEnded) {
-      updateMessage(sentTransaction, sos, {
-        ...attemptColumns,
-        status: 'sent',
-        sentFragmentCount: 1,
-      });
-      updateSosEvent(sentTransaction, sos, {fixedAt: fix?.fixedAt ?? null});
+/** The FrameSource that sends each own open SOS, with the best known position. */
+export const createSosSource = ({keyring, getLatestFix, getBatteryPct, random, onMessageSent}) => {
+  const recordAttempt = (transaction, preparedSos, {columns, messageColumns}) => {
+    const sos = findSos(transaction, preparedSos.localId);
+    if (!sos || !isOpenSos(sos)) {
+      return;
     }
-    if (attempt === 1) {
-      delivery.handleMessageSent(sentTransaction, membership, message);
+    updateSos(transaction, sos, {
+      ...columns,
+      firstFix: sos.firstFix ?? columns.fix,
+      unsentFix: null,
+      hasNews: sos.cause !== preparedSos.cause || sos.peopleCount !== preparedSos.peopleCount,
+      leadMs: sos.hasNews ? 0 : sos.nextLeadMs,
+      nextLeadMs: Math.floor(random.getFloat() * MAX_LEAD_MS),
+    });
+    const message = updateMessage(transaction, sos, {
+      ...messageColumns,
+      status: 'sent',
+      sentFragmentCount: 1,
+    });
+    // A member who has joined since the last attempt is a recipient too.
+    addRecipients(transaction, message);
+    if (sos.status === 'queued') {
+      onMessageSent(transaction, keyring.getMembership(sos.packId), message);
     }
   };
-  return {
-    frame: sealMessageFragment(transaction, membership, {...message, ...attemptColumns}, 0),
-    recordSent,
+
+  /** Only the first attempt writes before it is sent, so the later ones also go out on a full disk. */
+  const prepareAttempt = (transaction, unsealedSos) => {
+    const {now} = transaction;
+    const membership = keyring.getMembership(unsealedSos.packId);
+    const sos = unsealedSos.payload
+      ? unsealedSos
+      : sealMessage(transaction, membership, unsealedSos);
+    const fix = selectBetterFix(sos.unsentFix ?? sos.fix, getLatestFix(), now);
+    const columns = {
+      attemptCount: getNextAttemptCount(sos),
+      elapsedSeconds: getElapsedSeconds(sos, now),
+      lastAttemptAt: now,
+      batteryPct: getBatteryPct(),
+      fix,
+    };
+    const body = encodeSosBody({
+      sosId: sos.sosId,
+      attempt: columns.attemptCount,
+      elapsedSeconds: columns.elapsedSeconds,
+      position: fix && createPosition(fix, now),
+      cause: sos.cause,
+      peopleCount: sos.peopleCount,
+      batteryPct: columns.batteryPct,
+      isConfirmed: sos.state === SosState.CONFIRMED,
+    });
+    const messageColumns = {
+      body,
+      payload: encodeEnvelope({...sos, sentAt: now, body}),
+      writtenAt: now,
+    };
+    return {
+      frame: sealMessageFragment(transaction, membership, {...sos, ...messageColumns}, 0),
+      recordSent: sentTransaction => recordAttempt(sentTransaction, sos, {columns, messageColumns}),
+    };
   };
-};
 
-/** The frame source that repeats each own SOS until it is confirmed or ended. */
-export const createSosSource = ({keyring, delivery, getLatestFix}) => {
-  const createCandidate = (transaction, sos) => ({
-    trafficClass: TrafficClass.SOS,
-    delayMs: getRemainingMs({
-      startedAt: sos.lastAttemptAt,
-      intervalMs: SOS_REPEAT_INTERVAL_MS,
-      now: transaction.now,
-    }),
-    prepareFrame: () => {
-      const membership = keyring.getMembership(sos.packId);
-      return prepareAttempt(transaction, {membership, sos, fix: getLatestFix(), delivery});
-    },
-  });
-
-  const listCandidates = transaction =>
-    listOpenSos(transaction)
-      .filter(sos => sos.isOwn && keyring.findMembership(sos.packId))
-      .filter(sos => listConfirmations(transaction, sos).length === 0)
-      .map(sos => createCandidate(transaction, sos));
+  const listCandidates = transaction => {
+    const copies = listOwnOpenSos(transaction).filter(sos => keyring.findMembership(sos.packId));
+    return copies.map(sos => ({
+      trafficClass: TrafficClass.SOS,
+      delayMs: getNextAttemptTime(sos, copies, transaction.now) - transaction.now,
+      prepareFrame: () => prepareAttempt(transaction, sos),
+    }));
+  };
 
   return {listCandidates};
 };

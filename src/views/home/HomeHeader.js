@@ -1,7 +1,7 @@
+import ErrorBoundary from '../../components/ErrorBoundary';
 import Header from '../../components/Header';
 import RadioBanner from '../radio/RadioBanner';
 import SosBanners from '../sos/SosBanners';
-import SosButton from '../sos/SosButton';
 import LiveSharingBanner from './LiveSharingBanner';
 import OtherVersionBanner from './OtherVersionBanner';
 
@@ -15,11 +15,13 @@ const StatusBanners = () => (
   </>
 );
 
-/** The header of every tab and thread, with the SOS button and the status banners. */
+/** The header of every tab and thread, with the status banners. */
 const HomeHeader = ({hasBackButton = false, ...headerProps}) => (
   <>
-    <Header isRaised hasBackButton={hasBackButton} action={<SosButton />} {...headerProps} />
-    <StatusBanners />
+    <Header isRaised hasBackButton={hasBackButton} {...headerProps} />
+    <ErrorBoundary>
+      <StatusBanners />
+    </ErrorBoundary>
   </>
 );
 

@@ -12,7 +12,7 @@ import RadioButtonIcon from '../../components/RadioButtonIcon';
 import {useCommand} from '../../components/useCommand';
 import {Route} from '../../navigation/routes';
 import {getLeaveStatus, leavePack} from '../../redux/membership';
-import {selectOwnSosLocalId} from '../../redux/sos';
+import {selectOwnSos} from '../../redux/sos';
 import {listOtherActiveMembers} from './memberLists';
 import MemberSummaryRow from './MemberSummaryRow';
 
@@ -106,7 +106,7 @@ const LeavePackButton = ({pack, variant}) => {
   const navigation = useNavigation();
   const {runCommand} = useCommand();
   const [leaveStatus, setLeaveStatus] = useState(null);
-  const sosLocalId = useSelector(state => selectOwnSosLocalId(state, pack.id));
+  const sosLocalId = useSelector(state => selectOwnSos(state)?.localId);
 
   const openDialog = () => runCommand(getLeaveStatus(pack.id), {onSuccess: setLeaveStatus});
   const closeDialog = () => setLeaveStatus(null);

@@ -8,6 +8,7 @@ import ConfirmDialog from '../../components/ConfirmDialog';
 import {useCommand} from '../../components/useCommand';
 import {deleteAllData} from '../../redux/app';
 import {readKnownRadios} from '../../redux/pairing';
+import {selectOwnSos} from '../../redux/sos';
 import {SavedPinReminder} from '../radio/SavedPinList';
 
 /** Reads the radios from storage, because the store has none after a failed start. */
@@ -24,7 +25,7 @@ const DeleteAllDataDialog = ({onClose}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
   const {runCommand, isPending} = useCommand();
-  const hasOwnSos = useSelector(state => state.sos.some(sos => sos.isOwn));
+  const hasOwnSos = useSelector(state => selectOwnSos(state) !== null);
   return (
     <ConfirmDialog
       icon="trash-can-outline"

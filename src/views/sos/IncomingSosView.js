@@ -1,18 +1,30 @@
+import {useNavigation} from '@react-navigation/native';
+import {useId, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {useSelector} from 'react-redux';
 
-import {useTheme} from '../../assets/theme';
+import {applyOpacity, createStyleHook, useTheme} from '../../assets/theme';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import ConfirmDialog from '../../components/ConfirmDialog';
+import {useCommand} from '../../components/useCommand';
 import {useFormatters} from '../../components/useFormatters';
 import {useMemberLabel} from '../../components/useMemberLabel';
 import {useNow} from '../../components/useNow';
-import {useOwnFix} from '../../components/useOwnFix';
-import {selectMember, selectPack} from '../../redux/packs';
-import ConfirmerRow from './ConfirmerRow';
-import CoordinatesRow from './CoordinatesRow';
-import DistanceRow from './DistanceRow';
-import IncomingSosActions from './IncomingSosActions';
-import SosLayout from './SosLayout';
-import SosRow from './SosRow';
+import {Route} from '../../navigation/routes';
+import {SOS_SILENCE_THRESHOLD_MS} from '../../protocol/limits';
+import {canManageMembers} from '../../redux/membership';
+import {selectActivePackId, selectPack} from '../../redux/packs';
+import {closeSos, confirmSos, silenceSos} from '../../redux/sos';
+import ConfirmationRows from './ConfirmationRows';
+import CourseCard from './CourseCard';
+import RescueCard, {ShareFactsAction} from './RescueCard';
+import SosDisc from './SosDisc';
+import SosPage, {EmergencyCallButton, SosAction, SosCard, SosRow, useOpenPackTab} from './SosPage';
+import {usePackNames, useSosSummary} from './sosTexts';
+import {useRescueFacts} from './useRescueFacts';
 
 const getConfirmationIcons = colors => ({
   none: {icon: 'account-clock'},
@@ -21,63 +33,195 @@ const getConfirmationIcons = colors => ({
   delivered: {icon: 'check-all', iconColor: colors.success},
 });
 
-/** Another member's SOS that has not ended. */
-const IncomingSosView = ({sos, header, onConfirmed}) => {
+const RedBackdrop = () => {
   const {colors} = useTheme();
-  const {packId, senderNodeId} = sos;
+  const gradientId = useId();
+  return (
+    <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <Defs>
+        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset={0} stopColor={colors.sos} stopOpacity={0.32} />
+          <Stop offset={0.55} stopColor={colors.sos} stopOpacity={0} />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill={colors.sosBackground} />
+      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+    </Svg>
+  );
+};
+
+const Headline = ({title, summary}) => {
+  const styles = useStyles();
+  return (
+    <View style={styles.headline}>
+      <View style={styles.halo}>
+        <SosDisc size={60} />
+      </View>
+      <View style={styles.headlineTexts}>
+        <AppText role="heading" variant="display" maxFontSizeMultiplier={1}>
+          {title}
+        </AppText>
+        <AppText maxFontSizeMultiplier={1.3}>{summary}</AppText>
+      </View>
+    </View>
+  );
+};
+
+/** The own and the other confirmations, and the state of the sender's phone. */
+const StatusCard = ({sos, callsign}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {formatAge} = useFormatters();
-  const now = useNow();
-  const {callsign} = useMemberLabel(packId, senderNodeId);
-  const packName = useSelector(state => selectPack(state, packId)?.name);
-  const ownNodeId = useSelector(state => selectPack(state, packId)?.ownNodeId);
-  const lastSharedFix = useSelector(state => selectMember(state, packId, senderNodeId)?.fix);
-  const senderFix = sos.fix ?? lastSharedFix ?? null;
-  const hasPosition = senderFix !== null;
-  const ownFix = useOwnFix(hasPosition);
+  const silenceMs = useNow() - sos.lastAttemptAt;
+  const packNames = usePackNames(sos.copies.map(copy => copy.packId));
+  const status = sos.ownConfirmationStatus ?? 'none';
+  const isSilent = silenceMs > SOS_SILENCE_THRESHOLD_MS;
+  const battery =
+    sos.batteryPct !== null &&
+    t('sos.incoming.battery', {level: t('units.percent', {value: sos.batteryPct})});
+  return (
+    <SosCard>
+      <SosRow
+        {...getConfirmationIcons(colors)[status]}
+        title={t(`sos.confirmation.${status}.title`)}
+        subtitle={t(`sos.confirmation.${status}.message`, {callsign})}
+      />
+      <SosRow
+        icon={isSilent ? 'access-point-off' : 'access-point'}
+        iconColor={isSilent ? colors.warning : colors.text}
+        title={t('sos.incoming.lastSignal', {age: formatAge(silenceMs)})}
+        subtitle={battery ? `${packNames} · ${battery}` : packNames}
+      />
+      <ConfirmationRows confirmations={sos.confirmations.filter(({isOwn}) => !isOwn)} />
+    </SosCard>
+  );
+};
 
-  const confirmationStatus = sos.ownConfirmationStatus ?? 'none';
-  const otherConfirmerNodeIds = sos.confirmerNodeIds.filter(nodeId => nodeId !== ownNodeId);
-  // Large text leaves room for one row: the distance at first, and then the confirmation's status.
+const CloseSosButton = ({sos, callsign}) => {
+  const {t} = useTranslation();
+  const {runCommand, isPending} = useCommand();
+  const [isDialogOpen, setDialogOpen] = useState(false);
+  return (
+    <>
+      <Button variant="text" label={t('sos.closing.label')} onPress={() => setDialogOpen(true)} />
+      {isDialogOpen && (
+        <ConfirmDialog
+          isDestructive
+          isCancelPreferred
+          icon="alarm-light-off"
+          title={t('sos.closing.title')}
+          message={t('sos.closing.message', {callsign})}
+          confirmLabel={t('sos.closing.label')}
+          cancelLabel={t('sos.ending.keep')}
+          isPending={isPending}
+          onConfirm={() => runCommand(closeSos(sos.localId))}
+          onCancel={() => setDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+};
+
+/**
+ * Another member's SOS that is open. While `isLocked`, it can be neither confirmed nor silenced.
+ * `onConfirmed` is optional.
+ */
+const IncomingSosView = ({sos, header, isLocked, onConfirmed}) => {
+  const {localId, packId, fix, isAlarming} = sos;
+  const {colors} = useTheme();
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {runCommand, isPending} = useCommand();
+  const openPackTab = useOpenPackTab(packId);
+  const {callsign} = useMemberLabel(packId, sos.senderNodeId);
+  const pack = useSelector(state => selectPack(state, packId));
+  const isPackActive = useSelector(selectActivePackId) === packId;
+  const facts = useRescueFacts(packId, fix);
+  const title = t('sos.incoming.title', {callsign});
+  const summary = useSosSummary(sos);
   const hasConfirmed = sos.ownConfirmationStatus !== null;
-  const confirmationRow = (
-    <SosRow
-      {...getConfirmationIcons(colors)[confirmationStatus]}
-      title={t(`sos.confirmation.${confirmationStatus}.title`)}
-      subtitle={t(`sos.confirmation.${confirmationStatus}.message`, {callsign})}
+  const focus = {type: 'member', nodeId: sos.senderNodeId};
+
+  const silenceAlarm = () => runCommand(silenceSos(localId));
+
+  const openMap = async () => {
+    await openPackTab(Route.MAP_TAB, {focus});
+    // The overlay would cover the map for as long as the alarm sounds.
+    if (isAlarming) {
+      silenceAlarm();
+    }
+  };
+
+  // The compass belongs to the active pack.
+  const openCompass = isPackActive ? () => navigation.navigate(Route.COMPASS, {focus}) : openMap;
+
+  const mapAction = fix && (
+    <SosAction icon="map-outline" label={t('tabs.map')} disabled={isLocked} onPress={openMap} />
+  );
+  const actions = isAlarming ? (
+    <>
+      {mapAction}
+      <SosAction label={t('sos.incoming.silence')} disabled={isLocked} onPress={silenceAlarm} />
+    </>
+  ) : (
+    <>
+      <SosAction
+        icon="message-text-outline"
+        label={t('sos.write')}
+        onPress={() => openPackTab(Route.CHAT_TAB)}
+      />
+      {mapAction}
+      <ShareFactsAction headlines={[title, summary]} facts={facts} />
+    </>
+  );
+  const confirmButton = (
+    <Button
+      label={t('sos.incoming.confirm')}
+      icon="check-bold"
+      variant="light"
+      isLoading={isPending}
+      disabled={isLocked}
+      onPress={() => runCommand(confirmSos(localId), {onSuccess: onConfirmed})}
     />
   );
   return (
-    <SosLayout
+    <SosPage
+      backdrop={<RedBackdrop />}
       header={header}
-      tone="alert"
-      title={t('sos.incoming.title', {callsign})}
-      subtitle={t('sos.incoming.origin', {pack: packName, age: formatAge(now - sos.startedAt)})}
-      footer={<IncomingSosActions sos={sos} hasPosition={hasPosition} onConfirmed={onConfirmed} />}>
-      {hasConfirmed && confirmationRow}
-      {!sos.fix && (
-        <SosRow
-          icon="map-marker-off"
-          iconColor={colors.warning}
-          title={t('sos.position.missing')}
-          subtitle={t('sos.position.askSender', {callsign})}
-        />
-      )}
-      {hasPosition && (
+      actions={actions}
+      mainButton={hasConfirmed ? <EmergencyCallButton /> : confirmButton}>
+      <Headline title={title} summary={summary} />
+      {facts ? (
         <>
-          <DistanceRow ownFix={ownFix} targetFix={senderFix} />
-          <CoordinatesRow
-            fix={senderFix}
-            subtitleKey={sos.fix ? 'sos.position.sender' : 'sos.position.lastShared'}
+          <RescueCard
+            facts={facts}
+            warning={sos.isFixFromBeforeSos && t('sos.position.fromBefore')}
           />
+          <CourseCard target={fix} onPress={isAlarming ? undefined : openCompass} />
         </>
+      ) : (
+        <SosCard>
+          <SosRow
+            icon="map-marker-off"
+            iconColor={colors.warning}
+            title={t('sos.position.missing')}
+            subtitle={t('sos.position.askSender', {callsign})}
+          />
+        </SosCard>
       )}
-      {!hasConfirmed && confirmationRow}
-      {otherConfirmerNodeIds.map(nodeId => (
-        <ConfirmerRow key={nodeId} packId={packId} nodeId={nodeId} />
-      ))}
-    </SosLayout>
+      <StatusCard sos={sos} callsign={callsign} />
+      {!isAlarming && !hasConfirmed && <EmergencyCallButton variant="translucent" />}
+      {!isAlarming && pack && canManageMembers(pack) && (
+        <CloseSosButton sos={sos} callsign={callsign} />
+      )}
+    </SosPage>
   );
 };
+
+const useStyles = createStyleHook(colors => ({
+  headline: {marginBottom: 2, flexDirection: 'row', alignItems: 'center', gap: 10},
+  headlineTexts: {flex: 1},
+  halo: {padding: 5, borderRadius: 999, backgroundColor: applyOpacity(colors.sos, 0.25)},
+}));
 
 export default IncomingSosView;

@@ -1,54 +1,97 @@
 import {useNavigation} from '@react-navigation/native';
-import mapValues from 'lodash/mapValues';
-import orderBy from 'lodash/orderBy';
-import {ScrollView, StyleSheet} from 'react-native';
-import {shallowEqual, useSelector} from 'react-redux';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
 
+import {radius} from '../../assets/theme';
+import Banner from '../../components/Banner';
+import Sheet from '../../components/Sheet';
+import {useMemberLabel} from '../../components/useMemberLabel';
 import {Route} from '../../navigation/routes';
-import {selectCurrentSosEvents} from '../../redux/sos';
-import IncomingSosBanner from './IncomingSosBanner';
-import OwnSosBanner from './OwnSosBanner';
+import {selectMember} from '../../redux/packs';
+import {selectDistinctSosEvents} from '../../redux/sos';
+import {useOwnSosStatus, usePackNames} from './sosTexts';
 
-// Two and a half banners: the cut one shows that the list scrolls.
-const MAX_HEIGHT = 144;
+const OwnSosBanner = ({sos, onPress}) => {
+  const {t} = useTranslation();
+  const {title} = useOwnSosStatus(sos);
+  const pack = usePackNames(sos.copies.map(copy => copy.packId));
+  return (
+    <Banner
+      tone="sos"
+      icon="alarm-light"
+      title={t('sos.own.bannerTitle', {pack})}
+      message={title}
+      onPress={onPress}
+    />
+  );
+};
 
-const selectPackNamesById = state => mapValues(state.packs, 'name');
+const IncomingSosBanner = ({sos, onPress}) => {
+  const {t} = useTranslation();
+  const {callsign} = useMemberLabel(sos.packId, sos.senderNodeId);
+  const pack = usePackNames([sos.packId]);
+  return (
+    <Banner
+      tone="sos"
+      icon="account-alert"
+      title={t('sos.incoming.bannerTitle', {callsign, pack})}
+      message={t(`sos.confirmation.${sos.ownConfirmationStatus ?? 'none'}.title`)}
+      onPress={onPress}
+    />
+  );
+};
 
-/** One banner for each current SOS of any pack: the own ones first, then the newest. */
+/** One banner for all open SOS of all packs. If there are several, it opens a list of them. */
 const SosBanners = () => {
+  const {t} = useTranslation();
   const navigation = useNavigation();
-  const sosEvents = useSelector(selectCurrentSosEvents);
-  const packNamesById = useSelector(selectPackNamesById, shallowEqual);
-  if (sosEvents.length === 0) {
-    return null;
-  }
+  const [isListOpen, setListOpen] = useState(false);
+  const sosEvents = useSelector(selectDistinctSosEvents);
+  const senderNames = useSelector(state =>
+    sosEvents
+      .map(({isOwn, packId, senderNodeId}) =>
+        isOwn
+          ? t('common.you')
+          : (selectMember(state, packId, senderNodeId)?.callsign ?? t('common.unknownMember')),
+      )
+      .join(', '),
+  );
 
   const renderBanner = sos => {
     const SosBanner = sos.isOwn ? OwnSosBanner : IncomingSosBanner;
-    return (
-      <SosBanner
-        key={sos.localId}
-        sos={sos}
-        packName={packNamesById[sos.packId]}
-        onPress={() => navigation.navigate(Route.SOS, {localId: sos.localId})}
-      />
-    );
+    const openSos = () => {
+      setListOpen(false);
+      navigation.navigate(Route.SOS, {localId: sos.localId});
+    };
+    return <SosBanner key={sos.localId} sos={sos} onPress={openSos} />;
   };
 
+  if (sosEvents.length <= 1) {
+    return sosEvents.map(renderBanner);
+  }
+  const title = t('sos.severalTitle', {total: sosEvents.length});
   return (
-    <ScrollView
-      bounces={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.list}
-      contentContainerStyle={styles.content}>
-      {orderBy(sosEvents, ['isOwn', 'localId'], ['desc', 'desc']).map(renderBanner)}
-    </ScrollView>
+    <>
+      <Banner
+        tone="sos"
+        icon="alarm-light"
+        title={title}
+        message={senderNames}
+        onPress={() => setListOpen(true)}
+      />
+      {isListOpen && (
+        <Sheet title={title} onClose={() => setListOpen(false)}>
+          <View style={styles.list}>{sosEvents.map(renderBanner)}</View>
+        </Sheet>
+      )}
+    </>
   );
 };
 
 const styles = StyleSheet.create({
-  list: {flexGrow: 0, flexShrink: 0, maxHeight: MAX_HEIGHT},
-  content: {gap: 1},
+  list: {marginHorizontal: 16, borderRadius: radius.card, overflow: 'hidden', gap: 1},
 });
 
 export default SosBanners;

@@ -11,14 +11,17 @@ import {useCommand} from '../../components/useCommand';
 import {Route} from '../../navigation/routes';
 import {hideNotice, showNotice} from '../../redux/app';
 import {selectActivePackId} from '../../redux/packs';
-import {selectOwnSosLocalId, startSos} from '../../redux/sos';
+import {selectOwnSos, startSos} from '../../redux/sos';
 import SosHoldProgress from './SosHoldProgress';
 
 // A gloved or shaking thumb drifts during the hold.
 const PRESS_RETENTION_OFFSET = 60;
 
-/** Starts an SOS in the active pack when held. While that SOS is open, a press leads back to it. */
-const SosButton = () => {
+/**
+ * Starts an SOS when held. While that SOS is open, a press leads back to it. `isOutlined` sets it
+ * apart on the screen of another member's SOS.
+ */
+const SosButton = ({isOutlined}) => {
   const {colors} = useTheme();
   const styles = useStyles();
   const {t} = useTranslation();
@@ -26,11 +29,13 @@ const SosButton = () => {
   const navigation = useNavigation();
   const {runCommand, isPending} = useCommand();
   const packId = useSelector(selectActivePackId);
-  const ownSosLocalId = useSelector(state => selectOwnSosLocalId(state, packId));
+  const ownSosLocalId = useSelector(state => selectOwnSos(state)?.localId ?? null);
   const [isHolding, setHolding] = useState(false);
   // Releasing a completed hold also fires onPress, which must not count as a short tap.
   const isHoldCompleteRef = useRef(false);
   const hasOwnSos = ownSosLocalId !== null;
+
+  const color = isOutlined ? colors.text : colors.onSos;
 
   const openSos = localId => navigation.navigate(Route.SOS, {localId});
   const sendSos = () => runCommand(startSos(packId), {onSuccess: openSos});
@@ -64,20 +69,23 @@ const SosButton = () => {
         accessibilityHint={t(hasOwnSos ? 'sos.button.openHint' : 'sos.button.holdHint')}
         accessibilityActions={[{name: 'sendSos', label: t('sos.button.send')}]}
         pressRetentionOffset={PRESS_RETENTION_OFFSET}
-        style={styles.button}
+        style={[styles.button, isOutlined && styles.outlined]}
         onAccessibilityAction={sendSos}
         onPressIn={startHold}
         onPressOut={() => setHolding(false)}
         onPress={handlePress}>
         {isPending ? (
-          <ActivityIndicator color={colors.onSos} />
+          <ActivityIndicator color={color} />
         ) : (
-          <AppText color={colors.onSos} maxFontSizeMultiplier={1.2} style={styles.label}>
-            {t('content.sos')}
+          <AppText
+            color={color}
+            maxFontSizeMultiplier={1.2}
+            style={[styles.label, isOutlined && styles.outlinedLabel]}>
+            {t(isOutlined ? 'sos.button.mine' : 'content.sos')}
           </AppText>
         )}
       </Touchable>
-      {isHolding && <SosHoldProgress onComplete={completeHold} />}
+      {isHolding && <SosHoldProgress packId={packId} onComplete={completeHold} />}
     </>
   );
 };
@@ -94,6 +102,8 @@ const useStyles = createStyleHook(colors => ({
     justifyContent: 'center',
     backgroundColor: colors.sos,
   },
+  outlined: {borderWidth: 1, borderColor: colors.textSecondary, backgroundColor: 'transparent'},
+  outlinedLabel: {fontSize: 13, fontWeight: '700', letterSpacing: 0},
   label: {fontWeight: '900', letterSpacing: 0.8, userSelect: 'none'},
 }));
 

@@ -3,14 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 import Svg, {Circle} from 'react-native-svg';
-import {useSelector} from 'react-redux';
 
 import {applyOpacity, createStyleHook, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import {useServices} from '../../components/ServicesContext';
+import {useCommand} from '../../components/useCommand';
 import {useNow} from '../../components/useNow';
-import {selectActivePack} from '../../redux/packs';
+import {listSosPackIds} from '../../redux/sos';
 import SosDisc from './SosDisc';
+import {usePackNames} from './sosTexts';
 
 export const SOS_HOLD_MS = 1500;
 const REDRAW_INTERVAL_MS = 25;
@@ -24,12 +25,14 @@ const RING_PROPS = {cx: '50%', cy: '50%', r: RING_RADIUS, fill: 'none', strokeWi
  * A ring in the middle of the screen, where the thumb does not cover it.
  * It calls `onComplete` if it stays mounted for SOS_HOLD_MS.
  */
-const SosHoldProgress = ({onComplete}) => {
+const SosHoldProgress = ({packId, onComplete}) => {
   const {colors} = useTheme();
   const styles = useStyles();
   const {t} = useTranslation();
   const {clock} = useServices();
-  const packName = useSelector(state => selectActivePack(state)?.name);
+  const {runCommand} = useCommand();
+  const [packIds, setPackIds] = useState([packId]);
+  const packNames = usePackNames(packIds);
   const now = useNow(REDRAW_INTERVAL_MS);
   const [startedAt] = useState(now);
   const handleTimeout = useEffectEvent(onComplete);
@@ -38,6 +41,10 @@ const SosHoldProgress = ({onComplete}) => {
     const timerId = clock.setTimeout(() => handleTimeout(), SOS_HOLD_MS);
     return () => clock.clearTimeout(timerId);
   }, [clock]);
+
+  useEffect(() => {
+    runCommand(listSosPackIds(packId), {onSuccess: setPackIds});
+  }, [packId, runCommand]);
 
   const remainingFraction = Math.max(0, 1 - (now - startedAt) / SOS_HOLD_MS);
   return (
@@ -61,7 +68,7 @@ const SosHoldProgress = ({onComplete}) => {
         <AppText variant="display" isCentered>
           {t('sos.button.holdTitle')}
         </AppText>
-        <AppText isCentered>{t('sos.button.holdMessage', {pack: packName})}</AppText>
+        <AppText isCentered>{t('sos.button.holdMessage', {pack: packNames})}</AppText>
       </View>
     </Portal>
   );

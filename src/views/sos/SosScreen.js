@@ -1,11 +1,27 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
 
+import DarkScreen from '../../components/DarkScreen';
+import Header from '../../components/Header';
+import {selectOpenSos, selectOpenSosOfSender, watchSos} from '../../redux/sos';
 import EndedSosView from './EndedSosView';
 import IncomingSosView from './IncomingSosView';
 import OwnSosView from './OwnSosView';
-import SosHeader from './SosHeader';
-import {useSos} from './useSos';
+import SosButton from './SosButton';
+
+/**
+ * Returns the SosView of `localId`: undefined while it loads, and null if its pack is gone. Once it
+ * has ended, a new SOS of the same sender takes its place, so that no screen calls that one over.
+ */
+const useSos = localId => {
+  const dispatch = useDispatch();
+  const openSos = useSelector(state => selectOpenSos(state, localId));
+  const [storedSos, setStoredSos] = useState();
+  const newerSos = useSelector(state => storedSos && selectOpenSosOfSender(state, storedSos));
+  useEffect(() => dispatch(watchSos(localId, setStoredSos)), [dispatch, localId]);
+  return openSos ?? newerSos ?? storedSos;
+};
 
 const SosScreen = ({navigation, route}) => {
   const sos = useSos(route.params.localId);
@@ -18,17 +34,20 @@ const SosScreen = ({navigation, route}) => {
     }
   }, [isFocused, isMissing, navigation]);
 
-  if (isMissing) {
+  if (!sos) {
     return null;
   }
-  const header = <SosHeader packId={sos.packId} />;
-  if (sos.state === 'cancelled') {
-    return <EndedSosView sos={sos} header={header} />;
+  if (!sos.isOpen) {
+    return <EndedSosView sos={sos} />;
   }
-  return sos.isOwn ? (
-    <OwnSosView sos={sos} header={header} />
-  ) : (
-    <IncomingSosView sos={sos} header={header} />
+  if (sos.isOwn) {
+    return <OwnSosView sos={sos} />;
+  }
+  const header = <Header hasSosButton={false} action={<SosButton isOutlined />} />;
+  return (
+    <DarkScreen>
+      <IncomingSosView sos={sos} header={header} />
+    </DarkScreen>
   );
 };
 

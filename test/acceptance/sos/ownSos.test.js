@@ -72,6 +72,26 @@ describe('the SOS button', () => {
     expect(view.getByRole('heading', {name: 'Sending, attempt 1'})).toBeOnTheScreen();
   });
 
+  test('is on a screen above the tabs', async () => {
+    const {view} = await renderSosPack();
+    await view.pressTab(/Settings/);
+    await view.pressButton(/^Language/);
+
+    await holdSosButton(view);
+
+    expect(view.getByRole('heading', {name: 'Sending, attempt 1'})).toBeOnTheScreen();
+  });
+
+  test("is on another member's alarm", async () => {
+    const {view, ben} = await renderSosPack();
+    await runAndDeliver(view, ben.startSos);
+
+    await view.runAction(() => fireEvent(view.getByLabelText('SOS'), 'pressIn'));
+    await view.advanceTime(SOS_HOLD_MS);
+
+    expect(view.getByText('Your SOS · Sending, attempt 1')).toBeOnTheScreen();
+  });
+
   test('leads back to an open SOS with a tap', async () => {
     const {view} = await startOwnSos();
     await view.pressButton('Back');
@@ -88,7 +108,7 @@ describe('while sending', () => {
 
     await view.advanceTime(12 * SECOND_MS);
 
-    expect(view.getByText('Next attempt in 18 seconds')).toBeOnTheScreen();
+    expect(view.getByText(/^Next attempt in 1[3-8] seconds$/)).toBeOnTheScreen();
   });
 
   test('does not present the phones reached as confirmations', async () => {
@@ -109,18 +129,18 @@ describe('while sending', () => {
     expect(view.getByText('You are alone in this pack')).toBeOnTheScreen();
   });
 
-  test('tells how to alert another pack when this one has nobody else', async () => {
+  test('names each pack to which it goes', async () => {
     const {world, view, ana} = await renderSosPack();
     await view.runAction(() => world.formPack([ana], 'Solo'));
 
     await holdSosButton(view);
 
-    expect(view.getByText(/choose another pack, and hold SOS there/)).toBeOnTheScreen();
+    expect(view.getByText('To Solo, Ridge')).toBeOnTheScreen();
   });
 
   test('has a banner that leads back from the chat', async () => {
     const {view} = await startOwnSos();
-    await view.pressButton('Write a message');
+    await view.pressButton('Write');
 
     await view.pressElement(view.getByText('Your SOS in Ridge'));
 
@@ -170,6 +190,17 @@ describe('with a radio problem', () => {
     await view.runAction(() => ana.radio.setPower(false));
 
     expect(view.getByText('Sending is interrupted')).toBeOnTheScreen();
+  });
+
+  test('reports a radio that disconnects after the confirmation', async () => {
+    const {view, ana, ben} = await startOwnSos();
+    await view.advanceTime(DELIVERY_MS);
+    await runAndDeliver(view, ben.confirmSos);
+
+    await view.runAction(() => ana.radio.setPower(false));
+
+    expect(view.getByRole('heading', {name: 'Sending is interrupted'})).toBeOnTheScreen();
+    expect(view.getByText('Radio not connected')).toBeOnTheScreen();
   });
 
   test.each([

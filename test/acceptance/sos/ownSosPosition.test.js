@@ -1,17 +1,17 @@
 import {Platform} from 'react-native';
 
 import {SOS_REPEAT_INTERVAL_MS} from '../../../src/protocol/limits';
-import {HUT_POSITION} from '../../support/testContents';
+import {HUT_POSITION, SADDLE_POSITION} from '../../support/testContents';
 import {holdSosButton, renderSosPack, startOwnSos} from './sosSteps';
 
 const HUT_COORDINATES = '46.37821 N, 13.83664 E';
 
 describe('the position of an own SOS', () => {
-  test('is shown with its accuracy and age', async () => {
+  test('is shown with its accuracy and time', async () => {
     const {view} = await startOwnSos({position: HUT_POSITION});
 
-    expect(view.getByText(HUT_COORDINATES)).toBeOnTheScreen();
-    expect(view.getByText('Your position, within 6 m · just now')).toBeOnTheScreen();
+    expect(view.getByLabelText(HUT_COORDINATES)).toBeOnTheScreen();
+    expect(view.getByText(/^Within 6 m · measured at \d\d:\d\d$/)).toBeOnTheScreen();
   });
 
   test('is not waited for when there is no fix yet', async () => {
@@ -25,10 +25,19 @@ describe('the position of an own SOS', () => {
     const {view, ana} = await startOwnSos();
 
     await view.runAction(() => ana.services.location.setPosition(HUT_POSITION));
-    expect(view.getByText(/It has not been sent yet/)).toBeOnTheScreen();
+    expect(view.getByText(/has not been sent yet/)).toBeOnTheScreen();
     await view.advanceTime(SOS_REPEAT_INTERVAL_MS);
 
-    expect(view.getByText('Your position, within 6 m · just now')).toBeOnTheScreen();
+    expect(view.queryByText(/has not been sent yet/)).not.toBeOnTheScreen();
+  });
+
+  test('follows the sender while the radio is off', async () => {
+    const {view, ana} = await startOwnSos({position: SADDLE_POSITION});
+    await view.runAction(() => ana.radio.setPower(false));
+
+    await view.runAction(() => ana.services.location.setPosition(HUT_POSITION));
+
+    expect(view.getByLabelText(HUT_COORDINATES)).toBeOnTheScreen();
   });
 
   test('is flagged as missing when location is denied', async () => {
@@ -44,7 +53,7 @@ describe('the position of an own SOS', () => {
 
     await view.pressButton(/Allow location/);
 
-    expect(view.getByText(HUT_COORDINATES)).toBeOnTheScreen();
+    expect(view.getByLabelText(HUT_COORDINATES)).toBeOnTheScreen();
   });
 
   test.each([

@@ -1,3 +1,4 @@
+import {setSettings} from '../../../src/redux/settings';
 import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
 import {openChat} from '../support/chatSteps';
 import {holdSosButton, startHold} from '../support/holdSteps';
@@ -42,6 +43,9 @@ test('own SOS', async ({openPreview}) => {
   await runAndDeliver(chat, 'Mara', 'confirmSos');
   await runAndDeliver(chat, 'Jonas', 'confirmSos');
   await chat.capture('sos/confirmed');
+  await chat.phone.getByRole('radio', {name: '2'}).click();
+  await chat.phone.getByRole('radio', {name: 'Injury'}).click();
+  await chat.capture('sos/details');
   await chat.pressButton('End SOS');
   await chat.capture('sos/end-dialog');
   await chat.pressButton('End SOS');
@@ -86,13 +90,19 @@ test('own SOS in a pack with nobody else', async ({openPreview}) => {
 test('incoming SOS', async ({openPreview}) => {
   const chat = await openChat(openPreview);
   await runAndDeliver(chat, 'Mara', 'startSos');
-  await chat.advanceTime(2 * MINUTE_MS);
+  await chat.runInHost(({getMember}) =>
+    getMember('Mara').messaging.setSosDetails({cause: 'injury', peopleCount: 1}),
+  );
+  await chat.advanceTime(DELIVERY_MS);
   await chat.capture('sos/incoming');
 
   await chat.pressButton('Confirm');
   await runAndDeliver(chat, 'Jonas', 'confirmSos');
   await chat.advanceTime(2 * MINUTE_MS);
   await chat.capture('sos/incoming-confirmed');
+  await chat.pressButton('Close for the pack');
+  await chat.capture('sos/close-dialog');
+  await chat.pressButton('Keep SOS on');
   await chat.pressButton('Back');
 
   await chat.runInHost(({getMember}) => getMember('Noor').device.setControls({hasFix: false}));
@@ -101,7 +111,9 @@ test('incoming SOS', async ({openPreview}) => {
   await chat.pressButton('Silence without confirming');
   await chat.capture('sos/incoming-banners');
 
-  await chat.phone.getByText('SOS from Noor in Ridge').click();
+  await chat.pressButton(/^2 open SOS/);
+  await chat.capture('sos/list');
+  await chat.pressButton(/^SOS from Noor/);
   await runAndDeliver(chat, 'Noor', 'endSos');
   await chat.capture('sos/incoming-ended');
 });
@@ -116,7 +128,15 @@ test('SOS on a small phone with large text', async ({openPreview}) => {
   await chat.capture('sos/incoming-large-text');
   await chat.pressButton('Silence without confirming');
   await chat.capture('sos/banners-large-text');
+  await chat.pressButton(/^2 open SOS/);
   await chat.pressButton(/^SOS from Mara/);
   await chat.pressButton('Confirm');
   await chat.capture('sos/incoming-confirmed-large-text');
+  await chat.runInPhone(
+    ({runtime}, action) => runtime.store.dispatch(action),
+    setSettings({language: 'de'}),
+  );
+  await runAndDeliver(chat, 'Jonas', 'startSos');
+  await runAndDeliver(chat, 'Ilka', 'startSos');
+  await chat.capture('sos/two-alarms-large-text-de');
 });

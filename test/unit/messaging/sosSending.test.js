@@ -21,7 +21,7 @@ test('repeats every 30 s while phones are reached but nobody confirms', async ()
   });
 });
 
-test('stops repeating after the first confirmation', async () => {
+test('counts no further attempt after the first confirmation', async () => {
   const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
   await ana.startSos();
   await advanceTime(10 * SECOND_MS);

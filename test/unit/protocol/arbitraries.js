@@ -5,10 +5,15 @@ import range from 'lodash/range';
 
 import {getNodeId} from '../../../src/protocol/keys';
 import {MAX_SEQUENCE} from '../../../src/protocol/messageId';
+import {MAX_SOS_PEOPLE_COUNT, SOS_CAUSES} from '../../../src/protocol/sosBody';
 import {STICKER_TYPES} from '../../../src/protocol/stickers';
 
 const createRecord = model => fc.record(model, {noNullPrototype: true});
 const createBytes = (minLength, maxLength) => fc.uint8Array({minLength, maxLength});
+const sosEnding = fc.option(
+  createRecord({signerNodeId: uint32, elapsedSeconds: uint32, signature: createBytes(64, 64)}),
+);
+
 const createContent = (type, model) => createRecord({type: fc.constant(type), ...model});
 const createDegrees = limit =>
   fc.integer({min: -limit * 1e6, max: limit * 1e6}).map(units => units / 1e6);
@@ -94,9 +99,15 @@ export const content = fc.oneof(
     attempt: uint32,
     elapsedSeconds: uint32,
     isEnded: fc.boolean(),
+    isConfirmed: fc.boolean(),
     position: fc.option(position),
+    sosId: uint32,
+    cause: fc.constantFrom(null, ...SOS_CAUSES),
+    peopleCount: fc.option(fc.integer({min: 1, max: MAX_SOS_PEOPLE_COUNT})),
+    batteryPct: fc.option(fc.nat(100)),
+    ending: sosEnding,
   }),
-  createContent('sosEnd'),
+  createContent('sosEnd', {sosId: uint32, ending: sosEnding}),
   createContent('sosAck'),
 );
 
@@ -128,5 +139,6 @@ export const welcome = createRecord({
   packName: name,
   operations: fc.array(operation, {maxLength: 3}),
   historyStarts: fc.array(createRecord({nodeId: uint32, sequence}), {maxLength: 3}),
+  sosStarts: fc.array(createRecord({nodeId: uint32, sequence}), {maxLength: 3}),
   admission: createRecord({senderNodeId: uint32, msgId: uint32, payload: createBytes(1, 200)}),
 });

@@ -76,12 +76,33 @@ test.each([
   [{type: 'position', position: POSITION}, 5, `${POSITION_HEX} 00 ${ALTITUDE_HEX}`],
   [{type: 'rallyPoint', name: 'Hut', ...POSITION}, 5, '40420f00 c0bdf0ff 00 00 03 487574'],
   [
-    {type: 'sos', attempt: 3, elapsedSeconds: 60, position: POSITION},
+    {
+      type: 'sos',
+      attempt: 3,
+      elapsedSeconds: 60,
+      position: POSITION,
+      sosId: 9,
+      cause: 'illness',
+      peopleCount: 3,
+      batteryPct: 41,
+    },
     7,
-    `01 03 3c ${POSITION_HEX} ${ALTITUDE_HEX}`,
+    `01 03 3c ${POSITION_HEX} ${ALTITUDE_HEX} 09000000 02 03 2a`,
   ],
-  [{type: 'sos', attempt: 1, elapsedSeconds: 0, isEnded: true}, 7, '02 01 00'],
-  [{type: 'sosEnd'}, 7, '04'],
+  [
+    {type: 'sos', attempt: 1, elapsedSeconds: 0, isConfirmed: true, sosId: 9},
+    7,
+    '08 01 00 09000000 00 00 00',
+  ],
+  [
+    {
+      type: 'sosEnd',
+      sosId: 9,
+      ending: {signerNodeId: 2, elapsedSeconds: 60, signature: new Uint8Array(64)},
+    },
+    7,
+    `14 09000000 02000000 3c ${'00'.repeat(64)}`,
+  ],
   [{type: 'sosAck'}, 8, '00'],
 ])('body of %j', (content, kind, bodyHex) => {
   expect(encodeContent(content)).toEqual({kind, body: parseHex(bodyHex)});

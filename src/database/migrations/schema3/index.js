@@ -6,6 +6,7 @@ import {EXTEND_MESSAGE_LOGS} from './messageLogs';
 import {ADD_MESSAGE_VISIBILITY} from './messageVisibility';
 import {KEEP_PARTIAL_PHOTOS} from './partialPhotos';
 import {ADD_TRACK_POINTS} from './trackPoints';
+import {ADD_SOS_STATES} from './sosStates';
 
 /** Schema 3. Each subject has its steps in its own file. */
 export const SCHEMA_3 = [
@@ -17,4 +18,5 @@ export const SCHEMA_3 = [
   ...ADD_CHAT_COLUMNS,
   ...ADD_MAP_ITEMS,
   ...ADD_TRACK_POINTS,
+  ...ADD_SOS_STATES,
 ];

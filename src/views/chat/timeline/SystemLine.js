@@ -17,6 +17,7 @@ const EVENT_ICONS = {
   markLeft: 'account-minus',
   sosAck: 'check-circle',
   sosEnd: 'shield-check',
+  sosClosure: 'alarm-light-off',
 };
 
 const getPerspective = (actor, target) => {

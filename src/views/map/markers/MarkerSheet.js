@@ -19,6 +19,13 @@ import {useMapItemEditing} from '../../routes/useMapItemEditing';
 import {isPerson} from './markers';
 import MarkerSummary, {OwnFixNote} from './MarkerSummary';
 
+const getRescueParams = marker => {
+  const {packId, nodeId, kind, point, title} = marker;
+  return isPerson(marker) || kind === 'own'
+    ? {packId, nodeId}
+    : {packId, place: {...point, name: title}};
+};
+
 /** A marker's coordinates, which a press copies, and when its member was last heard. */
 const MarkerFacts = ({marker}) => {
   const {t} = useTranslation();
@@ -26,6 +33,7 @@ const MarkerFacts = ({marker}) => {
   const styles = useStyles();
   const {formatAge} = useFormatters();
   const {runCommand} = useCommand();
+  const navigation = useNavigation();
   const now = useNow();
   const lastHeardAt = useSelector(state => selectLastHeardAt(state, marker.packId, marker.nodeId));
 
@@ -52,6 +60,12 @@ const MarkerFacts = ({marker}) => {
           style={styles.row}
         />
       )}
+      <ListRow
+        title={t('rescue.title')}
+        trailing={<Icon name="chevron-right" size={20} color={colors.textSecondary} />}
+        style={styles.row}
+        onPress={() => navigation.navigate(Route.RESCUE_DETAILS, getRescueParams(marker))}
+      />
     </View>
   );
 };

@@ -8,12 +8,12 @@ import {useNow} from '../../../components/useNow';
 import {isFixCurrent, isFixStale} from '../../../maps/geometry/fixes';
 import {selectOwnFix} from '../../../redux/location';
 import {selectActivePack} from '../../../redux/packs';
-import {selectCurrentSosEvents} from '../../../redux/sos';
+import {selectSosEvents} from '../../../redux/sos';
 import {listMarkers} from './markers';
 
 const selectMarkers = (state, focus) => {
   const pack = selectActivePack(state);
-  const sosEvents = selectCurrentSosEvents(state);
+  const sosEvents = selectSosEvents(state);
   return pack ? listMarkers({pack, sosEvents, ownFix: selectOwnFix(state), focus}) : [];
 };
 

@@ -1,0 +1,111 @@
+import clamp from 'lodash/clamp';
+
+import {countActiveMembers} from '../../database/members';
+import {findMessageByMsgId} from '../../database/messages';
+import {findSos} from '../../database/sosEvents';
+import {SOS_SILENCE_THRESHOLD_MS} from '../../protocol/limits';
+import {HOUR_MS, SECOND_MS} from '../../timeUnits';
+import {applyCarriedEvents, decodeSosFrame} from '../content/sos/sosAttempts';
+import {isOpenSos, listOpenSos} from '../content/sos/sosState';
+import {sealMessageFragment} from '../log/messageLog';
+import {FLOOD_DURATION_MS} from '../transmission/pacing';
+import {TrafficClass} from '../transmission/trafficClasses';
+
+const MIN_RELAY_INTERVAL_MS = 20 * SECOND_MS;
+const MAX_RELAY_INTERVAL_MS = HOUR_MS;
+
+/** Returns a random delay that is long enough for one phone's flood to cancel those of the others. */
+export const drawRelayDelayMs = (transaction, packId, random) => {
+  const windowMs = clamp(
+    countActiveMembers(transaction, packId) * 500,
+    4 * SECOND_MS,
+    20 * SECOND_MS,
+  );
+  return FLOOD_DURATION_MS + random.getFloat() * windowMs;
+};
+
+/** Returns a flooded repair of the single-fragment `message`. */
+export const sealFloodedRepair = (transaction, membership, message) =>
+  sealMessageFragment(transaction, membership, message, 0, {isRepair: true, isFlooded: true});
+
+/**
+ * The FrameSource by which any holder floods an SOS: to a new member, in place of a sender who has
+ * fallen silent, and with its ending to a phone that still has it open.
+ */
+export const createSosRelay = ({keyring, random, getMonotonicTime}) => {
+  // By localId: {heardAt, dueAt, jitterFactor}. `heardAt` is the last frame of the SOS, heard or sent.
+  const timersByLocalId = new Map();
+
+  const restartTimer = ({localId}) => {
+    const timer = {
+      heardAt: getMonotonicTime(),
+      dueAt: Infinity,
+      jitterFactor: 1 + random.getFloat(),
+    };
+    timersByLocalId.set(localId, timer);
+    return timer;
+  };
+
+  const getTimer = sos => timersByLocalId.get(sos.localId) ?? restartTimer(sos);
+
+  const requestRelay = (transaction, sos) => {
+    const timer = getTimer(sos);
+    const startAt = Math.max(getMonotonicTime(), timer.heardAt + MIN_RELAY_INTERVAL_MS);
+    timer.dueAt = Math.min(
+      timer.dueAt,
+      startAt + drawRelayDelayMs(transaction, sos.packId, random),
+    );
+  };
+
+  /** The interval grows with the time since the last attempt. */
+  const getDueTime = (sos, now) => {
+    const {heardAt, dueAt, jitterFactor} = getTimer(sos);
+    if (sos.isOwn || !isOpenSos(sos)) {
+      return dueAt;
+    }
+    const silenceMs = now - sos.lastAttemptAt - (getMonotonicTime() - heardAt);
+    const intervalMs = clamp(silenceMs / 4, SOS_SILENCE_THRESHOLD_MS, MAX_RELAY_INTERVAL_MS);
+    return Math.min(dueAt, heardAt + intervalMs * jitterFactor);
+  };
+
+  /** Returns whether `frame` has made a relay due. */
+  const handleSosFrame = (transaction, frame) => {
+    const content = decodeSosFrame(frame);
+    const message = content && findMessageByMsgId(transaction, frame);
+    const sos = message && findSos(transaction, message.localId);
+    if (!sos || sos.sosId !== content.sosId) {
+      return false;
+    }
+    if (sos.isOwn) {
+      applyCarriedEvents(transaction, sos, content);
+    }
+    const lacksEnding = !isOpenSos(sos) && !content.isEnded && !content.ending;
+    if (lacksEnding) {
+      requestRelay(transaction, sos);
+    } else if (frame.isFlooded) {
+      restartTimer(sos);
+    }
+    return lacksEnding;
+  };
+
+  const createCandidate = (transaction, sos) => ({
+    trafficClass: TrafficClass.SOS,
+    delayMs: getDueTime(sos, transaction.now) - getMonotonicTime(),
+    prepareFrame: () => ({
+      frame: sealFloodedRepair(transaction, keyring.getMembership(sos.packId), sos),
+      recordSent: () => restartTimer(sos),
+    }),
+  });
+
+  const listCandidates = transaction => {
+    const endedSosList = [...timersByLocalId]
+      .filter(([, timer]) => timer.dueAt < Infinity)
+      .map(([localId]) => findSos(transaction, localId))
+      .filter(sos => sos && !isOpenSos(sos));
+    return [...listOpenSos(transaction), ...endedSosList]
+      .filter(sos => sos.lastAttemptAt !== null && keyring.findMembership(sos.packId))
+      .map(sos => createCandidate(transaction, sos));
+  };
+
+  return {listCandidates, handleSosFrame, requestRelay, clearState: () => timersByLocalId.clear()};
+};

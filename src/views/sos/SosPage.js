@@ -1,0 +1,105 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {
+  applyOpacity,
+  createStyleHook,
+  radius,
+  TOUCH_TARGET_SIZE,
+  useTheme,
+} from '../../assets/theme';
+import Button from '../../components/Button';
+import Icon from '../../components/Icon';
+import ListRow from '../../components/ListRow';
+import {useCommand} from '../../components/useCommand';
+import {openHomeTab} from '../../navigation/routes';
+import {activatePack} from '../../redux/packs';
+import {dialEmergencyNumber} from '../../redux/sos';
+
+// In a lower window, or with larger text, only the main button stays in view.
+const MIN_TALL_LAYOUT_HEIGHT = 600;
+
+/** A translucent card, which suits both the red and the plain background. */
+export const SosCard = ({style, children}) => {
+  const styles = useStyles();
+  return <View style={[styles.card, style]}>{children}</View>;
+};
+
+export const SosRow = ({icon, iconColor, trailingIcon, ...rowProps}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
+  return (
+    <ListRow
+      leading={<Icon name={icon} color={iconColor} />}
+      trailing={trailingIcon && <Icon name={trailingIcon} size={20} color={colors.textSecondary} />}
+      style={styles.row}
+      {...rowProps}
+    />
+  );
+};
+
+/** One of the `actions` of SosPage. */
+export const SosAction = props => {
+  const styles = useStyles();
+  return <Button variant="translucent" style={styles.action} {...props} />;
+};
+
+export const EmergencyCallButton = ({variant = 'light'}) => {
+  const {t} = useTranslation();
+  const {runCommand} = useCommand();
+  return (
+    <Button
+      label={t('sos.call')}
+      icon="phone"
+      variant={variant}
+      onPress={() => runCommand(dialEmergencyNumber())}
+    />
+  );
+};
+
+/** Returns `openPackTab(tabName, params)`, which first makes the pack `packId` the active one. */
+export const useOpenPackTab = packId => {
+  const navigation = useNavigation();
+  const {runCommand} = useCommand();
+  return async (tabName, params) => {
+    await runCommand(activatePack(packId));
+    openHomeTab(navigation, tabName, params);
+  };
+};
+
+/** The frame of the SOS and rescue screens: cards that scroll, `actions` and one `mainButton`. */
+const SosPage = ({backdrop, header, actions, mainButton, children}) => {
+  const styles = useStyles();
+  const {bottom} = useSafeAreaInsets();
+  const {height, fontScale} = useWindowDimensions();
+  const isTall = height / fontScale >= MIN_TALL_LAYOUT_HEIGHT;
+  const actionBar = actions && <View style={styles.actions}>{actions}</View>;
+  return (
+    <View style={[styles.screen, {paddingBottom: bottom}]}>
+      {backdrop}
+      {header}
+      <ScrollView contentContainerStyle={styles.content}>
+        {children}
+        {!isTall && actionBar}
+      </ScrollView>
+      <View style={styles.footer}>
+        {isTall && actionBar}
+        {mainButton}
+      </View>
+    </View>
+  );
+};
+
+const useStyles = createStyleHook(colors => ({
+  screen: {flex: 1, backgroundColor: colors.background},
+  content: {flexGrow: 1, paddingHorizontal: 16, paddingBottom: 4, gap: 10},
+  card: {borderRadius: radius.card, backgroundColor: applyOpacity(colors.text, 0.08)},
+  row: {minHeight: 56},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+  action: {flexGrow: 1, maxWidth: '100%', minHeight: TOUCH_TARGET_SIZE + 4, paddingHorizontal: 10},
+  footer: {paddingHorizontal: 16, paddingTop: 8, paddingBottom: 12, gap: 8},
+}));
+
+export default SosPage;
