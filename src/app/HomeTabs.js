@@ -15,6 +15,7 @@ import MapScreen from '../views/map/MapScreen';
 import PackScreen from '../views/members/PackScreen';
 import AlertsWarningMark from '../views/settings/AlertsWarningMark';
 import SettingsScreen from '../views/settings/SettingsScreen';
+import {renderScreenBoundary} from '../views/start/FailureScreens';
 
 const TABS = {
   [Route.CHAT_TAB]: {labelKey: 'tabs.chat', icon: 'message-text'},
@@ -74,7 +75,10 @@ const Tab = createBottomTabNavigator();
 const renderTabBar = props => <TabBar {...props} />;
 
 const HomeTabs = () => (
-  <Tab.Navigator screenOptions={{headerShown: false}} tabBar={renderTabBar}>
+  <Tab.Navigator
+    screenOptions={{headerShown: false}}
+    screenLayout={renderScreenBoundary}
+    tabBar={renderTabBar}>
     <Tab.Screen name={Route.CHAT_TAB} component={ChatScreen} />
     <Tab.Screen name={Route.MAP_TAB} component={MapScreen} />
     <Tab.Screen name={Route.PACK_TAB} component={PackScreen} />

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import {createStyleHook, radius, useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
+import ErrorBoundary from '../../../components/ErrorBoundary';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import {useMemberLabel} from '../../../components/useMemberLabel';
@@ -81,7 +82,7 @@ const CONTENT_COMPONENTS = {
  * The whole bubble is the touch target. It contains buttons, so it is not `accessible` itself;
  * screen readers get its tap and long press on the status line.
  */
-const MessageBubble = ({
+const Bubble = ({
   message,
   showsSender,
   startsGroup,
@@ -140,6 +141,25 @@ const MessageBubble = ({
     </Touchable>
   );
 };
+
+const FailedBubble = () => {
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const {t} = useTranslation();
+  return (
+    <View style={[styles.bubble, styles.incoming]}>
+      <AppText color={colors.textSecondary} style={styles.explanation}>
+        {t('diagnostics.messageFailed')}
+      </AppText>
+    </View>
+  );
+};
+
+const MessageBubble = props => (
+  <ErrorBoundary Fallback={FailedBubble} resetKey={props.message}>
+    <Bubble {...props} />
+  </ErrorBoundary>
+);
 
 const useStyles = createStyleHook(colors => ({
   bubble: {
