@@ -10,13 +10,22 @@ import {splitRadioName} from '../../radio/rules/label';
 const MAX_NAME_FONT_SCALE = 1.2;
 
 /** A radio's `name` above `caption` or `children`. `detail` stands beside them, or wraps below. */
-const RadioRow = ({name, iconColor, caption, children, detail, trailing, onPress}) => {
+const RadioRow = ({
+  name,
+  hasIcon = true,
+  iconColor,
+  caption,
+  children,
+  detail,
+  trailing,
+  onPress,
+}) => {
   const {colors} = useTheme();
   const {title, addressSuffix} = splitRadioName(name);
   const Container = onPress ? Touchable : View;
   return (
     <Container style={styles.row} onPress={onPress}>
-      <IconTile icon="radio-handheld" color={iconColor} />
+      {hasIcon && <IconTile icon="radio-handheld" color={iconColor} />}
       <View style={styles.content}>
         <View style={styles.texts}>
           <AppText variant="bodyBold" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>

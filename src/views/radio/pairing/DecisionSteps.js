@@ -86,6 +86,7 @@ export const InUseStep = ({flow: {purpose, info, knownRadio, completeStep, retur
           : t(`pairing.inUse.memberConsequences.${purpose}`)
       }
       proceedLabel={t(purpose === 'member' ? 'pairing.inUse.adopt' : 'pairing.inUse.change')}
+      proceedVariant={isRepeater || purpose !== 'member' ? 'danger' : 'primary'}
       onProceed={completeStep}
       onChooseAnother={returnToScan}>
       <CandidateCard radio={knownRadio} />

@@ -105,8 +105,10 @@ export const ReadyStep = ({flow: {purpose, knownRadio, completeStep, returnToSca
   const {colors} = useTheme();
   const {t} = useTranslation();
   const {name, label, pins} = knownRadio;
+  // Only numbered labels are sure to differ from those of other radios.
+  const marking = purpose === 'batch' ? label : name;
   const tips = compact([
-    {icon: 'label-outline', text: t('pairing.ready.labelTip', {label})},
+    {icon: 'label-outline', text: t('pairing.ready.labelTip', {label: marking})},
     purpose === 'repeater' && {icon: 'image-filter-hdr', text: t('pairing.ready.positionTip')},
     purpose === 'repeater' && {icon: 'lock-outline', text: t('pairing.ready.phoneTip')},
   ]);

@@ -26,11 +26,23 @@ export const StepHeading = ({title, message}) => {
 };
 
 /** These scroll with the text, because with large text a footer would hide what the user agrees to. */
-export const StepButtons = ({proceedLabel, isPending, onProceed, onChooseAnother, children}) => {
+export const StepButtons = ({
+  proceedLabel,
+  proceedVariant,
+  isPending,
+  onProceed,
+  onChooseAnother,
+  children,
+}) => {
   const {t} = useTranslation();
   return (
     <View style={styles.buttons}>
-      <Button label={proceedLabel} isLoading={isPending} onPress={onProceed} />
+      <Button
+        label={proceedLabel}
+        variant={proceedVariant}
+        isLoading={isPending}
+        onPress={onProceed}
+      />
       {onChooseAnother && (
         <Button label={t('pairing.chooseAnother')} variant="text" onPress={onChooseAnother} />
       )}
@@ -65,6 +77,7 @@ export const CandidateCard = ({radio: {name, firmwareVersion}}) => {
     <Section>
       <RadioRow
         name={name}
+        hasIcon={false}
         caption={t('pairing.scan.firmware', {firmwareVersion})}
         trailing={beepButton}
       />
