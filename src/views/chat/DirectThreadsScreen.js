@@ -12,6 +12,7 @@ import AppText from '../../components/AppText';
 import Header from '../../components/Header';
 import StatusMessage from '../../components/StatusMessage';
 import {useCommand} from '../../components/useCommand';
+import {useErrorText} from '../../components/useErrorText';
 import {useMemberLabel} from '../../components/useMemberLabel';
 import {Route} from '../../navigation/routes';
 import {getThreadUnreadCount, selectActivePack} from '../../redux/packs';
@@ -105,12 +106,16 @@ const DirectThreadsScreen = () => {
   const {runCommand} = useCommand();
   const isFocused = useIsFocused();
   const pack = useSelector(selectActivePack);
-  const [messages, setMessages] = useState(null);
+  const [{messages, error}, setResult] = useState({});
+  const errorText = useErrorText(error);
 
   // A received message changes the unread counts, and a sent one the focus.
   useEffect(() => {
     if (isFocused && pack?.id) {
-      runCommand(listDirectThreads(pack.id), {onSuccess: setMessages});
+      runCommand(listDirectThreads(pack.id), {
+        onSuccess: newestMessages => setResult({messages: newestMessages}),
+        onError: loadError => setResult({error: loadError}),
+      });
     }
   }, [isFocused, pack?.id, pack?.unreadCountByThreadId, runCommand]);
 
@@ -129,6 +134,14 @@ const DirectThreadsScreen = () => {
         </AppText>
       </Header>
       {pack && messages && <ThreadList pack={pack} messages={messages} />}
+      {error && (
+        <StatusMessage
+          icon="message-alert-outline"
+          color={colors.warning}
+          title={t('chat.loadFailed')}
+          message={errorText}
+        />
+      )}
     </>
   );
 };

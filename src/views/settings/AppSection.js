@@ -4,12 +4,45 @@ import {useSelector} from 'react-redux';
 import {useTheme} from '../../assets/theme';
 import LinkRow from '../../components/LinkRow';
 import Section from '../../components/Section';
+import {getCountryName} from '../../locales/countryNames';
 import {LANGUAGE_NAMES} from '../../locales/i18n';
 import {Route} from '../../navigation/routes';
 import {selectWaitingCount} from '../../redux/outbox';
 import {selectAlertLevel} from '../../redux/permissions';
 import {selectAppearance, selectMorseWordsPerMinute} from '../../redux/settings';
-import OfflineMapsRow from './OfflineMapsRow';
+
+const describeRegions = (regions, {t, language}) => {
+  const unfinishedState = ['downloading', 'failed'].find(state =>
+    regions.some(region => region.state === state),
+  );
+  if (unfinishedState) {
+    return t(`settings.maps.${unfinishedState}`);
+  }
+  const readyRegions = regions.filter(region => region.state === 'ready');
+  if (readyRegions.length === 0) {
+    return t('settings.maps.none');
+  }
+  // A trip area has no country.
+  const [{countryCode}] = readyRegions;
+  return readyRegions.length === 1 && countryCode
+    ? getCountryName(countryCode, language)
+    : t('settings.maps.count', {count: readyRegions.length});
+};
+
+const OfflineMapsRow = () => {
+  const {t, i18n} = useTranslation();
+  const value = useSelector(state =>
+    describeRegions(state.maps.regions, {t, language: i18n.language}),
+  );
+  return (
+    <LinkRow
+      icon="map-outline"
+      label={t('settings.maps.title')}
+      value={value}
+      routeName={Route.OFFLINE_MAPS}
+    />
+  );
+};
 
 const AppSection = () => {
   const {colors} = useTheme();

@@ -37,9 +37,9 @@ test('the notification of an urgent sticker ends when the sticker is in view', a
 });
 
 test('the notification of an urgent sticker leads to it, also pages back', async () => {
-  const {chat, world, ana, cleo} = await startLongChat(60);
+  const {chat, ana, cleo} = await startLongChat(60);
   const {notifications} = ana.services;
-  const fields = {msgId: 1, sentAt: world.clock.getTime() - HOUR_MS / 2, isRepair: true};
+  const fields = {msgId: 1, ageMs: HOUR_MS / 2, isRepair: true};
   const content = {type: 'sticker', sticker: 'danger'};
   await chat.runAction(() => injectMessage(ana, {...fields, senderNodeId: cleo.nodeId, content}));
 

@@ -17,9 +17,9 @@ import {useCommand} from '../../../components/useCommand';
 import {useFormatters} from '../../../components/useFormatters';
 import {useNow} from '../../../components/useNow';
 import {useOwnFix} from '../../../components/useOwnFix';
-import {isFixStale} from '../../../maps/geometry/fixes';
+import {isFixCurrent} from '../../../maps/geometry/fixes';
 import {getCourse} from '../../../maps/geometry/geodesy';
-import {openHomeTab, Route} from '../../../navigation/routes';
+import {showOnMap} from '../../../navigation/routes';
 import {isUrgentSticker} from '../../../protocol/stickers';
 import {selectMember} from '../../../redux/packs';
 import {selectReadOnlyReason, sendMessage} from '../../../redux/threads';
@@ -37,18 +37,18 @@ const SenderCourse = ({fix}) => {
   const {formatAge, formatDirection, formatDistance, formatHeightDifference} = useFormatters();
   const ownFix = useOwnFix();
   const now = useNow();
-  if (!ownFix || isFixStale(ownFix, now) || fix.fixedAt === null) {
+  if (!isFixCurrent(ownFix, now) || fix.fixedAt === null) {
     return null;
   }
-  const {distanceM, bearingDegrees} = getCourse(ownFix, fix);
-  const hasAltitudes = Number.isFinite(fix.altitudeM) && Number.isFinite(ownFix.altitudeM);
+  const {distanceM, bearingDegrees, heightDifferenceM, isTargetOld} = getCourse(ownFix, fix, now);
+  const distance = formatDistance(distanceM);
   const facts = [
-    `${formatDistance(distanceM)} ${formatDirection(bearingDegrees)}`,
-    hasAltitudes && formatHeightDifference(fix.altitudeM - ownFix.altitudeM),
-    isFixStale(fix, now) && formatAge(now - fix.fixedAt),
+    bearingDegrees === null ? distance : `${distance} ${formatDirection(bearingDegrees)}`,
+    heightDifferenceM !== null && formatHeightDifference(heightDifferenceM),
+    isTargetOld && formatAge(now - fix.fixedAt),
   ];
   return (
-    <AppText variant="caption" color={colors.warning}>
+    <AppText variant="caption" color={colors.warning} maxFontSizeMultiplier={1.3}>
       {compact(facts).join(' · ')}
     </AppText>
   );
@@ -95,7 +95,7 @@ const HelpRequest = ({message, onLongPress}) => {
 
   const sendAnswer = () =>
     runCommand(sendMessage({packId, threadId, content: COMING_TO_YOU, replyToLocalId: localId}));
-  const showOnMap = () => openHomeTab(navigation, Route.MAP_TAB, {focus: {nodeId}});
+  const showSender = () => showOnMap(navigation, {type: 'member', nodeId});
 
   return (
     <View style={bubbleContentStyles.fullWidth}>
@@ -118,7 +118,7 @@ const HelpRequest = ({message, onLongPress}) => {
             label={t('chat.showOnMap')}
             backgroundColor={colors.surface}
             style={styles.mapButton}
-            onPress={showOnMap}
+            onPress={showSender}
           />
         )}
         {fix && !canAnswer && (
@@ -127,7 +127,7 @@ const HelpRequest = ({message, onLongPress}) => {
             icon="map-outline"
             label={t('chat.showOnMap')}
             style={styles.wideButton}
-            onPress={showOnMap}
+            onPress={showSender}
           />
         )}
       </View>

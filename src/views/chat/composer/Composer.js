@@ -7,21 +7,29 @@ import {createStyleHook, useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import IconButton from '../../../components/IconButton';
+import Sheet from '../../../components/Sheet';
+import {useCommand} from '../../../components/useCommand';
 import {Route} from '../../../navigation/routes';
 import {MAX_TEXT_BYTES} from '../../../protocol/limits';
 import {getTextByteCount} from '../../../protocol/userText';
-import {getDraft, getMorseDraft, saveDraft, saveMorseDraft} from '../../../redux/threads';
+import {sendRallyPoint} from '../../../redux/positions';
+import {
+  getDraft,
+  getMorseDraft,
+  saveDraft,
+  saveMorseDraft,
+  sendMessage,
+} from '../../../redux/threads';
 import {useSharePosition} from '../../map/sharing/useSharePosition';
 import MorseComposer from '../../media/MorseComposer';
 import {EMPTY_MORSE_DRAFT} from '../../media/useMorseDraft';
 import VoiceRecorder from '../../media/VoiceRecorder';
 import Quote from '../Quote';
 import {useOwnMessageListener} from '../useOwnMessageListener';
-import AttachmentSheet from './AttachmentSheet';
 import MessageInput from './MessageInput';
 import StickerSheet from './StickerSheet';
+import TileGrid from './TileGrid';
 import {useDraft} from './useDraft';
-import {useSending} from './useSending';
 
 const MIN_SHOWN_BYTES = 120;
 const TEXT_PROPS = {variant: 'caption', maxFontSizeMultiplier: 1.3};
@@ -29,6 +37,66 @@ const TEXT_PROPS = {variant: 'caption', maxFontSizeMultiplier: 1.3};
 const TEXT_DRAFT = {emptyValue: '', loadValue: getDraft, saveValue: saveDraft};
 // The composer is in Morse mode while this draft is not null.
 const MORSE_DRAFT = {emptyValue: null, loadValue: getMorseDraft, saveValue: saveMorseDraft};
+
+/** The composer's ways to queue a message. `draft` is the result of `useDraft`. */
+export const useSending = ({thread, replyToLocalId, draft}) => {
+  const {runCommand} = useCommand();
+  // A ref, because the second tap of a double tap can come before the next render.
+  const isSendingDraftRef = useRef(false);
+
+  const sendContent = (content, {onSuccess} = {}) =>
+    runCommand(sendMessage({...thread, content, replyToLocalId}), {onSuccess});
+
+  // What the user typed while the message was being stored stays in the input.
+  const removeSentText = sentText => {
+    const latestText = draft.getLatestValue();
+    draft.setValue(latestText.startsWith(sentText) ? latestText.slice(sentText.length) : '');
+    draft.flushDraft();
+  };
+
+  const sendDraft = async () => {
+    const text = draft.getLatestValue();
+    if (isSendingDraftRef.current || getTextByteCount(text) === 0) {
+      return;
+    }
+    isSendingDraftRef.current = true;
+    await sendContent({type: 'text', text}, {onSuccess: () => removeSentText(text)});
+    isSendingDraftRef.current = false;
+  };
+
+  const sendSticker = content =>
+    content.sticker === 'rallyPoint'
+      ? runCommand(sendRallyPoint({...thread, replyToLocalId}))
+      : sendContent(content);
+
+  return {sendContent, sendDraft, sendSticker};
+};
+
+const getAttachments = colors => [
+  {name: 'camera', icon: 'camera', color: colors.primaryText},
+  {name: 'gallery', icon: 'image', color: colors.info},
+  {name: 'position', icon: 'map-marker', color: colors.success},
+  {name: 'morse', icon: 'dots-horizontal', color: colors.warning},
+];
+
+/** `actions` has a function for the name of each attachment. */
+const AttachmentSheet = ({actions, onClose}) => {
+  const {colors} = useTheme();
+  const {t} = useTranslation();
+  const tiles = getAttachments(colors).map(({name, ...iconProps}) => ({
+    ...iconProps,
+    label: t(`chat.composer.${name}`),
+    onPress: () => {
+      onClose();
+      actions[name]();
+    },
+  }));
+  return (
+    <Sheet title={t('chat.composer.attach')} onClose={onClose}>
+      <TileGrid tiles={tiles} columnCount={2} />
+    </Sheet>
+  );
+};
 
 const ReplyBar = ({message, onCancel}) => {
   const {colors} = useTheme();
