@@ -1,4 +1,4 @@
-import {createLogState} from '../protocol/logState';
+import {createLogState, hasGaps} from '../protocol/logState';
 import {queryRow, queryRows, upsertRow} from './rows';
 
 const parseLog = row => ({
@@ -36,4 +36,7 @@ export const saveLog = (transaction, log) => {
     heldRanges: JSON.stringify(log.heldRanges),
     gapCheckpoint: JSON.stringify(log.gapCheckpoint),
   });
+  if (hasGaps(log)) {
+    transaction.reportChange('gapsChanged', log.packId);
+  }
 };

@@ -1,7 +1,7 @@
 import partition from 'lodash/partition';
 
 import {summarizeContent} from '../locales/contentSummary';
-import {getSystemEvent} from '../locales/systemEvents';
+import {formatGap, getSystemEvent} from '../locales/systemEvents';
 import {formatDecimalDegrees} from '../maps/geometry/geodesy';
 import {PACK_THREAD_ID} from '../protocol/threads';
 import {MINUTE_MS} from '../timeUnits';
@@ -66,6 +66,9 @@ const createLogFormatter = (pack, {t, language}) => {
   ];
 
   const formatSystemLine = message => {
+    if (message.content.type === 'gap') {
+      return formatGap(t, message.content, getName(message.senderNodeId));
+    }
     const {eventName, targetNodeId} = getSystemEvent(message);
     return t(`chat.system.${eventName}.others`, {
       actor: getName(message.senderNodeId),

@@ -20,3 +20,7 @@ export const getSystemEvent = ({content, quote, senderNodeId}) => {
   const {operationType, targetNodeId} = content;
   return {eventName: getOperationName(operationType, targetNodeId === senderNodeId), targetNodeId};
 };
+
+/** The count is an upper bound, since a gap can hold direct messages between other members. */
+export const formatGap = (t, {firstSequence, lastSequence}, callsign) =>
+  t('missingMessages.gap', {callsign, count: lastSequence - firstSequence + 1});

@@ -5,6 +5,7 @@ import {createCommands} from './commands';
 import {createDelivery} from './delivery/delivery';
 import {applyStoredMessages} from './inbox/completeMessage';
 import {createInbox} from './inbox/inbox';
+import {createGapMarking} from './log/gapMarkers';
 import {republishRallyPoints} from './mapItems/mapItemCommands';
 import {createDepartureSource} from './membership/departureSource';
 import {createKeyring} from './membership/keyring';
@@ -18,6 +19,9 @@ import {createChannelLoad} from './transmission/channelLoad';
 import {createMonotonicTimeReader} from './transmission/elapsedTime';
 import {createTransmitter} from './transmission/transmitter';
 import {createWriteThrottle} from './transmission/writeThrottle';
+
+// Changes of the database that only concern this layer.
+const INTERNAL_CHANGES = ['gapsChanged', 'ownAnswerChanged'];
 
 /**
  * Everything between the radio and the screens. `connection` must be open before `start`, and
@@ -38,8 +42,7 @@ export const createMessaging = ({
   clock,
   random,
 }) => {
-  const runTransaction = callback =>
-    connection.runTransaction(transaction => callback({...transaction, now: clock.getTime()}));
+  const {runTransaction} = connection;
   const {getLatestFix} = locationTracker;
   const events = createNanoEvents();
   const reportFailure = error => events.emit('failure', error);
@@ -93,6 +96,7 @@ export const createMessaging = ({
     scheduleTransmission,
     reportFailure,
   });
+  const gapMarking = createGapMarking({runTransaction, scheduler, reportFailure});
   const sources = [
     ...sos.sources,
     createOutboxSource({keyring, delivery}),
@@ -105,8 +109,13 @@ export const createMessaging = ({
     if (changeName === 'outboxChanged' || changeName === 'sosChanged') {
       scheduleTransmission();
     }
+    if (changeName === 'gapsChanged') {
+      gapMarking.scheduleCheck(id);
+    }
     delivery.handleChange(changeName, id);
-    events.emit(changeName, id);
+    if (!INTERNAL_CHANGES.includes(changeName)) {
+      events.emit(changeName, id);
+    }
   });
 
   events.on('rosterChanged', packId =>
@@ -150,6 +159,7 @@ export const createMessaging = ({
     await transmitter.stop();
     writeThrottle.resetState();
     liveSharing.stop();
+    gapMarking.stop();
     keyring.unloadMemberships();
   };
 

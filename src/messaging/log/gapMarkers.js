@@ -1,6 +1,6 @@
 // A gap marker is a local message of type 'gap'. It stands in the pack chat for a range of one
 // sender's sequence numbers that this phone lacks.
-import {getLog} from '../../database/logs';
+import {getLog, listLogs} from '../../database/logs';
 import {
   deleteMessage,
   insertMessage,
@@ -8,16 +8,17 @@ import {
   listPendingLogMessages,
   updateMessage,
 } from '../../database/messages';
+import {hasGaps} from '../../protocol/logState';
 import {decodeContent, encodeContent} from '../../protocol/messageContent';
 import {createMsgId, getSequence, Stream} from '../../protocol/messageId';
 import {addValue, invertRanges} from '../../protocol/ranges';
 import {PACK_THREAD_ID} from '../../protocol/threads';
-import {MINUTE_MS} from '../../timeUnits';
+import {SECOND_MS} from '../../timeUnits';
 import {getSenderKey} from './senders';
 import {getGapSortKey} from './timeline';
 
-// Most gaps are repaired sooner, and are never shown.
-const REVEAL_DELAY_MS = MINUTE_MS;
+// A gap is shown at the second check that finds it. Most are repaired sooner.
+const CHECK_INTERVAL_MS = 30 * SECOND_MS;
 
 /** An incomplete message is not missing from the pack chat if it is shown there or is direct. */
 const listMissingRanges = (transaction, log) => {
@@ -72,13 +73,50 @@ export const updateGapMarkers = (transaction, message) => {
   }
 };
 
-/** Gives each gap of a message log a hidden marker, and shows those older than REVEAL_DELAY_MS. */
-export const markGaps = (transaction, log) => {
-  replaceMarkers(transaction, log, listMarkers(transaction, log));
-  for (const row of listGapMarkers(transaction, log)) {
-    const isDue = Math.abs(transaction.now - row.storedAt) >= REVEAL_DELAY_MS;
-    if (row.visibility === 'hidden' && isDue) {
-      updateMessage(transaction, row, {visibility: 'shown'});
-    }
+/** Shows the hidden markers of `log`, gives each new gap a hidden one, and returns whether any is new. */
+const checkLog = (transaction, log) => {
+  const isHidden = ({visibility}) => visibility === 'hidden';
+  for (const row of listGapMarkers(transaction, log).filter(isHidden)) {
+    updateMessage(transaction, row, {visibility: 'shown'});
   }
+  replaceMarkers(transaction, log, listMarkers(transaction, log));
+  return listGapMarkers(transaction, log).some(isHidden);
+};
+
+/** Marks the gaps of a pack that outlast two checks. Call `scheduleCheck` when its gaps change. */
+export const createGapMarking = ({runTransaction, scheduler, reportFailure}) => {
+  const cancelTimerByPackId = new Map();
+
+  const checkPack = (transaction, packId) => {
+    const messageLogs = listLogs(transaction, packId).filter(
+      ({stream}) => stream === Stream.MESSAGE,
+    );
+    for (const log of messageLogs.filter(hasGaps)) {
+      const hasNewGap = checkLog(transaction, log);
+      if (hasNewGap) {
+        transaction.afterCommit(() => scheduleCheck(packId));
+      }
+    }
+  };
+
+  const runCheck = packId => {
+    cancelTimerByPackId.delete(packId);
+    runTransaction(transaction => checkPack(transaction, packId)).catch(reportFailure);
+  };
+
+  const scheduleCheck = packId => {
+    if (!cancelTimerByPackId.has(packId)) {
+      cancelTimerByPackId.set(
+        packId,
+        scheduler.scheduleTask(() => runCheck(packId), CHECK_INTERVAL_MS),
+      );
+    }
+  };
+
+  const stop = () => {
+    cancelTimerByPackId.forEach(cancelTimer => cancelTimer());
+    cancelTimerByPackId.clear();
+  };
+
+  return {scheduleCheck, stop};
 };

@@ -4,9 +4,8 @@ import {listLogs, saveLog} from '../../database/logs';
 import {listPendingLogMessages} from '../../database/messages';
 import {MAX_FRAGMENT_COUNT} from '../../protocol/fragments';
 import {expireGaps, getHeadSequence, hasGaps} from '../../protocol/logState';
-import {createMsgId, getSequence, Stream} from '../../protocol/messageId';
+import {createMsgId, getSequence} from '../../protocol/messageId';
 import {addValue, invertRanges} from '../../protocol/ranges';
-import {markGaps} from './gapMarkers';
 import {getMessageLog} from './messageLog';
 
 /** Returns a Request for each range of unknown messages in `log`, and for each incomplete message. */
@@ -44,16 +43,13 @@ const listGaps = (transaction, log) => {
 export const listLogGaps = (transaction, messageId) =>
   listGaps(transaction, getMessageLog(transaction, messageId));
 
-/** Returns the Requests for all logs of the pack, after it has expired and marked their gaps. */
+/** Returns the Requests for all logs of the pack, and abandons the gaps that have expired. */
 export const listPackGaps = (transaction, packId) =>
   listLogs(transaction, packId)
     .filter(hasGaps)
     .flatMap(storedLog => {
       const log = expireGaps(storedLog, transaction.now);
       saveLog(transaction, log);
-      if (log.stream === Stream.MESSAGE) {
-        markGaps(transaction, log);
-      }
       return listGaps(transaction, log);
     });
 

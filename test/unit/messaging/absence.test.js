@@ -88,6 +88,20 @@ test('texts older than the repair window are marked as missing', async () => {
   ]);
 });
 
+test('every member who lacks a text gets a marker, although only one of them requests it', async () => {
+  const {phones, advanceTime} = await createTestPack({memberCount: 5});
+  const [ana, ...receivers] = phones;
+  await Promise.all(receivers.map(phone => loseFrames(phone, frame => frame.msgId === 1)));
+  await ana.sendText('One');
+  await ana.sendText('Two');
+
+  await advanceTime(70 * SECOND_MS);
+
+  for (const phone of receivers) {
+    expect(await listContents(phone)).toMatchObject([{type: 'gap'}, {text: 'Two'}]);
+  }
+});
+
 describe('the marker of a gap', () => {
   const loseFirstTexts = async () => {
     const world = await createTestPack({memberCount: 2});

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {useTheme} from '../../../assets/theme';
 import {useMemberLabel} from '../../../components/useMemberLabel';
-import {getSystemEvent} from '../../../locales/systemEvents';
+import {formatGap, getSystemEvent} from '../../../locales/systemEvents';
 import QueuedStatus from '../bubble/QueuedStatus';
 import StatusLabel from '../StatusLabel';
 
@@ -45,17 +45,15 @@ const EventLine = ({message}) => {
   );
 };
 
-// The count is an upper bound, since a gap can hold direct messages between other members.
 const GapLine = ({message: {packId, senderNodeId, content}}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {callsign} = useMemberLabel(packId, senderNodeId);
-  const count = content.lastSequence - content.firstSequence + 1;
   return (
     <View style={styles.line}>
       <StatusLabel
         icon="message-off-outline"
-        text={t('missingMessages.gap', {callsign, count})}
+        text={formatGap(t, content, callsign)}
         color={colors.warning}
       />
     </View>
