@@ -30,3 +30,20 @@ export const saveLastHeard = (transaction, {packId, nodeId}, lastHeardAt) => {
   upsertRow(transaction, 'senders', {packId, nodeId, lastHeardAt});
   transaction.reportChange('packChanged', packId);
 };
+
+const OBSERVATION_COLUMNS = {
+  senders: 'lastHeardAt',
+  positions: 'fixedAt',
+  memberReports: 'reportedAt',
+};
+
+/** Adds `stepMs` to the times at which the members were last heard, located and reported on. */
+export const shiftObservationTimes = (transaction, packId, stepMs) => {
+  for (const [tableName, column] of Object.entries(OBSERVATION_COLUMNS)) {
+    transaction.execute(`UPDATE ${tableName} SET ${column} = ${column} + ? WHERE packId = ?`, [
+      stepMs,
+      packId,
+    ]);
+  }
+  transaction.reportChange('packChanged', packId);
+};

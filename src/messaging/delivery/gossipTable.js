@@ -23,9 +23,9 @@ export const createGossipTable = ({getTime}) => {
     rowsByNodeId.set(item.nodeId, {item, time: getTime() - item.ageMs, copyCount});
 
   /** Returns whether `item` is newer than the known one, which it then replaces. */
-  const mergeItem = item => {
+  const mergeItem = (item, {isFirstHand = false} = {}) => {
     const gainMs = getAgeMs(item.nodeId) - item.ageMs;
-    if (gainMs > TIME_TOLERANCE_MS) {
+    if (gainMs > (isFirstHand ? 0 : TIME_TOLERANCE_MS)) {
       setItem(item, 1);
       return true;
     }

@@ -15,6 +15,8 @@ const SETTLING_MS = 8 * SECOND_MS;
 const BACKOFF = {initialMs: 10 * SECOND_MS, maxMs: 30 * MINUTE_MS};
 const PROMPT_ATTEMPT_COUNT = 3;
 
+const getLogKey = ({senderNodeId, msgId}) => `${senderNodeId}/${getStream(msgId)}`;
+
 const computeLogDigest = heads =>
   createView(sha256(encodeUtf8(heads.map(getMessageKey).sort().join(' ')))).getUint16(0, true);
 
@@ -117,7 +119,7 @@ export const createLogSync = context => {
     }
     // Heads that do not fit go first in the next attempt.
     const logHeads = sortBy(listLogHeads(transaction, packId), [
-      head => headSentTimes.get(getMessageKey(head)) ?? -Infinity,
+      head => headSentTimes.get(getLogKey(head)) ?? -Infinity,
       head => getStream(head.msgId) !== Stream.ROLE,
     ]);
     return {
@@ -129,7 +131,7 @@ export const createLogSync = context => {
 
   const recordSent = ({heads}, {isCause}) => {
     if (isCause) {
-      heads.forEach(head => headSentTimes.set(getMessageKey(head), getTime()));
+      heads.forEach(head => headSentTimes.set(getLogKey(head), getTime()));
       transientHeadsBySender.clear();
       recordAttempt();
     }

@@ -10,6 +10,7 @@ import {skipTransientSequence} from '../log/transientSequence';
 import {TrafficClass} from '../transmission/trafficClasses';
 import {createHeartbeat} from './heartbeat';
 import {createLogSync} from './logSync';
+import {createNeighbors} from './neighbors';
 import {createPolls} from './polls';
 import {createPositionGossip} from './positionGossip';
 import {createPresence} from './presence';
@@ -41,9 +42,11 @@ const MAX_REQUEST_AGE_MS = MINUTE_MS;
 
 const createParts = context => {
   const receiptTable = createReceiptTable(context);
-  const requests = createRequests(context);
+  const neighbors = createNeighbors(context);
+  const requests = createRequests(context, {neighbors});
   const logSync = createLogSync(context);
   const presence = createPresence(context, {
+    neighbors,
     onContact: (nodeId, {wasSilent}) => {
       polls.handleContact(nodeId);
       if (wasSilent) {
@@ -53,19 +56,20 @@ const createParts = context => {
       }
     },
   });
-  const receipts = createReceipts(context, {presence});
-  const polls = createPolls(context, {receiptTable, receipts, presence});
-  const reportGossip = createReportGossip(context, {presence});
+  const receipts = createReceipts(context, {neighbors});
+  const polls = createPolls(context, {receiptTable, receipts, presence, neighbors});
+  const reportGossip = createReportGossip(context, {neighbors});
   return {
     receiptTable,
     requests,
     logSync,
+    neighbors,
     presence,
     receipts,
     polls,
     reportGossip,
     repairs: createRepairs(context, {receiptTable}),
-    positionGossip: createPositionGossip(context, {presence}),
+    positionGossip: createPositionGossip(context, {neighbors}),
     heartbeat: createHeartbeat(context, {receiptTable, presence, logSync}),
   };
 };
@@ -83,7 +87,7 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
   };
   const parts = createParts(context);
   const {receiptTable, receipts, polls, requests, repairs, logSync} = parts;
-  const {presence, heartbeat, positionGossip, reportGossip} = parts;
+  const {neighbors, presence, heartbeat, positionGossip, reportGossip} = parts;
   const statusSender = createStatusSender(context, parts);
   let listedPlans = [];
 
@@ -93,12 +97,17 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
   polls.loadOwnMessages(initialTransaction);
   polls.loadOwnAnswers(initialTransaction);
 
+  const recordSenderHeard = (transaction, frame) => {
+    neighbors.receiveFrame(frame);
+    presence.receiveFrame(transaction, frame);
+  };
+
   const receiveLogFrame = (transaction, frame, reception) => {
     const {outcome, message, unblockedMessages = []} = reception;
     repairs.recordFragment(frame);
     requests.receiveFragment(transaction, frame, reception);
     if (outcome !== 'dropped' && outcome !== 'duplicate' && !frame.isRepair) {
-      presence.receiveFrame(transaction, frame);
+      recordSenderHeard(transaction, frame);
     }
     if (outcome === 'completed') {
       logSync.handleLogChange(transaction);
@@ -172,7 +181,7 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
       reports: correctAges(decodedStatus.reports, frame),
     };
     statusSender.recordRoster(frame.senderNodeId, status.rosterDigest);
-    presence.receiveFrame(transaction, frame);
+    recordSenderHeard(transaction, frame);
     presence.receiveStatus(transaction, status, frame);
     status.entries.forEach(entry => receiveEntry(transaction, entry, frame));
     status.heads.forEach(head => receiveHead(transaction, head, frame));
@@ -180,7 +189,7 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
     requests.receiveStatus(status, frame);
     repairs.receiveStatus(status, frame);
     positionGossip.receiveStatus(transaction, status, frame);
-    reportGossip.receiveStatus(transaction, status);
+    reportGossip.receiveStatus(transaction, status, frame);
     heartbeat.receiveStatus(status, frame);
   };
 
@@ -236,7 +245,10 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
       context.ranking = readRanking(transaction);
     },
     setMemberStatus: reportGossip.setOwnStatus,
-    getReach: () => ({needsRelays: presence.needsRelays(), isBridged: receipts.isPackBridged()}),
+    getReach: () => ({
+      needsRelays: neighbors.needsRelays(),
+      isBridged: neighbors.isBehindRelay() || receipts.isPackBridged(),
+    }),
     listCandidates,
     hasEarlierPlan,
   };

@@ -30,7 +30,7 @@ const getPollClass = ({attemptCount, ownAnswerCode}) => {
  * The StatusReason of a phone that awaits something. An author polls for missing receipts, and to
  * announce the answers that it has. A member who answered polls until the author has announced it.
  */
-export const createPolls = (context, {receiptTable, receipts, presence}) => {
+export const createPolls = (context, {receiptTable, receipts, presence, neighbors}) => {
   const {packId, ownNodeId, getTime} = context;
   // {dueAt, attemptCount, polledAt, awaitedNodeIds, hasNewAnswers, ownAnswerCode}
   const pollsByLocalId = new Map();
@@ -158,7 +158,8 @@ export const createPolls = (context, {receiptTable, receipts, presence}) => {
     const isFlooded = entries.some(
       ({poll}) =>
         poll.attemptCount > 0 ||
-        ((poll.hasNewAnswers || poll.ownAnswerCode !== null) && presence.needsRelays()),
+        isCallForHelp(poll.ownAnswerCode) ||
+        ((poll.hasNewAnswers || poll.ownAnswerCode !== null) && neighbors.needsRelays()),
     );
     return entries.length > 0 ? {entries, isFlooded} : null;
   };

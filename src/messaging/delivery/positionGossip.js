@@ -15,7 +15,7 @@ const BUDGET_STEP_MS = 5 * SECOND_MS;
 const MAX_FORWARDED_AGE_INTERVAL_COUNT = 4;
 
 /** The StatusReason of live sharing. A phone sends its own position, and those that it has rarely heard. */
-export const createPositionGossip = (context, {presence}) => {
+export const createPositionGossip = (context, {neighbors}) => {
   const {packId, ownNodeId, budget, getTime, getLatestFix} = context;
   const positions = createGossipTable(context);
   let isSharing = false;
@@ -88,7 +88,7 @@ export const createPositionGossip = (context, {presence}) => {
     // Each neighborhood floods once per interval, which crosses a radio without a phone.
     const isFlooded =
       ownPositions.length > 0 &&
-      presence.needsRelays() &&
+      neighbors.needsRelays() &&
       getTime() - floodedAt >= 0.75 * getIntervalMs();
     return {positions: [...ownPositions, ...listForwardedPositions({isFlooded})], isFlooded};
   };

@@ -24,10 +24,9 @@ const MIN_CONTACT_COUNT = 12;
  * reach SILENCE_THRESHOLD_MS, and replies to such queries. `onContact(nodeId, {wasSilent})` reports
  * each newer contact.
  */
-export const createPresence = (context, {onContact}) => {
+export const createPresence = (context, {neighbors, onContact}) => {
   const {packId, ownNodeId, getTime} = context;
   const contacts = createGossipTable(context);
-  const directTimesByNodeId = new Map();
   // {dueAt, isFlooded, nodeIds}
   let reply = null;
   let queriedAt = getTime();
@@ -36,8 +35,6 @@ export const createPresence = (context, {onContact}) => {
   const listOtherNodeIds = () => context.ranking.nodeIds.filter(nodeId => nodeId !== ownNodeId);
   const getAgeMs = nodeId => (nodeId === ownNodeId ? 0 : contacts.getAgeMs(nodeId));
   const isSilent = nodeId => getAgeMs(nodeId) > SILENCE_THRESHOLD_MS;
-  const isNeighbor = nodeId =>
-    getTime() - (directTimesByNodeId.get(nodeId) ?? -Infinity) < SILENCE_THRESHOLD_MS;
 
   const loadContacts = transaction => {
     for (const {nodeId, lastHeardAt} of listMembers(transaction, packId)) {
@@ -61,10 +58,7 @@ export const createPresence = (context, {onContact}) => {
   };
 
   /** `frame` is new, and was transmitted by its `senderNodeId`. */
-  const receiveFrame = (transaction, {senderNodeId: nodeId, hopCount, bufferedMs: ageMs}) => {
-    if (hopCount === 0) {
-      directTimesByNodeId.set(nodeId, getTime() - ageMs);
-    }
+  const receiveFrame = (transaction, {senderNodeId: nodeId, bufferedMs: ageMs}) => {
     if (ageMs < getAgeMs(nodeId)) {
       const wasSilent = isSilent(nodeId);
       contacts.addItem({nodeId, ageMs});
@@ -113,7 +107,8 @@ export const createPresence = (context, {onContact}) => {
       nodeIds.forEach(contacts.repeatItem);
       reply = {
         dueAt: reply?.dueAt ?? getTime() + getReplyDelayMs(context, frame),
-        isFlooded: reply?.isFlooded || (frame.hopCount > 0 && !isNeighbor(frame.senderNodeId)),
+        isFlooded:
+          reply?.isFlooded || (frame.hopCount > 0 && !neighbors.isNeighbor(frame.senderNodeId)),
         nodeIds: [...(reply?.nodeIds ?? []), ...nodeIds],
       };
     }
@@ -174,13 +169,11 @@ export const createPresence = (context, {onContact}) => {
     receiveStatus,
     getAgeMs,
     isSilent,
-    isNeighbor,
     listContacts,
     listStaleContacts,
     /** Returns the time since this phone has heard anyone. */
     getIsolationMs: () => Math.min(...listOtherNodeIds().map(getAgeMs)),
     hasSilentMembers: () => listOtherNodeIds().some(isSilent),
-    needsRelays: () => !listOtherNodeIds().every(isNeighbor),
     listPlans: () => [
       {dueAt: Math.min(reply?.dueAt ?? Infinity, getQueryDueAt()), trafficClass: TrafficClass.IDLE},
     ],

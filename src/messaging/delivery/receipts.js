@@ -47,7 +47,7 @@ const needsFlood = ({hasUplink, wasSent, recipientNodeId}) =>
   !hasUplink && (wasSent || recipientNodeId !== null);
 
 /** The StatusReason that moves receipts and answers toward the author, from phone to phone. */
-export const createReceipts = (context, {presence}) => {
+export const createReceipts = (context, {neighbors}) => {
   const {ownNodeId, getTime} = context;
   const dueTimesByRecord = new Map();
   // These were sent, but no nearer phone was heard with them. The next status repeats them.
@@ -102,7 +102,7 @@ export const createReceipts = (context, {presence}) => {
 
   const lacksNeighborReceipt = ({senderNodeId, recipientNodeId, receipts}) =>
     (recipientNodeId === null ? context.ranking.nodeIds : [recipientNodeId]).some(
-      nodeId => nodeId !== senderNodeId && !receipts.has(nodeId) && presence.isNeighbor(nodeId),
+      nodeId => nodeId !== senderNodeId && !receipts.has(nodeId) && neighbors.isNeighbor(nodeId),
     );
 
   /** A poll from the author's side shows which receipts were lost on the way. */
@@ -164,7 +164,11 @@ export const createReceipts = (context, {presence}) => {
   const listEntries = () => {
     const scheduledRecords = sortBy(
       [...dueTimesByRecord.keys()],
-      [record => !record.isUrgent, record => dueTimesByRecord.get(record)],
+      [
+        record => dueTimesByRecord.get(record) > getTime(),
+        record => record.recipientNodeId === null && !record.isUrgent,
+        record => dueTimesByRecord.get(record),
+      ],
     );
     return union(scheduledRecords, [...repeatedRecords].reverse()).map(record => ({
       ...createEntry(record),

@@ -31,7 +31,7 @@ const getSignificantFields = bytes => {
  * Spreads the members' MemberStatus. Reports ride on other statuses. As a StatusReason, it floods a
  * significant change of the own one.
  */
-export const createReportGossip = (context, {presence}) => {
+export const createReportGossip = (context, {neighbors}) => {
   const {packId, ownNodeId, random, getTime} = context;
   const reports = createGossipTable(context);
   let dueAt = Infinity;
@@ -65,10 +65,14 @@ export const createReportGossip = (context, {presence}) => {
     }
   };
 
-  const receiveStatus = (transaction, status) => {
+  const receiveStatus = (transaction, status, {senderNodeId}) => {
     for (const report of status.reports) {
       const {nodeId, ageMs, bytes} = report;
-      if (nodeId !== ownNodeId && decodeMemberStatus(bytes) && reports.mergeItem(report)) {
+      if (
+        nodeId !== ownNodeId &&
+        decodeMemberStatus(bytes) &&
+        reports.mergeItem(report, {isFirstHand: nodeId === senderNodeId})
+      ) {
         saveMemberReport(transaction, {packId, nodeId, bytes, reportedAt: transaction.now - ageMs});
       }
     }
@@ -76,7 +80,7 @@ export const createReportGossip = (context, {presence}) => {
 
   const prepareStatus = () => {
     reports.repeatItem(ownNodeId);
-    return {reports: reports.listItems(), isFlooded: presence.needsRelays()};
+    return {reports: reports.listItems(), isFlooded: neighbors.needsRelays()};
   };
 
   const recordSent = (status, {isCause}) => {

@@ -44,7 +44,7 @@ const getRequestClass = ({attemptCount, isUrgent}) => {
  * The StatusReason of a phone that lacks messages. Each gap has its own backoff, so one that nobody
  * can fill delays no other. A gap is a Request with {dueAt, attemptCount, changedAt, isUrgent}.
  */
-export const createRequests = context => {
+export const createRequests = (context, {neighbors}) => {
   const {packId, ownNodeId, getTime} = context;
   let logGaps = [];
   // An urgent message is requested even if no log lacks it, as it may predate this phone's joining.
@@ -137,7 +137,8 @@ export const createRequests = context => {
     const burstMs =
       missingCount < MAX_FRAGMENT_COUNT ? missingCount * LOCAL_TIMEOUT_PER_FRAGMENT_MS : 0;
     return (
-      attemptCount >= LOCAL_ATTEMPT_COUNT && getTime() - changedAt >= LOCAL_TIMEOUT_MS + burstMs
+      neighbors.isBehindRelay() ||
+      (attemptCount >= LOCAL_ATTEMPT_COUNT && getTime() - changedAt >= LOCAL_TIMEOUT_MS + burstMs)
     );
   };
 

@@ -106,7 +106,7 @@ describe('live sharing', () => {
     await view.runAction(() => location.setPosition(NORTH_POSITION));
     await view.advanceTime(3 * MINUTE_MS);
 
-    expect(await getSharedFix(ana, ben)).toMatchObject(OWN_POSITION);
+    expect(await getSharedFix(ana, ben)).toMatchObject({...OWN_POSITION, accuracyM: 8});
   });
 
   test('ends after the chosen duration', async () => {
