@@ -59,10 +59,12 @@ describe('with only a repeater between two groups', () => {
     expect(await ana.getMeter(localId)).toEqual({ackCount: 3, recipientCount: 3});
   });
 
-  test('a photo after a text arrives within 30 s', async () => {
+  test('a photo after two texts arrives within 30 s', async () => {
     const {ana, dario, advanceTime} = await createBridgedPack();
-    await ana.sendText('Look at this');
-    await advanceTime(MINUTE_MS);
+    for (const text of ['At the saddle', 'Look at this']) {
+      await ana.sendText(text);
+      await advanceTime(MINUTE_MS);
+    }
 
     await ana.sendContent(PHOTO_CONTENT);
     await advanceTime(30 * SECOND_MS);
