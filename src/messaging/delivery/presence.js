@@ -10,8 +10,8 @@ import {createGossipTable} from './gossipTable';
 import {drawJitterFactor, getReplyDelayMs} from './timing';
 
 // From this age of a contact until SILENCE_THRESHOLD_MS, a phone asks for a newer one.
-const LOCAL_QUERY_AGE_MS = 14 * MINUTE_MS;
-const FLOODED_QUERY_AGE_MS = 16 * MINUTE_MS;
+const LOCAL_QUERY_AGE_MS = 15.5 * MINUTE_MS;
+const FLOODED_QUERY_AGE_MS = 17 * MINUTE_MS;
 const QUERY_INTERVAL_MS = MINUTE_MS;
 // A query also lists the contacts that would soon cause another one.
 const LISTED_AGE_MS = 10 * MINUTE_MS;

@@ -3,16 +3,18 @@ import union from 'lodash/union';
 
 import {UNKNOWN_DISTANCE} from '../../protocol/frame';
 import {SECOND_MS} from '../../timeUnits';
-import {isSentAsBurst} from '../transmission/pacing';
+import {FLOOD_DURATION_MS, isSentAsBurst} from '../transmission/pacing';
 import {TrafficClass} from '../transmission/trafficClasses';
 import {coversReceipts, hasReceiptCode} from './receiptTable';
-import {getHoldOffMs, getRoundMs, getStatusTurnMs} from './timing';
+import {countTurnsAfter, getHoldOffMs, getRoundMs, getStatusTurnMs} from './timing';
 
 // In a pack of this size, the receipts of a message that follows another within QUICK_REPLY_MS wait
 // up to MAX_DEFERRAL_MS for a third, so that one status covers two messages.
 const MIN_DEFERRING_MEMBER_COUNT = 8;
-const QUICK_REPLY_MS = 22 * SECOND_MS;
+const QUICK_REPLY_MS = 24 * SECOND_MS;
 const MAX_DEFERRAL_MS = 30 * SECOND_MS;
+const CONVERSATION_MS = 60 * SECOND_MS;
+const BRIDGED_REPEAT_COUNT = 3;
 const MIN_INTERVAL_ROUND_COUNT = 1.5;
 // Each further millisecond of airtime in the hour adds THROTTLE_FACTOR to the interval of receipts.
 const THROTTLE_THRESHOLD_MS = 26 * SECOND_MS;
@@ -115,19 +117,33 @@ export const createReceipts = (context, {neighbors}) => {
     }
   };
 
+  /** In a conversation, the round of the next message often saves a frame that is not yet sent. */
+  const getConversationDelayMs = () => {
+    const previousMessageAt = recentRecords.at(-2)?.firstSentAt ?? -Infinity;
+    return getTime() - previousMessageAt < CONVERSATION_MS ? getMaxDeferralMs(context) / 2 : 0;
+  };
+
+  const getForwardingDelayMs = frame =>
+    getHoldOffMs(frame) +
+    getConversationDelayMs() +
+    getRoundMs(context) +
+    getStatusTurnMs(context, frame.senderNodeId);
+
+  /** By this time after an own entry an uplink has had its turn. Behind a known bridge there is none. */
+  const getUplinkTimeoutMs = ({senderNodeId}) =>
+    (recentRecords.some(record => record.isBridged) ? 0 : 2 * getConversationDelayMs()) +
+    2 * getRoundMs(context) +
+    countTurnsAfter(context, senderNodeId) * FLOOD_DURATION_MS;
+
   /** `entry` has been merged into `record`. */
   const receiveEntry = (record, entry, frame) => {
     learnDistance(record, entry.distance, frame.hopCount);
-    record.isBridged ||= frame.isFlooded && !entry.isPoll && entry.distance === UNKNOWN_DISTANCE;
     const isSenderNearer = entry.distance < record.distance;
-    const isSenderAsNear = entry.distance <= record.distance && entry.distance < UNKNOWN_DISTANCE;
+    const isSenderAsNear = entry.distance === record.distance && record.hasUplink;
 
     if (entry.isPoll && isSenderNearer) {
       receivePoll(record, entry, frame);
-    } else if (
-      isSenderNearer ||
-      (frame.isFlooded ? record.distance > 1 : isSenderAsNear && record.hasUplink)
-    ) {
+    } else if (isSenderNearer || isSenderAsNear || frame.isFlooded) {
       markForwarded(record, entry.receipts);
     }
     if (record.isPoll && ((entry.isPoll && !isSenderNearer) || !lacksNeighborReceipt(record))) {
@@ -135,14 +151,17 @@ export const createReceipts = (context, {neighbors}) => {
     }
     if (isSenderNearer && coversReceipts(entry.receipts, record.receipts)) {
       repeatedRecords.delete(record);
-    } else if (isSenderNearer) {
+    } else if (entry.distance === 0 || (frame.isFlooded && record.distance === 1)) {
       repeatedRecords.add(record);
     }
-    updateSchedule(
-      record,
-      () =>
-        getHoldOffMs(frame) + getRoundMs(context) + getStatusTurnMs(context, frame.senderNodeId),
-    );
+    if (frame.isFlooded && !entry.isPoll && entry.distance === UNKNOWN_DISTANCE) {
+      record.isBridged = true;
+      // What that flood lacked gets a new delay, so that a second flood does not follow at once.
+      if (needsFlood(record)) {
+        dueTimesByRecord.delete(record);
+      }
+    }
+    updateSchedule(record, () => getForwardingDelayMs(frame));
   };
 
   const getMinIntervalMs = () =>
@@ -161,7 +180,11 @@ export const createReceipts = (context, {neighbors}) => {
     !coversReceipts(record.forwarded, record.receipts);
 
   /** Returns the entries that every status carries, most important first. */
-  const listEntries = () => {
+  const listEntries = ({isFlooded}) => {
+    // An earlier flood may have been lost at the bridge.
+    const bridgedRecords = isFlooded
+      ? recentRecords.slice(-BRIDGED_REPEAT_COUNT).filter(needsFlood)
+      : [];
     const scheduledRecords = sortBy(
       [...dueTimesByRecord.keys()],
       [
@@ -170,7 +193,7 @@ export const createReceipts = (context, {neighbors}) => {
         record => dueTimesByRecord.get(record),
       ],
     );
-    return union(scheduledRecords, [...repeatedRecords].reverse()).map(record => ({
+    return union(scheduledRecords, [...repeatedRecords].reverse(), bridgedRecords).map(record => ({
       ...createEntry(record),
       distance: isFloodDue(record) ? UNKNOWN_DISTANCE : record.distance,
     }));
@@ -182,21 +205,17 @@ export const createReceipts = (context, {neighbors}) => {
       repeatedRecords.delete(record);
       return;
     }
+    const isRepetition = record.wasSent && dueAt > getTime();
     intervalEndAt = getTime() + getMinIntervalMs();
     Object.assign(record, {wasSent: true, isPoll: false});
     repeatedRecords.add(record);
     if (isFlooded || record.hasUplink) {
       markForwarded(record, receipts);
     }
-    dueTimesByRecord.delete(record);
-    // By then an uplink, if there is one, has had its turn.
-    updateSchedule(
-      record,
-      () =>
-        Math.max(0, dueAt - getTime()) +
-        2 * getRoundMs(context) +
-        2 * getStatusTurnMs(context, record.senderNodeId),
-    );
+    if (!isRepetition) {
+      dueTimesByRecord.delete(record);
+    }
+    updateSchedule(record, () => Math.max(0, dueAt - getTime()) + getUplinkTimeoutMs(record));
   };
 
   return {

@@ -71,7 +71,12 @@ export const createStatusSender = (context, parts) => {
       return null;
     }
     const summary = heartbeat.readDueSummary(transaction);
-    const entries = unionBy(causeFields.entries, receipts.listEntries(), summary.entries, 'record');
+    const entries = unionBy(
+      causeFields.entries,
+      receipts.listEntries(causeFields),
+      summary.entries,
+      'record',
+    );
     const fields = {
       ...summary,
       positions: positionGossip.listDuePositions(transaction),
