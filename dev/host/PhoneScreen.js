@@ -2,9 +2,9 @@ import {useEffect, useState} from 'react';
 
 import LockScreen from './LockScreen';
 import NotificationBanner from './NotificationBanner';
+import SoundBadges from './SoundBadges';
 import SystemBars, {HOME_BAR_HEIGHT, STATUS_BAR_HEIGHT} from './SystemBars';
 import SystemDialog from './SystemDialog';
-import VibrationBadge from './VibrationBadge';
 
 const IFRAME_STYLE = {width: '100%', height: '100%', border: 0};
 
@@ -12,7 +12,7 @@ const IFRAME_STYLE = {width: '100%', height: '100%', border: 0};
 const PhoneScreen = ({phone, time, hasSystemBars}) => {
   const [frameStyle, setFrameStyle] = useState(null);
   const {isLocked, bluetoothState} = phone.device.getControls();
-  const {dialog, isVibrating} = phone.system;
+  const {dialog} = phone.system;
   const topInset = hasSystemBars ? STATUS_BAR_HEIGHT : 0;
   const bottomInset = hasSystemBars ? HOME_BAR_HEIGHT : 0;
 
@@ -35,7 +35,7 @@ const PhoneScreen = ({phone, time, hasSystemBars}) => {
       {dialog && <SystemDialog {...dialog} />}
       {isLocked && <LockScreen phone={phone} time={time} />}
       {hasSystemBars && <SystemBars time={time} isBluetoothOn={bluetoothState === 'on'} />}
-      {isVibrating && <VibrationBadge />}
+      <SoundBadges phone={phone} />
     </>
   );
 };

@@ -1,3 +1,4 @@
+import Button from '../../src/components/Button';
 import Choice from './Choice';
 import ControlRow from './ControlRow';
 import SwitchRow from './SwitchRow';
@@ -10,7 +11,7 @@ const CLUSTERS = [
 ];
 
 const RadioControls = ({radio}) => {
-  const {isPowered, isInRange, cluster} = radio.getState();
+  const {isPowered, isInRange, isBuzzing, cluster} = radio.getState();
   return (
     <>
       <SwitchRow label="Radio on" value={isPowered} onChange={radio.setPower} />
@@ -18,6 +19,14 @@ const RadioControls = ({radio}) => {
       <ControlRow label="Area">
         <Choice label="Area" options={CLUSTERS} value={cluster} onChange={radio.setCluster} />
       </ControlRow>
+      {isBuzzing && (
+        <Button
+          label="Sounding: press its button"
+          icon="bell-ring"
+          variant="secondary"
+          onPress={radio.pressButton}
+        />
+      )}
     </>
   );
 };

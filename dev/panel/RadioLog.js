@@ -16,6 +16,7 @@ const KIND_BYTE_INDEX = 17;
 const KIND_NAMES = invert(MessageKind);
 const KIND_COLORS = {
   ACK: DARK_PALETTE.textSecondary,
+  BUZZER: DARK_PALETTE.danger,
   SOS: DARK_PALETTE.danger,
   SOS_ACK: DARK_PALETTE.danger,
 };
@@ -35,8 +36,8 @@ const RadioLog = ({preview}) => (
     <View role="list" style={styles.rows}>
       {preview.radioLog
         .slice(0, MAX_ROW_COUNT)
-        .map(({time, radioId, frame, airtimeMs, isRelay}) => {
-          const kindName = KIND_NAMES[frame[KIND_BYTE_INDEX]];
+        .map(({time, radioId, frame, airtimeMs, isRelay, isTrigger}) => {
+          const kindName = isTrigger ? 'BUZZER' : KIND_NAMES[frame[KIND_BYTE_INDEX]];
           return (
             <View key={`${time}/${radioId}`} role="listitem" style={styles.row}>
               <View style={styles.summary}>

@@ -49,6 +49,9 @@ const querySos = (transaction, condition, parameters) =>
 export const findSos = (transaction, localId) =>
   querySos(transaction, 'localId = ?', [localId])[0] ?? null;
 
+export const hasSosId = (transaction, sosId) =>
+  querySos(transaction, 'sosId = ?', [sosId]).length > 0;
+
 export const listSosInStates = (transaction, states) =>
   querySos(transaction, `state IN (${states.map(() => '?').join(', ')})`, states);
 

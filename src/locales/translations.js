@@ -1,6 +1,7 @@
 import merge from 'lodash/merge';
 
 import appearance from './catalogs/appearance.json';
+import buzzer from './catalogs/buzzer.json';
 import chat from './catalogs/chat.json';
 import common from './catalogs/common.json';
 import demo from './catalogs/demo.json';
@@ -25,6 +26,7 @@ import tripExport from './catalogs/tripExport.json';
 /** Each catalog has the texts of one subject in every language: {language: {section: {key}}}. */
 const CATALOGS = [
   appearance,
+  buzzer,
   chat,
   common,
   demo,

@@ -5,6 +5,7 @@ import {listSavedImports} from '../database/savedImports';
 import {listEarlierPoints, listTrackPoints} from '../database/trackPoints';
 import {getJoinCard} from './membership/joining';
 import {getLeaveStatus} from './membership/leaving';
+import {findTrigger, hasTriggeredSos, listBuzzerKeys} from './queries/buzzerQueries';
 import {getMessages, listDeliveries, listSosEvents} from './queries/messageQueries';
 import {estimateCost, getOutbox} from './queries/outboxQueries';
 import {findPackView, listPackViews} from './queries/packQueries';
@@ -17,7 +18,7 @@ import {
 } from './queries/threadQueries';
 import {listSosPackIds} from './sos/sosCommands';
 
-/** The reading half of the messaging interface. Every result is serializable. */
+/** The reading half of the messaging interface. Every result but a buzzer key is serializable. */
 export const createQueries = ({runTransaction, keyring, budget, writeThrottle}) => {
   const createQuery = readValue => argument =>
     runTransaction(transaction => readValue(transaction, argument));
@@ -45,6 +46,9 @@ export const createQueries = ({runTransaction, keyring, budget, writeThrottle}) 
     listSosPackIds: createQuery((transaction, packId) =>
       listSosPackIds(transaction, keyring, packId),
     ),
+    listBuzzerKeys: createQuery(transaction => listBuzzerKeys(transaction, keyring)),
+    findTrigger: createQuery((transaction, localId) => findTrigger(transaction, keyring, localId)),
+    hasTriggeredSos: createQuery(hasTriggeredSos),
     getOutbox: createQuery(transaction => getOutbox(transaction, {keyring, budget, writeThrottle})),
     estimateCost: createQuery((transaction, request) =>
       estimateCost(transaction, {keyring, budget}, request),

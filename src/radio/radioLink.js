@@ -22,6 +22,12 @@
  *   Rejects with RADIO_SETUP_FAILED, RADIO_RESTART_TIMEOUT, RADIO_NOT_CONNECTED,
  *   RADIO_WRITE_FAILED or like `connect`.
  * @property {() => Promise<void>} playBeep
+ * @property {(channels: BuzzerChannels) => Promise<void>} writeBuzzerChannels
+ *   Replaces the radio's buzzer keys, without a reboot. It writes only what differs.
+ * @property {(trigger: Trigger) => Promise<void>} writeTrigger
+ *   Sounds the other radios that have `trigger.key`. Rejects like `writeFrame`, also if this radio
+ *   lacks the key.
+ * @property {() => Promise<void>} stopBuzzer
  * @property {(frame: Uint8Array, options: WriteOptions) => Promise<{queueLength: number}>} writeFrame
  *   Resolves when the frame is in the radio's transmit queue, ahead of the frames that it relays;
  *   `queueLength` includes it. Concurrent calls are serialized. After RADIO_NOT_CONNECTED,
@@ -38,6 +44,7 @@
  * @property {{frame: Uint8Array, hopCount: number, ageMs: ?number}} frame
  *   `hopCount` is the number of relays passed. Frames that the radio has buffered can arrive
  *   before `connect` resolves; `ageMs` is their time in that buffer, or null if it is unknown.
+ * @property {Uint8Array} trigger The payload of a Trigger that the radio has received.
  * @property {RadioTelemetry} telemetry Every 60 s.
  * @property {void} disconnect The connection ended without a call of `disconnect`.
  */
@@ -58,6 +65,7 @@
  * @property {boolean} isCharging
  * @property {?RadioRole} role Null unless a set-up has finished and the radio can carry frames.
  * @property {boolean} hasCurrentSettings False if a set-up for `role` would change a setting.
+ * @property {boolean} canSound True if its settings let a Trigger sound its buzzer.
  * @property {?string} label Null unless Ridgecall has named the radio.
  * @property {?number} pin Null if the radio has no fixed Bluetooth PIN. Never log it.
  * @property {boolean} hasFactoryPin True if anyone can pair: the PIN is FACTORY_PIN or disabled.
@@ -70,9 +78,17 @@
  * @property {RadioRole} [role] Runs the whole set-up for this role. It requires `label`.
  * @property {string} [label]
  * @property {?number} [pin]
+ * @property {Uint8Array[]} [buzzerKeys] With `role`: the radio silently relays their Triggers.
  */
 
 /**
+ * @typedef {object} BuzzerChannels
+ * @property {Uint8Array[]} keys One buzzer key per pack, at most MAX_BUZZER_KEY_COUNT.
+ * @property {boolean} isMuted The radio sends and relays Triggers, but does not sound.
+ */
+
+/**
+ * @typedef {{key: Uint8Array, payload: Uint8Array}} Trigger See protocol/buzzer.js.
  * @typedef {'member' | 'repeater'} RadioRole
  * @typedef {'writing' | 'restarting' | 'verifying'} SettingsStage
  * @typedef {'on' | 'off' | 'unauthorized' | 'unsupported'} BluetoothState
@@ -93,3 +109,4 @@
  */
 
 export const MAX_HOP_LIMIT = 7;
+export const NO_BUZZER_CHANNELS = {keys: [], isMuted: false};

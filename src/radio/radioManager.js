@@ -1,6 +1,7 @@
 import {createNanoEvents} from 'nanoevents';
 
 import AppError from '../AppError';
+import {createBuzzerChannels} from './buzzerChannels';
 import {createLinkArbiter} from './linkArbiter';
 import {createOwnFrameCounter} from './ownFrameCounter';
 import {createPairedRadio} from './pairedRadio';
@@ -27,23 +28,26 @@ const assertFirmwareSupported = info => {
  * The app's interface to its radios: the paired one, which reconnects automatically, and the
  * candidate that the user has selected in the pairing flow.
  *
- * Events: 'change' (RadioState), 'connect', 'disconnect', 'telemetry' and 'frame'. A radio delivers
- * each frame only once, so 'frame' also fires during a handshake and for a candidate.
+ * Events: 'change' (RadioState), 'connect', 'disconnect', 'telemetry', 'trigger' and 'frame'. A radio
+ * delivers each frame only once, so 'frame' also fires during a handshake and for a candidate.
  */
 export const createRadioManager = ({radioLink, settingsStorage, scheduler, clock}) => {
   const events = createNanoEvents();
   const pairedRadio = createPairedRadio({radioLink, settingsStorage, scheduler, clock, events});
   const arbiter = createLinkArbiter({radioLink, pairedRadio});
   const ownFrameCounter = createOwnFrameCounter();
+  const buzzerChannels = createBuzzerChannels({radioLink, pairedRadio, clock});
   const {store, getState, isConnected} = pairedRadio;
   // {id, name, info}, where `info` is its last RadioInfo.
   let candidate = null;
-  let stopForwardingFrames = null;
+  let unsubscribers = null;
 
   const start = () =>
     arbiter.runSuspended(async () => {
       await store.loadRecords();
-      stopForwardingFrames ??= radioLink.on('frame', event => events.emit('frame', event));
+      unsubscribers ??= ['frame', 'trigger'].map(eventName =>
+        radioLink.on(eventName, event => events.emit(eventName, event)),
+      );
     });
 
   const stop = () => {
@@ -51,8 +55,8 @@ export const createRadioManager = ({radioLink, settingsStorage, scheduler, clock
     arbiter.cancelOperations({includesWrites: true});
     return arbiter.runSuspended(async () => {
       await radioLink.disconnect();
-      stopForwardingFrames?.();
-      stopForwardingFrames = null;
+      unsubscribers?.forEach(unsubscribe => unsubscribe());
+      unsubscribers = null;
       await store.unloadRecords();
     });
   };
@@ -120,7 +124,10 @@ export const createRadioManager = ({radioLink, settingsStorage, scheduler, clock
     if (info.role !== 'member') {
       throw new AppError('RADIO_NEEDS_SETUP', `role must be 'member', got ${info.role}`);
     }
-    await arbiter.runSuspended(() => store.savePairedRadio(id, info));
+    await arbiter.runSuspended(async () => {
+      await buzzerChannels.clearReplacedRadio(id);
+      await store.savePairedRadio(id, info);
+    });
   };
 
   /**
@@ -133,6 +140,7 @@ export const createRadioManager = ({radioLink, settingsStorage, scheduler, clock
       role,
       label: label ?? suggestLabel(info, role),
       pin: pin ?? (info.hasFactoryPin ? generatePin() : info.pin),
+      buzzerKeys: role === 'repeater' ? buzzerChannels.getKeys() : [],
     });
     radio.info = await changeSettings(radio, getChanges, onProgress);
     store.recordSetup(radio.id);
@@ -156,6 +164,7 @@ export const createRadioManager = ({radioLink, settingsStorage, scheduler, clock
 
   const forgetRadio = () =>
     arbiter.runSuspended(async () => {
+      await buzzerChannels.clearPairedRadio();
       await store.deletePairedRadio();
       await radioLink.disconnect();
     });
@@ -175,6 +184,9 @@ export const createRadioManager = ({radioLink, settingsStorage, scheduler, clock
     writeFrame,
     readQueueLength,
     playBeep: async () => getConnectedLink().playBeep(),
+    setBuzzerChannels: buzzerChannels.setChannels,
+    writeTrigger: async trigger => getConnectedLink().writeTrigger(trigger),
+    stopBuzzer: async () => getConnectedLink().stopBuzzer(),
     changePin: async pinText => changePairedRadio({pin: parsePin(pinText)}),
     changeLabel: async labelText => changePairedRadio({label: parseLabel(labelText)}),
     forgetRadio,

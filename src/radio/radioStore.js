@@ -10,7 +10,7 @@ import {getAdvertisedName} from './rules/label';
 /**
  * @typedef {{id: string, name: string, lastSeenAt: number} &
  *   Pick<import('./radioLink').RadioInfo, 'model' | 'firmwareVersion' | 'batteryPct' |
- *   'isCharging' | 'label' | 'hasFactoryPin' | 'hasCurrentSettings'>} PairedRadio
+ *   'isCharging' | 'label' | 'hasFactoryPin' | 'hasCurrentSettings' | 'canSound'>} PairedRadio
  */
 
 /**
@@ -43,6 +43,7 @@ const PAIRED_RADIO_FIELDS = [
   'label',
   'hasFactoryPin',
   'hasCurrentSettings',
+  'canSound',
 ];
 
 const parseRecords = json => {

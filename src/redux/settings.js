@@ -9,6 +9,7 @@ const DEFAULT_SETTINGS = {
   // One of APPEARANCES in assets/theme.js.
   appearance: 'dark',
   morseWordsPerMinute: 12,
+  isBuzzerEnabled: true,
   activePackId: null,
   hasAcceptedSafetyNotice: false,
 };
@@ -24,6 +25,8 @@ export const settingsSlice = createSlice({
 export const {setSettings} = settingsSlice.actions;
 
 export const selectAppearance = state => state.settings.appearance;
+
+export const selectIsBuzzerEnabled = state => state.settings.isBuzzerEnabled;
 
 export const selectMorseWordsPerMinute = state => state.settings.morseWordsPerMinute;
 

@@ -5,6 +5,7 @@ import {showFailure} from '../redux/app';
 import {selectAppEvent, selectRadioEvent} from '../redux/diagnostics';
 import {setMapsState} from '../redux/maps';
 import {setRadioState} from '../redux/radio';
+import {selectIsBuzzerEnabled} from '../redux/settings';
 import {createStore} from '../redux/store';
 import {startAlarmPolicy, startAlarmTestSteps} from './alarmPolicy';
 import {startBackgroundPolicy, startBackgroundTracking} from './backgroundPolicy';
@@ -86,6 +87,7 @@ export const createAppRuntime = services => {
   maps.on('change', state => store.dispatch(setMapsState(state)));
   observeStore(store, selectAppEvent, fields => logger.logEvent('app', fields));
   observeStore(store, selectRadioEvent, fields => logger.logEvent('radio', fields));
+  observeStore(store, selectIsBuzzerEnabled, core.buzzer.setEnabled);
   syncStoreWithMessaging({store, messaging, scheduler, clock, reportFailure});
   syncLanguage({store, i18n, appInfo, notifications, reportFailure});
   syncAppearance({store, systemAppearance: services.systemAppearance});

@@ -1,6 +1,7 @@
 import {createConnection} from '../database/connection';
 import {createMessaging} from '../messaging/messaging';
 import {createRadioManager} from '../radio/radioManager';
+import {createBuzzer} from './buzzer/buzzer';
 import {createLocationTracker} from './locationTracker';
 import {createScheduler} from './scheduler';
 
@@ -37,6 +38,7 @@ export const createCore = ({
     clock,
     random,
   });
+  const buzzer = createBuzzer({messaging, radio, scheduler, random, logger});
 
   messaging.on('failure', logger.logError);
 
@@ -51,13 +53,15 @@ export const createCore = ({
     await connection.open();
     await messaging.start();
     await beforeRadioStart?.();
+    buzzer.start();
     await radio.start();
   };
 
   const stop = async () => {
     await radio.stop();
+    await buzzer.stop();
     await messaging.stop();
   };
 
-  return {scheduler, connection, locationTracker, radio, messaging, start, stop};
+  return {scheduler, connection, locationTracker, radio, messaging, buzzer, start, stop};
 };

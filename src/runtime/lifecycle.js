@@ -99,7 +99,13 @@ export const createLifecycle = ({
     start: dispatch => runSteps(dispatch, [startModules]),
     restart: dispatch => runSteps(dispatch, [stopModules, startModules]),
     deleteAllData: dispatch =>
-      runSteps(dispatch, [markDeletion, stopModules, wipeStoredData, startModules]),
+      runSteps(dispatch, [
+        markDeletion,
+        core.buzzer.clearRadio,
+        stopModules,
+        wipeStoredData,
+        startModules,
+      ]),
     stop: dispatch => mutex.runExclusive(() => stopModules(dispatch)),
   };
 };

@@ -5,6 +5,7 @@ import memoize from 'lodash/memoize';
 import AppError from '../../AppError';
 import {listJoinCards} from '../../database/joinCodes';
 import {listPacks} from '../../database/packs';
+import {deriveBuzzerKey} from '../../protocol/buzzer';
 import {derivePairwiseKey} from '../../protocol/directMessage';
 import {getNodeId, KEY_BYTES} from '../../protocol/keys';
 
@@ -22,6 +23,7 @@ const throwKeychainError = error => {
  * @property {string} packId
  * @property {number} nodeId
  * @property {Uint8Array} packKey
+ * @property {Uint8Array} buzzerKey
  * @property {Uint8Array} secretKey
  * @property {Uint8Array} publicKey
  * @property {(member: MemberRow) => Uint8Array} getPairwiseKey The key of direct messages.
@@ -33,6 +35,7 @@ export const createMembership = ({packId, packKey, secretKey, publicKey}) => ({
   packKey,
   secretKey,
   publicKey,
+  buzzerKey: deriveBuzzerKey(packKey),
   nodeId: getNodeId(publicKey),
   getPairwiseKey: memoize(
     member => derivePairwiseKey({secretKey, publicKey}, member.publicKey),

@@ -1,5 +1,6 @@
 import AppError, {wrapError} from '../../AppError';
 import {SECOND_MS} from '../../timeUnits';
+import {createBuzzerClient} from './buzzerClient';
 import {AdminMessage, INPUT_EVENT} from './configMessages';
 import {createConnection} from './connection';
 import {INITIAL_DEVICE_STATE, reduceDeviceState} from './deviceState';
@@ -12,6 +13,7 @@ import {
   createTimePacket,
   getPacketAgeMs,
   getReceivedFrame,
+  getTriggerPayload,
 } from './packets';
 import {decodeMessage} from './protobufCodec';
 import {getRadioInfo, getTelemetry} from './radioInfo';
@@ -48,9 +50,12 @@ export const createClient = ({transport, clock, random, events}) => {
       return;
     }
     const receivedFrame = getReceivedFrame(message.packet);
+    const triggerPayload = getTriggerPayload(message.packet);
     if (receivedFrame) {
       const ageMs = hasReadBufferedPackets ? 0 : getPacketAgeMs(message.packet, clock.getTime());
       events.emit('frame', {...receivedFrame, ageMs});
+    } else if (triggerPayload) {
+      events.emit('trigger', triggerPayload);
     } else if (device.metrics !== previousMetrics) {
       events.emit('telemetry', getTelemetry(device.metrics));
     }
@@ -115,11 +120,11 @@ export const createClient = ({transport, clock, random, events}) => {
     }
   };
 
-  const writeFrame = async (frame, options) => {
-    const queueStatus = await enqueuePacket(createFramePacket(frame, options));
+  const transmitPacket = async packet => {
+    const queueStatus = await enqueuePacket(packet);
     if (queueStatus.result !== QUEUE_RESULT.ACCEPTED) {
       const code = ERROR_CODES_BY_QUEUE_RESULT[queueStatus.result] ?? 'RADIO_WRITE_FAILED';
-      throw new AppError(code, `the radio refused the frame with result ${queueStatus.result}`);
+      throw new AppError(code, `the radio refused the packet with result ${queueStatus.result}`);
     }
     return {queueLength: getQueueLength(queueStatus)};
   };
@@ -167,15 +172,18 @@ export const createClient = ({transport, clock, random, events}) => {
     }
   };
 
+  const getDevice = () => device;
+
   return {
     connect,
     disconnect: () => connection.close('disconnect was called'),
     isConnected: () => isHandshakeComplete && !connection.isClosed(),
     waitUntilClosed: connection.waitUntilClosed,
-    getDevice: () => device,
-    writeFrame,
+    getDevice,
+    writeFrame: (frame, options) => transmitPacket(createFramePacket(frame, options)),
     readQueueLength,
     sendAdminMessage,
     playBeep,
+    ...createBuzzerClient({getDevice, sendAdminMessage, transmitPacket, clock}),
   };
 };

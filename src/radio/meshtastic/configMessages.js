@@ -10,7 +10,7 @@ export const DISPLAY_MODE = {DEFAULT: 0};
 export const REGION = {EU_868: 3};
 export const MODEM_PRESET = {MEDIUM_FAST: 4};
 export const PAIRING_MODE = {RANDOM_PIN: 0, FIXED_PIN: 1, NO_PIN: 2};
-export const INPUT_EVENT = {USER_PRESS: 28};
+export const INPUT_EVENT = {USER_PRESS: 28, ANY_KEY: 255};
 
 // A write replaces a whole section. These sections return their unlisted fields, which depend on
 // the hardware; a write of any other section resets its unlisted fields.
@@ -20,7 +20,7 @@ const ChannelSettings = defineMessage({
   psk: [2, 'bytes'],
   name: [3, 'string'],
   id: [4, 'fixed32'],
-  moduleSettings: [7, defineMessage({positionPrecision: [1, 'uint32']})],
+  moduleSettings: [7, defineMessage({positionPrecision: [1, 'uint32'], isMuted: [2, 'bool']})],
   useAead: [8, 'bool'],
 });
 
@@ -103,6 +103,15 @@ export const Config = defineMessage({
 
 const SwitchableModuleConfig = defineMessage({enabled: [1, 'bool']});
 
+const ExternalNotificationConfig = defineMessage({
+  enabled: [1, 'bool'],
+  usePwm: [7, 'bool'],
+  outputBuzzer: [9, 'uint32'],
+  alertMessageBuzzer: [11, 'bool'],
+  alertBellBuzzer: [13, 'bool'],
+  nagTimeout: [14, 'uint32'],
+});
+
 const TelemetryConfig = definePreservedSection({
   environmentMeasurementEnabled: [3, 'bool'],
   airQualityEnabled: [6, 'bool'],
@@ -120,7 +129,7 @@ const TrafficManagementConfig = defineMessage({
 export const ModuleConfig = defineMessage({
   mqtt: [1, SwitchableModuleConfig],
   serial: [2, SwitchableModuleConfig],
-  externalNotification: [3, definePreservedSection({enabled: [1, 'bool']})],
+  externalNotification: [3, ExternalNotificationConfig],
   storeForward: [4, SwitchableModuleConfig],
   rangeTest: [5, SwitchableModuleConfig],
   telemetry: [6, TelemetryConfig],
@@ -142,6 +151,7 @@ export const AdminMessage = defineMessage({
   setChannel: [33, Channel],
   setConfig: [34, Config],
   setModuleConfig: [35, ModuleConfig],
+  setRingtone: [37, 'string'],
   removeFixedPosition: [42, 'bool'],
   setTimeOnly: [43, 'fixed32'],
   beginEditSettings: [64, 'bool'],

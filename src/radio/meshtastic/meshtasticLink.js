@@ -124,6 +124,9 @@ export const createMeshtasticLink = ({transport, clock, random}) => {
     writeSettings: async (changes, onProgress) =>
       runSettingsProcedure({session: getConnectedSession(), clock, changes, onProgress}),
     playBeep: async () => getConnectedClient().playBeep(),
+    writeBuzzerChannels: async channels => getConnectedClient().writeBuzzerChannels(channels),
+    writeTrigger: async trigger => getConnectedClient().writeTrigger(trigger),
+    stopBuzzer: async () => getConnectedClient().stopBuzzer(),
     writeFrame: async (frame, options = {}) => getConnectedClient().writeFrame(frame, options),
     readQueueLength: async () => getConnectedClient().readQueueLength(),
     on: (eventName, listener) => events.on(eventName, listener),

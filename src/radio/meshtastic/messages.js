@@ -3,7 +3,7 @@ import {Channel, Config, ModuleConfig, User} from './configMessages';
 import {defineMessage} from './protobufCodec';
 
 export const BROADCAST_ADDRESS = 0xffffffff;
-export const PORT = {ROUTING: 5, ADMIN: 6, TELEMETRY: 67, PRIVATE: 256};
+export const PORT = {TEXT: 1, ROUTING: 5, ADMIN: 6, TELEMETRY: 67, PRIVATE: 256};
 export const PRIORITY = {HIGH: 100, ALERT: 110};
 export const ROUTING_ERROR = {NONE: 0, NO_RESPONSE: 8};
 export const QUEUE_RESULT = {ACCEPTED: 0, DUTY_CYCLE_LIMIT: 9, QUEUE_FULL: 32};
@@ -19,6 +19,7 @@ const Data = defineMessage({
 const MeshPacket = defineMessage({
   from: [1, 'fixed32'],
   to: [2, 'fixed32'],
+  channelIndex: [3, 'uint32'],
   decoded: [4, Data],
   id: [6, 'fixed32'],
   rxTimeSeconds: [7, 'fixed32'],

@@ -26,6 +26,15 @@ export const createFramePacket = (frame, {hopLimit = DEFAULT_HOP_LIMIT, isUrgent
   };
 };
 
+export const createTriggerPacket = (channelIndex, payload) => ({
+  to: BROADCAST_ADDRESS,
+  channelIndex,
+  decoded: {port: PORT.TEXT, payload},
+  // Only the radios that have the channel relay it.
+  hopLimit: MAX_HOP_LIMIT,
+  priority: PRIORITY.ALERT,
+});
+
 // A packet to the radio's own node number is handled locally and uses no airtime.
 const createLocalRequestPacket = (nodeNumber, port, payload) => ({
   to: nodeNumber,
@@ -51,6 +60,10 @@ export const getReceivedFrame = ({decoded, hopStart, hopLimit}) =>
   decoded?.port === PORT.PRIVATE
     ? {frame: decoded.payload, hopCount: clamp(hopStart - hopLimit, 0, MAX_HOP_LIMIT)}
     : null;
+
+/** Returns null if `packet` is not a trigger. */
+export const getTriggerPayload = ({decoded, channelIndex}) =>
+  decoded?.port === PORT.TEXT && channelIndex > 0 ? decoded.payload : null;
 
 /** Returns how long the radio has held `packet`, or null if its clock was unset or ahead of `now`. */
 export const getPacketAgeMs = ({rxTimeSeconds}, now) => {

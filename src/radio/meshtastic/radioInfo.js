@@ -5,6 +5,7 @@ import {FACTORY_PIN} from '../rules/pin';
 import {PAIRING_MODE} from './configMessages';
 import {HARDWARE_MODEL} from './messages';
 import {
+  canSound,
   getConfiguredRole,
   getLabel,
   getSettingsErrorCode,
@@ -40,6 +41,7 @@ export const getRadioInfo = device => ({
   ...getBattery(device.metrics),
   role: getConfiguredRole(device),
   hasCurrentSettings: hasCurrentSettings(device),
+  canSound: canSound(device),
   label: getLabel(device),
   ...getPinDetails(device.config.bluetooth),
   settingsErrorCode: getSettingsErrorCode(device),

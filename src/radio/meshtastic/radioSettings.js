@@ -4,6 +4,7 @@ import findKey from 'lodash/findKey';
 import isEqual from 'lodash/isEqual';
 
 import {DEFAULT_HOP_LIMIT} from '../../protocol/limits';
+import {getNotificationSettings, RINGTONE} from './buzzerSettings';
 import {
   BUZZER_MODE,
   CHANNEL_ROLE,
@@ -28,7 +29,8 @@ const CHANNEL_IDENTITY = {
   psk: hex.decode('45c7a746fe0adfd4ac935b0ba994acfee537f8062d346b016b0a642f8cb7d2fc'),
   useAead: false,
 };
-const CHANNEL_MODULE_SETTINGS = {positionPrecision: 0};
+// Anyone can send a text on this channel, which must not sound the buzzer.
+const CHANNEL_MODULE_SETTINGS = {positionPrecision: 0, isMuted: true};
 
 /**
  * The values of the primary channel's `id`, which the firmware stores but does not use. A radio
@@ -75,7 +77,7 @@ const defineConfig = (name, values) => ({group: 'config', name, values});
 const defineModule = (name, values) => ({group: 'moduleConfig', name, values});
 
 /** Lists the Sections that one transaction writes, in order. */
-const listTransactionSections = role => [
+const listTransactionSections = (device, role) => [
   // A new role installs its own defaults in other sections, so it is first.
   defineConfig('device', {
     ...RELAY_SETTINGS_BY_ROLE[role],
@@ -102,7 +104,7 @@ const listTransactionSections = role => [
     adminChannelEnabled: false,
     debugLogApiEnabled: false,
   }),
-  defineModule('externalNotification', DISABLED),
+  defineModule('externalNotification', getNotificationSettings(device, role)),
   defineModule('storeForward', DISABLED),
   defineModule('rangeTest', DISABLED),
   defineModule('telemetry', {
@@ -168,7 +170,7 @@ export const createSetupMessages = (device, role) => {
     channel => channel.index > 0 && channel.role !== CHANNEL_ROLE.DISABLED,
   );
   // Firmware 2.7 omits its status message from the config dump, and ignores a section that it lacks.
-  const sections = listTransactionSections(role).filter(
+  const sections = listTransactionSections(device, role).filter(
     section => !isSectionReported(device, section) || isSectionDifferent(device, section),
   );
   return [
@@ -177,6 +179,7 @@ export const createSetupMessages = (device, role) => {
       setChannel: {index, role: CHANNEL_ROLE.DISABLED, settings: {}},
     })),
     {removeFixedPosition: true},
+    {setRingtone: RINGTONE},
     ...sections.map(section => createSectionMessage(device, section)),
   ];
 };
@@ -228,12 +231,17 @@ export const getReportedRole = device => {
 export const getConfiguredRole = device =>
   device.channels[0]?.settings?.id === SETUP_MARKER.FINISHED ? getReportedRole(device) : null;
 
+export const canSound = device =>
+  getSettingsErrorCode(device) === null &&
+  hasValues(device.config.device, {buzzerMode: BUZZER_MODE.ALL_ENABLED}) &&
+  hasValues(device.moduleConfig.externalNotification, {enabled: true, alertMessageBuzzer: true});
+
 export const hasCurrentSettings = device => {
   const role = getConfiguredRole(device);
   if (role === null || getLabel(device) === null) {
     return false;
   }
-  const sections = [...listTransactionSections(role), ...STANDALONE_SECTIONS];
+  const sections = [...listTransactionSections(device, role), ...STANDALONE_SECTIONS];
   return (
     hasValues(device.channels[0].settings.moduleSettings, CHANNEL_MODULE_SETTINGS) &&
     !sections.some(section => isSectionDifferent(device, section))

@@ -155,6 +155,7 @@ export const runSettingsProcedure = async ({session, clock, changes, onProgress 
   onProgress('verifying');
   if (changes.role) {
     // Outside a transaction, a channel is saved at once and causes no reboot.
+    await getClient().writeBuzzerChannels({keys: changes.buzzerKeys ?? [], isMuted: true});
     await getClient().sendAdminMessage(createPrimaryChannelMessage(SETUP_MARKER.FINISHED));
   }
   return getRadioInfo(getClient().getDevice());

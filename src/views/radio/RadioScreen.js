@@ -26,6 +26,7 @@ import {
   selectKnownRadios,
   selectPairedRadio,
 } from '../../redux/radio';
+import BuzzerSection, {BuzzerKeyWarning} from './BuzzerSection';
 import ChangeSettingRow from './ChangeSettingRow';
 import ConnectionProblem from './ConnectionProblem';
 import RadioCard from './RadioCard';
@@ -80,6 +81,7 @@ const ForgetRadioDialog = ({radio, onClose}) => {
       isPending={isPending}
       onConfirm={() => runCommand(forgetRadio())}
       onCancel={onClose}>
+      <BuzzerKeyWarning />
       <SavedPinReminder radios={[knownRadio]} />
     </ConfirmDialog>
   );
@@ -186,6 +188,7 @@ const RadioScreen = ({navigation}) => {
         />
       )}
       <RadioCard radio={radio} />
+      <BuzzerSection radio={radio} />
       <RadioDetails radio={radio} isConnected={isConnected} />
       <RadioActions radio={radio} isConnected={isConnected} />
       <SavedPinSection />

@@ -9,6 +9,7 @@ import {useCommand} from '../../components/useCommand';
 import {deleteAllData} from '../../redux/app';
 import {readKnownRadios} from '../../redux/pairing';
 import {selectOwnSos} from '../../redux/sos';
+import {BuzzerKeyWarning} from '../radio/BuzzerSection';
 import {SavedPinReminder} from '../radio/SavedPinList';
 
 /** Reads the radios from storage, because the store has none after a failed start. */
@@ -37,6 +38,7 @@ const DeleteAllDataDialog = ({onClose}) => {
       onConfirm={() => runCommand(deleteAllData())}
       onCancel={onClose}>
       {hasOwnSos && <AppText color={colors.warning}>{t('common.deletingKeepsSos')}</AppText>}
+      <BuzzerKeyWarning />
       <StoredPinReminder />
     </ConfirmDialog>
   );

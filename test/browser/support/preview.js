@@ -9,7 +9,7 @@ import {createScenarioCache} from './scenarioCache';
 const PANEL_WIDTH = 400;
 const FRAME_MARGIN = {width: 80, height: 120};
 
-const HIDDEN_OVERLAY_CSS = ['edge-tab', 'notification-banner', 'vibration-badge']
+const HIDDEN_OVERLAY_CSS = ['edge-tab', 'notification-banner', 'sound-badges']
   .map(testId => `[data-testid=${testId}] {display: none !important}`)
   .join('\n');
 

@@ -45,6 +45,7 @@ export const createChannel = ({clock, random, topology, onTransmission}) => {
       frame: Uint8Array.from(packet.frame),
       airtimeMs: packet.airtimeMs,
       isRelay: packet.isRelay,
+      isTrigger: Boolean(packet.channelKey),
       hopLimit: packet.hopLimit,
     });
 

@@ -1,5 +1,7 @@
 import {createNanoEvents} from 'nanoevents';
 
+import {createBuzzerClient} from '../../../src/radio/meshtastic/buzzerClient';
+import {getChannelKey} from '../../../src/radio/meshtastic/buzzerSettings';
 import {createFramePacket} from '../../../src/radio/meshtastic/packets';
 import {getRadioInfo} from '../../../src/radio/meshtastic/radioInfo';
 import {createFakeBluetooth} from './fakeBluetooth';
@@ -17,6 +19,7 @@ export const createFakeRadioLink = ({mesh, clock, nearbyRadioIds}) => {
   const openSession = (radio, onDisconnect) =>
     radio.openSession({
       onFrame: event => emitter.emit('frame', event),
+      onTrigger: ({payload}) => emitter.emit('trigger', payload),
       onTelemetry: telemetry => emitter.emit('telemetry', telemetry),
       onDisconnect,
     });
@@ -43,6 +46,19 @@ export const createFakeRadioLink = ({mesh, clock, nearbyRadioIds}) => {
     return {queueLength: session.getQueueLength()};
   };
 
+  const getFirmware = () => bluetooth.requireSession().firmware;
+  const getDevice = () => getFirmware().getSettings();
+
+  const buzzerClient = createBuzzerClient({
+    clock,
+    getDevice,
+    sendAdminMessage: adminMessage => getFirmware().handleAdminMessage(adminMessage),
+    transmitPacket: ({decoded, channelIndex, hopLimit, priority}) => {
+      const channelKey = getChannelKey(getDevice(), channelIndex);
+      bluetooth.requireSession().sendFrame(decoded.payload, {hopLimit, priority, channelKey});
+    },
+  });
+
   const link = {
     watchBluetoothState: bluetooth.watchBluetoothState,
     startScan: bluetooth.startScan,
@@ -51,6 +67,7 @@ export const createFakeRadioLink = ({mesh, clock, nearbyRadioIds}) => {
     getConnectedRadioId: () => bluetooth.getSession()?.getState().id ?? null,
     getInfo: () => getSessionInfo(bluetooth.requireSession()),
     writeFrame,
+    ...buzzerClient,
     readQueueLength: async () => bluetooth.requireSession().getQueueLength(),
     on: (eventName, listener) => emitter.on(eventName, listener),
   };

@@ -4,8 +4,8 @@ const MAX_BUFFERED_FRAME_COUNT = 13;
 const TELEMETRY_INTERVAL_MS = MINUTE_MS;
 
 /**
- * A radio's side of the Bluetooth connection. It serves one phone, {onFrame, onTelemetry,
- * onDisconnect}, and buffers frames while it has none.
+ * A radio's side of the Bluetooth connection. It serves one phone, {onFrame, onTrigger,
+ * onTelemetry, onDisconnect}, and buffers frames and triggers while it has none.
  */
 export const createPhonePort = ({clock, getTelemetry}) => {
   const buffer = [];
@@ -15,8 +15,12 @@ export const createPhonePort = ({clock, getTelemetry}) => {
 
   const drainBuffer = () => {
     while (phone && buffer.length > 0) {
-      const {receivedAt, ...frameEvent} = buffer.shift();
-      phone.onFrame({...frameEvent, ageMs: clock.getTime() - receivedAt});
+      const {frame, hopCount, channelKey, receivedAt} = buffer.shift();
+      if (channelKey) {
+        phone.onTrigger({key: channelKey, payload: frame});
+      } else {
+        phone.onFrame({frame, hopCount, ageMs: clock.getTime() - receivedAt});
+      }
     }
   };
 

@@ -1,6 +1,7 @@
 import once from 'lodash/once';
 
 import {SECOND_MS} from '../../../src/timeUnits';
+import {createBuzzer} from './firmware/buzzer';
 import {bootFirmware} from './firmware/firmware';
 import {createPhonePort} from './phonePort';
 import {createRouter} from './router';
@@ -10,7 +11,7 @@ export const REBOOT_DELAY_MS = 7 * SECOND_MS;
 /** One simulated device. `onChange(state)` also fires when it becomes free for another phone. */
 export const createRadio = ({clock, simulationClock, random, channel, initialState, onChange}) => {
   // `offMeshFrameCount` counts the frames that it transmitted while it had no `role`.
-  const state = {bootCount: 0, beepCount: 0, offMeshFrameCount: 0, ...initialState};
+  const state = {bootCount: 0, beepCount: 0, buzzCount: 0, offMeshFrameCount: 0, ...initialState};
   let router = null;
   let getFirmware = null;
   let isAdvertising = true;
@@ -31,9 +32,20 @@ export const createRadio = ({clock, simulationClock, random, channel, initialSta
 
   const phonePort = createPhonePort({clock, getTelemetry});
 
+  const getSettings = () => getFirmware().getSettings();
+  const buzzer = createBuzzer({clock, getSettings, getState, updateState});
+
+  const onFrame = packet => {
+    if (packet.channelKey) {
+      buzzer.handleTrigger(packet.channelKey);
+    }
+    phonePort.deliverFrame(packet);
+  };
+
   const hardware = {
     getState,
     updateState,
+    handleInputEvent: buzzer.handleInputEvent,
     disconnectPhone: ({keepsAdvertising}) => {
       isAdvertising = keepsAdvertising;
       phonePort.disconnectPhone();
@@ -46,13 +58,15 @@ export const createRadio = ({clock, simulationClock, random, channel, initialSta
 
   // The queue, the packet history, the airtime counters and unsaved settings do not outlive a boot.
   const resetMemory = () => {
-    const onFrame = phonePort.deliverFrame;
+    const {hasChannel} = buzzer;
     const bootTime = clock.getTime();
     state.bootCount += Number(state.isPowered);
     clock.clearTimeout(rebootTimer);
     router?.shutDown();
+    state.isBuzzing = false;
+    buzzer.cancelAlert();
     router = state.isPowered
-      ? createRouter({clock: simulationClock, random, channel, state, onFrame})
+      ? createRouter({clock: simulationClock, random, channel, state, hasChannel, onFrame})
       : null;
     getFirmware = once(() => bootFirmware({clock, bootTime, hardware}));
     isAdvertising = true;
@@ -100,9 +114,10 @@ export const createRadio = ({clock, simulationClock, random, channel, initialSta
     id: state.id,
     getState,
     /** The settings in RAM, in the form of INITIAL_DEVICE_STATE. */
-    getSettings: () => getFirmware().getSettings(),
+    getSettings,
     changeSettings,
     setPower,
+    pressButton: buzzer.pressButton,
     cyclePower: () => restartWithState({}),
     eraseSettings: () => restartWithState({role: null, history: null, savedSettings: null}),
     setInRange: isInRange => updateState({isInRange}),

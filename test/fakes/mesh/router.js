@@ -12,9 +12,10 @@ const getDefaultPriority = wantAck => (wantAck ? PRIORITY.RELIABLE : PRIORITY.DE
 
 /**
  * The flooding layer of one radio, from boot until `shutDown`.
- * Calls `onFrame({frame, hopCount})` once for each packet of another radio.
+ * Calls `onFrame({frame, hopCount, channelKey})` once for each packet of another radio. A packet with
+ * a `channelKey` is a trigger, which the radio receives and relays only if `hasChannel(channelKey)`.
  */
-export const createRouter = ({clock, random, channel, state, onFrame}) => {
+export const createRouter = ({clock, random, channel, state, hasChannel, onFrame}) => {
   const seenPacketIds = new Set();
 
   const recordPacketId = packetId => {
@@ -79,21 +80,22 @@ export const createRouter = ({clock, random, channel, state, onFrame}) => {
       handleImplicitAck(packet.id);
     } else if (seenPacketIds.has(packet.id)) {
       handleDuplicate(packet, snrDb);
-    } else {
+    } else if (!packet.channelKey || hasChannel(packet.channelKey)) {
       recordPacketId(packet.id);
       relayPacket(packet, snrDb);
-      onFrame({frame: packet.frame, hopCount: packet.hopCount});
+      onFrame({frame: packet.frame, hopCount: packet.hopCount, channelKey: packet.channelKey});
     }
   };
 
   const transceiver = createTransceiver({clock, random, channel, state, onPacket: routePacket});
   const retransmitter = createRetransmitter({clock, transceiver});
 
-  const sendFrame = (frame, {hopLimit, priority, wantAck = false}) => {
+  const sendFrame = (frame, {hopLimit, priority, channelKey, wantAck = false}) => {
     const packet = {
       id: channel.createPacketId(),
       originatorId: state.id,
       frame,
+      channelKey,
       airtimeMs: getAirtimeMs(frame.length),
       wantAck,
       hopLimit,

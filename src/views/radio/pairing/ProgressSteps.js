@@ -111,6 +111,7 @@ export const ReadyStep = ({flow: {purpose, knownRadio, completeStep, returnToSca
     {icon: 'label-outline', text: t('pairing.ready.labelTip', {label: marking})},
     purpose === 'repeater' && {icon: 'image-filter-hdr', text: t('pairing.ready.positionTip')},
     purpose === 'repeater' && {icon: 'lock-outline', text: t('pairing.ready.phoneTip')},
+    purpose === 'repeater' && {icon: 'bell-ring-outline', text: t('buzzer.repeaterTip')},
   ]);
   return (
     <Screen>

@@ -36,8 +36,10 @@ const needsSetup = (info, purpose) => {
   if (purpose === 'batch' || info.role !== getRadioRole(purpose)) {
     return true;
   }
+  // A repeater gets this phone's buzzer keys only in a set-up.
+  const isOutdated = purpose === 'repeater' || !info.hasCurrentSettings || info.hasFactoryPin;
   // A working radio whose settings are locked is used as it is.
-  return !info.settingsErrorCode && (!info.hasCurrentSettings || info.hasFactoryPin);
+  return isOutdated && !info.settingsErrorCode;
 };
 
 /** Whether using the radio for `purpose` can take it away from a person or a pack. */

@@ -14,6 +14,7 @@ import {
 
 const PASSKEY_LIFETIME_MS = 150 * SECOND_MS;
 const TRANSACTION_IDLE_TIMEOUT_MS = MINUTE_MS;
+const TEXT_RATE_LIMIT_MS = 2 * SECOND_MS;
 // A radio that knows other nodes has one favorite among them.
 const NODE_COUNT_WITH_FAVORITE = 2;
 
@@ -31,6 +32,7 @@ export const bootFirmware = ({clock, bootTime, hardware}) => {
   let passkeyCreatedAt = bootTime;
   // The radio's clock minus the simulation's, or null until a phone has set it.
   let clockOffsetMs = null;
+  let lastTextAt = -Infinity;
 
   const incrementCounter = name => hardware.updateState({[name]: hardware.getState()[name] + 1});
 
@@ -107,7 +109,7 @@ export const bootFirmware = ({clock, bootTime, hardware}) => {
     if (adminMessage.setTimeOnly) {
       clockOffsetMs = adminMessage.setTimeOnly * SECOND_MS - clock.getTime();
     } else if (adminMessage.sendInputEvent) {
-      incrementCounter('beepCount');
+      hardware.handleInputEvent(adminMessage.sendInputEvent.eventCode);
     } else if (adminMessage.beginEditSettings) {
       transactionUsedAt = clock.getTime();
     } else if (adminMessage.commitEditSettings) {
@@ -118,6 +120,15 @@ export const bootFirmware = ({clock, bootTime, hardware}) => {
       writeSetting(adminMessage);
     }
     return null;
+  };
+
+  /** Returns false for a text from the phone that the firmware drops while reporting it as queued. */
+  const admitTextPacket = () => {
+    if (clock.getTime() - lastTextAt < TEXT_RATE_LIMIT_MS) {
+      return false;
+    }
+    lastTextAt = clock.getTime();
+    return true;
   };
 
   const getUptimeSeconds = () => {
@@ -133,6 +144,7 @@ export const bootFirmware = ({clock, bootTime, hardware}) => {
       !settings.config.security.isManaged &&
       settings.config.device.rebroadcastMode !== REBROADCAST_MODE.KNOWN_ONLY,
     handleAdminMessage,
+    admitTextPacket,
     saveAdminMessages: adminMessages => {
       settings = adminMessages.reduce(applyAdminMessage, settings);
       saveSettings();

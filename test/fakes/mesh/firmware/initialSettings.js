@@ -69,9 +69,12 @@ const RADIO_HISTORIES = {
     ...listFormerOwnerMessages(settings).reduce(applyAdminMessage, settings),
     nodeCount: 40,
   }),
-  /** Release 1.0.0 set it up for `role`, which left its factory name and PIN. */
+  /** Release 1.0.0 set it up for `role`, which left its factory name and PIN, and no buzzer. */
   firstRelease: (settings, {role}) =>
-    listSetupMessages(settings, role).reduce(applyAdminMessage, settings),
+    [
+      ...listSetupMessages(settings, role),
+      {setModuleConfig: {externalNotification: {enabled: false}}},
+    ].reduce(applyAdminMessage, settings),
 };
 
 const applyCurrentSetup = (settings, {role}) => {

@@ -1,3 +1,4 @@
+import {findChannelIndex, getChannelKey} from '../../../../src/radio/meshtastic/buzzerSettings';
 import {AdminMessage} from '../../../../src/radio/meshtastic/configMessages';
 import {
   BROADCAST_ADDRESS,
@@ -52,6 +53,13 @@ export const openPhoneApi = (radio, {onMessageAvailable, onDisconnect}) => {
       hopStart: hopCount,
     });
 
+  const pushTrigger = ({key, payload}) =>
+    pushPacket({
+      to: BROADCAST_ADDRESS,
+      channelIndex: findChannelIndex(firmware.getSettings(), key),
+      decoded: {port: PORT.TEXT, payload},
+    });
+
   const pushTelemetry = ({batteryPct, isCharging, channelUtilizationPct}, requestId) => {
     const deviceMetrics = {
       batteryLevel: isCharging ? CHARGING_BATTERY_LEVEL : batteryPct,
@@ -61,7 +69,12 @@ export const openPhoneApi = (radio, {onMessageAvailable, onDisconnect}) => {
     pushLocalPacket(PORT.TELEMETRY, encodeMessage(Telemetry, {deviceMetrics}), requestId);
   };
 
-  const session = radio.openSession({onFrame: pushFrame, onTelemetry: pushTelemetry, onDisconnect});
+  const session = radio.openSession({
+    onFrame: pushFrame,
+    onTrigger: pushTrigger,
+    onTelemetry: pushTelemetry,
+    onDisconnect,
+  });
   const {firmware} = session;
 
   const pushQueueStatus = (packetId, result = QUEUE_RESULT.ACCEPTED) => {
@@ -70,14 +83,15 @@ export const openPhoneApi = (radio, {onMessageAvailable, onDisconnect}) => {
   };
 
   /** Returns the result for the packet's QueueStatus. */
-  const transmitFrame = ({decoded, hopLimit, priority}) => {
+  const transmitFrame = ({decoded, channelIndex, hopLimit, priority}) => {
     // A region in RAM enables the transmitter, which stays on the frequency of the saved settings.
     if (session.getState().role === null && hasRegion(firmware.getSettings())) {
       firmware.countOffMeshFrame();
       return QUEUE_RESULT.ACCEPTED;
     }
     try {
-      session.sendFrame(decoded.payload, {hopLimit, priority});
+      const channelKey = getChannelKey(firmware.getSettings(), channelIndex);
+      session.sendFrame(decoded.payload, {hopLimit, priority, channelKey});
       return QUEUE_RESULT.ACCEPTED;
     } catch (error) {
       if (!(error.code in QUEUE_RESULTS_BY_ERROR_CODE)) {
@@ -108,7 +122,7 @@ export const openPhoneApi = (radio, {onMessageAvailable, onDisconnect}) => {
 
   const handlePacket = packet => {
     const {port} = packet.decoded;
-    if (port === PORT.PRIVATE) {
+    if (port === PORT.PRIVATE || (port === PORT.TEXT && firmware.admitTextPacket())) {
       pushQueueStatus(packet.id, transmitFrame(packet));
       return;
     }

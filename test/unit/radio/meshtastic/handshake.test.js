@@ -30,6 +30,7 @@ describe.each(TRANSCRIPTS_BY_VERSION)('firmware %s', (firmwareVersion, transcrip
       isCharging: false,
       role: null,
       hasCurrentSettings: false,
+      canSound: false,
       label: null,
       pin: 123456,
       hasFactoryPin: true,
