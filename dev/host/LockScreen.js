@@ -4,7 +4,7 @@ import {DARK_PALETTE} from '../../src/assets/palette';
 import AppText from '../../src/components/AppText';
 import Button from '../../src/components/Button';
 import {SAMPLE_PHOTO_URI} from '../assets';
-import {formatClockTime} from './labels';
+import {formatClockTime} from '../panel/labels';
 import NotificationCard from './NotificationCard';
 
 const DATE_FORMAT = {weekday: 'long', day: 'numeric', month: 'long'};

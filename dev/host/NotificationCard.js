@@ -4,7 +4,7 @@ import {DARK_PALETTE} from '../../src/assets/palette';
 import {applyOpacity, radius} from '../../src/assets/theme';
 import AppText from '../../src/components/AppText';
 import Touchable from '../../src/components/Touchable';
-import AppIcon from './AppIcon';
+import AppIcon from '../panel/AppIcon';
 
 const NotificationCard = ({notification, onPress, onAction}) => (
   <View style={[styles.card, notification.channel === 'sos' && styles.sos]}>

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {DARK_PALETTE} from '../../src/assets/palette';
 import {applyOpacity} from '../../src/assets/theme';
 import AppText from '../../src/components/AppText';
-import {getPhoneLabel} from './labels';
+import {getPhoneLabel} from '../panel/labels';
 
 const BEZEL_WIDTH = 10;
 const SCREEN_RADIUS = 44;

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {DARK_PALETTE} from '../../src/assets/palette';
 import AppText from '../../src/components/AppText';
 import Icon from '../../src/components/Icon';
-import {formatClockTime} from './labels';
+import {formatClockTime} from '../panel/labels';
 
 export const STATUS_BAR_HEIGHT = 44;
 export const HOME_BAR_HEIGHT = 24;

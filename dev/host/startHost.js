@@ -1,7 +1,7 @@
 import {registerRootComponent} from 'expo';
 
 import HostRoot from './HostRoot';
-import {readOptions} from './options';
+import {readOptions} from '../panel/options';
 import {createSavedPreview} from './savedPreview';
 
 /** Runs the simulation and shows the phones. Their iframes and the tests use `window.preview`. */

@@ -5,7 +5,7 @@ import {DARK_PALETTE} from '../../src/assets/palette';
 import AppText from '../../src/components/AppText';
 import IconButton from '../../src/components/IconButton';
 import Touchable from '../../src/components/Touchable';
-import AppIcon from '../host/AppIcon';
+import AppIcon from './AppIcon';
 import GuideTab from './GuideTab';
 import MembersTab from './MembersTab';
 import MeshTab from './MeshTab';

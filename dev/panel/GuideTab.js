@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {DARK_PALETTE} from '../../src/assets/palette';
 import AppText from '../../src/components/AppText';
 import Section from '../../src/components/Section';
-import {reloadWithParameter} from '../host/options';
+import {reloadWithParameter} from './options';
 import {SCENARIOS} from '../scenarios';
 import {MAX_PHONE_COUNT} from '../simulation/radios';
 import Chip from './Chip';

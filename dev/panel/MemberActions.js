@@ -5,7 +5,7 @@ import {DARK_PALETTE} from '../../src/assets/palette';
 import {TOUCH_TARGET_SIZE} from '../../src/assets/theme';
 import IconButton from '../../src/components/IconButton';
 import Section from '../../src/components/Section';
-import {getOwnCallsign} from '../host/labels';
+import {getOwnCallsign} from './labels';
 import Chip from './Chip';
 import ChipGroup from './ChipGroup';
 import Note from './Note';

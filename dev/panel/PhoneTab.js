@@ -1,7 +1,7 @@
 import xor from 'lodash/xor';
 
 import Section from '../../src/components/Section';
-import {getPhoneLabel} from '../host/labels';
+import {getPhoneLabel} from './labels';
 import Choice from './Choice';
 import Note from './Note';
 import PositionControls from './PositionControls';

@@ -7,7 +7,7 @@ import AppText from '../../src/components/AppText';
 import Badge from '../../src/components/Badge';
 import Section from '../../src/components/Section';
 import {MessageKind} from '../../src/protocol/messageKinds';
-import {formatClockTime} from '../host/labels';
+import {formatClockTime} from './labels';
 import Note from './Note';
 
 const MAX_ROW_COUNT = 40;

@@ -5,7 +5,7 @@ import Icon from '../../src/components/Icon';
 import IconTile from '../../src/components/IconTile';
 import ListRow from '../../src/components/ListRow';
 import Section from '../../src/components/Section';
-import {reloadWithParameter} from '../host/options';
+import {reloadWithParameter} from './options';
 import {SCENARIOS} from '../scenarios';
 
 const ScenarioList = ({currentName}) => (

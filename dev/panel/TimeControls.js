@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import AppText from '../../src/components/AppText';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../src/timeUnits';
-import {formatClockTime} from '../host/labels';
+import {formatClockTime} from './labels';
 import Chip from './Chip';
 import ChipGroup from './ChipGroup';
 import ControlRow from './ControlRow';

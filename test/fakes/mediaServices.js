@@ -1,7 +1,7 @@
 import {encode} from 'fast-png';
 
-import {createScene} from '../fixtures/codecs/images';
-import {SAMPLES_PER_MS, createSpeech, getSpeechVolume} from '../fixtures/codecs/signals';
+import {createScene} from './images';
+import {SAMPLES_PER_MS, createSpeech, getSpeechVolume} from './signals';
 
 const PROGRESS_INTERVAL_MS = 100;
 const WAV_HEADER_BYTES = 44;

@@ -6,7 +6,7 @@ import {Image} from 'react-native';
 import {encodePhoto} from '../../../src/codecs/photo';
 import {FRAGMENT_TIMEOUT_MS} from '../../../src/protocol/limits';
 import {MINUTE_MS} from '../../../src/timeUnits';
-import {createScene} from '../../fixtures/codecs/images';
+import {createScene} from '../../fakes/images';
 import {loseFrames} from '../../support/testFrames';
 import {setUsedBudget} from '../../support/testStorage';
 import {createPermissionOptions} from '../commonSteps';

@@ -3,7 +3,7 @@ import {base64} from '@scure/base';
 import {encodeVoice} from '../../../src/codecs/voice';
 import {FRAGMENT_TIMEOUT_MS} from '../../../src/protocol/limits';
 import {SECOND_MS} from '../../../src/timeUnits';
-import {createSpeech} from '../../fixtures/codecs/signals';
+import {createSpeech} from '../../fakes/signals';
 import {loseFrames} from '../../support/testFrames';
 import {breakMethod} from '../../support/testStorage';
 import {createPermissionOptions, runAccessibilityAction} from '../commonSteps';

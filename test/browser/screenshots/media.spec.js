@@ -2,7 +2,7 @@ import {encode as encodePng} from 'fast-png';
 
 import {FRAGMENT_TIMEOUT_MS, MAX_FRAME_BYTES} from '../../../src/protocol/limits';
 import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
-import {createScene} from '../../fixtures/codecs/images';
+import {createScene} from '../../fakes/images';
 import {openChat} from '../support/chatSteps';
 import {startHold} from '../support/holdSteps';
 import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import {decodePhoto, encodePhoto} from '../../../src/codecs/photo';
 import {decodeOrNull} from '../../fixtures/codecs/decodeOrNull';
-import {computeMeanError, createImage} from '../../fixtures/codecs/images';
+import {computeMeanError, createImage} from '../../fakes/images';
 import vectors from '../../fixtures/codecs/vectors.json';
 import {assertProperty, createMutatedBytesArbitrary} from '../../support/propertyTest';
 

@@ -1,12 +1,7 @@
 import sortBy from 'lodash/sortBy';
 
 import {decodePhoto, encodePhoto} from '../../../src/codecs/photo';
-import {
-  computeMeanError,
-  createImage,
-  createNoiseImage,
-  createScene,
-} from '../../fixtures/codecs/images';
+import {computeMeanError, createImage, createNoiseImage, createScene} from '../../fakes/images';
 
 const transcode = async image => decodePhoto(await encodePhoto(image));
 

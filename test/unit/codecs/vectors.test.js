@@ -5,8 +5,8 @@ import {hex} from '@scure/base';
 import {decodeMorse, encodeMorse} from '../../../src/codecs/morse';
 import {decodePhoto, encodePhoto} from '../../../src/codecs/photo';
 import {decodeVoice, encodeVoice} from '../../../src/codecs/voice';
-import {createScene} from '../../fixtures/codecs/images';
-import {createSpeech} from '../../fixtures/codecs/signals';
+import {createScene} from '../../fakes/images';
+import {createSpeech} from '../../fakes/signals';
 import vectors from '../../fixtures/codecs/vectors.json';
 
 const {morse, photo, voice} = vectors;

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import {decodeVoice, encodeVoice, getVoiceDurationMs} from '../../../src/codecs/voice';
 import {decodeOrNull} from '../../fixtures/codecs/decodeOrNull';
-import {SAMPLES_PER_MS, createNoise, createVowel} from '../../fixtures/codecs/signals';
+import {SAMPLES_PER_MS, createNoise, createVowel} from '../../fakes/signals';
 import vectors from '../../fixtures/codecs/vectors.json';
 import {assertProperty, createMutatedBytesArbitrary} from '../../support/propertyTest';
 

@@ -11,7 +11,7 @@ import {
   createVowel,
   SAMPLE_RATE_HZ,
   SAMPLES_PER_MS,
-} from '../../fixtures/codecs/signals';
+} from '../../fakes/signals';
 
 const transcode = async samples => decodeVoice(await encodeVoice(samples));
 

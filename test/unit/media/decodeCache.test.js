@@ -4,8 +4,8 @@ import {encodePhoto} from '../../../src/codecs/photo';
 import {encodeVoice} from '../../../src/codecs/voice';
 import {MAX_CACHED_PHOTOS, createDecodeCache} from '../../../src/media/decodeCache';
 import {createVirtualClock} from '../../fakes/virtualClock';
-import {createScene} from '../../fixtures/codecs/images';
-import {createSignal, createSpeech} from '../../fixtures/codecs/signals';
+import {createScene} from '../../fakes/images';
+import {createSignal, createSpeech} from '../../fakes/signals';
 
 let photoBody;
 let voiceBody;

@@ -4,7 +4,7 @@ import noop from 'lodash/noop';
 
 import {decodePhoto} from '../../../src/codecs/photo';
 import {decodePng} from '../../../src/media/pngDecoding';
-import {createScene} from '../../fixtures/codecs/images';
+import {createScene} from '../../fakes/images';
 import {createTestMedia} from './testMedia';
 
 const SMALL_PNG = encode(createScene(33, 20));

@@ -4,7 +4,7 @@ import chunk from 'lodash/chunk';
 import {encodeVoice} from '../../../src/codecs/voice';
 import {encodeWav} from '../../../src/media/wav';
 import {getWavDurationMs} from '../../fakes/mediaServices';
-import {SAMPLES_PER_MS, createSpeech} from '../../fixtures/codecs/signals';
+import {SAMPLES_PER_MS, createSpeech} from '../../fakes/signals';
 import {createTestMedia, delayMethod} from './testMedia';
 
 let voiceBody;

@@ -1,5 +1,5 @@
 import {getVoiceDurationMs} from '../../../src/codecs/voice';
-import {createSpeech} from '../../fixtures/codecs/signals';
+import {createSpeech} from '../../fakes/signals';
 import {createTestMedia, delayMethod} from './testMedia';
 
 const RECORDING_FAILED = {code: 'RECORDING_FAILED'};
