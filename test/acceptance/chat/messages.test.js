@@ -18,12 +18,12 @@ describe('a direct message', () => {
     return {ana, ben, cleo, benChat, cleoChat};
   };
 
-  test("shows as unread on the recipient's Pack tab", async () => {
+  test("shows as unread on the recipient's Chat tab", async () => {
     const {benChat} = await sendFromAnaToBen();
 
-    const packTab = within(benChat.getByRole('tab', {name: 'Pack'}));
+    const chatTab = within(benChat.getByRole('tab', {name: 'Chat'}));
 
-    expect(packTab.getByLabelText('1 unread message')).toBeOnTheScreen();
+    expect(chatTab.getByLabelText('1 unread message')).toBeOnTheScreen();
     expect(benChat.queryByText('Is your knee OK?')).not.toBeOnTheScreen();
   });
 

@@ -80,9 +80,8 @@ describe('timeline', () => {
 
 describe('new messages', () => {
   const receiveLateText = async () => {
-    const {chat, world, ana, cleo} = await startLongChat(60);
-    const sentAt = world.clock.getTime() - HOUR_MS / 2;
-    const fields = {msgId: 1, text: 'Rockfall ahead', sentAt, isRepair: true};
+    const {chat, ana, cleo} = await startLongChat(60);
+    const fields = {msgId: 1, text: 'Rockfall ahead', ageMs: HOUR_MS / 2, isRepair: true};
     await chat.runAction(() => injectText(ana, cleo, fields));
     return chat;
   };

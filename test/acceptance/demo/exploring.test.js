@@ -61,7 +61,7 @@ test('SCREENS has every route but Start, which the exit leads to, and the frame 
 
 test('marks a direct thread as read', async () => {
   const {view} = await openDemo();
-  expect(view.getByLabelText('2 unread messages')).toBeOnTheScreen();
+  expect(view.getAllByLabelText('2 unread messages')).toHaveLength(2);
 
   await pressControls(view, 'Pack', 'Ilka', 'Back');
 

@@ -32,7 +32,7 @@ test('the timeline of a trip', async ({openPreview}) => {
     await chat.capture(`chat/history-${screenNumber}`);
   }
   await chat.runAsMember('Mara', 'sendText', 'We are at the hut.');
-  await expect(chat.phone.getByLabel('1 unread message')).toBeVisible();
+  await expect(chat.phone.getByLabel('1 unread message').first()).toBeVisible();
   await chat.capture('chat/jump-to-newest');
 });
 

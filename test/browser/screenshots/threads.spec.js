@@ -1,5 +1,6 @@
 import {TRANSLATIONS} from '../../../src/locales/translations';
 import {HOUR_MS, MINUTE_MS} from '../../../src/timeUnits';
+import {PHOTO_CONTENT} from '../../support/testContents';
 import {openChat} from '../support/chatSteps';
 import {expect, test} from '../support/preview';
 
@@ -61,4 +62,17 @@ test('the direct threads of a full pack', async ({openPreview}) => {
   const chat = await openChat(openPreview, {scenario: 'full-pack'});
   await chat.pressButton(/Direct messages/);
   await chat.capture('threads-direct-list-crowded');
+});
+
+test('a photo whose repair waits for sending time', async ({openPreview}) => {
+  const chat = await openChat(openPreview);
+  await chat.runInPhone(
+    ({runtime, getPack}, request) =>
+      runtime.core.messaging.sendMessage({...request, packId: getPack().id}),
+    {content: PHOTO_CONTENT},
+  );
+  await chat.advanceTime(2 * MINUTE_MS);
+  await chat.exhaustBudget(20 * MINUTE_MS);
+  await expect(chat.phone.getByText(/^Resending waits/).last()).toBeVisible();
+  await chat.capture('threads-repair-wait');
 });
