@@ -10,11 +10,13 @@ import {
   findUndeliveredMessages,
 } from './invariants';
 import {STEPS} from './simulationSteps';
+import {findMissingAlarms, findUnendedSos} from './sosInvariants';
 
 const PHONE_COUNT = 8;
 const STEP_COUNT = 50;
 const STEP_INTERVALS_MS = [0, 300, 3 * SECOND_MS, 30 * SECOND_MS];
 const RECOVERY_CHECK_INTERVAL_MS = 5 * MINUTE_MS;
+const ALARM_TIMEOUT_MS = 5 * MINUTE_MS;
 const RECOVERY_TIMEOUT_MS = 12 * HOUR_MS;
 
 const restartDeadPhones = async phones => {
@@ -54,17 +56,23 @@ const runRecoveryPhase = async ({phones, mesh, advanceTime}) => {
     phone.services.radioLink.refuseWrites(null);
     phone.radio.setCluster(0);
     phone.radio.setPower(true);
-    await phone.endSos();
   }
+  await advanceTime(ALARM_TIMEOUT_MS);
+  const missingAlarms = await findMissingAlarms(phones);
+  await Promise.all(phones.map(phone => phone.endSos()));
 
   let violations;
   let elapsedMs = 0;
   do {
     await advanceTime(RECOVERY_CHECK_INTERVAL_MS);
     elapsedMs += RECOVERY_CHECK_INTERVAL_MS;
-    violations = [...findUndeliveredMessages(phones), ...findDifferingRosters(phones)];
+    violations = [
+      ...findUndeliveredMessages(phones),
+      ...findDifferingRosters(phones),
+      ...(await findUnendedSos(phones)),
+    ];
   } while (violations.length > 0 && elapsedMs < RECOVERY_TIMEOUT_MS);
-  return violations;
+  return [...missingAlarms, ...violations];
 };
 
 /** Runs the real messaging code of 8 phones under random faults. Resolves with the violations. */

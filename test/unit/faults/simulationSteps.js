@@ -39,6 +39,14 @@ const advanceSos = async ({phone}) => {
   return sos.isOwn ? phone.endSos() : phone.confirmSos();
 };
 
+const startSos = ({phone}) => phone.startSos();
+
+/** The first commander closes an SOS, whose sender then has to reopen it. */
+const closeSos = async ({phones: [commander]}) => {
+  const sos = await commander.getSos();
+  return sos && commander.messaging.closeSos(sos.localId);
+};
+
 const moveRadio = ({phone, pickItem}) => phone.radio.setCluster(pickItem([0, 1, 2, 10, 20]));
 
 const togglePower = ({phone}) => phone.radio.setPower(!phone.radio.getState().isPowered);
@@ -67,6 +75,8 @@ export const STEPS = [
   changeRole,
   changeRole,
   advanceSos,
+  startSos,
+  closeSos,
   moveRadio,
   togglePower,
   refuseWrites,
