@@ -114,7 +114,11 @@ module.exports = {
             target: getLayerPaths(VIEW_LAYERS),
             from: getLayerPaths(['messaging', 'media', 'database', 'runtime']),
           },
-          {target: getLayerPaths(VIEW_LAYERS), from: './src/codecs', except: ['./morse']},
+          {
+            target: getLayerPaths(VIEW_LAYERS),
+            from: './src/codecs',
+            except: ['./morse', './voice/frames.js'],
+          },
           {target: getLayerPaths(VIEW_LAYERS), from: './src/maps', except: ['./geometry']},
           {target: getLayerPaths(VIEW_LAYERS), from: './src/radio', except: ['./rules']},
         ],

@@ -1,7 +1,7 @@
 import {Mutex} from 'async-mutex';
 import {createNanoEvents} from 'nanoevents';
 
-import AppError from '../AppError';
+import {wrapError} from '../AppError';
 import {migrateSchema} from './migrations';
 
 const PRAGMAS = ['foreign_keys = ON', 'secure_delete = ON', 'synchronous = FULL'];
@@ -9,7 +9,7 @@ const SQLITE_FULL_MESSAGE = 'database or disk is full';
 
 const throwStorageError = error => {
   const code = error.message.includes(SQLITE_FULL_MESSAGE) ? 'STORAGE_FULL' : 'STORAGE_FAILED';
-  throw new AppError(code, error.message);
+  throw wrapError(code, error);
 };
 
 /**

@@ -13,6 +13,8 @@ const TIME_UNITS = [
 // Every zone's offset from UTC is a multiple of this, so no day begins within such an interval.
 const ZONE_OFFSET_UNIT_MS = 15 * MINUTE_MS;
 
+const getCompassPoint = degrees => COMPASS_POINTS[Math.round(degrees / 45) % 8];
+
 /** Returns `getDayIndex(time)`: the number of calendar days in `timeZone` since 1 January 1970. */
 const createDayIndexGetter = timeZone => {
   const dateFormat = new Intl.DateTimeFormat('en-US', {
@@ -101,8 +103,7 @@ export const createFormatters = ({t, language, timeZone, uses24HourClock = true}
     });
   };
 
-  const formatDirection = degrees =>
-    t(`directions.${COMPASS_POINTS[Math.round(degrees / 45) % 8]}`);
+  const formatDirection = degrees => t(`directions.${getCompassPoint(degrees)}`);
 
   return {
     isSameDay,
@@ -128,6 +129,8 @@ export const createFormatters = ({t, language, timeZone, uses24HourClock = true}
     formatHeightDifference,
     /** North-east */
     formatDirection,
+    /** north-east, in the form that follows a distance */
+    formatTowards: degrees => t(`towards.${getCompassPoint(degrees)}`),
     /** North-east · 38° */
     formatBearing: degrees => `${formatDirection(degrees)} · ${Math.round(degrees) % 360}°`,
   };

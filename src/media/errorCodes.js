@@ -7,6 +7,6 @@ export const runWithErrorCode = async (code, operationName, operation) => {
   } catch (error) {
     throw error instanceof AppError
       ? error
-      : new AppError(code, `${operationName} failed: ${error.message}`);
+      : new AppError(code, `${operationName} failed: ${error.message}`, {}, {cause: error});
   }
 };

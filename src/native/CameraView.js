@@ -1,7 +1,7 @@
 import {useImperativeHandle} from 'react';
 import {CommonResolutions, usePhotoOutput} from 'react-native-vision-camera';
 
-import AppError from '../AppError';
+import {wrapError} from '../AppError';
 import BackCamera from './BackCamera';
 
 // A photo is reduced to a few hundred pixels before it is sent.
@@ -12,7 +12,7 @@ const capturePhoto = async photoOutput => {
     const {filePath} = await photoOutput.capturePhotoToFile({}, {});
     return `file://${filePath}`;
   } catch (error) {
-    throw new AppError('CAMERA_FAILED', `capturePhotoToFile failed: ${error.message}`);
+    throw wrapError('CAMERA_FAILED', error);
   }
 };
 

@@ -33,6 +33,8 @@ export const convertBleError = (bleError, defaultCode) =>
   new AppError(
     getSpecificCode(bleError) ?? defaultCode,
     `Bluetooth error ${bleError.errorCode}: ${bleError.message}`,
+    {},
+    {cause: bleError},
   );
 
 /** True if a read failed because the system's PIN dialog is open, dismissed or answered wrongly. */

@@ -9,7 +9,7 @@ import {
 import findKey from 'lodash/findKey';
 import once from 'lodash/once';
 
-import AppError from '../AppError';
+import AppError, {wrapError} from '../AppError';
 import {MapErrorCode} from '../maps/mapProvider';
 import {runTileRegionDownload} from './mapboxDownload';
 
@@ -26,7 +26,7 @@ const convertToAppError = error => {
     return error;
   }
   const code = findKey(MESSAGE_PATTERNS_BY_CODE, pattern => pattern.test(error.message));
-  return new AppError(code ?? MapErrorCode.DOWNLOAD_FAILED, error.message);
+  return wrapError(code ?? MapErrorCode.DOWNLOAD_FAILED, error);
 };
 
 /** A quota of 0 evicts the tiles that no region uses, and fails every download. Null removes it. */

@@ -3,8 +3,6 @@ import {base64} from '@scure/base';
 import {createThunk} from './createThunk';
 import {selectMorseWordsPerMinute} from './settings';
 
-export {MAX_VOICE_DURATION_MS} from '../codecs/voice';
-
 // A content holds its codec stream as base64 `data`, while src/media takes and returns bytes.
 const createContent = (type, body) => ({type, data: base64.encode(body)});
 

@@ -37,8 +37,11 @@ const listFrames = ({stack, message}) => {
     .map(([, functionName = '', location]) => `  at ${functionName}${location}`);
 };
 
-const formatErrorTitle = ({name, code}) => {
+const formatErrorTitle = ({name, code, errorCode}) => {
   const title = ERROR_NAME.test(name) ? name : 'Error';
+  if (name === 'BleError' && Number.isInteger(errorCode)) {
+    return `${title} ${errorCode}`;
+  }
   return ERROR_CODES.includes(code) || NATIVE_ERROR_CODE.test(code) ? `${title} ${code}` : title;
 };
 

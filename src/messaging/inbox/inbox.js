@@ -1,4 +1,4 @@
-import AppError from '../../AppError';
+import {wrapError} from '../../AppError';
 import {saveOtherVersion} from '../../database/otherVersions';
 import {openFrame} from '../../protocol/frame';
 import {getStream, isValidLogMsgId, Stream} from '../../protocol/messageId';
@@ -74,7 +74,7 @@ export const createInbox = ({keyring, delivery, sos, runTransaction}) => {
       await runFrameTransaction(transaction => handleFrame(transaction, frame));
     } catch (error) {
       throw !fields.isOtherVersion && isOpenSosFrame(fields)
-        ? new AppError('SOS_NOT_STORED', error.message, {}, {cause: error})
+        ? wrapError('SOS_NOT_STORED', error)
         : error;
     }
   };

@@ -76,7 +76,12 @@ export const createSos = ({
 
   /** While an SOS is open, its attempts and the messages around it may use the reserve too. */
   const handleFailure = async error => {
-    if (error.code === 'STORAGE_FULL' && (await runTransaction(listOpenSos)).length > 0) {
+    if (error.code !== 'STORAGE_FULL') {
+      return;
+    }
+    // If the query fails too, an SOS may be open.
+    const openSosList = await runTransaction(listOpenSos).catch(() => null);
+    if (openSosList?.length !== 0) {
       spaceReserve.releaseSpace();
     }
   };

@@ -4,12 +4,12 @@ import {ActivityIndicator, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import {applyOpacity, createStyleHook, TOUCH_TARGET_SIZE, useTheme} from '../../assets/theme';
+import {MAX_VOICE_DURATION_MS} from '../../codecs/voice/frames';
 import AppText from '../../components/AppText';
 import {useDoubleTapGuard} from '../../components/doubleTapGuard';
 import Icon from '../../components/Icon';
 import {usePermission} from '../../components/usePermission';
 import {showNotice} from '../../redux/app';
-import {MAX_VOICE_DURATION_MS} from '../../redux/media';
 import {SECOND_MS} from '../../timeUnits';
 import HoldButton from './HoldButton';
 import {useVoiceRecording} from './useVoiceRecording';

@@ -1,15 +1,11 @@
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useDispatch} from 'react-redux';
 
+import {MAX_VOICE_DURATION_MS} from '../../codecs/voice/frames';
 import {useCommand} from '../../components/useCommand';
 import {useIsScreenVisible} from '../../components/useIsScreenVisible';
 import {showFailure, showNotice} from '../../redux/app';
-import {
-  cancelRecording,
-  finishRecording,
-  MAX_VOICE_DURATION_MS,
-  startRecording,
-} from '../../redux/media';
+import {cancelRecording, finishRecording, startRecording} from '../../redux/media';
 import {SILENT_LEVELS} from './Waveform';
 
 const BAR_DURATION_MS = MAX_VOICE_DURATION_MS / SILENT_LEVELS.length;

@@ -15,7 +15,7 @@ import {SosCard, SosRow} from './SosPage';
 const CourseCard = ({target, onPress}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
-  const {formatAge, formatDirection, formatDistance, formatHeightDifference} = useFormatters();
+  const {formatAge, formatTowards, formatDistance, formatHeightDifference} = useFormatters();
   const now = useNow();
   const ownFix = useOwnFix();
   if (!ownFix) {
@@ -47,7 +47,7 @@ const CourseCard = ({target, onPress}) => {
         </View>
         <View style={styles.texts}>
           <AppText variant="title">
-            {hasBearing ? `${distance} ${formatDirection(bearingDegrees).toLowerCase()}` : distance}
+            {hasBearing ? `${distance} ${formatTowards(bearingDegrees)}` : distance}
           </AppText>
           {heightDifferenceM !== null && (
             <AppText variant="caption" color={colors.textSecondary}>

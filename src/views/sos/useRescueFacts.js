@@ -29,8 +29,7 @@ const MAX_PLACE_DISTANCE_M = 10_000;
  */
 export const useRescueFacts = (packId, point) => {
   const {t} = useTranslation();
-  const {formatAge, formatDistance, formatDirection, formatTimestamp, formatNumber} =
-    useFormatters();
+  const {formatAge, formatDistance, formatTowards, formatTimestamp, formatNumber} = useFormatters();
   const now = useNow();
   const places = useSelector(state => selectPack(state, packId)?.places) ?? [];
   if (!point) {
@@ -60,7 +59,7 @@ export const useRescueFacts = (packId, point) => {
       : t('rescue.fromPlace', {
           name,
           distance: formatDistance(distanceM),
-          direction: formatDirection(bearingDegrees).toLowerCase(),
+          direction: formatTowards(bearingDegrees),
         });
   };
 

@@ -97,11 +97,13 @@ const FailedScreen = ({onRetry}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {runCommand} = useCommand();
   const isTab = navigation.getState().type === 'tab';
   const footer = (
     <>
       <Button label={t('common.tryAgain')} onPress={onRetry} />
       <ShareDiagnosticsButton />
+      <Button label={t('start.restart')} variant="text" onPress={() => runCommand(restartApp())} />
     </>
   );
   return (

@@ -33,6 +33,7 @@ const SCREENS = [
   [Route.COUNTRY_SEARCH, 'Albania', ['Explore', 'Take maps along', 'Add a country']],
   [Route.SOS, 'Sending, attempt 1', ['Explore', 'When you call for help']],
   [Route.SOS, 'Jonas needs help', ['Explore', 'When someone needs help']],
+  [Route.RESCUE_DETAILS, 'Read this to the rescue service', ['Map', 'Hut', 'Details for rescue']],
   [Route.SETTINGS, 'Delete all data', ['Ridge', 'All packs', /^Settings$/]],
   [Route.APPEARANCE, 'Daylight', ['Settings', 'Appearance']],
   [Route.LANGUAGE, 'Deutsch', ['Settings', 'Language']],
@@ -107,7 +108,7 @@ describe('a sample SOS', () => {
   test('can be shown on the map', async () => {
     const {view} = await openDemo('Explore', 'When someone needs help');
 
-    await pressControls(view, 'Show on map');
+    await view.pressButton('Map');
 
     expect(within(view.getByTestId('map-terrain')).getByText('SOS · Jonas')).toBeOnTheScreen();
   });

@@ -145,7 +145,7 @@ describe('markers', () => {
     await ben.core.locationTracker.loadLastKnownFix();
     await view.runAction(ben.startSos);
     await view.advanceTime(TRANSFER_MS);
-    await view.pressButton('Show on map');
+    await view.pressButton('Map');
     expect(view.getByText('SOS · Ben · now')).toBeOnTheScreen();
 
     await view.runAction(ben.endSos);

@@ -2,12 +2,19 @@ import {DELIVERY_MS, renderSosPack, runAndDeliver, startOwnSos} from './sosSteps
 
 const OWN_POSITION = {latitude: 46.37821, longitude: 13.83664, altitudeM: 2150};
 const SENDER_POSITION = {latitude: 46.36514, longitude: 13.82871, altitudeM: 1840};
-const HUT = {name: 'Vodnik hut', latitude: 46.35974, longitude: 13.82871};
+const HUT = {
+  type: 'place',
+  itemId: 7,
+  kind: 'hut',
+  name: 'Vodnik hut',
+  latitude: 46.35974,
+  longitude: 13.82871,
+};
 
 const openRescueDetails = async () => {
   const pack = await renderSosPack({position: OWN_POSITION});
   const {view, ben} = pack;
-  await runAndDeliver(view, () => ben.sendContent({type: 'rallyPoint', ...HUT}));
+  await runAndDeliver(view, () => ben.sendContent(HUT));
   await ben.setFix(SENDER_POSITION);
   await runAndDeliver(view, ben.startSos);
   await runAndDeliver(view, () => ben.messaging.setSosDetails({cause: 'injury', peopleCount: 1}));
@@ -45,4 +52,17 @@ test('the sender adds what happened and how many people with one tap each', asyn
   await view.advanceTime(DELIVERY_MS);
 
   expect(await ben.getSos()).toMatchObject({cause: 'avalanche', peopleCount: 3});
+});
+
+test('the details also open for a member who has sent no SOS', async () => {
+  const {world, view, ben} = await renderSosPack({position: OWN_POSITION});
+  const fix = {...SENDER_POSITION, accuracyM: 6, fixedAt: world.clock.getTime()};
+  await runAndDeliver(view, () => ben.sendContent({type: 'position', fix}));
+  await view.pressTab(/Map/);
+  await view.pressButton(/^Ben · /);
+
+  await view.pressButton(/Details for rescue/);
+
+  expect(view.getByLabelText('46.36514 N, 13.82871 E')).toBeOnTheScreen();
+  expect(view.getByText('1,840 m')).toBeOnTheScreen();
 });

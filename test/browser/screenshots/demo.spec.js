@@ -108,7 +108,7 @@ test('demo SOS', async ({openPreview}) => {
   await captureAfter('call-notice', 'Try calling 112');
   await closeNotice();
   await captureAfter('incoming-sos', 'Explore', 'When someone needs help');
-  await captureAfter('sos-on-map', 'Show on map');
+  await captureAfter('sos-on-map', /^Map$/);
 });
 
 test('demo on a small phone with large text', async ({openPreview}) => {

@@ -58,7 +58,7 @@ test('base map', async ({openPreview}) => {
   await pressTab(phone, 'Chat');
   await capture('map/bubbles');
   await map.runInHost(({getMember}) => getMember('Jonas').startSos());
-  await pressButtons('Show on map', 'Zoom out');
+  await pressButtons(/^Map$/, 'Zoom out');
   await capture('map/sos-marker');
 });
 

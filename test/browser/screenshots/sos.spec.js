@@ -46,6 +46,9 @@ test('own SOS', async ({openPreview}) => {
   await chat.phone.getByRole('radio', {name: '2'}).click();
   await chat.phone.getByRole('radio', {name: 'Injury'}).click();
   await chat.capture('sos/details');
+  for (const callsign of ['Ilka', 'Noor', 'Piet']) {
+    await runAndDeliver(chat, callsign, 'confirmSos');
+  }
   await chat.pressButton('End SOS');
   await chat.capture('sos/end-dialog');
   await chat.pressButton('End SOS');
@@ -139,4 +142,16 @@ test('SOS on a small phone with large text', async ({openPreview}) => {
   await runAndDeliver(chat, 'Jonas', 'startSos');
   await runAndDeliver(chat, 'Ilka', 'startSos');
   await chat.capture('sos/two-alarms-large-text-de');
+});
+
+test('rescue details without an SOS', async ({openPreview}) => {
+  const chat = await openChat(openPreview);
+  await chat.phone.getByRole('tab', {name: 'Map'}).click();
+  await chat.pressButton(/^Teo · /);
+  await chat.pressButton(/Details for rescue/);
+  await chat.capture('sos/rescue-member');
+  await chat.pressButton('Back');
+  await chat.pressButton('Planika hut');
+  await chat.pressButton(/Details for rescue/);
+  await chat.capture('sos/rescue-place');
 });
