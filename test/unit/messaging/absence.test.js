@@ -25,9 +25,9 @@ const exchangeTexts = async ({phones, advanceTime}, {textCount, intervalMs}) => 
   return texts;
 };
 
-const bringCleoBack = async ({cleo, advanceTime}) => {
+const bringCleoBack = async ({cleo, advanceTime}, catchUpMs = 10 * MINUTE_MS) => {
   cleo.radio.setPower(true);
-  await advanceTime(2 * HOUR_MS);
+  await advanceTime(catchUpMs);
 };
 
 const listContents = async phone => (await phone.listMessages()).map(({content}) => content);
@@ -40,7 +40,7 @@ test.each([
   const world = await createPackWithoutCleo();
   const texts = await exchangeTexts(world, conversation);
 
-  await bringCleoBack(world);
+  await bringCleoBack(world, conversation.textCount * MINUTE_MS);
 
   expect(await listContents(world.cleo)).toEqual(texts.map(text => ({type: 'text', text})));
 });

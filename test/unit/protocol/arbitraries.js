@@ -10,10 +10,6 @@ import {STICKER_TYPES} from '../../../src/protocol/stickers';
 
 const createRecord = model => fc.record(model, {noNullPrototype: true});
 const createBytes = (minLength, maxLength) => fc.uint8Array({minLength, maxLength});
-const sosEnding = fc.option(
-  createRecord({signerNodeId: uint32, elapsedSeconds: uint32, signature: createBytes(64, 64)}),
-);
-
 const createContent = (type, model) => createRecord({type: fc.constant(type), ...model});
 const createDegrees = limit =>
   fc.integer({min: -limit * 1e6, max: limit * 1e6}).map(units => units / 1e6);
@@ -34,6 +30,10 @@ const position = createRecord({
   fixAgeSeconds: uint32,
 });
 const mediaData = createBytes(1, 1400).map(bytes => base64.encode(bytes));
+
+const sosEnding = fc.option(
+  createRecord({signerNodeId: uint32, elapsedSeconds: uint32, signature: createBytes(64, 64)}),
+);
 
 const fragment = fc.oneof(
   fc.constant({fragmentIndex: 0, fragmentCount: 1, paddingLength: 0, burstRemainingMs: 0}),
