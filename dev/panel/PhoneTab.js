@@ -7,6 +7,7 @@ import Note from './Note';
 import PositionControls from './PositionControls';
 import RadioControls from './RadioControls';
 import SliderRow from './SliderRow';
+import StorageControls from './StorageControls';
 import SwitchRow from './SwitchRow';
 
 const PERMISSION_LABELS = {
@@ -121,6 +122,9 @@ const PhoneTab = ({preview, phone, onSelectPhone}) => {
             onChange={() => setControls({alertProblems: xor(controls.alertProblems, [problem])})}
           />
         ))}
+      </Section>
+      <Section title="Damaged storage" isPadded>
+        <StorageControls phone={phone} />
       </Section>
       <Section title="Map downloads" isPadded>
         <Choice

@@ -2,6 +2,16 @@ import {createNanoEvents} from 'nanoevents';
 
 import {selectActivePack} from '../../src/redux/packs';
 
+const STORAGE_DAMAGES = {
+  emptyDatabase: ({database}) => database.deleteFile(),
+  truncateDatabase: ({database}) => {
+    const fileBytes = database.exportFile();
+    return database.loadFile(fileBytes.slice(0, fileBytes.length / 2));
+  },
+  deleteKeys: async ({secureStorage}) =>
+    Promise.all((await secureStorage.listSecretNames()).map(secureStorage.deleteSecret)),
+};
+
 /**
  * The host's side of a phone that runs the app in an iframe. `system` is what its operating
  * system draws over the app.
@@ -33,6 +43,13 @@ export const createSimulatedPhone = ({index, device, mesh}) => {
     reportChange();
   };
 
+  /** `damageName` is a key of STORAGE_DAMAGES. */
+  const restartWithDamage = async damageName => {
+    await phone.runtime.stop();
+    await STORAGE_DAMAGES[damageName](device);
+    await phone.runtime.start();
+  };
+
   const phone = {
     index,
     name: `Phone ${index + 1}`,
@@ -42,6 +59,7 @@ export const createSimulatedPhone = ({index, device, mesh}) => {
     setSystem,
     showDialog,
     attachApp,
+    restartWithDamage,
     setControls: device.setControls,
     /** The paired radio or, without one, the phone's own. */
     getRadio: () => mesh.getRadio(phone.runtime?.core.radio.getState().radio?.id ?? device.radioId),

@@ -13,6 +13,7 @@ import {selectActivePackId} from '../redux/packs';
 import {selectAlarmingSos} from '../redux/sos';
 import SosAlarmOverlay from '../views/sos/SosAlarmOverlay';
 import SosButton from '../views/sos/SosButton';
+import RepairReportDialog from '../views/start/RepairReportDialog';
 import RootNavigator from './RootNavigator';
 
 const SOS_BUTTON = <SosButton />;
@@ -40,6 +41,7 @@ const AppShell = ({initialRouteName, children}) => {
               <ModalHost>
                 <RootNavigator initialRouteName={initialRouteName} />
                 {children}
+                <RepairReportDialog />
               </ModalHost>
             </CoverableView>
             {isAlarming && <SosAlarmOverlay sos={alarmingSos} />}

@@ -1,15 +1,23 @@
 import {Mutex} from 'async-mutex';
+import findKey from 'lodash/findKey';
 import {createNanoEvents} from 'nanoevents';
 
 import {wrapError} from '../AppError';
-import {migrateSchema} from './migrations';
+import {getSchemaVersion, migrateSchema} from './migrations';
+import {restoreDatabase} from './repair/restore';
+import {salvageDatabase} from './repair/salvage';
 
 const PRAGMAS = ['foreign_keys = ON', 'secure_delete = ON', 'synchronous = FULL'];
-const SQLITE_FULL_MESSAGE = 'database or disk is full';
+// The driver's errors have only SQLite's message.
+const MESSAGE_PATTERNS_BY_CODE = {
+  STORAGE_FULL: /database or disk is full/,
+  STORAGE_DAMAGED: /image is malformed|malformed database schema|file is not a database/,
+};
+const NO_RECOVERY_DATA = {backupText: null, secretNames: []};
 
 const throwStorageError = error => {
-  const code = error.message.includes(SQLITE_FULL_MESSAGE) ? 'STORAGE_FULL' : 'STORAGE_FAILED';
-  throw wrapError(code, error);
+  const code = findKey(MESSAGE_PATTERNS_BY_CODE, pattern => pattern.test(error.message));
+  throw wrapError(code ?? 'STORAGE_FAILED', error);
 };
 
 /**
@@ -22,10 +30,19 @@ const throwStorageError = error => {
  *   listeners after the commit, once per distinct `changeName` and `id`.
  */
 
-/** Serializes all access to the `database` service. */
-export const createConnection = (database, clock) => {
+/**
+ * Serializes all access to the `database` service, and repairs its file when a page is damaged.
+ *
+ * @param {() => Promise<import('./repair/restore').RecoveryData>} readRecoveryData
+ */
+export const createConnection = (
+  database,
+  clock,
+  readRecoveryData = async () => NO_RECOVERY_DATA,
+) => {
   const mutex = new Mutex();
   const events = createNanoEvents();
+  let hasRepairFailed = false;
 
   const execute = (sql, parameters) => {
     try {
@@ -55,32 +72,80 @@ export const createConnection = (database, clock) => {
     return {now: clock.getTime(), execute, afterCommit, reportChange};
   };
 
-  /** Runs the synchronous `callback(transaction)` and resolves with its result once committed. */
+  const commitTransaction = async callback => {
+    const commitListeners = [];
+    let result;
+    execute('BEGIN');
+    try {
+      result = callback(createTransaction(listener => commitListeners.push(listener)));
+      await database.executeAsync('COMMIT').catch(throwStorageError);
+    } catch (error) {
+      rollBackTransaction();
+      throw error;
+    }
+    commitListeners.forEach(listener => listener());
+    return result;
+  };
+
+  const applyPragmas = () => PRAGMAS.forEach(pragma => execute(`PRAGMA ${pragma}`));
+
+  const rebuildFile = async () => {
+    hasRepairFailed = true;
+    const recoveryData = await readRecoveryData().catch(throwStorageError);
+    const salvage = salvageDatabase(execute);
+    await database.replaceFile(() => {
+      applyPragmas();
+      return commitTransaction(transaction => restoreDatabase(transaction, salvage, recoveryData));
+    });
+    hasRepairFailed = false;
+  };
+
+  /**
+   * Runs the synchronous `callback(transaction)` and resolves with its result once committed.
+   * If it reads a damaged page, it is rolled back, and runs again after the repair.
+   */
   const runTransaction = callback =>
     mutex.runExclusive(async () => {
-      const commitListeners = [];
-      let result;
-      execute('BEGIN');
       try {
-        result = callback(createTransaction(listener => commitListeners.push(listener)));
-        await database.executeAsync('COMMIT').catch(throwStorageError);
+        return await commitTransaction(callback);
       } catch (error) {
-        rollBackTransaction();
-        throw error;
+        if (error.code !== 'STORAGE_DAMAGED' || hasRepairFailed) {
+          throw error;
+        }
+        await rebuildFile();
+        return commitTransaction(callback);
       }
-      commitListeners.forEach(listener => listener());
-      return result;
     });
 
+  /** An empty file beside this installation's secrets has lost its content. */
+  const isFileLost = async () => {
+    if (getSchemaVersion({execute}) > 0) {
+      return false;
+    }
+    const {secretNames} = await readRecoveryData().catch(throwStorageError);
+    return secretNames.length > 0;
+  };
+
+  /** Rejects with STORAGE_DAMAGED if even the schema is unreadable. The user can then `repair`. */
   const open = async () => {
     await mutex.runExclusive(async () => {
+      hasRepairFailed = false;
       await database.open().catch(throwStorageError);
-      PRAGMAS.forEach(pragma => execute(`PRAGMA ${pragma}`));
+      applyPragmas();
+      if (await isFileLost()) {
+        await rebuildFile();
+      }
     });
-    await runTransaction(migrateSchema);
+    await runTransaction(transaction => migrateSchema(transaction));
   };
 
   const deleteFile = () => mutex.runExclusive(() => database.deleteFile().catch(throwStorageError));
 
-  return {open, runTransaction, deleteFile, onChange: listener => events.on('change', listener)};
+  return {
+    open,
+    runTransaction,
+    repair: () => mutex.runExclusive(rebuildFile),
+    deleteFile,
+    onChange: listener => events.on('change', listener),
+  };
 };

@@ -20,6 +20,7 @@ import routes from './catalogs/routes.json';
 import settings from './catalogs/settings.json';
 import sos from './catalogs/sos.json';
 import start from './catalogs/start.json';
+import storage from './catalogs/storage.json';
 import threads from './catalogs/threads.json';
 import tripExport from './catalogs/tripExport.json';
 
@@ -45,6 +46,7 @@ const CATALOGS = [
   settings,
   sos,
   start,
+  storage,
   threads,
   tripExport,
 ];

@@ -41,6 +41,7 @@ export const createMessaging = ({
   scheduler,
   clock,
   random,
+  logger,
 }) => {
   const {runTransaction} = connection;
   const {getLatestFix} = locationTracker;
@@ -49,7 +50,7 @@ export const createMessaging = ({
   const reportOutboxChange = () => events.emit('outboxChanged');
   const getMonotonicTime = createMonotonicTimeReader(clock);
 
-  const keyring = createKeyring({secureStorage, runTransaction, reportFailure});
+  const keyring = createKeyring({secureStorage, logger, runTransaction, reportFailure});
   const budget = createBudgetTracker({clock, getMonotonicTime});
   const channelLoad = createChannelLoad();
   const writeThrottle = createWriteThrottle({
@@ -143,6 +144,7 @@ export const createMessaging = ({
     unsubscribers = [
       radio.on('frame', event => inbox.receiveFrame(event).catch(reportFailure)),
       radio.on('connect', handleConnect),
+      radio.on('telemetry', () => keyring.retryUnreadableSecrets().catch(reportFailure)),
       radio.on('disconnect', reportOutboxChange),
       radio.on('disconnect', delivery.handleDisconnect),
       radio.on('telemetry', channelLoad.recordTelemetry),

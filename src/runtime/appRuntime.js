@@ -23,6 +23,7 @@ import {startMessageNotifications} from './messageNotifications';
 import {observeStore} from './observeStore';
 import {startConnectionAlerts, startRadioBatteryAlerts} from './radioAlerts';
 import {startSosAlerts} from './sosAlerts';
+import {startStorageAlerts} from './storageAlerts';
 import {syncStoreWithMessaging} from './storeSync';
 
 /**
@@ -35,7 +36,7 @@ export const createAppRuntime = services => {
   const {fileCache, location, secureStorage, settingsStorage} = services;
 
   const core = createCore(services);
-  const {messaging, radio, locationTracker, scheduler, connection} = core;
+  const {messaging, radio, locationTracker, scheduler, connection, storageRepair} = core;
   const i18n = createI18n();
   const maps = createMaps({connection, mapProvider: services.mapProvider, scheduler, clock});
   const media = createMedia({
@@ -67,6 +68,7 @@ export const createAppRuntime = services => {
     media,
     messaging,
     radio,
+    storageRepair,
     i18n,
     appInfo,
     backgroundService,
@@ -102,6 +104,7 @@ export const createAppRuntime = services => {
   startConnectionAlerts({store, radio, notifications, clock, i18n, reportFailure});
   startRadioBatteryAlerts({store, notifications, i18n, reportFailure});
   startFailureAlerts({store, messaging, notifications, i18n, reportFailure});
+  startStorageAlerts({store, storageRepair, notifications, i18n, reportFailure});
   startBackgroundPolicy({store, backgroundService, i18n, reportFailure});
   startBackgroundTracking({store, locationTracker, notifications, clock, i18n, reportFailure});
 

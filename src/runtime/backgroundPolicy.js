@@ -3,6 +3,7 @@ import min from 'lodash/min';
 import {selectIsForeground} from '../redux/app';
 import {selectOwnFix} from '../redux/location';
 import {selectActiveRegionId} from '../redux/maps';
+import {selectPacksWithoutKeys} from '../redux/membership';
 import {selectPacks} from '../redux/packs';
 import {selectIsGranted} from '../redux/permissions';
 import {selectHasPairedRadio} from '../redux/radio';
@@ -54,14 +55,16 @@ const selectTitleKey = state => {
   return isSharing ? 'notifications.liveSharingServiceTitle' : 'common.radioConnected';
 };
 
-const selectBodyKey = state => {
+const selectBody = state => {
   if (!selectIsConnected(state)) {
     const {connectionStatus} = state.radio;
-    return connectionStatus === 'connecting'
-      ? 'notifications.reconnecting'
-      : `radio.statuses.${connectionStatus}`;
+    const isRetrying = connectionStatus === 'connecting';
+    return {key: isRetrying ? 'notifications.reconnecting' : `radio.statuses.${connectionStatus}`};
   }
-  return 'notifications.listening';
+  const packNames = selectPacksWithoutKeys(state).map(pack => pack.name);
+  return packNames.length > 0
+    ? {key: 'notifications.notListeningForPack', values: {pack: packNames.join(', ')}}
+    : {key: 'notifications.listening'};
 };
 
 /** Returns null without a radio, and undefined until the app has loaded and so can tell. */
@@ -74,7 +77,7 @@ const selectService = state => {
   }
   return {
     titleKey: selectTitleKey(state),
-    bodyKey: selectBodyKey(state),
+    body: selectBody(state),
     needsLocation: selectFixIntervalMs(state) !== null,
     needsTimers: selectIsSosRepeating(state),
     language: state.settings.language,
@@ -87,10 +90,10 @@ const selectKeepsScreenAwake = state =>
 
 /** Keeps the process alive while a radio is paired, and the screen on while that is needed. */
 export const startBackgroundPolicy = ({store, backgroundService, i18n, reportFailure}) => {
-  const buildServiceOptions = ({titleKey, bodyKey, needsLocation, needsTimers}) => ({
+  const buildServiceOptions = ({titleKey, body, needsLocation, needsTimers}) => ({
     texts: {
       title: i18n.t(titleKey),
-      body: i18n.t(bodyKey),
+      body: i18n.t(body.key, body.values),
       refusedTitle: i18n.t('notifications.notListeningTitle'),
       refusedBody: i18n.t('notifications.notListeningBody'),
     },

@@ -4,6 +4,7 @@ import {createRadioManager} from '../radio/radioManager';
 import {createBuzzer} from './buzzer/buzzer';
 import {createLocationTracker} from './locationTracker';
 import {createScheduler} from './scheduler';
+import {createStorageRepair, readRecoveryData} from './storageRepair';
 
 /**
  * The part of the app that receives, stores, acks and repairs. It needs no store and no screen.
@@ -24,7 +25,10 @@ export const createCore = ({
   spaceReserve,
 }) => {
   const scheduler = createScheduler(clock, logger.logError);
-  const connection = createConnection(database, clock);
+  const connection = createConnection(database, clock, () =>
+    readRecoveryData({secureStorage, settingsStorage}),
+  );
+  const storageRepair = createStorageRepair({connection, settingsStorage, scheduler, logger});
   const locationTracker = createLocationTracker({location, permissions, scheduler, clock});
   const radio = createRadioManager({radioLink, settingsStorage, scheduler, clock});
   const messaging = createMessaging({
@@ -37,6 +41,7 @@ export const createCore = ({
     scheduler,
     clock,
     random,
+    logger,
   });
   const buzzer = createBuzzer({messaging, radio, scheduler, random, logger});
 
@@ -51,6 +56,7 @@ export const createCore = ({
   /** `beforeRadioStart` runs when the stored data is readable and no frame has arrived yet. */
   const start = async ({beforeRadioStart} = {}) => {
     await connection.open();
+    storageRepair.start();
     await messaging.start();
     await beforeRadioStart?.();
     buzzer.start();
@@ -61,7 +67,18 @@ export const createCore = ({
     await radio.stop();
     await buzzer.stop();
     await messaging.stop();
+    await storageRepair.stop();
   };
 
-  return {scheduler, connection, locationTracker, radio, messaging, buzzer, start, stop};
+  return {
+    scheduler,
+    connection,
+    storageRepair,
+    locationTracker,
+    radio,
+    messaging,
+    buzzer,
+    start,
+    stop,
+  };
 };

@@ -5,6 +5,7 @@ import noop from 'lodash/noop';
 import {getErrorCode, wrapError} from '../AppError';
 import {setAppStatus, setForeground, showFailure} from '../redux/app';
 import {refreshPermissions} from '../redux/permissions';
+import {loadRepairReport} from '../redux/repairReport';
 import {loadSettings} from '../redux/settings';
 import {resetState} from '../redux/store';
 import {loadMessagingState} from './storeSync';
@@ -13,8 +14,8 @@ import {loadMessagingState} from './storeSync';
 const DELETION_MARKER_KEY = 'isDeletionPending';
 
 /**
- * Returns the thunks `start`, `restart`, `deleteAllData` and `stop`, which run one at a time.
- * A failure of the first three becomes the app status 'failed'.
+ * Returns the thunks `start`, `restart`, `repairStorage`, `deleteAllData` and `stop`, which run one
+ * at a time. A failure of the first four becomes the app status 'failed'.
  */
 export const createLifecycle = ({
   core,
@@ -52,16 +53,22 @@ export const createLifecycle = ({
     await settingsStorage.clearItems();
   };
 
+  const readDeletionMarker = () =>
+    settingsStorage.getItem(DELETION_MARKER_KEY).catch(error => {
+      throw wrapError('STORAGE_FAILED', error);
+    });
+
   const startModules = async dispatch => {
     const reportFailure = error => dispatch(showFailure(error));
     dispatch(setForeground(appState.isForeground()));
-    if (await settingsStorage.getItem(DELETION_MARKER_KEY)) {
+    if (await readDeletionMarker()) {
       await wipeStoredData();
     }
     await dispatch(loadSettings());
     await dispatch(refreshPermissions()).catch(reportFailure);
     await core.start({beforeRadioStart: () => dispatch(loadMessagingState())});
     await maps.start();
+    await dispatch(loadRepairReport());
     // A process that was killed during a photo or a recording has left its file behind.
     await fileCache.clearCache().catch(reportFailure);
     // This rejects if location access was revoked, in which case no updates are running.
@@ -98,6 +105,8 @@ export const createLifecycle = ({
   return {
     start: dispatch => runSteps(dispatch, [startModules]),
     restart: dispatch => runSteps(dispatch, [stopModules, startModules]),
+    repairStorage: dispatch =>
+      runSteps(dispatch, [stopModules, core.connection.repair, startModules]),
     deleteAllData: dispatch =>
       runSteps(dispatch, [
         markDeletion,

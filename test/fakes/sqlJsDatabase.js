@@ -81,5 +81,34 @@ export const createSqlJsDatabase = (fileBytes, {hasStatementCache = true} = {}) 
     return bytes;
   };
 
-  return {open, execute, executeAsync: async sql => execute(sql), deleteFile, exportFile};
+  const replaceFile = async fillFile => {
+    statementsBySql.clear();
+    const previousConnection = connection;
+    connection = new previousConnection.constructor();
+    try {
+      await fillFile();
+    } catch (error) {
+      await deleteFile();
+      connection = previousConnection;
+      throw error;
+    }
+    previousConnection.close();
+  };
+
+  /** Replaces the file's content with `bytes`, as damage or a restored backup does. */
+  const loadFile = async bytes => {
+    await deleteFile();
+    initialBytes = bytes;
+    await open();
+  };
+
+  return {
+    open,
+    execute,
+    replaceFile,
+    loadFile,
+    executeAsync: async sql => execute(sql),
+    deleteFile,
+    exportFile,
+  };
 };

@@ -1,19 +1,21 @@
 import {concatBytes} from '@noble/hashes/utils.js';
 import {Mutex} from 'async-mutex';
 import memoize from 'lodash/memoize';
+import noop from 'lodash/noop';
 
-import AppError from '../../AppError';
-import {listJoinCards} from '../../database/joinCodes';
+import AppError, {wrapError} from '../../AppError';
 import {listPacks} from '../../database/packs';
 import {deriveBuzzerKey} from '../../protocol/buzzer';
+import {
+  getCardSecretName,
+  getPackSecretName,
+  listUsedSecretNames,
+} from '../../database/secretNames';
 import {derivePairwiseKey} from '../../protocol/directMessage';
 import {getNodeId, KEY_BYTES} from '../../protocol/keys';
 
-const getPackSecretName = (packId, nodeId) => `pack.${packId}.${nodeId}`;
-const getCardSecretName = nodeId => `joinCard.${nodeId}`;
-
 const throwKeychainError = error => {
-  throw new AppError('KEYCHAIN_FAILED', error.message);
+  throw wrapError('KEYCHAIN_FAILED', error);
 };
 
 /**
@@ -51,18 +53,14 @@ const parseMembership = (packId, secret) =>
     publicKey: secret.slice(2 * KEY_BYTES),
   });
 
-const listUsedSecretNames = transaction => [
-  ...listPacks(transaction).map(pack => getPackSecretName(pack.id, pack.ownNodeId)),
-  ...listJoinCards(transaction).map(card => getCardSecretName(card.nodeId)),
-];
-
 /**
  * Keeps the keychain consistent with the database. A secret is written before its row and deleted
  * after it, so an interruption leaves at most an unused secret, which the next start deletes.
  */
-export const createKeyring = ({secureStorage, runTransaction, reportFailure}) => {
+export const createKeyring = ({secureStorage, logger, runTransaction, reportFailure}) => {
   const membershipsByPackId = new Map();
   const mutex = new Mutex();
+  let hasUnreadableSecrets = false;
 
   const getSecret = name => secureStorage.getSecret(name).catch(throwKeychainError);
 
@@ -84,14 +82,39 @@ export const createKeyring = ({secureStorage, runTransaction, reportFailure}) =>
       return result;
     });
 
-  const loadMemberships = async () => {
-    for (const pack of await commitChange(null, listPacks)) {
-      const secret = await getSecret(getPackSecretName(pack.id, pack.ownNodeId));
-      if (secret) {
-        membershipsByPackId.set(pack.id, parseMembership(pack.id, secret));
+  /** A pack whose secret cannot be read stays without a membership, and stops no other pack. */
+  const readMemberships = async (packs, onError) => {
+    hasUnreadableSecrets = false;
+    for (const pack of packs) {
+      try {
+        const secret = await getSecret(getPackSecretName(pack.id, pack.ownNodeId));
+        if (secret) {
+          membershipsByPackId.set(pack.id, parseMembership(pack.id, secret));
+        }
+      } catch (error) {
+        hasUnreadableSecrets = true;
+        onError(error);
       }
     }
   };
+
+  const loadMemberships = async () =>
+    readMemberships(await commitChange(null, listPacks), logger.logError);
+
+  /** A keychain error can be temporary. `loadMemberships` has already logged it. */
+  const retryUnreadableSecrets = () =>
+    mutex.runExclusive(async () => {
+      if (!hasUnreadableSecrets) {
+        return;
+      }
+      const packs = (await runTransaction(listPacks)).filter(
+        ({id}) => !membershipsByPackId.has(id),
+      );
+      await readMemberships(packs, noop);
+      await runTransaction(transaction =>
+        packs.forEach(pack => transaction.reportChange('packChanged', pack.id)),
+      );
+    });
 
   const addMembership = (membership, insertRows) => {
     const {packId, nodeId, packKey, secretKey, publicKey} = membership;
@@ -117,6 +140,7 @@ export const createKeyring = ({secureStorage, runTransaction, reportFailure}) =>
 
   return {
     loadMemberships,
+    retryUnreadableSecrets,
     unloadMemberships: () => membershipsByPackId.clear(),
     addMembership,
     removeMembership,

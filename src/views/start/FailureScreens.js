@@ -16,6 +16,7 @@ import StatusMessage from '../../components/StatusMessage';
 import {useCommand} from '../../components/useCommand';
 import {restartApp} from '../../redux/app';
 import {shareDiagnostics} from '../../redux/diagnostics';
+import {repairStorage} from '../../redux/repairReport';
 import DeleteAllDataDialog from '../settings/DeleteAllDataDialog';
 
 const ShareDiagnosticsButton = () => {
@@ -59,7 +60,11 @@ export const StartFailureScreen = () => {
         icon="database-alert-outline"
         title={t(isDeletionFailure ? 'start.deletionFailureTitle' : 'start.failureTitle')}
         message={t(`errors.${failureCode}`)}>
-        <Button label={t('common.tryAgain')} onPress={() => runCommand(restartApp())} />
+        {failureCode === 'STORAGE_DAMAGED' ? (
+          <Button label={t('storage.repair')} onPress={() => runCommand(repairStorage())} />
+        ) : (
+          <Button label={t('common.tryAgain')} onPress={() => runCommand(restartApp())} />
+        )}
         <ShareDiagnosticsButton />
         <Button
           label={t('settings.deleteAll.action')}

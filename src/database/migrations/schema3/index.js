@@ -5,8 +5,9 @@ import {ADD_MESSAGE_DIGESTS} from './messageDigests';
 import {EXTEND_MESSAGE_LOGS} from './messageLogs';
 import {ADD_MESSAGE_VISIBILITY} from './messageVisibility';
 import {KEEP_PARTIAL_PHOTOS} from './partialPhotos';
-import {ADD_TRACK_POINTS} from './trackPoints';
+import {ADD_REPAIRS} from './repairs';
 import {ADD_SOS_STATES} from './sosStates';
+import {ADD_TRACK_POINTS} from './trackPoints';
 
 /** Schema 3. Each subject has its steps in its own file. */
 export const SCHEMA_3 = [
@@ -19,4 +20,5 @@ export const SCHEMA_3 = [
   ...ADD_MAP_ITEMS,
   ...ADD_TRACK_POINTS,
   ...ADD_SOS_STATES,
+  ...ADD_REPAIRS,
 ];
