@@ -26,7 +26,7 @@ import {insertRow, queryRow, queryRows, updateRow, upsertRow} from './rows';
  * @property {?number} endedAt With `endedByNodeId`, set while the SOS is not open.
  * @property {?number} endedByNodeId
  * @property {?Fix} unsentFix An own fix that is newer than `fix`.
- * @property {boolean} hasNews The next own attempt does not wait for the schedule.
+ * @property {number} earlyFrameCount How many of the next own frames do not wait for the schedule.
  * @property {number} leadMs How long before the schedule the last own attempt was due.
  * @property {number} nextLeadMs The same for the next one.
  */

@@ -6,6 +6,7 @@ import {isFixStale, selectBetterFix} from '../../maps/geometry/fixes';
 import {SOS_REPEAT_INTERVAL_MS} from '../../protocol/limits';
 import {MessageKind} from '../../protocol/messageKinds';
 import {decodeSosFrame} from '../content/sos/sosAttempts';
+import {EARLY_FRAME_COUNT} from '../content/sos/sosSchedule';
 import {listOpenSos, listOwnOpenSos} from '../content/sos/sosState';
 import {createConfirmationSource} from './confirmationSource';
 import {
@@ -106,10 +107,9 @@ export const createSos = ({
       const storedFix = sos.unsentFix ?? sos.fix;
       const fix = selectBetterFix(storedFix, getLatestFix(), transaction.now);
       if (fix && isWorthStoring(fix, storedFix)) {
-        updateSos(transaction, sos, {
-          unsentFix: fix,
-          hasNews: sos.hasNews || !storedFix || isFixStale(storedFix, transaction.now),
-        });
+        const hadRecentFix = storedFix !== null && !isFixStale(storedFix, transaction.now);
+        const earlyFrameCount = hadRecentFix ? sos.earlyFrameCount : EARLY_FRAME_COUNT;
+        updateSos(transaction, sos, {unsentFix: fix, earlyFrameCount});
       }
     }
   };

@@ -15,7 +15,7 @@ import {generateSosId, signEnding} from '../../protocol/sosBody';
 import {saveOwnAnswer} from '../content/answers';
 import {applyConfirmations} from '../content/sos/sosConfirmations';
 import {applyEnd} from '../content/sos/sosEndings';
-import {getElapsedSeconds} from '../content/sos/sosSchedule';
+import {EARLY_FRAME_COUNT, getElapsedSeconds} from '../content/sos/sosSchedule';
 import {findOwnOpenSos, isOpenSos, listOwnOpenSos} from '../content/sos/sosState';
 import {assertCommander} from '../membership/roleCommands';
 import {queueContent} from '../outbox/outboxCommands';
@@ -73,7 +73,10 @@ export const startSos = (transaction, keyring, {packId, fix}) => {
 /** `details` has `cause`, `peopleCount` or both. */
 export const setSosDetails = (transaction, details) => {
   for (const sos of listOwnOpenSos(transaction)) {
-    updateSos(transaction, sos, {...pick(details, 'cause', 'peopleCount'), hasNews: true});
+    updateSos(transaction, sos, {
+      ...pick(details, 'cause', 'peopleCount'),
+      earlyFrameCount: EARLY_FRAME_COUNT,
+    });
   }
 };
 

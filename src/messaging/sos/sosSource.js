@@ -25,8 +25,8 @@ export const createSosSource = ({keyring, getLatestFix, getBatteryPct, random, o
       ...columns,
       firstFix: sos.firstFix ?? columns.fix,
       unsentFix: null,
-      hasNews: sos.cause !== preparedSos.cause || sos.peopleCount !== preparedSos.peopleCount,
-      leadMs: sos.hasNews ? 0 : sos.nextLeadMs,
+      earlyFrameCount: Math.max(0, sos.earlyFrameCount - 1),
+      leadMs: sos.earlyFrameCount > 0 ? 0 : sos.nextLeadMs,
       nextLeadMs: Math.floor(random.getFloat() * MAX_LEAD_MS),
     });
     const message = updateMessage(transaction, sos, {

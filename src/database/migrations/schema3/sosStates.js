@@ -27,7 +27,7 @@ const NEW_COLUMNS = [
   'cause TEXT',
   'peopleCount INTEGER',
   'batteryPct INTEGER',
-  'hasNews INTEGER NOT NULL DEFAULT 0',
+  'earlyFrameCount INTEGER NOT NULL DEFAULT 0',
   'leadMs INTEGER NOT NULL DEFAULT 0',
   'nextLeadMs INTEGER NOT NULL DEFAULT 0',
   'closedAtSeconds INTEGER',

@@ -4,7 +4,9 @@ import {SosState} from './sosState';
 
 /** Each attempt is early by a random time up to this, so that two SOS do not keep colliding. */
 export const MAX_LEAD_MS = 5 * SECOND_MS;
-const NEWS_INTERVAL_MS = 5 * SECOND_MS;
+/** A change such as new details is sent early this often, in case one frame is lost. */
+export const EARLY_FRAME_COUNT = 2;
+const EARLY_INTERVAL_MS = 5 * SECOND_MS;
 // The flood of one copy ends within this time.
 const COPY_SPACING_MS = 2 * SECOND_MS;
 // An attempt and its buzzer trigger take up to 2% of the time, and the radio allows 10% in all.
@@ -13,8 +15,8 @@ const MAX_ELAPSED_SECONDS = 2 ** 32 - 1;
 
 const getIntervalMs = (sos, copyCount) => {
   // An SOS that was sent is queued again if its msgId has turned out to be taken.
-  if (sos.hasNews || sos.status === 'queued') {
-    return NEWS_INTERVAL_MS * copyCount;
+  if (sos.earlyFrameCount > 0 || sos.status === 'queued') {
+    return EARLY_INTERVAL_MS * copyCount;
   }
   const baseMs = sos.state === SosState.ACTIVE ? SOS_REPEAT_INTERVAL_MS : SOS_UPDATE_INTERVAL_MS;
   return baseMs * Math.max(1, copyCount / MAX_FULL_RATE_COPY_COUNT) + sos.leadMs - sos.nextLeadMs;
