@@ -9,7 +9,7 @@ const MIN_INTERVAL_MS = MINUTE_MS;
 export const createOwnTrackRecorder = runTransaction => {
   let checkedFixedAt = -Infinity;
   return async fix => {
-    if (Math.abs(fix.fixedAt - checkedFixedAt) < MIN_INTERVAL_MS) {
+    if (fix === null || Math.abs(fix.fixedAt - checkedFixedAt) < MIN_INTERVAL_MS) {
       return;
     }
     checkedFixedAt = fix.fixedAt;

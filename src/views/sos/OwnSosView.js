@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import noop from 'lodash/noop';
+import partition from 'lodash/partition';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View} from 'react-native';
@@ -221,6 +222,11 @@ const OwnSosView = ({sos}) => {
   const summary = useSosSummary(sos);
   const fix = selectBetterFix(sos.unsentFix ?? sos.fix, useSelector(selectOwnFix), now);
   const facts = useRescueFacts(sos.packId, fix);
+  // One open question at a time leaves room for the coordinates. The answered ones move below them.
+  const [[openFieldName], answeredFieldNames] = partition(
+    ['cause', 'peopleCount'],
+    name => sos[name] === null,
+  );
 
   const header = (
     <Header hasSosButton={false}>
@@ -245,6 +251,9 @@ const OwnSosView = ({sos}) => {
     <SosPage header={header} actions={actions} mainButton={<EmergencyCallButton />}>
       <StatusCards sos={sos} />
       {sos.attemptCount > 0 && <ResponsesCard sos={sos} />}
+      {sos.attemptCount > 0 && openFieldName && (
+        <SosDetailsCard sos={sos} fieldNames={[openFieldName]} />
+      )}
       {facts ? (
         <RescueCard
           facts={facts}
@@ -253,7 +262,9 @@ const OwnSosView = ({sos}) => {
       ) : (
         <MissingPositionCard />
       )}
-      <SosDetailsCard sos={sos} />
+      {answeredFieldNames.length > 0 && (
+        <SosDetailsCard sos={sos} fieldNames={answeredFieldNames} />
+      )}
       <AppText variant="caption" color={colors.textSecondary} isCentered>
         {t('sos.disclaimer')}
       </AppText>

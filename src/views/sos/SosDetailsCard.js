@@ -43,27 +43,33 @@ const ChoiceGroup = ({title, values, selectedValue, formatValue, onSelect}) => {
   );
 };
 
-/** Lets the sender of `sos` add what happened and to how many people. */
-const SosDetailsCard = ({sos}) => {
+/** Lets the sender of `sos` set the details in `fieldNames`: 'cause', 'peopleCount' or both. */
+const SosDetailsCard = ({sos, fieldNames}) => {
   const styles = useStyles();
   const {t} = useTranslation();
   const {runCommand} = useCommand();
+  const questions = {
+    cause: {
+      title: t('sos.details.causeQuestion'),
+      values: SOS_CAUSES,
+      formatValue: cause => t(`sos.details.causes.${cause}`),
+    },
+    peopleCount: {
+      title: t('sos.details.peopleQuestion'),
+      values: PEOPLE_COUNTS,
+      formatValue: formatPeopleCount,
+    },
+  };
   return (
     <SosCard style={styles.card}>
-      <ChoiceGroup
-        title={t('sos.details.causeQuestion')}
-        values={SOS_CAUSES}
-        selectedValue={sos.cause}
-        formatValue={cause => t(`sos.details.causes.${cause}`)}
-        onSelect={cause => runCommand(setSosDetails({cause}))}
-      />
-      <ChoiceGroup
-        title={t('sos.details.peopleQuestion')}
-        values={PEOPLE_COUNTS}
-        selectedValue={sos.peopleCount}
-        formatValue={formatPeopleCount}
-        onSelect={peopleCount => runCommand(setSosDetails({peopleCount}))}
-      />
+      {fieldNames.map(name => (
+        <ChoiceGroup
+          key={name}
+          {...questions[name]}
+          selectedValue={sos[name]}
+          onSelect={value => runCommand(setSosDetails({[name]: value}))}
+        />
+      ))}
     </SosCard>
   );
 };
