@@ -8,6 +8,7 @@ import {StartFailureScreen} from '../views/start/FailureScreens';
 import LoadingScreen from '../views/start/LoadingScreen';
 import AppShell from './AppShell';
 import DemoSession from './DemoSession';
+import {useOpenedFiles} from './useOpenedFiles';
 
 const AppContent = () => {
   const status = useSelector(state => state.app.status);
@@ -15,6 +16,7 @@ const AppContent = () => {
   const isDemoOpen = useSelector(state => state.app.isDemoOpen);
   const hasOpenSos = useSelector(state => selectSosEvents(state).length > 0);
   const [doubleTapGuard] = useState(createDoubleTapGuard);
+  useOpenedFiles();
 
   const renderContent = () => {
     if (status === 'loading') {

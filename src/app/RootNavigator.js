@@ -37,7 +37,7 @@ import SosScreen from '../views/sos/SosScreen';
 import {renderScreenBoundary} from '../views/start/FailureScreens';
 import StartScreen from '../views/start/StartScreen';
 import HomeTabs from './HomeTabs';
-import {useOpenedFiles} from './useOpenedFiles';
+import {useOpenedFilePreview} from './useOpenedFiles';
 import {useRequestedThread} from './useRequestedThread';
 
 const Stack = createStackNavigator();
@@ -47,7 +47,7 @@ const SCREEN_OPTIONS = {headerShown: false, cardStyle: {flex: 1}};
 const RootNavigator = ({initialRouteName}) => {
   const activePackId = useSelector(selectActivePackId);
   useRequestedThread();
-  useOpenedFiles();
+  useOpenedFilePreview();
 
   return (
     <Stack.Navigator

@@ -18,6 +18,9 @@ export const radius = {button: 16, card: 20, bubbleCorner: 6, sheet: 24};
 
 export const TOUCH_TARGET_SIZE = 48;
 
+/** In a lower window, the banners merge and the map's panel has one row. */
+export const MIN_TALL_WINDOW_HEIGHT = 660;
+
 export const typography = {
   display: {fontSize: 28, lineHeight: 34, fontWeight: '700'},
   title: {fontSize: 22, lineHeight: 28, fontWeight: '700'},

@@ -1,3 +1,4 @@
+import {createContext, useContext} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useTheme} from '../assets/theme';
@@ -28,10 +29,30 @@ const getTones = colors => ({
 // Several banners can stack above a list that must stay usable.
 const MAX_FONT_SCALE = 1.3;
 
+/** Inside a true value, a banner is one line that shares its row with others and is no button. */
+export const MergedBannersContext = createContext(false);
+
 /** A full-width strip below the header. With `onPress` it has a chevron, otherwise `action`. */
 const Banner = ({tone = 'warning', icon, title, message, onPress, action}) => {
   const {colors} = useTheme();
   const {backgroundColor, iconColor, titleColor, messageColor} = getTones(colors)[tone];
+  const isMerged = useContext(MergedBannersContext);
+  if (isMerged) {
+    return (
+      <View style={[styles.mergedBanner, {backgroundColor}]}>
+        <Icon name={icon} size={18} color={iconColor} />
+        <AppText
+          variant="captionBold"
+          color={titleColor}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1}
+          style={styles.texts}>
+          {title}
+        </AppText>
+      </View>
+    );
+  }
+
   const Container = onPress ? Touchable : View;
   return (
     <Container onPress={onPress} style={[styles.banner, {backgroundColor}]}>
@@ -63,6 +84,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
   },
+  mergedBanner: {flex: 1, paddingLeft: 12, flexDirection: 'row', alignItems: 'center', gap: 6},
   texts: {flex: 1, paddingVertical: 8},
 });
 

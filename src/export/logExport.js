@@ -3,30 +3,15 @@ import partition from 'lodash/partition';
 import {summarizeContent} from '../locales/contentSummary';
 import {formatGap, getSystemEvent} from '../locales/systemEvents';
 import {formatDecimalDegrees} from '../maps/geometry/geodesy';
+import {MAX_SOS_PEOPLE_COUNT} from '../protocol/sosBody';
 import {PACK_THREAD_ID} from '../protocol/threads';
-import {MINUTE_MS} from '../timeUnits';
+import {createLogTimes} from './logTimes';
 
 // Only the first line of an entry starts in the first column, so no text can pose as an entry.
 const TEXT_INDENT = '          | ';
 const DETAIL_INDENT = '          ';
 const LINE_BREAKS = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/g;
 const CONTROL_CHARACTERS = /[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu;
-
-/** Returns the ISO 8601 `date`, `clock` time and UTC `offset` of `time` in the phone's zone. */
-const splitTime = time => {
-  const offsetMs = -new Date(time).getTimezoneOffset() * MINUTE_MS;
-  const [date, clock] = new Date(time + offsetMs).toISOString().split(/[T.]/);
-  const offsetClock = new Date(Math.abs(offsetMs)).toISOString().slice(11, 16);
-  return {date, clock, offset: `UTC${offsetMs < 0 ? '-' : '+'}${offsetClock}`};
-};
-
-const formatDay = time => `${splitTime(time).date} (${splitTime(time).offset})`;
-
-/** Leaves out the date if it is that of `referenceTime`. */
-const formatTime = (time, referenceTime = 0) => {
-  const {date, clock} = splitTime(time);
-  return date === splitTime(referenceTime).date ? clock : `${date} ${clock}`;
-};
 
 const indentText = text =>
   text
@@ -37,7 +22,7 @@ const indentText = text =>
 const listHeadingLines = title => ['', title, '='.repeat(title.length)];
 
 /** Returns the functions that turn the records of a PackView into lines. */
-const createLogFormatter = (pack, {t, language}) => {
+const createLogFormatter = (pack, {t, language}, formatTime) => {
   const getName = nodeId =>
     pack.members.find(member => member.nodeId === nodeId)?.callsign ?? t('common.unknownMember');
 
@@ -76,6 +61,24 @@ const createLogFormatter = (pack, {t, language}) => {
     });
   };
 
+  const formatNamesWithTimes = (records, timeKey, referenceTime) =>
+    records
+      .map(record => `${getName(record.nodeId)} ${formatTime(record[timeKey], referenceTime)}`)
+      .join(', ');
+
+  const getSosDetails = (sos, referenceTime) => ({
+    started: formatTime(sos.startedAt, referenceTime),
+    cause: sos.cause && t(`sos.details.causes.${sos.cause}`),
+    people:
+      sos.peopleCount && `${sos.peopleCount}${sos.peopleCount === MAX_SOS_PEOPLE_COUNT ? '+' : ''}`,
+    attempts: sos.attemptCount,
+    confirmers: formatNamesWithTimes(
+      sos.confirmations.filter(({packId}) => packId === pack.id),
+      'confirmedAt',
+      referenceTime,
+    ),
+  });
+
   const listMessageLines = (message, deliveries) => {
     const {content, sentAt, status} = message;
     const {sos} = content;
@@ -84,18 +87,15 @@ const createLogFormatter = (pack, {t, language}) => {
       ? formatSystemLine(message)
       : `${getName(message.senderNodeId)}: ${summarizeContent({t, language}, content)}`;
     const isUnsent = ['queued', 'failed'].includes(status);
-    const formatReceipt = ({nodeId, ackedAt}) =>
-      `${getName(nodeId)} ${formatTime(ackedAt, sentAt)}`;
     const [receipts, missingReceipts] = partition(deliveries, 'ackedAt');
     return [
-      `${splitTime(sentAt).clock}  ${indentText(text)}`,
+      `${formatTime(sentAt, sentAt)}  ${indentText(text)}`,
       ...(content.places ?? []).map(place => `${TEXT_INDENT}${place.name}: ${formatPoint(place)}`),
       ...listDetailLines({
         position: point && formatPoint(point, sentAt),
-        attempts: sos?.attemptCount,
-        confirmers: sos?.confirmerNodeIds.map(getName).join(', '),
+        ...(sos && getSosDetails(sos, sentAt)),
         arrived: message.isLate && formatTime(message.storedAt, sentAt),
-        receipts: receipts.map(formatReceipt).join(', '),
+        receipts: formatNamesWithTimes(receipts, 'ackedAt', sentAt),
         noReceipts: missingReceipts.map(({nodeId}) => getName(nodeId)).join(', '),
       }),
       ...(isUnsent ? [DETAIL_INDENT + t('tripExport.log.notSent')] : []),
@@ -118,9 +118,13 @@ const listThreadMessages = async (thread, {messaging, yieldToEventLoop}) => {
 };
 
 /** Resolves with a plain text of the members and the messages of a PackView, in the app's language. */
-export const exportLog = async (pack, {messaging, i18n, now, includesDirect, yieldToEventLoop}) => {
+export const exportLog = async (
+  pack,
+  {messaging, i18n, now, timeZone, includesDirect, yieldToEventLoop},
+) => {
+  const {formatDay, formatTime} = createLogTimes(timeZone);
   const {t} = i18n;
-  const {getName, listMemberLines, listMessageLines} = createLogFormatter(pack, i18n);
+  const {getName, listMemberLines, listMessageLines} = createLogFormatter(pack, i18n, formatTime);
   const directThreads = pack.members.map(({nodeId, callsign}) => ({
     threadId: nodeId,
     title: t('tripExport.log.directMessages', {callsign}),

@@ -17,6 +17,8 @@ export const appSlice = createSlice({
     notice: null,
     // {packId, threadId, localId?} of a pressed notification, until the navigator has opened it
     requestedThread: null,
+    // A file from another app, until the navigator has opened its preview
+    openedFileUri: null,
   },
   reducers: {
     setAppStatus: (state, {payload: {status, failureCode = null, startId = null}}) => {
@@ -36,6 +38,9 @@ export const appSlice = createSlice({
     hideNotice: state => {
       state.notice = null;
     },
+    setOpenedFileUri: (state, {payload}) => {
+      state.openedFileUri = payload;
+    },
     setRequestedThread: (state, {payload}) => {
       state.requestedThread = payload;
     },
@@ -48,6 +53,7 @@ export const {
   setDemoOpen,
   showNotice,
   hideNotice,
+  setOpenedFileUri,
   setRequestedThread,
 } = appSlice.actions;
 

@@ -15,7 +15,7 @@ const getFileName = (packName, extension) =>
 
 /** Takes {packId, extension: 'gpx' | 'txt', includesDirect}. Opens the share sheet. */
 export const shareTripExport = createThunk(async (dependencies, request) => {
-  const {messaging, sharing, clock, i18n, getState} = dependencies;
+  const {messaging, sharing, appInfo, clock, i18n, getState} = dependencies;
   const {packId, extension, ...options} = request;
   const {exportText, ...fileType} = FORMATS[extension];
   const pack = selectPack(getState(), packId);
@@ -23,6 +23,7 @@ export const shareTripExport = createThunk(async (dependencies, request) => {
     ...options,
     messaging,
     i18n,
+    timeZone: appInfo.getTimeSettings().timeZone,
     now: clock.getTime(),
     yieldToEventLoop: createYieldToEventLoop(clock),
   });

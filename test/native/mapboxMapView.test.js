@@ -87,7 +87,7 @@ test('keeps the order of the native pins when their list is reordered', () => {
 test('draws the accuracy to scale', () => {
   renderMap();
 
-  const {circleRadius} = screen.root.findByType('RNMBXCircleLayer').props.style;
+  const {circleRadius} = screen.root.findByProps({id: 'ownAccuracy'}).props.style;
 
   // At zoom 17 a pixel is 0.597 m on the equator.
   expect(circleRadius.slice(-2)).toEqual([17, expect.closeTo(100.5, 1)]);

@@ -1,19 +1,61 @@
+import {useState} from 'react';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {MIN_TALL_WINDOW_HEIGHT} from '../../assets/theme';
+import {MergedBannersContext} from '../../components/Banner';
 import ErrorBoundary from '../../components/ErrorBoundary';
 import Header from '../../components/Header';
+import Touchable from '../../components/Touchable';
+import {useScreenBlur} from '../../components/useScreenBlur';
+import {selectPacks} from '../../redux/packs';
+import {selectIsRadioConnected} from '../../redux/radio';
+import {selectSosEvents} from '../../redux/sos';
 import RadioBanner from '../radio/RadioBanner';
 import SosBanners from '../sos/SosBanners';
 import LiveSharingBanner from './LiveSharingBanner';
 import OtherVersionBanner from './OtherVersionBanner';
 
-/** What the user must see on every tab and in every thread, most urgent first. */
-const StatusBanners = () => (
-  <>
-    <SosBanners />
-    <RadioBanner />
-    <OtherVersionBanner />
-    <LiveSharingBanner />
-  </>
-);
+const selectHasSeveralBanners = state =>
+  [
+    selectSosEvents(state).length > 0,
+    !selectIsRadioConnected(state),
+    ...selectPacks(state).map(pack => pack.liveSharingUntil !== null),
+  ].filter(Boolean).length > 1;
+
+/**
+ * What the user must see on every tab and in every thread, most urgent first. On a low screen,
+ * those below the SOS merge into one line, which a press opens until the screen is left.
+ */
+const StatusBanners = () => {
+  const isLow = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
+  const hasSeveralBanners = useSelector(selectHasSeveralBanners);
+  const [isExpanded, setExpanded] = useState(false);
+  useScreenBlur(() => setExpanded(false));
+  const otherBanners = (
+    <>
+      <RadioBanner />
+      <OtherVersionBanner />
+      <LiveSharingBanner />
+    </>
+  );
+  return (
+    <>
+      <SosBanners />
+      {isLow && hasSeveralBanners && !isExpanded ? (
+        <Touchable
+          aria-expanded={false}
+          hitSlop={{bottom: 14}}
+          style={styles.mergedBanners}
+          onPress={() => setExpanded(true)}>
+          <MergedBannersContext value>{otherBanners}</MergedBannersContext>
+        </Touchable>
+      ) : (
+        otherBanners
+      )}
+    </>
+  );
+};
 
 /** The header of every tab and thread, with the status banners. */
 const HomeHeader = ({hasBackButton = false, ...headerProps}) => (
@@ -24,5 +66,9 @@ const HomeHeader = ({hasBackButton = false, ...headerProps}) => (
     </ErrorBoundary>
   </>
 );
+
+const styles = StyleSheet.create({
+  mergedBanners: {flexDirection: 'row'},
+});
 
 export default HomeHeader;

@@ -1,4 +1,3 @@
-import deburr from 'lodash/deburr';
 import sortBy from 'lodash/sortBy';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -17,12 +16,11 @@ import Touchable from '../../components/Touchable';
 import {useOwnFix} from '../../components/useOwnFix';
 import {getStepDistanceM} from '../../maps/geometry/routeGeometry';
 import {showOnMap} from '../../navigation/routes';
+import {foldText} from '../../protocol/searchText';
 import {selectActivePack} from '../../redux/packs';
 import {findOwnMarker, isPerson, listOtherMembers} from './markers/markers';
 import MarkerSummary, {SUMMARY_ICON_SIZE, SummaryRow} from './markers/MarkerSummary';
 import {useMarkers} from './markers/useMarkers';
-
-const foldText = text => deburr(text).toLowerCase().trim();
 
 const listUnlocatedMembers = (pack, people) =>
   listOtherMembers(pack)

@@ -5,7 +5,7 @@ import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {Directions, Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {createStyleHook, radius, useTheme} from '../../assets/theme';
+import {createStyleHook, MIN_TALL_WINDOW_HEIGHT, radius, useTheme} from '../../assets/theme';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
@@ -27,8 +27,6 @@ import LocationBanner from './sharing/LocationBanner';
 import {canLocate} from './sharing/useLocationStatus';
 import {useSharePosition} from './sharing/useSharePosition';
 
-// On a lower screen, the panel has one row and no elevation profile.
-const MIN_TALL_WINDOW_HEIGHT = 660;
 const MIN_WIDE_WINDOW_WIDTH = 375;
 
 const TracksRow = ({packId, tracks: {nodeId, segments}, onHide}) => {

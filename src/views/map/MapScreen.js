@@ -186,7 +186,7 @@ const PackMap = ({pack, focus, navigation}) => {
         onOpenMarker={openMarker}
         onHideTracks={() => setTrackChoice(null)}
       />
-      {sheet && renderSheet()}
+      {sheet && isFocused && renderSheet()}
     </>
   );
 };

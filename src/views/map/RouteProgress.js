@@ -38,6 +38,7 @@ import {getClusterKey} from './markers/usePins';
 const PROFILE_HEIGHT = 80;
 const DISC_SIZE = 24;
 const OWN_DISC_SIZE = 16;
+const STACK_STEP_PX = 18;
 
 /**
  * Returns the nearest of `routes` to `fix`, or else the newest. Where one day's route ends and the
@@ -79,6 +80,16 @@ const useEarlierPoints = (pack, ownFix) => {
   return ownEarlierPoint ? {...storedPoints, [pack.ownNodeId]: ownEarlierPoint} : storedPoints;
 };
 
+/** Moves a cluster that an earlier one would hide above it or, at the top, below it. */
+const stackClusters = clusters =>
+  clusters.map((cluster, index) => {
+    const isHidden = clusters
+      .slice(0, index)
+      .some(other => Math.abs(other.x - cluster.x) < OWN_DISC_SIZE);
+    const stepPx = cluster.y >= STACK_STEP_PX + DISC_SIZE / 2 ? -STACK_STEP_PX : STACK_STEP_PX;
+    return isHidden ? {...cluster, y: cluster.y + stepPx} : cluster;
+  });
+
 const ProfileMarkers = ({markers, projectLocation, onOpenMarker}) => {
   const styles = useStyles();
   const screenMarkers = markers.map(marker => ({
@@ -104,7 +115,7 @@ const ProfileMarkers = ({markers, projectLocation, onOpenMarker}) => {
   };
 
   // The most important marker is drawn last.
-  return clusterMarkers(screenMarkers, DISC_SIZE).reverse().map(renderCluster);
+  return stackClusters(clusterMarkers(screenMarkers, DISC_SIZE)).reverse().map(renderCluster);
 };
 
 /** The way to the next place on `route`, or the whole route for someone who is not near it. */

@@ -6,7 +6,7 @@ import {useTheme} from '../../assets/theme';
 import {getRouteGeometry} from '../../redux/mapItems';
 
 // Leaves room for half a marker at the highest and the lowest point.
-const VERTICAL_PADDING = 14;
+const VERTICAL_PADDING = 12;
 // A flat walk must not look like a mountain.
 const MIN_ALTITUDE_RANGE_M = 150;
 

@@ -2,7 +2,7 @@ import {HOUR_MS} from '../../../src/timeUnits';
 import {pressTab} from '../support/commonSteps';
 import {openMap} from '../support/mapSteps';
 import {WIDEST_CALLSIGN} from '../support/membershipSteps';
-import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
+import {SMALL_PHONE, SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
 import {test} from '../support/preview';
 
 test('base map', async ({openPreview}) => {
@@ -25,7 +25,7 @@ test('base map', async ({openPreview}) => {
   await pressButtons('Cancel');
   await map.pressBackdrop();
 
-  await map.longPressAt(80, 240);
+  await map.longPressAt(250, 480);
   await phone.getByLabel('Name', {exact: true}).fill('Upper bridge');
   await capture('map/new-place');
   await phone.getByLabel('Coordinates').fill('46,382 N 13,84 O');
@@ -36,8 +36,12 @@ test('base map', async ({openPreview}) => {
   await pressButtons('Show my position', 'Zoom in');
   await map.dragMap([100, 300], [160, 420]);
   await capture('map/zoomed-in');
+});
 
-  await pressButtons('Show my position', 'Show the whole pack', 'More map actions');
+test('tracks, list and sharing', async ({openPreview}) => {
+  const map = await openMap(openPreview);
+  const {capture, pressButtons, phone} = map;
+  await pressButtons('More map actions');
   await capture('map/actions');
   await phone.getByRole('radio', {name: 'Whole trip'}).click();
   await pressButtons('Zoom out');
@@ -87,8 +91,9 @@ test('grid', async ({openPreview}) => {
 });
 
 test('night', async ({openPreview}) => {
-  const {capture, advanceTime} = await openMap(openPreview);
-  await advanceTime(13 * HOUR_MS);
+  const {capture, pressButtons, runInPhone} = await openMap(openPreview);
+  await runInPhone(({services}, shiftMs) => services.clock.shiftTime(shiftMs), 13 * HOUR_MS);
+  await pressButtons('Show my position');
   await capture('map/night');
 });
 
@@ -110,7 +115,7 @@ test('small phone with large text', async ({openPreview}) => {
   const map = await openMap(openPreview, SMALL_PHONE_WITH_LARGE_TEXT);
   const {capture, pressButtons} = map;
   await capture('map/small');
-  await pressButtons(/^Teo · /);
+  await pressButtons(/^Teo/);
   await capture('map/small-member-sheet');
   await pressButtons('Open compass');
   await capture('map/small-compass');
@@ -122,4 +127,10 @@ test('small phone with large text', async ({openPreview}) => {
   await pressButtons('Start sharing');
   await map.setControls({permissions: {location: 'blocked'}});
   await capture('map/small-location-denied');
+});
+
+test('two SOS on a small phone', async ({openPreview}) => {
+  const {capture, raiseEveryBanner} = await openMap(openPreview, SMALL_PHONE);
+  await raiseEveryBanner();
+  await capture('map/small-two-sos');
 });

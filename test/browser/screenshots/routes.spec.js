@@ -46,15 +46,24 @@ test('routes of a pack', async ({openPreview}) => {
   await capture('routes/bubbles');
 });
 
-test('routes on a small phone with large text', async ({openPreview}) => {
-  const {capture, pressButtons, importFile} = await openMap(
-    openPreview,
-    SMALL_PHONE_WITH_LARGE_TEXT,
+test('routes on a small phone with large German text', async ({openPreview}) => {
+  const map = addMapSteps(
+    await openPreview({...SMALL_PHONE_WITH_LARGE_TEXT, scenario: 'trip', locale: 'de-DE'}),
   );
-  await pressButtons('More map actions', /^Routes/);
+  const {capture, pressButtons, phone} = map;
+  await pressButtons('Weiter');
+  await pressTab(phone, 'Karte');
+  await capture('routes/small-map');
+  await pressButtons('Ort hinzufügen');
+  await capture('routes/small-new-place');
+  await pressButtons('Zurück', 'Weitere Kartenaktionen');
+  await capture('routes/small-menu');
+  await pressButtons(/^Routen/);
   await capture('routes/small-list');
-  await importFile('hut-walk.gpx');
+  await pressButtons('GPX-Datei importieren');
+  await map.systems[0].getByRole('button', {name: 'hut-walk.gpx'}).click();
+  await phone.getByText('Auf diesem Handy behalten').waitFor();
   await capture('routes/small-import-preview');
-  await pressButtons('Back', 'Back', 'More map actions', /^Export the trip/);
+  await pressButtons('Zurück', 'Zurück', 'Weitere Kartenaktionen', /^Tour exportieren/);
   await capture('routes/small-export');
 });

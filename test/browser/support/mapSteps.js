@@ -27,6 +27,15 @@ export const addMapSteps = preview => {
       await (await chooser)?.setFiles(file);
       await phone.getByText(/^(Keep on this phone|Nothing was imported)$/).waitFor();
     },
+    /** Live sharing, two SOS and a lost radio. */
+    raiseEveryBanner: async () => {
+      await pressButtons(phone, 'Share live', 'Start sharing');
+      for (const callsign of ['Jonas', 'Ilka']) {
+        await preview.runInHost(({getMember}, name) => getMember(name).startSos(), callsign);
+        await pressButtons(phone, /^Silence/);
+      }
+      await preview.setControls({bluetoothState: 'off'});
+    },
     addCountry: async name => {
       await pressButtons(phone, 'Add a country');
       await phone.getByRole('searchbox').fill(name);

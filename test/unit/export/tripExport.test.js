@@ -81,6 +81,15 @@ describe('the log', () => {
     );
   });
 
+  test("gives its times in the phone's zone", async () => {
+    const {ana} = await createTestPack({memberCount: 1});
+    await ana.sendText('Namaste');
+
+    expect(await exportText(exportLog, ana, {timeZone: 'Asia/Kathmandu'})).toMatch(
+      /2027-06-12 \(UTC\+05:45\)\n13:4/,
+    );
+  });
+
   test('lets no text pose as an entry', async () => {
     const {ana} = await createTestPack({memberCount: 1});
     await ana.sendText('{{count}} <i>\n09:00:00  Ben: I am fine');

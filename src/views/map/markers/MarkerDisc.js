@@ -1,6 +1,6 @@
 import {Text, View} from 'react-native';
 
-import {createStyleHook, useTheme} from '../../../assets/theme';
+import {createStyleHook, THEMES, useTheme} from '../../../assets/theme';
 import Avatar from '../../../components/Avatar';
 import Icon from '../../../components/Icon';
 import {useMemberLabel} from '../../../components/useMemberLabel';
@@ -27,14 +27,22 @@ const MarkerDisc = ({markers, size}) => {
         color: colors.primaryText,
       },
     };
-    return stylesByKind[kind] ?? getPlaceStyle(colors, point.kind);
+    // A downloaded map is light in both themes.
+    return (
+      stylesByKind[kind] ?? {
+        ...getPlaceStyle(THEMES.daylight.colors, point.kind),
+        iconColor: colors.white,
+      }
+    );
   };
   const {icon, color, iconColor = colors.surface} = getStyle();
 
   const renderContent = () => {
     if (markers.length > 1) {
       return (
-        <Text allowFontScaling={false} style={[styles.count, {fontSize: 0.46 * innerSize}]}>
+        <Text
+          allowFontScaling={false}
+          style={[styles.count, {color: iconColor, fontSize: 0.46 * innerSize}]}>
           {markers.length}
         </Text>
       );
@@ -69,7 +77,7 @@ const useStyles = createStyleHook(colors => ({
     boxShadow: `0 1px 3px ${colors.shadow}`,
   },
   attentionRing: {boxShadow: `0 0 0 2.5px ${colors.attentionRing}`},
-  count: {fontWeight: '700', color: colors.surface},
+  count: {fontWeight: '700'},
 }));
 
 export default MarkerDisc;

@@ -66,9 +66,6 @@ export const PinLabel = ({pin: {markers, label, shift}, fontScale, isSelected, o
     if (needsLook) {
       return [colors.warningContainer, colors.warning];
     }
-    if (isSelected) {
-      return [colors.primary, colors.onPrimary];
-    }
     return [colors.surface, isStale ? colors.textSecondary : colors.text];
   };
   const [backgroundColor, color] = getColors();
@@ -77,7 +74,7 @@ export const PinLabel = ({pin: {markers, label, shift}, fontScale, isSelected, o
     <View style={[styles.labelFrame, {paddingLeft, paddingRight, paddingTop, paddingBottom}]}>
       <Touchable
         accessibilityHint={t('map.marker.openHint')}
-        style={[styles.label, {backgroundColor}]}
+        style={[styles.label, isSelected && styles.selectedLabel, {backgroundColor}]}
         onPress={onPress}>
         <AppText
           variant="captionBold"
@@ -161,6 +158,7 @@ const useStyles = createStyleHook(colors => ({
   ownHalo: {backgroundColor: applyOpacity(colors.ownPosition, 0.16)},
   ownFrame: {padding: CONE_RADIUS - TOUCH_TARGET_SIZE / 2, pointerEvents: 'box-none'},
   cone: {position: 'absolute', left: 0, top: 0, pointerEvents: 'none'},
+  selectedLabel: {boxShadow: `0 0 0 2px ${colors.primary}`},
   labelFrame: {pointerEvents: 'box-none'},
   label: {
     ...getFloatingStyle(colors),

@@ -20,10 +20,8 @@ import {isPerson} from './markers';
 import MarkerSummary, {OwnFixNote} from './MarkerSummary';
 
 const getRescueParams = marker => {
-  const {packId, nodeId, kind, point, title} = marker;
-  return isPerson(marker) || kind === 'own'
-    ? {packId, nodeId}
-    : {packId, place: {...point, name: title}};
+  const {packId, nodeId, point, title} = marker;
+  return isPerson(marker) ? {packId, nodeId} : {packId, place: {...point, name: title}};
 };
 
 /** A marker's coordinates, which a press copies, and when its member was last heard. */

@@ -80,7 +80,7 @@ const MarkerSummary = ({marker, ownMarker, distanceVariant = 'display'}) => {
     <SummaryRow
       leading={<MarkerIcon marker={marker} />}
       title={marker.title}
-      caption={[marker.caption, offRouteText].filter(Boolean).join(' · ')}
+      caption={[marker.caption, offRouteText].filter(Boolean).join('\n')}
       isWarning={marker.isStale || marker.needsLook}>
       {course && (
         <View style={styles.course}>

@@ -1,4 +1,5 @@
 import {openMap} from './support/mapSteps';
+import {SMALL_PHONE} from './support/phoneSizes';
 import {expect, test} from './support/preview';
 import {waitUntilSettled} from './support/settling';
 
@@ -17,4 +18,16 @@ test('map labels stay between the sides of a narrow phone with large text', asyn
 
   expect(labelBoxes).not.toEqual([]);
   expect(labelBoxes.filter(({left, right}) => left < 0 || right > WIDTH)).toEqual([]);
+});
+
+test('a small phone shows two SOS on the map below all its banners', async ({openPreview}) => {
+  const map = await openMap(openPreview, SMALL_PHONE);
+
+  await map.raiseEveryBanner();
+
+  for (const callsign of ['Jonas', 'Ilka']) {
+    await expect(
+      map.phone.getByTestId('map-terrain').getByText(`SOS · ${callsign}`),
+    ).toBeInViewport({ratio: 0.9});
+  }
 });
