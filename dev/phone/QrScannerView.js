@@ -9,11 +9,14 @@ import SimulatedCodeButton from './SimulatedCodeButton';
 import {useCameraFailure} from './useCameraFailure';
 
 const SCAN_INTERVAL_MS = 300;
+// A thumbnail shows only the scenery.
+const MIN_OVERLAY_WIDTH = 200;
 
 /** Reads the QR code on another phone's screen, and offers a simulated person's code. */
 const QrScannerView = ({style, isActive, onCodeScanned, onError}) => {
   const {preview, phone} = useContext(PhoneContext);
   const [codeImageUri, setCodeImageUri] = useState(null);
+  const [hasOverlay, setHasOverlay] = useState(false);
   const reportText = useEffectEvent(text => onCodeScanned(text));
   useCameraFailure(onError);
 
@@ -37,14 +40,17 @@ const QrScannerView = ({style, isActive, onCodeScanned, onError}) => {
   }, [isActive, phone, preview]);
 
   return (
-    <View testID={isActive ? 'qr-scanner' : undefined} style={[styles.view, style]}>
+    <View
+      testID={isActive ? 'qr-scanner' : undefined}
+      style={[styles.view, style]}
+      onLayout={event => setHasOverlay(event.nativeEvent.layout.width >= MIN_OVERLAY_WIDTH)}>
       <Image source={{uri: SAMPLE_PHOTO_URI}} blurRadius={6} style={styles.scenery} />
-      {codeImageUri && (
+      {hasOverlay && codeImageUri && (
         <View style={styles.card}>
           <img src={codeImageUri} alt="" width={164} height={164} />
         </View>
       )}
-      {isActive && <SimulatedCodeButton />}
+      {hasOverlay && isActive && <SimulatedCodeButton />}
     </View>
   );
 };

@@ -1,4 +1,5 @@
 import {StyleSheet, Text, View} from 'react-native';
+import {splitGraphemes} from 'unicode-segmenter/grapheme';
 
 import {applyOpacity, useTheme} from '../assets/theme';
 import {useMemberLabel} from './useMemberLabel';
@@ -7,7 +8,7 @@ import {useMemberLabel} from './useMemberLabel';
 const Avatar = ({packId, nodeId, size = 40, fillColor}) => {
   const {colors} = useTheme();
   const {callsign, color, isKnown} = useMemberLabel(packId, nodeId);
-  const [initial] = isKnown ? callsign.toUpperCase() : '?';
+  const [initial] = splitGraphemes(isKnown ? callsign.toUpperCase() : '?');
   const circleStyle = {
     width: size,
     height: size,

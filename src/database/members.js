@@ -1,3 +1,5 @@
+import pick from 'lodash/pick';
+
 import {queryRow, queryRows, upsertRow} from './rows';
 
 /**
@@ -10,7 +12,22 @@ import {queryRow, queryRows, upsertRow} from './rows';
  * @property {'member' | 'commander' | 'none'} role 'none' in a legacy pack.
  * @property {'active' | 'left' | 'refused'} status
  * @property {number} joinedAt When this phone learned of the member.
+ * @property {number} admissionCounter The `counter` of the operation that admitted the member.
+ * @property {?number} successorNodeId Who took over as commander when the member left.
  */
+
+const MEMBER_COLUMNS = [
+  'packId',
+  'nodeId',
+  'joinIndex',
+  'callsign',
+  'publicKey',
+  'role',
+  'status',
+  'joinedAt',
+  'admissionCounter',
+  'successorNodeId',
+];
 
 export const findMember = (transaction, {packId, nodeId}) =>
   queryRow(transaction, 'SELECT * FROM members WHERE packId = ? AND nodeId = ?', [packId, nodeId]);
@@ -41,10 +58,14 @@ export const countActiveMembers = (transaction, packId) =>
     [packId],
   )[0].rowCount;
 
+export const getHighestAdmissionCounter = (transaction, packId) =>
+  queryRow(transaction, 'SELECT MAX(admissionCounter) AS counter FROM members WHERE packId = ?', [
+    packId,
+  ]).counter;
+
 export const saveMember = (transaction, member) => {
-  const {packId, nodeId, joinIndex, callsign, publicKey, role, status, joinedAt} = member;
-  const row = {packId, nodeId, joinIndex, callsign, publicKey, role, status, joinedAt};
-  upsertRow(transaction, 'members', row);
+  const {packId} = member;
+  upsertRow(transaction, 'members', pick(member, MEMBER_COLUMNS));
   transaction.reportChange('packChanged', packId);
   transaction.reportChange('rosterChanged', packId);
 };

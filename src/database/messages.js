@@ -1,8 +1,7 @@
 import {MAX_SEQUENCE_LEAD} from '../protocol/limits';
 import {createMsgId, getStream, MAX_SEQUENCE} from '../protocol/messageId';
-import {MessageKind} from '../protocol/messageKinds';
+import {MessageKind, SOS_KINDS} from '../protocol/messageKinds';
 import {getActivityMs} from './packs';
-import {SOS_KINDS} from '../protocol/messageKinds';
 import {insertRow, queryRow, queryRows, updateRow} from './rows';
 
 /**
@@ -28,6 +27,7 @@ import {insertRow, queryRow, queryRows, updateRow} from './rows';
  * @property {?number} replyNodeId
  * @property {?number} replyMsgId
  * @property {?number} originalMsgId The first msgId of a message that was reissued.
+ * @property {?number} admissionCounter As in the Envelope.
  * @property {number} sentAt The time that the timeline shows.
  * @property {?number} writtenAt The envelope's `sentAt` on this phone's clock, from which a
  *   frame's `ageMs` is counted. Null if unknown.
@@ -35,7 +35,8 @@ import {insertRow, queryRow, queryRows, updateRow} from './rows';
  * @property {number} storedAt When it was completed or, if own, sealed.
  * @property {number} sortKey Orders the timeline.
  * @property {boolean} isTimeUnknown `sentAt` is only the time of receipt.
- * @property {boolean} isApplied False while `body` is of a kind or form that the app cannot decode.
+ * @property {boolean} isApplied False while the app cannot decode `body`, and for chat from
+ *   before this phone's admission.
  * @property {boolean} isUnread
  * @property {?string} searchText The result of `getSearchText`, once opened.
  * @property {?string} morseAlphabetId The alphabet in which an own Morse message was written.
@@ -141,6 +142,17 @@ export const listUnappliedMessages = transaction =>
   queryRows(
     transaction,
     'SELECT * FROM messages INDEXED BY unappliedMessages WHERE isApplied = 0 ORDER BY localId',
+  );
+
+/** Returns one sender's direct messages and those for the member with `admissionCounter`, by msgId. */
+export const listMessagesSinceAdmission = (transaction, {packId, nodeId}, admissionCounter) =>
+  queryRows(
+    transaction,
+    `SELECT * FROM messages
+     WHERE packId = ? AND senderNodeId = ? AND msgId IS NOT NULL
+       AND (admissionCounter >= ? OR isDirect)
+     ORDER BY msgId`,
+    [packId, nodeId, admissionCounter],
   );
 
 export const listGapMarkers = (transaction, {packId, nodeId}) =>

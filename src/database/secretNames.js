@@ -1,3 +1,4 @@
+import {listDepartures} from './departureFrames';
 import {listJoinCards} from './joinCodes';
 import {listPacks} from './packs';
 import {insertRow, queryRows} from './rows';
@@ -8,10 +9,13 @@ export const getPackSecretName = (packId, nodeId) => `${PACK_SECRET_PREFIX}${pac
 
 export const getCardSecretName = nodeId => `joinCard.${nodeId}`;
 
+export const getDepartureSecretName = packId => `departure.${packId}`;
+
 /** Returns the names of the keychain's secrets that must not be deleted. */
 export const listUsedSecretNames = transaction => [
   ...listPacks(transaction).map(pack => getPackSecretName(pack.id, pack.ownNodeId)),
   ...listJoinCards(transaction).map(card => getCardSecretName(card.nodeId)),
+  ...listDepartures(transaction).map(departure => getDepartureSecretName(departure.packId)),
   ...queryRows(transaction, 'SELECT name FROM retainedSecrets').map(row => row.name),
 ];
 

@@ -14,6 +14,7 @@ import {base64} from '@scure/base';
 import deburr from 'lodash/deburr';
 import findKey from 'lodash/findKey';
 import sumBy from 'lodash/sumBy';
+import {splitGraphemes} from 'unicode-segmenter/grapheme';
 
 import AppError from '../AppError';
 import {parseGpx} from '../codecs/gpx';
@@ -34,16 +35,18 @@ const PATTERNS_BY_KIND = {
 
 /** Returns `name` and `suffix` within the length limit, or `defaultName` if `name` is blank. */
 const fitName = (name, {defaultName, suffix = ''}) => {
-  const characters = [...normalizeName((name ?? '').slice(0, 10 * MAX_MAP_ITEM_NAME_LENGTH))];
   const maxLength = MAX_MAP_ITEM_NAME_LENGTH - suffix.length;
-  const text =
-    characters.length > maxLength
-      ? `${characters
-          .slice(0, maxLength - 1)
-          .join('')
-          .trimEnd()}…`
-      : characters.join('');
-  return findNameError(text, maxLength) ? defaultName : text + suffix;
+  const fullName = normalizeName((name ?? '').slice(0, 10 * MAX_MAP_ITEM_NAME_LENGTH));
+  if (findNameError(fullName, maxLength)?.code === 'NAME_EMPTY') {
+    return defaultName;
+  }
+  const graphemes = [...splitGraphemes(fullName)].slice(0, maxLength);
+  let text = fullName;
+  while (findNameError(text, maxLength)) {
+    graphemes.pop();
+    text = `${graphemes.join('').trimEnd()}…`;
+  }
+  return text + suffix;
 };
 
 const getPlaceKind = ({type, symbol, name}) => {

@@ -8,6 +8,7 @@ import {saveOwnAnswer} from './content/answers';
 import {addPlace, removeMapItem, renameMapItem, sendImport} from './mapItems/mapItemCommands';
 import {admitMember, inspectJoinCard} from './membership/admission';
 import {createPack} from './membership/createPack';
+import {discardDeparture} from './membership/departures';
 import {createJoinCard, scanWelcome} from './membership/joining';
 import {leavePack} from './membership/leaving';
 import {changeMember} from './membership/roleCommands';
@@ -42,6 +43,7 @@ const PACK_COMMANDS = {
 const ASYNC_COMMANDS = {
   createPack,
   leavePack,
+  discardDeparture,
   createJoinCard,
   scanWelcome,
   setLiveSharing: ({runTransaction, liveSharing}, request) =>

@@ -4,10 +4,11 @@ import {createConflictSource} from './claims/conflictSource';
 import {createCommands} from './commands';
 import {createDelivery} from './delivery/delivery';
 import {applyStoredMessages} from './inbox/completeMessage';
+import {createDepartureReceipts} from './inbox/departureReceipts';
 import {createInbox} from './inbox/inbox';
 import {createGapMarking} from './log/gapMarkers';
 import {republishRallyPoints} from './mapItems/mapItemCommands';
-import {createDepartureSource} from './membership/departureSource';
+import {createDepartures} from './membership/departures';
 import {createKeyring} from './membership/keyring';
 import {createOutboxSource} from './outbox/outboxSource';
 import {createLiveSharing} from './positions/liveSharing';
@@ -90,7 +91,14 @@ export const createMessaging = ({
     scheduleTransmission,
     onMessageSent: delivery.handleMessageSent,
   });
-  const inbox = createInbox({keyring, delivery, sos, runTransaction});
+  const departures = createDepartures({keyring, random, runTransaction, scheduleTransmission});
+  const departureReceipts = createDepartureReceipts({
+    keyring,
+    random,
+    getMonotonicTime,
+    scheduleTransmission,
+  });
+  const inbox = createInbox({keyring, delivery, sos, departureReceipts, runTransaction});
   const liveSharing = createLiveSharing({
     runTransaction,
     scheduler,
@@ -101,7 +109,8 @@ export const createMessaging = ({
   const sources = [
     ...sos.sources,
     createOutboxSource({keyring, delivery}),
-    createDepartureSource(),
+    departures.source,
+    departureReceipts.source,
     createConflictSource({keyring, random, getMonotonicTime}),
     delivery.source,
   ];
@@ -143,6 +152,7 @@ export const createMessaging = ({
     await sos.start().catch(reportFailure);
     unsubscribers = [
       radio.on('frame', event => inbox.receiveFrame(event).catch(reportFailure)),
+      radio.on('frame', event => departures.receiveFrame(event).catch(reportFailure)),
       radio.on('connect', handleConnect),
       radio.on('telemetry', () => keyring.retryUnreadableSecrets().catch(reportFailure)),
       radio.on('disconnect', reportOutboxChange),

@@ -5,7 +5,7 @@ import {PACK_THREAD_ID} from '../protocol/threads';
 
 export const Route = {
   START: 'Start',
-  /** {purpose: 'member' | 'repeater' | 'batch', radio}. With `radio`, {id, name}, it skips the scan. */
+  /** {purpose: 'member' | 'repeater' | 'batch', radio, nextRouteName}, all optional */
   PAIRING: 'Pairing',
   RADIO: 'Radio',
   PACKS: 'Packs',
@@ -20,7 +20,7 @@ export const Route = {
   SETTINGS_TAB: 'SettingsTab',
 
   ADD_MEMBER: 'AddMember',
-  /** {nodeId} */
+  /** {nodeId, returnsToScanner} */
   WELCOME: 'Welcome',
   /** {nodeId} */
   DIRECT_THREAD: 'DirectThread',

@@ -14,6 +14,7 @@ export const MessageKind = {
   PLACE_LIST: 12,
   ROUTE: 13,
   MAP_ITEM_EDIT: 142,
+  DEPARTURE_RECEIPT: 28,
   ID_CONFLICT: 31,
   // Exists only in the database. No frame can have it, since it exceeds a byte.
   GAP_MARKER: 256,

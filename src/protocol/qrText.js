@@ -8,7 +8,8 @@ import {decodeOrNull} from './binary';
 
 // The text is RIDGECALL:<version>:<type>:<base32>, which fits QR's compact alphanumeric mode.
 const PREFIX = 'RIDGECALL';
-const FORMAT_VERSION = 1;
+// Version 2 only adds to version 1, which is still read.
+const FORMAT_VERSION = 2;
 const CHECKSUM_BYTES = 4;
 const MAX_TEXT_LENGTH = 1000;
 const WRONG_TYPE_ERROR_CODES = new Map([
@@ -42,7 +43,10 @@ export const decodeQrText = (text, expectedType, readValue) => {
     throw new AppError('CODE_FOREIGN', `QR text must start with ${PREFIX}`);
   }
   if (Number(version) > FORMAT_VERSION) {
-    throw new AppError('CODE_NEEDS_UPDATE', `QR version must be ${FORMAT_VERSION}, got ${version}`);
+    throw new AppError(
+      'CODE_NEEDS_UPDATE',
+      `QR version must be at most ${FORMAT_VERSION}, got ${version}`,
+    );
   }
   if (type !== expectedType && WRONG_TYPE_ERROR_CODES.has(type)) {
     const message = `QR type must be ${expectedType}, got ${type}`;

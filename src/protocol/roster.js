@@ -14,12 +14,26 @@ export const isCommander = member => isActive(member) && member.role === 'comman
 export const isLastCommander = (members, member) =>
   isCommander(member) && members.filter(isCommander).length === 1;
 
+/** A member who has never been heard may not have scanned the welcome. */
+export const isReachable = member => isActive(member) && member.lastHeardAt !== null;
+
+/** Whether nobody is known to be able to manage the pack once `member` is no commander. */
+export const isOnlyReachableCommander = (members, member) =>
+  isCommander(member) &&
+  !members.some(
+    other => other.nodeId !== member.nodeId && isCommander(other) && isReachable(other),
+  );
+
 const makeCommander = member => {
   member.role = 'commander';
   member.canAdmit = true;
 };
 
-const addMember = (members, {targetNodeId, publicKey, callsign}) => {
+/** Returns the earliest active member if there is no commander, and otherwise undefined. */
+const findDefaultCommander = members =>
+  members.some(isCommander) ? undefined : members.find(isActive);
+
+const addMember = (members, {targetNodeId, publicKey, callsign, counter}) => {
   const hasCapacity = members.filter(isActive).length < MAX_MEMBER_COUNT;
   members.push({
     nodeId: targetNodeId,
@@ -28,6 +42,8 @@ const addMember = (members, {targetNodeId, publicKey, callsign}) => {
     role: 'member',
     status: hasCapacity ? 'active' : 'refused',
     canAdmit: false,
+    admissionCounter: counter,
+    successorNodeId: null,
   });
   return hasCapacity;
 };
@@ -56,14 +72,17 @@ const RULES = {
     return true;
   },
 
-  leave: ({signer, target: successor}) => {
+  leave: ({members, signer, target}) => {
     if (!isActive(signer)) {
       return false;
     }
-    if (isCommander(signer) && isActive(successor)) {
-      makeCommander(successor);
-    }
+    const wasCommander = isCommander(signer);
     signer.status = 'left';
+    const successor = isActive(target) ? target : findDefaultCommander(members);
+    if (wasCommander && successor) {
+      makeCommander(successor);
+      signer.successorNodeId = successor.nodeId;
+    }
     return true;
   },
 
@@ -85,9 +104,9 @@ const applyOperation = (members, operation) => {
   }
   const isApplied = RULES[operation.type]({members, operation, signer, target});
 
-  const earliestMember = members.find(isActive);
-  if (earliestMember && !members.some(isCommander)) {
-    makeCommander(earliestMember);
+  const defaultCommander = findDefaultCommander(members);
+  if (defaultCommander) {
+    makeCommander(defaultCommander);
   }
   return isApplied;
 };

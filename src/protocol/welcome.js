@@ -21,11 +21,19 @@ import {readOperation, writeOperation} from './roleOperation';
 import {readName} from './userText';
 
 /**
- * A welcome is {packId, packName, packKey, operations, historyStarts, admission, sosStarts}.
- * `historyStarts` and `sosStarts` are [{nodeId, sequence}].
- * `admission` is {senderNodeId, msgId, payload}: the
- * signed role message that admits the joiner, which the joiner can then repair.
+ * @typedef {object} Welcome
+ * @property {string} packId
+ * @property {string} packName
+ * @property {Uint8Array} packKey
+ * @property {RoleOperation[]} operations Without those of pruned former members.
+ * @property {{nodeId: number, sequence: number}[]} historyStarts Earlier chat is not requested.
+ * @property {{senderNodeId: number, msgId: number, payload: Uint8Array}} admission The signed role
+ *   message that admits the joiner, which the joiner can then repair.
+ * @property {{nodeId: number, sequence: number}[]} sosStarts An earlier SOS has ended.
+ * @property {{nodeId: number, first: number, last: number}[]} roleRanges The sequence numbers of
+ *   the role logs that `operations` stands for, so that no pruned operation is requested.
  */
+
 const KEY_LABEL = 'ridgecall/1/welcome';
 const MAX_PART_BYTES = 380;
 const MAX_PART_COUNT = 255;
@@ -46,15 +54,32 @@ const readHistoryStart = reader => ({
   sequence: assertInRange('sequence', reader.uint32(), 1, MAX_SEQUENCE),
 });
 
-export const encodeWelcome = welcome => {
-  const {packId, packName, packKey, operations, historyStarts, admission} = welcome;
+const writeRoleRange = (writer, {nodeId, first, last}) =>
+  writer.fixed32(nodeId).uint32(first).uint32(last);
+
+const readRoleRange = reader => {
+  const nodeId = reader.fixed32();
+  const first = assertInRange('first', reader.uint32(), 1, MAX_ROLE_OPERATIONS_PER_SIGNER);
+  const last = assertInRange('last', reader.uint32(), first, MAX_ROLE_OPERATIONS_PER_SIGNER);
+  return {nodeId, first, last};
+};
+
+export const encodeWelcome = ({
+  packId,
+  packName,
+  packKey,
+  operations,
+  historyStarts,
+  admission,
+  sosStarts = [],
+  roleRanges = [],
+}) => {
   const writer = new BinaryWriter().raw(hexToBytes(packId)).raw(packKey).string(packName);
   writeList(writer, operations, writeLoggedOperation);
   writeList(writer, historyStarts, writeHistoryStart);
   writer.fixed32(admission.senderNodeId).fixed32(admission.msgId).bytes(admission.payload);
-  if (welcome.sosStarts?.length > 0) {
-    writeList(writer, welcome.sosStarts, writeHistoryStart);
-  }
+  writeList(writer, sosStarts, writeHistoryStart);
+  writeList(writer, roleRanges, writeRoleRange);
   return writer.finish();
 };
 
@@ -66,7 +91,9 @@ export const decodeWelcome = bytes =>
     operations: reader.readList(readLoggedOperation),
     historyStarts: reader.readList(readHistoryStart),
     admission: {senderNodeId: reader.fixed32(), msgId: reader.fixed32(), payload: reader.bytes()},
+    // A version 1 welcome ends here.
     sosStarts: reader.isAtEnd() ? [] : reader.readList(readHistoryStart),
+    roleRanges: reader.isAtEnd() ? [] : reader.readList(readRoleRange),
   }));
 
 /** Seals `welcome` to the joiner's key and returns the QR text of each part. */

@@ -1,14 +1,15 @@
 import {createThunk} from './createThunk';
 import {activatePack, selectMember, selectPacks, setPack} from './packs';
+import {saveSetting} from './settings';
 
 // The roster appends this to a callsign that two members have.
 const DUPLICATE_SUFFIX = / \(\d+\)$/;
 
-/** The user's callsign in the newest pack, or '' without a pack. */
+/** The callsign that the user last entered or else has in the newest pack, or ''. */
 export const selectLatestCallsign = state => {
   const pack = selectPacks(state).at(-1);
   const ownMember = selectMember(state, pack?.id, pack?.ownNodeId);
-  return ownMember?.callsign.replace(DUPLICATE_SUFFIX, '') ?? '';
+  return state.settings.callsign ?? ownMember?.callsign.replace(DUPLICATE_SUFFIX, '') ?? '';
 };
 
 /** Returns 'keysMissing', 'refused' or 'left', or null if this phone is a working member. */
@@ -30,15 +31,27 @@ const openNewPack = createThunk(async ({messaging, dispatch}, packId) => {
 });
 
 /** Takes {name, callsign}. The new pack becomes the active one. */
-export const createPack = createThunk(async ({messaging, dispatch}, input) =>
-  dispatch(openNewPack(await messaging.createPack(input))),
-);
+export const createPack = createThunk(async ({messaging, dispatch}, input) => {
+  await dispatch(openNewPack(await messaging.createPack(input)));
+  await dispatch(saveSetting('callsign', input.callsign));
+});
 
-/** Resolves with the current card, {callsign, expiresAt, qrText}, or null. */
-export const getJoinCard = createThunk(({messaging}) => messaging.getJoinCard());
+/** Resolves with a valid card, {callsign, expiresAt, qrText}, or null if no callsign is known. */
+export const openJoinCard = createThunk(async ({messaging, clock, getState}) => {
+  const card = await messaging.getJoinCard();
+  if (card && card.expiresAt > clock.getTime()) {
+    return card;
+  }
+  const callsign = card?.callsign ?? selectLatestCallsign(getState());
+  return callsign ? messaging.createJoinCard({callsign}) : null;
+});
 
 /** Takes {callsign, needsNewKey} and resolves with the card. */
-export const createJoinCard = createThunk(({messaging}, input) => messaging.createJoinCard(input));
+export const createJoinCard = createThunk(async ({messaging, dispatch}, input) => {
+  const card = await messaging.createJoinCard(input);
+  await dispatch(saveSetting('callsign', card.callsign));
+  return card;
+});
 
 /** Resolves with {packId, partCount, partIndices}. `packId` is null until every part is scanned. */
 export const scanWelcome = createThunk(async ({messaging, dispatch}, qrTexts) => {
@@ -63,10 +76,14 @@ export const getWelcomeQrTexts = createThunk(({messaging}, member) =>
 /** Takes {packId, nodeId, type}, where `type` is 'promote', 'demote' or 'markLeft'. */
 export const changeMember = createThunk(({messaging}, change) => messaging.changeMember(change));
 
-/** Resolves with {hasOpenSos, needsSuccessor, unconfirmedCount}. */
+/** Resolves with {hasOpenSos, needsSuccessor, undeliveredCount}. */
 export const getLeaveStatus = createThunk(({messaging}, packId) =>
   messaging.getLeaveStatus(packId),
 );
 
 /** Takes {packId, successorNodeId}. */
 export const leavePack = createThunk(({messaging}, request) => messaging.leavePack(request));
+
+export const discardDeparture = createThunk(({messaging}, packId) =>
+  messaging.discardDeparture(packId),
+);

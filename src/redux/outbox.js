@@ -6,7 +6,7 @@ import {keepUnchanged} from './keepUnchanged';
 /** Holds the OutboxView. Its `budget` is null until it is loaded. */
 export const outboxSlice = createSlice({
   name: 'outbox',
-  initialState: {entries: [], radioProblem: null, radioRetryAt: null, budget: null},
+  initialState: {entries: [], departures: [], radioProblem: null, radioRetryAt: null, budget: null},
   reducers: {
     setOutbox: (state, {payload}) => keepUnchanged(state, payload),
   },
@@ -18,7 +18,10 @@ export const loadOutbox = createThunk(async ({messaging, dispatch}) => {
   dispatch(setOutbox(await messaging.getOutbox()));
 });
 
-export const selectWaitingCount = state => state.outbox.entries.length;
+export const selectDepartures = state => state.outbox.departures;
+
+export const selectWaitingCount = state =>
+  state.outbox.entries.length + selectDepartures(state).length;
 
 export const selectBudget = state => state.outbox.budget;
 

@@ -11,6 +11,7 @@ const DEFAULT_SETTINGS = {
   morseWordsPerMinute: 12,
   isBuzzerEnabled: true,
   activePackId: null,
+  callsign: null,
   hasAcceptedSafetyNotice: false,
 };
 

@@ -50,8 +50,8 @@ export const selectReadOnlyReason = (state, {packId, threadId}) => {
   if (!pack?.hasKeys) {
     return 'keysMissing';
   }
-  if (pack.ownStatus === 'refused') {
-    return 'refused';
+  if (pack.ownStatus !== 'active') {
+    return pack.ownStatus;
   }
   const hasRecipient =
     threadId === PACK_THREAD_ID || isActive(selectMember(state, packId, threadId));

@@ -106,7 +106,7 @@ test.each([
   await commanderView.scanCode(readQrCode(joinerView));
 
   expect(
-    commanderView.getByText(/is already called Zoë\..* mark the old entry as left/i),
+    commanderView.getByText(/is already called Zoë\..* remove the old entry/i),
   ).toBeOnTheScreen();
 });
 

@@ -49,7 +49,6 @@ describe('the switch', () => {
     expect(view.getByText('Set this radio up again so that it can sound.')).toBeOnTheScreen();
 
     await view.pressButton('Set up again');
-    await view.pressButton('I understand');
     await view.pressButton('Set up radio');
     await view.advanceTime(REBOOT_DELAY_MS);
     await view.pressButton('Done');

@@ -63,7 +63,7 @@ describe('the exchange', () => {
     await benView.advanceTime(MINUTE_MS);
 
     expectJoined(benView);
-    expect(anaView.getByText('Ben is in the pack and on the radio')).toBeOnTheScreen();
+    expect(anaView.getByLabelText('Ben is in the pack and on the radio')).toBeOnTheScreen();
     expect(sniffedFrames).not.toHaveLength(0);
     expect(sniffedFrames.join()).not.toContain(bytesToHex(await readPackKey(world.phones[1])));
   });
@@ -161,7 +161,7 @@ describe('the welcome scanner', () => {
     ['a foreign code', () => 'https://example.org', /^This is not a Ridgecall code/],
     ['a truncated code', ({welcomeText}) => welcomeText.slice(0, -16), /^This code is incomplete/],
     ['a join card', ({cardText}) => cardText, /^This is a join card/],
-    ['a newer format', () => 'RIDGECALL:2:WELCOME:AAAA', /^This code is from a newer version/],
+    ['a newer format', () => 'RIDGECALL:3:WELCOME:AAAA', /^This code is from a newer version/],
   ])('explains %s and keeps scanning', async (_, getInvalidText, expectedMessage) => {
     const {view, admitShownCard} = await renderJoiner();
     const cardText = readQrCode(view);

@@ -165,7 +165,7 @@ describe('the list', () => {
 });
 
 describe('own membership', () => {
-  test('explains having been marked as left', async () => {
+  test('explains having been removed', async () => {
     const world = await createAppPack(2);
     const [ana, ben] = world.phones;
     await ana.changeMember('markLeft', ben);
@@ -173,7 +173,7 @@ describe('own membership', () => {
 
     const view = await renderPackTab(world, ben);
 
-    expect(view.getByText('You were marked as left')).toBeOnTheScreen();
+    expect(view.getByText('You were removed from the pack')).toBeOnTheScreen();
   });
 
   test('explains missing keys and offers no member actions', async () => {

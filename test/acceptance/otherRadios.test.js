@@ -24,7 +24,7 @@ const pressButtons = async (view, ...names) => {
 describe('a repeater', () => {
   const setUpRepeater = async () => {
     const context = await openFlow('Set up a repeater');
-    await pressButtons(context.view, /b100/, 'I understand', 'Set up repeater');
+    await pressButtons(context.view, /b100/, 'Set up repeater');
     await context.view.advanceTime(REBOOT_DELAY_MS);
     return context;
   };
@@ -66,8 +66,8 @@ describe('a repeater', () => {
 
 test.each([
   ['Firmware update needed', 'Pair a different radio', {firmwareVersion: '2.5.20'}, []],
-  ['Set up this radio?', 'Pair a different radio', {}, ['I understand']],
-  ['The repeater is ready', 'Set up a repeater', {}, ['I understand', 'Set up repeater']],
+  ['Set up this radio?', 'Pair a different radio', {}, []],
+  ['The repeater is ready', 'Set up a repeater', {}, ['Set up repeater']],
 ])(
   'an SOS raises the alarm while the phone stays on "%s"',
   async (stepTitle, flowName, radioState, buttonNames) => {
@@ -85,7 +85,7 @@ test.each([
 
 test('a confirmation is sent while the phone stays on a failed set-up', async () => {
   const {world, phone, view, radios} = await openFlow('Set up a repeater');
-  await pressButtons(view, /b100/, 'I understand', 'Set up repeater');
+  await pressButtons(view, /b100/, 'Set up repeater');
   radios[0].setPower(false);
   await view.advanceTime(MINUTE_MS);
   await view.runAction(world.ben.startSos);
@@ -105,13 +105,7 @@ describe('preparing radios', () => {
     );
     const {view} = context;
     await view.typeText('PIN for all of them', '246810');
-    await pressButtons(
-      view,
-      'Find the first radio',
-      /b100/,
-      'I understand',
-      'Choose another radio',
-    );
+    await pressButtons(view, 'Find the first radio', /b100/, 'Choose another radio');
     for (const {id} of context.radios) {
       await pressButtons(view, new RegExp(id), 'Set up radio');
       await view.advanceTime(REBOOT_DELAY_MS);

@@ -7,11 +7,9 @@ import {createPermissionOptions} from './commonSteps';
 const RADIO_NAME = /Meshtastic_a000/;
 const FACTORY_RADIO = {radioState: {role: null}};
 
-/** Selects the radio and accepts the safety notice. */
 const connectRadio = async phoneOptions => {
   const {phone, view} = await openPairing(phoneOptions);
   await view.pressButton(RADIO_NAME);
-  await view.pressButton('I understand');
   return {phone, view};
 };
 
@@ -20,7 +18,6 @@ const adoptRadio = async phoneOptions => {
   const {phone, view} = await openPairing(phoneOptions);
   await view.pressButton(RADIO_NAME);
   await view.pressButton('Use it as my radio');
-  await view.pressButton('I understand');
   return {phone, view};
 };
 
@@ -42,10 +39,9 @@ const expectPacksScreen = view =>
 
 describe('the scan', () => {
   test('starts once the Bluetooth permission is granted', async () => {
-    const {phone, view} = await openPairing(createPermissionOptions('bluetooth', 'denied'));
-    phone.services.permissions.setStatus('bluetooth', 'granted');
-
-    await view.pressButton('Allow Bluetooth');
+    const {view} = await openPairing({
+      prepareServices: ({permissions}) => permissions.grantOnRequest('bluetooth'),
+    });
 
     expect(view.getByText(RADIO_NAME)).toBeOnTheScreen();
   });
@@ -53,7 +49,6 @@ describe('the scan', () => {
   test('links to the settings when the permission is refused', async () => {
     const {phone, view} = await openPairing(createPermissionOptions('bluetooth', 'denied'));
 
-    await view.pressButton('Allow Bluetooth');
     await view.pressButton('Open settings');
 
     expect(view.getByText('Ridgecall cannot use Bluetooth')).toBeOnTheScreen();
@@ -176,7 +171,6 @@ describe('connecting', () => {
 
     await view.pressButton('Use it anyway');
     await view.pressButton('Use it as my radio');
-    await view.pressButton('I understand');
 
     expectPacksScreen(view);
   });
@@ -222,7 +216,6 @@ describe('a factory radio', () => {
       phone.radio.changeSettings([{setConfig: {bluetooth: {mode: PAIRING_MODE.NO_PIN}}}]),
     );
     await view.pressButton(RADIO_NAME);
-    await view.pressButton('I understand');
 
     await view.pressButton('Set up radio');
 

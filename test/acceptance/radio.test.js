@@ -14,7 +14,6 @@ const openRadioScreen = async options => {
 };
 
 const acceptSetup = async view => {
-  await view.pressButton('I understand');
   await view.pressButton('Set up radio');
   await view.advanceTime(REBOOT_DELAY_MS);
   await view.pressButton('Done');
@@ -124,7 +123,6 @@ describe('the radio screen', () => {
     await view.pressButton('Pair a different radio');
     await view.pressButton(/Meshtastic_b111/);
     await view.pressButton('Use it as my radio');
-    await view.pressButton('I understand');
 
     await view.pressButton('Pair a different radio');
     await view.pressButton(/Meshtastic_a000/);

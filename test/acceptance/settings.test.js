@@ -44,7 +44,6 @@ describe('the radio card', () => {
     await view.pressButton('Pair radio');
     await view.pressButton(/Meshtastic_a000/);
     await view.pressButton('Use it as my radio');
-    await view.pressButton('I understand');
 
     expect(view.getByRole('tab', {name: 'Settings'})).toBeSelected();
     expect(view.getByText('Connected')).toBeOnTheScreen();

@@ -7,10 +7,9 @@ const RADIO_NAMES = ['Meshtastic_4f2a', 'Meshtastic_91c7'];
 
 /** Goes from a first-run Start screen to Packs. */
 const pairRadio = async (phone, radioName) => {
-  await pressButtons(phone, 'Pair radio', 'Allow Bluetooth');
+  await pressButtons(phone, 'Pair radio');
   await pressElement(phone.getByRole('button', {name: radioName}));
-  await pressButtons(phone, 'I understand', 'Set up radio', 'Done');
-  await pressButtons(phone, 'Allow notifications', 'Allow location');
+  await pressButtons(phone, 'Set up radio', 'Done');
 };
 
 const createPack = async (phone, {name, callsign}) => {
@@ -41,8 +40,8 @@ test('two fresh phones go from Start to a confirmed text', async ({openPreview})
   await showJoinCard(joiner, 'Noor');
   // Each scanner decodes the QR code on the other phone's screen.
   await pressButtons(commander, 'Add member', 'Accept');
-  await pressButtons(joiner, 'Scan the welcome');
   await joiner.getByText('2 members · Radio connected').waitFor();
+  await commander.getByText('In so far · 1').waitFor();
   await pressButtons(commander, 'Done');
   await sendText(commander, 'Meet at the hut');
   await preview.advanceTime(MINUTE_MS);

@@ -159,7 +159,7 @@ test.describe('stand-ins', () => {
     await pressButtons(phones[0], 'Accept');
     await advanceTime(MINUTE_MS);
 
-    await expect(phones[0].getByText('Mara is in the pack')).toBeVisible();
+    await expect(phones[0].getByLabel('Mara is in the pack')).toBeVisible();
   });
 
   test('a simulated welcome admits the phone to a pack', async ({openPreview}) => {

@@ -15,7 +15,6 @@ test('a route imported on one phone appears on a phone that joins later', async 
   await openJoinCard(joiner, 'Noor');
   await pressTab(commander, 'Pack');
   await pressButtons(commander, 'Add member', 'Accept');
-  await pressButtons(joiner, 'Scan the welcome');
   await pressTab(joiner, 'Map');
   await map.advanceTime(5 * MINUTE_MS);
 

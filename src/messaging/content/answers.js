@@ -1,6 +1,7 @@
 import {findAnswerCode, saveAnswer} from '../../database/answers';
 import {findMessage} from '../../database/messages';
 import {decodeAnswer, encodeAnswer, PLAIN_RECEIPT_CODE} from '../../protocol/answers';
+import {assertCanSend} from '../log/audience';
 import {applySosAnswer} from './sos/sosConfirmations';
 
 /** Stores this phone's `answer`, one of ANSWERS or null, to a received `message`. Delivery then sends it. */
@@ -10,6 +11,7 @@ export const saveOwnAnswer = (transaction, {nodeId}, message, answer) => {
       `status of message ${message.localId} must be received, got ${message.status}`,
     );
   }
+  assertCanSend(transaction, message);
   const previousCode = findAnswerCode(transaction, message, nodeId) ?? PLAIN_RECEIPT_CODE;
   if (answer !== decodeAnswer(previousCode)) {
     saveAnswer(transaction, message, {

@@ -10,7 +10,13 @@ import {isUrgentSticker} from '../../protocol/stickers';
 import {getRepairClass, getStartedClass, TrafficClass} from '../transmission/trafficClasses';
 import {applyPlaceList, applyRallyPoint, applyRoute, buildRallyPointContent} from './mapItems';
 import {applyPosition, buildPositionContent} from './positions';
-import {applyRoleMessage, moveRoleMessage, rebindRoleBody} from './roles';
+import {
+  applyRoleMessage,
+  buildRoleContent,
+  moveRoleMessage,
+  readRoleDetails,
+  rebindRoleBody,
+} from './roles';
 import {applySos} from './sos/sosAttempts';
 import {applyConfirmationMessage} from './sos/sosConfirmations';
 import {applyEndMessage} from './sos/sosEndings';
@@ -134,6 +140,8 @@ const CONTENT_TYPES = {
     applyContent: applyRoleMessage,
     moveContent: moveRoleMessage,
     rebindBody: rebindRoleBody,
+    readDetails: readRoleDetails,
+    buildView: buildRoleContent,
   },
   gap: SYSTEM_LINE,
   unreadable: UNDECODED,

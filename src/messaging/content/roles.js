@@ -1,9 +1,11 @@
 import differenceBy from 'lodash/differenceBy';
 import isMatch from 'lodash/isMatch';
+import pick from 'lodash/pick';
 
-import {listActiveNodeIds, listMembers, saveMember} from '../../database/members';
+import {deleteWelcome} from '../../database/joinCodes';
+import {findMember, listActiveNodeIds, listMembers, saveMember} from '../../database/members';
 import {findMessageByMsgId, listQueuedMessages, updateMessage} from '../../database/messages';
-import {findPack} from '../../database/packs';
+import {findPack, setLiveSharingEnd} from '../../database/packs';
 import {
   findRoleOperation,
   listRoleOperations,
@@ -11,18 +13,31 @@ import {
   saveRoleOperation,
   setRoleOperationApplied,
 } from '../../database/roleOperations';
+import {decodeEnvelope} from '../../protocol/envelope';
 import {createMsgId, getSequence, Stream} from '../../protocol/messageId';
+import {MessageKind, SOS_KINDS} from '../../protocol/messageKinds';
 import {decodeSignedOperation, signOperation} from '../../protocol/roleOperation';
 import {computeLegacyRoster, computeRoster} from '../../protocol/roster';
+import {isRemovedFromPack} from '../log/audience';
+import {restoreSkippedLogs} from '../log/prunedLogs';
+import {getSenderKey} from '../log/senders';
 import {applyRosterToSos} from './sos/sosAttempts';
 
+const ROSTER_FIELDS = ['callsign', 'role', 'status', 'admissionCounter', 'successorNodeId'];
+
 const saveMembers = (transaction, packId, members, storedMembers) => {
-  members.forEach(({nodeId, callsign, publicKey, role, status}, joinIndex) => {
-    const storedMember = storedMembers.find(member => member.nodeId === nodeId);
-    const joinedAt = storedMember?.joinedAt ?? transaction.now;
-    const row = {packId, nodeId, joinIndex, callsign, publicKey, role, status, joinedAt};
-    if (!isMatch(storedMember, {joinIndex, callsign, role, status})) {
-      saveMember(transaction, row);
+  members.forEach((member, joinIndex) => {
+    const storedMember = storedMembers.find(({nodeId}) => nodeId === member.nodeId);
+    if (isMatch(storedMember, {...pick(member, ROSTER_FIELDS), joinIndex})) {
+      return;
+    }
+    const row = {...member, packId, joinIndex, joinedAt: storedMember?.joinedAt ?? transaction.now};
+    saveMember(transaction, row);
+    if (!storedMember) {
+      restoreSkippedLogs(transaction, row);
+    }
+    if (member.status === 'left') {
+      deleteWelcome(transaction, row);
     }
   });
 
@@ -41,6 +56,15 @@ const failMessagesToFormerMembers = (transaction, packId) => {
       updateMessage(transaction, message, {status: 'failed', failureCode: 'recipientLeft'});
     }
   }
+};
+
+const stopSending = (transaction, packId) => {
+  setLiveSharingEnd(transaction, packId, null);
+  listQueuedMessages(transaction)
+    .filter(message => message.packId === packId && !SOS_KINDS.includes(message.kind))
+    .forEach(message =>
+      updateMessage(transaction, message, {status: 'failed', failureCode: 'senderRemoved'}),
+    );
 };
 
 /** A role message is a system line in the chat only while its operation has an effect. */
@@ -64,11 +88,16 @@ export const refreshRoster = (transaction, packId) => {
   saveMembers(transaction, packId, members, storedMembers);
   const appliedSet = new Set(appliedOperations);
   for (const operation of operations) {
-    if (appliedSet.has(operation) !== operation.isApplied) {
-      setOperationApplied(transaction, operation, !operation.isApplied);
+    const isApplied = appliedSet.has(operation);
+    // The line of a 'leave' names the successor, whom any other operation can change.
+    if (isApplied !== operation.isApplied || operation.type === 'leave') {
+      setOperationApplied(transaction, operation, isApplied);
     }
   }
   failMessagesToFormerMembers(transaction, packId);
+  if (isRemovedFromPack(transaction, packId)) {
+    stopSending(transaction, packId);
+  }
   applyRosterToSos(transaction, packId);
 };
 
@@ -86,6 +115,27 @@ export const applyRoleMessage = (transaction, message) => {
     refreshRoster(transaction, packId);
   }
 };
+
+/** Whether `frame` is a role operation that sorts before the removal of this phone, and so can void it. */
+export const canVoidRemoval = (transaction, {packId, nodeId}, frame) => {
+  const envelope = frame.kind === MessageKind.ROLE ? decodeEnvelope(frame.data) : null;
+  const operation = envelope && decodeSignedOperation(envelope.body);
+  const removal = listRoleOperations(transaction, packId).find(
+    ({type, targetNodeId, isApplied}) =>
+      type === 'markLeft' && targetNodeId === nodeId && isApplied,
+  );
+  return Boolean(operation && removal) && operation.counter <= removal.counter;
+};
+
+export const readRoleDetails = (transaction, message) => ({
+  successorNodeId: findMember(transaction, getSenderKey(message))?.successorNodeId ?? null,
+});
+
+/** The target of a 'leave' is who really took over, which the chosen successor may not be. */
+export const buildRoleContent = (content, message, details) =>
+  content.operationType === 'leave'
+    ? {...content, targetNodeId: details.successorNodeId ?? message.senderNodeId}
+    : content;
 
 export const moveRoleMessage = (transaction, {packId, senderNodeId, msgId}, newMsgId) => {
   const operationKey = {packId, signerNodeId: senderNodeId, sequence: getSequence(msgId)};

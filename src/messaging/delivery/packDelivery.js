@@ -6,6 +6,8 @@ import {createRanking} from '../../protocol/ranks';
 import {decodeStatus} from '../../protocol/status';
 import {MINUTE_MS} from '../../timeUnits';
 import {receiveIdConflict, recordClaimedMessage} from '../claims/claims';
+import {isRemovedFromPack} from '../log/audience';
+import {skipPrunedLog} from '../log/prunedLogs';
 import {skipTransientSequence} from '../log/transientSequence';
 import {TrafficClass} from '../transmission/trafficClasses';
 import {createHeartbeat} from './heartbeat';
@@ -90,6 +92,7 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
   const {neighbors, presence, heartbeat, positionGossip, reportGossip} = parts;
   const statusSender = createStatusSender(context, parts);
   let listedPlans = [];
+  let isRemoved = isRemovedFromPack(initialTransaction, packId);
 
   presence.loadContacts(initialTransaction);
   reportGossip.loadReports(initialTransaction);
@@ -164,8 +167,14 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
   /** Keeps the items about members, and adds the time that the frame spent in the radio's buffer. */
   const correctAges = (items, {bufferedMs}) =>
     items
-      .filter(({nodeId}) => bufferedMs < Infinity && isMember(nodeId))
+      .filter(({nodeId}) => !isRemoved && bufferedMs < Infinity && isMember(nodeId))
       .map(item => ({...item, ageMs: item.ageMs + bufferedMs}));
+
+  /** The message of an entry is still requested, because it may be an SOS. */
+  const skipPrunedLogs = (transaction, {heads, entries}) =>
+    [...heads, ...entries.map(entry => ({...entry, msgId: entry.msgId - 1}))]
+      .filter(({senderNodeId}) => !isMember(senderNodeId))
+      .forEach(messageId => skipPrunedLog(transaction, {...messageId, packId}));
 
   const receiveStatusFrame = (transaction, frame) => {
     const decodedStatus = decodeStatus(frame.data, context.ranking);
@@ -183,6 +192,9 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
     statusSender.recordRoster(frame.senderNodeId, status.rosterDigest);
     recordSenderHeard(transaction, frame);
     presence.receiveStatus(transaction, status, frame);
+    if (status.rosterDigest === context.ranking.digest) {
+      skipPrunedLogs(transaction, status);
+    }
     status.entries.forEach(entry => receiveEntry(transaction, entry, frame));
     status.heads.forEach(head => receiveHead(transaction, head, frame));
     logSync.receiveStatus(transaction, status, frame);
@@ -200,20 +212,25 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
     polls.addOwnMessage(record);
   };
 
+  const isPermitted = ({trafficClass}) => !isRemoved || Boolean(trafficClass.isUrgent);
+
   /** A phone that is alone in its roster only replies. The last plan is the next turn for a repair. */
   const listPlans = () => {
     const isAlone = context.ranking.nodeIds.every(nodeId => nodeId === ownNodeId);
     const isUnprompted = ({trafficClass}) =>
       trafficClass === TrafficClass.IDLE || trafficClass === TrafficClass.LIVE_POSITION;
     return [
-      ...statusSender.listPlans().filter(plan => !isAlone || !isUnprompted(plan)),
+      ...statusSender
+        .listPlans()
+        .filter(isPermitted)
+        .filter(plan => !isAlone || !isUnprompted(plan)),
       {dueAt: repairs.getNextTurnAt(), trafficClass: TrafficClass.TEXT_REPAIR, reason: null},
     ];
   };
 
   const listCandidates = transaction => {
     positionGossip.loadSharing(transaction);
-    const repairCandidates = repairs.listCandidates(transaction);
+    const repairCandidates = repairs.listCandidates(transaction).filter(isPermitted);
     listedPlans = listPlans();
     const planCandidates = listedPlans.map(({dueAt, trafficClass, reason}) => ({
       trafficClass,
@@ -243,6 +260,7 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
     reloadOwnAnswers: polls.loadOwnAnswers,
     reloadRoster: transaction => {
       context.ranking = readRanking(transaction);
+      isRemoved = isRemovedFromPack(transaction, packId);
     },
     setMemberStatus: reportGossip.setOwnStatus,
     getReach: () => ({

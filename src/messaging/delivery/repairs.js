@@ -2,11 +2,14 @@ import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
+import {findMember} from '../../database/members';
 import {findMessage} from '../../database/messages';
 import {getFragmentCount, MAX_FRAGMENT_COUNT, MAX_FRAGMENT_INDEX} from '../../protocol/fragments';
 import {getSequence} from '../../protocol/messageId';
+import {MessageKind} from '../../protocol/messageKinds';
 import {MINUTE_MS} from '../../timeUnits';
 import {getKindRules, getMessageRepairClass} from '../content/contentTypes';
+import {canExchangeKind} from '../log/audience';
 import {sealMessageFragment} from '../log/messageLog';
 import {listRepairableMessages} from '../outbox/repairableMessages';
 import {
@@ -145,7 +148,11 @@ export const createRepairs = (context, {receiptTable}) => {
 
   const queueBatch = (transaction, requesterNodeId, {requests, isFlooded}) => {
     const history = updateHistory(requesterNodeId, requests);
-    const offers = listOffers(transaction, requests, history);
+    // A phone that has not heard of its removal yet needs the role message, and gets no chat.
+    const requester = findMember(transaction, {packId, nodeId: requesterNodeId});
+    const offers = listOffers(transaction, requests, history).filter(
+      ({message}) => canExchangeKind(requester, message.kind) || message.kind === MessageKind.ROLE,
+    );
     const batch = [];
     let freeCount = history.maxFragmentCount;
     for (const offer of offers) {

@@ -12,6 +12,7 @@ import {decodeContent, isDecodedContent} from '../../protocol/messageContent';
 import {computeMessageDigest} from '../../protocol/messageDigest';
 import {getSearchText} from '../../protocol/searchText';
 import {followsKindRules, getContentType, getKindRules} from '../content/contentTypes';
+import {isFromBeforeAdmission} from '../log/audience';
 import {updateGapMarkers} from '../log/gapMarkers';
 import {moveMessage, recordHeldMessage} from '../log/messageLog';
 import {getIncomingSortFields} from '../log/timeline';
@@ -19,6 +20,10 @@ import {openMessage} from './openMessage';
 
 /** Shows or hides an opened `message`, and stores its effect. */
 const applyMessage = (transaction, openedMessage, {isRepair}) => {
+  if (isFromBeforeAdmission(transaction, openedMessage)) {
+    const changes = {visibility: 'hidden', isUnread: false, isApplied: false};
+    return updateMessage(transaction, openedMessage, changes);
+  }
   const content = decodeContent(openedMessage);
   const contentType = getContentType(content);
   const isShown = contentType.isShown(content);
@@ -75,7 +80,10 @@ const storeOpenedMessage = (transaction, heldMessage, {threadId, envelope, isRep
   return applyMessage(transaction, openedMessage, {isRepair});
 };
 
-/** Applies the stored messages that an earlier version of the app could not decode. */
+/**
+ * Applies the stored messages that an earlier version of the app could not decode, and those that
+ * turn out to be for this phone, because another commander had admitted it earlier.
+ */
 export const applyStoredMessages = transaction => {
   for (const message of listUnappliedMessages(transaction)) {
     if (isDecodedContent(decodeContent(message))) {

@@ -4,7 +4,9 @@ import {openFrame} from '../../protocol/frame';
 import {getStream, isValidLogMsgId, Stream} from '../../protocol/messageId';
 import {MessageKind, SOS_KINDS} from '../../protocol/messageKinds';
 import {followsKindRules} from '../content/contentTypes';
+import {canVoidRemoval} from '../content/roles';
 import {isOpenSosFrame} from '../content/sos/sosAttempts';
+import {isRemovedFromPack} from '../log/audience';
 import {getSenderKey, registerSender} from '../log/senders';
 import {receiveLogFrame} from './logFrames';
 import {receiveTransientFrame} from './transientFrames';
@@ -27,8 +29,15 @@ const isAcceptedFrame = (membership, frame) => {
   return isValidFrame(frame) && !(isOwn && getStream(frame.msgId) === Stream.TRANSIENT);
 };
 
-/** Stores received frames, and tells `delivery` and `sos` of each within the same transaction. */
-export const createInbox = ({keyring, delivery, sos, runTransaction}) => {
+/** A removed phone reads a status for the receipts of an SOS. */
+const isReadAfterRemoval = (transaction, membership, frame) =>
+  !frame.isOtherVersion &&
+  (SOS_KINDS.includes(frame.kind) ||
+    frame.kind === MessageKind.STATUS ||
+    canVoidRemoval(transaction, membership, frame));
+
+/** Stores received frames, and tells the other parts of each within the same transaction. */
+export const createInbox = ({keyring, delivery, sos, departureReceipts, runTransaction}) => {
   const findPackKey = packId => keyring.findMembership(packId)?.packKey;
 
   const storeFrame = (transaction, membership, sender, frame) => {
@@ -38,12 +47,15 @@ export const createInbox = ({keyring, delivery, sos, runTransaction}) => {
       const reception = receiveLogFrame(transaction, membership, frame);
       delivery.handleLogFrame(transaction, membership, frame, reception);
       sos.handleLogFrame(transaction, frame, reception);
+      departureReceipts.handleLogFrame(transaction, frame, reception);
     } else if (!receiveTransientFrame(transaction, sender, frame)) {
       delivery.handleStaleFrame(transaction, membership, frame, sender.transientSequence);
     } else if (frame.kind === MessageKind.STATUS) {
       delivery.handleStatusFrame(transaction, membership, frame);
     } else if (frame.kind === MessageKind.ID_CONFLICT) {
       delivery.handleConflictFrame(transaction, membership, frame);
+    } else if (frame.kind === MessageKind.DEPARTURE_RECEIPT) {
+      departureReceipts.handleReceiptFrame(frame);
     }
   };
 
@@ -51,6 +63,12 @@ export const createInbox = ({keyring, delivery, sos, runTransaction}) => {
     // The user may have left the pack while this transaction waited.
     const membership = keyring.findMembership(frame.packId);
     if (!membership || !isAcceptedFrame(membership, frame)) {
+      return;
+    }
+    if (
+      isRemovedFromPack(transaction, frame.packId) &&
+      !isReadAfterRemoval(transaction, membership, frame)
+    ) {
       return;
     }
     const sender = registerSender(transaction, getSenderKey(frame));

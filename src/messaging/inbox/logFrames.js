@@ -20,10 +20,11 @@ import {PACK_THREAD_ID} from '../../protocol/threads';
 import {recordFrameClaim} from '../claims/claims';
 import {getKindRules} from '../content/contentTypes';
 import {isInheritedSosFrame, isUnprovenSosEnd, receiveSosRepeat} from '../content/sos/sosAttempts';
+import {isFromBeforeAdmission} from '../log/audience';
 import {updateGapMarkers} from '../log/gapMarkers';
 import {getMessageLog} from '../log/messageLog';
 import {getIncomingSortFields, getWrittenAt} from '../log/timeline';
-import {completeMessage, completeWaitingMessages} from './completeMessage';
+import {applyStoredMessages, completeMessage, completeWaitingMessages} from './completeMessage';
 
 /**
  * What a frame of a log stream did.
@@ -87,6 +88,11 @@ const showIncompleteMedia = (transaction, membership, message, {isRepair}) => {
   }
   const threadId = message.isDirect ? message.senderNodeId : PACK_THREAD_ID;
   const envelope = message.isDirect ? null : decodeEnvelope(prefix);
+  // Without its first fragment, only its age tells whether a pack message is for this phone.
+  const admissionCounter = envelope ? envelope.admissionCounter : 0;
+  if (!message.isDirect && isFromBeforeAdmission(transaction, {...message, admissionCounter})) {
+    return;
+  }
   const timestamp = {sentAt: envelope?.sentAt ?? transaction.now, isRepair};
   const sortFields = getIncomingSortFields(transaction, {...message, threadId}, timestamp);
   updateMessage(transaction, message, {
@@ -130,7 +136,10 @@ export const receiveLogFrame = (transaction, membership, frame) => {
     return {outcome: 'incomplete', message};
   }
   const reception = completeMessage(transaction, membership, message, {isRepair});
-  return reception.outcome === 'completed' && message.kind === MessageKind.ROLE
-    ? {...reception, unblockedMessages: completeWaitingMessages(transaction, membership)}
-    : reception;
+  if (reception.outcome !== 'completed' || message.kind !== MessageKind.ROLE) {
+    return reception;
+  }
+  const unblockedMessages = completeWaitingMessages(transaction, membership);
+  applyStoredMessages(transaction);
+  return {...reception, unblockedMessages};
 };

@@ -14,6 +14,7 @@ import {createMsgId, getSequence, Stream} from '../../protocol/messageId';
 import {addValue, invertRanges} from '../../protocol/ranges';
 import {PACK_THREAD_ID} from '../../protocol/threads';
 import {SECOND_MS} from '../../timeUnits';
+import {isRemovedFromPack} from './audience';
 import {getSenderKey} from './senders';
 import {getGapSortKey} from './timeline';
 
@@ -22,6 +23,9 @@ const CHECK_INTERVAL_MS = 30 * SECOND_MS;
 
 /** An incomplete message is not missing from the pack chat if it is shown there or is direct. */
 const listMissingRanges = (transaction, log) => {
+  if (isRemovedFromPack(transaction, log.packId)) {
+    return [];
+  }
   const accountedRanges = listPendingLogMessages(transaction, log)
     .filter(({visibility, isDirect}) => visibility === 'shown' || isDirect)
     .reduce((ranges, {msgId}) => addValue(ranges, getSequence(msgId)), log.heldRanges);

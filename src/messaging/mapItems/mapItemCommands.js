@@ -16,6 +16,7 @@ import {
 } from '../../protocol/mapItemBodies';
 import {MessageKind} from '../../protocol/messageKinds';
 import {buildMapItemViews} from '../content/mapItems';
+import {isRemovedFromPack} from '../log/audience';
 import {canCancelMessage, cancelMessage, queueContent} from '../outbox/outboxCommands';
 
 // Coordinates are rounded to a tenth of this on the wire.
@@ -120,7 +121,7 @@ export const removeMapItem = (transaction, membership, request) => {
  * ones again as pack state, once and under the same `itemId`. `membership` may be null.
  */
 export const republishRallyPoints = (transaction, membership) => {
-  if (!membership) {
+  if (!membership || isRemovedFromPack(transaction, membership.packId)) {
     return;
   }
   const rows = listMapItemRows(transaction, membership.packId);

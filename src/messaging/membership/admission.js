@@ -2,19 +2,15 @@ import {equalBytes} from '@noble/ciphers/utils.js';
 
 import AppError from '../../AppError';
 import {findWelcomeQrTexts, saveWelcome} from '../../database/joinCodes';
-import {listLogs} from '../../database/logs';
-import {listMembers} from '../../database/members';
+import {findMember, listMembers} from '../../database/members';
 import {findPack} from '../../database/packs';
-import {listRoleOperations} from '../../database/roleOperations';
 import {decodeJoinCard} from '../../protocol/joinCard';
 import {MAX_MEMBER_COUNT} from '../../protocol/limits';
-import {Stream} from '../../protocol/messageId';
-import {getHighestValue} from '../../protocol/ranges';
 import {isActive} from '../../protocol/roster';
-import {getNameKey} from '../../protocol/userText';
+import {areNamesAlike} from '../../protocol/userText';
 import {sealWelcome} from '../../protocol/welcome';
 import {assertCommander, issueOperation} from './roleCommands';
-import {listSosStarts} from './sosStarts';
+import {readWelcomeHistory} from './welcomeHistory';
 
 const assertSameActiveMember = (member, card) => {
   const {callsign, nodeId} = card;
@@ -34,8 +30,10 @@ const assertAdmissible = (activeMembers, {callsign, expiresAt}, now) => {
     const message = `card expired at ${expiresAt}, now is ${now}`;
     throw new AppError('CARD_EXPIRED', message, {callsign, expiresAt, now});
   }
-  if (activeMembers.some(member => getNameKey(member.callsign) === getNameKey(callsign))) {
-    throw new AppError('CALLSIGN_TAKEN', 'callsign is already in the pack', {callsign});
+  const similarMember = activeMembers.find(member => areNamesAlike(member.callsign, callsign));
+  if (similarMember) {
+    const message = `callsign looks like that of member ${similarMember.nodeId}`;
+    throw new AppError('CALLSIGN_TAKEN', message, {callsign: similarMember.callsign});
   }
 };
 
@@ -52,15 +50,6 @@ const readCard = (transaction, membership, qrText) => {
   assertSameActiveMember(member, card);
   return {card, welcomeQrTexts: findWelcomeQrTexts(transaction, member)};
 };
-
-/** The joiner's history starts after the messages so far. */
-const listHistoryStarts = (transaction, packId) =>
-  listLogs(transaction, packId)
-    .filter(log => log.stream === Stream.MESSAGE)
-    .map(({nodeId, heldRanges, historyStart}) => ({
-      nodeId,
-      sequence: Math.max(historyStart, getHighestValue(heldRanges) + 1),
-    }));
 
 /** Checks a scanned card without storing anything. */
 export const inspectJoinCard = (transaction, membership, {qrText}) => {
@@ -82,10 +71,11 @@ export const admitMember = (transaction, membership, {qrText}) => {
     packId,
     packKey,
     packName: findPack(transaction, packId).name,
-    operations: listRoleOperations(transaction, packId),
-    historyStarts: listHistoryStarts(transaction, packId),
-    sosStarts: listSosStarts(transaction, packId),
     admission,
+    ...readWelcomeHistory(transaction, {
+      commander: findMember(transaction, membership),
+      joiner: findMember(transaction, {packId, nodeId}),
+    }),
   };
   const qrTexts = sealWelcome(welcome, publicKey);
   saveWelcome(transaction, {packId, nodeId, qrTexts});

@@ -2,26 +2,31 @@ import range from 'lodash/range';
 
 import AppError from '../../AppError';
 import {
-  deleteJoinCards,
+  deleteJoinCardsExpiredBefore,
+  findCurrentJoinCard,
   findJoinCard,
-  findNewestJoinCard,
+  markJoinCardsUsed,
   saveJoinCard,
 } from '../../database/joinCodes';
-import {createLog, saveLog} from '../../database/logs';
+import {createLog, getLog, saveLog} from '../../database/logs';
 import {findPack} from '../../database/packs';
 import {saveSosStart} from '../../database/sosEvents';
 import {getFragment, getFragmentCount} from '../../protocol/fragments';
 import {encodeJoinCard} from '../../protocol/joinCard';
 import {generateIdentity} from '../../protocol/keys';
 import {JOIN_CARD_LIFETIME_MS, MAX_CALLSIGN_LENGTH} from '../../protocol/limits';
+import {addHeldSequence} from '../../protocol/logState';
 import {createMsgId, Stream} from '../../protocol/messageId';
 import {MessageKind} from '../../protocol/messageKinds';
 import {parseName} from '../../protocol/userText';
 import {addWelcomePart, decodeWelcomePart, openWelcome} from '../../protocol/welcome';
+import {DAY_MS} from '../../timeUnits';
 import {receiveLogFrame} from '../inbox/logFrames';
-import {recordHeldMessage} from '../log/messageLog';
 import {storePack} from './createPack';
 import {createMembership} from './keyring';
+
+// Another pack may have accepted the same card, and show its welcome days later.
+const CARD_RETENTION_MS = 30 * DAY_MS;
 
 const createNotForThisPhoneError = () =>
   new AppError('WELCOME_NOT_FOR_THIS_PHONE', 'no join card key opens the welcome');
@@ -50,6 +55,11 @@ const receiveAdmission = (transaction, membership, {senderNodeId, msgId, payload
   }
 };
 
+const recordHeldRoleRange = (transaction, packId, {nodeId, first, last}) => {
+  const log = getLog(transaction, {packId, nodeId, stream: Stream.ROLE});
+  saveLog(transaction, range(first, last + 1).reduce(addHeldSequence, log));
+};
+
 const storeWelcome = (transaction, membership, welcome) => {
   const {packId, packName: name, admission} = welcome;
   if (findPack(transaction, packId)) {
@@ -62,27 +72,24 @@ const storeWelcome = (transaction, membership, welcome) => {
   );
   storePack(transaction, membership, {name, operations});
 
-  for (const operation of operations.filter(({type}) => type !== 'create')) {
-    const msgId = getOperationMsgId(operation);
-    const message = {packId, senderNodeId: operation.signerNodeId, msgId};
-    recordHeldMessage(transaction, message);
-  }
+  welcome.roleRanges.forEach(roleRange => recordHeldRoleRange(transaction, packId, roleRange));
   for (const {nodeId, sequence} of welcome.historyStarts) {
     saveLog(transaction, createLog({packId, nodeId, stream: Stream.MESSAGE}, sequence));
   }
   welcome.sosStarts.forEach(sosStart => saveSosStart(transaction, {packId, ...sosStart}));
   receiveAdmission(transaction, membership, admission);
-  deleteJoinCards(transaction);
+  markJoinCardsUsed(transaction);
+  deleteJoinCardsExpiredBefore(transaction, transaction.now - CARD_RETENTION_MS);
 };
 
 export const getJoinCard = transaction => {
-  const card = findNewestJoinCard(transaction);
+  const card = findCurrentJoinCard(transaction);
   return card && buildCardView(card);
 };
 
 /**
  * Renews the current card, or makes one with a new key if the callsign differs or `needsNewKey`
- * is set. Earlier keys are kept until a pack is joined, so a welcome issued in time always opens.
+ * is set. Earlier keys are kept, so a welcome that was issued in time opens.
  */
 export const createJoinCard = async (
   {keyring, runTransaction},
@@ -96,7 +103,7 @@ export const createJoinCard = async (
     return buildCardView(card);
   };
 
-  const currentCard = await runTransaction(findNewestJoinCard);
+  const currentCard = await runTransaction(findCurrentJoinCard);
   if (currentCard?.callsign === callsign && !needsNewKey) {
     return runTransaction(transaction => saveCard(transaction, currentCard));
   }

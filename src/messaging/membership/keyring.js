@@ -2,12 +2,15 @@ import {concatBytes} from '@noble/hashes/utils.js';
 import {Mutex} from 'async-mutex';
 import memoize from 'lodash/memoize';
 import noop from 'lodash/noop';
+import zip from 'lodash/zip';
 
 import AppError, {wrapError} from '../../AppError';
+import {listDepartures} from '../../database/departureFrames';
 import {listPacks} from '../../database/packs';
 import {deriveBuzzerKey} from '../../protocol/buzzer';
 import {
   getCardSecretName,
+  getDepartureSecretName,
   getPackSecretName,
   listUsedSecretNames,
 } from '../../database/secretNames';
@@ -59,6 +62,8 @@ const parseMembership = (packId, secret) =>
  */
 export const createKeyring = ({secureStorage, logger, runTransaction, reportFailure}) => {
   const membershipsByPackId = new Map();
+  // Of a pack that was left, only the pack key stays, until a member's receipt has been read with it.
+  let departureKeysByPackId = new Map();
   const mutex = new Mutex();
   let hasUnreadableSecrets = false;
 
@@ -98,8 +103,21 @@ export const createKeyring = ({secureStorage, logger, runTransaction, reportFail
     }
   };
 
-  const loadMemberships = async () =>
-    readMemberships(await commitChange(null, listPacks), logger.logError);
+  const loadDepartureKeys = async () => {
+    const packIds = (await runTransaction(listDepartures)).map(({packId}) => packId);
+    const keys = await Promise.all(packIds.map(getDepartureSecretName).map(getSecret));
+    departureKeysByPackId = new Map(zip(packIds, keys));
+  };
+
+  const loadMemberships = async () => {
+    await readMemberships(await commitChange(null, listPacks), logger.logError);
+    await loadDepartureKeys().catch(logger.logError);
+  };
+
+  const unloadMemberships = () => {
+    membershipsByPackId.clear();
+    departureKeysByPackId.clear();
+  };
 
   /** A keychain error can be temporary. `loadMemberships` has already logged it. */
   const retryUnreadableSecrets = () =>
@@ -125,11 +143,17 @@ export const createKeyring = ({secureStorage, logger, runTransaction, reportFail
     });
   };
 
-  const removeMembership = (packId, deleteRows) =>
-    commitChange(null, transaction => {
+  const removeMembership = async (packId, deleteRows) => {
+    const packKey = membershipsByPackId.get(packId)?.packKey;
+    const departureSecret = packKey && {name: getDepartureSecretName(packId), bytes: packKey};
+    await commitChange(departureSecret, transaction => {
       transaction.afterCommit(() => membershipsByPackId.delete(packId));
-      return deleteRows(transaction);
+      deleteRows(transaction);
     });
+    await loadDepartureKeys();
+  };
+
+  const changeDepartures = changeRows => commitChange(null, changeRows).then(loadDepartureKeys);
 
   const getMembership = packId => {
     if (!membershipsByPackId.has(packId)) {
@@ -141,9 +165,11 @@ export const createKeyring = ({secureStorage, logger, runTransaction, reportFail
   return {
     loadMemberships,
     retryUnreadableSecrets,
-    unloadMemberships: () => membershipsByPackId.clear(),
+    unloadMemberships,
     addMembership,
     removeMembership,
+    changeDepartures,
+    findDepartureKey: packId => departureKeysByPackId.get(packId),
     getMembership,
     findMembership: packId => membershipsByPackId.get(packId) ?? null,
     listMemberships: () => [...membershipsByPackId.values()],

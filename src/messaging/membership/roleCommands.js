@@ -5,7 +5,12 @@ import {MAX_ROLE_OPERATIONS_PER_SIGNER} from '../../protocol/limits';
 import {getSequence, Stream} from '../../protocol/messageId';
 import {MessageKind} from '../../protocol/messageKinds';
 import {signOperation} from '../../protocol/roleOperation';
-import {getNextCounter, isActive, isCommander, isLastCommander} from '../../protocol/roster';
+import {
+  getNextCounter,
+  isActive,
+  isCommander,
+  isOnlyReachableCommander,
+} from '../../protocol/roster';
 import {PACK_THREAD_ID} from '../../protocol/threads';
 import {allocateLogMsgId} from '../log/messageLog';
 import {sealMessage} from '../outbox/messageSealing';
@@ -44,8 +49,9 @@ export const changeMember = (transaction, membership, {type, nodeId}) => {
   if (!isActive(target)) {
     throw new AppError('MEMBER_HAS_LEFT', `member ${nodeId} is not active`);
   }
-  if (type !== 'promote' && isLastCommander(members, target)) {
-    throw new AppError('LAST_COMMANDER', `member ${nodeId} is the last commander`);
+  const isOwnDemotion = nodeId === membership.nodeId && type !== 'promote';
+  if (isOwnDemotion && isOnlyReachableCommander(members, target)) {
+    throw new AppError('LAST_COMMANDER', `no commander but member ${nodeId} has been heard`);
   }
   issueOperation(transaction, membership, {type, targetNodeId: nodeId});
 };

@@ -1,11 +1,13 @@
-import {findMember, listActiveNodeIds} from '../../database/members';
+import {findMember, listMembers} from '../../database/members';
 import {updateMessage} from '../../database/messages';
 import {saveRecipient} from '../../database/receipts';
 import {DIRECT_OVERHEAD_BYTES, sealDirectPayload} from '../../protocol/directMessage';
 import {encodeEnvelope} from '../../protocol/envelope';
 import {getFragmentCount} from '../../protocol/fragments';
 import {computeMessageDigest} from '../../protocol/messageDigest';
+import {isActive} from '../../protocol/roster';
 import {getKindRules} from '../content/contentTypes';
+import {isForMember} from '../log/audience';
 import {allocateLogMsgId} from '../log/messageLog';
 import {getPayloadAirtimeMs} from '../transmission/pacing';
 
@@ -20,13 +22,16 @@ export const getUnsentAirtimeMs = message =>
     ? getPayloadAirtimeMs(message.payload.length, message.sentFragmentCount)
     : estimateAirtimeMs(message);
 
-/** Fixes the delivery meter's denominator: the members who are active now. */
+const listPackRecipients = (transaction, message) =>
+  listMembers(transaction, message.packId)
+    .filter(member => isActive(member) && isForMember(message, member))
+    .map(member => member.nodeId)
+    .filter(nodeId => nodeId !== message.senderNodeId);
+
+/** Fixes the delivery meter's denominator. */
 export const addRecipients = (transaction, message) => {
-  const {packId, senderNodeId} = message;
-  const nodeIds = message.isDirect ? [message.threadId] : listActiveNodeIds(transaction, packId);
-  for (const nodeId of nodeIds.filter(recipientNodeId => recipientNodeId !== senderNodeId)) {
-    saveRecipient(transaction, message, nodeId);
-  }
+  const nodeIds = message.isDirect ? [message.threadId] : listPackRecipients(transaction, message);
+  nodeIds.forEach(nodeId => saveRecipient(transaction, message, nodeId));
 };
 
 const createPayload = (transaction, membership, message) => {

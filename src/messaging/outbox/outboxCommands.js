@@ -7,23 +7,29 @@ import {isActive} from '../../protocol/roster';
 import {getSearchText} from '../../protocol/searchText';
 import {PACK_THREAD_ID} from '../../protocol/threads';
 import {getContentType} from '../content/contentTypes';
+import {assertCanSend, getAdmissionCounter} from '../log/audience';
 import {getOwnSortFields} from '../log/timeline';
 
 /** `getColumns(sentAt)` returns the `kind` and `body` of the message, and any further columns. */
 export const insertOwnMessage = (transaction, {packId, nodeId}, threadId, getColumns) => {
   const sortFields = getOwnSortFields(transaction, {packId, threadId});
   const columns = getColumns(sortFields.sentAt);
+  const {kind} = columns;
   const content = decodeContent(columns);
+  const {stream, isShown} = getContentType(content);
+  const isDirect = threadId !== PACK_THREAD_ID;
+  assertCanSend(transaction, {packId, kind});
   return insertMessage(transaction, {
     ...sortFields,
     ...columns,
     packId,
     threadId,
     senderNodeId: nodeId,
-    isDirect: threadId !== PACK_THREAD_ID,
+    isDirect,
+    admissionCounter: getAdmissionCounter(transaction, {packId, stream, kind, isDirect}),
     status: 'queued',
     searchText: getSearchText(content),
-    visibility: getContentType(content).isShown(content) ? 'shown' : 'hidden',
+    visibility: isShown(content) ? 'shown' : 'hidden',
     writtenAt: sortFields.sentAt,
     storedAt: transaction.now,
   });

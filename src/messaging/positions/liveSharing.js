@@ -2,7 +2,9 @@ import min from 'lodash/min';
 import partition from 'lodash/partition';
 
 import {listPacks, setLiveSharingEnd} from '../../database/packs';
+import {MessageKind} from '../../protocol/messageKinds';
 import {SECOND_MS} from '../../timeUnits';
+import {assertCanSend} from '../log/audience';
 
 /** The frames of a larger pack hold more positions, so each phone sends fewer. */
 export const getLiveSharingIntervalMs = memberCount => (100 + 1.5 * memberCount) * SECOND_MS;
@@ -40,6 +42,9 @@ export const createLiveSharing = ({
 
   /** A `durationMs` of null stops live sharing. */
   const setDuration = (transaction, {packId, durationMs}) => {
+    if (durationMs !== null) {
+      assertCanSend(transaction, {packId, kind: MessageKind.POSITION});
+    }
     setLiveSharingEnd(
       transaction,
       packId,

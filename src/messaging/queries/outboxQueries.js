@@ -1,3 +1,4 @@
+import {listDepartures} from '../../database/departureFrames';
 import {listOutboxMessages} from '../outbox/outboxSource';
 import {readMessageView} from './messageQueries';
 import {buildCostEstimate, buildOutboxView} from './outboxView';
@@ -15,6 +16,7 @@ export const getOutbox = (transaction, {keyring, budget, writeThrottle}) =>
       row,
       message: readMessageView(transaction, row),
     })),
+    departures: listDepartures(transaction),
     usage: getUsage(transaction, budget),
   });
 

@@ -36,6 +36,7 @@ const TYPICAL_TEXT_BYTES = 40;
 /**
  * @typedef {object} OutboxView
  * @property {OutboxEntry[]} entries In sending order.
+ * @property {Departure[]} departures
  * @property {null | 'disconnected' | 'dutyCycle'} radioProblem
  * @property {?number} radioRetryAt Set for 'dutyCycle'.
  * @property {BudgetView} budget
@@ -90,7 +91,13 @@ const buildBudgetView = usage => {
  *
  * @returns {OutboxView}
  */
-export const buildOutboxView = ({queue, usage, radioProblem = null, radioRetryAt = null}) => {
+export const buildOutboxView = ({
+  queue,
+  usage,
+  departures = [],
+  radioProblem = null,
+  radioRetryAt = null,
+}) => {
   const waitsMs = forecastWaitsMs(map(queue, 'row'), usage);
   const entries = queue.map(({row, message}, index) => {
     const budgetWaitMs = waitsMs[index];
@@ -102,7 +109,7 @@ export const buildOutboxView = ({queue, usage, radioProblem = null, radioRetryAt
     }
     return {message, reason: index === 0 ? 'sending' : 'waiting', sendableAt: null};
   });
-  return {entries, radioProblem, radioRetryAt, budget: buildBudgetView(usage)};
+  return {entries, departures, radioProblem, radioRetryAt, budget: buildBudgetView(usage)};
 };
 
 /** Returns the `airtimeMs` of `content`, and the `waitMs` for the budget behind `queuedRows`. */

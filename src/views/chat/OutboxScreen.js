@@ -6,15 +6,20 @@ import {useSelector} from 'react-redux';
 import {createStyleHook, radius, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import ConfirmDialog from '../../components/ConfirmDialog';
 import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
 import ProgressBar from '../../components/ProgressBar';
 import Screen from '../../components/Screen';
 import StatusMessage from '../../components/StatusMessage';
+import {useCommand} from '../../components/useCommand';
 import {useFormatters} from '../../components/useFormatters';
 import {useMemberLabel} from '../../components/useMemberLabel';
+import {useNow} from '../../components/useNow';
 import {Route} from '../../navigation/routes';
 import {PACK_THREAD_ID} from '../../protocol/threads';
+import {discardDeparture} from '../../redux/membership';
+import {selectDepartures, selectWaitingCount} from '../../redux/outbox';
 import {selectPack} from '../../redux/packs';
 import {selectHasPairedRadio} from '../../redux/radio';
 import CancelMessageDialog from './actions/CancelMessageDialog';
@@ -30,12 +35,44 @@ const getReasonIcons = colors => ({
   waiting: {icon: 'clock-outline', color: colors.textSecondary},
 });
 
+/** `children` are the status lines. Without `onCancel` the card has no button. */
+const OutboxCard = ({destination, time, summary, onCancel, children}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const {formatTimestamp} = useFormatters();
+  const now = useNow();
+  return (
+    <View role="listitem" style={styles.card}>
+      <View style={styles.entryTexts}>
+        <View style={styles.destinationLine}>
+          <AppText variant="captionBold" color={colors.primaryText} style={styles.destination}>
+            {destination}
+          </AppText>
+          <AppText variant="caption" color={colors.textSecondary}>
+            {formatTimestamp(time, now)}
+          </AppText>
+        </View>
+        <AppText numberOfLines={3}>{summary}</AppText>
+        {children}
+      </View>
+      {onCancel && (
+        <IconButton
+          icon="close"
+          label={t('chat.actions.cancel')}
+          backgroundColor={colors.surfaceVariant}
+          onPress={onCancel}
+        />
+      )}
+    </View>
+  );
+};
+
 const OutboxEntry = ({entry: {message, reason, sendableAt}, onCancel}) => {
   const {colors} = useTheme();
   const styles = useStyles();
   const {packId, threadId, fragmentCount, transferredFragmentCount} = message;
   const {t} = useTranslation();
-  const {formatTime} = useFormatters();
   const pack = useSelector(state => selectPack(state, packId)?.name);
   const {callsign} = useMemberLabel(packId, threadId);
   const summary = useContentSummary(message.content);
@@ -44,39 +81,56 @@ const OutboxEntry = ({entry: {message, reason, sendableAt}, onCancel}) => {
   const reasonKey = `outbox.reasons.${reason}`;
   const labelProps = {...getReasonIcons(colors)[reason], variant: 'caption'};
   return (
-    <View role="listitem" style={styles.card}>
-      <View style={styles.entryTexts}>
-        <View style={styles.destinationLine}>
-          <AppText variant="captionBold" color={colors.primaryText} style={styles.destination}>
-            {t(destinationKey, {pack, callsign})}
-          </AppText>
-          <AppText variant="caption" color={colors.textSecondary}>
-            {formatTime(message.sentAt)}
-          </AppText>
-        </View>
-        <AppText numberOfLines={3}>{summary}</AppText>
-        {sendableAt === null ? (
-          <StatusLabel text={t(reasonKey)} {...labelProps} />
-        ) : (
-          <CountdownLabel textKey={reasonKey} endsAt={sendableAt} {...labelProps} />
-        )}
-        {transferredFragmentCount > 0 && (
-          <ProgressBar
-            label={t('outbox.progress')}
-            fraction={transferredFragmentCount / fragmentCount}
-            style={styles.progress}
-          />
-        )}
-      </View>
-      {message.canCancel && (
-        <IconButton
-          icon="close"
-          label={t('chat.actions.cancel')}
-          backgroundColor={colors.surfaceVariant}
-          onPress={() => onCancel(message.localId)}
+    <OutboxCard
+      destination={t(destinationKey, {pack, callsign})}
+      time={message.sentAt}
+      summary={summary}
+      onCancel={message.canCancel ? () => onCancel(message.localId) : null}>
+      {sendableAt === null ? (
+        <StatusLabel text={t(reasonKey)} {...labelProps} />
+      ) : (
+        <CountdownLabel textKey={reasonKey} endsAt={sendableAt} {...labelProps} />
+      )}
+      {transferredFragmentCount > 0 && (
+        <ProgressBar
+          label={t('outbox.progress')}
+          fraction={transferredFragmentCount / fragmentCount}
+          style={styles.progress}
         />
       )}
-    </View>
+    </OutboxCard>
+  );
+};
+
+const DepartureEntry = ({departure: {packId, packName, leftAt}, isDisconnected}) => {
+  const {colors} = useTheme();
+  const {t} = useTranslation();
+  const {runCommand, isPending} = useCommand();
+  const [isDialogOpen, setDialogOpen] = useState(false);
+  return (
+    <OutboxCard
+      destination={t('outbox.toPack', {pack: packName})}
+      time={leftAt}
+      summary={t('leaving.pending.summary')}
+      onCancel={() => setDialogOpen(true)}>
+      <StatusLabel
+        text={t(isDisconnected ? 'outbox.reasons.disconnected' : 'leaving.pending.reason')}
+        variant="caption"
+        {...getReasonIcons(colors)[isDisconnected ? 'disconnected' : 'waiting']}
+      />
+      {isDialogOpen && (
+        <ConfirmDialog
+          title={t('leaving.discard.title', {pack: packName})}
+          message={t('leaving.discard.message')}
+          confirmLabel={t('leaving.discard.confirm')}
+          cancelLabel={t('leaving.discard.keep')}
+          isDestructive
+          isPending={isPending}
+          onConfirm={() => runCommand(discardDeparture(packId))}
+          onCancel={() => setDialogOpen(false)}
+        />
+      )}
+    </OutboxCard>
   );
 };
 
@@ -85,6 +139,8 @@ const OutboxScreen = ({navigation}) => {
   const styles = useStyles();
   const {t} = useTranslation();
   const entries = useSelector(state => state.outbox.entries);
+  const departures = useSelector(selectDepartures);
+  const waitingCount = useSelector(selectWaitingCount);
   const isDisconnected = useSelector(state => state.outbox.radioProblem === 'disconnected');
   const hasRadio = useSelector(selectHasPairedRadio);
   const [cancelLocalId, setCancelLocalId] = useState(null);
@@ -100,13 +156,13 @@ const OutboxScreen = ({navigation}) => {
     <Button
       icon="bluetooth"
       label={t('outbox.pairRadio')}
-      onPress={() => navigation.navigate(Route.PAIRING, {role: 'member'})}
+      onPress={() => navigation.navigate(Route.PAIRING)}
     />
   );
 
   return (
     <Screen header={<Header title={t('outbox.title')} />} footer={isDisconnected && radioButton}>
-      {entries.length === 0 ? (
+      {waitingCount === 0 ? (
         <StatusMessage
           icon="send-check"
           title={t('outbox.emptyTitle')}
@@ -115,9 +171,16 @@ const OutboxScreen = ({navigation}) => {
       ) : (
         <>
           <AppText color={colors.textSecondary} maxFontSizeMultiplier={1.3}>
-            {t('outbox.summary', {count: entries.length})}
+            {t('outbox.summary', {count: waitingCount})}
           </AppText>
           <View role="list" style={styles.list}>
+            {departures.map(departure => (
+              <DepartureEntry
+                key={departure.packId}
+                departure={departure}
+                isDisconnected={isDisconnected}
+              />
+            ))}
             {entries.map(entry => (
               <OutboxEntry key={entry.message.localId} entry={entry} onCancel={setCancelLocalId} />
             ))}

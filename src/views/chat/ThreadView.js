@@ -17,6 +17,7 @@ import Timeline from './timeline/Timeline';
 const READ_ONLY_REASONS = {
   keysMissing: {textKey: 'errors.PACK_KEYS_MISSING', icon: 'key-remove'},
   refused: {textKey: 'chat.readOnly.refused', icon: 'account-group'},
+  left: {textKey: 'packs.problems.left.message', icon: 'account-remove'},
   memberLeft: {textKey: 'chat.readOnly.memberLeft', icon: 'account-minus'},
 };
 

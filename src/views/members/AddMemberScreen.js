@@ -1,12 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {createStyleHook, radius, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Header from '../../components/Header';
+import Icon from '../../components/Icon';
 import IconTile from '../../components/IconTile';
 import ScannerStep from '../../components/qr/ScannerStep';
 import StepContent from '../../components/qr/StepContent';
@@ -17,13 +18,73 @@ import {useBackButton} from '../../components/useBackButton';
 import {useCommand} from '../../components/useCommand';
 import {closeScreen, Route} from '../../navigation/routes';
 import {MAX_MEMBER_COUNT} from '../../protocol/limits';
+import {isActive, isReachable} from '../../protocol/roster';
 import {showNotice} from '../../redux/app';
 import {admitMember, inspectJoinCard} from '../../redux/membership';
 import {selectActivePack, selectActivePackId} from '../../redux/packs';
 
-/** `onCardScanned` gets {nodeId, callsign, isAdmitted, qrText} of a card that is not refused. */
-const CardScanStep = ({header, packId, onCardScanned}) => {
+// The camera above must keep most of the screen.
+const MAX_FONT_SCALE = 1.3;
+
+const MemberChip = ({member}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
+  const {callsign} = member;
+  const isHeard = isReachable(member);
+  return (
+    <View
+      accessible
+      aria-label={t(isHeard ? 'admission.joinerHeard' : 'admission.joinerNotHeard', {callsign})}
+      style={styles.chip}>
+      <Icon
+        name={isHeard ? 'check-circle' : 'clock-outline'}
+        size={16}
+        color={isHeard ? colors.success : colors.textSecondary}
+      />
+      <AppText variant="captionBold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {callsign}
+      </AppText>
+    </View>
+  );
+};
+
+/** `members` are in order of admission, and are shown newest first. */
+const MembersSoFar = ({members, onDone}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const {t} = useTranslation();
+  return (
+    <View style={styles.membersSoFar}>
+      <View style={styles.memberColumn}>
+        <AppText
+          aria-live="polite"
+          variant="caption"
+          color={colors.textSecondary}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {t('admission.inSoFar', {total: members.length})}
+        </AppText>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.chips}>
+          {[...members].reverse().map(member => (
+            <MemberChip key={member.nodeId} member={member} />
+          ))}
+        </ScrollView>
+      </View>
+      <Button label={t('common.done')} variant="secondary" onPress={onDone} />
+    </View>
+  );
+};
+
+/** `onCardScanned` gets {nodeId, callsign, isAdmitted, qrText} of a card that is not refused. */
+const CardScanStep = ({header, packId, onCardScanned, onDone}) => {
+  const {t} = useTranslation();
+  const pack = useSelector(selectActivePack);
+  const members = pack?.members.filter(
+    member => isActive(member) && member.nodeId !== pack.ownNodeId,
+  );
   const {scanCode, scanError} = useScanCommand({
     createCommand: qrText => inspectJoinCard({packId, qrText}),
     onSuccess: (card, qrText) => onCardScanned({...card, qrText}),
@@ -33,6 +94,7 @@ const CardScanStep = ({header, packId, onCardScanned}) => {
       header={header}
       step={{stepNumber: 1, title: t('admission.scanTitle'), message: t('admission.scanMessage')}}
       scanError={scanError}
+      progress={members?.length > 0 ? <MembersSoFar members={members} onDone={onDone} /> : null}
       onCodeScanned={scanCode}
     />
   );
@@ -88,7 +150,8 @@ const AddMemberScreen = ({navigation}) => {
   const goBack = () => (card ? setCard(null) : closeScreen(navigation));
   useBackButton(goBack, card !== null);
 
-  const showWelcome = ({nodeId}) => navigation.replace(Route.WELCOME, {nodeId});
+  const showWelcome = ({nodeId}) =>
+    navigation.replace(Route.WELCOME, {nodeId, returnsToScanner: true});
 
   const acceptCard = () =>
     runCommand(admitMember({packId, qrText: card.qrText}), {onSuccess: () => showWelcome(card)});
@@ -130,6 +193,7 @@ const AddMemberScreen = ({navigation}) => {
     <CardScanStep
       header={header}
       packId={packId}
+      onDone={goBack}
       onCardScanned={scannedCard =>
         scannedCard.isAdmitted ? showWelcome(scannedCard) : setCard(scannedCard)
       }
@@ -146,6 +210,18 @@ const useStyles = createStyleHook(colors => ({
     justifyContent: 'center',
     borderRadius: radius.card,
     backgroundColor: colors.surface,
+  },
+  membersSoFar: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  memberColumn: {flex: 1, gap: 6},
+  chips: {gap: 6},
+  chip: {
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+    borderRadius: 12,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    backgroundColor: colors.surfaceVariant,
   },
   reviewTexts: {alignSelf: 'stretch', gap: 4},
 }));

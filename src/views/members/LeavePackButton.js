@@ -10,11 +10,30 @@ import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import RadioButtonIcon from '../../components/RadioButtonIcon';
 import {useCommand} from '../../components/useCommand';
+import {useNow} from '../../components/useNow';
 import {Route} from '../../navigation/routes';
-import {getLeaveStatus, leavePack} from '../../redux/membership';
+import {isReachable} from '../../protocol/roster';
+import {getLeaveStatus, getMembershipProblem, leavePack} from '../../redux/membership';
+import {selectConnectionStatus} from '../../redux/radio';
 import {selectOwnSos} from '../../redux/sos';
+import {MINUTE_MS} from '../../timeUnits';
 import {listOtherActiveMembers} from './memberLists';
 import MemberSummaryRow from './MemberSummaryRow';
+
+// An idle pack in range is heard within this time.
+const MAX_PACK_SILENCE_MS = 10 * MINUTE_MS;
+
+/** Renders nothing while one of `members` is in reach. */
+const ReachWarning = ({members}) => {
+  const {colors} = useTheme();
+  const {t} = useTranslation();
+  const now = useNow();
+  const isConnected = useSelector(selectConnectionStatus) === 'connected';
+  const isInReach =
+    isConnected &&
+    members.some(member => isReachable(member) && now - member.lastHeardAt < MAX_PACK_SILENCE_MS);
+  return isInReach ? null : <AppText color={colors.warning}>{t('leaving.nobodyInReach')}</AppText>;
+};
 
 const SuccessorPicker = ({pack, selectedNodeId, onSelect}) => {
   const styles = useStyles();
@@ -41,7 +60,7 @@ const SuccessorPicker = ({pack, selectedNodeId, onSelect}) => {
     <>
       <AppText variant="bodyBold">{t('leaving.successorTitle')}</AppText>
       <ScrollView role="radiogroup" nestedScrollEnabled style={styles.options}>
-        {listOtherActiveMembers(pack).map(renderOption)}
+        {listOtherActiveMembers(pack).filter(isReachable).map(renderOption)}
       </ScrollView>
     </>
   );
@@ -54,10 +73,12 @@ const LeavePackDialog = ({pack, leaveStatus, onClose}) => {
   const navigation = useNavigation();
   const [successorNodeId, setSuccessorNodeId] = useState(null);
 
-  const {unconfirmedCount} = leaveStatus;
+  const {undeliveredCount} = leaveStatus;
   // Without the keys, this phone cannot sign the operation that names a successor.
   const needsSuccessor = leaveStatus.needsSuccessor && pack.hasKeys;
-  const canRejoin = !pack.isLegacy && listOtherActiveMembers(pack).length > 0;
+  const otherMembers = listOtherActiveMembers(pack);
+  const canRejoin = !pack.isLegacy && otherMembers.length > 0;
+  const isAnnounced = otherMembers.length > 0 && !getMembershipProblem(pack);
 
   // A refusal means that `leaveStatus` is out of date, so the dialog closes then too.
   const confirmLeaving = () =>
@@ -79,9 +100,10 @@ const LeavePackDialog = ({pack, leaveStatus, onClose}) => {
       isConfirmDisabled={needsSuccessor && successorNodeId === null}
       onConfirm={confirmLeaving}
       onCancel={onClose}>
-      {unconfirmedCount > 0 && (
+      {isAnnounced && <ReachWarning members={otherMembers} />}
+      {undeliveredCount > 0 && (
         <AppText color={colors.warning}>
-          {t('leaving.unconfirmed', {count: unconfirmedCount})}
+          {t('leaving.undelivered', {count: undeliveredCount})}
         </AppText>
       )}
       {needsSuccessor && (

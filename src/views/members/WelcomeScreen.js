@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -51,7 +52,8 @@ const WelcomeCard = ({qrTexts, packName}) => {
 
 /** The stored welcome of a member whom this phone has admitted. */
 const WelcomeScreen = ({navigation, route}) => {
-  const {nodeId} = route.params;
+  const {nodeId, returnsToScanner} = route.params;
+  const isFocused = useIsFocused();
   const {t} = useTranslation();
   const {runCommand} = useCommand();
   // When the active pack changes, the screen stays mounted until its transition has ended.
@@ -64,6 +66,12 @@ const WelcomeScreen = ({navigation, route}) => {
   useEffect(() => {
     runCommand(getWelcomeQrTexts({packId, nodeId}), {onSuccess: setQrTexts});
   }, [nodeId, packId, runCommand]);
+
+  useEffect(() => {
+    if (isHeard && returnsToScanner && isFocused) {
+      navigation.replace(Route.ADD_MEMBER);
+    }
+  }, [isFocused, isHeard, navigation, returnsToScanner]);
 
   return (
     <Screen

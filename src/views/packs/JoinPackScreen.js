@@ -1,6 +1,5 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 
 import Button from '../../components/Button';
 import Header from '../../components/Header';
@@ -11,10 +10,10 @@ import {useCommand} from '../../components/useCommand';
 import {closeScreen, openHomeTab} from '../../navigation/routes';
 import {MAX_CALLSIGN_LENGTH} from '../../protocol/limits';
 import {findNameError} from '../../protocol/userText';
-import {createJoinCard, getJoinCard, selectLatestCallsign} from '../../redux/membership';
+import {createJoinCard, openJoinCard} from '../../redux/membership';
 import CallsignField from './CallsignField';
 import JoinCardStep from './JoinCardStep';
-import WelcomeScanStep from './WelcomeScanStep';
+import WelcomeScanStep, {useWelcomeScan} from './WelcomeScanStep';
 
 const CallsignStep = ({header, initialCallsign, isPending, onSubmit}) => {
   const {t} = useTranslation();
@@ -57,13 +56,16 @@ const CallsignStep = ({header, initialCallsign, isPending, onSubmit}) => {
 const JoinPackScreen = ({navigation}) => {
   const {t} = useTranslation();
   const {runCommand, isPending} = useCommand();
-  const latestCallsign = useSelector(selectLatestCallsign);
   const [card, setCard] = useState(null);
   // 'loading', 'card', 'callsign' or 'scan'
   const [step, setStep] = useState('loading');
+  const scan = useWelcomeScan({
+    onPartScanned: () => setStep('scan'),
+    onJoined: () => openHomeTab(navigation),
+  });
 
   useEffect(() => {
-    runCommand(getJoinCard(), {onSuccess: setCard}).then(() => setStep('card'));
+    runCommand(openJoinCard(), {onSuccess: setCard}).then(() => setStep('card'));
   }, [runCommand]);
 
   const showCard = newCard => {
@@ -81,13 +83,13 @@ const JoinPackScreen = ({navigation}) => {
     return <Screen header={header} />;
   }
   if (step === 'scan') {
-    return <WelcomeScanStep header={header} onJoined={() => openHomeTab(navigation)} />;
+    return <WelcomeScanStep header={header} scan={scan} />;
   }
   if (step === 'callsign' || card === null) {
     return (
       <CallsignStep
         header={header}
-        initialCallsign={card?.callsign ?? latestCallsign}
+        initialCallsign={card?.callsign ?? ''}
         isPending={isPending}
         onSubmit={callsign => createCard({callsign})}
       />
@@ -100,6 +102,7 @@ const JoinPackScreen = ({navigation}) => {
       isPending={isPending}
       onCreateCard={createCard}
       onChangeCallsign={() => setStep('callsign')}
+      scan={scan}
       onScanWelcome={() => setStep('scan')}
     />
   );

@@ -6,14 +6,39 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
+import LinkRow from '../../components/LinkRow';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import StatusMessage from '../../components/StatusMessage';
 import {useCommand} from '../../components/useCommand';
 import {openHomeTab, Route} from '../../navigation/routes';
 import {MAX_MEMBER_COUNT} from '../../protocol/limits';
+import {selectDepartures} from '../../redux/outbox';
 import {activatePack, selectPacks} from '../../redux/packs';
 import PackRow from './PackRow';
+
+const PendingDepartures = () => {
+  const {colors} = useTheme();
+  const {t} = useTranslation();
+  const departures = useSelector(selectDepartures);
+  if (departures.length === 0) {
+    return null;
+  }
+  return (
+    <Section>
+      {departures.map(({packId, packName}) => (
+        <LinkRow
+          key={packId}
+          icon="tray-arrow-up"
+          label={t('leaving.pending.title', {pack: packName})}
+          value={t('leaving.pending.reason')}
+          valueColor={colors.warning}
+          routeName={Route.OUTBOX}
+        />
+      ))}
+    </Section>
+  );
+};
 
 /** Also replaces the Home tabs while the phone has no pack. */
 const PacksScreen = ({navigation, route}) => {
@@ -59,6 +84,7 @@ const PacksScreen = ({navigation, route}) => {
   if (packs.length === 0) {
     return (
       <Screen header={header} footer={footer}>
+        <PendingDepartures />
         <StatusMessage
           icon="account-group"
           title={t('packs.emptyTitle')}
@@ -69,6 +95,7 @@ const PacksScreen = ({navigation, route}) => {
   }
   return (
     <Screen header={header} footer={footer}>
+      <PendingDepartures />
       <Section>
         {packs.map(pack => (
           <PackRow key={pack.id} pack={pack} onPress={() => openPack(pack)} />

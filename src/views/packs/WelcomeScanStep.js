@@ -35,8 +35,8 @@ const WelcomeProgress = ({partCount, partIndices}) => {
   );
 };
 
-const WelcomeScanStep = ({header, onJoined}) => {
-  const {t} = useTranslation();
+/** Collects the parts of a welcome. `progress` is null until one for this phone has been scanned. */
+export const useWelcomeScan = ({onPartScanned, onJoined}) => {
   const [partTexts, setPartTexts] = useState([]);
   const [progress, setProgress] = useState(null);
 
@@ -48,6 +48,8 @@ const WelcomeScanStep = ({header, onJoined}) => {
       setProgress({partCount, partIndices});
       if (packId) {
         onJoined();
+      } else {
+        onPartScanned();
       }
     },
   });
@@ -58,6 +60,12 @@ const WelcomeScanStep = ({header, onJoined}) => {
     }
   };
 
+  return {progress, scanError, scanNewPart};
+};
+
+/** `scan` is the result of `useWelcomeScan`. */
+const WelcomeScanStep = ({header, scan: {progress, scanError, scanNewPart}}) => {
+  const {t} = useTranslation();
   return (
     <ScannerStep
       header={header}

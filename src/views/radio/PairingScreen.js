@@ -6,13 +6,7 @@ import ConfirmDialog from '../../components/ConfirmDialog';
 import Header from '../../components/Header';
 import {useBackButton} from '../../components/useBackButton';
 import {closeScreen, Route} from '../../navigation/routes';
-import {
-  FailureStep,
-  FirmwareStep,
-  InUseStep,
-  OtherModelStep,
-  SafetyStep,
-} from './pairing/DecisionSteps';
+import {FailureStep, FirmwareStep, InUseStep, OtherModelStep} from './pairing/DecisionSteps';
 import {BatchStep, ConsentStep} from './pairing/FormSteps';
 import {PERMISSION_STEPS, Step} from './pairing/pairingSteps';
 import PermissionStep from './pairing/PermissionStep';
@@ -27,7 +21,6 @@ const STEP_VIEWS = {
   [Step.FIRMWARE]: FirmwareStep,
   [Step.OTHER_MODEL]: OtherModelStep,
   [Step.IN_USE]: InUseStep,
-  [Step.SAFETY]: SafetyStep,
   [Step.CONSENT]: ConsentStep,
   [Step.SETTING_UP]: SettingUpStep,
   [Step.READY]: ReadyStep,
@@ -37,10 +30,10 @@ const STEP_VIEWS = {
 };
 const STEPS_AFTER_SUCCESS = [...PERMISSION_STEPS, Step.READY];
 
-const finishPairing = navigation => {
+const finishPairing = (navigation, nextRouteName) => {
   const previousRoute = navigation.getState().routes.at(-2);
   if (previousRoute?.name === Route.START) {
-    navigation.replace(Route.PACKS);
+    navigation.replace(nextRouteName);
   } else {
     navigation.goBack();
   }
@@ -79,19 +72,22 @@ const SetupHeader = ({title, navigation}) => {
   );
 };
 
-/** Route params: a PairingPurpose `purpose`, and `radio` ({id, name}) to connect without a scan. */
+/**
+ * Route params: a PairingPurpose `purpose`, `radio` ({id, name}) to connect without a scan, and the
+ * `nextRouteName` that follows a pairing which began on the Start screen.
+ */
 const PairingScreen = ({navigation, route}) => {
   const {t} = useTranslation();
   const isFocused = useIsFocused();
-  const {purpose = 'member', radio: initialRadio} = route.params ?? {};
+  const {purpose = 'member', radio: initialRadio, nextRouteName = Route.PACKS} = route.params ?? {};
   const flow = usePairingFlow({purpose, initialRadio});
 
   // An SOS can open another screen during a set-up. That screen must not be the one that closes.
   useEffect(() => {
     if (flow.isFinished && isFocused) {
-      finishPairing(navigation);
+      finishPairing(navigation, nextRouteName);
     }
-  }, [flow.isFinished, isFocused, navigation]);
+  }, [flow.isFinished, isFocused, navigation, nextRouteName]);
 
   const handleBack = () => {
     if (STEPS_AFTER_SUCCESS.includes(flow.step)) {

@@ -5,9 +5,10 @@ import Svg, {Defs, LinearGradient, Path, Rect, Stop} from 'react-native-svg';
 import {useDispatch, useSelector} from 'react-redux';
 
 import contourLines from '../../assets/contourLines.json';
-import {useTheme} from '../../assets/theme';
+import {TOUCH_TARGET_SIZE, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import IconButton from '../../components/IconButton';
 import {openHomeTab, Route} from '../../navigation/routes';
 import {setDemoOpen} from '../../redux/app';
 import {selectActivePackId} from '../../redux/packs';
@@ -45,22 +46,72 @@ const ContourBackdrop = () => {
   );
 };
 
+/** The first action is the only prominent one. */
+const StartActions = ({navigation, hasPack}) => {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const hasRadio = useSelector(selectHasPairedRadio);
+
+  const renderLink = (label, icon, onPress) => (
+    <Button label={label} icon={icon} variant="text" style={styles.link} onPress={onPress} />
+  );
+  const openPairing = () => navigation.navigate(Route.PAIRING);
+  const isFirstRun = !hasPack && !hasRadio;
+  return (
+    <>
+      {hasPack && <Button label={t('common.continue')} onPress={() => openHomeTab(navigation)} />}
+      {!hasPack && hasRadio && (
+        <Button label={t('start.openPacks')} onPress={() => navigation.navigate(Route.PACKS)} />
+      )}
+      {isFirstRun && (
+        <>
+          <Button label={t('start.pairRadio')} icon="bluetooth" onPress={openPairing} />
+          <Button
+            label={t('packs.join')}
+            icon="qrcode"
+            variant="secondary"
+            onPress={() => navigation.navigate(Route.PAIRING, {nextRouteName: Route.JOIN_PACK})}
+          />
+        </>
+      )}
+      <View style={styles.links}>
+        {!hasPack &&
+          renderLink(t('settings.maps.title'), 'map-outline', () =>
+            navigation.navigate(Route.OFFLINE_MAPS),
+          )}
+        {!hasPack &&
+          renderLink(t('routes.prepare'), 'map-marker-path', () =>
+            navigation.navigate(Route.ROUTES),
+          )}
+        {!isFirstRun && renderLink(t('start.pairRadio'), 'bluetooth', openPairing)}
+        {renderLink(t('start.openDemo'), 'eye-outline', () => dispatch(setDemoOpen(true)))}
+      </View>
+    </>
+  );
+};
+
 const StartScreen = ({navigation}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
-  const dispatch = useDispatch();
   const {top, bottom} = useSafeAreaInsets();
   const hasPack = useSelector(state => selectActivePackId(state) !== null);
-  const hasRadio = useSelector(selectHasPairedRadio);
 
+  const renderShortcut = (label, icon, routeName) => (
+    <IconButton
+      icon={icon}
+      label={label}
+      backgroundColor={colors.surface}
+      onPress={() => navigation.navigate(routeName)}
+    />
+  );
   return (
     <View style={[styles.screen, {paddingTop: top, paddingBottom: bottom}]}>
       <ContourBackdrop />
-      {hasPack && (
-        <View style={styles.sosButton}>
-          <SosButton />
-        </View>
-      )}
+      <View style={styles.topBar}>
+        {renderShortcut(t('tabs.settings'), 'cog-outline', Route.SETTINGS)}
+        {renderShortcut(t('settings.language.title'), 'translate', Route.LANGUAGE)}
+        <View style={styles.sosButton}>{hasPack && <SosButton />}</View>
+      </View>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.introduction}>
           <Logo size={84} />
@@ -72,31 +123,7 @@ const StartScreen = ({navigation}) => {
           </AppText>
         </View>
         <View style={styles.actions}>
-          {hasPack && (
-            <Button label={t('common.continue')} onPress={() => openHomeTab(navigation)} />
-          )}
-          {!hasPack && hasRadio && (
-            <Button label={t('start.openPacks')} onPress={() => navigation.navigate(Route.PACKS)} />
-          )}
-          <Button
-            label={t('start.pairRadio')}
-            icon="bluetooth"
-            variant={hasPack || hasRadio ? 'secondary' : 'primary'}
-            onPress={() => navigation.navigate(Route.PAIRING)}
-          />
-          <Button
-            label={t('start.openDemo')}
-            variant="secondary"
-            onPress={() => dispatch(setDemoOpen(true))}
-          />
-          {!hasPack && (
-            <Button
-              label={t('routes.prepare')}
-              icon="map-marker-path"
-              variant="text"
-              onPress={() => navigation.navigate(Route.ROUTES)}
-            />
-          )}
+          <StartActions navigation={navigation} hasPack={hasPack} />
           <AppText variant="caption" color={colors.textSecondary} isCentered style={styles.note}>
             {t('start.bandNote')}
           </AppText>
@@ -115,7 +142,16 @@ const styles = StyleSheet.create({
     paddingVertical: 16,
     gap: 36,
   },
-  sosButton: {alignSelf: 'flex-end', paddingHorizontal: 16, paddingVertical: 8},
+  topBar: {
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+  },
+  sosButton: {marginLeft: 'auto'},
+  links: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center'},
+  link: {minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: 8, flexShrink: 1},
   introduction: {gap: 8},
   name: {fontSize: 40, lineHeight: 48, letterSpacing: -0.8},
   tagline: {fontSize: 18, lineHeight: 26},

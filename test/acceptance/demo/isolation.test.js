@@ -73,10 +73,7 @@ describe('an action that would write', () => {
     ['accepting a card', ['Pack', 'Add member', 'Scan the sample code', 'Accept']],
     ['making a card', ['Explore', 'Join a pack', 'Make a new card']],
     ['joining', ['Explore', 'Join a pack', 'Scan the welcome', 'Scan the sample code']],
-    [
-      'setting up a radio',
-      ['Explore', 'Pair a radio', 'Meshtastic_7b15', 'I understand', 'Set up radio'],
-    ],
+    ['setting up a radio', ['Explore', 'Pair a radio', 'Meshtastic_7b15', 'Set up radio']],
     ['forgetting the radio', ['Settings', 'RC01_4f2a', 'Forget this radio', 'Forget radio']],
     ['deleting all data', ['Settings', 'Delete all data', 'Delete everything']],
   ])('explains the demo and calls no service: %s', async (_, controlNames) => {

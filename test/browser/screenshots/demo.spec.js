@@ -85,7 +85,7 @@ test('demo pairing, joining and offline maps', async ({openPreview}) => {
   const {captureAfter} = await openDemo(openPreview);
   await captureAfter('explore', 'Explore');
   await captureAfter('pairing', 'Pair a radio');
-  await captureAfter('pairing-consent', 'Meshtastic_7b15', 'I understand');
+  await captureAfter('pairing-consent', 'Meshtastic_7b15');
   await captureAfter('join-card', 'Explore', 'Join a pack');
   await captureAfter('welcome-scanner', 'Scan the welcome');
   await captureAfter('card-scanner', 'Explore', 'Add a member');

@@ -73,11 +73,9 @@ for (const variant of GERMAN_VARIANTS) {
     await app.captureScreen('start', 'start.openDemo');
 
     await app.pressTranslatedButton('start.pairRadio');
-    await app.pressTranslatedButton('pairing.bluetooth.allow');
     await app.captureScreen('pairing-results', 'pairing.scan.nearby');
 
     await app.pressButton('Meshtastic_4f2a');
-    await app.pressTranslatedButton('pairing.safety.accept');
     await app.captureScreen('pairing-consent', 'pairing.consent.titles.member');
   });
 }

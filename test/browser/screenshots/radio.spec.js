@@ -28,16 +28,10 @@ test('pairing a factory radio', async ({openPreview}) => {
   const app = await openStart(openPreview);
   await app.pauseTime();
   await app.pressButton('Pair radio');
-  await app.captureState('pairing/permission-reason', 'Allow Bluetooth');
-
-  await app.pressButton('Allow Bluetooth');
   await app.pressButton(OWN_RADIO);
   await app.captureState('pairing/connecting', '123456');
 
   await app.advanceTime(OPERATION_MS);
-  await app.captureState('pairing/safety-notice', 'Before you start');
-
-  await app.pressButton('I understand');
   await app.captureState('pairing/setup-consent', 'Set up this radio?');
 
   await app.pressButton('Set up radio');
@@ -48,12 +42,6 @@ test('pairing a factory radio', async ({openPreview}) => {
 
   await app.advanceTime(OPERATION_MS);
   await app.captureState('pairing/ready', 'Your radio is ready');
-
-  await app.pressButton('Done');
-  await app.captureState('pairing/notifications', 'Allow notifications');
-
-  await app.pressButton('Allow notifications');
-  await app.captureState('pairing/location', 'Let your pack find you');
 });
 
 test('pairing problems', async ({openPreview}) => {
@@ -194,13 +182,11 @@ test('pairing on a small phone with large text', async ({openPreview}) => {
   const app = await openStart(openPreview, SMALL_PHONE_WITH_LARGE_TEXT);
   await app.pauseTime();
   await app.pressButton('Pair radio');
-  await app.pressButton('Allow Bluetooth');
   await app.captureState('pairing/small-results', 'Choose your radio');
 
   await app.pressButton(OWN_RADIO);
   await app.captureState('pairing/small-connecting', '123456');
 
   await app.advanceTime(OPERATION_MS);
-  await app.pressButton('I understand');
   await app.captureState('pairing/small-consent', 'Set up this radio?');
 });

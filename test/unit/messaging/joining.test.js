@@ -54,7 +54,7 @@ test('no secret key is in the database file', async () => {
 test.each([
   ['a foreign code', () => 'https://example.com', 'CODE_FOREIGN'],
   ['a truncated card', qrText => qrText.slice(0, -8), 'CODE_DAMAGED'],
-  ['a card of a later version', qrText => qrText.replace(':1:', ':2:'), 'CODE_NEEDS_UPDATE'],
+  ['a card of a later version', qrText => qrText.replace(':2:', ':3:'), 'CODE_NEEDS_UPDATE'],
 ])('refuses %s', async (_, alterText, code) => {
   const {qrText, admitCard} = await createJoiner();
 
@@ -164,4 +164,32 @@ test('a joiner gets no earlier history from a commander who joined late', async 
   await world.advanceTime(15 * MINUTE_MS);
 
   expect(await joiner.listTexts()).toEqual([]);
+});
+
+describe('a card that two packs accept', () => {
+  test('opens both welcomes', async () => {
+    const {ben, joiner, qrText, admitCard} = await createJoiner();
+    const packId = await ben.messaging.createPack({name: 'Valley', callsign: 'Ben'});
+    const secondWelcome = await ben.messaging.admitMember({packId, qrText});
+    await joiner.messaging.scanWelcome(await admitCard());
+
+    await joiner.messaging.scanWelcome(secondWelcome);
+
+    expect(await joiner.messaging.listPacks()).toMatchObject([{name: 'Ridge'}, {name: 'Valley'}]);
+  });
+
+  test('is not shown again once it is used', async () => {
+    const {joiner, admitCard} = await createJoiner();
+
+    await joiner.messaging.scanWelcome(await admitCard());
+
+    expect(await joiner.messaging.getJoinCard()).toBeNull();
+  });
+});
+
+test('refuses a callsign that differs from a member’s only in its apostrophe', async () => {
+  const {world, admitCard} = await createJoiner('O’Neil');
+  await admitCard(world.createCardText("O'Neil"));
+
+  await expect(admitCard()).rejects.toMatchObject({code: 'CALLSIGN_TAKEN'});
 });

@@ -66,12 +66,19 @@ export const frameFields = fc
   .map(([fragmentFields, otherFields]) => ({...fragmentFields, ...otherFields}));
 
 export const envelope = fc
-  .tuple(time, fc.option(fc.tuple(uint32, uint32)), fc.option(uint32), createBytes(1, 200))
-  .map(([sentAt, reply, originalMsgId, body]) => ({
+  .tuple(
+    time,
+    fc.option(fc.tuple(uint32, uint32)),
+    fc.option(uint32),
+    fc.option(uint32),
+    createBytes(1, 200),
+  )
+  .map(([sentAt, reply, originalMsgId, admissionCounter, body]) => ({
     sentAt,
     replyNodeId: reply?.[0] ?? null,
     replyMsgId: reply?.[1] ?? null,
     originalMsgId,
+    admissionCounter,
     body,
   }));
 
@@ -140,5 +147,13 @@ export const welcome = createRecord({
   operations: fc.array(operation, {maxLength: 3}),
   historyStarts: fc.array(createRecord({nodeId: uint32, sequence}), {maxLength: 3}),
   sosStarts: fc.array(createRecord({nodeId: uint32, sequence}), {maxLength: 3}),
+  roleRanges: fc.array(
+    createRecord({
+      nodeId: uint32,
+      first: fc.integer({min: 1, max: 9}),
+      last: fc.integer({min: 9, max: 1024}),
+    }),
+    {maxLength: 3},
+  ),
   admission: createRecord({senderNodeId: uint32, msgId: uint32, payload: createBytes(1, 200)}),
 });

@@ -1,6 +1,7 @@
 import {ADD_CHAT_COLUMNS} from './chat';
 import {ADD_DELIVERY_STATE} from './delivery';
 import {ADD_MAP_ITEMS} from './mapItems';
+import {EXTEND_MEMBERSHIP} from './membership';
 import {ADD_MESSAGE_DIGESTS} from './messageDigests';
 import {EXTEND_MESSAGE_LOGS} from './messageLogs';
 import {ADD_MESSAGE_VISIBILITY} from './messageVisibility';
@@ -21,4 +22,5 @@ export const SCHEMA_3 = [
   ...ADD_TRACK_POINTS,
   ...ADD_SOS_STATES,
   ...ADD_REPAIRS,
+  ...EXTEND_MEMBERSHIP,
 ];

@@ -23,11 +23,18 @@ const ERROR_CODES_BY_PERMISSION_STATUS = {
 /** Tells whether a scan can start, and otherwise the `errorCode` of the cause once it is known. */
 export const useBluetoothAccess = () => {
   const dispatch = useDispatch();
-  const {runCommand, isPending} = useCommand();
+  const {runCommand} = useCommand();
   const permissionStatus = useSelector(state => state.permissions.statuses.bluetooth);
   const [bluetoothState, setBluetoothState] = useState(null);
   const [hasRequested, setHasRequested] = useState(false);
   const isGranted = permissionStatus === 'granted';
+  const needsRequest = permissionStatus === 'denied' && !hasRequested;
+
+  useEffect(() => {
+    if (needsRequest) {
+      runCommand(requestPermission('bluetooth')).then(() => setHasRequested(true));
+    }
+  }, [needsRequest, runCommand]);
 
   useEffect(
     () => (isGranted ? dispatch(watchBluetoothState(setBluetoothState)) : undefined),
@@ -39,10 +46,7 @@ export const useBluetoothAccess = () => {
     errorCode: isGranted
       ? ERROR_CODES_BY_BLUETOOTH_STATE[bluetoothState]
       : ERROR_CODES_BY_PERMISSION_STATUS[permissionStatus],
-    needsRequest: permissionStatus === 'denied' && !hasRequested,
-    isRequesting: isPending,
-    requestAccess: () =>
-      runCommand(requestPermission('bluetooth'), {onSuccess: () => setHasRequested(true)}),
+    needsRequest,
   };
 };
 
@@ -63,13 +67,11 @@ const AndroidPermissionNote = () => {
   );
 };
 
-export const BluetoothReason = ({isPending, onAllow}) => {
+/** Is shown behind the system's prompt. */
+export const BluetoothReason = () => {
   const {t} = useTranslation();
   return (
-    <Screen
-      footer={
-        <Button label={t('pairing.bluetooth.allow')} isLoading={isPending} onPress={onAllow} />
-      }>
+    <Screen>
       <StatusMessage
         icon="bluetooth"
         title={t('pairing.bluetooth.reasonTitle')}

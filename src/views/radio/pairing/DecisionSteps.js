@@ -6,12 +6,10 @@ import {useTheme} from '../../../assets/theme';
 import Screen from '../../../components/Screen';
 import StatusMessage from '../../../components/StatusMessage';
 import TipList from '../../../components/TipList';
-import {useCommand} from '../../../components/useCommand';
 import {useErrorText} from '../../../components/useErrorText';
 import {createFirmwareError} from '../../../radio/rules/support';
-import {saveSetting} from '../../../redux/settings';
 import {SavedPinReminder} from '../SavedPinList';
-import {CandidateCard, StepButtons} from './StepParts';
+import {CandidateCard, StepButtons, useSafetyNotice} from './StepParts';
 
 // In a lower window, the icon and the tips together push the first button out of view.
 const MIN_HEIGHT_FOR_ICON = 720;
@@ -74,7 +72,14 @@ export const OtherModelStep = ({flow: {completeStep, returnToScan}}) => {
 export const InUseStep = ({flow: {purpose, info, knownRadio, completeStep, returnToScan}}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
+  const {safetyNotice, acceptSafetyNotice} = useSafetyNotice();
   const isRepeater = info.role === 'repeater';
+
+  const handleProceed = () => {
+    acceptSafetyNotice();
+    completeStep();
+  };
+
   return (
     <DecisionPage
       icon={isRepeater ? 'radio-tower' : 'account-question-outline'}
@@ -87,35 +92,11 @@ export const InUseStep = ({flow: {purpose, info, knownRadio, completeStep, retur
       }
       proceedLabel={t(purpose === 'member' ? 'pairing.inUse.adopt' : 'pairing.inUse.change')}
       proceedVariant={isRepeater || purpose !== 'member' ? 'danger' : 'primary'}
-      onProceed={completeStep}
+      onProceed={handleProceed}
       onChooseAnother={returnToScan}>
       <CandidateCard radio={knownRadio} />
+      {safetyNotice}
     </DecisionPage>
-  );
-};
-
-export const SafetyStep = ({flow: {completeStep}}) => {
-  const {t} = useTranslation();
-  const {runCommand, isPending} = useCommand();
-  const acceptNotice = () =>
-    runCommand(saveSetting('hasAcceptedSafetyNotice', true), {onSuccess: completeStep});
-  return (
-    <DecisionPage
-      icon="shield-alert-outline"
-      title={t('pairing.safety.title')}
-      message={t('pairing.safety.message')}
-      tips={[
-        {icon: 'access-point', title: t('settings.band.title'), text: t('settings.band.summary')},
-        {
-          icon: 'information-outline',
-          title: t('settings.disclaimer.title'),
-          text: t('settings.disclaimer.summary'),
-        },
-      ]}
-      proceedLabel={t('pairing.safety.accept')}
-      isPending={isPending}
-      onProceed={acceptNotice}
-    />
   );
 };
 

@@ -13,7 +13,7 @@ import {selectKnownRadios, selectPairedRadio} from '../../../redux/radio';
 import {hasSavedPin} from '../SavedPinList';
 import {SettingField, useSettingField} from '../SettingField';
 import {getRadioRole} from './pairingSteps';
-import {CandidateCard, StepButtons, StepHeading} from './StepParts';
+import {CandidateCard, StepButtons, StepHeading, useSafetyNotice} from './StepParts';
 
 /** Continues the labels and the PIN of the last of `otherRadios` that was prepared for a member. */
 const suggestBatch = otherRadios => {
@@ -63,6 +63,13 @@ export const ConsentStep = ({
   const {t} = useTranslation();
   const role = getRadioRole(purpose);
   const labelField = useSettingField('label', batch?.nextLabel ?? suggestLabel(info, role));
+  const {safetyNotice, acceptSafetyNotice} = useSafetyNotice();
+
+  const handleLabel = label => {
+    acceptSafetyNotice();
+    startSetup(label);
+  };
+
   return (
     <Screen>
       <StepHeading
@@ -77,9 +84,10 @@ export const ConsentStep = ({
           {icon: 'restore', text: t('pairing.consent.reset')},
         ]}
       />
+      {safetyNotice}
       <StepButtons
         proceedLabel={t(`pairing.consent.accept.${role}`)}
-        onProceed={() => labelField.submitValue(startSetup)}
+        onProceed={() => labelField.submitValue(handleLabel)}
         onChooseAnother={returnToScan}
       />
     </Screen>

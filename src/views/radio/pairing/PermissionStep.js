@@ -1,40 +1,37 @@
+import {useEffect, useEffectEvent, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useTheme} from '../../../assets/theme';
-import Button from '../../../components/Button';
 import Icon from '../../../components/Icon';
 import ListRow from '../../../components/ListRow';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
 import StatusMessage from '../../../components/StatusMessage';
 import {useCommand} from '../../../components/useCommand';
+import {useIsScreenVisible} from '../../../components/useIsScreenVisible';
 import {requestPermission} from '../../../redux/permissions';
 
 const ICONS_BY_PERMISSION = {notifications: 'bell-ring-outline', location: 'map-marker-radius'};
 
-/** The flow continues whatever the user answers. */
+/** Gives the reason behind the system's prompt. The flow continues whatever the user answers. */
 const PermissionStep = ({flow: {step: permissionName, radio, completeStep}}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
-  const {runCommand, isPending} = useCommand();
+  const {runCommand} = useCommand();
+  const isVisible = useIsScreenVisible();
+  const hasRequestedRef = useRef(false);
+  const finishStep = useEffectEvent(completeStep);
 
-  const footer = (
-    <>
-      <Button
-        label={t(`pairing.${permissionName}.allow`)}
-        isLoading={isPending}
-        onPress={() => runCommand(requestPermission(permissionName), {onSuccess: completeStep})}
-      />
-      <Button
-        label={t('common.notNow')}
-        variant="text"
-        disabled={isPending}
-        onPress={completeStep}
-      />
-    </>
-  );
+  // The system shows no prompt for an app in the background.
+  useEffect(() => {
+    if (isVisible && !hasRequestedRef.current) {
+      hasRequestedRef.current = true;
+      runCommand(requestPermission(permissionName)).then(() => finishStep());
+    }
+  }, [isVisible, permissionName, runCommand]);
+
   return (
-    <Screen footer={footer}>
+    <Screen>
       <Section>
         <ListRow
           leading={<Icon name="check-circle" color={colors.success} />}

@@ -115,7 +115,7 @@ const ScanStep = ({flow}) => {
   const scan = useRadioScan(access.canScan);
 
   if (access.needsRequest) {
-    return <BluetoothReason isPending={access.isRequesting} onAllow={access.requestAccess} />;
+    return <BluetoothReason />;
   }
   const errorCode = access.errorCode ?? scan.errorCode;
   if (errorCode) {

@@ -1,16 +1,18 @@
 // The parts that several steps of the pairing flow share.
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 
 import {TOUCH_TARGET_SIZE, useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
 import Section from '../../../components/Section';
+import TipList from '../../../components/TipList';
 import {useCommand} from '../../../components/useCommand';
 import {showFailure} from '../../../redux/app';
 import {playCandidateBeep} from '../../../redux/pairing';
+import {saveSetting} from '../../../redux/settings';
 import RadioRow from '../RadioRow';
 
 export const StepHeading = ({title, message}) => {
@@ -49,6 +51,25 @@ export const StepButtons = ({
       {children}
     </View>
   );
+};
+
+/** Render `safetyNotice`, which is false once a step's button has called `acceptSafetyNotice`. */
+export const useSafetyNotice = () => {
+  const {t} = useTranslation();
+  const {runCommand} = useCommand();
+  const isAccepted = useSelector(state => state.settings.hasAcceptedSafetyNotice);
+  const tips = [
+    {icon: 'access-point', text: t('settings.band.summary')},
+    {
+      icon: 'information-outline',
+      title: t('settings.disclaimer.title'),
+      text: t('settings.disclaimer.summary'),
+    },
+  ];
+  return {
+    safetyNotice: !isAccepted && <TipList title={t('pairing.safety.title')} tips={tips} />,
+    acceptSafetyNotice: () => runCommand(saveSetting('hasAcceptedSafetyNotice', true)),
+  };
 };
 
 /** The selected KnownRadio `radio`, with a button that makes it beep. */

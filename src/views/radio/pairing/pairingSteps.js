@@ -16,7 +16,6 @@ export const Step = {
   FIRMWARE: 'firmware',
   OTHER_MODEL: 'otherModel',
   IN_USE: 'inUse',
-  SAFETY: 'safety',
   CONSENT: 'consent',
   SETTING_UP: 'settingUp',
   /** Pairs a radio that needs no set-up. It has no view and needs no input. */
@@ -47,13 +46,7 @@ const mayBeInUse = ({role}, purpose, isPairedRadio) =>
   role === 'repeater' ? purpose !== 'repeater' : role === 'member' && !isPairedRadio;
 
 /** Returns the steps that follow the connection to a radio with the RadioInfo `info`. */
-export const listSteps = ({
-  info,
-  purpose,
-  isPairedRadio,
-  hasAcceptedSafetyNotice,
-  permissionStatuses,
-}) => {
+export const listSteps = ({info, purpose, isPairedRadio, permissionStatuses}) => {
   if (!isFirmwareSupported(info)) {
     return [Step.FIRMWARE];
   }
@@ -66,7 +59,6 @@ export const listSteps = ({
   return compact([
     !isModelSupported(info) && Step.OTHER_MODEL,
     mayBeInUse(info, purpose, isPairedRadio) && Step.IN_USE,
-    !hasAcceptedSafetyNotice && Step.SAFETY,
     ...(needsSetup(info, purpose) ? [Step.CONSENT, Step.READY] : [stepWithoutSetup]),
     ...permissionSteps,
   ]);

@@ -63,7 +63,6 @@ export const usePairingFlow = ({purpose, initialRadio}) => {
     {purpose, initialRadio},
     createInitialState,
   );
-  const hasAcceptedSafetyNotice = useSelector(state => state.settings.hasAcceptedSafetyNotice);
   const permissionStatuses = useSelector(state => state.permissions.statuses);
   const pairedRadioId = useSelector(state => selectPairedRadio(state)?.id);
   const knownRadio = useSelector(state => selectKnownRadio(state, flowState.radio?.id));
@@ -103,9 +102,7 @@ export const usePairingFlow = ({purpose, initialRadio}) => {
     const isPairedRadio = radio.id === pairedRadioId;
     const onSuccess = info => {
       updateState({info});
-      enterSteps(
-        listSteps({info, purpose, isPairedRadio, hasAcceptedSafetyNotice, permissionStatuses}),
-      );
+      enterSteps(listSteps({info, purpose, isPairedRadio, permissionStatuses}));
     };
     updateState({radio, operationStep: Step.CONNECTING, setupStage: null});
     runOperation(connectCandidate(radio), {onSuccess});
