@@ -5,6 +5,7 @@ import {
   setAlarmTestStatus,
   stopAlarmTest,
 } from '../redux/alarmTest';
+import {selectIsForeground} from '../redux/app';
 import {selectAlarmingSos} from '../redux/sos';
 import {observeNotificationAction} from './notificationActions';
 import {observeStore} from './observeStore';
@@ -12,8 +13,12 @@ import {observeStore} from './observeStore';
 const TEST_NOTIFICATION_ID = 'alarmTest';
 const STOP_TEST_ACTION_ID = 'stopAlarmTest';
 
+// The screen of a failed start has no button that could end the alarm.
+const selectShowsStartFailure = state => state.app.status === 'failed' && selectIsForeground(state);
+
 const selectIsAlarmDue = state =>
-  selectAlarmingSos(state) !== null || selectAlarmTestStatus(state) === 'sounding';
+  (selectAlarmingSos(state) !== null && !selectShowsStartFailure(state)) ||
+  selectAlarmTestStatus(state) === 'sounding';
 
 /** Sounds the alarm, in the foreground and in the background, while an SOS or the test is alarming. */
 export const startAlarmPolicy = ({store, alarm, media, reportFailure}) =>

@@ -1,5 +1,6 @@
 import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
 import {openTab} from '../support/commonSteps';
+import {openMap} from '../support/mapSteps';
 import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
 import {expect, test} from '../support/preview';
 import {openStart} from '../support/settingsSteps';
@@ -39,6 +40,13 @@ test('the lock screen', async ({openPreview}) => {
 
   await expect(app.systems[0].getByRole('button', {name: 'Silence'})).toBeVisible();
   await app.capture('alerts/lock-screen');
+});
+
+test('a compass that needs calibration', async ({openPreview}) => {
+  const map = await openMap(openPreview);
+  await map.setControls({headingDegrees: 314, isCompassCalibrated: false});
+  await map.pressButtons('Planika hut', 'Open compass');
+  await map.capture('map/compass-uncalibrated');
 });
 
 test('damaged storage', async ({openPreview}) => {

@@ -1,4 +1,5 @@
 import {startAlarmTest} from '../../../src/redux/alarmTest';
+import {setAppStatus} from '../../../src/redux/app';
 import {selectCanAlertsSound} from '../../../src/redux/permissions';
 import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
 import {APP_PHONE} from '../../support/appPhone';
@@ -64,4 +65,17 @@ test('a locked phone learns within a minute that its alarm is muted', async () =
   await advanceTime(MINUTE_MS);
 
   expect(selectCanAlertsSound(store.getState())).toBe(false);
+});
+
+test('the alarm of an app whose start has failed ends when the user opens it', async () => {
+  const {ana, ben, advanceTime, alarm} = await createTestPhone();
+  ana.runtime.setLocked(true);
+  await ben.startSos();
+  await advanceTime(5 * SECOND_MS);
+  ana.runtime.store.dispatch(setAppStatus({status: 'failed', failureCode: 'STORAGE_FAILED'}));
+  expect(alarm.isSounding()).toBe(true);
+
+  ana.runtime.setLocked(false);
+
+  expect(alarm.isSounding()).toBe(false);
 });
