@@ -169,7 +169,9 @@ const AlarmTest = () => {
   const dispatch = useDispatch();
   const {runCommand} = useCommand();
   const status = useSelector(selectAlarmTestStatus);
-  const hasProblems = useSelector(selectAlertLevel) !== 'on';
+  const hasProblems = useSelector(
+    state => selectAlertLevel(state) !== 'on' || selectLocationAccess(state) !== 'precise',
+  );
 
   if (status === 'idle') {
     return (

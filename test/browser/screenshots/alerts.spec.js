@@ -57,6 +57,10 @@ test('damaged storage', async ({openPreview}) => {
   await app.captureState('storage/repaired', 'Some saved data was damaged');
   await app.pressButton('Done');
 
+  await damageStorage(app, 'emptyDatabase');
+  await app.captureState('storage/repaired-with-losses', 'Some messages are missing');
+  await app.pressButton('Done');
+
   await damageStorage(app, 'deleteKeys');
   await openTab(app.phone, 'Chat');
   await app.captureState('storage/keys-missing', 'cannot read the keys');
