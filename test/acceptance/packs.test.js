@@ -117,7 +117,7 @@ describe('leaving', () => {
     expect(view.getByRole('button', {name: 'Settings'})).toBeOnTheScreen();
   });
 
-  test('warns about the deleted history and unconfirmed messages', async () => {
+  test('warns about the deleted history and undelivered messages', async () => {
     const world = await createAppPack(2);
     const [ana, ben] = world.phones;
     ana.radio.setInRange(false);
@@ -127,7 +127,7 @@ describe('leaving', () => {
     await view.pressButton('Leave pack');
 
     expect(view.getByText(/all its messages are deleted/)).toBeOnTheScreen();
-    expect(view.getByText(/^1 of your messages is not confirmed/)).toBeOnTheScreen();
+    expect(view.getByText(/^1 of your messages has not reached everyone/)).toBeOnTheScreen();
   });
 
   test('requires ending the own SOS first', async () => {

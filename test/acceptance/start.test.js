@@ -3,6 +3,7 @@ import {APP_PHONE} from '../support/appPhone';
 import {renderPhones} from '../support/renderPhones';
 import {breakMethod} from '../support/testStorage';
 import {createTestPack, createTestWorld} from '../support/testWorld';
+import {takeUnexpectedErrors} from '../support/unexpectedErrors';
 
 const renderPhoneWithoutPack = async options => {
   const world = createTestWorld();
@@ -18,12 +19,20 @@ const renderPhoneWithPack = async () => {
 };
 
 describe('the Start screen', () => {
-  test('offers pairing and the demo on the first run', async () => {
+  test('offers pairing, joining, preparation and the demo on the first run', async () => {
     const view = await renderPhoneWithoutPack({isPaired: false});
 
     const labels = view.getAllByRole('button').map(button => button.props.accessibilityLabel);
 
-    expect(labels).toEqual(['Pair radio', 'Look around without a device']);
+    expect(labels).toEqual([
+      'Settings',
+      'Language',
+      'Pair radio',
+      'Join pack',
+      'Offline maps',
+      'Prepare a route',
+      'Look around without a device',
+    ]);
   });
 
   test('"Continue" opens a stored pack without a radio', async () => {
@@ -112,6 +121,7 @@ describe('a rendering error', () => {
     };
     await view.pressButton('Continue');
     await view.pressTab('Settings');
+    takeUnexpectedErrors();
 
     await view.pressButton('Restart Ridgecall');
 

@@ -134,6 +134,23 @@ test('joining with large text', async ({openPreview}) => {
   await pressButtons(phone, 'Accept');
   await preview.capture('admission/welcome-large-text');
 
-  await pressButtons(phone, 'Done', /^Ridge/, 'Join pack', 'Show my card');
+  await pressButtons(phone, 'Done', /^Ridge/, 'Join pack');
   await preview.capture('joining/card-large-text');
+});
+
+test('leaving out of range', async ({openPreview}) => {
+  const preview = await openPreview({scenario: 'legacy'});
+  const [phone] = preview.phones;
+  await preview.runInHost(({mesh}) => mesh.getRadios().forEach(radio => radio.setInRange(false)));
+  await preview.advanceTime(10 * MINUTE_MS);
+  await openTab(phone, 'Pack');
+
+  await pressButtons(phone, 'Leave pack');
+  await preview.capture('leaving/nobody-in-reach');
+
+  await pressButtons(phone, 'Leave pack');
+  await preview.capture('leaving/pending');
+
+  await pressButtons(phone, /does not know yet/);
+  await preview.capture('leaving/outbox');
 });

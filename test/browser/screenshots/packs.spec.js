@@ -31,7 +31,7 @@ test('several packs', async ({openPreview}) => {
   const preview = await openPreview({scenario: 'legacy'});
   const [phone] = preview.phones;
   await createPack(preview, 'Triglav north face', 'Lena');
-  await pressButtons(phone, 'Continue', /^Triglav/, 'Join pack', 'Show my card');
+  await pressButtons(phone, 'Continue', /^Triglav/, 'Join pack');
   await pressButtons(phone, 'Scan the welcome', 'Scan a simulated welcome');
 
   await pressButtons(phone, /^North face/);
