@@ -62,7 +62,7 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: 12,
     overflow: 'hidden',
     justifyContent: 'flex-end',
-    backgroundColor: colors.surface,
+    backgroundColor: colors.bubbleInset,
   },
   backdrop: {opacity: 0.5},
   placeholder: {flex: 1, alignItems: 'center', justifyContent: 'center'},
