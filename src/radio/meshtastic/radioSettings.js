@@ -232,6 +232,7 @@ export const getConfiguredRole = device =>
   device.channels[0]?.settings?.id === SETUP_MARKER.FINISHED ? getReportedRole(device) : null;
 
 export const canSound = device =>
+  getConfiguredRole(device) === 'member' &&
   getSettingsErrorCode(device) === null &&
   hasValues(device.config.device, {buzzerMode: BUZZER_MODE.ALL_ENABLED}) &&
   hasValues(device.moduleConfig.externalNotification, {enabled: true, alertMessageBuzzer: true});

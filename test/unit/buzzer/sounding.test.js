@@ -1,7 +1,8 @@
 import {MessageKind} from '../../../src/protocol/messageKinds';
 import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
+import {makeLockable} from '../../support/lockablePhones';
 import {loseFrames} from '../../support/testFrames';
-import {createTestPack} from '../../support/testWorld';
+import {CORE_PHONE, createTestPack} from '../../support/testWorld';
 import {getBuzzCount, isBuzzing, raiseSos, SOUND_DELAY_MS} from '../../support/buzzerSteps';
 
 const silenceSos = async phone => phone.messaging.silenceSos((await phone.getSos()).localId);
@@ -165,8 +166,8 @@ describe('a sounding radio', () => {
 });
 
 describe('after an SOS is silenced, the radio', () => {
-  const createSilencedPack = async () => {
-    const pack = await createTestPack({memberCount: 3});
+  const createSilencedPack = async type => {
+    const pack = await createTestPack({memberCount: 3, type});
     await raiseSos(pack.ana, pack.advanceTime);
     await silenceSos(pack.ben);
     await pack.advanceTime(SOUND_DELAY_MS);
@@ -179,6 +180,15 @@ describe('after an SOS is silenced, the radio', () => {
     await advanceTime(10 * MINUTE_MS);
 
     expect(ben.radio.getState()).toMatchObject({isBuzzing: false, buzzCount: 1, beepCount: 0});
+  });
+
+  test.each(['ios', 'android'])('makes no sound while a locked %s phone sleeps', async os => {
+    const {ben, advanceTime} = await createSilencedPack(makeLockable(CORE_PHONE, {os}));
+
+    ben.runtime.setLocked(true);
+    await advanceTime(5 * MINUTE_MS);
+
+    expect(getBuzzCount(ben)).toBe(1);
   });
 
   test("sounds for another member's SOS", async () => {

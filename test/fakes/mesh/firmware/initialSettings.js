@@ -21,11 +21,17 @@ const HARDWARE_MODELS = {
   WISMESH_TAG: HARDWARE_MODEL.WISMESH_TAG,
 };
 const ROUTER_ROLE = 2;
+const FACTORY_BUZZER_SETTINGS = {
+  usePwm: true,
+  outputBuzzer: 25,
+  alertMessageBuzzer: true,
+  nagTimeout: 15,
+};
 
 // The recordings are from Linux. The defaults for both radio models also enable the buzzer.
 const getFactorySettings = memoize(transcript =>
   applyAdminMessage(decodeSettings(transcript.factoryDump.responses), {
-    setModuleConfig: {externalNotification: {enabled: true}},
+    setModuleConfig: {externalNotification: {...FACTORY_BUZZER_SETTINGS, enabled: true}},
   }),
 );
 
@@ -73,7 +79,7 @@ const RADIO_HISTORIES = {
   firstRelease: (settings, {role}) =>
     [
       ...listSetupMessages(settings, role),
-      {setModuleConfig: {externalNotification: {enabled: false}}},
+      {setModuleConfig: {externalNotification: {...FACTORY_BUZZER_SETTINGS, enabled: false}}},
     ].reduce(applyAdminMessage, settings),
 };
 
