@@ -3,6 +3,8 @@ const FIXED_COLORS = {
   onSos: '#FFFFFF',
   ownPosition: '#1A6FE8',
   attentionRing: '#E08A00',
+  illustrationAccent: '#E05E3F',
+  illustrationAccentShade: '#AE4128',
   // For what must not follow the theme: QR codes, camera previews, photos and the rims of pins.
   white: '#FFFFFF',
   black: '#000000',
@@ -36,6 +38,10 @@ export const DARK_PALETTE = {
   sosBackground: '#1E080D',
   backdrop: '#00000099',
   shadow: '#00000080',
+  illustrationLine: '#F0E4DE',
+  illustrationDetail: '#7D706A',
+  illustrationFill: '#332D2A',
+  illustrationShade: '#1C1918',
   members: ['#7CC4FF', '#8FD694', '#D7A8FF', '#FFD166', '#6FDCD0', '#F7A8C4'],
 };
 
@@ -67,5 +73,9 @@ export const DAYLIGHT_PALETTE = {
   sosBackground: '#FDECEF',
   backdrop: '#1B141273',
   shadow: '#1B141238',
+  illustrationLine: '#33231E',
+  illustrationDetail: '#B5A49C',
+  illustrationFill: '#FFFFFF',
+  illustrationShade: '#EFE3DD',
   members: ['#0F5FA8', '#1F6E2C', '#6F35A8', '#7A5600', '#00675E', '#A12A5B'],
 };
