@@ -1,33 +1,24 @@
 // Writes each country's bounding box: its largest landmass and the islands near it.
-// The outlines are Natural Earth's, which are in the public domain.
 // Usage: npx tsx scripts/generate-country-bounds.js
-import countries from 'i18n-iso-countries';
 import ceil from 'lodash/ceil';
 import floor from 'lodash/floor';
 import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
 import partition from 'lodash/partition';
-import {feature as convertToGeoJson} from 'topojson-client';
 import atlas from 'world-atlas/countries-50m.json';
 
+import {listLandmasses, unwrapLongitude} from './naturalEarth';
 import {writeFormattedFile} from './writeFormattedFile';
 
 const OUTPUT_FILE = 'src/maps/geometry/countryBounds.json';
 // Keeps Corsica and the Balearics, and drops Svalbard and the Canaries.
 const MAX_GAP_DEGREES = 3;
 const MAX_GAP_DEGREES_BY_CODE = {MY: 6};
-// Kosovo has no numeric ISO code.
-const CODE_BY_NAME = {Kosovo: 'XK'};
 const DECIMAL_COUNT = 1;
-
-const findCountryCode = ({id, properties}) =>
-  CODE_BY_NAME[properties.name] ?? countries.numericToAlpha2(id);
 
 /** Longitudes are unwrapped to within 180 degrees of `referenceLongitude`. */
 const getBounds = (positions, referenceLongitude = positions[0][0]) => {
-  const longitudes = positions.map(
-    ([longitude]) => longitude + 360 * Math.round((referenceLongitude - longitude) / 360),
-  );
+  const longitudes = positions.map(([longitude]) => unwrapLongitude(longitude, referenceLongitude));
   const latitudes = positions.map(([, latitude]) => latitude);
   return {
     west: Math.min(...longitudes),
@@ -57,10 +48,8 @@ const addNearParts = (bounds, parts, maxGapDegrees) => {
   return nearParts.length === 0 ? bounds : addNearParts(grownBounds, farParts, maxGapDegrees);
 };
 
-const getCountryBounds = (features, maxGapDegrees = MAX_GAP_DEGREES) => {
-  const rings = features.flatMap(({geometry: {type, coordinates}}) =>
-    type === 'Polygon' ? coordinates : coordinates.flat(),
-  );
+const getCountryBounds = (landmasses, maxGapDegrees = MAX_GAP_DEGREES) => {
+  const rings = landmasses.flatMap(landmass => landmass.rings);
   const mainland = maxBy(
     rings.map(ring => getBounds(ring)),
     part => (part.east - part.west) * (part.north - part.south),
@@ -75,11 +64,11 @@ const getCountryBounds = (features, maxGapDegrees = MAX_GAP_DEGREES) => {
   };
 };
 
-const {features} = convertToGeoJson(atlas, atlas.objects.countries);
-// Antarctica surrounds a pole, so it has no bounding box in the map's projection.
-const hasBounds = feature => ![undefined, 'AQ'].includes(findCountryCode(feature));
-const featuresByCode = groupBy(features.filter(hasBounds), findCountryCode);
-const entries = Object.keys(featuresByCode)
+const landmassesByCode = groupBy(
+  listLandmasses(atlas).filter(({countryCode}) => countryCode),
+  'countryCode',
+);
+const entries = Object.keys(landmassesByCode)
   .sort()
-  .map(code => [code, getCountryBounds(featuresByCode[code], MAX_GAP_DEGREES_BY_CODE[code])]);
+  .map(code => [code, getCountryBounds(landmassesByCode[code], MAX_GAP_DEGREES_BY_CODE[code])]);
 writeFormattedFile(OUTPUT_FILE, JSON.stringify(Object.fromEntries(entries)));

@@ -8,7 +8,6 @@ import {keepUnchanged} from './keepUnchanged';
 
 // The system's cached fix normally takes a few milliseconds. An SOS never waits for a new fix.
 const CACHED_FIX_TIMEOUT_MS = 300;
-const EMERGENCY_NUMBER = '112';
 
 /** Holds the SosView of every open SOS, once for each pack that it is in. */
 export const sosSlice = createSlice({
@@ -91,4 +90,6 @@ export const silenceSos = createThunk(({messaging, dispatch}, localId) =>
   messaging.silenceSos(localId).finally(() => dispatch(sosSlice.actions.stopAlarm(localId))),
 );
 
-export const dialEmergencyNumber = createThunk(({dialer}) => dialer.openDialer(EMERGENCY_NUMBER));
+export const dialEmergencyNumber = createThunk(({dialer}, emergencyNumber) =>
+  dialer.openDialer(emergencyNumber),
+);

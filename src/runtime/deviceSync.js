@@ -30,11 +30,10 @@ export const syncAppearance = ({store, systemAppearance}) => {
 
 export const syncOwnFix = ({store, locationTracker, reportFailure}) => {
   locationTracker.on('fix', fix => store.dispatch(setOwnFix(fix)));
-  observeStore(
-    store,
-    state => selectIsGranted(state, 'location'),
-    () => locationTracker.loadLastKnownFix().catch(reportFailure),
-  );
+  const loadLastKnownFix = () => locationTracker.loadLastKnownFix().catch(reportFailure);
+  observeStore(store, state => selectIsGranted(state, 'location'), loadLastKnownFix);
+  // The phone may have traveled to another country while the app was in the background.
+  observeStore(store, selectIsForeground, isForeground => isForeground && loadLastKnownFix());
 };
 
 /** Permissions change outside the app, and a start that failed on a locked phone can succeed now. */

@@ -7,7 +7,8 @@ const STALE_FIX_AGE_MS = 20 * MINUTE_MS;
 const MAX_SPEED_M_PER_S = 2;
 
 // A fix from the future was taken before the clock was set back, and is not recent.
-const getFixAgeMs = ({fixedAt}, now) => (fixedAt === null ? Infinity : Math.abs(now - fixedAt));
+export const getFixAgeMs = ({fixedAt}, now) =>
+  fixedAt === null ? Infinity : Math.abs(now - fixedAt);
 
 /** Only a current fix may be sent as the user's present position. */
 export const isFixCurrent = (fix, now) =>

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {BandCard} from '../radio/BandBanner';
 import NoticePage from './NoticePage';
 
 const BandScreen = () => {
@@ -12,10 +13,12 @@ const BandScreen = () => {
       summary={t('settings.band.summary')}
       tips={[
         {icon: 'earth', text: t('settings.band.abroad')},
+        {icon: 'map-marker-alert-outline', text: t('settings.band.coverage')},
         {icon: 'timer-sand', text: t('settings.band.limit')},
         {icon: 'lifebuoy', text: t('settings.band.sos')},
-      ]}
-    />
+      ]}>
+      <BandCard />
+    </NoticePage>
   );
 };
 
