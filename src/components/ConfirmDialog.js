@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {Modal} from 'react-native-paper';
 
@@ -8,6 +8,8 @@ import AppText from './AppText';
 import Button from './Button';
 import IconTile from './IconTile';
 import ModalPortal from './ModalPortal';
+import ScrollArea from './ScrollArea';
+import {useIsTallLayout} from './useIsTallLayout';
 
 /** A dialog that is open while it is mounted. Without `onConfirm` it has only the cancel button. */
 const ConfirmDialog = ({
@@ -28,6 +30,7 @@ const ConfirmDialog = ({
   const styles = useStyles();
   const {t} = useTranslation();
   const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
+  const hasRoom = useIsTallLayout() && keyboardHeight === 0;
   return (
     <ModalPortal onClose={onCancel}>
       <Modal
@@ -36,33 +39,36 @@ const ConfirmDialog = ({
         style={[styles.wrapper, {paddingBottom: keyboardHeight + 20}]}
         contentContainerStyle={styles.dialog}
         onDismiss={onCancel}>
-        <ScrollView
-          role="dialog"
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}>
-          {icon && <IconTile icon={icon} color={isDestructive ? colors.danger : undefined} />}
-          <AppText role="heading" variant="title">
-            {title}
-          </AppText>
-          {message && <AppText color={colors.textSecondary}>{message}</AppText>}
-          {children}
-          <View style={styles.buttons}>
+        <View role="dialog" style={styles.body}>
+          <ScrollArea backgroundColor={colors.surface} contentContainerStyle={styles.content}>
+            {icon && hasRoom && (
+              <IconTile icon={icon} color={isDestructive ? colors.danger : undefined} />
+            )}
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            {message && <AppText color={colors.textSecondary}>{message}</AppText>}
+            {children}
+          </ScrollArea>
+          <View style={[styles.buttons, !hasRoom && styles.buttonRow]}>
             {onConfirm && (
               <Button
                 label={confirmLabel}
                 variant={isDestructive ? 'danger' : 'primary'}
                 isLoading={isPending}
                 disabled={isConfirmDisabled}
+                style={styles.button}
                 onPress={onConfirm}
               />
             )}
             <Button
               label={cancelLabel ?? t('common.cancel')}
               variant={isCancelPreferred ? 'light' : 'secondary'}
+              style={styles.button}
               onPress={onCancel}
             />
           </View>
-        </ScrollView>
+        </View>
       </Modal>
     </ModalPortal>
   );
@@ -71,8 +77,11 @@ const ConfirmDialog = ({
 const useStyles = createStyleHook(colors => ({
   wrapper: {padding: 20},
   dialog: {maxHeight: '100%', borderRadius: radius.sheet, backgroundColor: colors.surface},
-  content: {padding: 20, gap: 12},
-  buttons: {marginTop: 8, gap: 8},
+  body: {flexShrink: 1, paddingVertical: 20},
+  content: {paddingHorizontal: 20, paddingBottom: 12, gap: 12},
+  buttons: {paddingHorizontal: 20, paddingTop: 8, gap: 8},
+  buttonRow: {flexDirection: 'row-reverse', flexWrap: 'wrap'},
+  button: {flexGrow: 1, maxWidth: '100%'},
 }));
 
 export default ConfirmDialog;

@@ -1,23 +1,36 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import KeyboardAvoidingArea from './KeyboardAvoidingArea';
+import ScrollArea from './ScrollArea';
+import {useIsTallLayout} from './useIsTallLayout';
 
 /**
  * A header, scrolling content and a footer that stays above the keyboard and the home bar.
+ * `secondaryAction` joins the footer where there is room, and otherwise follows the content.
  * On a Home tab (`isTab`) the tab bar already covers the home bar.
  */
-const Screen = ({header, footer, isTab, children}) => {
+const Screen = ({header, footer, secondaryAction, isTab, children}) => {
   const {bottom} = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : bottom;
+  const isTall = useIsTallLayout();
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
+  const hasRoom = isTall && !isKeyboardVisible;
   return (
     <KeyboardAvoidingArea bottomInset={bottomInset} style={styles.fill}>
       <View style={[styles.fill, {paddingBottom: bottomInset}]}>
         {header}
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollArea contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+          {!hasRoom && secondaryAction}
+        </ScrollArea>
+        {footer && (
+          <View style={styles.footer}>
+            {footer}
+            {hasRoom && secondaryAction}
+          </View>
+        )}
       </View>
     </KeyboardAvoidingArea>
   );

@@ -1,18 +1,20 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, Pressable, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {createStyleHook, radius} from '../assets/theme';
+import {createStyleHook, radius, useTheme} from '../assets/theme';
 import AppText from './AppText';
 import {useGuardedPress} from './doubleTapGuard';
 import ModalPortal from './ModalPortal';
+import ScrollArea from './ScrollArea';
 import SheetHandle from './SheetHandle';
 import {useBackButton} from './useBackButton';
 
 // Leaves a strip of the backdrop to tap on, however long the content is.
 const MIN_TOP_GAP = 56;
+const BOTTOM_PADDING = 16;
 
 // Screen readers announce the library's own background and handle as sliders, in English.
 const Background = ({style}) => {
@@ -24,11 +26,17 @@ const Handle = () => {
   return <SheetHandle style={styles.handle} />;
 };
 
-/** A modal bottom sheet that is open while it is mounted. Its content has no horizontal padding. */
-const Sheet = ({title, onClose, children}) => {
+/**
+ * A modal bottom sheet that is open while it is mounted. Its content scrolls and has no horizontal
+ * padding, and its `footer` stays in view.
+ */
+const Sheet = ({title, footer, onClose, children}) => {
+  const {colors} = useTheme();
   const styles = useStyles();
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
+  // The sheet takes its height from the scrolling content, which therefore includes the footer's.
+  const [footerHeight, setFooterHeight] = useState(bottom + BOTTOM_PADDING);
   const handleBackdropPress = useGuardedPress(onClose);
   useBackButton(onClose);
   useEffect(() => {
@@ -57,14 +65,23 @@ const Sheet = ({title, onClose, children}) => {
           backgroundComponent={Background}
           handleComponent={Handle}
           onClose={onClose}>
-          <BottomSheetScrollView contentContainerStyle={{paddingBottom: bottom + 16}}>
+          <ScrollArea
+            ScrollComponent={BottomSheetScrollView}
+            backgroundColor={colors.surface}
+            coveredHeight={footerHeight}
+            contentContainerStyle={{paddingBottom: footerHeight}}>
             {title && (
               <AppText role="heading" variant="heading" style={styles.title}>
                 {title}
               </AppText>
             )}
             {children}
-          </BottomSheetScrollView>
+          </ScrollArea>
+          <View
+            style={[styles.bottomBar, {paddingBottom: bottom + BOTTOM_PADDING}]}
+            onLayout={({nativeEvent}) => setFooterHeight(nativeEvent.layout.height)}>
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </View>
         </BottomSheet>
       </View>
     </ModalPortal>
@@ -81,6 +98,8 @@ const useStyles = createStyleHook(colors => ({
   },
   handle: {margin: 10},
   title: {paddingHorizontal: 16, paddingBottom: 12},
+  bottomBar: {backgroundColor: colors.surface},
+  footer: {paddingHorizontal: 16, paddingTop: 16, gap: 8},
 }));
 
 export default Sheet;

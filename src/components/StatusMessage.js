@@ -3,13 +3,15 @@ import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useTheme} from '../assets/theme';
 import AppText from './AppText';
 import IconTile from './IconTile';
+import Illustration from './illustrations/Illustration';
 
-/** Fills the free space with an empty, loading or error state. */
-const StatusMessage = ({icon, color, title, message, isLoading, children}) => {
+/** Fills the free space with an empty, loading or error state, under an `icon` or `illustration`. */
+const StatusMessage = ({icon, illustration, color, title, message, isLoading, children}) => {
   const {colors} = useTheme();
   return (
     <View style={styles.container}>
       {icon && <IconTile icon={icon} color={color} size={80} />}
+      {illustration && <Illustration name={illustration} />}
       <View style={styles.texts}>
         <AppText role="heading" variant="title" isCentered>
           {title}

@@ -5,7 +5,14 @@ import Svg, {G, Path} from 'react-native-svg';
 
 import {useTheme} from '../../assets/theme';
 import {JoiningScene, RadiosScene} from './deviceScenes';
-import {CampScene, ChatScene, OutboxScene, RepeaterScene, RouteScene, SingleTentScene} from './landscapeScenes';
+import {
+  CampScene,
+  ChatScene,
+  OutboxScene,
+  RepeaterScene,
+  RouteScene,
+  SingleTentScene,
+} from './landscapeScenes';
 import {MapScene, SearchScene} from './objectScenes';
 import {OUTLINE_WIDTH} from './parts';
 
@@ -67,9 +74,19 @@ const Drawing = memo(({name}) => {
   const {colors} = useTheme();
   const Scene = SCENES[name];
   return (
-    <Svg testID={`illustration-${name}`} width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`} style={StyleSheet.absoluteFill}>
+    <Svg
+      testID={`illustration-${name}`}
+      width="100%"
+      height="100%"
+      viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+      style={StyleSheet.absoluteFill}>
       <Contours />
-      <G fill="none" stroke={colors.illustrationLine} strokeWidth={OUTLINE_WIDTH} strokeLinecap="round" strokeLinejoin="round">
+      <G
+        fill="none"
+        stroke={colors.illustrationLine}
+        strokeWidth={OUTLINE_WIDTH}
+        strokeLinecap="round"
+        strokeLinejoin="round">
         <Scene />
       </G>
     </Svg>

@@ -60,7 +60,11 @@ const WisMeshRadio = placement => {
   const {colors} = useTheme();
   return (
     <Group {...placement}>
-      <Case outline="M-32-67h64l11 11V61a6 6 0 0 1-6 6h-74a6 6 0 0 1-6-6V-56z" depthX={5} depthY={4} />
+      <Case
+        outline="M-32-67h64l11 11V61a6 6 0 0 1-6 6h-74a6 6 0 0 1-6-6V-56z"
+        depthX={5}
+        depthY={4}
+      />
       <LanyardSlot y={-61} />
       <Rect
         x={-36}
@@ -125,7 +129,15 @@ export const JoiningScene = () => {
         <Path d="M-20 42h40M-12 52h24" stroke={colors.illustrationDetail} strokeWidth={3.5} />
       </Phone>
       <Phone x={216} direction={-1}>
-        <Rect x={-28} y={-28} width={56} height={56} rx={7} fill={colors.illustrationShade} stroke="none" />
+        <Rect
+          x={-28}
+          y={-28}
+          width={56}
+          height={56}
+          rx={7}
+          fill={colors.illustrationShade}
+          stroke="none"
+        />
         <QrSymbol color={colors.illustrationDetail} scale={0.8} />
         <Path
           d="M-28-14v-7a7 7 0 0 1 7-7h7M14-28h7a7 7 0 0 1 7 7v7M28 14v7a7 7 0 0 1-7 7h-7M-14 28h-7a7 7 0 0 1-7-7v-7M-23 0h46"

@@ -2,7 +2,20 @@
 import {Circle, Path, Rect} from 'react-native-svg';
 
 import {useTheme} from '../../assets/theme';
-import {Bubble, DetailLine, DottedLine, Flag, Ground, GROUND_Y, Group, Peak, Pine, Signal, Solid, Sun} from './parts';
+import {
+  Bubble,
+  DetailLine,
+  DottedLine,
+  Flag,
+  Ground,
+  GROUND_Y,
+  Group,
+  Peak,
+  Pine,
+  Signal,
+  Solid,
+  Sun,
+} from './parts';
 
 const TENT_OUTLINE = 'M-42 0q17-18 27-44 19 4 38 1Q32-18 48 0z';
 
@@ -10,7 +23,11 @@ const Tent = ({isAccented, ...placement}) => {
   const {colors} = useTheme();
   return (
     <Group y={GROUND_Y} {...placement}>
-      <Solid isAccented={isAccented} outline={TENT_OUTLINE} shade="M-15-44q19 4 38 1Q32-18 48 0H12Q-5-18-15-44z" />
+      <Solid
+        isAccented={isAccented}
+        outline={TENT_OUTLINE}
+        shade="M-15-44q19 4 38 1Q32-18 48 0H12Q-5-18-15-44z"
+      />
       <Path d="M-25 0q8-12 10-27Q-13-12-5 0z" fill={colors.illustrationShade} />
       <Path d="M12 0Q-5-18-15-44v-5M23-43v-4" />
     </Group>

@@ -37,7 +37,11 @@ export const SearchScene = () => {
       <Group x={154} y={94}>
         <Group degrees={-42}>
           <Solid outline="M-4 44h8v14h-8z" />
-          <Solid isAccented outline="M-8 56H8v38a8 8 0 0 1-16 0z" shade="M-8 56h6v45.7A8 8 0 0 1-8 94z" />
+          <Solid
+            isAccented
+            outline="M-8 56H8v38a8 8 0 0 1-16 0z"
+            shade="M-8 56h6v45.7A8 8 0 0 1-8 94z"
+          />
         </Group>
         <Circle r={46} fill={colors.illustrationShade} />
         <Circle r={38} fill={colors.illustrationFill} />

@@ -60,7 +60,8 @@ export const Signal = ({arcCount = 2, ...placement}) => {
 const PEAK_SHAPES = {
   horn: {
     outline: 'M-92 0l18-25 6-3 18-30 10 6 18-28 8-4L0-104l16 24 8 4 20 34 8-4 18 26L90 0',
-    shade: 'M0-104l16 24 8 4 20 34 8-4 18 26L90 0H24L10-14l6-16L0-50l7-18-10-16zM-50-58l10 6 3 17 10 19-19-19z',
+    shade:
+      'M0-104l16 24 8 4 20 34 8-4 18 26L90 0H24L10-14l6-16L0-50l7-18-10-16zM-50-58l10 6 3 17 10 19-19-19z',
     ridges: 'M0-104l-3 20L7-68 0-50l16 20-6 16L24 0M-50-58l4 23 19 19',
     contours:
       'M-14-84q6 6 15 6 9 0 14-4M-29-69q14 9 33 8 15-1 24-8M-40-52q20 9 45 8 20-1 33-9M-62-38q8 4 16 3 28 9 61 7 27-1 42-10M-78-20q24 8 51 4 18 6 40 5 36 0 58-8',
@@ -86,7 +87,10 @@ export const Peak = ({shape = 'horn', y = GROUND_Y, ...placement}) => {
 
 export const Pine = placement => (
   <Group y={GROUND_Y} {...placement}>
-    <Solid outline="M0-36l7 12H4l6 10H6l6 9h-24l6-9h-4l6-10h-3z" shade="M0-36l7 12H4l6 10H6l6 9H0z" />
+    <Solid
+      outline="M0-36l7 12H4l6 10H6l6 9h-24l6-9h-4l6-10h-3z"
+      shade="M0-36l7 12H4l6 10H6l6 9H0z"
+    />
     <Path d="M0-5v5" />
   </Group>
 );

@@ -1,21 +1,20 @@
 import range from 'lodash/range';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {useTheme} from '../../assets/theme';
 import AppText from '../AppText';
+import {useIsTallLayout} from '../useIsTallLayout';
 import SegmentBar from './SegmentBar';
 
 const STEP_COUNT = 2;
-// In a shorter window, or with larger text, instructions above a code would push it off the screen.
-const MIN_TALL_LAYOUT_HEIGHT = 620;
 
 /** `children` with the progress and instructions of a step: 1 is the card and 2 the welcome. */
 const StepContent = ({stepNumber, title, message, children}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
-  const {height, fontScale} = useWindowDimensions();
-  const isTall = height / fontScale >= MIN_TALL_LAYOUT_HEIGHT;
+  // Otherwise instructions above a code would push it off the screen.
+  const isTall = useIsTallLayout();
 
   const instructions = title && (
     <View style={styles.instructions}>

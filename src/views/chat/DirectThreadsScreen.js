@@ -82,7 +82,7 @@ const ThreadList = ({pack, messages}) => {
   if (items.length === 0) {
     return (
       <StatusMessage
-        icon="forum"
+        illustration="singleTent"
         title={t('chat.empty.aloneTitle')}
         message={t('directThreads.empty')}
       />

@@ -94,7 +94,7 @@ const SearchStatus = ({result, packName}) => {
   const {t} = useTranslation();
   const errorText = useErrorText(result?.error);
   if (!result) {
-    return <StatusMessage icon="text-search" title={packName} message={t('search.hint')} />;
+    return <StatusMessage illustration="search" title={packName} message={t('search.hint')} />;
   }
   if (result.error) {
     return (
@@ -108,7 +108,7 @@ const SearchStatus = ({result, packName}) => {
   }
   return (
     <StatusMessage
-      icon="magnify-close"
+      illustration="search"
       title={t('search.noneTitle')}
       message={t('search.noneMessage')}
     />

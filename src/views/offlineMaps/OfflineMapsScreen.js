@@ -88,7 +88,7 @@ const OfflineMapsScreen = ({navigation, route}) => {
       {regions.length > 0 && <AllowanceCard regions={regions} />}
       {regions.length + uncoveredRoutes.length === 0 && (
         <StatusMessage
-          icon="map-outline"
+          illustration="map"
           title={t('offlineMaps.emptyTitle')}
           message={t('offlineMaps.emptyMessage')}
         />

@@ -168,7 +168,7 @@ const RadioScreen = ({navigation}) => {
         header={header}
         footer={<Button label={t('start.pairRadio')} icon="bluetooth" onPress={openPairing} />}>
         <StatusMessage
-          icon="radio-handheld"
+          illustration="radios"
           title={t('radio.statuses.none')}
           message={t('radio.advice.none')}
         />

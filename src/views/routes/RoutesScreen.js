@@ -176,7 +176,7 @@ const RoutesScreen = ({navigation}) => {
       ))}
       {savedImports.length + routes.length === 0 && (
         <StatusMessage
-          icon="map-marker-path"
+          illustration="route"
           title={t('routes.emptyTitle')}
           message={t('routes.emptyMessage')}
         />

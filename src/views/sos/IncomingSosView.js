@@ -44,7 +44,6 @@ const RedBackdrop = () => {
           <Stop offset={0.55} stopColor={colors.sos} stopOpacity={0} />
         </LinearGradient>
       </Defs>
-      <Rect width="100%" height="100%" fill={colors.sosBackground} />
       <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
     </Svg>
   );
@@ -186,6 +185,7 @@ const IncomingSosView = ({sos, header, isLocked, onConfirmed}) => {
   );
   return (
     <SosPage
+      backgroundColor={colors.sosBackground}
       backdrop={<RedBackdrop />}
       header={header}
       actions={actions}

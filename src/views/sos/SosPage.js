@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {
@@ -13,13 +13,14 @@ import {
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
+import ScrollArea from '../../components/ScrollArea';
 import {useCommand} from '../../components/useCommand';
+import {useIsTallLayout} from '../../components/useIsTallLayout';
+import {useLocalRules} from '../../components/useLocalRules';
+import {useOwnFix} from '../../components/useOwnFix';
 import {openHomeTab} from '../../navigation/routes';
 import {activatePack} from '../../redux/packs';
 import {dialEmergencyNumber} from '../../redux/sos';
-
-// In a lower window, or with larger text, only the main button stays in view.
-const MIN_TALL_LAYOUT_HEIGHT = 600;
 
 /** A translucent card, which suits both the red and the plain background. */
 export const SosCard = ({style, children}) => {
@@ -46,15 +47,18 @@ export const SosAction = props => {
   return <Button variant="translucent" style={styles.action} {...props} />;
 };
 
+/** Dials the number of the country that this phone is in, whose network carries the call. */
 export const EmergencyCallButton = ({variant = 'light'}) => {
   const {t} = useTranslation();
   const {runCommand} = useCommand();
+  const {emergencyNumber} = useLocalRules();
+  useOwnFix();
   return (
     <Button
-      label={t('sos.call')}
+      label={t('sos.call', {emergencyNumber})}
       icon="phone"
       variant={variant}
-      onPress={() => runCommand(dialEmergencyNumber())}
+      onPress={() => runCommand(dialEmergencyNumber(emergencyNumber))}
     />
   );
 };
@@ -70,20 +74,19 @@ export const useOpenPackTab = packId => {
 };
 
 /** The frame of the SOS and rescue screens: cards that scroll, `actions` and one `mainButton`. */
-const SosPage = ({backdrop, header, actions, mainButton, children}) => {
+const SosPage = ({backgroundColor, backdrop, header, actions, mainButton, children}) => {
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
-  const {height, fontScale} = useWindowDimensions();
-  const isTall = height / fontScale >= MIN_TALL_LAYOUT_HEIGHT;
+  const isTall = useIsTallLayout();
   const actionBar = actions && <View style={styles.actions}>{actions}</View>;
   return (
-    <View style={[styles.screen, {paddingBottom: bottom}]}>
+    <View style={[styles.screen, {paddingBottom: bottom}, backgroundColor && {backgroundColor}]}>
       {backdrop}
       {header}
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollArea backgroundColor={backgroundColor} contentContainerStyle={styles.content}>
         {children}
         {!isTall && actionBar}
-      </ScrollView>
+      </ScrollArea>
       <View style={styles.footer}>
         {isTall && actionBar}
         {mainButton}

@@ -3,7 +3,7 @@ import map from 'lodash/map';
 import take from 'lodash/take';
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useDispatch, useStore} from 'react-redux';
 
 import {createStyleHook, useTheme} from '../../../assets/theme';
@@ -23,6 +23,8 @@ import {useCollapsedRuns} from './useCollapsedRuns';
 import {useScrollPosition} from './useScrollPosition';
 import {useUnreadMessages} from './useUnreadMessages';
 
+// The screen's bars, the composer and a few system lines.
+const HEIGHT_AROUND_HEADER = 360;
 const VIEWABILITY_CONFIG = {viewAreaCoveragePercentThreshold: 10};
 const MIN_PRECEDING_ROW_COUNT = 10;
 
@@ -47,6 +49,7 @@ const JumpToNewestButton = ({unreadCount, onPress}) => {
 /** `timeline.localIds` is not empty: FlashList anchors to the end only if it mounts with rows. */
 const MessageList = ({thread, timeline, header, onOpenActions, onOpenDelivery}) => {
   const styles = useStyles();
+  const headerHeight = useWindowDimensions().height - HEIGHT_AROUND_HEADER;
   const store = useStore();
   const dispatch = useDispatch();
   const {runCommand} = useCommand();
@@ -119,7 +122,7 @@ const MessageList = ({thread, timeline, header, onOpenActions, onOpenDelivery}) 
         getItemType={getItemType}
         renderItem={renderItem}
         ListHeaderComponent={header}
-        ListHeaderComponentStyle={styles.header}
+        ListHeaderComponentStyle={[styles.header, {minHeight: headerHeight}]}
         viewabilityConfig={VIEWABILITY_CONFIG}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
@@ -149,7 +152,7 @@ const MessageList = ({thread, timeline, header, onOpenActions, onOpenDelivery}) 
 
 const useStyles = createStyleHook(colors => ({
   container: {flex: 1},
-  header: {paddingHorizontal: 16, paddingTop: 96, paddingBottom: 16},
+  header: {padding: 16},
   corner: {position: 'absolute', right: 12, bottom: 8},
   jumpButton: {boxShadow: `0 2px 10px ${colors.shadow}`},
   badge: {position: 'absolute', top: -8, right: -4, pointerEvents: 'none'},

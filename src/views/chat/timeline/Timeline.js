@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, ScrollView, StyleSheet} from 'react-native';
+import {ActivityIndicator, StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {useTheme} from '../../../assets/theme';
 import Button from '../../../components/Button';
+import ScrollArea from '../../../components/ScrollArea';
 import StatusMessage from '../../../components/StatusMessage';
 import {useCommand} from '../../../components/useCommand';
 import {useErrorText} from '../../../components/useErrorText';
@@ -46,7 +47,7 @@ const EmptyThread = ({thread: {packId, threadId}}) => {
   if (isAlone) {
     return (
       <StatusMessage
-        icon="account-group"
+        illustration="singleTent"
         title={t('chat.empty.aloneTitle')}
         message={t('chat.empty.aloneMessage')}>
         <Button
@@ -60,7 +61,7 @@ const EmptyThread = ({thread: {packId, threadId}}) => {
   }
   return (
     <StatusMessage
-      icon="message-text"
+      illustration="chat"
       title={t('chat.empty.packTitle')}
       message={t('chat.empty.packMessage')}
     />
@@ -112,7 +113,7 @@ const Timeline = ({thread, ...listProps}) => {
     );
   }
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.status}>
+    <ScrollArea contentContainerStyle={styles.status}>
       {isLoaded && <EmptyThread thread={thread} />}
       {!isLoaded && !loadError && (
         <ActivityIndicator
@@ -130,7 +131,7 @@ const Timeline = ({thread, ...listProps}) => {
           <Button icon="refresh" label={t('common.tryAgain')} onPress={() => setLoadError(null)} />
         </StatusMessage>
       )}
-    </ScrollView>
+    </ScrollArea>
   );
 };
 

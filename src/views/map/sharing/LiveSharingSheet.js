@@ -51,8 +51,18 @@ const LiveSharingSheet = ({onClose}) => {
   };
 
   const interval = formatDuration(pack.liveSharingIntervalMs);
+  const startButton = (
+    <Button
+      icon="access-point"
+      label={t('map.liveSharing.start')}
+      isLoading={isPending}
+      onPress={() =>
+        runCommand(setLiveSharing({packId: pack.id, durationMs}), {onSuccess: onClose})
+      }
+    />
+  );
   return (
-    <Sheet title={t('map.liveSharing.title')} onClose={onClose}>
+    <Sheet title={t('map.liveSharing.title')} footer={startButton} onClose={onClose}>
       <View style={styles.content}>
         <AppText color={colors.textSecondary}>
           {t('map.liveSharing.explanation', {pack: pack.name, interval})}
@@ -60,14 +70,6 @@ const LiveSharingSheet = ({onClose}) => {
         <View role="radiogroup" style={styles.options}>
           {DURATIONS_MS.map(renderOption)}
         </View>
-        <Button
-          icon="access-point"
-          label={t('map.liveSharing.start')}
-          isLoading={isPending}
-          onPress={() =>
-            runCommand(setLiveSharing({packId: pack.id, durationMs}), {onSuccess: onClose})
-          }
-        />
       </View>
     </Sheet>
   );
