@@ -18,7 +18,7 @@ export const radius = {button: 16, card: 20, bubbleCorner: 6, sheet: 24};
 
 export const TOUCH_TARGET_SIZE = 48;
 
-/** In a lower window, the banners merge and the map's panel has one row. */
+/** In a lower window, screens use their compact layouts. */
 export const MIN_TALL_WINDOW_HEIGHT = 660;
 
 export const typography = {
