@@ -16,7 +16,7 @@ import {
 import {MapScene, SearchScene} from './objectScenes';
 import {OUTLINE_WIDTH} from './parts';
 
-export const SCENES = {
+const SCENES = {
   radios: RadiosScene,
   joining: JoiningScene,
   repeater: RepeaterScene,
@@ -102,7 +102,6 @@ const Illustration = ({name}) => {
   return (
     <View
       aria-hidden
-      testID="illustration-space"
       style={styles.space}
       onLayout={({nativeEvent}) => setHasSpace(nativeEvent.layout.height >= MIN_DISPLAY_HEIGHT)}>
       {hasSpace && <Drawing name={name} />}
