@@ -164,7 +164,7 @@ const OutboxScreen = ({navigation}) => {
     <Screen header={<Header title={t('outbox.title')} />} footer={isDisconnected && radioButton}>
       {waitingCount === 0 ? (
         <StatusMessage
-          icon="send-check"
+          illustration="outbox"
           title={t('outbox.emptyTitle')}
           message={t('outbox.emptyMessage')}
         />

@@ -8,7 +8,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Header from '../../components/Header';
 import Icon from '../../components/Icon';
-import IconTile from '../../components/IconTile';
+import Illustration from '../../components/illustrations/Illustration';
 import ScannerStep from '../../components/qr/ScannerStep';
 import StepContent from '../../components/qr/StepContent';
 import {useScanCommand} from '../../components/qr/useScanCommand';
@@ -104,25 +104,25 @@ const CardReviewStep = ({header, packName, callsign, isPending, onAccept, onReje
   const {colors} = useTheme();
   const styles = useStyles();
   const {t} = useTranslation();
-  const footer = (
-    <>
-      <Button icon="check" label={t('admission.accept')} isLoading={isPending} onPress={onAccept} />
-      <Button
-        label={t('admission.reject')}
-        variant="secondary"
-        disabled={isPending}
-        onPress={onReject}
-      />
-    </>
+  const acceptButton = (
+    <Button icon="check" label={t('admission.accept')} isLoading={isPending} onPress={onAccept} />
+  );
+  const rejectButton = (
+    <Button
+      label={t('admission.reject')}
+      variant="secondary"
+      disabled={isPending}
+      onPress={onReject}
+    />
   );
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={acceptButton} secondaryAction={rejectButton}>
       <StepContent
         stepNumber={1}
         title={t('admission.reviewTitle', {pack: packName})}
         message={t('admission.reviewMessage')}>
         <View style={styles.card}>
-          <IconTile icon="account" size={96} />
+          <Illustration name="joining" />
           <View style={styles.reviewTexts}>
             <AppText variant="display" isCentered>
               {callsign}
@@ -204,8 +204,8 @@ const AddMemberScreen = ({navigation}) => {
 const useStyles = createStyleHook(colors => ({
   card: {
     flexGrow: 1,
-    padding: 16,
-    gap: 20,
+    padding: 12,
+    gap: 4,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.card,

@@ -86,7 +86,7 @@ const PacksScreen = ({navigation, route}) => {
       <Screen header={header} footer={footer}>
         <PendingDepartures />
         <StatusMessage
-          icon="account-group"
+          illustration="camp"
           title={t('packs.emptyTitle')}
           message={t('packs.emptyMessage', {maxCount: MAX_MEMBER_COUNT})}
         />

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Svg, {Defs, LinearGradient, Path, Rect, Stop} from 'react-native-svg';
 import {useDispatch, useSelector} from 'react-redux';
@@ -9,6 +9,7 @@ import {TOUCH_TARGET_SIZE, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
+import ScrollArea from '../../components/ScrollArea';
 import {openHomeTab, Route} from '../../navigation/routes';
 import {setDemoOpen} from '../../redux/app';
 import {selectActivePackId} from '../../redux/packs';
@@ -112,7 +113,7 @@ const StartScreen = ({navigation}) => {
         {renderShortcut(t('settings.language.title'), 'translate', Route.LANGUAGE)}
         <View style={styles.sosButton}>{hasPack && <SosButton />}</View>
       </View>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollArea alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.introduction}>
           <Logo size={84} />
           <AppText role="heading" variant="display" style={styles.name}>
@@ -128,7 +129,7 @@ const StartScreen = ({navigation}) => {
             {t('start.bandNote')}
           </AppText>
         </View>
-      </ScrollView>
+      </ScrollArea>
     </View>
   );
 };

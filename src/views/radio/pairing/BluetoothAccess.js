@@ -73,7 +73,7 @@ export const BluetoothReason = () => {
   return (
     <Screen>
       <StatusMessage
-        icon="bluetooth"
+        illustration="radios"
         title={t('pairing.bluetooth.reasonTitle')}
         message={t('pairing.bluetooth.reason')}>
         <AndroidPermissionNote />

@@ -1,29 +1,23 @@
 // The steps that tell the user something about the selected radio and ask whether to proceed.
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 
 import {useTheme} from '../../../assets/theme';
-import Screen from '../../../components/Screen';
 import StatusMessage from '../../../components/StatusMessage';
 import TipList from '../../../components/TipList';
 import {useErrorText} from '../../../components/useErrorText';
+import {useIsTallLayout} from '../../../components/useIsTallLayout';
 import {createFirmwareError} from '../../../radio/rules/support';
 import {SavedPinReminder} from '../SavedPinList';
-import {CandidateCard, StepButtons, useSafetyNotice} from './StepParts';
-
-// In a lower window, the icon and the tips together push the first button out of view.
-const MIN_HEIGHT_FOR_ICON = 720;
+import {CandidateCard, StepScreen, useSafetyNotice} from './StepParts';
 
 const DecisionPage = ({icon, color, title, message, tips, children, ...buttonProps}) => {
-  const {height} = useWindowDimensions();
-  const showsIcon = !tips || height >= MIN_HEIGHT_FOR_ICON;
+  const showsIcon = useIsTallLayout();
   return (
-    <Screen>
+    <StepScreen {...buttonProps}>
       <StatusMessage icon={showsIcon && icon} color={color} title={title} message={message} />
       {tips && <TipList tips={tips} />}
       {children}
-      <StepButtons {...buttonProps} />
-    </Screen>
+    </StepScreen>
   );
 };
 

@@ -5,15 +5,17 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import Screen from '../../../components/Screen';
+import Illustration from '../../../components/illustrations/Illustration';
 import TipList from '../../../components/TipList';
+import {useIsTallLayout} from '../../../components/useIsTallLayout';
 import {FIRST_NUMBERED_LABEL, getNextLabel, suggestLabel} from '../../../radio/rules/label';
 import {generatePin} from '../../../radio/rules/pin';
 import {selectKnownRadios, selectPairedRadio} from '../../../redux/radio';
+import {BandCard} from '../BandBanner';
 import {hasSavedPin} from '../SavedPinList';
 import {SettingField, useSettingField} from '../SettingField';
 import {getRadioRole} from './pairingSteps';
-import {CandidateCard, StepButtons, StepHeading, useSafetyNotice} from './StepParts';
+import {CandidateCard, StepHeading, StepScreen, useSafetyNotice} from './StepParts';
 
 /** Continues the labels and the PIN of the last of `otherRadios` that was prepared for a member. */
 const suggestBatch = otherRadios => {
@@ -40,7 +42,7 @@ export const BatchStep = ({flow: {startBatch}}) => {
     labelField.submitValue(nextLabel => pinField.submitValue(pin => startBatch({pin, nextLabel})));
 
   return (
-    <Screen>
+    <StepScreen proceedLabel={t('pairing.batch.start')} onProceed={submitFields}>
       <StepHeading title={t('pairing.batch.title')} message={t('pairing.batch.message')} />
       <SettingField
         field={labelField}
@@ -52,8 +54,8 @@ export const BatchStep = ({flow: {startBatch}}) => {
         label={t('pairing.batch.pin')}
         hint={t('pairing.batch.pinHint')}
       />
-      <StepButtons proceedLabel={t('pairing.batch.start')} onProceed={submitFields} />
-    </Screen>
+      <Illustration name="radios" />
+    </StepScreen>
   );
 };
 
@@ -64,20 +66,15 @@ export const ConsentStep = ({
   const role = getRadioRole(purpose);
   const labelField = useSettingField('label', batch?.nextLabel ?? suggestLabel(info, role));
   const {safetyNotice, acceptSafetyNotice} = useSafetyNotice();
+  const isTall = useIsTallLayout();
 
   const handleLabel = label => {
     acceptSafetyNotice();
     startSetup(label);
   };
 
-  return (
-    <Screen>
-      <StepHeading
-        title={t(`pairing.consent.titles.${role}`)}
-        message={t(`pairing.consent.purposes.${purpose}`)}
-      />
-      <CandidateCard radio={knownRadio} />
-      <SettingField field={labelField} />
+  const warnings = (
+    <>
       <TipList
         tips={[
           {icon: 'swap-horizontal', text: t('pairing.consent.channel')},
@@ -85,11 +82,24 @@ export const ConsentStep = ({
         ]}
       />
       {safetyNotice}
-      <StepButtons
-        proceedLabel={t(`pairing.consent.accept.${role}`)}
-        onProceed={() => labelField.submitValue(handleLabel)}
-        onChooseAnother={returnToScan}
+    </>
+  );
+  // Where the page must scroll, the field with its suggested label gives way to the warnings.
+  const isFieldFirst = isTall && !safetyNotice;
+  return (
+    <StepScreen
+      proceedLabel={t(`pairing.consent.accept.${role}`)}
+      onProceed={() => labelField.submitValue(handleLabel)}
+      onChooseAnother={returnToScan}>
+      <BandCard />
+      <StepHeading
+        title={t(`pairing.consent.titles.${role}`)}
+        message={t(`pairing.consent.purposes.${purpose}`)}
       />
-    </Screen>
+      <CandidateCard radio={knownRadio} />
+      {!isFieldFirst && warnings}
+      <SettingField field={labelField} />
+      {isFieldFirst && warnings}
+    </StepScreen>
   );
 };

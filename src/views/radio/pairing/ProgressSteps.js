@@ -14,7 +14,7 @@ import TipList from '../../../components/TipList';
 import {useScreenAwake} from '../../../components/useScreenAwake';
 import {FACTORY_PIN} from '../../../radio/rules/pin';
 import RadioActivity from './RadioActivity';
-import {StepButtons} from './StepParts';
+import {StepScreen} from './StepParts';
 
 const STAGES = ['writing', 'restarting', 'verifying'];
 
@@ -113,11 +113,24 @@ export const ReadyStep = ({flow: {purpose, knownRadio, completeStep, returnToSca
     purpose === 'repeater' && {icon: 'lock-outline', text: t('pairing.ready.phoneTip')},
     purpose === 'repeater' && {icon: 'bell-ring-outline', text: t('buzzer.repeaterTip')},
   ]);
+  const emblemProps =
+    purpose === 'repeater'
+      ? {illustration: 'repeater'}
+      : {icon: 'check-bold', color: colors.success};
+  const buttonProps =
+    purpose === 'batch'
+      ? {
+          proceedLabel: t('pairing.batch.next'),
+          onProceed: returnToScan,
+          secondaryAction: (
+            <Button label={t('common.done')} variant="text" onPress={completeStep} />
+          ),
+        }
+      : {proceedLabel: t('common.done'), onProceed: completeStep};
   return (
-    <Screen>
+    <StepScreen {...buttonProps}>
       <StatusMessage
-        icon="check-bold"
-        color={colors.success}
+        {...emblemProps}
         title={t(`pairing.ready.titles.${purpose}`, {label})}
         message={name}
       />
@@ -125,14 +138,7 @@ export const ReadyStep = ({flow: {purpose, knownRadio, completeStep, returnToSca
         <PinCard title={t('radio.pin.title')} pin={pins[0]} note={t('pairing.ready.pinNote')} />
       )}
       <TipList tips={tips} />
-      {purpose === 'batch' ? (
-        <StepButtons proceedLabel={t('pairing.batch.next')} onProceed={returnToScan}>
-          <Button label={t('common.done')} variant="text" onPress={completeStep} />
-        </StepButtons>
-      ) : (
-        <StepButtons proceedLabel={t('common.done')} onProceed={completeStep} />
-      )}
-    </Screen>
+    </StepScreen>
   );
 };
 

@@ -7,6 +7,7 @@ import {applyOpacity, createStyleHook, useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Icon from '../../../components/Icon';
+import Illustration from '../../../components/illustrations/Illustration';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
 import StatusMessage from '../../../components/StatusMessage';
@@ -15,7 +16,6 @@ import {selectKnownRadio, selectPairedRadio} from '../../../redux/radio';
 import RadioRow from '../RadioRow';
 import RadioSummary from '../RadioSummary';
 import {BluetoothProblem, BluetoothReason, useBluetoothAccess} from './BluetoothAccess';
-import RadioActivity from './RadioActivity';
 import {StepHeading} from './StepParts';
 import {useRadioScan} from './useRadioScan';
 
@@ -60,6 +60,7 @@ const ScanResults = ({radios, flow: {purpose, batch, selectRadio}}) => {
           <ScanResultRow key={radio.id} radio={radio} onPress={() => selectRadio(radio)} />
         ))}
       </Section>
+      <Illustration name={purpose === 'repeater' ? 'repeater' : 'radios'} />
       <View style={styles.activity}>
         <ActivityIndicator aria-hidden color={colors.primary} />
         <AppText variant="caption" color={colors.textSecondary} style={styles.activityText}>
@@ -75,7 +76,7 @@ const NoRadioFound = ({hasPairedRadio}) => {
   return (
     <>
       <StatusMessage
-        icon="magnify"
+        illustration="radios"
         title={t(hasPairedRadio ? 'pairing.scan.noOtherFound' : 'pairing.scan.noneFound')}
         message={t('pairing.scan.stillSearching')}
       />
@@ -137,8 +138,9 @@ const ScanStep = ({flow}) => {
       {!isEmpty && <ScanResults radios={radios} flow={flow} />}
       {isEmpty && scan.hasTimedOut && <NoRadioFound hasPairedRadio={pairedRadio !== null} />}
       {isEmpty && !scan.hasTimedOut && (
-        <RadioActivity
-          icon="bluetooth"
+        <StatusMessage
+          isLoading
+          illustration="radios"
           title={t('pairing.scan.searching')}
           message={t(`pairing.scan.hints.${flow.purpose}`)}
         />

@@ -7,6 +7,7 @@ import {TOUCH_TARGET_SIZE, useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
+import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
 import TipList from '../../../components/TipList';
 import {useCommand} from '../../../components/useCommand';
@@ -27,29 +28,24 @@ export const StepHeading = ({title, message}) => {
   );
 };
 
-/** These scroll with the text, because with large text a footer would hide what the user agrees to. */
-export const StepButtons = ({
+/** A step with a main button. `onChooseAnother` adds the usual `secondaryAction`. */
+export const StepScreen = ({
   proceedLabel,
   proceedVariant,
-  isPending,
   onProceed,
   onChooseAnother,
-  children,
+  ...screenProps
 }) => {
   const {t} = useTranslation();
+  const chooseAnotherButton = onChooseAnother && (
+    <Button label={t('pairing.chooseAnother')} variant="text" onPress={onChooseAnother} />
+  );
   return (
-    <View style={styles.buttons}>
-      <Button
-        label={proceedLabel}
-        variant={proceedVariant}
-        isLoading={isPending}
-        onPress={onProceed}
-      />
-      {onChooseAnother && (
-        <Button label={t('pairing.chooseAnother')} variant="text" onPress={onChooseAnother} />
-      )}
-      {children}
-    </View>
+    <Screen
+      footer={<Button label={proceedLabel} variant={proceedVariant} onPress={onProceed} />}
+      secondaryAction={chooseAnotherButton}
+      {...screenProps}
+    />
   );
 };
 
@@ -108,6 +104,5 @@ export const CandidateCard = ({radio: {name, firmwareVersion}}) => {
 
 const styles = StyleSheet.create({
   heading: {paddingHorizontal: 4, gap: 4},
-  buttons: {marginTop: 'auto', paddingTop: 8, gap: 10},
   indicator: {width: TOUCH_TARGET_SIZE},
 });

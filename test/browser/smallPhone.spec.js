@@ -1,0 +1,95 @@
+import {createI18n} from '../../src/locales/i18n';
+import {getButton, pressButtons, pressTab} from './support/commonSteps';
+import {scanCard} from './support/membershipSteps';
+import {SMALL_PHONE, SMALL_PHONE_WITH_LARGE_TEXT} from './support/phoneSizes';
+import {expect, test} from './support/preview';
+import {openStart} from './support/settingsSteps';
+
+const t = createI18n().getFixedT('de');
+
+const openGermanPhone = (openPreview, scenario, size = SMALL_PHONE) =>
+  openStart(openPreview, {scenario, locale: 'de', ...size});
+
+const openHomeTab = async (phone, tabKey) => {
+  await pressButtons(phone, t('common.continue'));
+  await pressTab(phone, t(tabKey));
+};
+
+const getScrollHint = scope => scope.getByTestId('scroll-hint').filter({visible: true});
+
+const expectInView = locator => expect(locator).toBeInViewport({ratio: 0.99});
+
+const openConsent = async openPreview => {
+  const app = await openGermanPhone(openPreview, 'fresh');
+  await pressButtons(app.phone, t('start.pairRadio'));
+  await app.pressButton('Meshtastic_4f2a');
+  await app.phone.getByText(t('pairing.consent.titles.member')).waitFor();
+  return app.phone;
+};
+
+test('the pairing consent shows its button and its first warning', async ({openPreview}) => {
+  const phone = await openConsent(openPreview);
+
+  await expectInView(getButton(phone, t('pairing.consent.accept.member')));
+  await expectInView(phone.getByText(t('pairing.consent.channel')));
+});
+
+test('the scroll hint leads to the end of the join card, and disappears', async ({openPreview}) => {
+  const {phone} = await openGermanPhone(openPreview, 'paired');
+  await pressButtons(phone, t('start.openPacks'), t('packs.join'));
+  await phone.getByRole('textbox').fill('Noor');
+  await pressButtons(phone, t('joining.showCard'));
+  await phone.getByTestId('qr-code').waitFor();
+
+  await getScrollHint(phone).click();
+
+  await expectInView(getButton(phone, t('joining.makeNewCard')));
+  await expect(getScrollHint(phone)).toHaveCount(0);
+});
+
+test('Accept is in view together with its warning', async ({openPreview}) => {
+  const app = await openGermanPhone(openPreview, 'alone');
+  await openHomeTab(app.phone, 'tabs.pack');
+  await pressButtons(app.phone, t('members.add'));
+
+  await scanCard(app, 'Zoe');
+
+  await expectInView(getButton(app.phone, t('admission.accept')));
+  await expectInView(app.phone.getByText(t('admission.reviewMessage')));
+});
+
+test('a dialog that scrolls keeps its buttons in view', async ({openPreview}) => {
+  const app = await openGermanPhone(openPreview, 'alone', SMALL_PHONE_WITH_LARGE_TEXT);
+  await openHomeTab(app.phone, 'tabs.settings');
+
+  await app.pressButton(t('settings.deleteAll.action'));
+
+  const dialog = app.phone.getByRole('dialog');
+  await expectInView(getButton(dialog, t('common.cancel')));
+  await expectInView(getScrollHint(dialog));
+});
+
+test('a sheet that scrolls keeps its button in view', async ({openPreview}) => {
+  const app = await openGermanPhone(openPreview, 'alone', SMALL_PHONE_WITH_LARGE_TEXT);
+  await openHomeTab(app.phone, 'tabs.map');
+
+  await app.pressButton(t('map.liveSharing.title'));
+
+  const sheet = app.phone.getByRole('dialog');
+  await expectInView(getButton(sheet, t('map.liveSharing.start')));
+  await expectInView(getScrollHint(sheet));
+});
+
+for (const [title, size, expectedCount] of [
+  ['a drawing fills the free space of a tall phone', {}, 1],
+  ['a drawing gives way to large text on a small phone', SMALL_PHONE_WITH_LARGE_TEXT, 0],
+]) {
+  test(title, async ({openPreview}) => {
+    const {phone} = await openGermanPhone(openPreview, 'paired', size);
+
+    await pressButtons(phone, t('start.openPacks'));
+
+    await expectInView(phone.getByText(t('packs.emptyTitle')));
+    await expect(phone.getByTestId('illustration-camp')).toHaveCount(expectedCount);
+  });
+}
