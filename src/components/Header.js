@@ -1,13 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import {createContext, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createStyleHook} from '../assets/theme';
 import {closeScreen} from '../navigation/routes';
 import AppText from './AppText';
 import IconButton from './IconButton';
+
+// Per unit of font scale. In a narrower window, a long word would break beside the SOS button.
+const WINDOW_WIDTH_PER_TITLE_SCALE = 280;
 
 /** The SOS button, or null on a phone without a pack. */
 export const SosButtonContext = createContext(null);
@@ -30,6 +33,8 @@ const Header = ({
   const navigation = useNavigation();
   const sosButton = useContext(SosButtonContext);
   const {top} = useSafeAreaInsets();
+  const {width} = useWindowDimensions();
+  const maxTitleScale = Math.max(width / WINDOW_WIDTH_PER_TITLE_SCALE, 1);
   return (
     <View style={[{paddingTop: top}, isRaised && styles.raised]}>
       <View style={[styles.bar, hasBackButton && styles.barWithBackButton]}>
@@ -43,7 +48,11 @@ const Header = ({
         <View style={styles.title}>
           {children}
           {!children && title && (
-            <AppText role="heading" variant="title" numberOfLines={2}>
+            <AppText
+              role="heading"
+              variant="title"
+              numberOfLines={2}
+              maxFontSizeMultiplier={maxTitleScale}>
               {title}
             </AppText>
           )}

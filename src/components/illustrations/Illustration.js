@@ -97,12 +97,12 @@ const Drawing = memo(({name}) => {
  * The scene `name`, a key of SCENES. It takes only the height that its siblings leave free, so it
  * shrinks and then disappears on a small screen, with large text or above the keyboard.
  */
-const Illustration = ({name}) => {
+const Illustration = ({name, isCentered}) => {
   const [hasSpace, setHasSpace] = useState(false);
   return (
     <View
       aria-hidden
-      style={styles.space}
+      style={[styles.space, isCentered && styles.centered]}
       onLayout={({nativeEvent}) => setHasSpace(nativeEvent.layout.height >= MIN_DISPLAY_HEIGHT)}>
       {hasSpace && <Drawing name={name} />}
     </View>
@@ -111,6 +111,7 @@ const Illustration = ({name}) => {
 
 const styles = StyleSheet.create({
   space: {flexGrow: 1, alignSelf: 'stretch', maxHeight: MAX_DISPLAY_HEIGHT},
+  centered: {marginVertical: 'auto'},
 });
 
 export default Illustration;

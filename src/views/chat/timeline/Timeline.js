@@ -13,6 +13,7 @@ import {useErrorText} from '../../../components/useErrorText';
 import {useMemberLabel} from '../../../components/useMemberLabel';
 import {Route} from '../../../navigation/routes';
 import {PACK_THREAD_ID} from '../../../protocol/threads';
+import {canManageMembers} from '../../../redux/membership';
 import {
   loadFirstPage,
   loadOlderPage,
@@ -25,7 +26,7 @@ import MessageList from './MessageList';
 
 const selectIsAlone = (state, packId) => {
   const pack = selectPack(state, packId);
-  return pack?.memberCount === 1 && pack.ownRole === 'commander';
+  return pack?.memberCount === 1 && canManageMembers(pack);
 };
 
 const EmptyThread = ({thread: {packId, threadId}}) => {

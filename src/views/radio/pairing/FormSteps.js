@@ -54,7 +54,7 @@ export const BatchStep = ({flow: {startBatch}}) => {
         label={t('pairing.batch.pin')}
         hint={t('pairing.batch.pinHint')}
       />
-      <Illustration name="radios" />
+      <Illustration isCentered name="radios" />
     </StepScreen>
   );
 };

@@ -60,7 +60,7 @@ const ScanResults = ({radios, flow: {purpose, batch, selectRadio}}) => {
           <ScanResultRow key={radio.id} radio={radio} onPress={() => selectRadio(radio)} />
         ))}
       </Section>
-      <Illustration name={purpose === 'repeater' ? 'repeater' : 'radios'} />
+      <Illustration isCentered name={purpose === 'repeater' ? 'repeater' : 'radios'} />
       <View style={styles.activity}>
         <ActivityIndicator aria-hidden color={colors.primary} />
         <AppText variant="caption" color={colors.textSecondary} style={styles.activityText}>
