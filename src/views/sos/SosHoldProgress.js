@@ -1,11 +1,11 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Portal} from 'react-native-paper';
 import Svg, {Circle} from 'react-native-svg';
 
 import {applyOpacity, createStyleHook, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
+import {ThemedPortal} from '../../components/ModalPortal';
 import {useServices} from '../../components/ServicesContext';
 import {useCommand} from '../../components/useCommand';
 import {useNow} from '../../components/useNow';
@@ -48,7 +48,7 @@ const SosHoldProgress = ({packId, onComplete}) => {
 
   const remainingFraction = Math.max(0, 1 - (now - startedAt) / SOS_HOLD_MS);
   return (
-    <Portal>
+    <ThemedPortal>
       <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
         <View style={styles.gauge}>
           <View style={styles.ring}>
@@ -70,7 +70,7 @@ const SosHoldProgress = ({packId, onComplete}) => {
         </AppText>
         <AppText isCentered>{t('sos.button.holdMessage', {pack: packNames})}</AppText>
       </View>
-    </Portal>
+    </ThemedPortal>
   );
 };
 

@@ -1,3 +1,4 @@
+import upperFirst from 'lodash/upperFirst';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
@@ -29,7 +30,7 @@ export const useSosSummary = ({cause, peopleCount, startedAt, isOpen}) => {
     peopleCount && t(peopleKey, {count: peopleCount, minimum: peopleCount}),
     isOpen && t('sos.details.since', {time: formatTimestamp(startedAt, now)}),
   ];
-  return parts.filter(Boolean).join(' · ');
+  return upperFirst(parts.filter(Boolean).join(' · '));
 };
 
 const selectRadioProblem = state => {
