@@ -1,15 +1,22 @@
-import {listActiveNodeIds} from '../../database/members';
+import {countActiveMembers, listActiveNodeIds} from '../../database/members';
+import {isOwnMessage} from '../../database/messages';
 import {SECOND_MS} from '../../timeUnits';
-import {findOwnConfirmationAnswer, listConfirmationMessages} from '../content/sos/sosConfirmations';
+import {
+  findOwnConfirmationAnswer,
+  listConfirmationMessages,
+  listConfirmations,
+} from '../content/sos/sosConfirmations';
 import {listOpenSos} from '../content/sos/sosState';
 import {queueContent} from '../outbox/outboxCommands';
 import {TrafficClass} from '../transmission/trafficClasses';
 import {drawRelayDelayMs, sealFloodedRepair} from './sosRelay';
 
-/** Further confirmations travel only as answers, so that a large pack does not jam itself. */
+// Every member must receive each message and send a receipt for it, so only the first confirmations
+// are messages: three, or one in a pack above LARGE_PACK_SIZE. The others travel only as answers.
 const MAX_CONFIRMATION_MESSAGE_COUNT = 3;
+const LARGE_PACK_SIZE = 16;
 // Spreads the messages of people who confirm at once, so that the first ones cancel the others.
-const SPREAD_PER_MEMBER_MS = 200;
+const SPREAD_PER_MEMBER_MS = 400;
 // A confirmation's own author repeats it first.
 const OTHER_HOLDER_DELAY_MS = 4 * SECOND_MS;
 const MAX_UNANSWERED_ATTEMPT_COUNT = 16;
@@ -25,12 +32,17 @@ const listMemberMessages = (transaction, sos) => {
   );
 };
 
-const needsOwnMessage = (transaction, sos) =>
-  !listConfirmationMessages(transaction, sos).some(
-    ({senderNodeId}) => senderNodeId === sos.ownNodeId,
-  ) &&
-  listMemberMessages(transaction, sos).length < MAX_CONFIRMATION_MESSAGE_COUNT &&
-  findOwnConfirmationAnswer(transaction, sos) !== null;
+const needsOwnMessage = (transaction, sos) => {
+  const isLargePack = countActiveMembers(transaction, sos.packId) > LARGE_PACK_SIZE;
+  const otherConfirmations = listConfirmations(transaction, sos).filter(
+    ({isOwn, isActiveMember}) => isActiveMember && !isOwn,
+  );
+  return (
+    otherConfirmations.length < (isLargePack ? 1 : MAX_CONFIRMATION_MESSAGE_COUNT) &&
+    findOwnConfirmationAnswer(transaction, sos) !== null &&
+    !listConfirmationMessages(transaction, sos).some(isOwnMessage)
+  );
+};
 
 /**
  * The FrameSource that floods the first confirmations of an SOS, and repeats one while its sender
@@ -57,7 +69,7 @@ export const createConfirmationSource = ({keyring, random, getMonotonicTime}) =>
 
   const handleOwnConfirmation = (transaction, sos) => {
     const excessCount =
-      listActiveNodeIds(transaction, sos.packId).length - 1 - MAX_CONFIRMATION_MESSAGE_COUNT;
+      countActiveMembers(transaction, sos.packId) - 1 - MAX_CONFIRMATION_MESSAGE_COUNT;
     if (excessCount > 0) {
       getPlan(sos).ownMessageAt =
         getMonotonicTime() + random.getFloat() * excessCount * SPREAD_PER_MEMBER_MS;
