@@ -4,7 +4,7 @@ const fs = require('node:fs');
 const path = require('node:path');
 
 const {PROJECT_ROOT, runCommand, runNodeScript} = require('./commands');
-const {findDevelopmentSources} = require('./developmentSources');
+const {findDevelopmentSources} = require('../test/support/developmentSources');
 
 const HERMESC_BY_HOST = {
   darwin: 'osx-bin/hermesc',

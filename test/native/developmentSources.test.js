@@ -1,4 +1,4 @@
-import {findDevelopmentSources} from '../../scripts/developmentSources';
+import {findDevelopmentSources} from '../support/developmentSources';
 
 test.each([
   ['/dev/index.js', '/home/ana/ridgecall'],
