@@ -2,9 +2,10 @@ import clamp from 'lodash/clamp';
 
 import {countActiveMembers} from '../../database/members';
 import {findMessageByMsgId} from '../../database/messages';
+import {getDeliveryMeter} from '../../database/receipts';
 import {findSos} from '../../database/sosEvents';
 import {SOS_SILENCE_THRESHOLD_MS} from '../../protocol/limits';
-import {HOUR_MS, SECOND_MS} from '../../timeUnits';
+import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../timeUnits';
 import {applyCarriedEvents, decodeSosFrame} from '../content/sos/sosAttempts';
 import {isOpenSos, listOpenSos} from '../content/sos/sosState';
 import {sealMessageFragment} from '../log/messageLog';
@@ -13,6 +14,16 @@ import {TrafficClass} from '../transmission/trafficClasses';
 
 const MIN_RELAY_INTERVAL_MS = 20 * SECOND_MS;
 const MAX_RELAY_INTERVAL_MS = HOUR_MS;
+// On a busy channel, half of the floods die at a repeater. Three attempts in a minute are too few.
+const FIRST_MINUTE_INTERVAL_MS = 6 * SECOND_MS;
+
+const lacksFirstMinuteReceipts = (transaction, sos) => {
+  if (Math.abs(transaction.now - sos.storedAt) >= MINUTE_MS) {
+    return false;
+  }
+  const {ackCount, recipientCount} = getDeliveryMeter(transaction, sos);
+  return ackCount < recipientCount;
+};
 
 /** Returns a random delay that is long enough for one phone's flood to cancel those of the others. */
 export const drawRelayDelayMs = (transaction, packId, random) => {
@@ -30,7 +41,8 @@ export const sealFloodedRepair = (transaction, membership, message) =>
 
 /**
  * The FrameSource by which any holder floods an SOS: to a new member, in place of a sender who has
- * fallen silent, and with its ending to a phone that still has it open.
+ * fallen silent, and with its ending to a phone that still has it open. The sender also floods it
+ * between the attempts of its first minute.
  */
 export const createSosRelay = ({keyring, random, getMonotonicTime}) => {
   // By localId: {heardAt, dueAt, jitterFactor}. `heardAt` is the last frame of the SOS, heard or sent.
@@ -57,13 +69,18 @@ export const createSosRelay = ({keyring, random, getMonotonicTime}) => {
     );
   };
 
-  /** The interval grows with the time since the last attempt. */
-  const getDueTime = (sos, now) => {
+  /** The interval for another member's SOS grows with the time since its last attempt. */
+  const getDueTime = (transaction, sos) => {
     const {heardAt, dueAt, jitterFactor} = getTimer(sos);
-    if (sos.isOwn || !isOpenSos(sos)) {
+    const attemptAt = getMonotonicTime() - (transaction.now - sos.lastAttemptAt);
+    if (!isOpenSos(sos)) {
       return dueAt;
     }
-    const silenceMs = now - sos.lastAttemptAt - (getMonotonicTime() - heardAt);
+    if (sos.isOwn) {
+      const earlyDueAt = Math.max(heardAt, attemptAt) + FIRST_MINUTE_INTERVAL_MS * jitterFactor;
+      return lacksFirstMinuteReceipts(transaction, sos) ? earlyDueAt : dueAt;
+    }
+    const silenceMs = heardAt - attemptAt;
     const intervalMs = clamp(silenceMs / 4, SOS_SILENCE_THRESHOLD_MS, MAX_RELAY_INTERVAL_MS);
     return Math.min(dueAt, heardAt + intervalMs * jitterFactor);
   };
@@ -90,7 +107,7 @@ export const createSosRelay = ({keyring, random, getMonotonicTime}) => {
 
   const createCandidate = (transaction, sos) => ({
     trafficClass: TrafficClass.SOS,
-    delayMs: getDueTime(sos, transaction.now) - getMonotonicTime(),
+    delayMs: getDueTime(transaction, sos) - getMonotonicTime(),
     prepareFrame: () => ({
       frame: sealFloodedRepair(transaction, keyring.getMembership(sos.packId), sos),
       recordSent: () => restartTimer(sos),

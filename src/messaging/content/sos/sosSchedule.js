@@ -12,7 +12,7 @@ const COPY_SPACING_MS = 2 * SECOND_MS;
 // An attempt and its buzzer trigger take up to 2% of the time, and the radio allows 10% in all.
 const MAX_FULL_RATE_COPY_COUNT = 3;
 // One confirmation says nothing about the other members, so the first three frames do not slow down.
-const MIN_REPEATING_SECONDS = 45;
+const MIN_REPEATING_MS = 45 * SECOND_MS;
 const MAX_ELAPSED_SECONDS = 2 ** 32 - 1;
 
 const getIntervalMs = (sos, copyCount) => {
@@ -20,7 +20,8 @@ const getIntervalMs = (sos, copyCount) => {
   if (sos.earlyFrameCount > 0 || sos.status === 'queued') {
     return EARLY_INTERVAL_MS * copyCount;
   }
-  const isRepeating = sos.state === SosState.ACTIVE || sos.elapsedSeconds < MIN_REPEATING_SECONDS;
+  const isRepeating =
+    sos.state === SosState.ACTIVE || Math.abs(sos.lastAttemptAt - sos.storedAt) < MIN_REPEATING_MS;
   const baseMs = isRepeating ? SOS_REPEAT_INTERVAL_MS : SOS_UPDATE_INTERVAL_MS;
   return baseMs * Math.max(1, copyCount / MAX_FULL_RATE_COPY_COUNT) + sos.leadMs - sos.nextLeadMs;
 };
