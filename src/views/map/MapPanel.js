@@ -163,7 +163,7 @@ const MapPanel = ({
         pack={pack}
         route={route}
         markers={markers}
-        showsProfile={isTall}
+        showsProfile={isTall && !tracks}
         onOpenMarker={onOpenMarker}
       />
     ),

@@ -21,10 +21,19 @@ const listNearbyPoints = (points, references) =>
     references.some(reference => getStepDistanceM(point, reference) < NEARBY_DISTANCE_M),
   );
 
-/** The pack and the places around it or, until someone else shares a position, the plan. */
+/**
+ * Every SOS and the own position, or else the pack and the places around it. Until someone else
+ * shares a position, it is the plan.
+ */
 const listOverviewPoints = (markers, route) => {
-  const people = markers.filter(isPerson);
+  const hasIncomingSos = markers.some(({kind, isOwn}) => kind === 'sos' && !isOwn);
+  const people = markers.filter(
+    marker => isPerson(marker) && !(hasIncomingSos && marker.kind === 'member'),
+  );
   const personPoints = people.map(marker => marker.point);
+  if (hasIncomingSos) {
+    return personPoints;
+  }
   const places = markers.filter(marker => !isPerson(marker)).map(marker => marker.point);
   const planPoints = route ? listCorners(getRouteGeometry(route).bounds) : places;
   return people.some(marker => marker.kind !== 'own') || planPoints.length === 0

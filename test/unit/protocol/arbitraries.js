@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import range from 'lodash/range';
 
 import {getNodeId} from '../../../src/protocol/keys';
+import {PLACE_KINDS} from '../../../src/protocol/mapItemBodies';
 import {MAX_SEQUENCE} from '../../../src/protocol/messageId';
 import {MAX_SOS_PEOPLE_COUNT, SOS_CAUSES} from '../../../src/protocol/sosBody';
 import {STICKER_TYPES} from '../../../src/protocol/stickers';
@@ -23,6 +24,7 @@ const name = fc.constantFrom('Ana', 'Zoé', '🐐🐐', "O'Neil", '{{x}}', '\u20
 const publicKey = fc.constantFrom(...PUBLIC_KEYS);
 const packId = fc.constantFrom('0000000000000000', '0123456789abcdef');
 const coordinates = {latitude: createDegrees(90), longitude: createDegrees(180)};
+const placeFields = {itemId: uint32, kind: fc.constantFrom(...PLACE_KINDS), name, ...coordinates};
 const position = createRecord({
   ...coordinates,
   altitudeM: fc.option(fc.integer({min: -999, max: 15_000})),
@@ -102,6 +104,10 @@ export const content = fc.oneof(
   createContent('morse', {code: fc.constantFrom('.', '--- -.-', '... / ---')}),
   createContent('position', {position}),
   createContent('rallyPoint', {name, ...coordinates}),
+  createContent('place', placeFields),
+  createContent('placeList', {places: fc.array(createRecord(placeFields), {minLength: 1})}),
+  createContent('route', {itemId: uint32, lengthM: uint32, name, data: mediaData}),
+  createContent('mapItemEdit', {itemId: uint32, revision: uint32, name: fc.option(name)}),
   createContent('sos', {
     attempt: uint32,
     elapsedSeconds: uint32,

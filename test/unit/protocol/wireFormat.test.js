@@ -18,6 +18,8 @@ const PACK_ID = '0102030405060708';
 const POSITION = {latitude: 1, longitude: -1, altitudeM: 2864, accuracyM: 8, fixAgeSeconds: 300};
 const POSITION_HEX = '40420f00 c0bdf0ff 08 ac02';
 const ALTITUDE_HEX = '981e';
+const PLACE = {...POSITION, itemId: 7, kind: 'hut', name: 'Hut'};
+const PLACE_HEX = '07000000 01 40420f00 c0bdf0ff 03 487574';
 
 const parseHex = spacedHex => hexToBytes(spacedHex.replaceAll(' ', ''));
 
@@ -75,6 +77,15 @@ test.each([
   [{type: 'sticker', sticker: 'wait', argument: 15}, 4, '06 0f0000'],
   [{type: 'position', position: POSITION}, 5, `${POSITION_HEX} 00 ${ALTITUDE_HEX}`],
   [{type: 'rallyPoint', name: 'Hut', ...POSITION}, 5, '40420f00 c0bdf0ff 00 00 03 487574'],
+  [{type: 'place', ...PLACE}, 11, PLACE_HEX],
+  [{type: 'placeList', places: [PLACE, PLACE]}, 12, `${PLACE_HEX} ${PLACE_HEX}`],
+  [
+    {type: 'route', itemId: 7, lengthM: 300, name: 'Up', data: 'AQI='},
+    13,
+    '07000000 ac02 02 5570 0102',
+  ],
+  [{type: 'mapItemEdit', itemId: 7, revision: 2, name: 'Up'}, 142, '07000000 02 02 5570'],
+  [{type: 'mapItemEdit', itemId: 7, revision: 2, name: null}, 142, '07000000 02'],
   [
     {
       type: 'sos',
