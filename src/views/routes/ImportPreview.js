@@ -2,11 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import xor from 'lodash/xor';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, SectionList, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, SectionList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {TOUCH_TARGET_SIZE, useTheme} from '../../assets/theme';
+import {MIN_TALL_WINDOW_HEIGHT, TOUCH_TARGET_SIZE, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import CheckboxRow from '../../components/CheckboxRow';
@@ -120,6 +120,7 @@ const ImportPreview = ({header, content}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {formatDistance} = useFormatters();
+  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const {bottom} = useSafeAreaInsets();
   const getRouteSummary = useRouteSummary();
   const [candidates, setCandidates] = useState(content.candidates);
@@ -213,7 +214,7 @@ const ImportPreview = ({header, content}) => {
     <View style={styles.overview}>
       <Section>
         <MapSketch
-          height={196}
+          height={isTall ? 196 : 96}
           segments={candidates.filter(isChosen).flatMap(candidate => candidate.outline)}
           backgroundSegments={candidates.slice(0, MAX_ROUTE_COUNT).flatMap(({outline}) => outline)}
           places={candidates.length + places.length > 0 ? places : content.places}
