@@ -92,6 +92,11 @@ export const applySos = (transaction, message, content) => {
     return;
   }
   const startedAt = Math.min(message.sentAt, transaction.now) - content.elapsedSeconds * SECOND_MS;
+  if (content.isEnded) {
+    // The frame is dated by the last attempt, which would sort it after its own confirmations.
+    const sortKey = message.sortKey - content.elapsedSeconds * SECOND_MS;
+    updateMessage(transaction, message, {sentAt: startedAt, sortKey});
+  }
   const sos = insertSos(transaction, {localId: message.localId, sosId: content.sosId, startedAt});
   if (listSosCopies(transaction, sos).some(copy => copy.isSilenced && isOpenSos(copy))) {
     updateSos(transaction, sos, {isSilenced: true});
