@@ -1,6 +1,7 @@
 import {File} from 'expo-file-system';
 import {addEventListener, clearInitialURL, getLinkingURL} from 'expo-linking';
 import {clearSharedPayloads, getSharedPayloads} from 'expo-sharing';
+import {Platform} from 'react-native';
 
 import {wrapError} from '../AppError';
 
@@ -31,6 +32,9 @@ const readFile = async (uri, {assertSize}) => {
   }
 };
 
+// When a share creates the activity, expo-linking reads its intent before expo-sharing sets SHARE_URL.
+const getLaunchUrl = () => getLinkingURL() ?? (Platform.OS === 'android' ? SHARE_URL : null);
+
 const watchOpenedFiles = onFile => {
   const handleUrl = url => {
     clearInitialURL();
@@ -40,7 +44,7 @@ const watchOpenedFiles = onFile => {
     }
   };
   const subscription = addEventListener('url', event => handleUrl(event.url));
-  handleUrl(getLinkingURL());
+  handleUrl(getLaunchUrl());
   return () => subscription.remove();
 };
 

@@ -16,17 +16,25 @@ const listOpenedFiles = (runAction = () => {}) => {
   return uris;
 };
 
-test('reports the file that started the app once', () => {
+test('reports the file that started the app once', async () => {
+  await resetDevice({os: 'ios'});
+
   linking.receiveUrl(INBOX_URI);
 
   expect([listOpenedFiles(), listOpenedFiles()]).toEqual([[INBOX_URI], []]);
+});
+
+test("reports the file that started the app from Android's share sheet once", () => {
+  sharing.receiveShare('content://downloads/7');
+
+  expect([listOpenedFiles(), listOpenedFiles()]).toEqual([['content://downloads/7'], []]);
 });
 
 test.each([
   ['content://downloads/7', ['content://downloads/7']],
   ['https://example.org/route.gpx', []],
 ])("reports %s from Android's share sheet as %j", (value, expectedUris) => {
-  sharing.getSharedPayloads.mockReturnValueOnce([{value}]);
+  sharing.receiveShare(value);
 
   const uris = listOpenedFiles(() => linking.receiveUrl('ridgecall://expo-sharing'));
 

@@ -22,11 +22,7 @@ jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(() => [{timeZone: 'Europe/Ljubljana', uses24hourClock: true}]),
 }));
 jest.mock('expo-location', () => require('./location').createLocationMock(mockDevice));
-jest.mock('expo-sharing', () => ({
-  shareAsync: jest.fn(async () => {}),
-  getSharedPayloads: jest.fn(() => []),
-  clearSharedPayloads: () => {},
-}));
+jest.mock('expo-sharing', () => require('./system').createSharingMock(mockDevice));
 jest.mock('expo-task-manager', () => require('./location').createTaskManagerMock(mockDevice));
 jest.mock('react-native-audio-api', () => require('./audio').createAudioApiMock(mockDevice));
 jest.mock('react-native-device-info', () => require('./system').createDeviceInfoMock(mockDevice));

@@ -41,3 +41,23 @@ export const createLinkingMock = () => {
     },
   };
 };
+
+/** `receiveShare` stands for Android's share intent, which has no URL of its own. */
+export const createSharingMock = device => {
+  let payloads = [];
+  return {
+    shareAsync: jest.fn(async () => {}),
+    getSharedPayloads: () => {
+      if (device.os === 'ios') {
+        throw new Error('the app has no share extension');
+      }
+      return payloads;
+    },
+    clearSharedPayloads: () => {
+      payloads = [];
+    },
+    receiveShare: value => {
+      payloads = [{value}];
+    },
+  };
+};
