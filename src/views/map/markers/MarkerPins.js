@@ -12,11 +12,11 @@ import {
   useTheme,
 } from '../../../assets/theme';
 import AppText from '../../../components/AppText';
-import Touchable from '../../../components/Touchable';
 import {useHeading} from '../../../components/useHeading';
 import {LABEL_ANCHORS, LABEL_OFFSET_PX, PIN_SIZE_PX} from '../../../maps/geometry/pinLayout';
 import {getFloatingStyle, MAX_MAP_FONT_SCALE} from '../base/mapStyle';
 import MarkerDisc from './MarkerDisc';
+import PinButton from './PinButton';
 
 const OWN_DOT_SIZE = 20;
 const CONE_RADIUS = 48;
@@ -72,7 +72,7 @@ export const PinLabel = ({pin: {markers, label, shift}, fontScale, isSelected, o
 
   return (
     <View style={[styles.labelFrame, {paddingLeft, paddingRight, paddingTop, paddingBottom}]}>
-      <Touchable
+      <PinButton
         accessibilityHint={t('map.marker.openHint')}
         style={[styles.label, isSelected && styles.selectedLabel, {backgroundColor}]}
         onPress={onPress}>
@@ -84,7 +84,7 @@ export const PinLabel = ({pin: {markers, label, shift}, fontScale, isSelected, o
           style={{maxWidth: MAX_LABEL_WIDTH * fontScale}}>
           {getLabelText(markers)}
         </AppText>
-      </Touchable>
+      </PinButton>
     </View>
   );
 };
@@ -93,13 +93,13 @@ export const PinLabel = ({pin: {markers, label, shift}, fontScale, isSelected, o
 export const MarkerPin = ({pin: {markers, label}, onPress}) => {
   const styles = useStyles();
   return (
-    <Touchable
+    <PinButton
       aria-hidden={label !== null}
       aria-label={getLabelText(markers)}
       style={[styles.target, markers[0].kind === 'sos' && styles.sosHalo]}
       onPress={onPress}>
       <MarkerDisc markers={markers} size={PIN_SIZE_PX} />
-    </Touchable>
+    </PinButton>
   );
 };
 
@@ -133,12 +133,12 @@ export const OwnPin = ({pin: {markers}, onPress}) => {
   return (
     <View style={styles.ownFrame}>
       {!isStale && <HeadingCone />}
-      <Touchable
+      <PinButton
         aria-label={`${title} · ${caption}`}
         style={[styles.target, !isStale && styles.ownHalo]}
         onPress={onPress}>
         <MarkerDisc markers={markers} size={OWN_DOT_SIZE} />
-      </Touchable>
+      </PinButton>
     </View>
   );
 };
