@@ -126,6 +126,16 @@ test('compiles each patched Expo package, whose prebuilt library lacks the patch
   expect(expo.autolinking.android.buildFromSource).toEqual(packageNames);
 });
 
+test('targets an API level below 37, from which a resumed service cannot play the alarm', () => {
+  const versions = readText(
+    path.join(PROJECT_ROOT, 'node_modules/react-native/gradle/libs.versions.toml'),
+  );
+
+  const [, targetLevel] = versions.match(/^targetSdk = "(\d+)"/m);
+
+  expect(Number(targetLevel)).toBeLessThan(37);
+});
+
 test('can query for a dialer', () => {
   const schemes = manifest.queries[0].intent.map(intent => intent.data[0].$['android:scheme']);
 

@@ -1,4 +1,4 @@
-import {Linking} from 'react-native';
+import {Appearance, Linking} from 'react-native';
 
 import {device, resetDevice, setAppState} from './mocks';
 import {createAppInfo} from '../../src/native/appInfo';
@@ -7,6 +7,7 @@ import {createBattery} from '../../src/native/battery';
 import {createClipboard} from '../../src/native/clipboard';
 import {createClock} from '../../src/native/clock';
 import {createDialer} from '../../src/native/dialer';
+import {createSystemAppearance} from '../../src/native/systemAppearance';
 import {createVibration} from '../../src/native/vibration';
 
 jest.useFakeTimers();
@@ -112,4 +113,17 @@ test.each([
   device.powerState = powerState;
 
   expect(createBattery().getBatteryState()).toEqual(expectedState);
+});
+
+test('an appearance that was set during a background launch reaches the first window', () => {
+  let windowColorScheme = null;
+  jest.spyOn(Appearance, 'setColorScheme').mockImplementation(colorScheme => {
+    windowColorScheme = device.appState === 'active' ? colorScheme : null;
+  });
+  setAppState('background');
+  createSystemAppearance().setAppearance('daylight');
+
+  setAppState('active');
+
+  expect(windowColorScheme).toBe('light');
 });

@@ -46,7 +46,7 @@ const createServiceFunctions = device => ({
     device.onPowerChange();
   },
   disableService: async () => {
-    Object.assign(device.service, STOPPED_SERVICE, {isEnabled: false});
+    Object.assign(device.service, STOPPED_SERVICE, {isEnabled: false, showsRefusal: false});
     device.onPowerChange();
   },
 });
