@@ -1,5 +1,6 @@
 import {Mutex} from 'async-mutex';
 import findKey from 'lodash/findKey';
+import noop from 'lodash/noop';
 import {createNanoEvents} from 'nanoevents';
 
 import {wrapError} from '../AppError';
@@ -33,12 +34,14 @@ const throwStorageError = error => {
 /**
  * Serializes all access to the `database` service, and repairs its file when a page is damaged.
  *
- * @param {() => Promise<import('./repair/restore').RecoveryData>} readRecoveryData
+ * @param {object} repairSteps
+ * @param {() => Promise<import('./repair/restore').RecoveryData>} repairSteps.readRecoveryData
+ * @param {(transaction: Transaction) => void} repairSteps.restoreMapItems
  */
 export const createConnection = (
   database,
   clock,
-  readRecoveryData = async () => NO_RECOVERY_DATA,
+  {readRecoveryData = async () => NO_RECOVERY_DATA, restoreMapItems = noop} = {},
 ) => {
   const mutex = new Mutex();
   const events = createNanoEvents();
@@ -95,7 +98,9 @@ export const createConnection = (
     const salvage = salvageDatabase(execute);
     await database.replaceFile(() => {
       applyPragmas();
-      return commitTransaction(transaction => restoreDatabase(transaction, salvage, recoveryData));
+      return commitTransaction(transaction =>
+        restoreDatabase(transaction, salvage, recoveryData, restoreMapItems),
+      );
     });
     hasRepairFailed = false;
   };

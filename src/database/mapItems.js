@@ -1,6 +1,18 @@
 import pick from 'lodash/pick';
 
+import {MessageKind} from '../protocol/messageKinds';
 import {queryRows, upsertRow} from './rows';
+
+export const MAP_ITEM_TABLE_NAMES = ['places', 'routes', 'mapItemEdits'];
+
+// A rally point has the kind POSITION.
+const MAP_ITEM_KINDS = [
+  MessageKind.POSITION,
+  MessageKind.PLACE,
+  MessageKind.PLACE_LIST,
+  MessageKind.ROUTE,
+  MessageKind.MAP_ITEM_EDIT,
+];
 
 const listItemRows = (transaction, tableName, packId) =>
   queryRows(
@@ -18,6 +30,14 @@ export const listMapItemRows = (transaction, packId) => ({
   routes: listItemRows(transaction, 'routes', packId),
   edits: queryRows(transaction, 'SELECT * FROM mapItemEdits WHERE packId = ?', [packId]),
 });
+
+/** Returns the applied messages, of all packs, whose kind can add or edit an item. */
+export const listMapItemMessages = transaction =>
+  queryRows(
+    transaction,
+    `SELECT * FROM messages
+     WHERE kind IN (${MAP_ITEM_KINDS.join()}) AND isApplied AND visibility IN ('shown', 'hidden')`,
+  );
 
 const saveItemRow = (transaction, tableName, {localId, packId}, columns) => {
   upsertRow(transaction, tableName, {localId, packId, ...columns});
@@ -40,7 +60,7 @@ export const insertMapItemEdit = (transaction, message, edit) =>
 
 /** Deletes what the message `localId` added, on this phone only. */
 export const deleteMapItemRows = (transaction, {localId, packId}) => {
-  for (const tableName of ['places', 'routes', 'mapItemEdits']) {
+  for (const tableName of MAP_ITEM_TABLE_NAMES) {
     transaction.execute(`DELETE FROM ${tableName} WHERE localId = ?`, [localId]);
   }
   transaction.reportChange('packChanged', packId);

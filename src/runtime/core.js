@@ -1,4 +1,5 @@
 import {createConnection} from '../database/connection';
+import {restoreMapItems} from '../messaging/mapItems/restoreMapItems';
 import {createMessaging} from '../messaging/messaging';
 import {createRadioManager} from '../radio/radioManager';
 import {createBuzzer} from './buzzer/buzzer';
@@ -25,9 +26,10 @@ export const createCore = ({
   spaceReserve,
 }) => {
   const scheduler = createScheduler(clock, logger.logError);
-  const connection = createConnection(database, clock, () =>
-    readRecoveryData({secureStorage, settingsStorage}),
-  );
+  const connection = createConnection(database, clock, {
+    readRecoveryData: () => readRecoveryData({secureStorage, settingsStorage}),
+    restoreMapItems,
+  });
   const storageRepair = createStorageRepair({connection, settingsStorage, scheduler, logger});
   const locationTracker = createLocationTracker({location, permissions, scheduler, clock});
   const radio = createRadioManager({radioLink, settingsStorage, scheduler, clock});

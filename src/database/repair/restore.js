@@ -1,10 +1,12 @@
 import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
 import pick from 'lodash/pick';
 
 import {addHeldSequence} from '../../protocol/logState';
 import {getSequence, getStream, Stream} from '../../protocol/messageId';
 import {MessageKind} from '../../protocol/messageKinds';
 import {getLog, saveLog} from '../logs';
+import {MAP_ITEM_TABLE_NAMES} from '../mapItems';
 import {migrateSchema} from '../migrations';
 import {listPacks} from '../packs';
 import {upsertRow} from '../rows';
@@ -90,11 +92,13 @@ const rebuildLogs = transaction => {
  *
  * @param {import('./salvage').Salvage} salvage
  * @param {RecoveryData} recoveryData
+ * @param {(transaction) => void} restoreMapItems Fills MAP_ITEM_TABLE_NAMES from the messages.
  */
 export const restoreDatabase = (
   transaction,
   {schemaVersion, tablesByName},
   {backupText, secretNames},
+  restoreMapItems,
 ) => {
   const backup = parseMembershipBackup(backupText ?? '{}');
   migrateSchema(transaction, schemaVersion === 0 ? undefined : schemaVersion);
@@ -106,14 +110,20 @@ export const restoreDatabase = (
   storeRows(transaction, entries);
   migrateSchema(transaction);
 
-  const damagedTableNames = tableNames.filter(name => !tablesByName[name]?.isComplete);
-  if (damagedTableNames.length === 0) {
+  const [restorableTableNames, lostTableNames] = partition(
+    tableNames.filter(name => !tablesByName[name]?.isComplete),
+    name => MAP_ITEM_TABLE_NAMES.includes(name),
+  );
+  if (restorableTableNames.length > 0) {
+    restoreMapItems(transaction);
+  }
+  if (lostTableNames.length === 0) {
     return;
   }
   rebuildLogs(transaction);
   insertRepairReport(transaction, {
-    hasLostMessages: damagedTableNames.includes('messages'),
-    hasLostMaps: damagedTableNames.includes('mapRegions'),
+    hasLostMessages: lostTableNames.includes('messages'),
+    hasLostMaps: lostTableNames.includes('mapRegions'),
     lostPackCount: retainOrphanedSecrets(transaction, secretNames),
   });
   listPacks(transaction).forEach(pack => transaction.reportChange('packChanged', pack.id));

@@ -1,5 +1,6 @@
 import range from 'lodash/range';
 
+import {createSampleRoute} from '../../../src/demo/sampleRoute';
 import {deleteAllData} from '../../../src/redux/app';
 import {repairStorage, selectRepairReport} from '../../../src/redux/repairReport';
 import {MINUTE_MS} from '../../../src/timeUnits';
@@ -69,6 +70,29 @@ test('an erased index loses nothing, and is not reported', async () => {
   expect(await ana.listTexts()).toEqual(['Leaving at six', 'At the hut']);
   expect(selectRepairReport(getState(ana))).toBeNull();
 });
+
+test.each(['places', 'routes', 'mapItemEdits'])(
+  'an erased %s table is rebuilt from the messages, and is not reported',
+  async tableName => {
+    const {ana, ben, advanceTime} = await createUsedPack();
+    const {packId} = ana;
+    const hut = {kind: 'hut', name: 'Hut', latitude: 46.37, longitude: 13.845};
+    const itemId = await ana.messaging.addPlace({packId, place: hut});
+    await ana.messaging.renameMapItem({packId, itemId, name: 'Planika'});
+    await advanceTime(MINUTE_MS);
+    await ben.sendContent({...hut, type: 'rallyPoint', name: 'Saddle'}, {to: ana});
+    await ben.messaging.sendImport({packId, routes: [createSampleRoute('Day 1')], places: []});
+    await advanceTime(5 * MINUTE_MS);
+
+    await restartWithDamage(ana, eraseRootPage(tableName));
+
+    expect(await ana.getPack()).toMatchObject({
+      places: [{name: 'Planika'}, {name: 'Saddle'}],
+      routes: [{name: 'Day 1'}],
+    });
+    expect(selectRepairReport(getState(ana))).toBeNull();
+  },
+);
 
 test('an open SOS alarms again after its details are erased', async () => {
   const {ana, ben, advanceTime} = await createUsedPack();
