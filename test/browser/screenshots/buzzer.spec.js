@@ -32,12 +32,12 @@ test('a radio that cannot sound yet, in German on a small phone', async ({openPr
   await app.captureState('buzzer/small-needs-setup', 'damit es piepen kann');
 });
 
-test('the preview shows a sounding radio', async ({openPreview, page}) => {
+test('the preview shows a sounding radio', async ({openPreview}) => {
   const preview = await openPreview({scenario: 'trip', hasOverlays: true});
 
   await preview.runInHost(({getMember}) => getMember('Mara').startSos());
   await preview.advanceTime(20 * SECOND_MS);
 
-  await expect(page.getByText('Radio sounding')).toBeVisible();
+  await expect(preview.systems[0].getByText('Radio sounding')).toBeVisible();
   await preview.capture('buzzer/sounding');
 });
