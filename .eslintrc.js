@@ -48,7 +48,7 @@ const SOURCE_RESTRICTIONS = [DEVELOPMENT_CODE, NATIVE_ADAPTERS, DEVICE_LIBRARIES
 
 const VIEW_LAYERS = ['app', 'views', 'components', 'navigation'];
 const STATE_LAYERS = ['redux', 'runtime', 'demo'];
-const SERVICE_LAYERS = ['export', 'messaging', 'media', 'maps', 'radio'];
+const SERVICE_LAYERS = ['export', 'messaging', 'media', 'maps', 'radio', 'watch'];
 const BASE_LAYERS = ['protocol', 'codecs', 'database'];
 
 const HERMES_MESSAGE = 'Hermes does not implement this built-in.';

@@ -27,6 +27,8 @@ const MESSAGES = [
     send: (member, options) => member.sendMorse('OK', options),
   },
   {label: 'Position', icon: 'map-marker', send: (member, options) => member.sharePosition(options)},
+  {label: 'Roll call', icon: 'hand-wave', send: member => member.sendContent({type: 'rollCall'})},
+  {label: 'Got it', icon: 'thumb-up', send: member => member.answerNewest('text', 'gotIt')},
 ];
 
 const MemberActions = ({member, phone}) => {

@@ -2,7 +2,7 @@ import {insertTrackPoint} from '../../src/database/trackPoints';
 import {SCREE_POSITION, TRAILHEAD_POSITION} from '../../src/demo/samplePositions';
 import {createSampleRoute, createSampleTrack} from '../../src/demo/sampleRoute';
 import {createMaps} from '../../src/maps/maps';
-import {SECOND_MS} from '../../src/timeUnits';
+import {HOUR_MS} from '../../src/timeUnits';
 import {createFakeMapProvider} from '../../test/fakes/fakeMapProvider';
 import {BASE_POSITION, offsetPosition} from '../simulation/positions';
 import {
@@ -27,14 +27,28 @@ const POSITIONS = {
   Mara: {...offsetPosition(BASE_POSITION, 1200, 38), accuracyM: 8},
   Jonas: offsetPosition(BASE_POSITION, 910, 322),
   Ilka: offsetPosition(BASE_POSITION, 640, 225),
+  Noor: offsetPosition(BASE_POSITION, 35, 190),
   Teo: {...offsetPosition(BASE_POSITION, 1100, 115), accuracyM: 14},
 };
 
-/** Sends one live position, which moves the member's pin and adds nothing to the chat. */
-const shareLivePosition = async ({core, messaging, getThread}) => {
-  await core.locationTracker.loadLastKnownFix();
-  await messaging.setLiveSharing({...(await getThread()), durationMs: 30 * SECOND_MS});
+const SHARING_CHOICES = {
+  Lena: 'trips',
+  Mara: 'trips',
+  Jonas: 'trips',
+  Ilka: 'trips',
+  Teo: 'trips',
+  Noor: 'onRequest',
+  Piet: 'manual',
 };
+
+/** Puts the members `remainingM` south of their POSITIONS, so that the watch sees them walking. */
+const moveMembers = (members, remainingM) =>
+  members.forEach(({device, callsign}) =>
+    device.setControls({position: offsetPosition(POSITIONS[callsign], remainingM, 180)}),
+  );
+
+const answerNewest = (members, type, answer) =>
+  Promise.all(members.map(member => member.answerNewest(type, answer)));
 
 const listEvents = ({Lena, Mara, Jonas, Ilka, Teo, Noor, Piet}) => ({
   '07:53': () => Lena.changeMember('promote', 'Mara'),
@@ -63,16 +77,21 @@ const listEvents = ({Lena, Mara, Jonas, Ilka, Teo, Noor, Piet}) => ({
   '09:02': () => Piet.sendContent({type: 'sticker', sticker: 'wait', argument: 10}),
   '09:05': () => Lena.sharePosition(),
   '09:08': async () => Mara.messaging.addPlace({...(await Mara.getThread()), place: HUT}),
+  '09:10': () => moveMembers([Mara, Jonas], 600),
+  '09:11': () => Lena.startTrip(12 * HOUR_MS),
   '09:12': () => Jonas.sendPhoto(),
   '09:20': () => Mara.sendVoice(),
+  '09:21': () => moveMembers([Mara, Jonas], 300),
+  '09:24': () => Lena.sendContent({type: 'rollCall'}),
+  '09:25': () => answerNewest([Mara, Jonas, Noor, Piet], 'rollCall', 'ok'),
+  '09:30': () => moveMembers([Mara, Jonas], 150),
   '09:31': () => Lena.sendText('Bridge is out. Take the upper path.'),
+  '09:32': () => answerNewest([Mara, Jonas, Noor], 'text', 'gotIt'),
   '09:33': () => Ilka.sendText('My knee is playing up a little.', {to: 'Lena'}),
   '09:34': () => Ilka.sendText('Do you have the tape?', {to: 'Lena'}),
-  '09:35': () => shareLivePosition(Jonas),
+  '09:35': () => moveMembers([Mara, Jonas], 0),
   '09:37': () => Ilka.sendSticker('comingToYou'),
-  '09:38': () => shareLivePosition(Mara),
   '09:39': () => Lena.sendText('Meet at the hut at noon'),
-  '09:40': () => shareLivePosition(Ilka),
 });
 
 const downloadMap = async ({core, services: {clock}}) => {
@@ -106,6 +125,11 @@ export const buildTrip = async simulation => {
   for (const joiner of [Mara, Jonas, Ilka, Teo, Noor, Piet]) {
     await joinPack(joiner, Lena);
   }
+  for (const [callsign, sharingChoice] of Object.entries(SHARING_CHOICES)) {
+    await members[callsign].setSharingChoice(sharingChoice);
+  }
+  Jonas.device.setControls({alertProblems: ['doNotDisturb'], batteryPct: 44});
+  Jonas.radio.setBatteryPct(12);
   const phoneOwners = PHONE_CALLSIGNS.map(callsign => members[callsign]);
   await Promise.all(phoneOwners.map(downloadMap));
 

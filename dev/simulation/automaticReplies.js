@@ -87,7 +87,13 @@ export const createAutomaticReplies = ({clock, random, isPhoneSender}) => {
   const addMember = member => {
     member.messaging.on('messageReceived', async localId => {
       const [message] = await member.messaging.getMessages([localId]);
-      if (message && !message.isLate && isPhoneSender(message)) {
+      if (!message || message.isLate || !isPhoneSender(message)) {
+        return;
+      }
+      if (message.content.type === 'rollCall') {
+        const answerRollCall = () => member.messaging.answerMessage({localId, answer: 'ok'});
+        scheduleAction(answerRollCall, REPLY_DELAY_MS * (1 + 2 * random.getFloat()));
+      } else {
         recordReception(member, message);
       }
     });
@@ -99,6 +105,7 @@ export const createAutomaticReplies = ({clock, random, isPhoneSender}) => {
 
   const shareFirstPosition = async member => {
     if (await member.getPack()) {
+      await member.setSharingChoice('trips');
       await member.sharePosition();
     }
   };

@@ -1,7 +1,9 @@
+import {version as appVersion} from '../../package.json';
 import {convertTextToCode} from '../../src/codecs/morse';
 import {SAMPLE_PHOTO_DATA, SAMPLE_VOICE_DATA} from '../../src/demo/sampleMedia';
 import {PACK_THREAD_ID} from '../../src/protocol/threads';
 import {createCore} from '../../src/runtime/core';
+import {reportMemberStatus} from '../../src/runtime/statusReports';
 import {pairRadio} from '../../test/fakes/coreServices';
 import {createDeviceServices} from './deviceServices';
 
@@ -22,6 +24,24 @@ export const startSimulatedMember = async (simulation, device) => {
   const {messaging} = core;
   await core.start();
 
+  const reportStatus = async () => {
+    const {alertProblems, permissions} = device.getControls();
+    const conditions = {
+      alertsOff: alertProblems.length > 0,
+      locationOff: ['denied', 'blocked'].includes(permissions.location),
+      locationApproximate: permissions.location === 'approximate',
+    };
+    const packs = await messaging.listPacks();
+    await reportMemberStatus({core, battery: services.battery, appVersion, packs, conditions});
+  };
+
+  // One fix per minute of telemetry is enough for live sharing.
+  core.radio.on('telemetry', () =>
+    Promise.all([reportStatus(), core.locationTracker.loadLastKnownFix()]).catch(
+      services.logger.logError,
+    ),
+  );
+
   const getPack = async () => (await messaging.listPacks()).at(-1) ?? null;
 
   const getThread = async callsign => {
@@ -39,6 +59,13 @@ export const startSimulatedMember = async (simulation, device) => {
   const sendReply = async text => {
     const {messages} = await messaging.listMessages({...(await getThread()), limit: 1});
     return sendText(text, {replyToLocalId: messages[0].localId});
+  };
+
+  /** Answers the newest message of the pack chat whose content has `type`. */
+  const answerNewest = async (type, answer) => {
+    const {messages} = await messaging.listMessages(await getThread());
+    const message = messages.findLast(({content, isOwn}) => content.type === type && !isOwn);
+    return message && messaging.answerMessage({localId: message.localId, answer});
   };
 
   const sharePosition = async options =>
@@ -79,6 +106,10 @@ export const startSimulatedMember = async (simulation, device) => {
     sendMorse: (text, options) =>
       sendContent({type: 'morse', code: convertTextToCode(text, 'en').code}, options),
     sharePosition,
+    answerNewest,
+    setSharingChoice: async sharingChoice =>
+      messaging.setSharingChoice({...(await getThread()), sharingChoice}),
+    startTrip: async durationMs => messaging.startTrip({...(await getThread()), durationMs}),
     startSos,
     endSos: () => messaging.endSos(),
     confirmSos,

@@ -36,6 +36,8 @@ import RescueDetailsScreen from '../views/sos/RescueDetailsScreen';
 import SosScreen from '../views/sos/SosScreen';
 import {renderScreenBoundary} from '../views/start/FailureScreens';
 import StartScreen from '../views/start/StartScreen';
+import GearCheckScreen from '../views/watch/GearCheckScreen';
+import SharingChoiceScreen from '../views/watch/SharingChoiceScreen';
 import HomeTabs from './HomeTabs';
 import {useOpenedFilePreview} from './useOpenedFiles';
 import {useRequestedThread} from './useRequestedThread';
@@ -65,6 +67,8 @@ const RootNavigator = ({initialRouteName}) => {
       {/* These screens belong to the active pack, and close when it changes. */}
       {activePackId && (
         <Stack.Group navigationKey={activePackId}>
+          <Stack.Screen name={Route.SHARING_CHOICE} component={SharingChoiceScreen} />
+          <Stack.Screen name={Route.GEAR_CHECK} component={GearCheckScreen} />
           <Stack.Screen name={Route.ADD_MEMBER} component={AddMemberScreen} />
           <Stack.Screen name={Route.WELCOME} component={WelcomeScreen} />
           <Stack.Screen name={Route.DIRECT_THREAD} component={DirectThreadScreen} />

@@ -3,7 +3,7 @@ import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {useCommand} from '../components/useCommand';
-import {openThreadScreen} from '../navigation/routes';
+import {openHomeTab, openThreadScreen, Route} from '../navigation/routes';
 import {setRequestedThread} from '../redux/app';
 import {jumpToMessage} from '../redux/messages';
 import {activatePack, selectActivePackId, selectPack} from '../redux/packs';
@@ -25,7 +25,10 @@ export const useRequestedThread = () => {
       runCommand(activatePack(thread.packId));
       return;
     }
-    if (hasPack) {
+    // A notice of the watch belongs to no thread.
+    if (hasPack && thread.threadId === undefined) {
+      openHomeTab(navigation, Route.PACK_TAB);
+    } else if (hasPack) {
       openThreadScreen(navigation, thread.threadId);
     }
     if (hasPack && thread.localId) {

@@ -15,6 +15,12 @@ const MAX_ACTIVITY_STEP_MS = DAY_MS;
  * @property {number} lastActivityAt When a message was last added to a log.
  * @property {number} activityMs The result of `getActivityMs` at `lastActivityAt`.
  * @property {?number} liveSharingUntil
+ * @property {boolean} isSharingForTrip A trip has set `liveSharingUntil`, and its end clears it.
+ * @property {?string} sharingChoice One of SHARING_CHOICES, or null until the user has chosen.
+ * @property {?number} watchSince With `watchUntil`, the time for which the user turned the watch on.
+ * @property {?number} watchUntil
+ * @property {boolean} isWatchDeclined The user has turned the watch off for the running trip.
+ * @property {?number} silenceLimitMs Null for the default.
  */
 
 export const findPack = (transaction, packId) =>
@@ -43,9 +49,27 @@ export const recordPackActivity = (transaction, packId) => {
   updateRow(transaction, 'packs', {id: packId}, changes);
 };
 
-export const setLiveSharingEnd = (transaction, packId, liveSharingUntil) => {
-  updateRow(transaction, 'packs', {id: packId}, {liveSharingUntil});
+export const setLiveSharingEnd = (
+  transaction,
+  packId,
+  liveSharingUntil,
+  {isSharingForTrip = false} = {},
+) => {
+  updateRow(transaction, 'packs', {id: packId}, {liveSharingUntil, isSharingForTrip});
   transaction.reportChange('packChanged', packId);
+  transaction.reportChange('sharingChanged');
+};
+
+export const saveSharingChoice = (transaction, packId, sharingChoice) => {
+  updateRow(transaction, 'packs', {id: packId}, {sharingChoice});
+  transaction.reportChange('packChanged', packId);
+};
+
+/** `changes` has any of `watchSince`, `watchUntil`, `isWatchDeclined` and `silenceLimitMs`. */
+export const updateWatchSettings = (transaction, packId, changes) => {
+  updateRow(transaction, 'packs', {id: packId}, changes);
+  transaction.reportChange('packChanged', packId);
+  transaction.reportChange('watchChanged');
 };
 
 /** Also deletes every row that refers to the pack, its queued messages and SOS events included. */

@@ -10,6 +10,7 @@ import {createLogTimes} from './logTimes';
 // Only the first line of an entry starts in the first column, so no text can pose as an entry.
 const TEXT_INDENT = '          | ';
 const DETAIL_INDENT = '          ';
+const ANSWER_KEYS = {gotIt: 'gotIt.action', ok: 'stickers.ok', needHelp: 'stickers.needHelp'};
 const LINE_BREAKS = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/g;
 const CONTROL_CHARACTERS = /[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu;
 
@@ -87,6 +88,8 @@ const createLogFormatter = (pack, {t, language}, formatTime) => {
       ? formatSystemLine(message)
       : `${getName(message.senderNodeId)}: ${summarizeContent({t, language}, content)}`;
     const isUnsent = ['queued', 'failed'].includes(status);
+    const formatAnswer = ({nodeId, answer, answeredAt}) =>
+      `${getName(nodeId)} (${t(ANSWER_KEYS[answer])}) ${formatTime(answeredAt, sentAt)}`;
     const [receipts, missingReceipts] = partition(deliveries, 'ackedAt');
     return [
       `${formatTime(sentAt, sentAt)}  ${indentText(text)}`,
@@ -96,6 +99,10 @@ const createLogFormatter = (pack, {t, language}, formatTime) => {
         ...(sos && getSosDetails(sos, sentAt)),
         arrived: message.isLate && formatTime(message.storedAt, sentAt),
         receipts: formatNamesWithTimes(receipts, 'ackedAt', sentAt),
+        answers: message.answers
+          .filter(({answer}) => answer in ANSWER_KEYS)
+          .map(formatAnswer)
+          .join(', '),
         noReceipts: missingReceipts.map(({nodeId}) => getName(nodeId)).join(', '),
       }),
       ...(isUnsent ? [DETAIL_INDENT + t('tripExport.log.notSent')] : []),

@@ -50,6 +50,11 @@ export const createFormatters = ({t, language, timeZone, uses24HourClock = true}
     month: 'long',
     year: 'numeric',
   });
+  const shortDayFormat = new Intl.DateTimeFormat(locale, {
+    timeZone,
+    day: 'numeric',
+    month: 'short',
+  });
   const getDayIndex = createDayIndexGetter(timeZone);
   const numberFormat = new Intl.NumberFormat(locale, {maximumFractionDigits: 1});
 
@@ -74,6 +79,11 @@ export const createFormatters = ({t, language, timeZone, uses24HourClock = true}
 
   const formatTimestamp = (time, now) =>
     isSameDay(time, now) ? formatTime(time) : `${formatDay(time, now)}, ${formatTime(time)}`;
+
+  const formatEndTime = (time, now) =>
+    time - now < DAY_MS - HOUR_MS
+      ? formatTime(time)
+      : `${shortDayFormat.format(time)}, ${formatTime(time)}`;
 
   const formatCountdown = remainingMs => {
     const seconds = Math.max(0, Math.ceil(remainingMs / SECOND_MS));
@@ -113,6 +123,8 @@ export const createFormatters = ({t, language, timeZone, uses24HourClock = true}
     formatTime,
     /** "09:41" on the day of `now`, and otherwise "Yesterday, 09:41" */
     formatTimestamp,
+    /** "19:00" if that is its next occurrence after `now`, and otherwise "14 Jun, 19:00" */
+    formatEndTime,
     /** Today, Yesterday, 12 June 2027 */
     formatDay,
     /** just now, 2 min ago */

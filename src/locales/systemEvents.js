@@ -10,6 +10,9 @@ const getOperationName = (operationType, isSenderTarget) => {
 
 /** Returns the `eventName` under `chat.system` and the `targetNodeId` of a system line. */
 export const getSystemEvent = ({content, quote, senderNodeId}) => {
+  if (content.type === 'trip' || content.type === 'tripEnd') {
+    return {eventName: content.type, targetNodeId: senderNodeId};
+  }
   if (content.type === 'sosAck') {
     return {eventName: 'sosAck', targetNodeId: quote?.senderNodeId};
   }

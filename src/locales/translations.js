@@ -15,6 +15,7 @@ import notifications from './catalogs/notifications.json';
 import offlineMaps from './catalogs/offlineMaps.json';
 import places from './catalogs/places.json';
 import radio from './catalogs/radio.json';
+import requests from './catalogs/requests.json';
 import rescue from './catalogs/rescue.json';
 import routes from './catalogs/routes.json';
 import settings from './catalogs/settings.json';
@@ -23,6 +24,8 @@ import start from './catalogs/start.json';
 import storage from './catalogs/storage.json';
 import threads from './catalogs/threads.json';
 import tripExport from './catalogs/tripExport.json';
+import trips from './catalogs/trips.json';
+import watch from './catalogs/watch.json';
 
 /** Each catalog has the texts of one subject in every language: {language: {section: {key}}}. */
 const CATALOGS = [
@@ -41,6 +44,7 @@ const CATALOGS = [
   offlineMaps,
   places,
   radio,
+  requests,
   rescue,
   routes,
   settings,
@@ -49,6 +53,8 @@ const CATALOGS = [
   storage,
   threads,
   tripExport,
+  trips,
+  watch,
 ];
 
 export const TRANSLATIONS = merge({}, ...CATALOGS);

@@ -4,6 +4,7 @@ import {saveDraft, saveMorseDraft} from '../database/drafts';
 import {findMessage} from '../database/messages';
 import {markMessagesRead, markThreadRead} from '../database/unreadMessages';
 import {deleteSavedImport, saveImport} from '../database/savedImports';
+import {saveSnooze} from '../database/watchStates';
 import {saveOwnAnswer} from './content/answers';
 import {addPlace, removeMapItem, renameMapItem, sendImport} from './mapItems/mapItemCommands';
 import {admitMember, inspectJoinCard} from './membership/admission';
@@ -13,7 +14,16 @@ import {createJoinCard, scanWelcome} from './membership/joining';
 import {leavePack} from './membership/leaving';
 import {changeMember} from './membership/roleCommands';
 import {cancelMessage, queueContent} from './outbox/outboxCommands';
+import {setLiveSharing} from './positions/liveSharing';
+import {reportPosition} from './positions/positionReporter';
 import {SOS_COMMAND_NAMES} from './sos/sos';
+import {
+  endTrip,
+  setSharingChoice,
+  setSilenceLimit,
+  setWatchOn,
+  startTrip,
+} from './watch/watchCommands';
 
 /** Called with (transaction, argument). */
 const TRANSACTION_COMMANDS = {
@@ -24,6 +34,11 @@ const TRANSACTION_COMMANDS = {
   saveMorseDraft,
   saveImport,
   deleteSavedImport,
+  setLiveSharing,
+  setSharingChoice,
+  setWatchOn,
+  setSilenceLimit,
+  saveSnooze,
 };
 
 /** Called with (transaction, membership, argument), for the Membership of `argument.packId`. */
@@ -34,6 +49,8 @@ const PACK_COMMANDS = {
   sendImport,
   renameMapItem,
   removeMapItem,
+  startTrip,
+  endTrip,
   inspectJoinCard,
   admitMember,
   changeMember,
@@ -46,8 +63,7 @@ const ASYNC_COMMANDS = {
   discardDeparture,
   createJoinCard,
   scanWelcome,
-  setLiveSharing: ({runTransaction, liveSharing}, request) =>
-    runTransaction(transaction => liveSharing.setDuration(transaction, request)),
+  reportPosition,
   setMemberStatus: ({runTransaction, keyring, delivery}, {packId, status}) =>
     runTransaction(transaction =>
       delivery.setMemberStatus(transaction, keyring.getMembership(packId), status),

@@ -13,6 +13,7 @@ import {createKeyring} from './membership/keyring';
 import {createOutboxSource} from './outbox/outboxSource';
 import {createLiveSharing} from './positions/liveSharing';
 import {createOwnTrackRecorder} from './positions/ownTrack';
+import {reportPosition} from './positions/positionReporter';
 import {createQueries} from './queries';
 import {createSos} from './sos/sos';
 import {createBudgetTracker} from './transmission/budgetTracker';
@@ -20,9 +21,16 @@ import {createChannelLoad} from './transmission/channelLoad';
 import {createMonotonicTimeReader} from './transmission/elapsedTime';
 import {createTransmitter} from './transmission/transmitter';
 import {createWriteThrottle} from './transmission/writeThrottle';
+import {createWatchMonitor} from './watch/watchMonitor';
 
 // Changes of the database that only concern this layer.
-const INTERNAL_CHANGES = ['gapsChanged', 'ownAnswerChanged'];
+const INTERNAL_CHANGES = [
+  'gapsChanged',
+  'ownAnswerChanged',
+  'positionRequested',
+  'sharingChanged',
+  'watchChanged',
+];
 
 /**
  * Everything between the radio and the screens. `connection` must be open before `start`, and
@@ -30,6 +38,8 @@ const INTERNAL_CHANGES = ['gapsChanged', 'ownAnswerChanged'];
  *
  * Events for the layers above, each fired after its change is committed:
  *   'packChanged', 'rosterChanged' (packId); 'messageChanged', 'messageReceived' (localId);
+ *   'requestAnswered' (localId), by this phone; 'helpAnswered' ('localId/nodeId'), by another;
+ *   'watchNotice' (a WatchNotice);
  *   'outboxChanged'; 'sosChanged'; 'failure' (an error of work that no caller awaits).
  */
 export const createMessaging = ({
@@ -102,7 +112,15 @@ export const createMessaging = ({
   const liveSharing = createLiveSharing({
     runTransaction,
     scheduler,
-    scheduleTransmission,
+    reportFailure,
+  });
+  const watchMonitor = createWatchMonitor({
+    keyring,
+    radio,
+    scheduler,
+    getLatestFix,
+    runTransaction,
+    onNotice: notice => events.emit('watchNotice', notice),
     reportFailure,
   });
   const gapMarking = createGapMarking({runTransaction, scheduler, reportFailure});
@@ -116,11 +134,20 @@ export const createMessaging = ({
   ];
 
   connection.onChange((changeName, id) => {
-    if (changeName === 'outboxChanged' || changeName === 'sosChanged') {
+    if (['outboxChanged', 'sosChanged', 'sharingChanged'].includes(changeName)) {
       scheduleTransmission();
     }
     if (changeName === 'gapsChanged') {
       gapMarking.scheduleCheck(id);
+    }
+    if (changeName === 'sharingChanged') {
+      liveSharing.start();
+    }
+    if (changeName === 'watchChanged' || changeName === 'rosterChanged') {
+      watchMonitor.runCheck();
+    }
+    if (changeName === 'positionRequested') {
+      reportPosition({runTransaction, keyring, locationTracker}, id).catch(reportFailure);
     }
     delivery.handleChange(changeName, id);
     if (!INTERNAL_CHANGES.includes(changeName)) {
@@ -149,6 +176,7 @@ export const createMessaging = ({
     await runTransaction(budget.loadTransmissions);
     await runTransaction(applyStoredMessages).catch(reportFailure);
     await liveSharing.start();
+    await watchMonitor.start();
     await sos.start().catch(reportFailure);
     unsubscribers = [
       radio.on('frame', event => inbox.receiveFrame(event).catch(reportFailure)),
@@ -171,6 +199,7 @@ export const createMessaging = ({
     await transmitter.stop();
     writeThrottle.resetState();
     liveSharing.stop();
+    watchMonitor.stop();
     gapMarking.stop();
     keyring.unloadMemberships();
   };
@@ -184,7 +213,7 @@ export const createMessaging = ({
     ...createCommands({
       runTransaction,
       keyring,
-      liveSharing,
+      locationTracker,
       delivery,
       onPackJoined: delivery.handlePackJoined,
     }),

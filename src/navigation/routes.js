@@ -19,6 +19,9 @@ export const Route = {
   PACK_TAB: 'PackTab',
   SETTINGS_TAB: 'SettingsTab',
 
+  /** {returnsBack}, optional. Without it, a choice opens the chat. */
+  SHARING_CHOICE: 'SharingChoice',
+  GEAR_CHECK: 'GearCheck',
   ADD_MEMBER: 'AddMember',
   /** {nodeId, returnsToScanner} */
   WELCOME: 'Welcome',
@@ -77,6 +80,10 @@ export const openHomeTab = (navigation, tabName = Route.CHAT_TAB, params) => {
       : CommonActions.reset({routes: [{name: Route.HOME, params: homeParams}]});
   });
 };
+
+/** Follows creating or joining a pack. Home lies below it, so going back makes no choice. */
+export const openSharingChoice = navigation =>
+  navigation.reset({routes: [{name: Route.HOME}, {name: Route.SHARING_CHOICE}]});
 
 /** Shows a thread of the active pack. Home and the thread's own screen stay mounted if open. */
 export const openThreadScreen = (navigation, threadId) => {

@@ -4,7 +4,7 @@ import {assertInRange} from './binary';
  * A person's short answers to a message. The wire value is the index in this list plus one, and 0
  * withdraws an answer. New answers are appended.
  */
-export const ANSWERS = ['gotIt', 'confirmed', 'ok', 'needHelp'];
+export const ANSWERS = ['gotIt', 'confirmed', 'ok', 'needHelp', 'noFix', 'declined'];
 
 // A receipt code is `revision * ANSWER_VALUE_COUNT + value`. Of two codes of one member, the higher
 // one is the newer.

@@ -26,6 +26,13 @@ import {
   readSosBody,
 } from './sosBody';
 import {encodeSticker, readSticker} from './stickers';
+import {
+  encodePositionReportBody,
+  encodeTripBody,
+  readPositionReportBody,
+  readTripBody,
+  REQUEST_CODEC,
+} from './tripBodies';
 import {encodeText} from './userText';
 
 /**
@@ -35,6 +42,7 @@ import {encodeText} from './userText';
  * position {position}, rallyPoint {name, latitude, longitude},
  * place {itemId, ...Place}, placeList {places}, route {itemId, ...EncodedRoute},
  * mapItemEdit {itemId, revision, name},
+ * trip and tripEnd {revision, durationMs}, rollCall, locate, positionReport {position},
  * sos (an SosContent), sosEnd {sosId, ending}, sosAck,
  * role {operationType, targetNodeId}, gap {firstSequence, lastSequence},
  * unreadable {isSilent}, unsupported {isSilent}.
@@ -97,6 +105,15 @@ const CODECS = {
     kind: MessageKind.MAP_ITEM_EDIT,
     encodeBody: encodeMapItemEditBody,
     readBody: readMapItemEditBody,
+  },
+  trip: {kind: MessageKind.TRIP, encodeBody: encodeTripBody, readBody: readTripBody},
+  tripEnd: {kind: MessageKind.TRIP, encodeBody: encodeTripBody, readBody: readTripBody},
+  rollCall: {kind: MessageKind.ROLL_CALL, ...REQUEST_CODEC},
+  locate: {kind: MessageKind.LOCATE, ...REQUEST_CODEC},
+  positionReport: {
+    kind: MessageKind.POSITION_REPORT,
+    encodeBody: encodePositionReportBody,
+    readBody: readPositionReportBody,
   },
   sos: {kind: MessageKind.SOS, encodeBody: encodeSosBody, readBody: readSosBody},
   sosEnd: {kind: MessageKind.SOS, encodeBody: encodeSosEndBody, readBody: readSosBody},

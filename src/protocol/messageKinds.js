@@ -15,6 +15,10 @@ export const MessageKind = {
   ROUTE: 13,
   MAP_ITEM_EDIT: 142,
   DEPARTURE_RECEIPT: 28,
+  TRIP: 16,
+  ROLL_CALL: 17,
+  LOCATE: 18,
+  POSITION_REPORT: 147,
   ID_CONFLICT: 31,
   // Exists only in the database. No frame can have it, since it exceeds a byte.
   GAP_MARKER: 256,

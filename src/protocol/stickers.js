@@ -15,10 +15,14 @@ export const STICKER_TYPES = [
   'arrived',
 ];
 const URGENT_STICKER_TYPES = ['stop', 'needHelp', 'danger'];
+const LOCATED_STICKER_TYPES = ['needHelp', 'danger'];
 
 const MAX_ARGUMENT = 2 ** 24 - 1;
 
 export const isUrgentSticker = content => URGENT_STICKER_TYPES.includes(content.sticker);
+
+/** Such a sticker is followed by a report of its sender's position. */
+export const isLocatedSticker = content => LOCATED_STICKER_TYPES.includes(content.sticker);
 
 /** `argument` is the minutes of a 'wait' sticker, and otherwise zero. */
 export const encodeSticker = ({sticker, argument = 0}) => {

@@ -22,9 +22,12 @@ import {createLifecycle} from './lifecycle';
 import {startMessageNotifications} from './messageNotifications';
 import {observeStore} from './observeStore';
 import {startConnectionAlerts, startRadioBatteryAlerts} from './radioAlerts';
+import {startRequestAlerts} from './requestAlerts';
 import {startSosAlerts} from './sosAlerts';
+import {startStatusReports} from './statusReports';
 import {startStorageAlerts} from './storageAlerts';
 import {syncStoreWithMessaging} from './storeSync';
+import {startWatchAlerts} from './watchAlerts';
 
 /**
  * The composition root. Once `start` is called, the app works with no screen mounted.
@@ -101,9 +104,12 @@ export const createAppRuntime = services => {
   startAlarmTestSteps({store, scheduler, notifications, i18n, reportFailure});
   startMessageNotifications({store, messaging, notifications, i18n, appInfo, clock, reportFailure});
   startSosAlerts({store, notifications, i18n, reportFailure});
+  startRequestAlerts({store, messaging, notifications, i18n, reportFailure});
+  startWatchAlerts({store, messaging, notifications, i18n, appInfo, clock, reportFailure});
+  startStatusReports({store, core, battery: services.battery, location, appInfo, logger});
   startConnectionAlerts({store, radio, notifications, clock, i18n, reportFailure});
   startRadioBatteryAlerts({store, notifications, i18n, reportFailure});
-  startFailureAlerts({store, messaging, notifications, i18n, reportFailure});
+  startFailureAlerts({store, messaging, notifications, clock, i18n, reportFailure});
   startStorageAlerts({store, storageRepair, notifications, i18n, reportFailure});
   startBackgroundPolicy({store, backgroundService, i18n, reportFailure});
   startBackgroundTracking({store, locationTracker, notifications, clock, i18n, reportFailure});

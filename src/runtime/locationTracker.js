@@ -78,10 +78,19 @@ export const createLocationTracker = ({location, permissions, scheduler, clock})
     }
   };
 
+  /** Resolves with a current fix or, after `timeoutMs`, the last known one. Null without the permission. */
+  const findBestFix = async timeoutMs => {
+    if ((await permissions.checkPermission('location')) !== 'granted') {
+      return null;
+    }
+    return (await waitForCurrentFix(timeoutMs)) ?? latestFix;
+  };
+
   return {
     getLatestFix: () => latestFix,
     getCurrentFix,
     waitForCurrentFix,
+    findBestFix,
     loadLastKnownFix,
     clearFix: () => setLatestFix(null),
     startTracking,

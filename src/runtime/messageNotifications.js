@@ -26,8 +26,11 @@ const selectNotificationIds = createSelector(selectPacks, packs =>
   ]),
 );
 
-// sosAlerts.js announces an SOS.
-const hasOwnNotification = ({content}) => content.type === 'sos' || isUrgentSticker(content);
+// sosAlerts.js and requestAlerts.js announce these.
+const ALERT_TYPES = ['sos', 'rollCall', 'locate'];
+
+const hasOwnNotification = ({content}) =>
+  ALERT_TYPES.includes(content.type) || isUrgentSticker(content);
 
 /**
  * A thread that is not on screen has one notification, for its newest unread message. Each urgent

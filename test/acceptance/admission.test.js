@@ -140,7 +140,7 @@ test('shows the same welcome again from the member list', async () => {
   const welcomeText = readQrCode(view);
   await view.pressButton('Done');
 
-  await view.pressButton('Manage Ben');
+  await view.pressButton(/^Ben/);
   await view.pressButton('Show welcome');
 
   expect(readQrCode(view)).toBe(welcomeText);

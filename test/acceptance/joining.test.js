@@ -5,7 +5,13 @@ import {decodeJoinCard} from '../../src/protocol/joinCard';
 import {KEY_BYTES} from '../../src/protocol/keys';
 import {MINUTE_MS, SECOND_MS} from '../../src/timeUnits';
 import {APP_PHONE} from '../support/appPhone';
-import {openCardScanner, openJoinCard, openPacks, readQrCode} from '../support/membershipScreens';
+import {
+  chooseTripSharing,
+  openCardScanner,
+  openJoinCard,
+  openPacks,
+  readQrCode,
+} from '../support/membershipScreens';
 import {renderPhones} from '../support/renderPhones';
 import {createTestPack} from '../support/testWorld';
 import {createAppPack} from './commonSteps';
@@ -46,7 +52,8 @@ const renderWelcome = async ({joinerCount = 1, memberCount = 1, onTransmission} 
   return {world, anaView, joinerViews};
 };
 
-const expectJoined = view => {
+const expectJoined = async view => {
+  await chooseTripSharing(view);
   expect(view.getByRole('tab', {name: /^Chat/})).toBeSelected();
   expect(view.getByText('Ridge')).toBeOnTheScreen();
 };
@@ -62,7 +69,7 @@ describe('the exchange', () => {
     await benView.scanCode(readQrCode(anaView));
     await benView.advanceTime(MINUTE_MS);
 
-    expectJoined(benView);
+    await expectJoined(benView);
     expect(anaView.getByLabelText('Ben is in the pack and on the radio')).toBeOnTheScreen();
     expect(sniffedFrames).not.toHaveLength(0);
     expect(sniffedFrames.join()).not.toContain(bytesToHex(await readPackKey(world.phones[1])));
@@ -90,7 +97,7 @@ describe('the exchange', () => {
       await benView.scanCode(readQrCode(anaView));
     }
 
-    expectJoined(benView);
+    await expectJoined(benView);
   });
 });
 
@@ -154,7 +161,7 @@ describe('the welcome scanner', () => {
     await view.pressButton('Scan the welcome');
     await view.scanCode(welcomeText);
 
-    expectJoined(view);
+    await expectJoined(view);
   });
 
   test.each([
@@ -172,7 +179,7 @@ describe('the welcome scanner', () => {
 
     expect(view.getByText(expectedMessage)).toBeOnTheScreen();
     await view.scanCode(welcomeText);
-    expectJoined(view);
+    await expectJoined(view);
   });
 
   test('counts a repeated part once', async () => {

@@ -1,3 +1,4 @@
+import {DARK_PALETTE} from '../../src/assets/palette';
 import {HOUR_MS, MINUTE_MS} from '../../src/timeUnits';
 import {APP_PHONE} from '../support/appPhone';
 import {
@@ -21,6 +22,11 @@ const createPackWithPosition = async () => {
   return world;
 };
 
+const openRoleActions = async (view, callsign) => {
+  await view.pressButton(new RegExp(`^${callsign}`));
+  await view.pressButton('Role and removal');
+};
+
 describe('roles', () => {
   test("check 10: the receivers' Pack screens show a promoted member as commander", async () => {
     const world = await createAppPack(3);
@@ -31,7 +37,7 @@ describe('roles', () => {
     }
     const [anaView] = views;
 
-    await anaView.pressButton('Manage Ben');
+    await openRoleActions(anaView, 'Ben');
     await anaView.pressButton('Promote to commander');
     await anaView.pressButton('Promote');
     await anaView.advanceTime(MINUTE_MS);
@@ -50,7 +56,9 @@ describe('roles', () => {
     expect(view.getByText(/create a new pack to manage members/)).toBeOnTheScreen();
     expect(view.getByText('Ben')).toBeOnTheScreen();
     expect(view.queryAllByText(/^(Commander|Member)$/)).toEqual([]);
-    expect(view.queryAllByRole('button', {name: /^(Manage|Add member)/})).toEqual([]);
+    expect(view.queryAllByRole('button', {name: 'Add member'})).toEqual([]);
+    await view.pressButton(/^Ben/);
+    expect(view.queryByRole('button', {name: 'Role and removal'})).toBeNull();
   });
 
   test('demotes another commander', async () => {
@@ -58,7 +66,7 @@ describe('roles', () => {
     await world.phones[0].changeMember('promote', world.phones[1]);
     const view = await renderPackTab(world);
 
-    await view.pressButton('Manage Ben');
+    await openRoleActions(view, 'Ben');
     await view.pressButton('Demote to member');
     await view.pressButton('Demote');
 
@@ -70,30 +78,47 @@ describe('roles', () => {
     await world.phones[0].changeMember('promote', world.phones[1]);
     const view = await renderPackTab(world);
 
-    await view.pressButton('Manage Ana');
+    await openRoleActions(view, 'Ana');
     await view.pressButton('Demote yourself');
     await view.pressButton('Demote');
 
     expect(getMemberRow(view, 'Ana').getByText('Member')).toBeOnTheScreen();
-    expect(view.queryAllByRole('button', {name: /^(Manage|Add member)/})).toEqual([]);
+    expect(view.queryAllByRole('button', {name: 'Add member'})).toEqual([]);
+  });
+
+  test('keeps the role actions closed after being demoted and promoted', async () => {
+    const world = await createAppPack(2);
+    const {ana, ben} = world;
+    await ana.changeMember('promote', ben);
+    await world.advanceTime(MINUTE_MS);
+    const view = await renderPackTab(world, ben);
+    await openRoleActions(view, 'Ana');
+
+    for (const type of ['demote', 'promote']) {
+      await view.runAction(() => ana.changeMember(type, ben));
+      await view.advanceTime(MINUTE_MS);
+    }
+
+    expect(getMemberRow(view, 'Ben').getByText('Commander')).toBeOnTheScreen();
+    expect(view.queryByRole('button', {name: 'Close'})).toBeNull();
   });
 
   test('tells the last commander why they cannot demote themselves', async () => {
     const view = await renderPackTab(await createAppPack(2));
 
-    await view.pressButton('Manage Ana');
+    await openRoleActions(view, 'Ana');
 
     expect(view.getByRole('button', {name: 'Demote yourself'})).toBeDisabled();
     expect(view.getByText(/^A pack needs a commander/)).toBeOnTheScreen();
   });
 
-  test('says that marking as left locks nobody out, and then lists a former member', async () => {
+  test('says that only a new pack excludes a modified app, and then lists a former member', async () => {
     const view = await renderPackTab(await createAppPack(2));
-    await view.pressButton('Manage Ben');
-    await view.pressButton('Mark as left');
-    expect(view.getByText(/It locks nobody out/)).toBeOnTheScreen();
+    await openRoleActions(view, 'Ben');
+    await view.pressButton('Remove from pack');
+    expect(view.getByText(/Only a new pack excludes a modified app/)).toBeOnTheScreen();
 
-    await view.pressButton('Mark as left');
+    await view.pressButton('Remove');
 
     expect(view.getByText('Members · 1 of 64')).toBeOnTheScreen();
     expect(view.getByRole('button', {name: /^Ben/})).toHaveTextContent(/No longer in the pack/);
@@ -115,6 +140,29 @@ describe('the list', () => {
     expect(getMemberRow(view, 'Ben').getByText('Heard just now')).toBeOnTheScreen();
     expect(getMemberRow(view, 'Cleo').getByText('Not heard for 1 hour')).toBeOnTheScreen();
     expect(getMemberRow(view, 'Hiker 4').getByText('Not heard yet')).toBeOnTheScreen();
+  });
+
+  test('warns of a member who was never heard only 20 minutes after they joined', async () => {
+    const world = await createAppPack(1);
+    await world.fillPack(world.ana, 2);
+    const view = await renderPackTab(world);
+    expect(view.getByText('Not heard yet')).toHaveStyle({color: DARK_PALETTE.textSecondary});
+
+    await view.advanceTime(21 * MINUTE_MS);
+
+    expect(view.getByText('Not heard yet')).toHaveStyle({color: DARK_PALETTE.warning});
+  });
+
+  test('has a search above 12 members', async () => {
+    const world = await createAppPack(1);
+    await world.fillPack(world.ana, 12);
+    const view = await renderPackTab(world);
+    expect(view.queryByLabelText('Search members')).toBeNull();
+    await view.runAction(() => world.fillPack(world.ana, 13));
+
+    await view.typeText('Search members', 'HÏKER 13');
+
+    expect(view.getByTestId('member-row')).toHaveTextContent(/Hiker 13/);
   });
 
   test('shows distance and direction only once this phone has a fix', async () => {
@@ -183,7 +231,7 @@ describe('own membership', () => {
     const view = await renderPackTab(world);
 
     expect(view.getByText("The pack's keys are missing")).toBeOnTheScreen();
-    expect(view.queryAllByRole('button', {name: /^(Manage|Add member)/})).toEqual([]);
+    expect(view.queryAllByRole('button', {name: 'Add member'})).toEqual([]);
   });
 
   test('tells the later of two concurrent 64th joiners that the pack is full', async () => {

@@ -2,6 +2,7 @@ import {MINUTE_MS} from '../../src/timeUnits';
 import {APP_PHONE} from '../support/appPhone';
 import {
   deletePackKeys,
+  chooseTripSharing,
   getMemberRow,
   openPacks,
   openPackTab,
@@ -47,6 +48,7 @@ describe('creating', () => {
     const {view} = await renderEmptyPacks();
 
     await submitPack(view, {name: 'Ridge', callsign: 'Ana'});
+    await chooseTripSharing(view);
 
     expect(view.getByRole('tab', {name: 'Chat'})).toBeSelected();
     await view.pressTab('Pack');

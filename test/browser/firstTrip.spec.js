@@ -1,5 +1,6 @@
 import {MINUTE_MS} from '../../src/timeUnits';
 import {pressButtons, pressElement} from './support/commonSteps';
+import {chooseTripSharing} from './support/membershipSteps';
 import {expect, test} from './support/preview';
 
 // The factory radios of the first two phones in dev/simulation/radios.js.
@@ -17,6 +18,7 @@ const createPack = async (phone, {name, callsign}) => {
   await phone.getByLabel('Pack name').fill(name);
   await phone.getByLabel('Your callsign').fill(callsign);
   await pressButtons(phone, 'Create pack');
+  await chooseTripSharing(phone);
 };
 
 const showJoinCard = async (phone, callsign) => {
@@ -40,6 +42,7 @@ test('two fresh phones go from Start to a confirmed text', async ({openPreview})
   await showJoinCard(joiner, 'Noor');
   // Each scanner decodes the QR code on the other phone's screen.
   await pressButtons(commander, 'Add member', 'Accept');
+  await chooseTripSharing(joiner);
   await joiner.getByText('2 members · Radio connected').waitFor();
   await commander.getByText('In so far · 1').waitFor();
   await pressButtons(commander, 'Done');
@@ -57,6 +60,7 @@ test('one fresh phone joins the pack of a simulated commander', async ({openPrev
 
   await showJoinCard(phone, 'Noor');
   await pressButtons(phone, 'Scan the welcome', 'Scan a simulated welcome');
+  await chooseTripSharing(phone);
 
   await expect(phone.getByText('Message Ridge')).toBeVisible();
   await expect(phone.getByText('2 members · Radio connected')).toBeVisible();

@@ -7,7 +7,13 @@ import {generateIdentity} from '../../src/protocol/keys';
 import {decodeWelcomePart, openWelcome} from '../../src/protocol/welcome';
 import {MINUTE_MS, SECOND_MS} from '../../src/timeUnits';
 import {openTab, pressButtons, pressElement} from './support/commonSteps';
-import {admitMembers, openJoinCard, scanCard, WIDEST_CALLSIGN} from './support/membershipSteps';
+import {
+  openMember,
+  admitMembers,
+  openJoinCard,
+  scanCard,
+  WIDEST_CALLSIGN,
+} from './support/membershipSteps';
 import {SMALL_PHONE, SMALL_PHONE_WITH_LARGE_TEXT} from './support/phoneSizes';
 import {expect, test} from './support/preview';
 import {waitUntilSettled} from './support/settling';
@@ -109,11 +115,11 @@ test.describe(`at 320 dp and font scale 2, for a commander named ${WIDEST_CALLSI
     await pressButtons(phone, 'Add member');
     await scanCard(preview, 'Zoe');
     await pressButtons(phone, 'Accept', 'Done');
-    await pressButtons(phone, 'Manage Zoe', 'Show welcome', 'Add another member', 'Back');
-    await pressButtons(phone, 'Manage Zoe', 'Promote to commander', 'Promote');
-    await pressButtons(phone, `Manage ${WIDEST_CALLSIGN}`, 'Demote yourself', 'Cancel');
-    await pressButtons(phone, 'Manage Zoe', 'Demote to member', 'Demote');
-    await pressButtons(phone, 'Manage Zoe', 'Mark as left', 'Mark as left');
+    await openMember(phone, 'Zoe', 'Show welcome', 'Add another member', 'Back');
+    await openMember(phone, 'Zoe', 'Role and removal', 'Promote to commander', 'Promote');
+    await openMember(phone, WIDEST_CALLSIGN, 'Role and removal', 'Demote yourself', 'Cancel');
+    await openMember(phone, 'Zoe', 'Role and removal', 'Demote to member', 'Demote');
+    await openMember(phone, 'Zoe', 'Role and removal', 'Remove from pack', 'Remove');
     await pressButtons(phone, 'Leave pack');
     await pressElement(phone.getByRole('radio'));
     await pressButtons(phone, 'Leave pack');

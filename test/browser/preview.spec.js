@@ -1,7 +1,7 @@
 import {PACK_THREAD_ID} from '../../src/protocol/threads';
 import {HOUR_MS, MINUTE_MS} from '../../src/timeUnits';
 import {openTab, pressButtons, pressTab} from './support/commonSteps';
-import {openJoinCard} from './support/membershipSteps';
+import {chooseTripSharing, openJoinCard} from './support/membershipSteps';
 import {expect, test} from './support/preview';
 
 const sendText = (preview, text) =>
@@ -43,14 +43,18 @@ test.describe('scenarios', () => {
     });
   }
 
-  const MEMBER_COUNTS = {alone: 1, trip: 7, legacy: 4, 'full-pack': 64};
-  for (const [scenario, memberCount] of Object.entries(MEMBER_COUNTS)) {
-    test(`${scenario} opens a connected pack of ${memberCount}`, async ({openPreview}) => {
+  const STATUS_LINES = {
+    alone: '1 member · Radio connected',
+    trip: '2 need a look',
+    legacy: '4 members · Radio connected',
+    'full-pack': '64 members · Radio connected',
+  };
+  for (const [scenario, status] of Object.entries(STATUS_LINES)) {
+    test(`${scenario} opens a pack with "${status}"`, async ({openPreview}) => {
       const {phones} = await openPreview({scenario});
 
       await pressButtons(phones[0], 'Continue');
 
-      const status = new RegExp(`^${memberCount} members? · Radio connected`);
       await expect(phones[0].getByText(status)).toBeVisible();
     });
   }
@@ -168,6 +172,7 @@ test.describe('stand-ins', () => {
 
     await pressButtons(phones[0], 'Scan the welcome');
     await pressButtons(phones[0], 'Scan a simulated welcome');
+    await chooseTripSharing(phones[0]);
 
     await expect(phones[0].getByText('2 members')).toBeVisible();
   });

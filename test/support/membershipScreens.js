@@ -19,6 +19,10 @@ export const openJoinCard = async (view, callsign) => {
   await view.pressButton('Show my card');
 };
 
+/** The one tap that follows creating or joining a pack. */
+export const chooseTripSharing = view =>
+  view.pressElement(view.getByRole('radio', {name: /^During trips/}));
+
 export const openCardScanner = async view => {
   await openPackTab(view);
   await view.pressButton('Add member');

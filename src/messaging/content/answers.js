@@ -2,6 +2,7 @@ import {findAnswerCode, saveAnswer} from '../../database/answers';
 import {findMessage} from '../../database/messages';
 import {decodeAnswer, encodeAnswer, PLAIN_RECEIPT_CODE} from '../../protocol/answers';
 import {assertCanSend} from '../log/audience';
+import {requestPositionReport} from './positionReports';
 import {applySosAnswer} from './sos/sosConfirmations';
 
 /** Stores this phone's `answer`, one of ANSWERS or null, to a received `message`. Delivery then sends it. */
@@ -19,6 +20,10 @@ export const saveOwnAnswer = (transaction, {nodeId}, message, answer) => {
       code: encodeAnswer(answer, previousCode),
       isDelivered: false,
     });
+    transaction.reportChange('requestAnswered', message.localId);
+    if (answer === 'needHelp') {
+      requestPositionReport(transaction, message);
+    }
   }
 };
 
@@ -35,6 +40,9 @@ export const receiveAnswer = (transaction, {localId, nodeId, code, isOwnAnswer})
   saveAnswer(transaction, message, {nodeId, code, isDelivered: true});
   if (ownCode !== null) {
     saveOwnAnswer(transaction, {nodeId}, message, decodeAnswer(ownCode));
+  }
+  if (!isOwnAnswer && decodeAnswer(code) === 'needHelp') {
+    transaction.reportChange('helpAnswered', `${localId}/${nodeId}`);
   }
   applySosAnswer(transaction, message);
 };

@@ -3,12 +3,19 @@ import noop from 'lodash/noop';
 
 import {deleteMapItemRows, insertMapItemEdit, insertPlace} from '../../database/mapItems';
 import {isOwnMessage} from '../../database/messages';
+import {listRecipients} from '../../database/receipts';
 import {MEDIA_REPAIR_WINDOW_MS, MESSAGE_REPAIR_WINDOW_MS} from '../../protocol/limits';
 import {decodeContent, getTypeOfKind, isKnownKind} from '../../protocol/messageContent';
 import {getStream, Stream} from '../../protocol/messageId';
 import {isUrgentSticker} from '../../protocol/stickers';
 import {getRepairClass, getStartedClass, TrafficClass} from '../transmission/trafficClasses';
 import {applyPlaceList, applyRallyPoint, applyRoute, buildRallyPointContent} from './mapItems';
+import {
+  applyLocateRequest,
+  applyPositionReport,
+  handleStickerSent,
+  readPositionReport,
+} from './positionReports';
 import {applyPosition, buildPositionContent} from './positions';
 import {
   applyRoleMessage,
@@ -21,6 +28,7 @@ import {applySos} from './sos/sosAttempts';
 import {applyConfirmationMessage} from './sos/sosConfirmations';
 import {applyEndMessage} from './sos/sosEndings';
 import {buildSosContent, readSosDetails} from './sos/sosView';
+import {applyTrip} from './trips';
 
 /**
  * The rules for own and received messages of one content `type`. Types that share a MessageKind
@@ -40,6 +48,7 @@ import {buildSosContent, readSosDetails} from './sos/sosView';
  * @property {boolean} isCancellable The user can cancel it until it is sealed.
  * @property {(transaction, message, content, {isRepair}) => void} applyContent Stores the effect
  *   of the message. Runs once: when it is queued, or opened. Messages are opened in any order.
+ * @property {(transaction, message, content) => void} handleSent Runs when its last frame is written.
  * @property {(transaction, message, content) => void} revertContent Runs when it is cancelled.
  * @property {(transaction, message, msgId) => void} moveContent Runs when it is reissued as `msgId`.
  * @property {(message, msgId, secretKey) => Uint8Array} rebindBody Returns the body of that reissue.
@@ -61,6 +70,7 @@ const BUBBLE = {
   isAnnounced: true,
   isCancellable: true,
   applyContent: noop,
+  handleSent: noop,
   revertContent: noop,
   moveContent: noop,
   rebindBody: message => message.body,
@@ -97,9 +107,23 @@ const MAP_ITEM = {
   revertContent: deleteMapItemRows,
 };
 
+const addDetails = (content, message, details) => ({...content, ...details});
+
+const TRIP = {
+  ...SYSTEM_LINE,
+  stream: Stream.STATE,
+  isAnnounced: true,
+  isCancellable: false,
+  applyContent: applyTrip,
+};
+const WITH_POSITION_REPORT = {...BUBBLE, readDetails: readPositionReport, buildView: addDetails};
+
+const readRecipients = (transaction, message) =>
+  message.status === 'sent' ? {recipients: listRecipients(transaction, message)} : null;
+
 const CONTENT_TYPES = {
   text: BUBBLE,
-  sticker: {...BUBBLE, isUrgent: isUrgentSticker},
+  sticker: {...WITH_POSITION_REPORT, isUrgent: isUrgentSticker, handleSent: handleStickerSent},
   morse: {...BUBBLE, buildView: buildMorseContent},
   voice: {...MEDIA, trafficClass: TrafficClass.VOICE},
   photo: {...MEDIA, trafficClass: TrafficClass.PHOTO},
@@ -115,6 +139,22 @@ const CONTENT_TYPES = {
   placeList: {...MAP_ITEM, trafficClass: TrafficClass.VOICE, applyContent: applyPlaceList},
   route: {...MAP_ITEM, trafficClass: TrafficClass.VOICE, applyContent: applyRoute},
   mapItemEdit: {...MAP_ITEM, isShown: () => false, applyContent: insertMapItemEdit},
+  trip: TRIP,
+  tripEnd: TRIP,
+  rollCall: {
+    ...BUBBLE,
+    canBeDirect: false,
+    isUrgent: () => true,
+    readDetails: readRecipients,
+    buildView: addDetails,
+  },
+  locate: {...WITH_POSITION_REPORT, isUrgent: () => true, applyContent: applyLocateRequest},
+  positionReport: {
+    ...BUBBLE,
+    isShown: () => false,
+    isUrgent: () => true,
+    applyContent: applyPositionReport,
+  },
   sos: {
     ...BUBBLE,
     ...SOS_TRAFFIC,

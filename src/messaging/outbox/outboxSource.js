@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy';
 import {listQueuedMessages, updateMessage} from '../../database/messages';
 import {decodeContent} from '../../protocol/messageContent';
 import {MessageKind} from '../../protocol/messageKinds';
-import {getMessageClass} from '../content/contentTypes';
+import {getContentType, getMessageClass} from '../content/contentTypes';
 import {sealMessageFragment} from '../log/messageLog';
 import {
   countFirstFrames,
@@ -50,6 +50,8 @@ export const createOutboxSource = ({keyring, delivery}) => {
     const status = isComplete ? 'sent' : 'queued';
     const message = updateMessage(transaction, queuedMessage, {sentFragmentCount, status});
     if (isComplete) {
+      const content = decodeContent(message);
+      getContentType(content).handleSent(transaction, message, content);
       delivery.handleMessageSent(transaction, membership, message);
     }
   };

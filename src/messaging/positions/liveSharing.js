@@ -12,13 +12,16 @@ export const getLiveSharingIntervalMs = memberCount => (100 + 1.5 * memberCount)
 export const isSharingLive = ({liveSharingUntil}, now) =>
   liveSharingUntil !== null && liveSharingUntil > now;
 
-/** Sets each pack's `liveSharingUntil`, and clears it when that time has passed. */
-export const createLiveSharing = ({
-  runTransaction,
-  scheduler,
-  scheduleTransmission,
-  reportFailure,
-}) => {
+/** A `durationMs` of null stops live sharing. */
+export const setLiveSharing = (transaction, {packId, durationMs}) => {
+  if (durationMs !== null) {
+    assertCanSend(transaction, {packId, kind: MessageKind.POSITION});
+  }
+  setLiveSharingEnd(transaction, packId, durationMs === null ? null : transaction.now + durationMs);
+};
+
+/** Clears each pack's `liveSharingUntil` when that time has passed. Call `start` after each change. */
+export const createLiveSharing = ({runTransaction, scheduler, reportFailure}) => {
   let cancelTimer = null;
 
   const stop = () => cancelTimer?.();
@@ -40,19 +43,5 @@ export const createLiveSharing = ({
 
   const start = () => runTransaction(clearExpiredSharing).catch(reportFailure);
 
-  /** A `durationMs` of null stops live sharing. */
-  const setDuration = (transaction, {packId, durationMs}) => {
-    if (durationMs !== null) {
-      assertCanSend(transaction, {packId, kind: MessageKind.POSITION});
-    }
-    setLiveSharingEnd(
-      transaction,
-      packId,
-      durationMs === null ? null : transaction.now + durationMs,
-    );
-    clearExpiredSharing(transaction);
-    transaction.afterCommit(scheduleTransmission);
-  };
-
-  return {start, stop, setDuration};
+  return {start, stop};
 };

@@ -4,7 +4,9 @@ import {listMembers} from '../../database/members';
 import {listOtherVersions} from '../../database/otherVersions';
 import {findPack, listPacks} from '../../database/packs';
 import {listPositions} from '../../database/positions';
+import {findRunningTrip} from '../../database/trips';
 import {listUnreadCounts, listUnreadStickers} from '../../database/unreadMessages';
+import {listConcerns, listSnoozes} from '../../database/watchStates';
 import {buildPackView} from './packView';
 
 const readPackView = (transaction, keyring, pack) =>
@@ -17,6 +19,10 @@ const readPackView = (transaction, keyring, pack) =>
     mapItemRows: listMapItemRows(transaction, pack.id),
     otherVersions: listOtherVersions(transaction, pack.id),
     unreadCounts: listUnreadCounts(transaction, pack.id),
+    trip: findRunningTrip(transaction, pack.id),
+    concerns: listConcerns(transaction, pack.id),
+    snoozes: listSnoozes(transaction, pack.id),
+    now: transaction.now,
     unreadStickers: listUnreadStickers(transaction, pack.id),
   });
 

@@ -2,10 +2,12 @@ import keyBy from 'lodash/keyBy';
 import pick from 'lodash/pick';
 
 import {FRAME_VERSION} from '../../protocol/frame';
+import {SILENCE_THRESHOLD_MS} from '../../protocol/limits';
 import {decodeMemberStatus} from '../../protocol/memberStatus';
 import {decodeContent} from '../../protocol/messageContent';
 import {isActive} from '../../protocol/roster';
 import {isUrgentSticker} from '../../protocol/stickers';
+import {getWatchPeriod} from '../../watch/trips';
 import {buildMapItemViews} from '../content/mapItems';
 import {getLiveSharingIntervalMs} from '../positions/liveSharing';
 
@@ -43,6 +45,9 @@ import {getLiveSharingIntervalMs} from '../positions/liveSharing';
  * @property {object[]} urgentMessages The unread urgent stickers: [{localId, senderNodeId, sticker}]
  * @property {?number} liveSharingUntil
  * @property {number} liveSharingIntervalMs
+ * @property {?string} sharingChoice One of SHARING_CHOICES, or null until the user has chosen.
+ * @property {?Trip} trip The running one.
+ * @property {WatchView} watch
  */
 
 /** `member` is a result of `listMembers`, `position` its Fix and `report` its MemberReportRow, if any. */
@@ -73,6 +78,10 @@ export const buildPackView = ({
   unreadCounts,
   otherVersions = [],
   unreadStickers = [],
+  trip,
+  concerns = [],
+  snoozes = [],
+  now,
 }) => {
   const ownMember = members.find(member => member.nodeId === pack.ownNodeId);
   const memberCount = members.filter(isActive).length;
@@ -96,5 +105,13 @@ export const buildPackView = ({
       .map(({nodeId, version, heardAt}) => ({nodeId, isNewer: version > FRAME_VERSION, heardAt})),
     urgentMessages: unreadStickers.map(buildStickerView).filter(isUrgentSticker),
     liveSharingIntervalMs: getLiveSharingIntervalMs(memberCount),
+    sharingChoice: pack.sharingChoice,
+    trip,
+    watch: {
+      ...getWatchPeriod({pack, ownMember, trip, now}),
+      silenceLimitMs: pack.silenceLimitMs ?? SILENCE_THRESHOLD_MS,
+      concerns,
+      snoozeEndByNodeId: Object.fromEntries(snoozes.map(({nodeId, endsAt}) => [nodeId, endsAt])),
+    },
   };
 };

@@ -10,6 +10,7 @@ import {useMemberLabel} from '../../components/useMemberLabel';
 import {useLastHeard} from '../../components/useMemberSubtitle';
 import {selectActivePackId, selectPack} from '../../redux/packs';
 import HomeHeader from '../home/HomeHeader';
+import {MemberButton} from '../members/MemberSheet';
 import ThreadView from './ThreadView';
 
 // On a narrower phone the callsign needs the avatar's space.
@@ -23,7 +24,11 @@ const MemberTitle = ({packId, nodeId}) => {
   const packName = useSelector(state => selectPack(state, packId)?.name);
   const hasAvatar = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_AVATAR;
   return (
-    <View style={styles.title}>
+    <MemberButton
+      packId={packId}
+      nodeId={nodeId}
+      accessibilityHint={t('map.marker.openHint')}
+      style={styles.title}>
       {hasAvatar && <Avatar packId={packId} nodeId={nodeId} />}
       <View style={styles.titleTexts}>
         <AppText role="heading" variant="title" numberOfLines={1}>
@@ -36,7 +41,7 @@ const MemberTitle = ({packId, nodeId}) => {
           {hasLeft ? t('chat.formerMember') : lastHeard.text}
         </AppText>
       </View>
-    </View>
+    </MemberButton>
   );
 };
 

@@ -13,7 +13,7 @@ import {selectIsRadioConnected} from '../../redux/radio';
 import {selectSosEvents} from '../../redux/sos';
 import RadioBanner from '../radio/RadioBanner';
 import SosBanners from '../sos/SosBanners';
-import LiveSharingBanner from './LiveSharingBanner';
+import LiveSharingBanner, {SharingChoiceBanner} from './LiveSharingBanner';
 import OtherVersionBanner from './OtherVersionBanner';
 
 const selectHasSeveralBanners = state =>
@@ -36,6 +36,7 @@ const StatusBanners = () => {
     <>
       <RadioBanner />
       <OtherVersionBanner />
+      <SharingChoiceBanner />
       <LiveSharingBanner />
     </>
   );

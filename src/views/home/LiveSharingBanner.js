@@ -1,45 +1,89 @@
+import {useNavigation} from '@react-navigation/native';
+import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {View} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
 
-import {TOUCH_TARGET_SIZE, useTheme} from '../../assets/theme';
+import {createStyleHook, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
-import Banner from '../../components/Banner';
-import Touchable from '../../components/Touchable';
+import Banner, {MergedBannersContext} from '../../components/Banner';
+import Icon from '../../components/Icon';
+import TextButton from '../../components/TextButton';
 import {useCommand} from '../../components/useCommand';
 import {useFormatters} from '../../components/useFormatters';
 import {useNow} from '../../components/useNow';
-import {selectPacks} from '../../redux/packs';
+import {Route} from '../../navigation/routes';
+import {selectActivePack, selectActivePackId, selectPacks} from '../../redux/packs';
 import {selectLiveSharingStatus, setLiveSharing} from '../../redux/positions';
 
-const PackSharingBanner = ({pack}) => {
+const MAX_FONT_SCALE = 1.3;
+
+/** It stays for days, so it takes one line while the active pack gets the position. */
+const SharingLine = ({pack}) => {
   const {colors} = useTheme();
+  const styles = useStyles();
   const {t} = useTranslation();
-  const {formatTime} = useFormatters();
+  const {formatEndTime} = useFormatters();
   const {runCommand, isPending} = useCommand();
   const now = useNow();
   const status = useSelector(state => selectLiveSharingStatus(state, now));
-
-  const stopButton = (
-    <Touchable
-      aria-label={t('map.liveSharing.stopLabel', {pack: pack.name})}
-      disabled={isPending}
-      style={styles.stopButton}
-      onPress={() => runCommand(setLiveSharing({packId: pack.id, durationMs: null}))}>
-      <AppText variant="bodyBold" color={colors.primaryText} maxFontSizeMultiplier={1.3}>
-        {t('map.liveSharing.stop')}
-      </AppText>
-    </Touchable>
-  );
+  const isActivePack = useSelector(selectActivePackId) === pack.id;
+  const statusColor = status === 'running' ? colors.success : colors.warning;
+  const isMerged = useContext(MergedBannersContext);
+  const title = t('positionSharing.until', {time: formatEndTime(pack.liveSharingUntil, now)});
+  if (isMerged) {
+    return <Banner tone="neutral" icon="access-point" title={title} />;
+  }
 
   return (
-    <Banner
-      tone="neutral"
-      icon="access-point"
-      title={t('map.liveSharing.until', {time: formatTime(pack.liveSharingUntil)})}
-      message={t(`map.liveSharing.${status}`, {pack: pack.name})}
-      action={stopButton}
-    />
+    <View style={styles.line}>
+      <Icon name="access-point" size={18} color={statusColor} />
+      <View style={styles.texts}>
+        <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {title}
+        </AppText>
+        {(status !== 'running' || !isActivePack) && (
+          <AppText
+            variant="caption"
+            color={statusColor}
+            aria-live="polite"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {t(`map.liveSharing.${status}`, {pack: pack.name})}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.button}>
+        <TextButton
+          label={t('map.liveSharing.stop')}
+          aria-label={t('map.liveSharing.stopLabel', {pack: pack.name})}
+          disabled={isPending}
+          onPress={() => runCommand(setLiveSharing({packId: pack.id, durationMs: null}))}
+        />
+      </View>
+    </View>
+  );
+};
+
+const selectNeedsChoice = state => {
+  const pack = selectActivePack(state);
+  return Boolean(pack?.trip) && pack.sharingChoice === null && pack.ownStatus === 'active';
+};
+
+/** Asks for the sharing choice during a trip, until the user has made it. */
+export const SharingChoiceBanner = () => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const needsChoice = useSelector(selectNeedsChoice);
+  return (
+    needsChoice && (
+      <Banner
+        tone="neutral"
+        icon="hiking"
+        title={t('positionSharing.promptTitle')}
+        message={t('positionSharing.promptMessage')}
+        onPress={() => navigation.navigate(Route.SHARING_CHOICE, {returnsBack: true})}
+      />
+    )
   );
 };
 
@@ -49,11 +93,19 @@ const selectSharingPacks = state =>
 /** A banner for each pack that gets this phone's position live, whichever pack is active. */
 const LiveSharingBanner = () => {
   const packs = useSelector(selectSharingPacks, shallowEqual);
-  return packs.map(pack => <PackSharingBanner key={pack.id} pack={pack} />);
+  return packs.map(pack => <SharingLine key={pack.id} pack={pack} />);
 };
 
-const styles = StyleSheet.create({
-  stopButton: {minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: 12, justifyContent: 'center'},
-});
+const useStyles = createStyleHook(colors => ({
+  line: {
+    paddingHorizontal: 16,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    backgroundColor: colors.surfaceVariant,
+  },
+  texts: {flex: 1, paddingVertical: 6},
+  button: {marginVertical: -4},
+}));
 
 export default LiveSharingBanner;

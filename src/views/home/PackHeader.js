@@ -12,6 +12,7 @@ import Touchable from '../../components/Touchable';
 import UnreadBadge from '../../components/UnreadBadge';
 import {getUnreadCount, selectActivePack, selectPacks} from '../../redux/packs';
 import {selectIsRadioConnected} from '../../redux/radio';
+import {countMembersNeedingLook, findIsolation} from '../../watch/concerns';
 import PackSwitcherSheet from '../packs/PackSwitcherSheet';
 import HomeHeader from './HomeHeader';
 
@@ -21,6 +22,15 @@ const selectOtherUnreadCount = state =>
     getUnreadCount,
   );
 
+/** Returns what the watch has noticed, or null. */
+const getWarning = (t, pack) => {
+  if (findIsolation(pack)) {
+    return t('watch.nobodyInRange');
+  }
+  const count = countMembersNeedingLook(pack);
+  return count > 0 ? t('watch.headerCount', {count}) : null;
+};
+
 /** The header that names the active pack and switches to another. */
 const PackHeader = ({subtitle}) => {
   const {colors} = useTheme();
@@ -29,6 +39,10 @@ const PackHeader = ({subtitle}) => {
   const memberCount = useSelector(state => selectActivePack(state)?.memberCount);
   const otherUnreadCount = useSelector(selectOtherUnreadCount);
   const isConnected = useSelector(selectIsRadioConnected);
+  const warning = useSelector(state => {
+    const pack = selectActivePack(state);
+    return pack && getWarning(t, pack);
+  });
   const [isSwitcherOpen, setSwitcherOpen] = useState(false);
 
   const members = t('common.memberCount', {count: memberCount});
@@ -47,8 +61,8 @@ const PackHeader = ({subtitle}) => {
           <UnreadBadge count={otherUnreadCount} />
         </View>
         <StatusLine
-          text={subtitle ?? status}
-          isOk={isConnected}
+          text={warning ?? subtitle ?? status}
+          isOk={isConnected && !warning}
           numberOfLines={2}
           maxFontSizeMultiplier={1.3}
         />

@@ -18,7 +18,8 @@ import {getStepDistanceM} from '../../maps/geometry/routeGeometry';
 import {showOnMap} from '../../navigation/routes';
 import {foldText} from '../../protocol/searchText';
 import {selectActivePack} from '../../redux/packs';
-import {findOwnMarker, isPerson, listOtherMembers} from './markers/markers';
+import {listOtherMembers} from '../../watch/contact';
+import {findOwnMarker, isPerson} from './markers/markers';
 import MarkerSummary, {SUMMARY_ICON_SIZE, SummaryRow} from './markers/MarkerSummary';
 import {useMarkers} from './markers/useMarkers';
 

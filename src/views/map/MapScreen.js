@@ -10,6 +10,7 @@ import {showNotice} from '../../redux/app';
 import {getRouteGeometry} from '../../redux/mapItems';
 import {selectActivePack} from '../../redux/packs';
 import PackHeader from '../home/PackHeader';
+import MemberSheet from '../members/MemberSheet';
 import {PANEL_OVERLAP} from './base/mapStyle';
 import {useBaseMap} from './base/useBaseMap';
 import MapOverlay, {listOverlayBoxes} from './MapOverlay';
@@ -144,11 +145,15 @@ const PackMap = ({pack, focus, navigation}) => {
     }
     const shownMarkers = markers.filter(marker => sheet.includes(marker.id));
     const sheetProps = {ownMarker, onClose: closeSheet};
-    return sheet.length > 1 ? (
-      <ClusterSheet markers={shownMarkers} onSelect={openMarker} {...sheetProps} />
-    ) : (
-      shownMarkers[0] && <MarkerSheet marker={shownMarkers[0]} focus={focus} {...sheetProps} />
-    );
+    if (sheet.length > 1) {
+      return <ClusterSheet markers={shownMarkers} onSelect={openMarker} {...sheetProps} />;
+    }
+    const [marker] = shownMarkers;
+    // The sender of an SOS has no `callsign` until their admission has arrived.
+    if (marker?.callsign && isPerson(marker) && !marker.isOwn) {
+      return <MemberSheet packId={pack.id} nodeId={marker.nodeId} onClose={closeSheet} />;
+    }
+    return marker && <MarkerSheet marker={marker} focus={focus} {...sheetProps} />;
   };
 
   return (

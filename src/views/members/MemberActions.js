@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -9,8 +8,7 @@ import AppText from '../../components/AppText';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import Sheet from '../../components/Sheet';
 import {useCommand} from '../../components/useCommand';
-import {Route} from '../../navigation/routes';
-import {isCommander, isLastCommander} from '../../protocol/roster';
+import {isCommander, isOnlyReachableCommander} from '../../protocol/roster';
 import {changeMember} from '../../redux/membership';
 import MemberSummaryRow from './MemberSummaryRow';
 
@@ -32,7 +30,6 @@ const listChangeNames = (pack, member) => {
 const MemberActions = ({pack, member, onClose}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const {runCommand, isPending} = useCommand();
   const [changeName, setChangeName] = useState(null);
   const {nodeId, callsign} = member;
@@ -55,18 +52,11 @@ const MemberActions = ({pack, member, onClose}) => {
     );
   }
 
-  const showWelcome = () => {
-    onClose();
-    navigation.navigate(Route.WELCOME, {nodeId});
-  };
-
-  const isOnlyCommander = isLastCommander(pack.members, member);
+  const isOnlyCommander =
+    nodeId === pack.ownNodeId && isOnlyReachableCommander(pack.members, member);
   return (
     <Sheet onClose={onClose}>
       <MemberSummaryRow pack={pack} member={member} />
-      {member.canShowWelcome && (
-        <ActionRow icon="qrcode" label={t('members.showWelcome')} onPress={showWelcome} />
-      )}
       {listChangeNames(pack, member).map(name => (
         <ActionRow
           key={name}

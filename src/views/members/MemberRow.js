@@ -1,22 +1,22 @@
-import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
 import {createStyleHook, radius, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import Icon from '../../components/Icon';
-import IconButton from '../../components/IconButton';
 import RoleBadge from '../../components/RoleBadge';
 import Touchable from '../../components/Touchable';
 import UnreadBadge from '../../components/UnreadBadge';
 import {useFormatters} from '../../components/useFormatters';
+import {useIsNarrow} from '../../components/useIsNarrow';
 import {useMemberSubtitle} from '../../components/useMemberSubtitle';
 import {useNow} from '../../components/useNow';
+import {describeConcern, formatNames} from '../../locales/watchTexts';
 import {getCourse} from '../../maps/geometry/geodesy';
-
-// In a narrower window, or with larger text, the course moves below the callsign.
-const MIN_WIDE_LAYOUT_WIDTH = 350;
+import {getThreadUnreadCount} from '../../redux/packs';
+import {listMemberConcerns, needsLook} from '../../watch/concerns';
+import {findCompanion} from '../../watch/formation';
 
 /** The distance to a member, and the direction with north at the top, as on the map. */
 const MemberCourse = ({ownFix, memberFix, isInline}) => {
@@ -66,91 +66,86 @@ const MemberCourse = ({ownFix, memberFix, isInline}) => {
   );
 };
 
-/** An active member. The rows of the virtualized list together look like one card. */
-const MemberRow = ({
-  packId,
-  member,
-  isOwn,
-  unreadCount,
-  ownFix,
-  isFirst,
-  isLast,
-  onOpen,
-  onManage,
-}) => {
+/** Returns the {text, color} of the first that applies: a concern, a companion, the last contact. */
+const useRowSubtitle = (pack, member, ownFix) => {
   const {colors} = useTheme();
-  const styles = useStyles();
-  const {nodeId, callsign, role, fix} = member;
   const {t} = useTranslation();
-  const {width, fontScale} = useWindowDimensions();
-  const subtitle = useMemberSubtitle(member, isOwn);
+  const formatters = useFormatters();
+  const now = useNow();
+  const isOwn = member.nodeId === pack.ownNodeId;
+  const lastHeard = useMemberSubtitle(member, isOwn);
+  const [concern] = listMemberConcerns(pack, member.nodeId);
+  if (concern) {
+    return {
+      text: describeConcern({t, formatters, now}, concern, member),
+      color: needsLook(pack, member.nodeId) ? colors.warning : colors.textSecondary,
+    };
+  }
+  const companionNodeId = isOwn ? null : findCompanion({pack, member, ownFix, now});
+  if (companionNodeId === null) {
+    return lastHeard;
+  }
+  const company =
+    companionNodeId === pack.ownNodeId
+      ? t('members.withYou')
+      : t('members.withMember', {callsign: formatNames(t, pack, [companionNodeId])});
+  const age = formatters.formatAge(now - member.fix.fixedAt);
+  return {text: `${company} · ${age}`, color: colors.textSecondary};
+};
 
-  const isWide = width / fontScale >= MIN_WIDE_LAYOUT_WIDTH;
-  const course = !isOwn && ownFix && fix && (
-    <MemberCourse ownFix={ownFix} memberFix={fix} isInline={!isWide} />
-  );
-  const summaryStyle = [styles.summary, !onManage && styles.summaryAtEdge];
-  const summary = (
-    <>
-      <View>
-        <Avatar packId={packId} nodeId={nodeId} />
-        {!isWide && <UnreadBadge count={unreadCount} style={styles.avatarBadge} />}
-      </View>
-      <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          <AppText variant="bodyBold" style={styles.callsign}>
-            {callsign}
-          </AppText>
-          <RoleBadge memberRole={role} />
-        </View>
-        <AppText variant="caption" color={subtitle.color}>
-          {subtitle.text}
-        </AppText>
-        {!isWide && course}
-      </View>
-      {isWide && <UnreadBadge count={unreadCount} />}
-      {isWide && course}
-    </>
+/** An active member. The rows of the virtualized list together look like one card. */
+const MemberRow = ({pack, member, ownFix, isFirst, isLast, onOpen}) => {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const isNarrow = useIsNarrow();
+  const subtitle = useRowSubtitle(pack, member, ownFix);
+  const {nodeId, callsign, role, fix} = member;
+  const unreadCount = getThreadUnreadCount(pack, nodeId);
+  const course = nodeId !== pack.ownNodeId && ownFix && fix && (
+    <MemberCourse ownFix={ownFix} memberFix={fix} isInline={isNarrow} />
   );
 
   return (
     <View testID="member-row" style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
-      {isOwn ? (
-        <View style={summaryStyle}>{summary}</View>
-      ) : (
-        <Touchable
-          accessibilityHint={t('members.openThreadHint')}
-          style={summaryStyle}
-          onPress={() => onOpen(nodeId)}>
-          {summary}
-        </Touchable>
-      )}
-      {onManage && (
-        <IconButton
-          icon="dots-vertical"
-          label={t('members.manage', {callsign})}
-          color={colors.textSecondary}
-          onPress={() => onManage(nodeId)}
-        />
-      )}
+      <Touchable
+        accessibilityHint={t('map.marker.openHint')}
+        style={styles.summary}
+        onPress={() => onOpen(nodeId)}>
+        <View>
+          <Avatar packId={pack.id} nodeId={nodeId} />
+          {isNarrow && <UnreadBadge count={unreadCount} style={styles.avatarBadge} />}
+        </View>
+        <View style={styles.texts}>
+          <View style={styles.titleLine}>
+            <AppText variant="bodyBold" style={styles.callsign}>
+              {callsign}
+            </AppText>
+            <RoleBadge memberRole={role} />
+          </View>
+          <AppText variant="caption" color={subtitle.color}>
+            {subtitle.text}
+          </AppText>
+          {isNarrow && course}
+        </View>
+        {!isNarrow && <UnreadBadge count={unreadCount} />}
+        {!isNarrow && course}
+      </Touchable>
     </View>
   );
 };
 
 const useStyles = createStyleHook(colors => ({
-  row: {flexDirection: 'row', alignItems: 'center', backgroundColor: colors.surface},
+  row: {backgroundColor: colors.surface},
   first: {borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card},
   last: {borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card},
   summary: {
-    flex: 1,
-    minHeight: 64,
-    paddingLeft: 16,
+    minHeight: 62,
+    paddingHorizontal: 16,
     paddingVertical: 10,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
   },
-  summaryAtEdge: {paddingRight: 16},
   avatarBadge: {position: 'absolute', top: -6, right: -6},
   texts: {flex: 1, paddingLeft: 4},
   titleLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
@@ -160,4 +155,4 @@ const useStyles = createStyleHook(colors => ({
   course: {flexDirection: 'row', alignItems: 'center', gap: 6},
 }));
 
-export default memo(MemberRow);
+export default MemberRow;

@@ -10,17 +10,17 @@ import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import LegacyBadge from '../../components/LegacyBadge';
 import StatusMessage from '../../components/StatusMessage';
+import TextButton from '../../components/TextButton';
+import {useOwnFix} from '../../components/useOwnFix';
 import {Route} from '../../navigation/routes';
-import {isActive} from '../../protocol/roster';
 import {canManageMembers, getMembershipProblem} from '../../redux/membership';
 import {selectActivePack} from '../../redux/packs';
+import {listOtherMembers} from '../../watch/contact';
 import PackHeader from '../home/PackHeader';
+import PackSummary from '../watch/PackSummary';
 import LeavePackButton from './LeavePackButton';
-import MemberActions from './MemberActions';
 import MemberList from './MemberList';
-
-// With more members, "Add member" is fixed below the list, whose end is off the screen.
-const MAX_SHORT_LIST_LENGTH = 7;
+import MemberSheet from './MemberSheet';
 
 /** Explains a problem with this phone's membership, or else the limits of a legacy pack. */
 const PackNotice = ({pack}) => {
@@ -61,31 +61,37 @@ const PackNotice = ({pack}) => {
 const PackMembers = ({pack}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const [managedNodeId, setManagedNodeId] = useState(null);
+  const [shownNodeId, setShownNodeId] = useState(null);
+  const ownFix = useOwnFix(listOtherMembers(pack).some(member => member.fix));
 
   const canManage = canManageMembers(pack);
-  const managedMember = pack.members.find(member => member.nodeId === managedNodeId);
-  const isListShort = pack.memberCount <= MAX_SHORT_LIST_LENGTH;
+  const isAlone = pack.memberCount === 1;
+  const addButtonProps = {
+    icon: 'account-plus',
+    label: t('members.add'),
+    onPress: () => navigation.navigate(Route.ADD_MEMBER),
+  };
 
-  const addButton = (
-    <Button
-      icon="account-plus"
-      label={t('members.add')}
-      onPress={() => navigation.navigate(Route.ADD_MEMBER)}
-    />
+  const header = (
+    <>
+      {!getMembershipProblem(pack) && <PackSummary pack={pack} ownFix={ownFix} />}
+      <PackNotice pack={pack} />
+    </>
   );
   const footer = (
     <View style={styles.listFooter}>
-      {canManage && pack.memberCount === 1 && (
-        <View style={styles.aloneMessage}>
-          <StatusMessage
-            icon="qrcode-scan"
-            title={t('members.aloneTitle')}
-            message={t('members.aloneMessage')}
-          />
-        </View>
+      {canManage && isAlone && (
+        <>
+          <View style={styles.aloneMessage}>
+            <StatusMessage
+              icon="qrcode-scan"
+              title={t('members.aloneTitle')}
+              message={t('members.aloneMessage')}
+            />
+          </View>
+          <Button {...addButtonProps} />
+        </>
       )}
-      {canManage && isListShort && addButton}
       {pack.isLegacy && (
         <Button
           icon="plus"
@@ -102,13 +108,14 @@ const PackMembers = ({pack}) => {
     <>
       <MemberList
         pack={pack}
-        header={<PackNotice pack={pack} />}
+        ownFix={ownFix}
+        header={header}
         footer={footer}
-        onManage={canManage ? setManagedNodeId : null}
+        action={canManage && !isAlone && <TextButton {...addButtonProps} />}
+        onOpen={setShownNodeId}
       />
-      {canManage && !isListShort && <View style={styles.fixedFooter}>{addButton}</View>}
-      {canManage && isActive(managedMember) && (
-        <MemberActions pack={pack} member={managedMember} onClose={() => setManagedNodeId(null)} />
+      {shownNodeId !== null && (
+        <MemberSheet packId={pack.id} nodeId={shownNodeId} onClose={() => setShownNodeId(null)} />
       )}
     </>
   );
@@ -126,12 +133,11 @@ const PackScreen = () => {
 
 const styles = StyleSheet.create({
   screen: {flex: 1},
-  card: {marginTop: 16, padding: 16, gap: 12, borderRadius: radius.card},
+  card: {marginTop: 12, padding: 16, gap: 12, borderRadius: radius.card},
   titleLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8},
   title: {flexShrink: 1},
   listFooter: {paddingTop: 16, paddingBottom: 8, gap: 8},
-  fixedFooter: {paddingHorizontal: 16, paddingVertical: 12},
-  aloneMessage: {paddingVertical: 56},
+  aloneMessage: {paddingVertical: 24},
 });
 
 export default PackScreen;

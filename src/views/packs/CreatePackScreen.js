@@ -10,7 +10,7 @@ import Header from '../../components/Header';
 import NameField from '../../components/NameField';
 import Screen from '../../components/Screen';
 import {useCommand} from '../../components/useCommand';
-import {openHomeTab} from '../../navigation/routes';
+import {openSharingChoice} from '../../navigation/routes';
 import {MAX_CALLSIGN_LENGTH, MAX_PACK_NAME_LENGTH} from '../../protocol/limits';
 import {findNameError} from '../../protocol/userText';
 import {createPack, selectLatestCallsign} from '../../redux/membership';
@@ -31,7 +31,7 @@ const CreatePackScreen = ({navigation}) => {
     const error =
       findNameError(name, MAX_PACK_NAME_LENGTH) ?? findNameError(callsign, MAX_CALLSIGN_LENGTH);
     if (!error && !isPending) {
-      runCommand(createPack({name, callsign}), {onSuccess: () => openHomeTab(navigation)});
+      runCommand(createPack({name, callsign}), {onSuccess: () => openSharingChoice(navigation)});
     }
   };
 

@@ -7,7 +7,7 @@ import StepContent from '../../components/qr/StepContent';
 import Screen from '../../components/Screen';
 import {useBackButton} from '../../components/useBackButton';
 import {useCommand} from '../../components/useCommand';
-import {closeScreen, openHomeTab} from '../../navigation/routes';
+import {closeScreen, openSharingChoice} from '../../navigation/routes';
 import {MAX_CALLSIGN_LENGTH} from '../../protocol/limits';
 import {findNameError} from '../../protocol/userText';
 import {createJoinCard, openJoinCard} from '../../redux/membership';
@@ -61,7 +61,7 @@ const JoinPackScreen = ({navigation}) => {
   const [step, setStep] = useState('loading');
   const scan = useWelcomeScan({
     onPartScanned: () => setStep('scan'),
-    onJoined: () => openHomeTab(navigation),
+    onJoined: () => openSharingChoice(navigation),
   });
 
   useEffect(() => {

@@ -8,9 +8,12 @@ import {OPEN_DEMO_LABEL, openDemo, pressControls} from './demoSteps';
 
 // [route, a text of that screen, the controls that lead to it]
 const SCREENS = [
-  [Route.CHAT_TAB, '7 members · Radio connected', []],
+  [Route.CHAT_TAB, '2 need a look', []],
   [Route.MAP_TAB, 'Share my position', ['Map']],
-  [Route.PACK_TAB, 'Members · 7 of 64', ['Pack']],
+  [Route.PACK_TAB, 'Has not moved for 39 min', ['Pack']],
+  [Route.PACK_TAB, 'Mara answered', ['Pack', 'Mara']],
+  [Route.GEAR_CHECK, 'Alerts are off', ['Pack', 'Gear check']],
+  [Route.SHARING_CHOICE, 'Only when I send it', ['Pack', /^Trip until/, 'My position']],
   [Route.PACK_TAB, 'A pack from the first version', ['Ridge', 'Dolomites', 'Pack']],
   [Route.SETTINGS_TAB, '27 of 36 s', ['Settings']],
   [Route.PAIRING, 'Choose your radio', ['Explore', 'Pair a radio']],
@@ -21,11 +24,11 @@ const SCREENS = [
   [Route.JOIN_PACK, 'Scan the sample code', ['Explore', 'Join a pack', 'Scan the welcome']],
   [Route.ADD_MEMBER, 'Reject', ['Explore', 'Add a member', 'Scan the sample code']],
   [Route.WELCOME, 'Show this to Piet', ['Explore', 'Welcome a member']],
-  [Route.DIRECT_THREAD, 'Which way at the fork?', ['Pack', 'Ilka']],
+  [Route.DIRECT_THREAD, 'Which way at the fork?', ['Pack', 'Ilka', 'Message']],
   [Route.DIRECT_THREADS, 'Write to one person', ['Direct messages']],
   [Route.MESSAGE_SEARCH, /^Find texts/, ['Search messages']],
   [Route.OUTBOX, 'Waiting for its turn', ['Settings', 'Outbox']],
-  [Route.PHOTO_VIEWER, /day · \d+:\d+/, ['Pack', 'Ilka', 'Open photo']],
+  [Route.PHOTO_VIEWER, /day · \d+:\d+/, ['Pack', 'Ilka', 'Message', 'Open photo']],
   [Route.SEND_PHOTO, 'Your camera stays off in the demo', ['Attach', 'Camera']],
   [Route.SEND_PHOTO, /^Uses [\d.]+ s of sending time/, ['Attach', 'Gallery']],
   [Route.COMPASS, 'Straight ahead', ['Map', 'Hut', 'Open compass']],
@@ -69,13 +72,13 @@ test('marks a direct thread as read', async () => {
   const {view} = await openDemo();
   expect(view.getAllByLabelText('2 unread messages')).toHaveLength(2);
 
-  await pressControls(view, 'Pack', 'Ilka', 'Back');
+  await pressControls(view, 'Pack', 'Ilka', 'Message', 'Back');
 
   expect(view.queryByLabelText('2 unread messages')).toBeNull();
 });
 
 test('plays the sample voice note until the demo is closed', async () => {
-  const {phone, view} = await openDemo('Pack', 'Teo', 'Play voice note');
+  const {phone, view} = await openDemo('Pack', 'Teo', 'Message', 'Play voice note');
   expect(phone.services.audioPlayer.isPlaying()).toBe(true);
 
   await pressControls(view, 'Exit demo');

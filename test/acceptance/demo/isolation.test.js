@@ -39,8 +39,8 @@ test('check 1: shows sample content on every tab, calls no service and stores no
   const calls = recordCalls(omit(phone.services, 'clock', 'appInfo'));
   const sampleTextsByTab = {
     Chat: 'Meet at the hut in an hour',
-    Map: '5 of 7 on the map',
-    Pack: 'Not heard for 1 hour',
+    Map: 'Piet · not moving',
+    Pack: 'Not heard for 1 h',
     Settings: 'RC01_4f2a',
   };
 
@@ -65,10 +65,12 @@ describe('an action that would write', () => {
     ['sending a photo from the gallery', ['Attach', 'Gallery', 'Send']],
     ['cancelling a message', ['Settings', 'Outbox', 'Cancel sending', 'Cancel sending']],
     ['sharing the position', ['Map', 'Share my position']],
-    ['sharing live', ['Map', 'More map actions', 'Share live', 'Start sharing']],
+    ['sharing live', ['Map', 'Share live', 'Start sharing']],
     ['downloading a map', ['Explore', 'Take maps along', 'Add a country', 'Albania']],
     ['deleting a map', ['Explore', 'Take maps along', 'Delete Slovenia', 'Delete']],
-    ['promoting', ['Pack', 'Manage Ilka', 'Promote to commander', 'Promote']],
+    ['promoting', ['Pack', 'Ilka', 'Role and removal', 'Promote to commander', 'Promote']],
+    ['a roll call', ['Pack', 'Roll call']],
+    ['locating', ['Pack', 'Teo', 'Locate']],
     ['leaving', ['Pack', 'Leave pack', 'Leave pack']],
     ['accepting a card', ['Pack', 'Add member', 'Scan the sample code', 'Accept']],
     ['making a card', ['Explore', 'Join a pack', 'Make a new card']],
@@ -161,7 +163,7 @@ describe('on a phone with a real pack', () => {
 
   test('a real SOS sounds its alarm in place of a sample voice note', async () => {
     const {view, ana, ben} = await openDemoInRealPack();
-    await pressControls(view, 'Pack', 'Teo', 'Play voice note');
+    await pressControls(view, 'Pack', 'Teo', 'Message', 'Play voice note');
 
     await view.runAction(() => ben.startSos());
     await view.advanceTime(2 * SECOND_MS);

@@ -13,7 +13,7 @@ const openMapWithBen = async (options, fix = NORTH_POSITION) => {
 const openCompass = async (options, fix) => {
   const map = await openMapWithBen(options, fix);
   await map.view.pressButton('Ben · now');
-  await map.view.pressButton('Open compass');
+  await map.view.pressButton('Compass');
   return map;
 };
 
@@ -130,9 +130,9 @@ describe('markers', () => {
     ['Decimal degrees', '45.00000 S, 69.00000 W'],
     ['UTM', '19G 500000 5017050'],
   ])('copies southern and western coordinates as %s', async (formatName, expectedText) => {
-    const fix = {latitude: -45, longitude: -69, accuracyM: 8};
-    const {view, ana} = await openMapWithBen({position: null}, fix);
-    await view.pressButton('Ben · now');
+    const {view, ana, ben, receiveContent} = await openMap({position: null});
+    await receiveContent(ben, {...HUT, latitude: -45, longitude: -69});
+    await view.pressButton('Planika');
 
     await view.pressButton(formatName);
 

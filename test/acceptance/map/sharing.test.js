@@ -112,11 +112,11 @@ describe('live sharing', () => {
   test('ends after the chosen duration', async () => {
     const {view} = await startLiveSharing({position: null});
     await view.advanceTime(29 * MINUTE_MS);
-    expect(view.getByText(/Live until/)).toBeOnTheScreen();
+    expect(view.getByText(/Sharing your position until/)).toBeOnTheScreen();
 
     await view.advanceTime(MINUTE_MS);
 
-    expect(view.queryByText(/Live until/)).not.toBeOnTheScreen();
+    expect(view.queryByText(/Sharing your position until/)).not.toBeOnTheScreen();
   });
 
   test('says that it is paused without a fix', async () => {

@@ -52,7 +52,7 @@ test('demo chat and packs', async ({openPreview}) => {
 
   await captureAfter('camera', 'Attach', 'Camera');
   await captureAfter('photo-preview', 'Take photo');
-  await captureAfter('packs', 'Back', '7 members', 'All packs');
+  await captureAfter('packs', 'Back', 'Ridge', 'All packs');
   await captureAfter('create-pack', 'Create pack');
   await pressButton('Back');
   await captureAfter('legacy-chat', 'Dolomites');
@@ -69,8 +69,8 @@ test('demo map, members and settings', async ({openPreview}) => {
 
   await pressTab('Pack');
   await captureAfter('pack');
-  await captureAfter('direct-thread', 'Ilka Member');
-  await captureAfter('direct-queued', 'Back', 'Mara Commander');
+  await captureAfter('direct-thread', 'Ilka Member', 'Message');
+  await captureAfter('direct-queued', 'Back', 'Mara Commander', 'Message');
   await pressButton('Back');
 
   await pressTab('Settings');

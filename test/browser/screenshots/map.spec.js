@@ -13,7 +13,7 @@ test('base map', async ({openPreview}) => {
   await pressButtons(/^Mara · /);
   await capture('map/member-sheet');
   await map.setControls({headingDegrees: 314});
-  await pressButtons('Open compass');
+  await pressButtons('Compass');
   await capture('map/compass');
   await pressButtons('Back', /^Teo · /);
   await capture('map/stale-member-sheet');
@@ -116,7 +116,7 @@ test('small phone with large text', async ({openPreview}) => {
   await capture('map/small');
   await pressButtons(/^Teo/);
   await capture('map/small-member-sheet');
-  await pressButtons('Open compass');
+  await pressButtons('Compass');
   await capture('map/small-compass');
   await pressButtons('Back', 'Add a place', 'Map centre');
   await map.phone.getByLabel('Name', {exact: true}).fill(WIDEST_CALLSIGN);

@@ -1,6 +1,6 @@
 import {MINUTE_MS} from '../../../src/timeUnits';
 import {getButton, openTab, pressButtons, pressElement} from '../support/commonSteps';
-import {admitMembers} from '../support/membershipSteps';
+import {openMember, admitMembers} from '../support/membershipSteps';
 import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
 import {test} from '../support/preview';
 
@@ -25,17 +25,19 @@ test('a commander', async ({openPreview}) => {
   await preview.capture('members/commander');
 
   await admitMembers(preview, ['Anja']);
-  await pressButtons(phone, 'Manage Anja');
+  await openMember(phone, 'Anja', 'Role and removal');
   await preview.capture('members/actions');
 
   await pressButtons(phone, 'Promote to commander');
   await preview.capture('members/promote');
 
-  await pressButtons(phone, 'Cancel', 'Manage Anja', 'Mark as left');
+  await pressButtons(phone, 'Cancel');
+  await openMember(phone, 'Anja', 'Role and removal', 'Remove from pack');
   await preview.capture('members/mark-as-left');
 
-  await pressButtons(phone, 'Mark as left', 'Manage Mara', 'Demote to member', 'Demote');
-  await pressButtons(phone, 'Manage Lena');
+  await pressButtons(phone, 'Remove');
+  await openMember(phone, 'Mara', 'Role and removal', 'Demote to member', 'Demote');
+  await openMember(phone, 'Lena', 'Role and removal');
   await preview.capture('members/last-commander');
 
   await getButton(phone, 'Close').click({position: {x: 8, y: 200}});
@@ -98,12 +100,12 @@ test('members with large text', async ({openPreview}) => {
   const {preview, phone} = await openMembers(openPreview, options);
   await preview.capture('members/large-text');
 
-  await phone.getByRole('button', {name: /Ilka.*Heard/}).scrollIntoViewIfNeeded();
+  await phone.getByRole('button', {name: /^Jonas/}).scrollIntoViewIfNeeded();
   await preview.capture('members/row-large-text');
 
-  await pressButtons(phone, 'Manage Mara');
+  await openMember(phone, 'Mara', 'Role and removal');
   await preview.capture('members/actions-large-text');
 
-  await pressButtons(phone, 'Mark as left');
+  await pressButtons(phone, 'Remove from pack');
   await preview.capture('members/mark-as-left-large-text');
 });

@@ -1,5 +1,5 @@
 import {pressButtons} from '../support/commonSteps';
-import {WIDEST_CALLSIGN} from '../support/membershipSteps';
+import {chooseTripSharing, WIDEST_CALLSIGN} from '../support/membershipSteps';
 import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
 import {test} from '../support/preview';
 
@@ -33,6 +33,7 @@ test('several packs', async ({openPreview}) => {
   await createPack(preview, 'Triglav north face', 'Lena');
   await pressButtons(phone, 'Continue', /^Triglav/, 'Join pack');
   await pressButtons(phone, 'Scan the welcome', 'Scan a simulated welcome');
+  await chooseTripSharing(phone);
 
   await pressButtons(phone, /^North face/);
   await preview.capture('packs/switcher');

@@ -1,8 +1,18 @@
-import {pressButtons} from './commonSteps';
+import {pressButtons, pressElement} from './commonSteps';
 
 // Each `phone` is one of `preview.phones`. The `open` functions begin on the Start screen.
 
 export const WIDEST_CALLSIGN = 'WWWWWWWWWWWW';
+
+/** Opens the sheet of a member from the Pack tab, then presses the buttons in `names`. */
+export const openMember = async (phone, callsign, ...names) => {
+  await pressElement(phone.getByTestId('member-row').getByText(callsign, {exact: true}));
+  await pressButtons(phone, ...names);
+};
+
+/** The one tap that follows creating or joining a pack. */
+export const chooseTripSharing = phone =>
+  pressElement(phone.getByRole('radio', {name: /^During trips/}));
 
 export const openJoinCard = async (phone, callsign) => {
   await pressButtons(phone, 'Create or join a pack', 'Join pack');

@@ -9,6 +9,7 @@ import {KEEP_PARTIAL_PHOTOS} from './partialPhotos';
 import {ADD_REPAIRS} from './repairs';
 import {ADD_SOS_STATES} from './sosStates';
 import {ADD_TRACK_POINTS} from './trackPoints';
+import {ADD_WATCH} from './watch';
 
 /** Schema 3. Each subject has its steps in its own file. */
 export const SCHEMA_3 = [
@@ -20,6 +21,7 @@ export const SCHEMA_3 = [
   ...ADD_CHAT_COLUMNS,
   ...ADD_MAP_ITEMS,
   ...ADD_TRACK_POINTS,
+  ...ADD_WATCH,
   ...ADD_SOS_STATES,
   ...ADD_REPAIRS,
   ...EXTEND_MEMBERSHIP,

@@ -8,7 +8,11 @@ import Sheet from '../../../components/Sheet';
 import {useCommand} from '../../../components/useCommand';
 import {Route} from '../../../navigation/routes';
 import {copyText} from '../../../redux/app';
+import {answerMessage} from '../../../redux/watch';
 import Quote from '../Quote';
+
+// A member has one answer per message, and these types have answers of their own.
+const TYPES_WITHOUT_GOT_IT = ['sos', 'rollCall', 'locate'];
 
 const getCopyableText = (content, language) =>
   content.type === 'morse'
@@ -21,6 +25,11 @@ const MessageActionsSheet = ({message, onReply, onOpenDelivery, onOpenCancel, on
   const navigation = useNavigation();
   const {runCommand} = useCommand();
   const copyableText = getCopyableText(message.content, i18n.language);
+  const canAnswer =
+    message.status === 'received' && !TYPES_WITHOUT_GOT_IT.includes(message.content.type);
+  const hasAnswered = message.ownAnswer !== null;
+  const toggleGotIt = () =>
+    runCommand(answerMessage({localId: message.localId, answer: hasAnswered ? null : 'gotIt'}));
 
   const closeAndRun = action => () => {
     onClose();
@@ -30,6 +39,13 @@ const MessageActionsSheet = ({message, onReply, onOpenDelivery, onOpenCancel, on
   return (
     <Sheet onClose={onClose}>
       <Quote message={message} style={styles.quote} />
+      {onReply && canAnswer && (
+        <ActionRow
+          icon={hasAnswered ? 'thumb-up' : 'thumb-up-outline'}
+          label={t(hasAnswered ? 'gotIt.withdraw' : 'gotIt.action')}
+          onPress={closeAndRun(toggleGotIt)}
+        />
+      )}
       {onReply && message.msgId !== null && (
         <ActionRow
           icon="reply"

@@ -21,7 +21,9 @@ import VoiceContent from '../../media/VoiceContent';
 import SosContent from '../../sos/SosContent';
 import Quote from '../Quote';
 import {useContentSummary} from '../useContentSummary';
+import LocateContent from './LocateContent';
 import MessageStatus from './MessageStatus';
+import RollCallContent from './RollCallContent';
 import StickerContent from './StickerContent';
 
 const UNAVAILABLE_ICONS = {
@@ -73,6 +75,8 @@ const CONTENT_COMPONENTS = {
   place: PlaceContent,
   placeList: PlaceListContent,
   route: RouteContent,
+  rollCall: RollCallContent,
+  locate: LocateContent,
   sos: SosContent,
   unreadable: UnavailableContent,
   unsupported: UnavailableContent,

@@ -26,6 +26,7 @@ import {selectReadOnlyReason, sendMessage} from '../../../redux/threads';
 import {HOUR_MS} from '../../../timeUnits';
 import {getStickerIcons} from '../stickerIcons';
 import {useContentSummary} from '../useContentSummary';
+import ReportedFixButton from './ReportedFixButton';
 
 const COMING_TO_YOU = {type: 'sticker', sticker: 'comingToYou'};
 // After this time, the sender's present position says nothing about the request.
@@ -135,18 +136,30 @@ const HelpRequest = ({message, onLongPress}) => {
   );
 };
 
+/** A sticker with the position at which it was sent. */
+const LocatedSticker = ({message: {content, senderNodeId, isOwn}}) => {
+  const styles = useStyles();
+  return (
+    <View style={[bubbleContentStyles.fullWidth, styles.locatedSticker]}>
+      <Sticker content={content}>{!isOwn && <SenderCourse fix={content.fix} />}</Sticker>
+      <ReportedFixButton nodeId={senderNodeId} fix={content.fix} />
+    </View>
+  );
+};
+
 const StickerContent = ({message, onLongPress}) => {
   const {clock} = useServices();
-  const isRecent = clock.getTime() - message.storedAt < HELP_REQUEST_LIFETIME_MS;
-  return message.content.sticker === 'needHelp' && !message.isOwn && isRecent ? (
-    <HelpRequest message={message} onLongPress={onLongPress} />
-  ) : (
-    <Sticker content={message.content} />
-  );
+  const {content, isOwn, storedAt} = message;
+  const isRecent = clock.getTime() - storedAt < HELP_REQUEST_LIFETIME_MS;
+  if (content.sticker === 'needHelp' && !isOwn && isRecent) {
+    return <HelpRequest message={message} onLongPress={onLongPress} />;
+  }
+  return content.fix ? <LocatedSticker message={message} /> : <Sticker content={content} />;
 };
 
 const useStyles = createStyleHook(colors => ({
   sticker: {marginTop: 2, flexDirection: 'row', alignItems: 'center', gap: 10},
+  locatedSticker: {marginBottom: 4, gap: 10},
   urgentTile: {padding: 10, borderRadius: radius.button, backgroundColor: colors.warning},
   texts: {flexShrink: 1},
   actions: {marginTop: 10, marginBottom: 4, flexDirection: 'row', gap: 8},

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {useTheme} from '../../../assets/theme';
+import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Sheet from '../../../components/Sheet';
 import {useBackButton} from '../../../components/useBackButton';
@@ -69,6 +70,9 @@ const StickerSheet = ({onSend, onClose}) => {
   return (
     <Sheet title={t('chat.composer.stickersTitle')} onClose={onClose}>
       <TileGrid tiles={stickerTiles} columnCount={3} />
+      <AppText variant="caption" color={colors.textSecondary} isCentered style={styles.note}>
+        {t('locate.stickerNote')}
+      </AppText>
     </Sheet>
   );
 };
@@ -81,6 +85,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap-reverse',
     gap: 8,
   },
+  note: {paddingHorizontal: 16, paddingTop: 12},
   button: {flexGrow: 1, maxWidth: '100%'},
 });
 

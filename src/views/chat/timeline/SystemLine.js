@@ -15,6 +15,8 @@ const EVENT_ICONS = {
   leave: 'account-minus',
   leaveWithSuccessor: 'account-minus',
   markLeft: 'account-minus',
+  trip: 'hiking',
+  tripEnd: 'flag-checkered',
   sosAck: 'check-circle',
   sosEnd: 'shield-check',
   sosClosure: 'alarm-light-off',

@@ -9,10 +9,13 @@ import Avatar from '../../../components/Avatar';
 import Badge from '../../../components/Badge';
 import Touchable from '../../../components/Touchable';
 import {useFormatters} from '../../../components/useFormatters';
+import {useMemberLabel} from '../../../components/useMemberLabel';
 import {useNow} from '../../../components/useNow';
 import {PACK_THREAD_ID} from '../../../protocol/threads';
 import {selectMessage} from '../../../redux/messages';
 import {MINUTE_MS} from '../../../timeUnits';
+import {MemberButton} from '../../members/MemberSheet';
+import GotItCount from '../bubble/GotItCount';
 import MessageBubble from '../bubble/MessageBubble';
 import {getTimelineTime, isFirstOfDay, isSameGroup} from '../grouping';
 import SystemLine from './SystemLine';
@@ -48,6 +51,20 @@ const UnreadMarker = () => {
       </AppText>
       <View style={styles.rule} />
     </View>
+  );
+};
+
+const SenderAvatar = ({packId, nodeId}) => {
+  const {t} = useTranslation();
+  const {callsign} = useMemberLabel(packId, nodeId);
+  return (
+    <MemberButton
+      packId={packId}
+      nodeId={nodeId}
+      aria-label={t('members.about', {callsign})}
+      hitSlop={(TOUCH_TARGET_SIZE - AVATAR_SIZE) / 2}>
+      <Avatar packId={packId} nodeId={nodeId} size={AVATAR_SIZE} />
+    </MemberButton>
   );
 };
 
@@ -94,19 +111,13 @@ const TimelineRow = ({previousId, localId, nextId, isFirstUnread, runToggle, ...
   const {message, startsDay, endsGroup} = row;
   const startsGroup = row.startsGroup || isFirstUnread;
   const needsSender = !message.isOwn && message.threadId === PACK_THREAD_ID;
+  const sideStyle = message.isOwn ? styles.outgoing : styles.incoming;
 
   const renderBubble = () => (
-    <View
-      style={[
-        styles.bubbleLine,
-        message.isOwn ? styles.outgoing : styles.incoming,
-        startsGroup && styles.groupStart,
-      ]}>
+    <View style={[styles.bubbleLine, sideStyle, startsGroup && styles.groupStart]}>
       {needsSender && (
         <View style={styles.avatarColumn}>
-          {endsGroup && (
-            <Avatar packId={message.packId} nodeId={message.senderNodeId} size={AVATAR_SIZE} />
-          )}
+          {endsGroup && <SenderAvatar packId={message.packId} nodeId={message.senderNodeId} />}
         </View>
       )}
       <MessageBubble
@@ -124,6 +135,13 @@ const TimelineRow = ({previousId, localId, nextId, isFirstUnread, runToggle, ...
       {isFirstUnread && <UnreadMarker />}
       {runToggle && <RunToggle {...runToggle} />}
       {message.isSystemLine ? <SystemLine message={message} /> : renderBubble()}
+      {message.answers.length > 0 && (
+        <GotItCount
+          key={localId}
+          message={message}
+          style={[sideStyle, needsSender && styles.afterAvatar]}
+        />
+      )}
     </>
   );
 };
@@ -134,6 +152,7 @@ const useStyles = createStyleHook(colors => ({
   outgoing: {paddingLeft: 56, paddingRight: 12, justifyContent: 'flex-end'},
   groupStart: {marginTop: 8},
   runToggle: {minHeight: TOUCH_TARGET_SIZE, alignSelf: 'center', justifyContent: 'flex-end'},
+  afterAvatar: {marginLeft: AVATAR_SIZE + 8},
   avatarColumn: {width: AVATAR_SIZE},
   day: {paddingTop: 16, fontWeight: '500'},
   marker: {padding: 12, paddingBottom: 4, flexDirection: 'row', alignItems: 'center', gap: 12},

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useSelector} from 'react-redux';
 
 import {createStyleHook, radius, useTheme} from '../../../assets/theme';
 import Button from '../../../components/Button';
@@ -9,12 +8,9 @@ import Icon from '../../../components/Icon';
 import ListRow from '../../../components/ListRow';
 import Sheet from '../../../components/Sheet';
 import {useCommand} from '../../../components/useCommand';
-import {useFormatters} from '../../../components/useFormatters';
-import {useNow} from '../../../components/useNow';
 import {formatDecimalDegrees, formatUtm} from '../../../maps/geometry/geodesy';
 import {Route, showOnMap} from '../../../navigation/routes';
 import {copyText} from '../../../redux/app';
-import {selectLastHeardAt} from '../../../redux/packs';
 import {useMapItemEditing} from '../../routes/useMapItemEditing';
 import {isPerson} from './markers';
 import MarkerSummary, {OwnFixNote} from './MarkerSummary';
@@ -24,16 +20,13 @@ const getRescueParams = marker => {
   return isPerson(marker) ? {packId, nodeId} : {packId, place: {...point, name: title}};
 };
 
-/** A marker's coordinates, which a press copies, and when its member was last heard. */
+/** A marker's coordinates, which a press copies. */
 const MarkerFacts = ({marker}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles();
-  const {formatAge} = useFormatters();
   const {runCommand} = useCommand();
   const navigation = useNavigation();
-  const now = useNow();
-  const lastHeardAt = useSelector(state => selectLastHeardAt(state, marker.packId, marker.nodeId));
 
   const renderCoordinates = (text, formatName) =>
     text && (
@@ -51,13 +44,6 @@ const MarkerFacts = ({marker}) => {
     <View style={styles.card}>
       {renderCoordinates(formatDecimalDegrees(marker.point), t('map.marker.decimalDegrees'))}
       {renderCoordinates(formatUtm(marker.point), t('map.marker.utm'))}
-      {isPerson(marker) && !marker.isOwn && lastHeardAt !== null && (
-        <ListRow
-          title={formatAge(now - lastHeardAt)}
-          subtitle={t('map.marker.lastHeard')}
-          style={styles.row}
-        />
-      )}
       <ListRow
         title={t('rescue.title')}
         trailing={<Icon name="chevron-right" size={20} color={colors.textSecondary} />}

@@ -15,7 +15,7 @@ import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import uniqBy from 'lodash/uniqBy';
 
-import {isActive} from '../../../protocol/roster';
+import {listOtherMembers} from '../../../watch/contact';
 
 const findMember = (pack, nodeId) => pack.members.find(member => member.nodeId === nodeId);
 
@@ -28,9 +28,6 @@ const createMarker = (pack, {id, kind, nodeId, point}) => ({
   isOwn: nodeId === pack.ownNodeId,
   point,
 });
-
-export const listOtherMembers = pack =>
-  pack.members.filter(member => isActive(member) && member.nodeId !== pack.ownNodeId);
 
 export const isPerson = marker => ['sos', 'member', 'own'].includes(marker.kind);
 

@@ -5,10 +5,12 @@ import {useSelector} from 'react-redux';
 
 import {useFormatters} from '../../../components/useFormatters';
 import {useNow} from '../../../components/useNow';
+import {describeConcern} from '../../../locales/watchTexts';
 import {isFixCurrent, isFixStale} from '../../../maps/geometry/fixes';
 import {selectOwnFix} from '../../../redux/location';
 import {selectActivePack} from '../../../redux/packs';
 import {selectSosEvents} from '../../../redux/sos';
+import {listMemberConcerns, needsLook} from '../../../watch/concerns';
 import {listMarkers} from './markers';
 
 const selectMarkers = (state, focus) => {
@@ -17,15 +19,29 @@ const selectMarkers = (state, focus) => {
   return pack ? listMarkers({pack, sosEvents, ownFix: selectOwnFix(state), focus}) : [];
 };
 
+/** Returns [{nodeId, memberStatus, concern}] for the members who need a look. */
+const selectFlaggedMembers = state => {
+  const pack = selectActivePack(state);
+  return (pack?.members ?? [])
+    .filter(({nodeId}) => needsLook(pack, nodeId))
+    .map(({nodeId, memberStatus}) => ({
+      nodeId,
+      memberStatus,
+      concern: listMemberConcerns(pack, nodeId)[0],
+    }));
+};
+
 /**
  * Returns the active pack's Markers, the urgent ones first. Each also has a `title`, a `caption`, the
  * short `note` of its label or null, `isStale`, `needsLook` and `isUrgent`.
  */
 export const useMarkers = focus => {
   const {t} = useTranslation();
-  const {formatAge, formatShortAge, formatDistance} = useFormatters();
+  const formatters = useFormatters();
+  const {formatAge, formatShortAge, formatDistance} = formatters;
   const now = useNow();
   const markers = useSelector(state => selectMarkers(state, focus), isEqual);
+  const flaggedMembers = useSelector(selectFlaggedMembers, isEqual);
 
   const getTexts = ({kind, point, ...marker}) => {
     const callsign = marker.callsign ?? t('common.unknownMember');
@@ -58,5 +74,21 @@ export const useMarkers = focus => {
     ...getTexts(marker),
   });
 
-  return sortBy(markers.map(addTexts), marker => !marker.isUrgent);
+  const addConcern = marker => {
+    const member = flaggedMembers.find(({nodeId}) => nodeId === marker.nodeId);
+    if (marker.kind !== 'member' || !member) {
+      return marker;
+    }
+    const {concern} = member;
+    return {
+      ...marker,
+      needsLook: true,
+      isUrgent: true,
+      // A silent member's label keeps the age of the position.
+      note: concern.type === 'silent' ? marker.note : t(`watch.pinNotes.${concern.type}`),
+      caption: `${describeConcern({t, formatters, now}, concern, member)} · ${marker.caption}`,
+    };
+  };
+
+  return sortBy(markers.map(addTexts).map(addConcern), marker => !marker.isUrgent);
 };

@@ -1,0 +1,213 @@
+import {downloadCountry} from '../../../src/redux/maps';
+import {DAY_MS, MINUTE_MS} from '../../../src/timeUnits';
+import {getMemberRow, renderPackTab} from '../../support/membershipScreens';
+import {
+  chooseSharing,
+  listWatchNotices,
+  movePhones,
+  startSharedTrip,
+} from '../../support/watchSteps';
+import {createAppPack} from '../commonSteps';
+
+const SHARING_TEXT = /^Sharing your position until/;
+
+const pressControl = (view, role, name) => view.pressElement(view.getByRole(role, {name}));
+
+/** Cleo stays at the start, and the others are 1.7 km further on. */
+const createStraggler = async () => {
+  const world = await startSharedTrip(await createAppPack(3));
+  movePhones([world.ana, world.ben], 1700);
+  await world.advanceTime(25 * MINUTE_MS);
+  return world;
+};
+
+describe('a trip', () => {
+  test('that a commander starts turns on their watch and their sharing', async () => {
+    const world = await createAppPack(2);
+    await chooseSharing(world.ana, 'trips');
+    const view = await renderPackTab(world);
+
+    await view.pressButton(/^Start a trip/);
+    await pressControl(view, 'radio', '14 days');
+    await view.pressButton(/^Start, until 26 Jun/);
+
+    expect(view.getByRole('button', {name: /^Trip until 26 Jun/})).toHaveTextContent(/Watch on/);
+    expect(view.getByText(/^Sharing your position until 26 Jun/)).toBeOnTheScreen();
+  });
+
+  test("that a commander ends early stops a member's sharing", async () => {
+    const world = await startSharedTrip(await createAppPack(2));
+    const view = await renderPackTab(world);
+
+    await view.pressButton(/^Trip until/);
+    await view.pressButton('End trip');
+    await view.pressButton('End trip');
+    await view.advanceTime(MINUTE_MS);
+
+    expect(view.queryByText(SHARING_TEXT)).toBeNull();
+    expect((await world.ben.getPack()).liveSharingUntil).toBeNull();
+  });
+
+  test('asks a member who has not chosen, and shares after one tap', async () => {
+    const world = await createAppPack(2);
+    await world.ana.messaging.startTrip({packId: world.ana.packId, durationMs: DAY_MS});
+    await world.advanceTime(MINUTE_MS);
+    const view = await renderPackTab(world, world.ben);
+    await view.pressButton(/^A trip is running/);
+    expect(view.getByText(/^Only the members of Ridge can see it/)).toBeOnTheScreen();
+    expect(view.queryByRole('radio', {checked: true})).toBeNull();
+
+    await pressControl(view, 'radio', /^During trips/);
+
+    expect(view.getByText(SHARING_TEXT)).toBeOnTheScreen();
+  });
+
+  test('lets a member stop sharing with one tap, and share again', async () => {
+    const world = await startSharedTrip(await createAppPack(2));
+    const view = await renderPackTab(world, world.ben);
+
+    await view.pressButton('Stop sharing live with Ridge');
+    expect(view.queryByText(SHARING_TEXT)).toBeNull();
+    await view.pressButton(/^Trip until/);
+    await view.pressButton('Share my position again');
+    await view.pressButton('Close');
+
+    expect(view.getByText(SHARING_TEXT)).toBeOnTheScreen();
+  });
+});
+
+describe('a member who has stopped', () => {
+  test('leads the Pack tab and shows in the header', async () => {
+    const view = await renderPackTab(await createStraggler());
+
+    expect(view.getByText('1 needs a look')).toBeOnTheScreen();
+    expect(view.getByText('needs a look · spread over 1.7 km')).toBeOnTheScreen();
+    expect(view.getAllByTestId('member-row')[0]).toHaveTextContent(/Cleo.*Has not moved for/);
+    expect(getMemberRow(view, 'Ben').getByText(/^With you/)).toBeOnTheScreen();
+  });
+
+  test('opens from the map in the same sheet, with the batteries', async () => {
+    const view = await renderPackTab(await createStraggler());
+    await view.pressTab('Map');
+
+    await view.pressButton('Cleo · not moving');
+
+    expect(view.getByText(/^Has not moved for \d+ min$/)).toBeOnTheScreen();
+    expect(view.getByText('Radio battery')).toBeOnTheScreen();
+  });
+
+  test('no longer counts once snoozed', async () => {
+    const view = await renderPackTab(await createStraggler());
+
+    await view.pressButton(/^Cleo/);
+    await view.pressButton('Snooze');
+    await view.pressButton('Close');
+
+    expect(view.queryByText('1 needs a look')).toBeNull();
+  });
+
+  test('has a notification that opens the Pack tab', async () => {
+    const world = await createStraggler();
+    const {notifications} = world.ana.services;
+    const view = await renderPackTab(world);
+    await view.pressTab('Settings');
+
+    await view.runAction(() => notifications.pressNotification(notifications.listShown().at(-1)));
+
+    expect(view.getByText('Needs a look')).toBeOnTheScreen();
+  });
+});
+
+describe('the watch', () => {
+  test('can be turned on by a member, without a trip', async () => {
+    const world = await createAppPack(2);
+    const view = await renderPackTab(world, world.ben);
+    await view.pressButton(/^No trip is running/);
+
+    await pressControl(view, 'switch', /^Keep watch/);
+    world.ana.radio.setBatteryPct(6);
+    await view.advanceTime(3 * MINUTE_MS);
+
+    expect(listWatchNotices(world.ben)).toEqual(['Ana in Ridge: Radio battery at 6%']);
+  });
+
+  test('gives no notice while it is snoozed for the night', async () => {
+    const world = await startSharedTrip(await createAppPack(2));
+    const view = await renderPackTab(world);
+    await view.pressButton(/^Trip until/);
+
+    await pressControl(view, 'switch', /^Snooze for the night/);
+    world.ben.radio.setBatteryPct(6);
+    await view.advanceTime(3 * MINUTE_MS);
+    await view.pressButton('Close');
+
+    expect(view.getByText('Radio battery at 6%')).toBeOnTheScreen();
+    expect(listWatchNotices(world.ana)).toEqual([]);
+  });
+});
+
+describe('the gear check', () => {
+  const openGearCheck = async world => {
+    await world.advanceTime(3 * MINUTE_MS);
+    const view = await renderPackTab(world);
+    await view.pressButton('Gear check');
+    return view;
+  };
+
+  const createReadyPack = async () => {
+    const world = await createAppPack(2);
+    movePhones(world.phones, 0);
+    await Promise.all(
+      world.phones.map(({runtime}) => runtime.store.dispatch(downloadCountry('CH'))),
+    );
+    return world;
+  };
+
+  test('counts phones with alerts, location, a map and charge as ready', async () => {
+    const view = await openGearCheck(await createReadyPack());
+
+    expect(view.getByRole('heading', {name: /^2 of 2/})).toHaveTextContent(/ready$/);
+  });
+
+  test.each([
+    ['Alerts are off', ({services}) => services.notifications.setAlertProblems(['alarmMuted'])],
+    ['Location is off', ({services}) => services.permissions.setStatus('location', 'blocked')],
+    [
+      'Location is only approximate',
+      ({services}) => services.permissions.setStatus('location', 'approximate'),
+    ],
+    [
+      'No map of this area',
+      ({services}) => services.location.setPosition({latitude: 60, longitude: 8}),
+    ],
+    ['Phone 14%', ({services}) => services.battery.setBatteryState({batteryPct: 14})],
+    ['Radio 6%', ({radio}) => radio.setBatteryPct(6)],
+    [
+      'Older app version',
+      ({services}) => Object.assign(services.appInfo, {getVersion: () => '0.9.0'}),
+    ],
+  ])('gives the reason "%s", with its age', async (expectedReason, changePhone) => {
+    const world = await createReadyPack();
+    await world.advanceTime(MINUTE_MS);
+    changePhone(world.ben);
+    await world.ben.restart();
+
+    const view = await openGearCheck(world);
+
+    expect(view.getByText('1 of 2')).toBeOnTheScreen();
+    expect(view.getAllByTestId('gear-row')[0]).toHaveTextContent(
+      new RegExp(`Ben.*${expectedReason}.*\\d min ago`),
+    );
+  });
+
+  test('does not count a member who is not heard', async () => {
+    const world = await createReadyPack();
+    await world.advanceTime(3 * MINUTE_MS);
+    world.ben.radio.setInRange(false);
+    await world.advanceTime(20 * MINUTE_MS);
+
+    const view = await openGearCheck(world);
+
+    expect(view.getAllByTestId('gear-row')[0]).toHaveTextContent(/Ben.*Not heard for/);
+  });
+});

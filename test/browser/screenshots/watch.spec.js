@@ -1,0 +1,85 @@
+import {MINUTE_MS} from '../../../src/timeUnits';
+import {getButton, openTab, pressButtons, pressElement} from '../support/commonSteps';
+import {openMember} from '../support/membershipSteps';
+import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
+import {test} from '../support/preview';
+
+const closeSheet = phone => pressElement(getButton(phone, 'Close'), {position: {x: 8, y: 30}});
+
+const pressRow = (phone, name) => pressElement(phone.getByRole('button', {name}).last());
+
+const captureWatch = async (preview, suffix) => {
+  const [phone] = preview.phones;
+  const capture = name => preview.capture(`watch/${name}${suffix}`);
+  await openTab(phone, 'Pack');
+  await capture('pack');
+
+  await openMember(phone, 'Ilka');
+  await capture('member');
+  await pressButtons(phone, 'Locate');
+  await preview.advanceTime(MINUTE_MS);
+  await capture('located');
+
+  await closeSheet(phone);
+  await pressButtons(phone, 'Gear check');
+  await capture('gear-check');
+
+  await pressButtons(phone, 'Back');
+  await pressRow(phone, /^Trip until/);
+  await capture('trip');
+
+  await pressRow(phone, /^My position/);
+  await capture('sharing-choice');
+
+  await pressButtons(phone, 'Back');
+  await pressRow(phone, /^Trip until/);
+  await pressButtons(phone, 'End trip', 'End trip');
+  await pressRow(phone, /^Start a trip/);
+  await capture('start-trip');
+
+  await closeSheet(phone);
+  await pressButtons(phone, 'Roll call');
+  await preview.advanceTime(MINUTE_MS);
+  await preview.runInHost(async ({getMember}) => {
+    const answers = {Mara: 'ok', Jonas: 'ok', Noor: 'ok', Ilka: 'needHelp'};
+    for (const [callsign, answer] of Object.entries(answers)) {
+      await getMember(callsign).answerNewest('text', 'gotIt');
+      await getMember(callsign).answerNewest('rollCall', answer);
+    }
+  });
+  await preview.advanceTime(MINUTE_MS);
+  await capture('roll-call');
+
+  await preview.runInHost(async ({getMember}) => {
+    await getMember('Jonas').sendSticker('danger');
+    await getMember('Mara').sendContent({type: 'rollCall'});
+    await getMember('Mara').sendContent({type: 'locate'}, {to: 'Lena'});
+  });
+  await preview.advanceTime(MINUTE_MS);
+  await capture('asked');
+
+  await preview.openThread('Mara');
+  await capture('locate-request');
+};
+
+test('the watch', async ({openPreview}) => {
+  await captureWatch(await openPreview({scenario: 'trip'}), '');
+});
+
+test('the watch with large text', async ({openPreview}) => {
+  await captureWatch(
+    await openPreview({scenario: 'trip', ...SMALL_PHONE_WITH_LARGE_TEXT}),
+    '-large-text',
+  );
+});
+
+test('the Pack tab in German', async ({openPreview}) => {
+  const preview = await openPreview({scenario: 'trip', locale: 'de-DE', width: 320, height: 640});
+  const [phone] = preview.phones;
+  await pressButtons(phone, 'Weiter');
+  await pressElement(phone.getByRole('tab', {name: 'Gruppe'}));
+  await preview.capture('watch/pack-german');
+
+  await openMember(phone, 'Ilka');
+  await preview.capture('watch/member-german');
+});
