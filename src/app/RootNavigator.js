@@ -62,12 +62,12 @@ const RootNavigator = ({initialRouteName}) => {
       <Stack.Screen name={Route.PACKS} component={PacksScreen} />
       <Stack.Screen name={Route.CREATE_PACK} component={CreatePackScreen} />
       <Stack.Screen name={Route.JOIN_PACK} component={JoinPackScreen} />
+      <Stack.Screen name={Route.SHARING_CHOICE} component={SharingChoiceScreen} />
       <Stack.Screen name={Route.HOME} component={activePackId ? HomeTabs : PacksScreen} />
 
       {/* These screens belong to the active pack, and close when it changes. */}
       {activePackId && (
         <Stack.Group navigationKey={activePackId}>
-          <Stack.Screen name={Route.SHARING_CHOICE} component={SharingChoiceScreen} />
           <Stack.Screen name={Route.GEAR_CHECK} component={GearCheckScreen} />
           <Stack.Screen name={Route.ADD_MEMBER} component={AddMemberScreen} />
           <Stack.Screen name={Route.WELCOME} component={WelcomeScreen} />

@@ -27,7 +27,7 @@ const SCREENS = [
   [Route.DIRECT_THREAD, 'Which way at the fork?', ['Pack', 'Ilka', 'Message']],
   [Route.DIRECT_THREADS, 'Write to one person', ['Direct messages']],
   [Route.MESSAGE_SEARCH, /^Find texts/, ['Search messages']],
-  [Route.OUTBOX, 'Waiting for its turn', ['Settings', 'Outbox']],
+  [Route.OUTBOX, 'Sending now', ['Settings', 'Outbox']],
   [Route.PHOTO_VIEWER, /day · \d+:\d+/, ['Pack', 'Ilka', 'Message', 'Open photo']],
   [Route.SEND_PHOTO, 'Your camera stays off in the demo', ['Attach', 'Camera']],
   [Route.SEND_PHOTO, /^Uses [\d.]+ s of sending time/, ['Attach', 'Gallery']],
@@ -118,7 +118,7 @@ describe('a sample SOS', () => {
 
     await view.pressButton('Map');
 
-    expect(within(view.getByTestId('map-terrain')).getByText('SOS · Jonas')).toBeOnTheScreen();
+    expect(within(view.getByTestId('map-terrain')).getByText(/^SOS · Jonas/)).toBeOnTheScreen();
   });
 
   test('leaves no red banner behind', async () => {

@@ -8,10 +8,7 @@ const closeSheet = phone => pressElement(getButton(phone, 'Close'), {position: {
 
 const pressRow = (phone, name) => pressElement(phone.getByRole('button', {name}).last());
 
-const captureWatch = async (preview, suffix) => {
-  const [phone] = preview.phones;
-  const capture = name => preview.capture(`watch/${name}${suffix}`);
-  await openTab(phone, 'Pack');
+const captureMembers = async ({preview, phone, capture}) => {
   await capture('pack');
 
   await openMember(phone, 'Ilka');
@@ -23,8 +20,9 @@ const captureWatch = async (preview, suffix) => {
   await closeSheet(phone);
   await pressButtons(phone, 'Gear check');
   await capture('gear-check');
+};
 
-  await pressButtons(phone, 'Back');
+const captureTrip = async ({phone, capture}) => {
   await pressRow(phone, /^Trip until/);
   await capture('trip');
 
@@ -36,8 +34,9 @@ const captureWatch = async (preview, suffix) => {
   await pressButtons(phone, 'End trip', 'End trip');
   await pressRow(phone, /^Start a trip/);
   await capture('start-trip');
+};
 
-  await closeSheet(phone);
+const captureRequests = async ({preview, phone, capture}) => {
   await pressButtons(phone, 'Roll call');
   await preview.advanceTime(MINUTE_MS);
   await preview.runInHost(async ({getMember}) => {
@@ -62,16 +61,23 @@ const captureWatch = async (preview, suffix) => {
   await capture('locate-request');
 };
 
-test('the watch', async ({openPreview}) => {
-  await captureWatch(await openPreview({scenario: 'trip'}), '');
-});
+const FLOWS = {members: captureMembers, trip: captureTrip, requests: captureRequests};
+const OPTIONS_BY_SUFFIX = {'': {}, '-large-text': SMALL_PHONE_WITH_LARGE_TEXT};
 
-test('the watch with large text', async ({openPreview}) => {
-  await captureWatch(
-    await openPreview({scenario: 'trip', ...SMALL_PHONE_WITH_LARGE_TEXT}),
-    '-large-text',
-  );
-});
+for (const [flowName, captureFlow] of Object.entries(FLOWS)) {
+  for (const [suffix, options] of Object.entries(OPTIONS_BY_SUFFIX)) {
+    test(`the watch: ${flowName}${suffix}`, async ({openPreview}) => {
+      const preview = await openPreview({scenario: 'trip', ...options});
+      const [phone] = preview.phones;
+      await openTab(phone, 'Pack');
+      await captureFlow({
+        preview,
+        phone,
+        capture: name => preview.capture(`watch/${name}${suffix}`),
+      });
+    });
+  }
+}
 
 test('the Pack tab in German', async ({openPreview}) => {
   const preview = await openPreview({scenario: 'trip', locale: 'de-DE', width: 320, height: 640});
