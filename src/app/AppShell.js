@@ -13,6 +13,7 @@ import {selectActivePackId} from '../redux/packs';
 import {selectAlarmingSos} from '../redux/sos';
 import SosAlarmOverlay from '../views/sos/SosAlarmOverlay';
 import SosButton from '../views/sos/SosButton';
+import UnstoredSosDialog from '../views/sos/UnstoredSosDialog';
 import RepairReportDialog from '../views/start/RepairReportDialog';
 import RootNavigator from './RootNavigator';
 
@@ -42,6 +43,7 @@ const AppShell = ({initialRouteName, children}) => {
                 <RootNavigator initialRouteName={initialRouteName} />
                 {children}
                 <RepairReportDialog />
+                <UnstoredSosDialog />
               </ModalHost>
             </CoverableView>
             {isAlarming && <SosAlarmOverlay sos={alarmingSos} />}

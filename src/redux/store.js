@@ -15,6 +15,7 @@ import {screenAwakeSlice} from './screenAwake';
 import {settingsSlice} from './settings';
 import {sosSlice} from './sos';
 import {threadsSlice} from './threads';
+import {unstoredSosSlice} from './unstoredSos';
 
 export const resetState = createAction('resetState');
 
@@ -34,6 +35,7 @@ const reduceSlices = combineSlices(
   settingsSlice,
   sosSlice,
   threadsSlice,
+  unstoredSosSlice,
 );
 
 /** `thunkDependencies` are the modules and services that thunks may use. */

@@ -7,6 +7,7 @@ import {
 } from '../redux/alarmTest';
 import {selectIsForeground} from '../redux/app';
 import {selectAlarmingSos} from '../redux/sos';
+import {selectIsUnstoredSosAlarming} from '../redux/unstoredSos';
 import {observeNotificationAction} from './notificationActions';
 import {observeStore} from './observeStore';
 
@@ -16,8 +17,11 @@ const STOP_TEST_ACTION_ID = 'stopAlarmTest';
 // The screen of a failed start has no button that could end the alarm.
 const selectShowsStartFailure = state => state.app.status === 'failed' && selectIsForeground(state);
 
+const selectIsSosAlarming = state =>
+  selectAlarmingSos(state) !== null || selectIsUnstoredSosAlarming(state);
+
 const selectIsAlarmDue = state =>
-  (selectAlarmingSos(state) !== null && !selectShowsStartFailure(state)) ||
+  (selectIsSosAlarming(state) && !selectShowsStartFailure(state)) ||
   selectAlarmTestStatus(state) === 'sounding';
 
 /** Sounds the alarm, in the foreground and in the background, while an SOS or the test is alarming. */

@@ -1,6 +1,7 @@
 import {APP_PHONE} from '../support/appPhone';
 import {emptyFile, eraseRootPage, restartWithDamage, truncateFile} from '../support/damagedFiles';
 import {renderPhones} from '../support/renderPhones';
+import {fillDisk} from '../support/testStorage';
 import {createTestPack} from '../support/testWorld';
 
 const openDamagedApp = async damageFile => {
@@ -33,4 +34,17 @@ test('a file that does not open offers to keep what is readable', async () => {
   await view.pressButton('Continue');
 
   expect(view.getByText('Ridge')).toBeOnTheScreen();
+});
+
+test('the alarm of an SOS that cannot be stored is silenced on screen', async () => {
+  const world = await createTestPack({memberCount: 2, type: APP_PHONE});
+  const [view] = await renderPhones(world, [world.ana]);
+  world.ana.services.spaceReserve.releaseSpace();
+  fillDisk(world.ana);
+  await view.runAction(() => world.ben.startSos());
+  await view.advanceTime(10_000);
+
+  await view.pressButton('Silence');
+
+  expect(world.ana.services.alarm.isSounding()).toBe(false);
 });
