@@ -210,6 +210,21 @@ describe('a factory radio', () => {
     expect(view.getByText(getPinText(phone))).toBeOnTheScreen();
   });
 
+  test('is offered both PINs at the next connection if its set-up was interrupted', async () => {
+    const {phone, view} = await connectRadio(FACTORY_RADIO);
+    await view.pressButton('Set up radio');
+    await view.runAction(() => phone.radio.setPower(false));
+    await view.advanceTime(90 * SECOND_MS);
+    await view.runAction(() => phone.radio.setPower(true));
+    await view.pressButton('Choose another radio');
+    await view.advanceTime(5 * SECOND_MS);
+    phone.services.radioLink.setConnectDelay(SECOND_MS);
+
+    await view.pressButton(/_a000/);
+
+    expect(view.getByText(/If this PIN is refused, try 123456/)).toBeOnTheScreen();
+  });
+
   test('shows its new PIN during the restart if it had none', async () => {
     const {phone, view} = await openPairing(FACTORY_RADIO);
     await view.runAction(() =>

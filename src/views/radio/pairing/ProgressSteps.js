@@ -40,7 +40,7 @@ const PinCard = ({title, pin, note}) => {
 /** The PIN is at the top, where the system's PIN dialog and its keyboard do not cover it. */
 export const ConnectingStep = ({flow: {radio, knownRadio, returnToScan}}) => {
   const {t} = useTranslation();
-  const pin = knownRadio?.pins[0] ?? FACTORY_PIN;
+  const [pin = FACTORY_PIN, ...earlierPins] = knownRadio?.pins ?? [];
   return (
     <Screen
       footer={<Button label={t('common.cancel')} variant="secondary" onPress={returnToScan} />}>
@@ -51,7 +51,11 @@ export const ConnectingStep = ({flow: {radio, knownRadio, returnToScan}}) => {
           note={t('pairing.connecting.preparedPinNote')}
         />
       ) : (
-        <PinCard title={t('pairing.connecting.savedPinPrompt')} pin={pin} />
+        <PinCard
+          title={t('pairing.connecting.savedPinPrompt')}
+          pin={pin}
+          note={earlierPins.length > 0 && t('radio.pin.earlier', {pins: earlierPins.join(', ')})}
+        />
       )}
       <RadioActivity
         icon="bluetooth-connect"
