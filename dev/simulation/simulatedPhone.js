@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy';
 import {createNanoEvents} from 'nanoevents';
 
 import {selectActivePack} from '../../src/redux/packs';
@@ -63,6 +64,8 @@ export const createSimulatedPhone = ({index, device, mesh}) => {
     setControls: device.setControls,
     /** The paired radio or, without one, the phone's own. */
     getRadio: () => mesh.getRadio(phone.runtime?.core.radio.getState().radio?.id ?? device.radioId),
+    /** Includes all radios, since pairing makes another one beep. */
+    getBeepCount: () => sumBy(mesh.getRadios(), radio => radio.getState().beepCount),
     getPack: () => phone.runtime && selectActivePack(phone.runtime.store.getState()),
     scanText: text => events.emit('scan', text),
     failCamera: () => events.emit('cameraFailure'),
