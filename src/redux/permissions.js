@@ -4,6 +4,7 @@ import {SECOND_MS} from '../timeUnits';
 import {showFailure} from './app';
 import {createThunk} from './createThunk';
 import {keepUnchanged} from './keepUnchanged';
+import {selectPacksWithoutKeys} from './membership';
 import {startPolling} from './startPolling';
 
 const PERMISSION_NAMES = ['bluetooth', 'camera', 'microphone', 'location', 'notifications'];
@@ -49,11 +50,14 @@ export const selectAlertProblems = state => selectAlertSettings(state).problems;
 export const selectCanAlertsSound = state =>
   !selectAlertProblems(state).some(problem => SILENCING_PROBLEMS.includes(problem));
 
-/** Returns 'on', 'limited' or 'off'. */
+/** Returns 'on', 'limited', 'off', or 'notReceiving' if a pack's keys are unreadable. */
 export const selectAlertLevel = state => {
   const problems = selectAlertProblems(state);
   if (problems.some(problem => BLOCKING_PROBLEMS.includes(problem))) {
     return 'off';
+  }
+  if (selectPacksWithoutKeys(state).length > 0) {
+    return 'notReceiving';
   }
   return problems.length > 0 ? 'limited' : 'on';
 };

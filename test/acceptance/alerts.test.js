@@ -13,6 +13,11 @@ const APPROXIMATE_LOCATION = {
   prepareServices: ({permissions}) => permissions.setStatus('location', 'approximate'),
 };
 
+const restartWithoutKeys = async ({services: {secureStorage}, restart}) => {
+  await Promise.all((await secureStorage.listSecretNames()).map(secureStorage.deleteSecret));
+  await restart();
+};
+
 describe('alerts', () => {
   test.each([
     ['notificationsDenied', /Alerts cannot reach you/, 'Turn on notifications'],
@@ -30,6 +35,24 @@ describe('alerts', () => {
     await view.runAction(() => phone.services.appState.setForeground(true));
 
     expect(view.getByText('Alerts are on')).toBeOnTheScreen();
+  });
+
+  test('are not called on while the radio is off', async () => {
+    const {phone, view} = await openSettings();
+    await view.pressButton(/^Alerts/);
+
+    await view.runAction(() => phone.radio.setPower(false));
+
+    expect(view.getByText(/some messages cannot reach it/)).toBeOnTheScreen();
+  });
+
+  test('lead from a pack without keys to the advice', async () => {
+    const {view} = await openTab('Chat', {preparePhone: restartWithoutKeys});
+
+    await view.pressTab('You could miss an SOS');
+    await view.pressButton(/Not listening for Ridge/);
+
+    expect(view.getByText(/cannot read the keys for this pack/)).toBeOnTheScreen();
   });
 
   test('name the volume that a muted iPhone uses', async () => {

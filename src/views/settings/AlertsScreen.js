@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useDispatch, useSelector} from 'react-redux';
+import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 
 import {useTheme} from '../../assets/theme';
 import ActionRow from '../../components/ActionRow';
@@ -21,6 +21,7 @@ import {
   startAlarmTest,
   stopAlarmTest,
 } from '../../redux/alarmTest';
+import {selectPacksWithoutKeys} from '../../redux/membership';
 import {
   openAlertSettings,
   openAppSettings,
@@ -30,14 +31,22 @@ import {
   selectLocationAccess,
   watchAlertSettings,
 } from '../../redux/permissions';
+import {selectIsRadioConnected} from '../../redux/radio';
 import {SECOND_MS} from '../../timeUnits';
 import ConnectionProblem from '../radio/ConnectionProblem';
 
 const getIconsByLevel = colors => ({
   on: {icon: 'bell-check-outline', color: colors.success},
   limited: {icon: 'bell-alert-outline', color: colors.warning},
+  notReceiving: {icon: 'bell-alert-outline', color: colors.warning},
   off: {icon: 'bell-off-outline', color: colors.warning},
 });
+
+// Settings shows the radio beside the alert level, so only this screen merges the two.
+const selectOverallLevel = state => {
+  const level = selectAlertLevel(state);
+  return level === 'on' && !selectIsRadioConnected(state) ? 'notReceiving' : level;
+};
 
 const SettingProblem = ({problem, onFix}) => {
   const {t} = useTranslation();
@@ -84,6 +93,21 @@ const LocationProblem = () => {
   return (
     locationAccess === 'approximate' && (
       <SettingProblem problem="locationApproximate" onFix={openSettings} />
+    )
+  );
+};
+
+const KeyProblems = () => {
+  const {t} = useTranslation();
+  const packs = useSelector(selectPacksWithoutKeys, shallowEqual);
+  return (
+    packs.length > 0 && (
+      <ProblemCard
+        title={t('notifications.notListeningForPack', {
+          pack: packs.map(({name}) => name).join(', '),
+        })}
+        message={t('errors.PACK_KEYS_MISSING')}
+      />
     )
   );
 };
@@ -204,7 +228,7 @@ const AlertsScreen = () => {
   const dispatch = useDispatch();
   const isVisible = useIsScreenVisible();
   const {problems} = useSelector(selectAlertSettings);
-  const level = useSelector(selectAlertLevel);
+  const level = useSelector(selectOverallLevel);
 
   useEffect(() => (isVisible ? dispatch(watchAlertSettings()) : undefined), [dispatch, isVisible]);
 
@@ -220,6 +244,7 @@ const AlertsScreen = () => {
       {problems.map(problem => (
         <AlertProblem key={problem} problem={problem} />
       ))}
+      <KeyProblems />
       <LocationProblem />
       <ConnectionProblem />
       <PhoneSettings />

@@ -4,15 +4,16 @@ import {useSelector} from 'react-redux';
 
 import {createStyleHook, useTheme} from '../../assets/theme';
 import Icon from '../../components/Icon';
-import {selectCanAlertsSound} from '../../redux/permissions';
+import {selectAlertLevel, selectCanAlertsSound} from '../../redux/permissions';
 
-/** A mark that is shown while a system setting silences the SOS alarm. */
+/** A mark that is shown while a system setting silences the SOS alarm, or a pack lacks its keys. */
 const AlertsWarningMark = ({style}) => {
   const {colors} = useTheme();
   const styles = useStyles();
   const {t} = useTranslation();
   const canAlertsSound = useSelector(selectCanAlertsSound);
-  if (canAlertsSound) {
+  const level = useSelector(selectAlertLevel);
+  if (canAlertsSound && level !== 'notReceiving') {
     return null;
   }
   return (

@@ -1,5 +1,6 @@
+import {startUnstoredSosAlarm} from '../../../src/redux/unstoredSos';
 import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
-import {openTab} from '../support/commonSteps';
+import {openTab, pressTab} from '../support/commonSteps';
 import {openMap} from '../support/mapSteps';
 import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
 import {expect, test} from '../support/preview';
@@ -64,6 +65,22 @@ test('damaged storage', async ({openPreview}) => {
   await damageStorage(app, 'deleteKeys');
   await openTab(app.phone, 'Chat');
   await app.captureState('storage/keys-missing', 'cannot read the keys');
+
+  await pressTab(app.phone, 'Settings');
+  await app.pressButton('Not listening for');
+  await app.captureState('alerts/keys-missing', 'some messages cannot reach it');
+});
+
+test('an SOS that cannot be stored', async ({openPreview}) => {
+  const app = await openStart(openPreview, {scenario: 'alone'});
+  await openTab(app.phone, 'Chat');
+
+  await app.runInPhone(
+    ({runtime}, action) => runtime.store.dispatch(action),
+    startUnstoredSosAlarm(),
+  );
+
+  await app.captureState('storage/unstored-sos', 'cannot save it');
 });
 
 test('Alerts and damaged storage on a small phone in German', async ({openPreview}) => {
