@@ -32,7 +32,7 @@ const TRANSFORMED_PACKAGES = [...ESM_PACKAGES, ...WORKER_PACKAGES];
 const nodeProject = {
   testEnvironment: '<rootDir>/test/jest/environment.js',
   setupFiles: ['<rootDir>/test/jest/setupCurveCache.js'],
-  setupFilesAfterEnv: ['<rootDir>/test/jest/setupErrorCheck.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/jest/setupAfterEach.js'],
   // Reading a global through the sandbox is many times slower than reading a parameter.
   sandboxInjectedGlobals: ['Array', 'Math', 'Number', 'Object', 'Uint8Array'],
   transform: {
@@ -55,8 +55,8 @@ const reactNativeProject = {
     '@shopify/flash-list/jestSetup',
   ],
   setupFilesAfterEnv: [
-    ...nodeProject.setupFilesAfterEnv,
     '<rootDir>/test/jest/setupReactNative.js',
+    ...nodeProject.setupFilesAfterEnv,
   ],
   transform: {
     ...nodeProject.transform,
@@ -64,18 +64,29 @@ const reactNativeProject = {
   },
 };
 
+// Jest loads and optimizes the app again for each test file. Unless the command names files, they
+// therefore run in a few batches, each of which loads it once.
+const isWholeRun = process.argv.slice(2).every(argument => argument.startsWith('-'));
+
+const selectFiles = projectName =>
+  isWholeRun
+    ? {roots: ['<rootDir>/test/jest/batches'], testMatch: [`**/${projectName}*.js`]}
+    : {roots: [`<rootDir>/test/${projectName}`]};
+
 module.exports = {
   // With an empty cache, lazily required modules are transformed inside the first test.
   testTimeout: 180_000,
   // Jest's default leaves one core free, which halves the speed of a two-core machine.
   maxWorkers: Math.max(2, os.availableParallelism() - 1),
   projects: [
-    {displayName: 'unit', roots: ['<rootDir>/test/unit'], ...nodeProject},
+    {displayName: 'unit', ...selectFiles('unit'), ...nodeProject},
     {displayName: 'native', roots: ['<rootDir>/test/native'], ...reactNativeProject},
     {
       displayName: 'acceptance',
-      roots: ['<rootDir>/test/acceptance'],
+      ...selectFiles('acceptance'),
       ...reactNativeProject,
+      // React Native's mocks record their arguments, which would keep every phone in memory.
+      clearMocks: true,
       // The virtual clock waits on the real setImmediate for promises to settle.
       fakeTimers: {enableGlobally: true, doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask']},
     },

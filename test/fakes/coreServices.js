@@ -12,13 +12,19 @@ import {createSqlJsDatabase} from './sqlJsDatabase';
 import {createOffsetClock} from './virtualClock';
 
 /** The services that `createCore` needs, for one phone on `mesh`. */
-export const createCoreServices = ({mesh, clock: sharedClock, random, nearbyRadioIds}) => {
+export const createCoreServices = ({
+  mesh,
+  clock: sharedClock,
+  random,
+  nearbyRadioIds,
+  databaseBytes,
+}) => {
   const clock = createOffsetClock(sharedClock);
   return {
     clock,
     random,
     logger: createFakeLogger(clock),
-    database: createSqlJsDatabase(),
+    database: createSqlJsDatabase(databaseBytes),
     secureStorage: createMemorySecureStorage(),
     settingsStorage: createMemorySettingsStorage(),
     spaceReserve: createFakeSpaceReserve(),

@@ -12,6 +12,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
 }));
 require('react-native-reanimated').setUpTests();
+// The import registers the cleanup after each test, for all the files of a batch.
+require('@testing-library/react-native');
 
 // A React warning fails the test. The stack navigator's one deprecation warning is not ours to fix.
 const {warn} = console;

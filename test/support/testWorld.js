@@ -1,5 +1,7 @@
 import keyBy from 'lodash/keyBy';
+import once from 'lodash/once';
 
+import {migrateSchema} from '../../src/database/migrations';
 import {encodeJoinCard} from '../../src/protocol/joinCard';
 import {generateIdentity} from '../../src/protocol/keys';
 import {createCore} from '../../src/runtime/core';
@@ -8,11 +10,21 @@ import {createCoreServices, exchangeJoinCodes, pairRadio} from '../fakes/coreSer
 import {createLegacyPack} from '../fakes/legacyPack';
 import {createMesh} from '../fakes/mesh/mesh';
 import {createSeededRandom, seedSecureRandom} from '../fakes/seededRandom';
+import {createSqlJsDatabase} from '../fakes/sqlJsDatabase';
 import {createVirtualClock} from '../fakes/virtualClock';
+import {phoneDatabases} from './phoneDatabases';
 import {startTestPhone} from './testPhone';
 
 const CALLSIGNS = ['Ana', 'Ben', 'Cleo', 'Dario', 'Edda', 'Finn', 'Greta', 'Hugo'];
 export const CORE_PHONE = {createServices: createCoreServices, createInstance: createCore};
+
+/** Resolves with an empty file of the current schema, so that no test phone has to migrate. */
+const getEmptyDatabaseFile = once(async () => {
+  const database = createSqlJsDatabase();
+  await database.open();
+  migrateSchema(database);
+  return database.exportFile();
+});
 
 /** A lossless simulated mesh in virtual time. Keys and jitter repeat for the same `seed`. */
 export const createTestWorld = ({seed = 1} = {}) => {
@@ -27,7 +39,9 @@ export const createTestWorld = ({seed = 1} = {}) => {
     const {type = CORE_PHONE, isPaired = true, radioState, prepareServices, locale} = options;
     const callsign = options.callsign ?? CALLSIGNS[phones.length];
     const radio = mesh.addRadio({id: `a${phones.length}00`, ...radioState});
-    const services = type.createServices({mesh, clock, random, locale});
+    const databaseBytes = await getEmptyDatabaseFile();
+    const services = type.createServices({mesh, clock, random, locale, databaseBytes});
+    phoneDatabases.push({...services.database});
     await prepareServices?.(services);
 
     const phone = await startTestPhone({...type, services, radio, callsign});

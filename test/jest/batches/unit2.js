@@ -1,0 +1,3 @@
+import {defineBatch} from './defineBatch';
+
+defineBatch('unit', 2);
