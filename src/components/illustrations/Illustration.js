@@ -31,7 +31,7 @@ const SCENES = {
 
 const WIDTH = 300;
 const HEIGHT = 200;
-const MIN_DISPLAY_HEIGHT = 96;
+const MIN_DISPLAY_HEIGHT = 80;
 const MAX_DISPLAY_HEIGHT = 220;
 const CONTOUR_COUNT = 8;
 const MAJOR_CONTOUR_INTERVAL = 3;

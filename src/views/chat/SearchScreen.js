@@ -2,13 +2,14 @@ import {FlashList} from '@shopify/flash-list';
 import isEmpty from 'lodash/isEmpty';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, ScrollView, Text} from 'react-native';
+import {Keyboard, Text} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {createStyleHook, useTheme} from '../../assets/theme';
 import Header from '../../components/Header';
 import KeyboardAvoidingArea from '../../components/KeyboardAvoidingArea';
+import ScrollArea from '../../components/ScrollArea';
 import SearchField from '../../components/SearchField';
 import {useServices} from '../../components/ServicesContext';
 import StatusMessage from '../../components/StatusMessage';
@@ -156,9 +157,9 @@ const SearchScreen = ({navigation}) => {
         onChangeText={text => setRequest({query: text, limit: RESULTS_PER_PAGE})}
       />
       {isEmpty(result?.messages) ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.status}>
+        <ScrollArea contentContainerStyle={[styles.status, {paddingBottom: bottom + 16}]}>
           <SearchStatus result={result} packName={packName} />
-        </ScrollView>
+        </ScrollArea>
       ) : (
         <FlashList
           key={result.query}
