@@ -9,6 +9,7 @@ import {createStyleHook, radius, useTheme} from '../../assets/theme';
 import ActionRow from '../../components/ActionRow';
 import AppText from '../../components/AppText';
 import Header from '../../components/Header';
+import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
 import Sheet from '../../components/Sheet';
@@ -17,35 +18,48 @@ import {SAMPLE_MEDIA_CREDITS} from '../../demo/sampleMedia';
 const LAST_INDEX = licences.packages.length - 1;
 
 /** Notices for the parts of the app that are not npm packages. */
-const Credits = () => {
+const Credits = ({onOpenLicence}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
+
+  const renderCredit = (key, name, notice = t(`settings.licences.${key}`)) => (
+    <ListRow
+      key={key}
+      title={name}
+      subtitle={notice}
+      trailing={<Icon name="chevron-right" size={20} color={colors.textSecondary} />}
+      onPress={() => onOpenLicence({name, text: licences.creditTexts[key]})}
+    />
+  );
 
   const renderSampleCredit = ({kind, title, copyright, license, licenseUrl}) => {
     const lines = compact([t(`settings.licences.samples.${kind}`), copyright, license, licenseUrl]);
-    return <ListRow key={kind} title={title} subtitle={lines.join('\n')} />;
+    return renderCredit(kind, title, lines.join('\n'));
   };
 
   return (
     <Section title={t('settings.licences.credits')}>
-      <ListRow title="FFmpeg" subtitle={t('settings.licences.ffmpeg')} />
-      <ListRow title="Mapbox" subtitle={t('settings.licences.mapbox')} />
-      <ListRow title="Material Design Icons" subtitle={t('settings.licences.icons')} />
+      {renderCredit('ffmpeg', 'FFmpeg')}
+      {renderCredit('mapbox', 'Mapbox')}
+      {renderCredit('icons', 'Material Design Icons')}
       {SAMPLE_MEDIA_CREDITS.map(renderSampleCredit)}
     </Section>
   );
 };
 
-/** `copyright` and `text` are empty for a package that is published without a licence file. */
-const LicenceSheet = ({name, licence, copyright, text, onClose}) => {
+/** Each paragraph is a text view, because iOS draws a very tall one blank. */
+const LicenceSheet = ({name, text, onClose}) => {
   const {colors} = useTheme();
   const styles = useStyles();
-  const {t} = useTranslation();
-  const paragraphs = compact([t('settings.licences.licence', {licence}), copyright, text]);
   return (
     <Sheet title={name} onClose={onClose}>
-      <AppText variant="caption" color={colors.textSecondary} style={styles.sheetText}>
-        {paragraphs.join('\n\n')}
-      </AppText>
+      <View style={styles.paragraphs}>
+        {text.split('\n\n').map((paragraph, index) => (
+          <AppText key={index} variant="caption" color={colors.textSecondary}>
+            {paragraph}
+          </AppText>
+        ))}
+      </View>
     </Sheet>
   );
 };
@@ -54,14 +68,19 @@ const LicencesScreen = () => {
   const styles = useStyles();
   const {t} = useTranslation();
   const {bottom} = useSafeAreaInsets();
-  const [openLibrary, setOpenLibrary] = useState(null);
+  const [openLicence, setOpenLicence] = useState(null);
+
+  const openLibrary = ({name, licence, copyright, textIndex}) => {
+    const parts = [t('settings.licences.licence', {licence}), copyright, licences.texts[textIndex]];
+    setOpenLicence({name, text: compact(parts).join('\n\n')});
+  };
 
   const renderLibrary = ({item: library, index}) => (
     <View style={[styles.row, index === 0 && styles.first, index === LAST_INDEX && styles.last]}>
       <ActionRow
         label={library.name}
         value={library.licence}
-        onPress={() => setOpenLibrary(library)}
+        onPress={() => openLibrary(library)}
       />
     </View>
   );
@@ -78,18 +97,12 @@ const LicencesScreen = () => {
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
           <>
-            <Credits />
+            <Credits onOpenLicence={setOpenLicence} />
             <Section title={t('settings.licences.libraries')} />
           </>
         }
       />
-      {openLibrary && (
-        <LicenceSheet
-          {...openLibrary}
-          text={licences.texts[openLibrary.textIndex]}
-          onClose={() => setOpenLibrary(null)}
-        />
-      )}
+      {openLicence && <LicenceSheet {...openLicence} onClose={() => setOpenLicence(null)} />}
     </>
   );
 };
@@ -100,7 +113,7 @@ const useStyles = createStyleHook(colors => ({
   row: {backgroundColor: colors.surface},
   first: {borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card},
   last: {borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card},
-  sheetText: {paddingHorizontal: 16},
+  paragraphs: {paddingHorizontal: 16, gap: 12},
 }));
 
 export default LicencesScreen;
