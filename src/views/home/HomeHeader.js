@@ -7,17 +7,20 @@ import {MergedBannersContext} from '../../components/Banner';
 import ErrorBoundary from '../../components/ErrorBoundary';
 import Header from '../../components/Header';
 import Touchable from '../../components/Touchable';
+import {useLocalRules} from '../../components/useLocalRules';
 import {useScreenBlur} from '../../components/useScreenBlur';
 import {selectPacks} from '../../redux/packs';
 import {selectIsRadioConnected} from '../../redux/radio';
 import {selectSosEvents} from '../../redux/sos';
+import BandBanner from '../radio/BandBanner';
 import RadioBanner from '../radio/RadioBanner';
 import SosBanners from '../sos/SosBanners';
 import LiveSharingBanner, {SharingChoiceBanner} from './LiveSharingBanner';
 import OtherVersionBanner from './OtherVersionBanner';
 
-const selectHasSeveralBanners = state =>
+const selectHasSeveralBanners = (state, isBandProhibited) =>
   [
+    isBandProhibited,
     selectSosEvents(state).length > 0,
     !selectIsRadioConnected(state),
     ...selectPacks(state).map(pack => pack.liveSharingUntil !== null),
@@ -29,11 +32,13 @@ const selectHasSeveralBanners = state =>
  */
 const StatusBanners = () => {
   const isLow = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
-  const hasSeveralBanners = useSelector(selectHasSeveralBanners);
+  const {isBandProhibited} = useLocalRules();
+  const hasSeveralBanners = useSelector(state => selectHasSeveralBanners(state, isBandProhibited));
   const [isExpanded, setExpanded] = useState(false);
   useScreenBlur(() => setExpanded(false));
   const otherBanners = (
     <>
+      <BandBanner />
       <RadioBanner />
       <OtherVersionBanner />
       <SharingChoiceBanner />

@@ -1,8 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
+
+// The screen's bars, the own row and two buttons.
+const HEIGHT_AROUND_ALONE_MESSAGE = 480;
 
 import {radius, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
@@ -60,6 +63,7 @@ const PackNotice = ({pack}) => {
 
 const PackMembers = ({pack}) => {
   const {t} = useTranslation();
+  const {height} = useWindowDimensions();
   const navigation = useNavigation();
   const [shownNodeId, setShownNodeId] = useState(null);
   const ownFix = useOwnFix(listOtherMembers(pack).some(member => member.fix));
@@ -82,9 +86,9 @@ const PackMembers = ({pack}) => {
     <View style={styles.listFooter}>
       {canManage && isAlone && (
         <>
-          <View style={styles.aloneMessage}>
+          <View style={{minHeight: height - HEIGHT_AROUND_ALONE_MESSAGE}}>
             <StatusMessage
-              icon="qrcode-scan"
+              illustration="singleTent"
               title={t('members.aloneTitle')}
               message={t('members.aloneMessage')}
             />
@@ -137,7 +141,6 @@ const styles = StyleSheet.create({
   titleLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8},
   title: {flexShrink: 1},
   listFooter: {paddingTop: 16, paddingBottom: 8, gap: 8},
-  aloneMessage: {paddingVertical: 24},
 });
 
 export default PackScreen;

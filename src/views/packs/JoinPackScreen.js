@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import Button from '../../components/Button';
 import Header from '../../components/Header';
+import Illustration from '../../components/illustrations/Illustration';
 import StepContent from '../../components/qr/StepContent';
 import Screen from '../../components/Screen';
 import {useBackButton} from '../../components/useBackButton';
@@ -49,6 +50,7 @@ const CallsignStep = ({header, initialCallsign, isPending, onSubmit}) => {
           onSubmitEditing={submitCallsign}
         />
       </StepContent>
+      <Illustration isCentered name="joining" />
     </Screen>
   );
 };

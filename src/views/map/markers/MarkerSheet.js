@@ -63,24 +63,24 @@ const MarkerSheet = ({marker, ownMarker, focus, onClose}) => {
   const {editButtons, editDialog} = useMapItemEditing(packId, kind === 'place' ? point : null);
   const isDestination = kind !== 'own';
 
+  const footer = isDestination && (
+    <View style={styles.buttons}>
+      <Button
+        icon="compass-outline"
+        label={t('map.marker.openCompass')}
+        style={styles.mainButton}
+        onPress={() => navigation.navigate(Route.COMPASS, {markerId: marker.id, focus})}
+      />
+      {editButtons}
+    </View>
+  );
   return (
     editDialog ?? (
-      <Sheet onClose={onClose}>
+      <Sheet footer={footer} onClose={onClose}>
         <View style={styles.content}>
           <MarkerSummary marker={marker} ownMarker={ownMarker} />
           {isDestination && <OwnFixNote ownMarker={ownMarker} />}
           <MarkerFacts marker={marker} />
-          {isDestination && (
-            <View style={styles.buttons}>
-              <Button
-                icon="compass-outline"
-                label={t('map.marker.openCompass')}
-                style={styles.mainButton}
-                onPress={() => navigation.navigate(Route.COMPASS, {markerId: marker.id, focus})}
-              />
-              {editButtons}
-            </View>
-          )}
           {isPerson(marker) && (
             <Button
               variant="secondary"
