@@ -26,7 +26,6 @@ const VALLEY_RGB = [196, 216, 180];
 const SUMMIT_RGB = [243, 238, 227];
 const CONTOUR_STYLE = {stroke: '#C4C5A8', strokeWidth: 0.9};
 const INDEX_CONTOUR_STYLE = {stroke: '#B3B193', strokeWidth: 1.3};
-const TRAIL_STYLE = {fill: 'none', stroke: '#A14A2A', strokeWidth: 2, dashLength: 5};
 
 /** Returns elevations from 0 to LEVEL_COUNT. Whole frequencies make them repeat with the tile. */
 const createElevationGrid = () => {
@@ -126,18 +125,6 @@ const createContourShape = ({x, y, radius, vertices}) => {
   return {x, y, radius, path: `${formatSmoothPath([x, y], controlPoints)}z`};
 };
 
-/** The trail winds from the tile's origin to the origin of the tile to the north-east. */
-const createTrailShape = () => {
-  const stepCount = 48;
-  const vertices = range(-0.5, stepCount + 1).map(step => {
-    const fraction = step / stepCount;
-    const swing = 70 * Math.sin(6 * Math.PI * fraction) + 36 * Math.sin(14 * Math.PI * fraction);
-    return [fraction * TILE_SIZE + swing, -fraction * TILE_SIZE + swing];
-  });
-  const [x, y] = [TILE_SIZE / 2, -TILE_SIZE / 2];
-  return {x, y, radius: TILE_SIZE / 2, path: formatSmoothPath([x, y], vertices)};
-};
-
 const getBandColor = level => {
   const channels = VALLEY_RGB.map((valley, index) =>
     Math.round(valley + ((SUMMIT_RGB[index] - valley) * level) / LEVEL_COUNT),
@@ -165,9 +152,6 @@ const contoursByLayer = groupBy(outermostFirst, ({depth, level, innerLevel}) =>
 const tile = {
   size: TILE_SIZE,
   backgroundColor: getBandColor(maxBy(closedContours, 'radius').outerLevel),
-  layers: [
-    ...Object.values(contoursByLayer).map(createContourLayer),
-    {...TRAIL_STYLE, shapes: [createTrailShape()]},
-  ],
+  layers: Object.values(contoursByLayer).map(createContourLayer),
 };
 writeFormattedFile(OUTPUT_FILE, JSON.stringify(tile));
