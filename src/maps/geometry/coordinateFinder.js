@@ -2,6 +2,7 @@
 // altitudes stay plain text.
 import {
   DEGREE_SIGN,
+  HEMISPHERE_WORDS,
   MINUS_SIGN,
   MINUTE_SIGN,
   parseCoordinates,
@@ -33,15 +34,19 @@ const COORDINATES = new RegExp(
   'g',
 );
 
+// After a number, this word would reverse the longitude.
+const WEST_WORD = new RegExp(String.raw`^ (?:${HEMISPHERE_WORDS.W.join('|')})\b`, 'i');
+
 /** Splits `text` into parts {text, point}. `point` is null unless the part is a position. */
 export const splitAtCoordinates = text => {
   const parts = [];
   let endIndex = 0;
   for (const match of text.matchAll(COORDINATES)) {
     const {point} = parseCoordinates(match[0]);
-    if (point) {
+    const matchEndIndex = match.index + match[0].length;
+    if (point && !WEST_WORD.test(text.slice(matchEndIndex))) {
       parts.push({text: text.slice(endIndex, match.index), point: null}, {text: match[0], point});
-      endIndex = match.index + match[0].length;
+      endIndex = matchEndIndex;
     }
   }
   return [...parts, {text: text.slice(endIndex), point: null}].filter(part => part.text !== '');

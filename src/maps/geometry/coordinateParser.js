@@ -1,6 +1,8 @@
 // Reads a position as people type it. Input with two possible readings is refused, never guessed.
 import Mgrs from 'geodesy/mgrs.js';
 import Utm from 'geodesy/utm.js';
+import findKey from 'lodash/findKey';
+import inRange from 'lodash/inRange';
 import isEqual from 'lodash/isEqual';
 import range from 'lodash/range';
 import sum from 'lodash/sum';
@@ -12,6 +14,7 @@ export const CoordinateErrorCode = {
   UNRECOGNIZED: 'COORDINATES_UNRECOGNIZED',
   AMBIGUOUS_SEPARATOR: 'COORDINATES_AMBIGUOUS_SEPARATOR',
   AMBIGUOUS_LETTER: 'COORDINATES_AMBIGUOUS_LETTER',
+  AMBIGUOUS_BAND: 'COORDINATES_AMBIGUOUS_BAND',
   HEMISPHERE_CONFLICT: 'COORDINATES_HEMISPHERE_CONFLICT',
   OUT_OF_RANGE: 'COORDINATES_OUT_OF_RANGE',
   GRID_MISMATCH: 'COORDINATES_GRID_MISMATCH',
@@ -25,10 +28,18 @@ export const MINUTE_SIGN = "['′’‘´`]";
 export const SECOND_SIGN = `(?:["″”“]|${MINUTE_SIGN}{2})`;
 export const MINUS_SIGN = '[-−–]';
 
+export const HEMISPHERE_WORDS = {
+  N: ['NORTH', 'NORD', 'NORTE'],
+  S: ['SOUTH', 'SÜD', 'SUD', 'SUR'],
+  E: ['EAST', 'OST', 'EST', 'ESTE'],
+  W: ['WEST', 'OUEST', 'OESTE', 'OVEST'],
+};
+
 const GEO_LINK = /^GEO:([-+\d.]+), ?([-+\d.]+)(?:,[-+\d.]+)?((?:;[^?]*)?)(?:\?(.*))?$/;
 const GEO_QUERY_POINT = /^([-+\d.]+)(?:,|%2C)(?: |%20)?([-+\d.]+)(?: |%20|\+)?(?:$|\(|%28)/;
+// Fractions of a metre are matched but not read.
 const UTM =
-  /^(?:UTM:? ?)?(\d\d?) ?([A-Z]) ?(0?\d{6}(?:\.\d+)?) ?M?E?[ ,;/]+(\d{1,8}(?:\.\d+)?) ?M?N?$/;
+  /^(?:UTM:? ?)?(?:ZONE )?(\d\d?) ?([A-Z]),? ?(?:E:? ?)?(0?\d{6})(?:\.\d+|,\d\d?)? ?M?E?[ ,;/]+(?:N:? ?)?(\d{1,8})(?:\.\d+|,\d\d?)? ?M?N?$/;
 const MGRS = /^(?:MGRS:? ?)?(\d\d?) ?([A-Z]) ?([A-Z]{2}) ?(\d{2,10})(?: (\d{2,5}))?$/;
 const AXIS_LABEL = '(?:(LAT)(?:ITUDE)?|(LON|LNG)(?:G|GITUDE)?)[.:= ]*';
 const createPartPattern = maxDigitCount => String.raw`(\d{1,${maxDigitCount}}(?:[.,]\d+)?)`;
@@ -44,6 +55,8 @@ const BAND_LETTERS = 'CDEFGHJKLMNPQRSTUVWX';
 const BAND_DEGREES = 8;
 // A position that was rounded on a band's edge may fall just outside it.
 const BAND_TOLERANCE_DEGREES = 0.05;
+// From 32° N to 40° N. In the southern hemisphere, these northings lie between 58° S and 50° S.
+const BAND_S_NORTHINGS_M = [3_535_000, 4_438_000];
 
 const normalizeText = text =>
   text
@@ -55,8 +68,10 @@ const normalizeText = text =>
     .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
     .replace(/\s+/g, ' ')
     .trim()
+    .replace(/\.$/, '')
     .replace(/^[([] ?(.*?) ?[)\]]$/, '$1')
-    .toUpperCase();
+    .toUpperCase()
+    .replace(/\p{L}+/gu, word => findKey(HEMISPHERE_WORDS, words => words.includes(word)) ?? word);
 
 const createPoint = (latitude, longitude) => {
   if (!(Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180)) {
@@ -69,7 +84,7 @@ const createPoint = (latitude, longitude) => {
 const parseGeoLink = ([, latitude, longitude, parameters, query = '']) => {
   const searchText = /(?:^|&)Q=([^&]*)/.exec(query)?.[1];
   const queryMatch = GEO_QUERY_POINT.exec(searchText ?? '');
-  const isPlaceholder = searchText !== undefined && !Number(latitude) && !Number(longitude);
+  const isPlaceholder = !Number(latitude) && !Number(longitude);
   if ((isPlaceholder && !queryMatch) || /;CRS=(?!WGS84)/.test(parameters)) {
     throw new AppError(CoordinateErrorCode.UNRECOGNIZED, 'geo link has no WGS 84 position');
   }
@@ -101,15 +116,21 @@ const assertInBand = (point, band) => {
   return point;
 };
 
-/** `letter` is a latitude band. N and S name a hemisphere if the northing is outside that band. */
+const getBand = ({latitude}) => BAND_LETTERS[Math.floor((latitude + 80) / BAND_DEGREES)];
+
+/** `letter` is a latitude band or a hemisphere. For N, both readings give the same point. */
 const parseUtm = ([, zone, letter, easting, northing]) => {
-  const convertToPoint = hemisphere =>
-    convertGridReference(
-      () => new Utm(Number(zone), hemisphere, Number(easting), Number(northing)),
-    );
-  const point = convertToPoint(letter >= 'N' ? 'N' : 'S');
-  const isHemisphere = ['N', 'S'].includes(letter) && !isInBand(point, letter);
-  return isHemisphere ? convertToPoint(letter) : assertInBand(point, letter);
+  const isHemisphere = ['N', 'S'].includes(letter);
+  const hemisphere = letter < 'N' || letter === 'S' ? 'S' : 'N';
+  const point = convertGridReference(
+    () => new Utm(Number(zone), hemisphere, Number(easting), Number(northing)),
+  );
+  if (letter === 'S' && inRange(Number(northing), ...BAND_S_NORTHINGS_M)) {
+    const message = `northing ${northing} is valid in band S and in the southern hemisphere`;
+    const details = {northZone: `${zone}N`, southZone: zone + getBand(point)};
+    throw new AppError(CoordinateErrorCode.AMBIGUOUS_BAND, message, details);
+  }
+  return isHemisphere ? point : assertInBand(point, letter);
 };
 
 const parseMgrs = ([, zone, band, square, firstDigits, secondDigits = '']) => {
@@ -192,8 +213,8 @@ const convertAnglePair = pair => {
 
 const parseAngles = text => {
   const pairs = listAnglePairs(text);
-  // "46,5" is more likely one number than two.
-  if (pairs.length === 0 || /^-?\d+,\d+$/.test(text)) {
+  // "46,5" and "46 21.9" are more likely one angle than two.
+  if (pairs.length === 0 || matchAngle(text)) {
     throw new AppError(CoordinateErrorCode.UNRECOGNIZED, 'text has no known coordinate format');
   }
   if (pairs.length > 1) {

@@ -49,6 +49,11 @@ describe('parseCoordinates', () => {
     'Lon: 7.835, Lat: 46.558',
     'UTM 32 T 0410703mE 5156707mN',
     '32N 410703 5156707',
+    'Zone 32T E 410703 N 5156707',
+    '32T 410703,2 5156707,4',
+    '46.558, 7.835.',
+    '46.558 North, 7.835 East',
+    '46,558° Nord 7,835° Ost',
   ])('reads %j', text => {
     expect(parseCoordinates(text).point).toEqual(matchPoint(46.558, 7.835));
   });
@@ -61,7 +66,9 @@ describe('parseCoordinates', () => {
     ["-0°30' -0°15'", -0.5, -0.25],
     ['19G 500000 5017050', -45, -69],
     ['19S 500000 5017050', -45, -69],
-    ['33S 500000 4205815', 38, 15],
+    ['37S 500000 9668407', -3, 39],
+    ['33N 500000 4205815', 38, 15],
+    ['49,27 Süd 73,04 West', -49.27, -73.04],
     ['4Q FJ 12345 67890', 21.4098, -157.91608],
   ])('reads %j as %d, %d', (text, latitude, longitude) => {
     expect(parseCoordinates(text).point).toEqual(matchPoint(latitude, longitude));
@@ -72,8 +79,11 @@ describe('parseCoordinates', () => {
     ['Planika hut', 'UNRECOGNIZED'],
     ['46.558', 'UNRECOGNIZED'],
     ['46,55', 'UNRECOGNIZED'],
+    ['46° 33.48', 'UNRECOGNIZED'],
+    ['46 33.48', 'UNRECOGNIZED'],
     ['46 33 7', 'UNRECOGNIZED'],
     ['46.558, 7.835, 12', 'UNRECOGNIZED'],
+    ['geo:0,0', 'UNRECOGNIZED'],
     ['geo:0,0?q=Planika', 'UNRECOGNIZED'],
     ['geo:46.5,7.8;crs=moon-2011', 'UNRECOGNIZED'],
     ['46,5,7', 'AMBIGUOUS_SEPARATOR'],
@@ -91,7 +101,27 @@ describe('parseCoordinates', () => {
     expect(parseCoordinates(text).error?.code).toBe(`COORDINATES_${expectedCause}`);
   });
 
-  test.each([formatDecimalDegrees, formatUtm])('reads what %p writes', formatPoint => {
+  test.each([
+    ['Etna', '33S 500000 4178000', {northZone: '33N', southZone: '33F'}],
+    ['Torres del Paine', '18S 640000 4350000', {northZone: '18N', southZone: '18F'}],
+  ])('names both readings of the UTM letter S at %s', (title, text, details) => {
+    expect(parseCoordinates(text).error).toMatchObject({
+      code: 'COORDINATES_AMBIGUOUS_BAND',
+      details,
+    });
+  });
+
+  test.each([
+    [32.001, 15],
+    [39.999, 12.001],
+  ])('never reads the edge of band S at %d, %d as the south', (latitude, longitude) => {
+    expect(parseCoordinates(formatUtm({latitude, longitude})).point).toBeNull();
+  });
+
+  test.each([
+    ['decimal degrees', formatDecimalDegrees],
+    ['UTM, with N for band S', point => formatUtm(point).replace('S', 'N')],
+  ])('reads what the app writes as %s', (title, formatPoint) => {
     const pointArbitrary = fc.record({
       latitude: fc.integer({min: -79_900, max: 83_900}).map(value => value / 1000),
       longitude: fc.integer({min: -179_900, max: 179_900}).map(value => value / 1000),
@@ -142,6 +172,8 @@ describe('splitAtCoordinates', () => {
     'Only 5° 10 km on',
     'Call 0041 79 123456 1234567',
     'At 46.5580 7.8350 W',
+    'At 46.5580 7.8350 west',
+    'At 18S 640000 4350000',
     'At 46,5580 N 7,8350 O',
     'At S 46.5580 7.8350',
     'At 46°33\'28" 7°50\'06"W',
