@@ -8,14 +8,17 @@ const CHUNK_BYTES = 65_536;
 const ROOT_START_TAG = /<([\w.-]+:)?gpx[\s/>]/;
 const ENCODING_DECLARATION = /^\s*<\?xml[^>]*\sencoding\s*=\s*["']([\w.:-]{1,40})["']/;
 
-/** Resolves with null if `encoding` is unknown or `bytes` are not valid in it. */
+/**
+ * Resolves with null if `encoding` is unknown or `bytes` are not valid in it. An incomplete last
+ * character is dropped, so that the reader reports the truncation.
+ */
 const decodeStrictly = async (bytes, encoding, yieldToEventLoop) => {
   const count = Math.ceil(bytes.length / CHUNK_BYTES);
   try {
     const decoder = new TextDecoder(encoding, {fatal: true});
     const decodeChunk = index =>
       decoder.decode(bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES), {
-        stream: index < count - 1,
+        stream: true,
       });
     return (await computeInBatches({count, batchSize: 1, yieldToEventLoop}, decodeChunk)).join('');
   } catch {

@@ -28,6 +28,17 @@ export const DETAIL_LEVELS = [
 const listSegmentChunks = segments =>
   segments.filter(points => points.length > 0).map(splitIntoChunks);
 
+const assertCoordinates = ({latitude, longitude}) => {
+  if (!(Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180)) {
+    throw new RangeError(`point must be within ±90, ±180 degrees, got ${latitude}, ${longitude}`);
+  }
+};
+
+const simplifyChunk = (points, detailLevel) => {
+  points.forEach(assertCoordinates);
+  return simplifyChunkWithProfile(points, DETAIL_LEVELS[detailLevel].toleranceM);
+};
+
 const encodeSimplifiedSegments = (segments, detailLevel) => {
   assertIntegerInRange('segment count', segments.length, 1, Infinity);
   const columnScale = getColumnScale(segments.flat());
@@ -40,9 +51,8 @@ const encodeSimplifiedSegments = (segments, detailLevel) => {
 
 /** Encodes at least one point, within the `maxErrorM` of `detailLevel`. There is no size limit. */
 export const encodeRoute = (segments, {detailLevel = 0} = {}) => {
-  const {toleranceM} = DETAIL_LEVELS[detailLevel];
   const simplifiedSegments = listSegmentChunks(segments).map(chunks =>
-    joinChunks(chunks.map(chunk => simplifyChunkWithProfile(chunk, toleranceM))),
+    joinChunks(chunks.map(chunk => simplifyChunk(chunk, detailLevel))),
   );
   return encodeSimplifiedSegments(simplifiedSegments, detailLevel);
 };
@@ -50,13 +60,12 @@ export const encodeRoute = (segments, {detailLevel = 0} = {}) => {
 /** `encodeRoute` in time slices. Resolves with null if the stream would exceed `maxBytes`. */
 export const encodeRouteWithinLimit = async (segments, options) => {
   const {maxBytes, detailLevel = 0, yieldToEventLoop = noop} = options;
-  const {toleranceM} = DETAIL_LEVELS[detailLevel];
   const simplifiedSegments = [];
   let pointCount = 0;
   for (const chunks of listSegmentChunks(segments)) {
     const simplifiedChunks = [];
     for (const chunk of chunks) {
-      const points = simplifyChunkWithProfile(chunk, toleranceM);
+      const points = simplifyChunk(chunk, detailLevel);
       simplifiedChunks.push(points);
       pointCount += points.length;
       if (pointCount > maxBytes * MAX_REAL_POINTS_PER_BYTE) {

@@ -110,6 +110,12 @@ describe('refuses', () => {
     await expect(parseGpx(encodeText(text))).rejects.toMatchObject({code: expectedCode});
   });
 
+  test('a file that ends inside a character as truncated', async () => {
+    const bytes = encodeText('<gpx><trk><name>Hü').slice(0, -1);
+
+    await expect(parseGpx(bytes)).rejects.toMatchObject({code: 'GPX_TRUNCATED'});
+  });
+
   test('a latitude above 90 with its line number', async () => {
     await expect(parseBody('<wpt lat="91" lon="1"/>')).rejects.toMatchObject({
       details: {lineNumber: 3},

@@ -62,6 +62,13 @@ test('refuses a route without points', () => {
   expect(() => encodeRoute([[]])).toThrow(RangeError);
 });
 
+test.each([{latitude: NaN}, {longitude: NaN}, {longitude: 400}])(
+  'refuses a point with %p',
+  change => {
+    expect(() => encodeRoute([[HIKE[0], {...HIKE[1], ...change}, HIKE[2]]])).toThrow(RangeError);
+  },
+);
+
 test('encodes the same stream in time slices', async () => {
   expect(await encodeRouteWithinLimit([HIKE], {maxBytes: 2000})).toEqual(encodeRoute([HIKE]));
 });
