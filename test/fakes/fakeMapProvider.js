@@ -1,12 +1,11 @@
 import AppError from '../../src/AppError';
-import {countTileBundles} from '../../src/maps/geometry/tileBundles';
+import {estimateSizeBytes} from '../../src/maps/geometry/tileBundles';
 import {MapErrorCode} from '../../src/maps/mapProvider';
 
 const STEP_COUNT = 20;
 const STEP_DURATION_MS = 400;
 // The scripts 'fail' and 'stall' end at 40%.
 const LAST_STEP_BEFORE_PROBLEM = 8;
-const TILE_BUNDLE_BYTES = 7_300_000;
 
 /** The MapProvider of src/maps/mapProvider.js. It stores nothing but each tile region's progress. */
 export const createFakeMapProvider = ({clock}) => {
@@ -31,7 +30,7 @@ export const createFakeMapProvider = ({clock}) => {
     });
 
   const runSteps = async ({name, bounds, maxZoom}, {onProgress, signal}) => {
-    const totalBytes = countTileBundles([{...bounds, maxZoom}]) * TILE_BUNDLE_BYTES;
+    const totalBytes = estimateSizeBytes([{...bounds, maxZoom}]);
     let stepCount = stepCountsByName.get(name) ?? 0;
     while (stepCount < STEP_COUNT) {
       await waitForStep(signal);

@@ -13,8 +13,9 @@ import {useFormatters} from '../../components/useFormatters';
 import {expandBounds, measureBounds} from '../../maps/geometry/bounds';
 import {
   AREA_MAX_ZOOM,
-  countTileBundles,
-  MAX_TILE_BUNDLE_COUNT,
+  estimateSizeBytes,
+  exceedsTileBundleLimit,
+  MEGABYTE_BYTES,
 } from '../../maps/geometry/tileBundles';
 import {getRouteGeometry} from '../../redux/mapItems';
 import {downloadArea} from '../../redux/maps';
@@ -28,18 +29,18 @@ const ROUTE_MARGIN_M = 3000;
 export const getRouteMapBounds = route =>
   expandBounds(getRouteGeometry(route).bounds, ROUTE_MARGIN_M);
 
-/** Returns the `sizeText` of `bounds`, its `allowancePct` and whether it `isTooLarge`. */
+/** Returns whether `bounds` `isTooLarge`, and a `sizeText` of its sides and its download. */
 const useAreaSize = bounds => {
   const {t} = useTranslation();
-  const {formatDistance} = useFormatters();
+  const {formatDistance, formatNumber} = useFormatters();
   const {widthM, heightM} = measureBounds(bounds);
   const [width, height] = [widthM, heightM].map(sideM => formatDistance(round(sideM, -3)));
-  const fraction = countTileBundles([{...bounds, maxZoom: AREA_MAX_ZOOM}]) / MAX_TILE_BUNDLE_COUNT;
-  return {
-    sizeText: t('offlineMaps.area.size', {width, height}),
-    allowancePct: Math.ceil(100 * fraction),
-    isTooLarge: fraction > 1,
-  };
+  const regions = [{...bounds, maxZoom: AREA_MAX_ZOOM}];
+  const isTooLarge = exceedsTileBundleLimit(regions);
+  const sidesText = t('offlineMaps.area.size', {width, height});
+  const megabytes = formatNumber(round(estimateSizeBytes(regions) / MEGABYTE_BYTES, -1));
+  const downloadText = t('offlineMaps.area.estimate', {megabytes});
+  return {isTooLarge, sizeText: isTooLarge ? sidesText : `${sidesText} · ${downloadText}`};
 };
 
 /** Offers trail detail around an EncodedRoute. */
@@ -48,16 +49,13 @@ export const RouteAreaCard = ({route}) => {
   const {colors} = useTheme();
   const {startDownload, isPending, limitDialog} = useRegionDownload();
   const bounds = getRouteMapBounds(route);
-  const {sizeText, allowancePct, isTooLarge} = useAreaSize(bounds);
-  const cost = isTooLarge
-    ? t('offlineMaps.route.tooLarge')
-    : t('offlineMaps.route.allowance', {percent: allowancePct});
+  const {sizeText, isTooLarge} = useAreaSize(bounds);
   return (
     <Section>
       <MapSketch height={168} segments={getRouteGeometry(route).segments} bounds={bounds} />
       <ListRow
         title={route.name}
-        subtitle={`${sizeText} · ${cost}`}
+        subtitle={isTooLarge ? `${sizeText} · ${t('offlineMaps.route.tooLarge')}` : sizeText}
         subtitleColor={isTooLarge ? colors.warning : undefined}
       />
       <Button

@@ -14,14 +14,13 @@ import ProgressBar from '../../components/ProgressBar';
 import {useCommand} from '../../components/useCommand';
 import {useFormatters} from '../../components/useFormatters';
 import {getCountryName} from '../../locales/countryNames';
+import {MEGABYTE_BYTES} from '../../maps/geometry/tileBundles';
 import {
   deleteRegion,
   interruptDownloads,
   retryRegion,
   selectActiveRegionId,
 } from '../../redux/maps';
-
-const MEGABYTE_BYTES = 1_000_000;
 
 const getStyleByStatus = colors => ({
   waiting: {icon: 'clock-outline', color: colors.textSecondary},

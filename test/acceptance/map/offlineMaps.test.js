@@ -69,7 +69,7 @@ test('completes a failed download on "Try again"', async () => {
   await view.pressButton('Try again');
   await view.advanceTime(DOWNLOAD_MS);
 
-  expect(view.getByText('Ready · 43.8 MB')).toBeOnTheScreen();
+  expect(view.getByText('Ready · 85.3 MB')).toBeOnTheScreen();
 });
 
 test('shows the grid while another region downloads', async () => {

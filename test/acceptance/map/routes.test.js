@@ -119,7 +119,7 @@ describe('with a route', () => {
   test('Offline maps downloads the area around it', async () => {
     const {view, ana, chooseMapAction} = await openMapWithRoute();
     await chooseMapAction('Offline maps');
-    expect(view.getByText(/^6 km × 10 km/)).toBeOnTheScreen();
+    expect(view.getByText('6 km × 10 km · about 90 MB')).toBeOnTheScreen();
 
     await view.pressButton('Download the map for this route');
 

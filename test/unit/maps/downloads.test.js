@@ -30,7 +30,7 @@ test('stores a downloaded country as ready, with its size', async () => {
   const {listStoredRegions} = await downloadSlovenia('complete');
 
   expect(await listStoredRegions()).toMatchObject([
-    {countryCode: 'SI', maxZoom: 10, state: 'ready', progressPct: 100, sizeBytes: 43_800_000},
+    {countryCode: 'SI', maxZoom: 10, state: 'ready', progressPct: 100, sizeBytes: 85_300_000},
   ]);
 });
 

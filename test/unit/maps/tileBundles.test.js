@@ -1,5 +1,9 @@
 import countryBounds from '../../../src/maps/geometry/countryBounds.json';
-import {countTileBundles, exceedsTileBundleLimit} from '../../../src/maps/geometry/tileBundles';
+import {
+  countTileBundles,
+  estimateSizeBytes,
+  exceedsTileBundleLimit,
+} from '../../../src/maps/geometry/tileBundles';
 import {createTestMaps} from './testMaps';
 
 const SLOVENIA_BOUNDS = {west: 13.37, south: 45.42, east: 16.52, north: 46.88};
@@ -26,6 +30,12 @@ test('counts a tile bundle that two regions share once', () => {
 
 test('counts only the two sides of the antimeridian', () => {
   expect(countTileBundles([{west: 179, south: -20, east: -179, north: -19, maxZoom: 10}])).toBe(9);
+});
+
+test('estimates the size of a small area from whole tile bundles', () => {
+  const area = {west: 13.82, south: 46.36, east: 13.83, north: 46.37, maxZoom: 14};
+
+  expect(estimateSizeBytes([area])).toBe(89_550_000);
 });
 
 test('finds that the whole world exceeds the limit', () => {
