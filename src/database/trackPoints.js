@@ -8,28 +8,31 @@ const SAME_POINT_DEGREES = 0.00003;
 const MOVEMENT_DEGREES = 0.0012;
 const MOVEMENT_WINDOW_MS = 6 * HOUR_MS;
 
-/** Adds `fix` to the member's track, unless its time is unknown or it repeats a stored point. */
+/**
+ * Adds `fix` to the member's track, unless its time is unknown or it repeats a stored point.
+ * `fix.isDirect` marks one from a direct message.
+ */
 export const insertTrackPoint = (transaction, {packId, nodeId}, fix) => {
-  const {fixedAt, latitude, longitude, altitudeM = null} = fix;
+  const {fixedAt, latitude, longitude, altitudeM = null, isDirect = false} = fix;
   if (fixedAt === null) {
     return;
   }
   transaction.execute(
-    `INSERT INTO trackPoints SELECT ?1, ?2, ?3, ?4, ?5, ?6 WHERE NOT EXISTS (
+    `INSERT INTO trackPoints SELECT ?1, ?2, ?3, ?4, ?5, ?6, ?7 WHERE NOT EXISTS (
        SELECT 1 FROM trackPoints WHERE packId = ?1 AND nodeId = ?2
          AND fixedAt BETWEEN ?3 - ${REPEAT_WINDOW_MS} AND ?3 + ${REPEAT_WINDOW_MS}
          AND (ABS(fixedAt - ?3) < ${MIN_INTERVAL_MS}
            OR ABS(latitude - ?4) + ABS(longitude - ?5) < ${SAME_POINT_DEGREES}))`,
-    [packId, nodeId, fixedAt, latitude, longitude, altitudeM],
+    [packId, nodeId, fixedAt, latitude, longitude, altitudeM, Number(isDirect)],
   );
 };
 
 /** Returns the member's {latitude, longitude, altitudeM, fixedAt} from `since` on, oldest first. */
-export const listTrackPoints = (transaction, {packId, nodeId, since = 0}) =>
+export const listTrackPoints = (transaction, {packId, nodeId, since = 0, includesDirect = true}) =>
   transaction.execute(
     `SELECT latitude, longitude, altitudeM, fixedAt FROM trackPoints
-     WHERE packId = ? AND nodeId = ? AND fixedAt >= ? ORDER BY fixedAt`,
-    [packId, nodeId, since],
+     WHERE packId = ? AND nodeId = ? AND fixedAt >= ? AND (? OR NOT isDirect) ORDER BY fixedAt`,
+    [packId, nodeId, since, Number(includesDirect)],
   );
 
 /** Returns {nodeId, latitude, longitude} of where each member came from to their position. */

@@ -23,7 +23,7 @@ export const exportGpx = async (pack, {messaging, includesDirect, yieldToEventLo
     await yieldToEventLoop();
   }
   for (const {nodeId, callsign} of pack.members) {
-    const points = await messaging.listTrackPoints({packId: pack.id, nodeId});
+    const points = await messaging.listTrackPoints({packId: pack.id, nodeId, includesDirect});
     if (points.length > 0) {
       tracks.push({name: callsign, segments: splitAtGaps(points)});
     }

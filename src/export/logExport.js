@@ -10,6 +10,7 @@ import {createLogTimes} from './logTimes';
 // Only the first line of an entry starts in the first column, so no text can pose as an entry.
 const TEXT_INDENT = '          | ';
 const DETAIL_INDENT = '          ';
+const UNKNOWN_TIME = '??:??:??';
 const ANSWER_KEYS = {gotIt: 'gotIt.action', ok: 'stickers.ok', needHelp: 'stickers.needHelp'};
 const LINE_BREAKS = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/g;
 const CONTROL_CHARACTERS = /[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu;
@@ -92,7 +93,7 @@ const createLogFormatter = (pack, {t, language}, formatTime) => {
       `${getName(nodeId)} (${t(ANSWER_KEYS[answer])}) ${formatTime(answeredAt, sentAt)}`;
     const [receipts, missingReceipts] = partition(deliveries, 'ackedAt');
     return [
-      `${formatTime(sentAt, sentAt)}  ${indentText(text)}`,
+      `${message.isTimeUnknown ? UNKNOWN_TIME : formatTime(sentAt, sentAt)}  ${indentText(text)}`,
       ...(content.places ?? []).map(place => `${TEXT_INDENT}${place.name}: ${formatPoint(place)}`),
       ...listDetailLines({
         position: point && formatPoint(point, sentAt),
@@ -124,6 +125,13 @@ const listThreadMessages = async (thread, {messaging, yieldToEventLoop}) => {
   return pages.reverse().flat();
 };
 
+/** Resolves with the member's newest position that did not come in a direct message, if any. */
+const findSharedFix = async (messaging, packId, {nodeId, fix}) => {
+  const point = (await messaging.listTrackPoints({packId, nodeId, includesDirect: false})).at(-1);
+  // A track point has no accuracy.
+  return point && point.fixedAt === fix?.fixedAt ? fix : point;
+};
+
 /** Resolves with a plain text of the members and the messages of a PackView, in the app's language. */
 export const exportLog = async (
   pack,
@@ -144,8 +152,13 @@ export const exportLog = async (
     `${t('tripExport.files.txt.title')}: ${pack.name}`,
     t('tripExport.log.origin', {callsign: getName(pack.ownNodeId), time: formatTime(now)}),
     ...listHeadingLines(t('tripExport.log.members')),
-    ...pack.members.flatMap(listMemberLines),
   ];
+
+  for (const member of pack.members) {
+    const fix = includesDirect ? member.fix : await findSharedFix(messaging, pack.id, member);
+    lines.push(...listMemberLines({...member, fix}));
+    await yieldToEventLoop();
+  }
 
   for (const {threadId, title} of threads) {
     const messages = await listThreadMessages(

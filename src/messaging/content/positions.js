@@ -18,8 +18,10 @@ export const savePositionIfNewer = (transaction, member, fix) => {
   storeFix(transaction, member, fix);
 };
 
-export const applyPosition = (transaction, message, {position}) =>
-  savePositionIfNewer(transaction, getSenderKey(message), convertToFix(position, message));
+export const applyPosition = (transaction, message, {position}) => {
+  const fix = {...convertToFix(position, message), isDirect: message.isDirect};
+  savePositionIfNewer(transaction, getSenderKey(message), fix);
+};
 
 export const buildPositionContent = ({type, position}, message) => ({
   type,

@@ -8,6 +8,7 @@ import {exportLog} from '../../../src/export/logExport';
 import {createI18n} from '../../../src/locales/i18n';
 import {readImport} from '../../../src/maps/gpxImport';
 import {MINUTE_MS} from '../../../src/timeUnits';
+import {injectMessage, loseFrames} from '../../support/testFrames';
 import {createTestPack} from '../../support/testWorld';
 
 const SPRING = {kind: 'water', name: '<b>B & "B"</b>', latitude: 46.37, longitude: 13.845};
@@ -19,6 +20,7 @@ const exportText = async (exportFile, phone, options) =>
     messaging: phone.messaging,
     i18n: createI18n(),
     now: phone.services.clock.getTime(),
+    includesDirect: false,
     yieldToEventLoop: noop,
     ...options,
   });
@@ -81,6 +83,35 @@ describe('the log', () => {
     );
   });
 
+  test('marks where messages are missing', async () => {
+    const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
+    await loseFrames(ben, frame => frame.msgId <= 2);
+    for (const text of ['One', 'Two', 'Three']) {
+      await ana.sendText(text);
+    }
+    await advanceTime(5 * MINUTE_MS);
+
+    expect(await exportText(exportLog, ben)).toMatch(
+      /Up to 2 messages from Ana have not arrived\n[\d:]{8} {2}Ana: Three/,
+    );
+  });
+
+  test('gives only the arrival of a message whose time of writing is unknown', async () => {
+    const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
+    const content = {type: 'text', text: 'Turn back'};
+    await injectMessage(ana, {
+      senderNodeId: ben.nodeId,
+      msgId: 1,
+      content,
+      sentAt: 0,
+      ageMs: null,
+      isRepair: true,
+    });
+    await advanceTime(MINUTE_MS);
+
+    expect(await exportText(exportLog, ana)).toMatch(/[?:]{8} {2}Ben: Turn back\n +Arrived: \d/);
+  });
+
   test("gives its times in the phone's zone", async () => {
     const {ana} = await createTestPack({memberCount: 1});
     await ana.sendText('Namaste');
@@ -116,5 +147,18 @@ test.each([exportGpx, exportLog])(
 
     expect(await exportText(exportFile, ana)).not.toContain('Our cave');
     expect(await exportText(exportFile, ana, {includesDirect: true})).toContain('Our cave');
+  },
+);
+
+test.each([exportGpx, exportLog])(
+  '%p has a position from a direct message only if it is chosen',
+  async exportFile => {
+    const {ana, ben, clock, advanceTime} = await createTestPack({memberCount: 2});
+    const fix = {...POSITION, latitude: 46.123, fixedAt: clock.getTime()};
+    await ben.sendContent({type: 'position', fix}, {to: ana});
+    await advanceTime(MINUTE_MS);
+
+    expect(await exportText(exportFile, ana)).not.toContain('46.123');
+    expect(await exportText(exportFile, ana, {includesDirect: true})).toContain('46.123');
   },
 );

@@ -6,6 +6,7 @@ export const ADD_TRACK_POINTS = [
     latitude REAL NOT NULL,
     longitude REAL NOT NULL,
     altitudeM INTEGER,
+    isDirect INTEGER NOT NULL DEFAULT 0,
     PRIMARY KEY (packId, nodeId, fixedAt)
   ) WITHOUT ROWID`,
   `INSERT INTO trackPoints (packId, nodeId, fixedAt, latitude, longitude)
