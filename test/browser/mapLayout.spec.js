@@ -27,7 +27,7 @@ test('a small phone shows two SOS on the map below all its banners', async ({ope
 
   for (const callsign of ['Jonas', 'Ilka']) {
     await expect(
-      map.phone.getByTestId('map-terrain').getByText(`SOS · ${callsign}`),
-    ).toBeInViewport({ratio: 0.75});
+      map.phone.getByTestId('map-terrain').getByText(`SOS · ${callsign}`, {exact: true}),
+    ).toBeInViewport({ratio: 1});
   }
 });

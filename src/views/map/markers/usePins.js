@@ -10,6 +10,12 @@ import {projectToScreen} from '../../../maps/geometry/viewport';
 import {MAX_MAP_FONT_SCALE, PANEL_OVERLAP} from '../base/mapStyle';
 import {estimateLabelSize, getPinFrameSize, MarkerPin, OwnPin, PinLabel} from './MarkerPins';
 
+// On a lower map, the label of a fresh SOS leaves out its age, so that two of them fit.
+const MIN_SOS_NOTE_MAP_HEIGHT = 240;
+
+const getNote = ({kind, isStale, note}, {height}) =>
+  kind === 'sos' && !isStale && height < MIN_SOS_NOTE_MAP_HEIGHT ? null : note;
+
 /** Members merge with members and places with places. Whoever needs attention stays visible. */
 export const getClusterKey = (marker, selectedId) =>
   marker.isUrgent || marker.id === selectedId ? null : marker.kind;
@@ -23,6 +29,7 @@ export const usePins = ({markers, viewport, selectedId, listObstacles, onPress})
   const screenMarkers = markers.map(marker => ({
     ...marker,
     ...projectToScreen(viewport, marker.point),
+    note: getNote(marker, viewport),
     clusterKey: getClusterKey(marker, selectedId),
   }));
   const unlabelledPins = separatePins(clusterMarkers(screenMarkers)).map(pin => ({
