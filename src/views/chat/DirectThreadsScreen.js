@@ -10,6 +10,7 @@ import {useSelector} from 'react-redux';
 import {useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Header from '../../components/Header';
+import ScrollArea from '../../components/ScrollArea';
 import StatusMessage from '../../components/StatusMessage';
 import {useCommand} from '../../components/useCommand';
 import {useErrorText} from '../../components/useErrorText';
@@ -21,6 +22,12 @@ import {listOtherActiveMembers} from '../members/memberLists';
 import MemberSummaryRow from '../members/MemberSummaryRow';
 import MessageRow from './MessageRow';
 import {useContentSummary} from './useContentSummary';
+
+const ListStatus = props => (
+  <ScrollArea contentContainerStyle={styles.status}>
+    <StatusMessage {...props} />
+  </ScrollArea>
+);
 
 const ThreadRow = ({message, unreadCount, onPress}) => {
   const {t} = useTranslation();
@@ -81,7 +88,7 @@ const ThreadList = ({pack, messages}) => {
 
   if (items.length === 0) {
     return (
-      <StatusMessage
+      <ListStatus
         illustration="singleTent"
         title={t('chat.empty.aloneTitle')}
         message={t('directThreads.empty')}
@@ -135,7 +142,7 @@ const DirectThreadsScreen = () => {
       </Header>
       {pack && messages && <ThreadList pack={pack} messages={messages} />}
       {error && (
-        <StatusMessage
+        <ListStatus
           icon="message-alert-outline"
           color={colors.warning}
           title={t('chat.loadFailed')}
@@ -147,6 +154,7 @@ const DirectThreadsScreen = () => {
 };
 
 const styles = StyleSheet.create({
+  status: {flexGrow: 1, padding: 16},
   heading: {paddingHorizontal: 16, paddingTop: 16, paddingBottom: 4},
 });
 

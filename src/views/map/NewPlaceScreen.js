@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -64,6 +64,7 @@ const NewPlaceScreen = ({navigation, route: {params = {}}}) => {
   const [name, setName] = useState('');
   const [text, setText] = useState(params.point ? formatDecimalDegrees(params.point) : '');
   const [isSubmitted, setSubmitted] = useState(false);
+  const coordinatesRef = useRef(null);
   const {point, error} = parseCoordinates(text);
   // Half-typed coordinates are no mistake yet.
   const showsError = isSubmitted || error?.code !== CoordinateErrorCode.UNRECOGNIZED;
@@ -79,7 +80,10 @@ const NewPlaceScreen = ({navigation, route: {params = {}}}) => {
 
   const submitPlace = () => {
     setSubmitted(true);
-    if (place && !findNameError(place.name, MAX_MAP_ITEM_NAME_LENGTH)) {
+    if (!place) {
+      // Scrolls the field and its error into view.
+      coordinatesRef.current.focus();
+    } else if (!findNameError(place.name, MAX_MAP_ITEM_NAME_LENGTH)) {
       runCommand(addPlace({packId: pack.id, place}), {
         onSuccess: itemId => showOnMap(navigation, {type: 'item', itemId}),
       });
@@ -106,6 +110,7 @@ const NewPlaceScreen = ({navigation, route: {params = {}}}) => {
         onChangeText={setName}
       />
       <TextField
+        ref={coordinatesRef}
         label={t('places.coordinates')}
         hint={t('places.coordinatesHint')}
         errorText={errorText}

@@ -1,3 +1,4 @@
+import {TRANSLATIONS} from '../../../src/locales/translations';
 import {pressTab} from '../support/commonSteps';
 import {addMapSteps, openMap} from '../support/mapSteps';
 import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
@@ -24,6 +25,16 @@ test('import before a radio is paired', async ({openPreview}) => {
   await capture('routes/offline-map');
   await pressButtons('Add a country');
   await capture('routes/nearby-countries');
+});
+
+test('a file that is still being read', async ({openPreview}) => {
+  const {capture, pressButtons, runInPhone, systems} = addMapSteps(await openPreview());
+  await runInPhone(({services}) => {
+    services.documents.readFile = () => new Promise(() => {});
+  });
+  await pressButtons('Prepare a route', 'Import a GPX file');
+  await systems[0].getByRole('button', {name: 'long-trail.gpx'}).click();
+  await capture('routes/import-reading');
 });
 
 test('routes of a pack', async ({openPreview}) => {
@@ -66,4 +77,7 @@ test('routes on a small phone with large German text', async ({openPreview}) => 
   await capture('routes/small-import-preview');
   await pressButtons('Zurück', 'Zurück', 'Weitere Kartenaktionen', /^Tour exportieren/);
   await capture('routes/small-export');
+  await pressButtons('Zurück');
+  await map.raiseEveryBanner(TRANSLATIONS.de);
+  await capture('routes/small-two-sos');
 });

@@ -64,6 +64,31 @@ test('the direct threads of a full pack', async ({openPreview}) => {
   await chat.capture('threads-direct-list-crowded');
 });
 
+test('direct threads and search without members, and when they cannot load', async ({
+  openPreview,
+}) => {
+  const chat = await openChat(openPreview, {scenario: 'alone'});
+  await chat.pressButton(/Direct messages/);
+  await chat.capture('threads-direct-list-empty');
+  await chat.pressButton('Back');
+
+  await chat.runInPhone(({runtime}) => {
+    const rejectQuery = () => Promise.reject(new Error('disk I/O error'));
+    Object.assign(runtime.core.messaging, {
+      listDirectThreads: rejectQuery,
+      searchMessages: rejectQuery,
+    });
+  });
+  await chat.pressButton(/Direct messages/);
+  await expect(chat.phone.getByText(en.chat.loadFailed)).toBeVisible();
+  await chat.capture('threads-direct-list-failed');
+  await chat.pressButton('Back');
+  await chat.pressButton(en.search.title);
+  await chat.phone.getByRole('searchbox').fill('hut');
+  await expect(chat.phone.getByText(en.chat.loadFailed)).toBeVisible();
+  await chat.capture('threads-search-failed');
+});
+
 test('a photo whose repair waits for sending time', async ({openPreview}) => {
   const chat = await openChat(openPreview);
   await chat.runInPhone(

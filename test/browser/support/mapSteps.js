@@ -1,3 +1,4 @@
+import {TRANSLATIONS} from '../../../src/locales/translations';
 import {openTab, pressButtons} from './commonSteps';
 
 /** Adds the steps of the map to the controls of `preview`. */
@@ -27,12 +28,12 @@ export const addMapSteps = preview => {
       await (await chooser)?.setFiles(file);
       await phone.getByText(/^(Keep on this phone|Nothing was imported)$/).waitFor();
     },
-    /** Live sharing, two SOS and a lost radio. */
-    raiseEveryBanner: async () => {
-      await pressButtons(phone, 'Share live', 'Start sharing');
+    /** Live sharing, two SOS and a lost radio. `texts` are those of the app's language. */
+    raiseEveryBanner: async (texts = TRANSLATIONS.en) => {
+      await pressButtons(phone, texts.map.liveSharing.title, texts.map.liveSharing.start);
       for (const callsign of ['Jonas', 'Ilka']) {
         await preview.runInHost(({getMember}, name) => getMember(name).startSos(), callsign);
-        await pressButtons(phone, /^Silence/);
+        await pressButtons(phone, texts.sos.incoming.silence);
       }
       await preview.setControls({bluetoothState: 'off'});
     },
