@@ -144,15 +144,32 @@ export const listUnappliedMessages = transaction =>
     'SELECT * FROM messages INDEXED BY unappliedMessages WHERE isApplied = 0 ORDER BY localId',
   );
 
-/** Returns one sender's direct messages and those for the member with `admissionCounter`, by msgId. */
-export const listMessagesSinceAdmission = (transaction, {packId, nodeId}, admissionCounter) =>
+/** Returns the direct messages of one log and those for the member with `admissionCounter`, by msgId. */
+export const listMessagesSinceAdmission = (
+  transaction,
+  {packId, nodeId, stream},
+  admissionCounter,
+) =>
   queryRows(
     transaction,
     `SELECT * FROM messages
-     WHERE packId = ? AND senderNodeId = ? AND msgId IS NOT NULL
+     WHERE packId = ? AND senderNodeId = ? AND msgId BETWEEN ? AND ?
        AND (admissionCounter >= ? OR isDirect)
      ORDER BY msgId`,
-    [packId, nodeId, admissionCounter],
+    [packId, nodeId, createMsgId(stream, 1), createMsgId(stream, MAX_SEQUENCE), admissionCounter],
+  );
+
+/** Returns the messages of senders who have signed a 'leave', except direct ones to this phone. */
+export const listMessagesOfLeavers = (transaction, {packId, storedSince}) =>
+  queryRows(
+    transaction,
+    `SELECT * FROM messages
+     WHERE packId = ? AND status = 'received' AND payload IS NOT NULL AND storedAt >= ?
+       AND (NOT isDirect OR visibility = 'forOtherMember')
+       AND senderNodeId IN (
+         SELECT signerNodeId FROM roleOperations WHERE packId = ? AND type = 'leave'
+       )`,
+    [packId, storedSince, packId],
   );
 
 export const listGapMarkers = (transaction, {packId, nodeId}) =>

@@ -1,8 +1,6 @@
 // The `acks` table has one row per recipient of an own message. A receipt sets its `ackedAt`.
-import {createMsgId, MAX_SEQUENCE, Stream} from '../protocol/messageId';
+import {MessageKind} from '../protocol/messageKinds';
 import {queryRow, queryRows, upsertRow} from './rows';
-
-const MAX_MESSAGE_LOG_MSG_ID = createMsgId(Stream.MESSAGE, MAX_SEQUENCE);
 
 export const saveRecipient = (transaction, {localId, packId, msgId}, nodeId) => {
   upsertRow(transaction, 'acks', {localId, nodeId, packId, msgId});
@@ -58,28 +56,27 @@ export const getDeliveryMeter = (transaction, {localId, isDirect}) =>
     [localId, isDirect],
   )[0];
 
-/** Counts the own messages that are queued or lack the receipt of an active member. */
+const AWAITED_LOCAL_IDS = `SELECT localId FROM acks JOIN members USING (packId, nodeId)
+  WHERE packId = ? AND ackedAt IS NULL AND status = 'active'`;
+
+/** Counts the own messages, except role ones, that are queued or lack an active member's receipt. */
 export const countUndeliveredMessages = (transaction, packId) =>
   queryRows(
     transaction,
-    `SELECT localId FROM acks JOIN members USING (packId, nodeId)
-     WHERE packId = ? AND ackedAt IS NULL AND status = 'active' AND msgId <= ?
+    `SELECT localId FROM messages WHERE kind != ? AND localId IN (${AWAITED_LOCAL_IDS})
      UNION
      SELECT localId FROM messages INDEXED BY queuedMessages
      WHERE packId = ? AND status = 'queued' AND msgId IS NULL`,
-    [packId, MAX_MESSAGE_LOG_MSG_ID, packId],
+    [MessageKind.ROLE, packId, packId],
   ).length;
 
-const HAS_NO_ACK = `ackedAt IS NULL AND NOT EXISTS (
-  SELECT 1 FROM acks AS other WHERE other.localId = acks.localId AND other.ackedAt IS NOT NULL
-)`;
-
-/** Returns the localIds of the own messages, of either log, that no active recipient has acked. */
-export const listUnackedLocalIds = (transaction, packId) =>
+/** Returns the own messages that have active recipients, but a receipt from none of them. */
+export const listLocalIdsWithoutReceipt = (transaction, packId) =>
   transaction
     .execute(
-      `SELECT DISTINCT localId FROM acks JOIN members USING (packId, nodeId)
-       WHERE packId = ? AND ${HAS_NO_ACK} AND status = 'active' ORDER BY localId`,
+      `SELECT localId FROM acks JOIN members USING (packId, nodeId)
+       WHERE localId IN (${AWAITED_LOCAL_IDS}) AND status = 'active'
+       GROUP BY localId HAVING COUNT(ackedAt) = 0`,
       [packId],
     )
     .map(row => row.localId);

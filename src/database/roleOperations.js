@@ -11,6 +11,13 @@ export const findRoleOperation = (transaction, {packId, signerNodeId, sequence})
     [packId, signerNodeId, sequence],
   );
 
+export const hasSignedLeave = (transaction, {packId, nodeId}) =>
+  queryRow(
+    transaction,
+    "SELECT 1 FROM roleOperations WHERE packId = ? AND signerNodeId = ? AND type = 'leave'",
+    [packId, nodeId],
+  ) !== null;
+
 export const saveRoleOperation = (transaction, operation) =>
   upsertRow(transaction, 'roleOperations', operation);
 

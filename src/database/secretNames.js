@@ -1,4 +1,4 @@
-import {listDepartures} from './departureFrames';
+import {listDepartures} from './departures';
 import {listJoinCards} from './joinCodes';
 import {listPacks} from './packs';
 import {insertRow, queryRows} from './rows';

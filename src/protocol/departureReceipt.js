@@ -2,7 +2,7 @@ import {BinaryWriter} from '@bufbuild/protobuf/wire';
 
 import {decodeOrNull} from './binary';
 
-/** States that a member holds the role message `msgId` of `senderNodeId`, who has left the pack. */
+/** States that a member holds the message `msgId` of `senderNodeId`, who has left the pack. */
 export const encodeDepartureReceipt = ({senderNodeId, msgId}) =>
   new BinaryWriter().fixed32(senderNodeId).fixed32(msgId).finish();
 

@@ -23,7 +23,6 @@ export const SOS_UPDATE_INTERVAL_MS = 2 * MINUTE_MS;
 export const SOS_SILENCE_THRESHOLD_MS = 5 * MINUTE_MS;
 /** An SOS also goes to each pack that was heard within this time. */
 export const SOS_PACK_WINDOW_MS = 24 * HOUR_MS;
-export const REPAIR_WINDOW_MS = 48 * HOUR_MS;
 /** Covers an absence of 14 days, and a day in which to catch up. */
 export const MESSAGE_REPAIR_WINDOW_MS = 15 * DAY_MS;
 export const MEDIA_REPAIR_WINDOW_MS = 48 * HOUR_MS;

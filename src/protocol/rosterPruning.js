@@ -19,14 +19,26 @@ const selectUnreferenced = (operations, candidateNodeIds) => {
   return nodeIds.size === candidateNodeIds.size ? nodeIds : selectUnreferenced(operations, nodeIds);
 };
 
+/** Whether `operations` has the 'leave' of `nodeId`, and everything that it signed before. */
+const hasCompleteLog = (operations, nodeId) => {
+  const signedOperations = operations.filter(
+    ({type, signerNodeId}) => signerNodeId === nodeId && type !== 'create',
+  );
+  return signedOperations.some(
+    ({type, sequence}) => type === 'leave' && sequence === signedOperations.length,
+  );
+};
+
 /**
  * Leaves out the former members on whom the rest of the roster does not depend, except those in
- * `keptNodeIds`. Returns the remaining operations.
+ * `keptNodeIds`. A former commander's key is kept while an admission of theirs can still arrive.
+ * Returns the remaining operations.
  */
 export const pruneFormerMembers = (allOperations, keptNodeIds) => {
   const {members} = computeRoster(allOperations);
   const candidateNodeIds = members
     .filter(({nodeId, status}) => status === 'left' && !keptNodeIds.includes(nodeId))
+    .filter(({nodeId, canAdmit}) => !canAdmit || hasCompleteLog(allOperations, nodeId))
     .map(({nodeId}) => nodeId);
   const prunedNodeIds = selectUnreferenced(allOperations, new Set(candidateNodeIds));
   const operations = listRemainingOperations(allOperations, prunedNodeIds);

@@ -1,4 +1,5 @@
-import {MINUTE_MS, SECOND_MS} from '../../src/timeUnits';
+import {SILENCE_THRESHOLD_MS} from '../../src/protocol/limits';
+import {SECOND_MS} from '../../src/timeUnits';
 import {APP_PHONE} from '../support/appPhone';
 import {
   openCardScanner,
@@ -94,7 +95,7 @@ describe('leaving with nobody in reach', () => {
   const openLeaveDialog = async () => {
     const pack = await createAppPack(2);
     pack.ben.radio.setInRange(false);
-    await pack.advanceTime(10 * MINUTE_MS);
+    await pack.advanceTime(SILENCE_THRESHOLD_MS);
     const view = await renderPackTab(pack, pack.ben);
     await view.pressButton('Leave pack');
     return view;

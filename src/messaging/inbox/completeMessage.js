@@ -10,6 +10,7 @@ import {
 } from '../../database/messages';
 import {decodeContent, isDecodedContent} from '../../protocol/messageContent';
 import {computeMessageDigest} from '../../protocol/messageDigest';
+import {getStream, Stream} from '../../protocol/messageId';
 import {getSearchText} from '../../protocol/searchText';
 import {followsKindRules, getContentType, getKindRules} from '../content/contentTypes';
 import {isFromBeforeAdmission} from '../log/audience';
@@ -18,15 +19,16 @@ import {moveMessage, recordHeldMessage} from '../log/messageLog';
 import {getIncomingSortFields} from '../log/timeline';
 import {openMessage} from './openMessage';
 
-/** Shows or hides an opened `message`, and stores its effect. */
+/** Shows or hides a message and stores its effect. Earlier pack state takes effect on a joiner too. */
 const applyMessage = (transaction, openedMessage, {isRepair}) => {
-  if (isFromBeforeAdmission(transaction, openedMessage)) {
+  const isEarlier = isFromBeforeAdmission(transaction, openedMessage);
+  if (isEarlier && getStream(openedMessage.msgId) === Stream.MESSAGE) {
     const changes = {visibility: 'hidden', isUnread: false, isApplied: false};
     return updateMessage(transaction, openedMessage, changes);
   }
   const content = decodeContent(openedMessage);
   const contentType = getContentType(content);
-  const isShown = contentType.isShown(content);
+  const isShown = !isEarlier && contentType.isShown(content);
   const message = updateMessage(transaction, openedMessage, {
     visibility: isShown ? 'shown' : 'hidden',
     searchText: getSearchText(content),

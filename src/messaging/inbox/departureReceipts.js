@@ -1,4 +1,5 @@
 import {findMember} from '../../database/members';
+import {hasSignedLeave} from '../../database/roleOperations';
 import {decodeDepartureReceipt, encodeDepartureReceipt} from '../../protocol/departureReceipt';
 import {MessageKind} from '../../protocol/messageKinds';
 import {isActive} from '../../protocol/roster';
@@ -14,7 +15,7 @@ const DELAY_SPREAD_MS = 10 * SECOND_MS;
 const getReceiptKey = ({packId, senderNodeId, msgId}) => `${packId}/${senderNodeId}/${msgId}`;
 
 /**
- * Tells a phone that has left that a member holds its role message. That phone has deleted the
+ * Tells a phone that has left that a member holds its message. That phone has deleted the
  * roster, without which it cannot read the receipts of a status.
  */
 export const createDepartureReceipts = ({
@@ -26,10 +27,15 @@ export const createDepartureReceipts = ({
   // {packId, senderNodeId, msgId, dueAt}
   const receiptsByKey = new Map();
 
-  const handleLogFrame = (transaction, frame, {message}) => {
-    const {packId, senderNodeId, msgId, kind, isRepair} = frame;
-    const isHeldRoleMessage = kind === MessageKind.ROLE && message?.status === 'received';
-    if (!isHeldRoleMessage || isRepair || isActive(findMember(transaction, getSenderKey(frame)))) {
+  /** A phone that is no active member sends no receipt, because it would not pass the message on. */
+  const handleLogFrame = (transaction, membership, frame, {message}) => {
+    const {packId, senderNodeId, msgId, isRepair} = frame;
+    const needsReceipt =
+      !isRepair &&
+      message?.status === 'received' &&
+      hasSignedLeave(transaction, getSenderKey(frame)) &&
+      isActive(findMember(transaction, membership));
+    if (!needsReceipt) {
       return;
     }
     const dueAt = getMonotonicTime() + MIN_DELAY_MS + random.getFloat() * DELAY_SPREAD_MS;

@@ -47,7 +47,7 @@ export const createInbox = ({keyring, delivery, sos, departureReceipts, runTrans
       const reception = receiveLogFrame(transaction, membership, frame);
       delivery.handleLogFrame(transaction, membership, frame, reception);
       sos.handleLogFrame(transaction, frame, reception);
-      departureReceipts.handleLogFrame(transaction, frame, reception);
+      departureReceipts.handleLogFrame(transaction, membership, frame, reception);
     } else if (!receiveTransientFrame(transaction, sender, frame)) {
       delivery.handleStaleFrame(transaction, membership, frame, sender.transientSequence);
     } else if (frame.kind === MessageKind.STATUS) {

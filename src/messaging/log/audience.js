@@ -9,9 +9,9 @@ import {SOS_KINDS} from '../../protocol/messageKinds';
 const findOwnMember = (transaction, packId) =>
   findMember(transaction, {packId, nodeId: findPack(transaction, packId).ownNodeId});
 
-/** Returns the `admissionCounter` of a new own message. It is null unless the message is pack chat. */
+/** Returns the `admissionCounter` of a new own message, or null for a role, direct or SOS message. */
 export const getAdmissionCounter = (transaction, {packId, stream, kind, isDirect}) =>
-  stream === Stream.MESSAGE && !isDirect && !SOS_KINDS.includes(kind)
+  stream !== Stream.ROLE && !isDirect && !SOS_KINDS.includes(kind)
     ? getHighestAdmissionCounter(transaction, packId)
     : null;
 

@@ -1,6 +1,7 @@
 // A gap marker is a local message of type 'gap'. It stands in the pack chat for a range of one
 // sender's sequence numbers that this phone lacks.
 import {getLog, listLogs} from '../../database/logs';
+import {findMember} from '../../database/members';
 import {
   deleteMessage,
   insertMessage,
@@ -23,7 +24,8 @@ const CHECK_INTERVAL_MS = 30 * SECOND_MS;
 
 /** An incomplete message is not missing from the pack chat if it is shown there or is direct. */
 const listMissingRanges = (transaction, log) => {
-  if (isRemovedFromPack(transaction, log.packId)) {
+  // A sender who is not in the roster has usually left before this phone joined.
+  if (isRemovedFromPack(transaction, log.packId) || !findMember(transaction, log)) {
     return [];
   }
   const accountedRanges = listPendingLogMessages(transaction, log)

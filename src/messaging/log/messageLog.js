@@ -59,7 +59,7 @@ export const moveMessage = (transaction, message, changes) => {
 
 export const sealMessageFragment = (
   transaction,
-  membership,
+  {packKey},
   message,
   fragmentIndex,
   flags = {isFlooded: true},
@@ -71,7 +71,7 @@ export const sealMessageFragment = (
       ...flags,
       ageMs: getMessageAgeMs(message, transaction.now),
     },
-    membership.packKey,
+    packKey,
   );
 
 export const sealTransientFrame = (transaction, membership, {kind, payload, isFlooded = true}) => {

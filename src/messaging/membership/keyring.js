@@ -5,7 +5,7 @@ import noop from 'lodash/noop';
 import zip from 'lodash/zip';
 
 import AppError, {wrapError} from '../../AppError';
-import {listDepartures} from '../../database/departureFrames';
+import {listDepartures} from '../../database/departures';
 import {listPacks} from '../../database/packs';
 import {deriveBuzzerKey} from '../../protocol/buzzer';
 import {
@@ -62,7 +62,7 @@ const parseMembership = (packId, secret) =>
  */
 export const createKeyring = ({secureStorage, logger, runTransaction, reportFailure}) => {
   const membershipsByPackId = new Map();
-  // Of a pack that was left, only the pack key stays, until a member's receipt has been read with it.
+  // Of a pack that was left, only the pack key stays, until a member has the departure.
   let departureKeysByPackId = new Map();
   const mutex = new Mutex();
   let hasUnreadableSecrets = false;
@@ -103,15 +103,20 @@ export const createKeyring = ({secureStorage, logger, runTransaction, reportFail
     }
   };
 
-  const loadDepartureKeys = async () => {
-    const packIds = (await runTransaction(listDepartures)).map(({packId}) => packId);
-    const keys = await Promise.all(packIds.map(getDepartureSecretName).map(getSecret));
-    departureKeysByPackId = new Map(zip(packIds, keys));
+  const readDepartureKeys = async onError => {
+    try {
+      const packIds = (await runTransaction(listDepartures)).map(({packId}) => packId);
+      const keys = await Promise.all(packIds.map(getDepartureSecretName).map(getSecret));
+      departureKeysByPackId = new Map(zip(packIds, keys));
+    } catch (error) {
+      hasUnreadableSecrets = true;
+      onError(error);
+    }
   };
 
   const loadMemberships = async () => {
     await readMemberships(await commitChange(null, listPacks), logger.logError);
-    await loadDepartureKeys().catch(logger.logError);
+    await readDepartureKeys(logger.logError);
   };
 
   const unloadMemberships = () => {
@@ -129,9 +134,11 @@ export const createKeyring = ({secureStorage, logger, runTransaction, reportFail
         ({id}) => !membershipsByPackId.has(id),
       );
       await readMemberships(packs, noop);
-      await runTransaction(transaction =>
-        packs.forEach(pack => transaction.reportChange('packChanged', pack.id)),
-      );
+      await readDepartureKeys(noop);
+      await runTransaction(transaction => {
+        packs.forEach(pack => transaction.reportChange('packChanged', pack.id));
+        transaction.reportChange('outboxChanged');
+      });
     });
 
   const addMembership = (membership, insertRows) => {
@@ -147,13 +154,19 @@ export const createKeyring = ({secureStorage, logger, runTransaction, reportFail
     const packKey = membershipsByPackId.get(packId)?.packKey;
     const departureSecret = packKey && {name: getDepartureSecretName(packId), bytes: packKey};
     await commitChange(departureSecret, transaction => {
-      transaction.afterCommit(() => membershipsByPackId.delete(packId));
+      transaction.afterCommit(() => {
+        membershipsByPackId.delete(packId);
+        departureKeysByPackId.set(packId, packKey);
+      });
       deleteRows(transaction);
     });
-    await loadDepartureKeys();
+    await readDepartureKeys(logger.logError);
   };
 
-  const changeDepartures = changeRows => commitChange(null, changeRows).then(loadDepartureKeys);
+  const changeDepartures = async changeRows => {
+    await commitChange(null, changeRows);
+    await readDepartureKeys(logger.logError);
+  };
 
   const getMembership = packId => {
     if (!membershipsByPackId.has(packId)) {

@@ -1,18 +1,24 @@
-import range from 'lodash/range';
+import max from 'lodash/max';
+import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
 
 import AppError from '../../AppError';
-import {insertDepartureFrame} from '../../database/departureFrames';
+import {insertDepartureMessage} from '../../database/departures';
 import {deleteJoinCard} from '../../database/joinCodes';
 import {listMembers} from '../../database/members';
-import {findMessage} from '../../database/messages';
+import {findMessage, listMessagesOfLeavers, listQueuedMessages} from '../../database/messages';
 import {deletePack, findPack} from '../../database/packs';
-import {countUndeliveredMessages, listUnackedLocalIds} from '../../database/receipts';
+import {countUndeliveredMessages, listLocalIdsWithoutReceipt} from '../../database/receipts';
+import {decodeContent} from '../../protocol/messageContent';
 import {MessageKind} from '../../protocol/messageKinds';
 import {isActive, isOnlyReachableCommander, isReachable} from '../../protocol/roster';
 import {findOwnOpenSos} from '../content/sos/sosState';
 import {isRemovedFromPack} from '../log/audience';
-import {sealMessageFragment} from '../log/messageLog';
+import {sealMessage} from '../outbox/messageSealing';
 import {issueOperation} from './roleCommands';
+
+// Bounds the airtime of a departure. Role messages do not count.
+const MAX_DEPARTURE_MESSAGE_COUNT = 32;
 
 const readRoster = (transaction, packId) => {
   const {ownNodeId} = findPack(transaction, packId);
@@ -30,27 +36,37 @@ export const getLeaveStatus = (transaction, packId) => ({
   undeliveredCount: countUndeliveredMessages(transaction, packId),
 });
 
+// Its stored attempt would start an alarm, although the SOS has ended.
+const isSos = message => message.body !== null && decodeContent(message).type === 'sos';
+
+const sealQueuedMessages = (transaction, membership) =>
+  listQueuedMessages(transaction)
+    .filter(message => message.packId === membership.packId && !message.payload && !isSos(message))
+    .forEach(message => sealMessage(transaction, membership, message));
+
 /**
- * Seals the role messages that only this phone holds, because the pack is about to be deleted. The
- * 'leave' is first, since members send a departure receipt only to someone who has left.
+ * Returns the messages that may exist only on this phone, newest first: own ones without a receipt,
+ * and those that earlier leavers have passed to it since one of `otherMembers` was last heard.
  */
-const storeDepartureFrames = (transaction, membership) => {
-  const {packId, nodeId: senderNodeId} = membership;
-  const packName = findPack(transaction, packId).name;
-  const roleMessages = listUnackedLocalIds(transaction, packId)
-    .map(localId => findMessage(transaction, localId))
-    .filter(message => message.kind === MessageKind.ROLE);
-  for (const message of roleMessages.reverse()) {
-    for (const fragmentIndex of range(message.fragmentCount)) {
-      const frame = sealMessageFragment(transaction, membership, message, fragmentIndex);
-      insertDepartureFrame(transaction, {
-        packId,
-        packName,
-        senderNodeId,
-        msgId: message.msgId,
-        frame,
-      });
-    }
+const listUnreplicatedMessages = (transaction, packId, otherMembers) => {
+  const lastHeardAt = max(otherMembers.map(member => member.lastHeardAt ?? 0));
+  const messages = [
+    ...listLocalIdsWithoutReceipt(transaction, packId).map(id => findMessage(transaction, id)),
+    ...listMessagesOfLeavers(transaction, {packId, storedSince: lastHeardAt}),
+  ];
+  return sortBy(messages, message => -message.localId).filter(message => !isSos(message));
+};
+
+/** The own 'leave' comes first, since members send a departure receipt only to a leaver. */
+const storeDeparture = (transaction, packId, otherMembers) => {
+  const {name} = findPack(transaction, packId);
+  const [roleMessages, otherMessages] = partition(
+    listUnreplicatedMessages(transaction, packId, otherMembers),
+    {kind: MessageKind.ROLE},
+  );
+  const newestMessages = otherMessages.slice(0, MAX_DEPARTURE_MESSAGE_COUNT);
+  for (const message of [...roleMessages, ...newestMessages.reverse()]) {
+    insertDepartureMessage(transaction, message, name);
   }
 };
 
@@ -68,8 +84,9 @@ const announceDeparture = (transaction, membership, successorNodeId) => {
   }
   if (otherMembers.length > 0 && !isRemovedFromPack(transaction, packId)) {
     const targetNodeId = successor?.nodeId ?? nodeId;
+    sealQueuedMessages(transaction, membership);
     issueOperation(transaction, membership, {type: 'leave', targetNodeId});
-    storeDepartureFrames(transaction, membership);
+    storeDeparture(transaction, packId, otherMembers);
   }
 };
 

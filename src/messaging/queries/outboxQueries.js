@@ -1,4 +1,4 @@
-import {listDepartures} from '../../database/departureFrames';
+import {listDepartures} from '../../database/departures';
 import {listOutboxMessages} from '../outbox/outboxSource';
 import {readMessageView} from './messageQueries';
 import {buildCostEstimate, buildOutboxView} from './outboxView';

@@ -12,16 +12,13 @@ import RadioButtonIcon from '../../components/RadioButtonIcon';
 import {useCommand} from '../../components/useCommand';
 import {useNow} from '../../components/useNow';
 import {Route} from '../../navigation/routes';
+import {SILENCE_THRESHOLD_MS} from '../../protocol/limits';
 import {isReachable} from '../../protocol/roster';
 import {getLeaveStatus, getMembershipProblem, leavePack} from '../../redux/membership';
 import {selectConnectionStatus} from '../../redux/radio';
 import {selectOwnSos} from '../../redux/sos';
-import {MINUTE_MS} from '../../timeUnits';
 import {listOtherActiveMembers} from './memberLists';
 import MemberSummaryRow from './MemberSummaryRow';
-
-// An idle pack in range is heard within this time.
-const MAX_PACK_SILENCE_MS = 10 * MINUTE_MS;
 
 /** Renders nothing while one of `members` is in reach. */
 const ReachWarning = ({members}) => {
@@ -31,7 +28,7 @@ const ReachWarning = ({members}) => {
   const isConnected = useSelector(selectConnectionStatus) === 'connected';
   const isInReach =
     isConnected &&
-    members.some(member => isReachable(member) && now - member.lastHeardAt < MAX_PACK_SILENCE_MS);
+    members.some(member => isReachable(member) && now - member.lastHeardAt < SILENCE_THRESHOLD_MS);
   return isInReach ? null : <AppText color={colors.warning}>{t('leaving.nobodyInReach')}</AppText>;
 };
 

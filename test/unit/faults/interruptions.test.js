@@ -18,7 +18,7 @@ const describeStoredState = async phone => {
     appStatus: phone.runtime.store.getState().app.status,
     memberCounts: packs.map(pack => pack.memberCount),
     secretTypes: secretNames.map(name => name.split('.')[0]),
-    departureFrameCount: dumpTables(phone).departureFrames.length,
+    departureMessageCount: dumpTables(phone).departureMessages.length,
   };
 };
 
@@ -44,7 +44,7 @@ const listStatesAfterCrashes = async prepareAction => {
   return uniqWith(states, isEqual);
 };
 
-const EMPTY = {appStatus: 'ready', memberCounts: [], secretTypes: [], departureFrameCount: 0};
+const EMPTY = {appStatus: 'ready', memberCounts: [], secretTypes: [], departureMessageCount: 0};
 const createPackState = memberCount => ({
   ...EMPTY,
   memberCounts: [memberCount],
@@ -78,14 +78,14 @@ test('an interrupted join leaves the card’s key or a whole pack', async () => 
   expect(states).toEqual([{...EMPTY, secretTypes: ['joinCard']}, createPackState(2)]);
 });
 
-test('an interrupted departure leaves the whole pack or only the frame that announces it', async () => {
+test('an interrupted departure leaves the whole pack or only the message that announces it', async () => {
   const states = await listStatesAfterCrashes(async () => {
     const world = await createTestPack({memberCount: 2, type});
     const [, phone] = world.phones;
     return {world, phone, runAction: () => phone.messaging.leavePack({packId: phone.packId})};
   });
 
-  expect(states).toEqual([createPackState(2), {...EMPTY, departureFrameCount: 1}]);
+  expect(states).toEqual([createPackState(2), {...EMPTY, departureMessageCount: 1}]);
 });
 
 test('an interrupted migration is completed by the next start', async () => {

@@ -1,6 +1,7 @@
 import {MessageKind} from '../../../src/protocol/messageKinds';
 import {HOUR_MS, MINUTE_MS} from '../../../src/timeUnits';
-import {listSentFrames} from '../../support/testFrames';
+import {HUT_POSITION} from '../../support/testContents';
+import {injectMessage, listSentFrames} from '../../support/testFrames';
 import {createTestPack} from '../../support/testWorld';
 
 /** Ana and Ben are a pack, and `joiner` is not in it yet. */
@@ -56,6 +57,43 @@ describe('a text from before the admission is not shown', () => {
 
     expect(await joiner.listMessages()).toMatchObject([{content: {type: 'sos'}}]);
   });
+});
+
+test('an earlier place is on the map, but not in the chat', async () => {
+  const {ana, joiner, joinPack, advanceTime} = await createPackAndJoiner();
+  const place = {...HUT_POSITION, kind: 'water', name: 'Spring'};
+  await ana.messaging.addPlace({packId: ana.packId, place});
+  await advanceTime(MINUTE_MS);
+
+  await joinPack(joiner, ana);
+  await advanceTime(5 * MINUTE_MS);
+
+  expect((await joiner.getPack()).places).toMatchObject([{name: 'Spring'}]);
+  expect(await joiner.listMessages()).toEqual([]);
+});
+
+test('a joiner lists someone whom a removed commander had admitted out of reach', async () => {
+  const {ana, ben, joiner, addPhone, joinPack, advanceTime} = await createPackAndJoiner();
+  await ana.changeMember('promote', ben);
+  await advanceTime(MINUTE_MS);
+  [ana, joiner].forEach(phone => phone.radio.setInRange(false));
+  await joinPack(await addPhone(), ben);
+  await ana.changeMember('markLeft', ben);
+  await joinPack(joiner, ana);
+
+  [ana, joiner].forEach(phone => phone.radio.setInRange(true));
+  await advanceTime(30 * MINUTE_MS);
+
+  expect((await joiner.getPack()).memberCount).toBe(3);
+});
+
+test('the chat marks no gap of a sender who is not in the roster', async () => {
+  const {ana, advanceTime} = await createTestPack({memberCount: 2});
+
+  await injectMessage(ana, {senderNodeId: 7, msgId: 3, content: {type: 'text', text: 'Third'}});
+  await advanceTime(5 * MINUTE_MS);
+
+  expect(await ana.listMessages()).toMatchObject([{content: {type: 'text'}}]);
 });
 
 test('a later text is shown although its author had not heard of the admission', async () => {

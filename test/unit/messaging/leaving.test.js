@@ -1,4 +1,5 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../../src/timeUnits';
+import {HUT_POSITION, PHOTO_CONTENT} from '../../support/testContents';
 import {dumpTables} from '../../support/testStorage';
 import {createTestPack} from '../../support/testWorld';
 
@@ -8,6 +9,12 @@ const listDepartures = async phone => (await phone.messaging.getOutbox()).depart
 
 const leavePack = (phone, successor) =>
   phone.messaging.leavePack({packId: phone.packId, successorNodeId: successor?.nodeId});
+
+const addSpring = phone =>
+  phone.messaging.addPlace({
+    packId: phone.packId,
+    place: {...HUT_POSITION, kind: 'water', name: 'Spring'},
+  });
 
 /** Ana, the commander, has handed over to Ben and left while out of range. */
 const leaveOutOfRange = async () => {
@@ -44,6 +51,15 @@ describe('leaving', () => {
     await ben.sendText('Unsent');
 
     expect(await ben.messaging.getLeaveStatus(ben.packId)).toMatchObject({undeliveredCount: 2});
+  });
+
+  test('counts a place that has reached nobody', async () => {
+    const {ben, advanceTime} = await createTestPack({memberCount: 2});
+    ben.radio.setInRange(false);
+    await addSpring(ben);
+    await advanceTime(MINUTE_MS);
+
+    expect(await ben.messaging.getLeaveStatus(ben.packId)).toMatchObject({undeliveredCount: 1});
   });
 
   test('makes the successor commander on the other phones', async () => {
@@ -196,4 +212,121 @@ describe('a departure out of range', () => {
 
     expect(await ana.services.secureStorage.listSecretNames()).toEqual([]);
   });
+});
+
+describe('a departure also delivers', () => {
+  /** Ben runs `sendLastMessage` and leaves out of range, and meets Ana three hours later. */
+  const leaveAfter = async sendLastMessage => {
+    const pack = await createTestPack({memberCount: 2});
+    const {ben, advanceTime, clock} = pack;
+    const writtenAt = clock.getTime();
+    ben.radio.setInRange(false);
+    await sendLastMessage(pack);
+    await advanceTime(MINUTE_MS);
+    await leavePack(ben);
+    await advanceTime(3 * HOUR_MS);
+    ben.radio.setPower(true);
+    ben.radio.setInRange(true);
+    await advanceTime(20 * MINUTE_MS);
+    return {...pack, writtenAt};
+  };
+
+  test('a text that had reached nobody, with the time at which it was written', async () => {
+    const {ana, writtenAt} = await leaveAfter(({ben}) => ben.sendText('Going home'));
+
+    const [{content, sentAt}] = await ana.listMessages();
+
+    expect(content.text).toBe('Going home');
+    expect(Math.abs(sentAt - writtenAt)).toBeLessThan(MINUTE_MS);
+  });
+
+  test('a direct text that was still queued', async () => {
+    const pack = await leaveAfter(({ana, ben}) => {
+      ben.radio.setPower(false);
+      return ben.sendText('I have your rope', {to: ana});
+    });
+
+    expect(await pack.ana.listTexts(pack.ben)).toEqual(['I have your rope']);
+  });
+
+  test('a place', async () => {
+    const {ana} = await leaveAfter(({ben}) => addSpring(ben));
+
+    expect((await ana.getPack()).places).toMatchObject([{name: 'Spring'}]);
+  });
+
+  test('a photo, and then leaves the outbox', async () => {
+    const {ana, ben} = await leaveAfter(pack => pack.ben.sendContent(PHOTO_CONTENT));
+
+    expect(await ana.listMessages()).toMatchObject([{content: PHOTO_CONTENT}]);
+    expect(await listDepartures(ben)).toEqual([]);
+  });
+
+  test('the departure of a commander that only the leaver had', async () => {
+    const {ana, ben, cleo, advanceTime} = await createTestPack({memberCount: 3});
+    cleo.radio.setInRange(false);
+    await leavePack(ana, ben);
+    await advanceTime(MINUTE_MS);
+    await leavePack(ben, cleo);
+
+    cleo.radio.setInRange(true);
+    await advanceTime(5 * MINUTE_MS);
+
+    expect(await cleo.getPack()).toMatchObject({ownRole: 'commander', memberCount: 1});
+  });
+});
+
+test('a departure starts no alarm for an SOS that has ended unheard', async () => {
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
+  ben.radio.setInRange(false);
+  await ben.startSos();
+  await advanceTime(MINUTE_MS);
+  await ben.endSos();
+  await leavePack(ben);
+
+  ben.radio.setInRange(true);
+  await advanceTime(5 * MINUTE_MS);
+
+  expect(await ana.getSos()).toBeFalsy();
+  expect(await listDepartures(ben)).toEqual([]);
+});
+
+test('two members who leave at once do not keep each other transmitting', async () => {
+  const {ana, ben, advanceTime} = await leaveOutOfRange();
+  await leavePack(ben);
+  ana.radio.setInRange(true);
+  await advanceTime(2 * HOUR_MS);
+  const frameCount = ana.services.radioLink.getWrittenFrames().length;
+
+  await advanceTime(3 * HOUR_MS);
+
+  expect(ana.services.radioLink.getWrittenFrames()).toHaveLength(frameCount);
+});
+
+test('a departure that only a removed phone has heard keeps waiting', async () => {
+  const {ana, ben, cleo, advanceTime} = await createTestPack({memberCount: 3});
+  ben.radio.setInRange(false);
+  await ana.changeMember('markLeft', cleo);
+  await advanceTime(MINUTE_MS);
+  ana.radio.setInRange(false);
+  ben.radio.setInRange(true);
+
+  await leavePack(ben);
+  await advanceTime(5 * MINUTE_MS);
+
+  expect(await listDepartures(ben)).toHaveLength(1);
+});
+
+test('a departure still arrives after its phone has joined the pack again', async () => {
+  const {ana, ben, joinPack, advanceTime} = await createTestPack({memberCount: 2});
+  ben.radio.setInRange(false);
+  await leavePack(ben);
+  await ana.changeMember('markLeft', ben);
+  await joinPack(ben, ana);
+
+  ben.radio.setInRange(true);
+  await advanceTime(5 * MINUTE_MS);
+
+  expect(await listDepartures(ben)).toEqual([]);
+  expect(await ben.getPack()).toMatchObject({ownStatus: 'active', memberCount: 2});
 });

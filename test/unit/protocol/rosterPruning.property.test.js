@@ -11,7 +11,7 @@ const createOperations = steps =>
     signerNodeId,
     targetNodeId,
     counter,
-    sequence: counter,
+    sequence: steps.slice(0, counter).filter(step => step[1] === signerNodeId).length,
     callsign: `Member ${targetNodeId}`,
   }));
 
@@ -23,10 +23,20 @@ test('leaves out a former member, and the former commander who admitted only the
     ['promote', 1, 2],
     ['admit', 2, 3],
     ['leave', 3, 3],
-    ['markLeft', 1, 2],
+    ['leave', 2, 2],
   ]);
 
   expect(listNodeIds(pruneFormerMembers(operations, []))).toEqual([1]);
+});
+
+test('keeps a removed commander, who may have admitted someone out of reach', () => {
+  const operations = createOperations([
+    ['admit', 1, 2],
+    ['promote', 1, 2],
+    ['markLeft', 1, 2],
+  ]);
+
+  expect(listNodeIds(pruneFormerMembers(operations, []))).toEqual([1, 2]);
 });
 
 test('keeps a former commander who admitted an active member', () => {

@@ -16,15 +16,18 @@ export const EXTEND_MEMBERSHIP = [
 
   // The rows of schema 2 are sealed version 1 frames, which no updated phone reads.
   'DROP TABLE departureFrames',
-  `CREATE TABLE departureFrames (
+  `CREATE TABLE departureMessages (
     id INTEGER PRIMARY KEY,
     packId TEXT NOT NULL,
     packName TEXT NOT NULL,
     senderNodeId INTEGER NOT NULL,
     msgId INTEGER NOT NULL,
-    frame BLOB NOT NULL,
+    kind INTEGER NOT NULL,
+    isDirect INTEGER NOT NULL,
+    payload BLOB NOT NULL,
+    writtenAt INTEGER,
     leftAt INTEGER NOT NULL,
-    sentCount INTEGER NOT NULL DEFAULT 0,
+    sentFrameCount INTEGER NOT NULL DEFAULT 0,
     lastSentAt INTEGER,
     isPackHeard INTEGER NOT NULL DEFAULT 0
   )`,
