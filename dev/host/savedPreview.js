@@ -12,7 +12,7 @@ export const createSavedPreview = ({scenarioName, phoneCount}) => {
     return saved && {...saved, time: saved.time + Date.now() - saved.savedAt};
   };
 
-  // One synchronous write for all devices, so that their logs and acks stay consistent.
+  // One synchronous write for all devices, so that their logs and receipts stay consistent.
   const saveSnapshot = snapshot =>
     localStorage.setItem(storageKey, JSON.stringify({...snapshot, savedAt: Date.now()}));
 

@@ -2,7 +2,7 @@ import {isActive} from '../../src/protocol/roster';
 import {PACK_THREAD_ID} from '../../src/protocol/threads';
 import {MINUTE_MS, SECOND_MS} from '../../src/timeUnits';
 
-// Longer than a small pack needs for its acks, so the meter fills before the reply arrives.
+// Longer than a small pack needs for its receipts, so the meter fills before the reply arrives.
 const REPLY_DELAY_MS = 9 * SECOND_MS;
 const MIN_PACK_REPLY_INTERVAL_MS = MINUTE_MS;
 const MIN_SOS_CONFIRMATION_DELAY_MS = 20 * SECOND_MS;

@@ -37,11 +37,12 @@ export const hasReceipt = (transaction, {localId, nodeId}) =>
 const RECIPIENTS_CLAUSE = `FROM acks JOIN members USING (packId, nodeId)
   WHERE localId = ? AND (status = 'active' OR ?)`;
 
+/** Returns [{nodeId, deliveredAt}], where `deliveredAt` is when the receipt arrived, or null. */
 export const listRecipients = (transaction, {localId, isDirect}) =>
-  transaction.execute(`SELECT nodeId, ackedAt ${RECIPIENTS_CLAUSE} ORDER BY joinIndex`, [
-    localId,
-    isDirect,
-  ]);
+  transaction.execute(
+    `SELECT nodeId, ackedAt AS deliveredAt ${RECIPIENTS_CLAUSE} ORDER BY joinIndex`,
+    [localId, isDirect],
+  );
 
 /**
  * @typedef {object} DeliveryMeter
@@ -84,7 +85,7 @@ export const listLocalIdsWithoutReceipt = (transaction, packId) =>
 /** Returns the active members whose receipt of an own message has not arrived. */
 export const listAwaitedNodeIds = (transaction, localId) =>
   listRecipients(transaction, {localId, isDirect: false})
-    .filter(({ackedAt}) => ackedAt === null)
+    .filter(({deliveredAt}) => deliveredAt === null)
     .map(({nodeId}) => nodeId);
 
 /** Returns the newest `limit` sent messages that lack the receipt of an active member. */

@@ -91,7 +91,7 @@ const createLogFormatter = (pack, {t, language}, formatTime) => {
     const isUnsent = ['queued', 'failed'].includes(status);
     const formatAnswer = ({nodeId, answer, answeredAt}) =>
       `${getName(nodeId)} (${t(ANSWER_KEYS[answer])}) ${formatTime(answeredAt, sentAt)}`;
-    const [receipts, missingReceipts] = partition(deliveries, 'ackedAt');
+    const [receipts, missingReceipts] = partition(deliveries, 'deliveredAt');
     return [
       `${message.isTimeUnknown ? UNKNOWN_TIME : formatTime(sentAt, sentAt)}  ${indentText(text)}`,
       ...(content.places ?? []).map(place => `${TEXT_INDENT}${place.name}: ${formatPoint(place)}`),
@@ -99,7 +99,7 @@ const createLogFormatter = (pack, {t, language}, formatTime) => {
         position: point && formatPoint(point, sentAt),
         ...(sos && getSosDetails(sos, sentAt)),
         arrived: message.isLate && formatTime(message.storedAt, sentAt),
-        receipts: formatNamesWithTimes(receipts, 'ackedAt', sentAt),
+        receipts: formatNamesWithTimes(receipts, 'deliveredAt', sentAt),
         answers: message.answers
           .filter(({answer}) => answer in ANSWER_KEYS)
           .map(formatAnswer)

@@ -99,7 +99,7 @@ export const cancelMessage = createThunk(({messaging}, localId) =>
   messaging.cancelMessage(localId),
 );
 
-/** Resolves with [{nodeId, ackedAt}]. */
+/** Resolves with [{nodeId, deliveredAt}]. */
 export const listDeliveries = createThunk(({messaging}, localId) =>
   messaging.listDeliveries(localId),
 );

@@ -8,7 +8,7 @@ import {createScheduler} from './scheduler';
 import {createStorageRepair, readRecoveryData} from './storageRepair';
 
 /**
- * The part of the app that receives, stores, acks and repairs. It needs no store and no screen.
+ * The part of the app that receives, stores, sends receipts and repairs. It needs no store and no screen.
  *
  * @param {import('./services').CoreServices} services
  */

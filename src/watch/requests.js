@@ -45,11 +45,11 @@ export const groupRollCall = (message, activeMembers, now) => {
     content.recipients ??
     activeMembers.filter(({nodeId, joinedAt}) => nodeId !== senderNodeId && joinedAt <= storedAt);
 
-  const getOpenState = ({ackedAt}) => {
+  const getOpenState = ({deliveredAt}) => {
     if (!message.isOwn) {
       return 'unanswered';
     }
-    if (ackedAt) {
+    if (deliveredAt) {
       return 'received';
     }
     return isUnderWay(message, now) ? 'asking' : 'notReached';

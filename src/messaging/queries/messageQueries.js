@@ -32,7 +32,7 @@ export const getMessages = (transaction, localIds) =>
     .map(localId => findMessage(transaction, localId))
     .map(row => (row?.visibility === 'shown' ? readMessageView(transaction, row) : null));
 
-/** Returns [{nodeId, ackedAt}] for the members that the message's meter counts. */
+/** Returns [{nodeId, deliveredAt}] for the members that the message's meter counts. */
 export const listDeliveries = (transaction, localId) => {
   const row = findMessage(transaction, localId);
   return row ? listRecipients(transaction, row) : [];

@@ -36,7 +36,7 @@ const captureChat = async app => {
   await app.captureScreen('chat', 'tabs.chat');
 
   await app.phone.getByText('Bridge is out.').click();
-  await app.captureScreen('delivery-details', 'chat.delivery.unconfirmed');
+  await app.captureScreen('delivery-details', 'chat.delivery.awaited');
   await app.closeSheet();
 
   await app.pressTranslatedButton('chat.composer.stickers');

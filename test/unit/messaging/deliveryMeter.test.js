@@ -16,7 +16,7 @@ test.each([1, 2, 3])(
   },
 );
 
-test('counts repeated acks once and names the member who has not confirmed', async () => {
+test('counts repeated receipts once and names the member without one', async () => {
   const {ana, dario, advanceTime} = await createTestPack({memberCount: 4});
   dario.radio.setInRange(false);
   const localId = await ana.sendText('At the hut');
@@ -25,12 +25,12 @@ test('counts repeated acks once and names the member who has not confirmed', asy
 
   const deliveries = await ana.messaging.listDeliveries(localId);
   expect(await ana.getMeter(localId)).toEqual({ackCount: 2, recipientCount: 3});
-  expect(deliveries.filter(({ackedAt}) => ackedAt === null)).toMatchObject([
+  expect(deliveries.filter(({deliveredAt}) => deliveredAt === null)).toMatchObject([
     {nodeId: dario.nodeId},
   ]);
 });
 
-test('a text without an ack for 10 minutes has not failed, and a later ack counts', async () => {
+test('a text without a receipt for 10 minutes has not failed, and a later receipt counts', async () => {
   const {
     phones: [ana, ...others],
     advanceTime,
@@ -93,7 +93,7 @@ test('a poll recovers a lost receipt within a minute', async () => {
   expect(await ana.getMeter(localId)).toEqual({ackCount: 1, recipientCount: 1});
 });
 
-test('one lost ack among several is recovered within two minutes', async () => {
+test('one lost receipt among several is recovered within two minutes', async () => {
   const {ana, ben, advanceTime} = await createTestPack({memberCount: 4});
   const stopLosing = await loseFrames(ana, frame => frame.senderNodeId === ben.nodeId);
   const localId = await ana.sendText('At the hut');

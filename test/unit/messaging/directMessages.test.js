@@ -4,7 +4,7 @@ import {PHOTO_CONTENT} from '../../support/testContents';
 import {injectFrame, listSentFrames, loseFrames} from '../../support/testFrames';
 import {createTestPack} from '../../support/testWorld';
 
-test('an echo and a third member’s ack do not confirm a direct message', async () => {
+test('an echo and a third member’s receipt do not count for a direct message', async () => {
   const {ana, ben, advanceTime} = await createTestPack({memberCount: 3});
   ben.radio.setPower(false);
   await ana.sendText('Just for you', {to: ben});

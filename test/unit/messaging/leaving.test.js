@@ -45,7 +45,7 @@ describe('leaving', () => {
   test('counts the messages that are undelivered or unsent', async () => {
     const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
     ana.radio.setPower(false);
-    await ben.sendText('Unconfirmed');
+    await ben.sendText('Undelivered');
     await advanceTime(MINUTE_MS);
     ben.radio.setPower(false);
     await ben.sendText('Unsent');

@@ -65,7 +65,7 @@ test('confirming one of two simultaneous SOS leaves the other active', async () 
   ]);
 });
 
-test('a confirmation counts as delivered only once the sender’s phone has acked it', async () => {
+test('a confirmation counts as delivered only once the sender’s phone has it', async () => {
   const {ana, ben, advanceTime} = await createTestPack({memberCount: 3});
   await ana.startSos();
   await advanceTime(10 * SECOND_MS);

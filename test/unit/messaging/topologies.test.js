@@ -114,7 +114,7 @@ describe('while two rosters differ for good', () => {
     await advanceTime(MINUTE_MS);
 
     const deliveries = await cleo.messaging.listDeliveries(localId);
-    expect(deliveries.filter(({ackedAt}) => ackedAt !== null)).toMatchObject([
+    expect(deliveries.filter(({deliveredAt}) => deliveredAt !== null)).toMatchObject([
       {nodeId: ben.nodeId},
     ]);
   });

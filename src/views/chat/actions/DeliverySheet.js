@@ -21,7 +21,7 @@ import RepairWaitLabel from '../bubble/RepairWaitLabel';
 // Enough to fill the sheet. The other rows of a large pack follow in a deferred render.
 const INITIAL_ROW_COUNT = 12;
 
-const RecipientRow = ({packId, nodeId, ackedAt}) => {
+const RecipientRow = ({packId, nodeId, deliveredAt}) => {
   const {colors} = useTheme();
   const styles = useStyles();
   const {t} = useTranslation();
@@ -29,12 +29,12 @@ const RecipientRow = ({packId, nodeId, ackedAt}) => {
   const now = useNow();
   const {callsign} = useMemberLabel(packId, nodeId);
   const lastHeard = useLastHeard(packId, nodeId);
-  const isConfirmed = ackedAt !== null;
+  const isDelivered = deliveredAt !== null;
 
-  const formatConfirmation = () =>
-    t(isSameDay(ackedAt, now) ? 'chat.delivery.confirmedAt' : 'chat.delivery.confirmedOn', {
-      day: formatDay(ackedAt, now),
-      time: formatTime(ackedAt),
+  const formatDeliveryTime = () =>
+    t(isSameDay(deliveredAt, now) ? 'chat.delivery.deliveredAt' : 'chat.delivery.deliveredOn', {
+      day: formatDay(deliveredAt, now),
+      time: formatTime(deliveredAt),
     });
 
   return (
@@ -42,10 +42,10 @@ const RecipientRow = ({packId, nodeId, ackedAt}) => {
       accessible
       leading={<Avatar packId={packId} nodeId={nodeId} />}
       title={callsign}
-      subtitle={isConfirmed ? formatConfirmation() : lastHeard.text}
-      subtitleColor={isConfirmed ? colors.textSecondary : lastHeard.color}
+      subtitle={isDelivered ? formatDeliveryTime() : lastHeard.text}
+      subtitleColor={isDelivered ? colors.textSecondary : lastHeard.color}
       trailing={
-        isConfirmed ? (
+        isDelivered ? (
           <Icon name="check-circle" color={colors.success} />
         ) : (
           <Icon name="clock-outline" color={colors.textSecondary} />
@@ -81,12 +81,12 @@ const DeliverySheet = ({message: {localId, packId, meter}, onClose}) => {
   const {runCommand} = useCommand();
   const [deliveries, setDeliveries] = useState([]);
 
-  // Every ack and every departure changes the meter.
+  // Every receipt and every departure changes the meter.
   useEffect(() => {
     runCommand(listDeliveries(localId), {onSuccess: setDeliveries});
   }, [localId, meter, runCommand]);
 
-  const [unconfirmed, confirmed] = partition(deliveries, {ackedAt: null});
+  const [awaited, delivered] = partition(deliveries, {deliveredAt: null});
   const hasRecipients = meter.recipientCount > 0;
   return (
     <Sheet title={t('chat.delivery.title')} onClose={onClose}>
@@ -101,15 +101,11 @@ const DeliverySheet = ({message: {localId, packId, meter}, onClose}) => {
             {t(hasRecipients ? 'chat.delivery.note' : 'chat.delivery.noRecipientsNote')}
           </AppText>
         </View>
+        <RecipientList title={t('chat.delivery.awaited')} packId={packId} deliveries={awaited} />
         <RecipientList
-          title={t('chat.delivery.unconfirmed')}
+          title={t('chat.delivery.delivered')}
           packId={packId}
-          deliveries={unconfirmed}
-        />
-        <RecipientList
-          title={t('chat.delivery.confirmed')}
-          packId={packId}
-          deliveries={confirmed}
+          deliveries={delivered}
         />
       </View>
     </Sheet>
