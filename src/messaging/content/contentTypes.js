@@ -46,6 +46,7 @@ import {applyTrip} from './trips';
  * @property {boolean} countsAsUnread Applies to a received message that is shown.
  * @property {boolean} isAnnounced A received message that is shown fires 'messageReceived'.
  * @property {boolean} isCancellable The user can cancel it until it is sealed.
+ * @property {boolean} isSentAfterLeaving A departure delivers it if no other phone has it.
  * @property {(transaction, message, content, {isRepair}) => void} applyContent Stores the effect
  *   of the message. Runs once: when it is queued, or opened. Messages are opened in any order.
  * @property {(transaction, message, content) => void} handleSent Runs when its last frame is written.
@@ -69,6 +70,7 @@ const BUBBLE = {
   countsAsUnread: true,
   isAnnounced: true,
   isCancellable: true,
+  isSentAfterLeaving: true,
   applyContent: noop,
   handleSent: noop,
   revertContent: noop,
@@ -145,10 +147,16 @@ const CONTENT_TYPES = {
     ...BUBBLE,
     canBeDirect: false,
     isUrgent: () => true,
+    isSentAfterLeaving: false,
     readDetails: readRecipients,
     buildView: addDetails,
   },
-  locate: {...WITH_POSITION_REPORT, isUrgent: () => true, applyContent: applyLocateRequest},
+  locate: {
+    ...WITH_POSITION_REPORT,
+    isUrgent: () => true,
+    isSentAfterLeaving: false,
+    applyContent: applyLocateRequest,
+  },
   positionReport: {
     ...BUBBLE,
     isShown: () => false,
@@ -160,6 +168,7 @@ const CONTENT_TYPES = {
     ...SOS_TRAFFIC,
     canBeDirect: false,
     isCancellable: false,
+    isSentAfterLeaving: false,
     applyContent: applySos,
     readDetails: readSosDetails,
     buildView: buildSosContent,

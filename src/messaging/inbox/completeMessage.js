@@ -19,7 +19,7 @@ import {moveMessage, recordHeldMessage} from '../log/messageLog';
 import {getIncomingSortFields} from '../log/timeline';
 import {openMessage} from './openMessage';
 
-/** Shows or hides a message and stores its effect. Earlier pack state takes effect on a joiner too. */
+/** Shows or hides a message and stores its effect. Pack state from before the admission has no bubble. */
 const applyMessage = (transaction, openedMessage, {isRepair}) => {
   const isEarlier = isFromBeforeAdmission(transaction, openedMessage);
   if (isEarlier && getStream(openedMessage.msgId) === Stream.MESSAGE) {
@@ -28,7 +28,7 @@ const applyMessage = (transaction, openedMessage, {isRepair}) => {
   }
   const content = decodeContent(openedMessage);
   const contentType = getContentType(content);
-  const isShown = !isEarlier && contentType.isShown(content);
+  const isShown = contentType.isShown(content) && (!isEarlier || contentType.isSystemLine);
   const message = updateMessage(transaction, openedMessage, {
     visibility: isShown ? 'shown' : 'hidden',
     searchText: getSearchText(content),

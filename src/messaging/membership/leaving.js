@@ -12,6 +12,7 @@ import {countUndeliveredMessages, listLocalIdsWithoutReceipt} from '../../databa
 import {decodeContent} from '../../protocol/messageContent';
 import {MessageKind} from '../../protocol/messageKinds';
 import {isActive, isOnlyReachableCommander, isReachable} from '../../protocol/roster';
+import {getContentType} from '../content/contentTypes';
 import {findOwnOpenSos} from '../content/sos/sosState';
 import {isRemovedFromPack} from '../log/audience';
 import {sealMessage} from '../outbox/messageSealing';
@@ -36,12 +37,14 @@ export const getLeaveStatus = (transaction, packId) => ({
   undeliveredCount: countUndeliveredMessages(transaction, packId),
 });
 
-// Its stored attempt would start an alarm, although the SOS has ended.
-const isSos = message => message.body !== null && decodeContent(message).type === 'sos';
+// A direct message between other members has no `body`.
+const isSentAfterLeaving = message =>
+  message.body === null || getContentType(decodeContent(message)).isSentAfterLeaving;
 
 const sealQueuedMessages = (transaction, membership) =>
   listQueuedMessages(transaction)
-    .filter(message => message.packId === membership.packId && !message.payload && !isSos(message))
+    .filter(message => message.packId === membership.packId && !message.payload)
+    .filter(isSentAfterLeaving)
     .forEach(message => sealMessage(transaction, membership, message));
 
 /**
@@ -54,7 +57,7 @@ const listUnreplicatedMessages = (transaction, packId, otherMembers) => {
     ...listLocalIdsWithoutReceipt(transaction, packId).map(id => findMessage(transaction, id)),
     ...listMessagesOfLeavers(transaction, {packId, storedSince: lastHeardAt}),
   ];
-  return sortBy(messages, message => -message.localId).filter(message => !isSos(message));
+  return sortBy(messages, message => -message.localId).filter(isSentAfterLeaving);
 };
 
 /** The own 'leave' comes first, since members send a departure receipt only to a leaver. */
