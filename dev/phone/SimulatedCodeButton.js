@@ -47,8 +47,8 @@ const SimulatedCodeButton = () => {
 
   return (
     <Touchable disabled={isBusy} style={styles.button} onPress={handlePress}>
-      <Icon name="qrcode-scan" size={18} />
-      <AppText variant="captionBold" maxFontSizeMultiplier={1}>
+      <Icon name="qrcode-scan" size={18} color={DARK_PALETTE.white} />
+      <AppText variant="captionBold" color={DARK_PALETTE.white} maxFontSizeMultiplier={1}>
         {isJoining ? 'Scan a simulated welcome' : 'Scan a simulated card'}
       </AppText>
     </Touchable>

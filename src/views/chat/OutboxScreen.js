@@ -36,10 +36,9 @@ const getReasonIcons = colors => ({
 });
 
 /** `children` are the status lines. Without `onCancel` the card has no button. */
-const OutboxCard = ({destination, time, summary, onCancel, children}) => {
+const OutboxCard = ({destination, time, summary, cancelLabel, onCancel, children}) => {
   const {colors} = useTheme();
   const styles = useStyles();
-  const {t} = useTranslation();
   const {formatTimestamp} = useFormatters();
   const now = useNow();
   return (
@@ -59,7 +58,7 @@ const OutboxCard = ({destination, time, summary, onCancel, children}) => {
       {onCancel && (
         <IconButton
           icon="close"
-          label={t('chat.actions.cancel')}
+          label={cancelLabel}
           backgroundColor={colors.surfaceVariant}
           onPress={onCancel}
         />
@@ -85,6 +84,7 @@ const OutboxEntry = ({entry: {message, reason, sendableAt}, onCancel}) => {
       destination={t(destinationKey, {pack, callsign})}
       time={message.sentAt}
       summary={summary}
+      cancelLabel={t('chat.actions.cancel')}
       onCancel={message.canCancel ? () => onCancel(message.localId) : null}>
       {sendableAt === null ? (
         <StatusLabel text={t(reasonKey)} {...labelProps} />
@@ -112,6 +112,7 @@ const DepartureEntry = ({departure: {packId, packName, leftAt}, isDisconnected})
       destination={t('outbox.toPack', {pack: packName})}
       time={leftAt}
       summary={t('leaving.pending.summary')}
+      cancelLabel={t('leaving.discard.confirm')}
       onCancel={() => setDialogOpen(true)}>
       <StatusLabel
         text={t(isDisconnected ? 'outbox.reasons.disconnected' : 'leaving.pending.reason')}

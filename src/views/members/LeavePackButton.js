@@ -12,11 +12,11 @@ import RadioButtonIcon from '../../components/RadioButtonIcon';
 import {useCommand} from '../../components/useCommand';
 import {useNow} from '../../components/useNow';
 import {Route} from '../../navigation/routes';
-import {SILENCE_THRESHOLD_MS} from '../../protocol/limits';
 import {isReachable} from '../../protocol/roster';
 import {getLeaveStatus, getMembershipProblem, leavePack} from '../../redux/membership';
 import {selectConnectionStatus} from '../../redux/radio';
 import {selectOwnSos} from '../../redux/sos';
+import {isInContact} from '../../watch/contact';
 import {listOtherActiveMembers} from './memberLists';
 import MemberSummaryRow from './MemberSummaryRow';
 
@@ -26,9 +26,7 @@ const ReachWarning = ({members}) => {
   const {t} = useTranslation();
   const now = useNow();
   const isConnected = useSelector(selectConnectionStatus) === 'connected';
-  const isInReach =
-    isConnected &&
-    members.some(member => isReachable(member) && now - member.lastHeardAt < SILENCE_THRESHOLD_MS);
+  const isInReach = isConnected && members.some(member => isInContact(member, now));
   return isInReach ? null : <AppText color={colors.warning}>{t('leaving.nobodyInReach')}</AppText>;
 };
 

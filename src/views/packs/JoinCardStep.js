@@ -23,6 +23,7 @@ const IGNORED_ERROR_CODES = ['CODE_FOREIGN', 'CODE_IS_CARD'];
 
 /** Scans while the card is shown, so that the welcome needs no tap. */
 const ScannerThumbnail = ({onCodeScanned}) => {
+  const {colors} = useTheme();
   const {QrScannerView} = useServices().nativeViews;
   const {status, reportFailure} = useCamera();
   const isVisible = useIsScreenVisible();
@@ -37,6 +38,7 @@ const ScannerThumbnail = ({onCodeScanned}) => {
         onCodeScanned={onCodeScanned}
         onError={reportFailure}
       />
+      <Icon name="scan-helper" size={32} color={colors.white} />
     </View>
   );
 };
@@ -139,6 +141,8 @@ const styles = StyleSheet.create({
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,
     borderRadius: radius.button,
+    alignItems: 'center',
+    justifyContent: 'center',
     overflow: 'hidden',
     pointerEvents: 'none',
   },

@@ -1,3 +1,4 @@
+import {SILENCE_THRESHOLD_MS} from '../../../src/protocol/limits';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
 import {openTab, pressButtons, pressTab} from '../support/commonSteps';
 import {openJoinCard, scanCard, WIDEST_CALLSIGN} from '../support/membershipSteps';
@@ -142,7 +143,7 @@ test('leaving out of range', async ({openPreview}) => {
   const preview = await openPreview({scenario: 'legacy'});
   const [phone] = preview.phones;
   await preview.runInHost(({mesh}) => mesh.getRadios().forEach(radio => radio.setInRange(false)));
-  await preview.advanceTime(10 * MINUTE_MS);
+  await preview.advanceTime(SILENCE_THRESHOLD_MS);
   await openTab(phone, 'Pack');
 
   await pressButtons(phone, 'Leave pack');

@@ -51,6 +51,9 @@ const createPackState = memberCount => ({
   secretTypes: ['pack'],
 });
 
+// The card's key stays, for the welcome of another pack.
+const JOINED = {...createPackState(2), secretTypes: ['joinCard', 'pack']};
+
 test('an interrupted creation leaves no pack or a whole one', async () => {
   const states = await listStatesAfterCrashes(async () => {
     const world = createTestWorld();
@@ -75,7 +78,7 @@ test('an interrupted join leaves the card’s key or a whole pack', async () => 
     return {world, phone, runAction: () => phone.messaging.scanWelcome(welcome)};
   });
 
-  expect(states).toEqual([{...EMPTY, secretTypes: ['joinCard']}, createPackState(2)]);
+  expect(states).toEqual([{...EMPTY, secretTypes: ['joinCard']}, JOINED]);
 });
 
 test('an interrupted departure leaves the whole pack or only the message that announces it', async () => {
@@ -85,7 +88,10 @@ test('an interrupted departure leaves the whole pack or only the message that an
     return {world, phone, runAction: () => phone.messaging.leavePack({packId: phone.packId})};
   });
 
-  expect(states).toEqual([createPackState(2), {...EMPTY, departureMessageCount: 1}]);
+  expect(states).toEqual([
+    JOINED,
+    {...EMPTY, secretTypes: ['departure'], departureMessageCount: 1},
+  ]);
 });
 
 test('an interrupted migration is completed by the next start', async () => {
