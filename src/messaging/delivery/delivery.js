@@ -1,5 +1,6 @@
 import {shiftObservationTimes} from '../../database/senders';
 import {MINUTE_MS} from '../../timeUnits';
+import {getSosPauseMs} from '../content/sos/sosPause';
 import {createPackDelivery} from './packDelivery';
 
 // The radio buffers the frames of a shorter disconnection.
@@ -72,6 +73,13 @@ export const createDelivery = ({
     }
   };
 
+  const listPackCandidates = (transaction, membership) => {
+    const pauseMs = getSosPauseMs(transaction, membership);
+    return openPack(transaction, membership)
+      .listCandidates(transaction)
+      .map(candidate => ({...candidate, delayMs: Math.max(candidate.delayMs, pauseMs)}));
+  };
+
   const listPackDeliveries = () =>
     keyring
       .listMemberships()
@@ -97,7 +105,7 @@ export const createDelivery = ({
       listCandidates: transaction =>
         keyring
           .listMemberships()
-          .flatMap(membership => openPack(transaction, membership).listCandidates(transaction)),
+          .flatMap(membership => listPackCandidates(transaction, membership)),
     },
     handleLogFrame: (transaction, membership, frame, reception) =>
       changePack(transaction, membership, pack =>

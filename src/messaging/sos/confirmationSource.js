@@ -6,6 +6,7 @@ import {
   listConfirmationMessages,
   listConfirmations,
 } from '../content/sos/sosConfirmations';
+import {LARGE_PACK_SIZE} from '../content/sos/sosPause';
 import {listOpenSos} from '../content/sos/sosState';
 import {queueContent} from '../outbox/outboxCommands';
 import {TrafficClass} from '../transmission/trafficClasses';
@@ -14,7 +15,6 @@ import {drawRelayDelayMs, sealFloodedRepair} from './sosRelay';
 // Every member must receive each message and send a receipt for it, so only the first confirmations
 // are messages: three, or one in a pack above LARGE_PACK_SIZE. The others travel only as answers.
 const MAX_CONFIRMATION_MESSAGE_COUNT = 3;
-const LARGE_PACK_SIZE = 16;
 // Spreads the messages of people who confirm at once, so that the first ones cancel the others.
 const SPREAD_PER_MEMBER_MS = 400;
 // A confirmation's own author repeats it first.
