@@ -20,7 +20,7 @@ const MIN_INTERVAL_MS = 3 * MINUTE_MS;
 const START_DELAY_MS = 2 * SECOND_MS;
 
 /** The StatusReason of a phone that has sent nothing else for a while. */
-export const createHeartbeat = (context, {receiptTable, presence, logSync}) => {
+export const createHeartbeat = (context, {receiptTable, presence, logSync, requests}) => {
   const {packId, random, getTime} = context;
   const drawStartTime = () =>
     getTime() + START_DELAY_MS + 4 * getRoundMs(context) * random.getFloat();
@@ -84,7 +84,12 @@ export const createHeartbeat = (context, {receiptTable, presence, logSync}) => {
     receiveStatus,
     /** Other statuses postpone the heartbeat, so they carry its summary once per interval. */
     readDueSummary: transaction =>
-      getTime() - summarySentAt > INTERVAL_MS ? readSummary(transaction) : {entries: []},
+      getTime() - summarySentAt > INTERVAL_MS && !requests.isCatchingUp()
+        ? readSummary(transaction)
+        : {entries: []},
+    repeatSummary: () => {
+      summarySentAt = -Infinity;
+    },
     sendHeartbeat: () => {
       dueAt = getTime();
     },

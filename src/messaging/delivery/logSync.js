@@ -14,6 +14,10 @@ import {drawBackoffMs, getReplyDelayMs} from './timing';
 const SETTLING_MS = 8 * SECOND_MS;
 const BACKOFF = {initialMs: 10 * SECOND_MS, maxMs: 30 * MINUTE_MS};
 const PROMPT_ATTEMPT_COUNT = 3;
+// Most phones hear a flood through a relay, although its sender has neighbors that can reply.
+const MIN_FLOOD_INTERVAL_MS = 10 * MINUTE_MS;
+// A local status can overtake a flooded one by this much.
+const REORDERING_MS = 30 * SECOND_MS;
 
 const getLogKey = ({senderNodeId, msgId}) => `${senderNodeId}/${getStream(msgId)}`;
 
@@ -24,10 +28,11 @@ const computeLogDigest = heads =>
  * The StatusReason that finds the messages of which a phone has not even heard. When two phones'
  * digests differ, each sends the heads of its logs, from which the other sees its gaps.
  */
-export const createLogSync = context => {
+export const createLogSync = (context, {neighbors, requests}) => {
   const {packId, getTime} = context;
   const headSentTimes = new Map();
   const transientHeadsBySender = new Map();
+  const statusTimesBySender = new Map();
   let logDigest = null;
   let previousLogDigest = null;
   let changedAt = -Infinity;
@@ -35,6 +40,7 @@ export const createLogSync = context => {
   let reply = null;
   let attemptCount = 0;
   let backoffEndAt = -Infinity;
+  let floodedAt = -Infinity;
 
   const readLogDigest = transaction => {
     logDigest = computeLogDigest(listLogHeads(transaction, packId));
@@ -60,12 +66,14 @@ export const createLogSync = context => {
   };
 
   const scheduleReply = (frame, newDigests) => {
+    const needsFlood = neighbors.needsFloodedReply(frame);
+    if (needsFlood && newDigests && getTime() - floodedAt < MIN_FLOOD_INTERVAL_MS) {
+      return;
+    }
+    const earliestAt = Math.max(getTime() + SECOND_MS, backoffEndAt, changedAt + SETTLING_MS);
     reply = {
-      dueAt:
-        reply?.dueAt ??
-        Math.max(getTime() + SECOND_MS, backoffEndAt, changedAt + SETTLING_MS) +
-          getReplyDelayMs(context, frame),
-      isFlooded: reply?.isFlooded || frame.hopCount > 0,
+      dueAt: reply?.dueAt ?? earliestAt + getReplyDelayMs(context, frame, needsFlood),
+      isFlooded: reply?.isFlooded || needsFlood,
       digests: newDigests ?? reply?.digests ?? null,
     };
   };
@@ -76,26 +84,40 @@ export const createLogSync = context => {
     reply = null;
   };
 
+  /** A phone that is in the same state has sent what this one would. */
+  const receiveEqualHeads = (heads, {isFlooded}) => {
+    heads
+      .filter(({msgId}) => getStream(msgId) === Stream.TRANSIENT)
+      .forEach(({senderNodeId}) => transientHeadsBySender.delete(senderNodeId));
+    floodedAt = isFlooded ? getTime() : floodedAt;
+    if (transientHeadsBySender.size === 0 && (isFlooded || !reply?.isFlooded)) {
+      recordAttempt();
+    }
+  };
+
   const receiveStatus = (transaction, status, frame) => {
-    const hasHeads = status.heads.length > 0;
+    statusTimesBySender.set(frame.senderNodeId, getTime());
+    transientHeadsBySender.delete(frame.senderNodeId);
     const isBehindByOne = status.logDigest === null || status.logDigest === previousLogDigest;
-    if (isBehindByOne && getTime() - changedAt < SETTLING_MS) {
+    if (status.requests.length > 0 || (isBehindByOne && getTime() - changedAt < SETTLING_MS)) {
       return;
     }
     if (!hasSameDigests(transaction, status)) {
       scheduleReply(frame, status);
-    } else if (
-      hasHeads &&
-      transientHeadsBySender.size === 0 &&
-      (frame.isFlooded || !reply?.isFlooded)
-    ) {
-      recordAttempt();
+    } else if (status.heads.length > 0) {
+      receiveEqualHeads(status.heads, frame);
     }
   };
 
   /** Tells the sender of `frame` the sequence number that its statuses must exceed to count as new. */
   const reportStaleFrame = (frame, newestSequence) => {
-    const {senderNodeId} = frame;
+    const {senderNodeId, isFlooded} = frame;
+    if (
+      isFlooded &&
+      getTime() - (statusTimesBySender.get(senderNodeId) ?? -Infinity) < REORDERING_MS
+    ) {
+      return;
+    }
     transientHeadsBySender.set(senderNodeId, {
       senderNodeId,
       msgId: createMsgId(Stream.TRANSIENT, newestSequence),
@@ -117,6 +139,10 @@ export const createLogSync = context => {
       reply = null;
       return null;
     }
+    if (transientHeadsBySender.size === 0 && requests.isCatchingUp()) {
+      reply.dueAt = getTime() + SETTLING_MS;
+      return null;
+    }
     // Heads that do not fit go first in the next attempt.
     const logHeads = sortBy(listLogHeads(transaction, packId), [
       head => headSentTimes.get(getLogKey(head)) ?? -Infinity,
@@ -129,8 +155,9 @@ export const createLogSync = context => {
     };
   };
 
-  const recordSent = ({heads}, {isCause}) => {
+  const recordSent = ({heads, isFlooded}, {isCause}) => {
     if (isCause) {
+      floodedAt = isFlooded ? getTime() : floodedAt;
       heads.forEach(head => headSentTimes.set(getLogKey(head), getTime()));
       transientHeadsBySender.clear();
       recordAttempt();

@@ -46,7 +46,7 @@ const createParts = context => {
   const receiptTable = createReceiptTable(context);
   const neighbors = createNeighbors(context);
   const requests = createRequests(context, {neighbors});
-  const logSync = createLogSync(context);
+  const logSync = createLogSync(context, {neighbors, requests});
   const presence = createPresence(context, {
     neighbors,
     onContact: (nodeId, {wasSilent}) => {
@@ -54,12 +54,14 @@ const createParts = context => {
       if (wasSilent) {
         requests.handleReturn(nodeId);
         logSync.resetBackoff();
+        heartbeat.repeatSummary();
         reportGossip.repeatReports();
       }
     },
   });
   const receipts = createReceipts(context, {neighbors});
   const polls = createPolls(context, {receiptTable, receipts, presence, neighbors});
+  const heartbeat = createHeartbeat(context, {receiptTable, presence, logSync, requests});
   const reportGossip = createReportGossip(context, {neighbors});
   return {
     receiptTable,
@@ -70,9 +72,9 @@ const createParts = context => {
     receipts,
     polls,
     reportGossip,
-    repairs: createRepairs(context, {receiptTable}),
+    repairs: createRepairs(context, {receiptTable, neighbors}),
     positionGossip: createPositionGossip(context, {neighbors}),
-    heartbeat: createHeartbeat(context, {receiptTable, presence, logSync}),
+    heartbeat,
   };
 };
 

@@ -32,7 +32,7 @@ const getPollClass = ({attemptCount, ownAnswerCode}) => {
  */
 export const createPolls = (context, {receiptTable, receipts, presence, neighbors}) => {
   const {packId, ownNodeId, getTime} = context;
-  // {dueAt, attemptCount, polledAt, awaitedNodeIds, hasNewAnswers, ownAnswerCode}
+  // {dueAt, attemptCount, hasFailedLocally, polledAt, awaitedNodeIds, hasNewAnswers, ownAnswerCode}
   const pollsByLocalId = new Map();
 
   /** Starts the attempts over. An earlier due time stays. */
@@ -47,6 +47,7 @@ export const createPolls = (context, {receiptTable, receipts, presence, neighbor
       ...poll,
       dueAt,
       attemptCount: 0,
+      hasFailedLocally: false,
       polledAt: getTime(),
       awaitedNodeIds: [],
       ...changes,
@@ -108,9 +109,12 @@ export const createPolls = (context, {receiptTable, receipts, presence, neighbor
       if (poll.dueAt === Infinity && poll.awaitedNodeIds.includes(nodeId)) {
         dueAt ??= getTime() + 2 * getReceiptTimeoutMs(context) * drawJitterFactor(context);
         poll.dueAt = dueAt;
+        poll.hasFailedLocally &&= poll.attemptCount > BLIND_ATTEMPT_COUNT;
       }
     });
   };
+
+  const seemsInReach = nodeId => !presence.isSilent(nodeId) && receipts.hasRecentReceipt(nodeId);
 
   const canExpectReply = ({attemptCount, polledAt, awaitedNodeIds, ownAnswerCode}, record) => {
     if (awaitedNodeIds.some(nodeId => presence.getAgeMs(nodeId) < getTime() - polledAt)) {
@@ -118,7 +122,7 @@ export const createPolls = (context, {receiptTable, receipts, presence, neighbor
     }
     return ownAnswerCode !== null || record.receipts.size === 0
       ? attemptCount < BLIND_ATTEMPT_COUNT_WITHOUT_RECEIPT
-      : attemptCount < BLIND_ATTEMPT_COUNT && !awaitedNodeIds.every(presence.isSilent);
+      : attemptCount < BLIND_ATTEMPT_COUNT && awaitedNodeIds.some(seemsInReach);
   };
 
   /** Returns the Entry of a poll that is due, or ends or suspends the poll and returns null. */
@@ -157,7 +161,7 @@ export const createPolls = (context, {receiptTable, receipts, presence, neighbor
     // The first poll for receipts is local, because the neighbors usually have the lost ones.
     const isFlooded = entries.some(
       ({poll}) =>
-        poll.attemptCount > 0 ||
+        poll.hasFailedLocally ||
         isCallForHelp(poll.ownAnswerCode) ||
         ((poll.hasNewAnswers || poll.ownAnswerCode !== null) && neighbors.needsRelays()),
     );
@@ -172,6 +176,7 @@ export const createPolls = (context, {receiptTable, receipts, presence, neighbor
         getTime() +
         drawBackoffMs(context, {initialMs, maxMs: HOUR_MS, attemptCount: poll.attemptCount});
       poll.attemptCount += 1;
+      poll.hasFailedLocally = true;
       poll.polledAt = getTime();
       poll.hasNewAnswers = false;
     }

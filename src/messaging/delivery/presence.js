@@ -7,12 +7,13 @@ import {MAX_ITEM_AGE_MS} from '../../protocol/statusItems';
 import {MINUTE_MS} from '../../timeUnits';
 import {TrafficClass} from '../transmission/trafficClasses';
 import {createGossipTable} from './gossipTable';
-import {drawJitterFactor, getReplyDelayMs} from './timing';
+import {getReplyDelayMs} from './timing';
 
 // From this age of a contact until SILENCE_THRESHOLD_MS, a phone asks for a newer one.
 const LOCAL_QUERY_AGE_MS = 15.5 * MINUTE_MS;
 const FLOODED_QUERY_AGE_MS = 17 * MINUTE_MS;
 const QUERY_INTERVAL_MS = MINUTE_MS;
+const QUERY_SPREAD_MS = MINUTE_MS / 2;
 // A query also lists the contacts that would soon cause another one.
 const LISTED_AGE_MS = 10 * MINUTE_MS;
 const MIN_REPLY_GAIN_MS = 3 * MINUTE_MS;
@@ -30,7 +31,9 @@ export const createPresence = (context, {neighbors, onContact}) => {
   // {dueAt, isFlooded, nodeIds}
   let reply = null;
   let queriedAt = getTime();
-  let jitterMs = QUERY_INTERVAL_MS * context.random.getFloat();
+  let jitterMs = QUERY_SPREAD_MS * context.random.getFloat();
+  // No contact reaches LOCAL_QUERY_AGE_MS before this time.
+  let overdueAt = getTime();
 
   const listOtherNodeIds = () => context.ranking.nodeIds.filter(nodeId => nodeId !== ownNodeId);
   const getAgeMs = nodeId => (nodeId === ownNodeId ? 0 : contacts.getAgeMs(nodeId));
@@ -46,7 +49,8 @@ export const createPresence = (context, {neighbors, onContact}) => {
 
   const storeContact = (transaction, {nodeId, ageMs}, wasSilent) => {
     saveLastHeard(transaction, {packId, nodeId}, transaction.now - ageMs);
-    onContact(nodeId, {wasSilent});
+    overdueAt = Math.min(overdueAt, getTime() + LOCAL_QUERY_AGE_MS - ageMs);
+    onContact(nodeId, {wasSilent: wasSilent && !isSilent(nodeId)});
   };
 
   /** `contact` is second-hand: it comes from a list of contacts, a position or a receipt. */
@@ -73,12 +77,15 @@ export const createPresence = (context, {neighbors, onContact}) => {
 
   const recordQuery = () => {
     queriedAt = getTime();
-    jitterMs = (QUERY_INTERVAL_MS / 2) * drawJitterFactor(context, 1);
+    jitterMs = QUERY_SPREAD_MS * context.random.getFloat();
   };
 
   /** A status that this phone has sent or heard replaces the part of its reply that it covers. */
   const trimReply = (freshContacts, isFlooded) => {
-    if (reply && (isFlooded || !reply.isFlooded)) {
+    if (isFlooded && reply?.isFlooded) {
+      // One flood per query is enough, because the query is repeated if it does not help.
+      reply = null;
+    } else if (reply && !reply.isFlooded) {
       const isCovered = nodeId =>
         freshContacts.some(
           contact =>
@@ -105,10 +112,10 @@ export const createPresence = (context, {neighbors, onContact}) => {
       .map(contact => contact.nodeId);
     if (nodeIds.length > 0) {
       nodeIds.forEach(contacts.repeatItem);
+      const needsFlood = neighbors.needsFloodedReply(frame);
       reply = {
-        dueAt: reply?.dueAt ?? getTime() + getReplyDelayMs(context, frame),
-        isFlooded:
-          reply?.isFlooded || (frame.hopCount > 0 && !neighbors.isNeighbor(frame.senderNodeId)),
+        dueAt: reply?.dueAt ?? getTime() + getReplyDelayMs(context, frame, needsFlood),
+        isFlooded: reply?.isFlooded || needsFlood,
         nodeIds: [...(reply?.nodeIds ?? []), ...nodeIds],
       };
     }
@@ -117,7 +124,10 @@ export const createPresence = (context, {neighbors, onContact}) => {
   const receiveStatus = (transaction, status, frame) => {
     const freshContacts = [...status.contacts, ...status.positions];
     freshContacts.forEach(contact => receiveContact(transaction, contact));
-    trimReply([{nodeId: frame.senderNodeId, ageMs: 0}, ...freshContacts], frame.isFlooded);
+    trimReply(
+      [{nodeId: frame.senderNodeId, ageMs: 0}, ...freshContacts],
+      frame.isFlooded && status.contacts.length > 0,
+    );
     if (status.staleContacts.length > 0) {
       receiveQuery(status.staleContacts, frame);
     }
@@ -136,16 +146,14 @@ export const createPresence = (context, {neighbors, onContact}) => {
     return sortBy(staleContacts, getOrder).slice(0, MAX_LISTED_COUNT);
   };
 
-  const getQueryDueAt = () => {
-    const agesMs = context.ranking.nodeIds
-      .map(getAgeMs)
-      .filter(ageMs => ageMs <= SILENCE_THRESHOLD_MS);
-    const overdueAt = getTime() + LOCAL_QUERY_AGE_MS - Math.max(0, ...agesMs);
-    return Math.max(overdueAt, queriedAt + QUERY_INTERVAL_MS / 2) + jitterMs;
-  };
+  const getQueryDueAt = () => Math.max(overdueAt, queriedAt + QUERY_INTERVAL_MS) + jitterMs;
 
   const prepareStatus = () => {
+    overdueAt = getTime() + LOCAL_QUERY_AGE_MS - Math.max(...listOverdueNodeIds(0).map(getAgeMs));
     const isQuery = getQueryDueAt() <= getTime();
+    if (!isQuery && (reply?.dueAt ?? Infinity) > getTime()) {
+      return null;
+    }
     return {
       staleContacts: isQuery ? listStaleContacts() : [],
       contacts: listContacts(),
@@ -155,7 +163,10 @@ export const createPresence = (context, {neighbors, onContact}) => {
 
   const recordSent = (status, {isCause}) => {
     contacts.recordSent(status.contacts);
-    trimReply([{nodeId: ownNodeId, ageMs: 0}, ...status.contacts], status.isFlooded);
+    trimReply(
+      [{nodeId: ownNodeId, ageMs: 0}, ...status.contacts],
+      status.isFlooded && status.contacts.length > 0,
+    );
     reply = isCause ? null : reply;
     if (status.staleContacts.length > 0) {
       recordQuery();

@@ -18,6 +18,7 @@ const MAX_RECORD_COUNT = 256;
  * @property {?number} recipientNodeId Set for a direct message, whose other holders add no receipt.
  * @property {Map<number, number>} forwarded The part of `receipts` that this phone need not send.
  * @property {boolean} hasUplink This phone has heard a phone with a lower `distance` directly.
+ * @property {boolean} hasAnswers An answer has been added since the record was loaded.
  * @property {boolean} wasSent This phone has sent an entry for the message.
  * @property {boolean} isPoll This phone is to pass a poll on.
  * @property {boolean} isBridged A receipt had to be flooded, because no chain of phones led back.
@@ -68,6 +69,7 @@ export const createReceiptTable = ({packId, ownNodeId}) => {
       receipts,
       forwarded: new Map(receipts),
       hasUplink: isOwn,
+      hasAnswers: false,
       wasSent: false,
       isPoll: false,
       isBridged: false,
@@ -107,6 +109,7 @@ export const createReceiptTable = ({packId, ownNodeId}) => {
       recordReceipt(transaction, {localId, nodeId});
     }
     if (code !== PLAIN_RECEIPT_CODE) {
+      record.hasAnswers = true;
       receiveAnswer(transaction, {localId, nodeId, code, isOwnAnswer: nodeId === ownNodeId});
     }
     receipts.set(nodeId, code);

@@ -15,7 +15,8 @@ const QUICK_REPLY_MS = 24 * SECOND_MS;
 const MAX_DEFERRAL_MS = 30 * SECOND_MS;
 const CONVERSATION_MS = 60 * SECOND_MS;
 const BRIDGED_REPEAT_COUNT = 3;
-const MIN_INTERVAL_ROUND_COUNT = 1.5;
+// A phone's receipts are one round apart, and one more per this many members.
+const MEMBERS_PER_EXTRA_ROUND = 42;
 // Each further millisecond of airtime in the hour adds THROTTLE_FACTOR to the interval of receipts.
 const THROTTLE_THRESHOLD_MS = 26 * SECOND_MS;
 const THROTTLE_FACTOR = 30;
@@ -56,7 +57,8 @@ export const createReceipts = (context, {neighbors}) => {
   const repeatedRecords = new Set();
   let recentRecords = [];
   let promptMessageAt = -Infinity;
-  let intervalEndAt = -Infinity;
+  let sentAt = -Infinity;
+  let minIntervalMs = 0;
 
   /** Cancels the status for `record` if nothing is left to send. An earlier due time stays. */
   const updateSchedule = (record, getDelayMs) => {
@@ -98,6 +100,7 @@ export const createReceipts = (context, {neighbors}) => {
 
   const addOwnAnswer = (record, code) => {
     record.receipts.set(ownNodeId, code);
+    record.hasAnswers = true;
     record.forwarded.delete(ownNodeId);
     updateSchedule(record, () => getStatusTurnMs(context, record.senderNodeId));
   };
@@ -165,13 +168,26 @@ export const createReceipts = (context, {neighbors}) => {
   };
 
   const getMinIntervalMs = () =>
-    MIN_INTERVAL_ROUND_COUNT * getRoundMs(context) * context.getSlowdownFactor() +
+    (1 + context.ranking.nodeIds.length / MEMBERS_PER_EXTRA_ROUND) *
+      getRoundMs(context) *
+      context.getSlowdownFactor() +
     THROTTLE_FACTOR * Math.max(0, context.budget.getUsedMs() - THROTTLE_THRESHOLD_MS);
 
+  /** A person waits for a direct message's receipt and for answers, so these wait less. */
+  const getEarliestTime = ({recipientNodeId, isUrgent, hasAnswers}) => {
+    if (recipientNodeId !== null) {
+      return sentAt;
+    }
+    return (
+      sentAt +
+      (isUrgent || hasAnswers ? Math.min(minIntervalMs, 1.5 * getRoundMs(context)) : minIntervalMs)
+    );
+  };
+
   const listPlans = () =>
-    Array.from(dueTimesByRecord, ([{recipientNodeId, isUrgent}, dueAt]) => ({
-      dueAt: recipientNodeId === null ? Math.max(dueAt, intervalEndAt) : dueAt,
-      trafficClass: isUrgent ? TrafficClass.SOS : TrafficClass.RECEIPT,
+    Array.from(dueTimesByRecord, ([record, dueAt]) => ({
+      dueAt: Math.max(dueAt, getEarliestTime(record)),
+      trafficClass: record.isUrgent ? TrafficClass.SOS : TrafficClass.RECEIPT,
     }));
 
   const isFloodDue = record =>
@@ -206,7 +222,8 @@ export const createReceipts = (context, {neighbors}) => {
       return;
     }
     const isRepetition = record.wasSent && dueAt > getTime();
-    intervalEndAt = getTime() + getMinIntervalMs();
+    sentAt = getTime();
+    minIntervalMs = getMinIntervalMs();
     Object.assign(record, {wasSent: true, isPoll: false});
     repeatedRecords.add(record);
     if (isFlooded || record.hasUplink) {
@@ -224,6 +241,9 @@ export const createReceipts = (context, {neighbors}) => {
     addOwnAnswer,
     receiveEntry,
     listEntries,
+    hasRecentReceipt: nodeId =>
+      recentRecords.length < RECENT_MESSAGE_COUNT ||
+      recentRecords.some(record => record.receipts.has(nodeId)),
     /** Returns whether a radio without a phone seems to be the only link between two groups. */
     isPackBridged: () =>
       recentRecords.filter(record => record.isBridged).length >=

@@ -12,14 +12,9 @@ import {getKindRules, getMessageRepairClass} from '../content/contentTypes';
 import {canExchangeKind} from '../log/audience';
 import {sealMessageFragment} from '../log/messageLog';
 import {listRepairableMessages} from '../outbox/repairableMessages';
-import {
-  addParity,
-  FLOOD_DURATION_MS,
-  getBurstDurationMs,
-  getHopLimit,
-} from '../transmission/pacing';
+import {addParity, getBurstDurationMs, getHopLimit} from '../transmission/pacing';
 import {includesMessage} from './requests';
-import {countTurnsAfter, FRAGMENT_SLOT_MS, getHoldOffMs} from './timing';
+import {countTurnsAfter, getHoldOffMs, getReplySlotMs} from './timing';
 
 const MAX_BATCH_FRAGMENT_COUNT = 16;
 // By then the requester has asked again, or another phone has answered.
@@ -36,7 +31,7 @@ const isSameMessage = (first, second) =>
  * another one answer. A repair is {message, missingCount, frameCount, fragmentIndex, isFlooded,
  * requesterNodeId, expiresAt}.
  */
-export const createRepairs = (context, {receiptTable}) => {
+export const createRepairs = (context, {receiptTable, neighbors}) => {
   const {membership, packId, ownNodeId, random, getTime} = context;
   // {requests, isFlooded, dueAt}
   const waitingByRequester = new Map();
@@ -45,15 +40,15 @@ export const createRepairs = (context, {receiptTable}) => {
   let queue = [];
 
   /** The order changes with each request, so one holder cannot always silence another. */
-  const getTurnMs = ({requests}, frame) => {
+  const getTurnMs = ({requests}, frame, isFlooded) => {
     const turnCount = Math.max(1, context.ranking.nodeIds.length - 1);
     const turn =
       (countTurnsAfter(context, frame.senderNodeId) + getSequence(frame.msgId)) % turnCount;
-    if (frame.hopCount === 0) {
-      return turn * FRAGMENT_SLOT_MS;
+    if (!isFlooded) {
+      return turn * getReplySlotMs(false);
     }
     const isAuthor = requests[0].senderNodeId === ownNodeId;
-    return isAuthor ? 0 : (turn + 2) * FLOOD_DURATION_MS;
+    return isAuthor ? 0 : (turn + 1) * getReplySlotMs(true);
   };
 
   const receiveStatus = (status, frame) => {
@@ -67,12 +62,13 @@ export const createRepairs = (context, {receiptTable}) => {
       repair => repair.requesterNodeId !== senderNodeId || !isHeld(repair.message),
     );
     if (status.requests.length > 0) {
-      const dueAt = getTime() + getHoldOffMs(frame) + getTurnMs(status, frame);
+      const isFlooded = neighbors.needsFloodedReply(frame);
+      const dueAt = getTime() + getHoldOffMs(frame) + getTurnMs(status, frame, isFlooded);
       // In a large, sparse pack the requester asks again before this phone's turn has come.
       const earlierDueAt = waitingByRequester.get(senderNodeId)?.dueAt ?? Infinity;
       waitingByRequester.set(senderNodeId, {
         requests: status.requests,
-        isFlooded: frame.hopCount > 0,
+        isFlooded,
         dueAt: Math.min(dueAt, earlierDueAt),
       });
     } else if (waitingByRequester.get(senderNodeId)?.requests.every(isSatisfied)) {

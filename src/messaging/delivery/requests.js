@@ -6,15 +6,16 @@ import {MINUTE_MS, SECOND_MS} from '../../timeUnits';
 import {listLogGaps, listPackGaps} from '../log/gaps';
 import {TrafficClass} from '../transmission/trafficClasses';
 import {getMessageKey} from './receiptTable';
-import {drawBackoffMs, getHoldOffMs, getStatusTurnMs} from './timing';
+import {drawBackoffMs, getHoldOffMs, getRoundMs, getStatusTurnMs} from './timing';
 
 const BACKOFF = {initialMs: 5 * SECOND_MS, maxMs: 30 * MINUTE_MS};
 // A request is flooded once the neighbors have had this many attempts and this much time.
 const LOCAL_ATTEMPT_COUNT = 2;
-const LOCAL_TIMEOUT_MS = 15 * SECOND_MS;
+const LOCAL_TIMEOUT_MS = 10 * SECOND_MS;
 const LOCAL_TIMEOUT_PER_FRAGMENT_MS = 3 * SECOND_MS;
 // A gap that outlasts these attempts is probably unfillable, and counts as idle traffic.
 const PROMPT_ATTEMPT_COUNT = 5;
+const MAX_TURN_MS = 16 * SECOND_MS;
 const MAX_URGENT_TURN_MS = 6 * SECOND_MS;
 const MAX_URGENT_GAP_COUNT = 32;
 
@@ -63,8 +64,10 @@ export const createRequests = (context, {neighbors}) => {
     holderNodeIds: [],
   });
 
-  const getDelayAfterMs = frame =>
-    getHoldOffMs(frame) + getStatusTurnMs(context, frame.senderNodeId);
+  // Few phones lack the same message, so the turns of a large pack can share slots.
+  const getTurnMs = nodeId => getStatusTurnMs(context, nodeId) % MAX_TURN_MS;
+
+  const getDelayAfterMs = frame => getHoldOffMs(frame) + getTurnMs(frame.senderNodeId);
 
   /** A gap that is new or has changed is due after `delayMs`. The others keep their backoff. */
   const reuseGaps = (requests, delayMs) =>
@@ -127,7 +130,7 @@ export const createRequests = (context, {neighbors}) => {
 
   /** A member who was out of reach may hold what the others lack. */
   const handleReturn = nodeId => {
-    const dueAt = getTime() + BACKOFF.initialMs + getStatusTurnMs(context, nodeId);
+    const dueAt = getTime() + BACKOFF.initialMs + getTurnMs(nodeId);
     for (const gap of logGaps) {
       gap.dueAt = Math.min(gap.dueAt, dueAt);
     }
@@ -138,13 +141,14 @@ export const createRequests = (context, {neighbors}) => {
       missingCount < MAX_FRAGMENT_COUNT ? missingCount * LOCAL_TIMEOUT_PER_FRAGMENT_MS : 0;
     return (
       neighbors.isBehindRelay() ||
-      (attemptCount >= LOCAL_ATTEMPT_COUNT && getTime() - changedAt >= LOCAL_TIMEOUT_MS + burstMs)
+      (attemptCount >= LOCAL_ATTEMPT_COUNT &&
+        getTime() - changedAt >= LOCAL_TIMEOUT_MS + getRoundMs(context) + burstMs)
     );
   };
 
   /** A neighbor's request counts as this phone's own attempt, since both will hear the repair. */
   const recordAttempt = ({requests, isFlooded}, requesterNodeId) => {
-    const turnMs = getStatusTurnMs(context, requesterNodeId);
+    const turnMs = getTurnMs(requesterNodeId);
     // Gaps with the same count keep one due time, so that they stay in one request.
     const backoffsMs = [];
     for (const gap of listGaps()) {
@@ -190,6 +194,7 @@ export const createRequests = (context, {neighbors}) => {
     receiveMissingEntry,
     receiveStatus,
     handleReturn,
+    isCatchingUp: () => logGaps.some(gap => gap.attemptCount < LOCAL_ATTEMPT_COUNT),
     listPlans,
     prepareStatus,
     recordSent: status => recordAttempt(status, ownNodeId),

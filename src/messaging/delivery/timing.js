@@ -2,8 +2,9 @@ import {SECOND_MS} from '../../timeUnits';
 import {FLOOD_DURATION_MS} from '../transmission/pacing';
 
 // A slot holds the radio's backoff and one frame: a short status, or a full fragment.
-export const STATUS_SLOT_MS = 500;
-export const FRAGMENT_SLOT_MS = 650;
+const STATUS_SLOT_MS = 500;
+const FRAGMENT_SLOT_MS = 650;
+const FLOOD_SLOT_MS = FRAGMENT_SLOT_MS + FLOOD_DURATION_MS;
 // The next frame of a batch of repairs starts within this time.
 const REPAIR_GAP_MS = SECOND_MS;
 
@@ -30,11 +31,12 @@ export const getHoldOffMs = ({isFlooded, isRepair, fragmentCount, burstRemaining
     isRepair && fragmentCount === 1 ? REPAIR_GAP_MS : 0,
   );
 
-/** Returns the delay of a reply to `frame`. The reply to a relayed frame is flooded, so it needs longer turns. */
-export const getReplyDelayMs = (context, frame) =>
+export const getReplySlotMs = isReplyFlooded => (isReplyFlooded ? FLOOD_SLOT_MS : FRAGMENT_SLOT_MS);
+
+/** Returns the delay of a reply to `frame`. A turn lasts until the next phone can have heard it. */
+export const getReplyDelayMs = (context, frame, isReplyFlooded) =>
   getHoldOffMs(frame) +
-  countTurnsAfter(context, frame.senderNodeId) *
-    (frame.hopCount > 0 ? FLOOD_DURATION_MS : FRAGMENT_SLOT_MS);
+  countTurnsAfter(context, frame.senderNodeId) * getReplySlotMs(isReplyFlooded);
 
 /** Returns a factor around 1 for the interval of a repeating timer. */
 export const drawJitterFactor = ({random}, spread = 0.2) =>
