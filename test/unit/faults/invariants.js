@@ -1,9 +1,11 @@
 import {bytesToHex} from '@noble/hashes/utils.js';
+import find from 'lodash/find';
 import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 import uniq from 'lodash/uniq';
 
-import {listMembers} from '../../../src/database/members';
+import {listActiveNodeIds, listMembers} from '../../../src/database/members';
+import {decodeAnswer} from '../../../src/protocol/answers';
 import {MessageKind} from '../../../src/protocol/messageKinds';
 import {listSentFrames} from '../../support/testFrames';
 
@@ -30,18 +32,53 @@ const listDeliveries = phones =>
         listRows('acks', sender, {localId: message.localId}).map(({nodeId, ackedAt}) => {
           const recipient = phones.find(phone => phone.nodeId === nodeId);
           const name = `message ${message.msgId} from ${sender.callsign} to ${recipient.callsign}`;
-          return {name, message, recipient, ackedAt};
+          return {name, message, sender, recipient, ackedAt};
         }),
       ),
   );
 
+const wasEverStored = ({recipient, message}) =>
+  [recipient.services.database, recipient.lostDatabase].some(
+    database => database && listCopies({services: {database}}, message).length > 0,
+  );
+
+const isActiveFor = ({services, packId}, {nodeId}) =>
+  listActiveNodeIds(services.database, packId).includes(nodeId);
+
 export const findOverstatedMeters = phones =>
   listDeliveries(phones)
-    .filter(
-      ({ackedAt, recipient, message}) =>
-        ackedAt !== null && listCopies(recipient, message).length === 0,
-    )
+    .filter(delivery => delivery.ackedAt !== null && !wasEverStored(delivery))
     .map(({name}) => `${name} is confirmed but not stored`);
+
+export const findIncompleteMeters = phones =>
+  listDeliveries(phones)
+    .filter(
+      ({ackedAt, sender, recipient}) =>
+        ackedAt === null && isActiveFor(sender, sender) && isActiveFor(sender, recipient),
+    )
+    .map(({name}) => `${name} is not confirmed`);
+
+const listAnswersBy = ({services}, {nodeId}) =>
+  services.database.execute(
+    'SELECT senderNodeId, msgId, digest, code FROM answers JOIN messages USING (localId) WHERE nodeId = ?',
+    [nodeId],
+  );
+
+/** An answer is lost if the author holds the message but shows another answer, or none. */
+export const findLostAnswers = phones =>
+  phones.flatMap(phone =>
+    listAnswersBy(phone, phone)
+      .filter(({code, ...messageKey}) => {
+        const author = phones.find(({nodeId}) => nodeId === messageKey.senderNodeId);
+        const receivedCode = find(listAnswersBy(author, phone), messageKey)?.code ?? 0;
+        const isExpected =
+          isActiveFor(author, author) &&
+          isActiveFor(author, phone) &&
+          listRows('messages', author, messageKey).length > 0;
+        return isExpected && decodeAnswer(receivedCode) !== decodeAnswer(code);
+      })
+      .map(({msgId}) => `the answer of ${phone.callsign} to message ${msgId} is lost`),
+  );
 
 export const findUndeliveredMessages = phones => [
   ...phones
@@ -67,8 +104,12 @@ export const findDifferingRosters = phones => {
     .map(phone => `${phone.callsign} has another roster than ${phones[0].callsign}`);
 };
 
+/** A restored phone cannot know its used ids, and a repair may pass on a forged message. */
 export const findReusedMsgIds = async phones => {
-  const frames = (await Promise.all(phones.map(phone => listSentFrames(phone)))).flat();
+  const authors = phones.filter(phone => !phone.lostDatabase);
+  const frames = (await Promise.all(authors.map(phone => listSentFrames(phone))))
+    .flat()
+    .filter(frame => !frame.isRepair);
   const getContent = ({kind, data}) => (kind === MessageKind.SOS ? kind : kind + bytesToHex(data));
   const framesById = groupBy(frames, frame => [
     frame.senderNodeId,

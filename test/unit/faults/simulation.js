@@ -4,12 +4,15 @@ import {makeCrashable} from '../../support/crashableServices';
 import {CORE_PHONE, createTestPack} from '../../support/testWorld';
 import {
   findDifferingRosters,
+  findIncompleteMeters,
+  findLostAnswers,
   findLostOwnMessages,
   findOverstatedMeters,
   findReusedMsgIds,
   findUndeliveredMessages,
 } from './invariants';
-import {STEPS} from './simulationSteps';
+import {restoreBackup, STEPS} from './simulationSteps';
+import {CONNECTED_TOPOLOGIES} from './simulationTopologies';
 import {findMissingAlarms, findUnendedSos} from './sosInvariants';
 
 const PHONE_COUNT = 8;
@@ -25,17 +28,20 @@ const restartDeadPhones = async phones => {
   }
 };
 
-const runFaultPhase = async ({phones, random, mesh, advanceTime}) => {
+const runFaultPhase = async simulation => {
+  const {phones, mesh, advanceTime, pickItem} = simulation;
   const violations = [];
-  const pickItem = items => items[Math.floor(random.getFloat() * items.length)];
   const recordError = error => error instanceof AppError || violations.push(error.stack);
   mesh.setLossRate(0.3);
 
   for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
     const phone = pickItem(phones);
     const peer = pickItem(phones.filter(other => other !== phone));
+    if (stepIndex === STEP_COUNT / 2) {
+      await restoreBackup({phone, advanceTime}).catch(recordError);
+    }
     // A step is not awaited, because its phone may die before it resolves.
-    Promise.resolve({phones, phone, peer, stepIndex, random, pickItem})
+    Promise.resolve({...simulation, phone, peer, stepIndex})
       .then(pickItem(STEPS))
       .catch(recordError);
     await advanceTime(pickItem(STEP_INTERVALS_MS));
@@ -47,14 +53,15 @@ const runFaultPhase = async ({phones, random, mesh, advanceTime}) => {
   return violations;
 };
 
-/** Ends every fault except a little loss, and waits until the phones agree. */
-const runRecoveryPhase = async ({phones, mesh, advanceTime}) => {
+/** Ends every fault except a little loss and a connected topology, and waits until the phones agree. */
+const runRecoveryPhase = async simulation => {
+  const {phones, mesh, advanceTime, pickItem} = simulation;
   mesh.setLossRate(0.05);
+  pickItem(CONNECTED_TOPOLOGIES)(simulation);
   phones.forEach(phone => phone.runtime.killAfterSteps(Infinity));
   await restartDeadPhones(phones);
   for (const phone of phones) {
     phone.services.radioLink.refuseWrites(null);
-    phone.radio.setCluster(0);
     phone.radio.setPower(true);
   }
   await advanceTime(ALARM_TIMEOUT_MS);
@@ -68,6 +75,8 @@ const runRecoveryPhase = async ({phones, mesh, advanceTime}) => {
     elapsedMs += RECOVERY_CHECK_INTERVAL_MS;
     violations = [
       ...findUndeliveredMessages(phones),
+      ...findIncompleteMeters(phones),
+      ...findLostAnswers(phones),
       ...findDifferingRosters(phones),
       ...(await findUnendedSos(phones)),
     ];
@@ -77,17 +86,21 @@ const runRecoveryPhase = async ({phones, mesh, advanceTime}) => {
 
 /** Runs the real messaging code of 8 phones under random faults. Resolves with the violations. */
 export const runFaultSimulation = async seed => {
-  const world = await createTestPack({
+  const pack = await createTestPack({
     memberCount: PHONE_COUNT,
     seed,
     type: makeCrashable(CORE_PHONE),
   });
-  const {phones} = world;
+  const {phones, random} = pack;
+  const simulation = {
+    ...pack,
+    pickItem: items => items[Math.floor(random.getFloat() * items.length)],
+  };
   phones.forEach(phone => Object.assign(phone, {acceptedLocalIds: []}));
 
   return [
-    ...(await runFaultPhase(world)),
-    ...(await runRecoveryPhase(world)),
+    ...(await runFaultPhase(simulation)),
+    ...(await runRecoveryPhase(simulation)),
     ...findOverstatedMeters(phones),
     ...findLostOwnMessages(phones),
     ...(await findReusedMsgIds(phones)),

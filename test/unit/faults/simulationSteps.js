@@ -1,5 +1,11 @@
-import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../../src/timeUnits';
+import {getLog} from '../../../src/database/logs';
+import {ANSWERS} from '../../../src/protocol/answers';
+import {MAX_SEQUENCE, Stream} from '../../../src/protocol/messageId';
+import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
 import {HUT_POSITION, PHOTO_CONTENT, VOICE_CONTENT} from '../../support/testContents';
+import {injectMessage, injectStatus} from '../../support/testFrames';
+import {replaceDatabase} from '../../support/testStorage';
+import {TOPOLOGIES} from './simulationTopologies';
 
 const CLOCK_JUMPS_MS = [MINUTE_MS, HOUR_MS, DAY_MS].flatMap(jumpMs => [jumpMs, -jumpMs]);
 const REFUSAL_CODES = [null, null, 'RADIO_WRITE_FAILED', 'RADIO_QUEUE_FULL', 'RADIO_DUTY_CYCLE'];
@@ -49,6 +55,40 @@ const closeSos = async ({phones: [commander]}) => {
 
 const moveRadio = ({phone, pickItem}) => phone.radio.setCluster(pickItem([0, 1, 2, 10, 20]));
 
+const changeTopology = step => step.pickItem(TOPOLOGIES)(step);
+
+const answerMessage = async ({phone, pickItem}) => {
+  const message = pickItem(
+    (await phone.listMessages()).filter(
+      ({status, isSystemLine}) => status === 'received' && !isSystemLine,
+    ),
+  );
+  return (
+    message &&
+    phone.messaging.answerMessage({localId: message.localId, answer: pickItem([null, ...ANSWERS])})
+  );
+};
+
+const dropBluetooth = ({phone, pickItem}) => {
+  phone.services.radioLink.setConnectDelay(pickItem([0, 2 * SECOND_MS, MINUTE_MS]));
+  phone.services.radioLink.dropConnection();
+};
+
+/** `peer` receives a text that claims the next id of `phone`. */
+const forgeNextId = ({phone, peer}) => {
+  const {packId, nodeId, services} = phone;
+  const msgId =
+    getLog(services.database, {packId, nodeId, stream: Stream.MESSAGE}).highestKnown + 1;
+  return injectMessage(peer, {
+    senderNodeId: nodeId,
+    msgId,
+    content: {type: 'text', text: 'Forged'},
+  });
+};
+
+const forgeStatusNumber = ({phone, peer, pickItem}) =>
+  injectStatus(peer, {senderNodeId: phone.nodeId, sequence: pickItem([5000, MAX_SEQUENCE])});
+
 const togglePower = ({phone}) => phone.radio.setPower(!phone.radio.getState().isPowered);
 
 const refuseWrites = ({phone, pickItem}) =>
@@ -67,7 +107,19 @@ const crashWhileSending = step => {
   return sendPackMessage(step);
 };
 
-/** Each takes {phones, phone, peer, stepIndex, random, pickItem}. Repetition sets the weights. */
+/** `phone` sends two texts, returns to the database from before them, and sends a third. */
+export const restoreBackup = async ({phone, advanceTime}) => {
+  phone.runtime.killAfterSteps(Infinity);
+  const backupBytes = phone.services.database.exportFile();
+  await phone.sendText('First lost text');
+  await phone.sendText('Second lost text');
+  await advanceTime(10 * SECOND_MS);
+  phone.lostDatabase = phone.services.database;
+  await replaceDatabase(phone, backupBytes);
+  phone.acceptedLocalIds.push(await phone.sendText('After the restore'));
+};
+
+/** Each takes the simulation with {phone, peer, stepIndex, pickItem}. Repetition sets the weights. */
 export const STEPS = [
   sendPackMessage,
   sendPackMessage,
@@ -77,7 +129,12 @@ export const STEPS = [
   advanceSos,
   startSos,
   closeSos,
+  answerMessage,
   moveRadio,
+  changeTopology,
+  dropBluetooth,
+  forgeNextId,
+  forgeStatusNumber,
   togglePower,
   refuseWrites,
   jumpClock,
