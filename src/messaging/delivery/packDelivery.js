@@ -73,7 +73,7 @@ const createParts = context => {
     polls,
     reportGossip,
     repairs: createRepairs(context, {receiptTable, neighbors}),
-    positionGossip: createPositionGossip(context, {neighbors}),
+    positionGossip: createPositionGossip(context, {neighbors, receipts}),
     heartbeat,
   };
 };
@@ -267,7 +267,7 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
     setMemberStatus: reportGossip.setOwnStatus,
     getReach: () => ({
       needsRelays: neighbors.needsRelays(),
-      isBridged: neighbors.isBehindRelay() || receipts.isPackBridged(),
+      isBridged: receipts.isPackBridged(),
     }),
     listCandidates,
     hasEarlierPlan,

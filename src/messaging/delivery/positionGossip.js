@@ -12,10 +12,12 @@ import {drawJitterFactor} from './timing';
 // Above this airtime in the hour, the interval grows by itself for each further BUDGET_STEP_MS.
 const FREE_BUDGET_MS = 14 * SECOND_MS;
 const BUDGET_STEP_MS = 5 * SECOND_MS;
+const BRIDGED_FLOOD_INTERVAL_COUNT = 0.75;
+const FLOOD_INTERVAL_COUNT = 2;
 const MAX_FORWARDED_AGE_INTERVAL_COUNT = 4;
 
 /** The StatusReason of live sharing. A phone sends its own position, and those that it has rarely heard. */
-export const createPositionGossip = (context, {neighbors}) => {
+export const createPositionGossip = (context, {neighbors, receipts}) => {
   const {packId, ownNodeId, budget, getTime, getLatestFix} = context;
   const positions = createGossipTable(context);
   let isSharing = false;
@@ -79,17 +81,20 @@ export const createPositionGossip = (context, {neighbors}) => {
     return [{dueAt: startAt + getIntervalMs(), trafficClass: TrafficClass.LIVE_POSITION}];
   };
 
+  /** Only a flood crosses a bridge, so one phone of each neighborhood floods for all. */
+  const isFloodDue = () => {
+    const isBridged = receipts.isPackBridged();
+    const intervalCount = isBridged ? BRIDGED_FLOOD_INTERVAL_COUNT : FLOOD_INTERVAL_COUNT;
+    return neighbors.needsRelays() && getTime() - floodedAt >= intervalCount * getIntervalMs();
+  };
+
   const prepareStatus = transaction => {
     const ownPositions = listOwnPositions(transaction);
     if (ownPositions.length === 0 && listForwardedPositions({isFlooded: false}).length === 0) {
       forwardingSince = null;
       return null;
     }
-    // Each neighborhood floods once per interval, which crosses a radio without a phone.
-    const isFlooded =
-      ownPositions.length > 0 &&
-      neighbors.needsRelays() &&
-      getTime() - floodedAt >= 0.75 * getIntervalMs();
+    const isFlooded = ownPositions.length > 0 && isFloodDue();
     return {positions: [...ownPositions, ...listForwardedPositions({isFlooded})], isFlooded};
   };
 

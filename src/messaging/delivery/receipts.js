@@ -246,8 +246,9 @@ export const createReceipts = (context, {neighbors}) => {
       recentRecords.some(record => record.receipts.has(nodeId)),
     /** Returns whether a radio without a phone seems to be the only link between two groups. */
     isPackBridged: () =>
+      neighbors.isBehindRelay() ||
       recentRecords.filter(record => record.isBridged).length >=
-      Math.max(1, recentRecords.length / 2),
+        Math.max(1, recentRecords.length / 2),
     listPlans,
     prepareStatus: () => ({isFlooded: [...dueTimesByRecord.keys()].some(isFloodDue)}),
     recordSent: ({entries, isFlooded}) =>
