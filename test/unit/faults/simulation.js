@@ -1,3 +1,6 @@
+import reject from 'lodash/reject';
+import sortBy from 'lodash/sortBy';
+
 import AppError from '../../../src/AppError';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
 import {makeCrashable} from '../../support/crashableServices';
@@ -10,6 +13,7 @@ import {
   findOverstatedMeters,
   findReusedMsgIds,
   findUndeliveredMessages,
+  isRemoved,
 } from './invariants';
 import {restoreBackup, STEPS} from './simulationSteps';
 import {CONNECTED_TOPOLOGIES} from './simulationTopologies';
@@ -48,7 +52,7 @@ const runFaultPhase = async simulation => {
     phones.flatMap(({failures}) => failures.splice(0)).forEach(recordError);
     await restartDeadPhones(phones);
     await advanceTime(0);
-    violations.push(...findOverstatedMeters(phones));
+    violations.push(...findOverstatedMeters(reject(phones, isRemoved)));
   }
   return violations;
 };
@@ -57,7 +61,8 @@ const runFaultPhase = async simulation => {
 const runRecoveryPhase = async simulation => {
   const {phones, mesh, advanceTime, pickItem} = simulation;
   mesh.setLossRate(0.05);
-  pickItem(CONNECTED_TOPOLOGIES)(simulation);
+  // A removed phone forwards nothing, so the others get the positions that connect the mesh.
+  pickItem(CONNECTED_TOPOLOGIES)({...simulation, phones: sortBy(phones, isRemoved)});
   phones.forEach(phone => phone.runtime.killAfterSteps(Infinity));
   await restartDeadPhones(phones);
   for (const phone of phones) {
@@ -73,11 +78,12 @@ const runRecoveryPhase = async simulation => {
   do {
     await advanceTime(RECOVERY_CHECK_INTERVAL_MS);
     elapsedMs += RECOVERY_CHECK_INTERVAL_MS;
+    const members = reject(phones, isRemoved);
     violations = [
-      ...findUndeliveredMessages(phones),
-      ...findIncompleteMeters(phones),
-      ...findLostAnswers(phones),
-      ...findDifferingRosters(phones),
+      ...findUndeliveredMessages(members),
+      ...findIncompleteMeters(members),
+      ...findLostAnswers(members),
+      ...findDifferingRosters(members),
       ...(await findUnendedSos(phones)),
     ];
   } while (violations.length > 0 && elapsedMs < RECOVERY_TIMEOUT_MS);
@@ -101,7 +107,7 @@ export const runFaultSimulation = async seed => {
   return [
     ...(await runFaultPhase(simulation)),
     ...(await runRecoveryPhase(simulation)),
-    ...findOverstatedMeters(phones),
+    ...findOverstatedMeters(reject(phones, isRemoved)),
     ...findLostOwnMessages(phones),
     ...(await findReusedMsgIds(phones)),
     ...phones.flatMap(phone => phone.failures.map(error => error.stack)),
