@@ -12,7 +12,6 @@ export const createLog = ({packId, nodeId, stream}, historyStart) => ({
   nodeId,
   stream,
   ...createLogState(historyStart),
-  changedAt: 0,
 });
 
 /** Returns an empty log if none is stored. */

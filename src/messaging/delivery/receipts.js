@@ -152,7 +152,7 @@ export const createReceipts = (context, {neighbors}) => {
     if (record.isPoll && ((entry.isPoll && !isSenderNearer) || !lacksNeighborReceipt(record))) {
       record.isPoll = false;
     }
-    if (isSenderNearer && coversReceipts(entry.receipts, record.receipts)) {
+    if ((isSenderNearer || isSenderAsNear) && coversReceipts(entry.receipts, record.receipts)) {
       repeatedRecords.delete(record);
     } else if (entry.distance === 0 || (frame.isFlooded && record.distance === 1)) {
       repeatedRecords.add(record);

@@ -19,7 +19,7 @@ export const getMessageLog = (transaction, {packId, senderNodeId, msgId}) =>
 /** Adds the sequence number of `message` to the `heldRanges` of its log. */
 export const recordHeldMessage = (transaction, message) => {
   const log = addHeldSequence(getMessageLog(transaction, message), getSequence(message.msgId));
-  saveLog(transaction, {...log, changedAt: transaction.now});
+  saveLog(transaction, log);
   recordPackActivity(transaction, message.packId);
 };
 

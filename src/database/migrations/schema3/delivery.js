@@ -6,6 +6,7 @@ export const ADD_DELIVERY_STATE = [
   "UPDATE messages SET sentFragmentCount = 0 WHERE status = 'queued'",
   'ALTER TABLE messages DROP COLUMN isAckRepeated',
   'ALTER TABLE logs DROP COLUMN isReported',
+  'ALTER TABLE logs DROP COLUMN changedAt',
   'ALTER TABLE senders DROP COLUMN hopCount',
   'ALTER TABLE positions ADD COLUMN altitudeM INTEGER',
 
