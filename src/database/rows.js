@@ -1,11 +1,7 @@
 // SQL helpers for the entity modules of this directory. Object keys become column names, so they
 // come from code; values are always bound.
-import mapValues from 'lodash/mapValues';
 
 const BOOLEAN_COLUMN = /^(is|has|can)[A-Z]/;
-
-const convertBooleans = row =>
-  mapValues(row, (value, column) => (BOOLEAN_COLUMN.test(column) ? Boolean(value) : value));
 
 const listAssignments = values => Object.keys(values).map(column => `${column} = ?`);
 
@@ -15,8 +11,17 @@ const getInsertSql = (tableName, columns) => {
 };
 
 /** Runs `sql` and converts the columns that match BOOLEAN_COLUMN from 0 and 1 to booleans. */
-export const queryRows = (transaction, sql, parameters) =>
-  transaction.execute(sql, parameters).map(convertBooleans);
+export const queryRows = (transaction, sql, parameters) => {
+  const rows = transaction.execute(sql, parameters);
+  const booleanColumns = Object.keys(rows[0] ?? {}).filter(column => BOOLEAN_COLUMN.test(column));
+  return rows.map(storedRow => {
+    const row = {...storedRow};
+    for (const column of booleanColumns) {
+      row[column] = Boolean(row[column]);
+    }
+    return row;
+  });
+};
 
 /** Returns the first result of `queryRows`, or null. */
 export const queryRow = (transaction, sql, parameters) =>

@@ -17,7 +17,7 @@ const QUERY_SPREAD_MS = MINUTE_MS / 2;
 // A query also lists the contacts that would soon cause another one.
 const LISTED_AGE_MS = 10 * MINUTE_MS;
 const MIN_REPLY_GAIN_MS = 3 * MINUTE_MS;
-const MAX_LISTED_COUNT = 32;
+const MAX_LISTED_COUNT = 24;
 const MIN_CONTACT_COUNT = 12;
 
 /**

@@ -119,10 +119,12 @@ export const createRequests = (context, {neighbors}) => {
       urgentGaps = [gap, ...urgentGaps].slice(0, MAX_URGENT_GAP_COUNT);
     }
     const gap = logGaps.find(item => includesMessage(item, entry));
-    const isNewNeighbor =
-      gap && frame.hopCount === 0 && !gap.holderNodeIds.includes(frame.senderNodeId);
-    if (isNewNeighbor && gap.holderNodeIds.length < PROMPT_ATTEMPT_COUNT) {
-      gap.holderNodeIds.push(frame.senderNodeId);
+    if (!gap || frame.hopCount > 0 || gap.holderNodeIds.includes(frame.senderNodeId)) {
+      return;
+    }
+    gap.holderNodeIds.push(frame.senderNodeId);
+    // The first neighbor that has the message ends the backoff. Another does so only if it is long.
+    if (gap.holderNodeIds.length === 1 || gap.attemptCount > LOCAL_ATTEMPT_COUNT) {
       gap.changedAt = getTime();
       gap.dueAt = Math.min(gap.dueAt, getTime() + getDelayAfterMs(frame));
     }
