@@ -17,6 +17,8 @@ const ISOLATION_INTERVALS = [
 // one round instead of one link per interval.
 const JOINING_WINDOW_MS = INTERVAL_MS / 3;
 const MIN_INTERVAL_MS = 3 * MINUTE_MS;
+// While an SOS is open, a member whom its floods do not reach learns of it from a heartbeat.
+const SOS_INTERVAL_PER_MEMBER_MS = 10 * SECOND_MS;
 const START_DELAY_MS = 2 * SECOND_MS;
 
 /** The StatusReason of a phone that has sent nothing else for a while. */
@@ -28,14 +30,36 @@ export const createHeartbeat = (context, {receiptTable, presence, logSync, reque
   let sentAt = -Infinity;
   let summarySentAt = -Infinity;
   let searchedAt = -Infinity;
+  let hasOpenSos = false;
 
-  /** Returns the fields from which another phone sees whether it has missed something. */
-  const readSummary = transaction => ({
-    logDigest: logSync.readLogDigest(transaction),
-    entries: listOpenSos(transaction)
-      .filter(sos => sos.packId === packId && sos.msgId !== null)
-      .map(sos => createEntry(receiptTable.getRecord(transaction, sos))),
-  });
+  const getIntervalMs = () => {
+    if (hasOpenSos) {
+      return Math.max(MIN_INTERVAL_MS, context.ranking.nodeIds.length * SOS_INTERVAL_PER_MEMBER_MS);
+    }
+    const isolationMs = presence.getIsolationMs();
+    const isolation = ISOLATION_INTERVALS.find(({minIsolationMs}) => isolationMs > minIsolationMs);
+    // A phone that has never heard anyone has not lost its pack.
+    return isolation && isolationMs < Infinity ? isolation.intervalMs : INTERVAL_MS;
+  };
+
+  /**
+   * Returns the fields from which another phone sees whether it has missed something. Any status
+   * postpones the heartbeat, so one for another reason carries them once per interval.
+   */
+  const readSummary = (transaction, {isHeartbeat}) => {
+    const openSosList = listOpenSos(transaction).filter(
+      sos => sos.packId === packId && sos.msgId !== null,
+    );
+    hasOpenSos = openSosList.length > 0;
+    const isDue = getTime() - summarySentAt > getIntervalMs() && !requests.isCatchingUp();
+    if (!isHeartbeat && !isDue) {
+      return {entries: []};
+    }
+    return {
+      logDigest: logSync.readLogDigest(transaction),
+      entries: openSosList.map(sos => createEntry(receiptTable.getRecord(transaction, sos))),
+    };
+  };
 
   /** A member who returns behind a repeater hears only floods, so one phone floods for all. */
   const isSearchDue = () =>
@@ -58,10 +82,9 @@ export const createHeartbeat = (context, {receiptTable, presence, logSync, reque
     }
   };
 
-  const prepareStatus = transaction => {
+  const prepareStatus = () => {
     const isFlooded = isSearchDue() || presence.getIsolationMs() > SILENCE_THRESHOLD_MS;
     return {
-      ...readSummary(transaction),
       contacts: presence.listContacts(),
       staleContacts: isFlooded ? presence.listStaleContacts() : [],
       isFlooded,
@@ -69,24 +92,15 @@ export const createHeartbeat = (context, {receiptTable, presence, logSync, reque
   };
 
   const recordSent = status => {
-    const isolationMs = presence.getIsolationMs();
-    const isolation = ISOLATION_INTERVALS.find(
-      ({minIsolationMs}) => isolationMs > minIsolationMs && isolationMs < Infinity,
-    );
     sentAt = getTime();
-    dueAt =
-      sentAt + (isolation?.intervalMs ?? INTERVAL_MS) * drawJitterFactor(context, INTERVAL_SPREAD);
+    dueAt = sentAt + getIntervalMs() * drawJitterFactor(context, INTERVAL_SPREAD);
     summarySentAt = status.logDigest === null ? summarySentAt : sentAt;
     recordSearch(status, status);
   };
 
   return {
     receiveStatus,
-    /** Other statuses postpone the heartbeat, so they carry its summary once per interval. */
-    readDueSummary: transaction =>
-      getTime() - summarySentAt > INTERVAL_MS && !requests.isCatchingUp()
-        ? readSummary(transaction)
-        : {entries: []},
+    readSummary,
     repeatSummary: () => {
       summarySentAt = -Infinity;
     },

@@ -50,7 +50,7 @@ const createParts = context => {
   const presence = createPresence(context, {
     neighbors,
     onContact: (nodeId, {wasSilent}) => {
-      polls.handleContact(nodeId);
+      polls.handleContact(nodeId, {wasSilent});
       if (wasSilent) {
         requests.handleReturn(nodeId);
         logSync.resetBackoff();

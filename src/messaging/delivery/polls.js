@@ -3,7 +3,7 @@ import {findMessage} from '../../database/messages';
 import {listAwaitedNodeIds, listAwaitedLocalIds} from '../../database/receipts';
 import {decodeAnswer, PLAIN_RECEIPT_CODE} from '../../protocol/answers';
 import {UNKNOWN_DISTANCE} from '../../protocol/frame';
-import {HOUR_MS, SECOND_MS} from '../../timeUnits';
+import {MINUTE_MS, SECOND_MS} from '../../timeUnits';
 import {isRepairable} from '../outbox/repairableMessages';
 import {TrafficClass} from '../transmission/trafficClasses';
 import {createEntry, getReceiptTimeoutMs} from './receipts';
@@ -12,15 +12,20 @@ import {drawBackoffMs, drawJitterFactor, getRoundMs} from './timing';
 
 // The timeout where only one phone has to reply: for a direct message, or a call for help.
 const SHORT_TIMEOUT_MS = 12 * SECOND_MS;
-// After this many polls, another one needs a sign that an awaited member is in reach.
-const BLIND_ATTEMPT_COUNT = 2;
-const BLIND_ATTEMPT_COUNT_WITHOUT_RECEIPT = 6;
+// Without any reply, polls go on this often before one needs a sign that a member is in reach.
+const BLIND_ATTEMPT_COUNT = 6;
+// A flood costs more in a larger pack, so one more local poll precedes it per this many members.
+const MEMBERS_PER_LOCAL_ATTEMPT = 32;
+const MAX_BACKOFF_MS = 30 * MINUTE_MS;
 const MAX_LOADED_MESSAGE_COUNT = 256;
+
+const getLocalAttemptCount = ({ranking}) =>
+  Math.ceil(ranking.nodeIds.length / MEMBERS_PER_LOCAL_ATTEMPT);
 
 const isCallForHelp = code => decodeAnswer(code) === 'needHelp';
 
 const getPollClass = ({attemptCount, ownAnswerCode}) => {
-  if (attemptCount >= BLIND_ATTEMPT_COUNT_WITHOUT_RECEIPT) {
+  if (attemptCount >= BLIND_ATTEMPT_COUNT) {
     return TrafficClass.IDLE;
   }
   return isCallForHelp(ownAnswerCode) ? TrafficClass.SOS : TrafficClass.RECEIPT;
@@ -32,7 +37,7 @@ const getPollClass = ({attemptCount, ownAnswerCode}) => {
  */
 export const createPolls = (context, {receiptTable, receipts, presence, neighbors}) => {
   const {packId, ownNodeId, getTime} = context;
-  // {dueAt, attemptCount, hasFailedLocally, polledAt, awaitedNodeIds, hasNewAnswers, ownAnswerCode}
+  // {dueAt, attemptCount, polledAt, awaitedNodeIds, hasNewAnswers, ownAnswerCode}
   const pollsByLocalId = new Map();
 
   /** Starts the attempts over. An earlier due time stays. */
@@ -47,7 +52,6 @@ export const createPolls = (context, {receiptTable, receipts, presence, neighbor
       ...poll,
       dueAt,
       attemptCount: 0,
-      hasFailedLocally: false,
       polledAt: getTime(),
       awaitedNodeIds: [],
       ...changes,
@@ -103,13 +107,14 @@ export const createPolls = (context, {receiptTable, receipts, presence, neighbor
   };
 
   /** Resumes the polls that have stopped for lack of a sign of `nodeId`. */
-  const handleContact = nodeId => {
+  const handleContact = (nodeId, {wasSilent}) => {
     let dueAt = null;
     pollsByLocalId.forEach(poll => {
       if (poll.dueAt === Infinity && poll.awaitedNodeIds.includes(nodeId)) {
         dueAt ??= getTime() + 2 * getReceiptTimeoutMs(context) * drawJitterFactor(context);
         poll.dueAt = dueAt;
-        poll.hasFailedLocally &&= poll.attemptCount > BLIND_ATTEMPT_COUNT;
+        // The member has been away, so the attempts so far do not count.
+        poll.attemptCount = wasSilent ? 0 : poll.attemptCount;
       }
     });
   };
@@ -121,8 +126,8 @@ export const createPolls = (context, {receiptTable, receipts, presence, neighbor
       return true;
     }
     return ownAnswerCode !== null || record.receipts.size === 0
-      ? attemptCount < BLIND_ATTEMPT_COUNT_WITHOUT_RECEIPT
-      : attemptCount < BLIND_ATTEMPT_COUNT && awaitedNodeIds.some(seemsInReach);
+      ? attemptCount < BLIND_ATTEMPT_COUNT
+      : attemptCount <= getLocalAttemptCount(context) && awaitedNodeIds.some(seemsInReach);
   };
 
   /** Returns the Entry of a poll that is due, or ends or suspends the poll and returns null. */
@@ -161,7 +166,7 @@ export const createPolls = (context, {receiptTable, receipts, presence, neighbor
     // The first poll for receipts is local, because the neighbors usually have the lost ones.
     const isFlooded = entries.some(
       ({poll}) =>
-        poll.hasFailedLocally ||
+        poll.attemptCount >= getLocalAttemptCount(context) ||
         isCallForHelp(poll.ownAnswerCode) ||
         ((poll.hasNewAnswers || poll.ownAnswerCode !== null) && neighbors.needsRelays()),
     );
@@ -174,9 +179,8 @@ export const createPolls = (context, {receiptTable, receipts, presence, neighbor
       const initialMs = isShort ? SHORT_TIMEOUT_MS : getReceiptTimeoutMs(context);
       poll.dueAt =
         getTime() +
-        drawBackoffMs(context, {initialMs, maxMs: HOUR_MS, attemptCount: poll.attemptCount});
+        drawBackoffMs(context, {initialMs, maxMs: MAX_BACKOFF_MS, attemptCount: poll.attemptCount});
       poll.attemptCount += 1;
-      poll.hasFailedLocally = true;
       poll.polledAt = getTime();
       poll.hasNewAnswers = false;
     }

@@ -154,10 +154,11 @@ export const createPresence = (context, {neighbors, onContact}) => {
     if (!isQuery && (reply?.dueAt ?? Infinity) > getTime()) {
       return null;
     }
+    const isFloodedQuery = isQuery && needsFloodedQuery();
     return {
       staleContacts: isQuery ? listStaleContacts() : [],
-      contacts: listContacts(),
-      isFlooded: Boolean(reply?.isFlooded) || (isQuery && needsFloodedQuery()),
+      contacts: listContacts().slice(0, isFloodedQuery ? MIN_CONTACT_COUNT : Infinity),
+      isFlooded: Boolean(reply?.isFlooded) || isFloodedQuery,
     };
   };
 

@@ -7,10 +7,14 @@ import {TrafficClass} from '../transmission/trafficClasses';
 import {createGossipTable} from './gossipTable';
 import {getRoundMs} from './timing';
 
-const REFRESH_INTERVAL_MS = 30 * MINUTE_MS;
+const MIN_REFRESH_INTERVAL_MS = 30 * MINUTE_MS;
+const REFRESH_INTERVAL_PER_MEMBER_MS = MINUTE_MS;
 // Changes that follow each other within this time share a frame.
 const CHANGE_DELAY_MS = 5 * SECOND_MS;
 const LOW_BATTERY_LEVELS_PCT = [20, 15, 10, 5];
+
+const getRefreshIntervalMs = ({ranking}) =>
+  Math.max(MIN_REFRESH_INTERVAL_MS, ranking.nodeIds.length * REFRESH_INTERVAL_PER_MEMBER_MS);
 
 const getBatteryClass = batteryPct =>
   batteryPct === null
@@ -50,7 +54,8 @@ export const createReportGossip = (context, {neighbors}) => {
     const storedBytes = findMemberReport(transaction, key)?.bytes;
     const isSignificant =
       !storedBytes || !isEqual(getSignificantFields(bytes), getSignificantFields(storedBytes));
-    const isPublished = isSignificant || reports.getAgeMs(ownNodeId) >= REFRESH_INTERVAL_MS;
+    const isPublished =
+      isSignificant || reports.getAgeMs(ownNodeId) >= getRefreshIntervalMs(context);
     if (isPublished || !isEqual(bytes, storedBytes)) {
       saveMemberReport(transaction, {...key, bytes, reportedAt: transaction.now});
     }

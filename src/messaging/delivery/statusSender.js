@@ -70,7 +70,7 @@ export const createStatusSender = (context, parts) => {
     if (!causeFields) {
       return null;
     }
-    const summary = heartbeat.readDueSummary(transaction);
+    const summary = heartbeat.readSummary(transaction, {isHeartbeat: cause === heartbeat});
     const entries = unionBy(
       causeFields.entries,
       receipts.listEntries(causeFields),
