@@ -92,10 +92,10 @@ export const listAwaitedNodeIds = (transaction, localId) =>
 export const listAwaitedLocalIds = (transaction, {packId, limit}) =>
   transaction
     .execute(
-      `SELECT localId FROM messages WHERE status = 'sent' AND localId IN (
-         SELECT localId FROM acks JOIN members USING (packId, nodeId)
-         WHERE packId = ? AND ackedAt IS NULL AND status = 'active'
-       ) ORDER BY localId DESC LIMIT ?`,
+      `SELECT localId FROM acks INDEXED BY awaitedAcksByMessage
+       CROSS JOIN members USING (packId, nodeId) CROSS JOIN messages USING (localId, packId)
+       WHERE packId = ? AND ackedAt IS NULL AND members.status = 'active' AND messages.status = 'sent'
+       GROUP BY acks.localId ORDER BY acks.localId DESC LIMIT ?`,
       [packId, limit],
     )
     .map(row => row.localId);

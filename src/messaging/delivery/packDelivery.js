@@ -109,7 +109,7 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
 
   const receiveLogFrame = (transaction, frame, reception) => {
     const {outcome, message, unblockedMessages = []} = reception;
-    repairs.recordFragment(frame);
+    repairs.receiveFragment(frame);
     requests.receiveFragment(transaction, frame, reception);
     if (outcome !== 'dropped' && outcome !== 'duplicate' && !frame.isRepair) {
       recordSenderHeard(transaction, frame);

@@ -8,7 +8,7 @@ import {isRepairable} from '../outbox/repairableMessages';
 import {TrafficClass} from '../transmission/trafficClasses';
 import {createEntry, getReceiptTimeoutMs} from './receipts';
 import {hasReceiptCode} from './receiptTable';
-import {drawBackoffMs, drawJitterFactor, getRoundMs} from './timing';
+import {computeBackoffMs, drawJitterFactor, getRoundMs} from './timing';
 
 // The timeout where only one phone has to reply: for a direct message, or a call for help.
 const SHORT_TIMEOUT_MS = 12 * SECOND_MS;
@@ -39,6 +39,14 @@ export const createPolls = (context, {receiptTable, receipts, presence, neighbor
   const {packId, ownNodeId, getTime} = context;
   // {dueAt, attemptCount, polledAt, awaitedNodeIds, hasNewAnswers, ownAnswerCode}
   const pollsByLocalId = new Map();
+  // Polls that draw no receipt at all share one backoff, however many messages are waiting.
+  let unansweredCount = 0;
+  let backoffEndAt = -Infinity;
+
+  const resetBackoff = () => {
+    unansweredCount = 0;
+    backoffEndAt = -Infinity;
+  };
 
   /** Starts the attempts over. An earlier due time stays. */
   const schedulePoll = (localId, delayMs, changes) => {
@@ -77,6 +85,7 @@ export const createPolls = (context, {receiptTable, receipts, presence, neighbor
           receiptTable.getRecord(transaction, findMessage(transaction, localId)),
           code,
         );
+        resetBackoff();
         const delayMs = isCallForHelp(code) ? 0 : 2 * getReceiptTimeoutMs(context);
         schedulePoll(localId, delayMs, {ownAnswerCode: code});
       }
@@ -87,6 +96,9 @@ export const createPolls = (context, {receiptTable, receipts, presence, neighbor
   const receiveEntry = (transaction, record, entry, changedNodeIds) => {
     const {localId} = record;
     if (record.isOwn) {
+      if (changedNodeIds.length > 0) {
+        resetBackoff();
+      }
       const isAnswerPoll = entry.isPoll && entry.distance === UNKNOWN_DISTANCE;
       const answerCodes = (isAnswerPoll ? [...entry.receipts.keys()] : changedNodeIds)
         .map(nodeId => entry.receipts.get(nodeId))
@@ -109,6 +121,9 @@ export const createPolls = (context, {receiptTable, receipts, presence, neighbor
   /** Resumes the polls that have stopped for lack of a sign of `nodeId`. */
   const handleContact = (nodeId, {wasSilent}) => {
     let dueAt = null;
+    if (wasSilent) {
+      resetBackoff();
+    }
     pollsByLocalId.forEach(poll => {
       if (poll.dueAt === Infinity && poll.awaitedNodeIds.includes(nodeId)) {
         dueAt ??= getTime() + 2 * getReceiptTimeoutMs(context) * drawJitterFactor(context);
@@ -155,7 +170,7 @@ export const createPolls = (context, {receiptTable, receipts, presence, neighbor
 
   const listPlans = () =>
     Array.from(pollsByLocalId.values(), poll => ({
-      dueAt: poll.dueAt,
+      dueAt: Math.max(poll.dueAt, backoffEndAt),
       trafficClass: getPollClass(poll),
     }));
 
@@ -173,13 +188,19 @@ export const createPolls = (context, {receiptTable, receipts, presence, neighbor
     return entries.length > 0 ? {entries, isFlooded} : null;
   };
 
-  const recordSent = ({entries}) => {
+  const recordSent = ({entries}, {isCause}) => {
+    if (!isCause) {
+      return;
+    }
+    const jitterFactor = drawJitterFactor(context);
+    const getBackoffMs = (initialMs, attemptCount) =>
+      jitterFactor * computeBackoffMs({initialMs, maxMs: MAX_BACKOFF_MS, attemptCount});
+    backoffEndAt = getTime() + getBackoffMs(SHORT_TIMEOUT_MS / 2, unansweredCount);
+    unansweredCount += 1;
     for (const {poll, recipientNodeId} of entries.filter(entry => entry.poll)) {
       const isShort = recipientNodeId !== null || isCallForHelp(poll.ownAnswerCode);
       const initialMs = isShort ? SHORT_TIMEOUT_MS : getReceiptTimeoutMs(context);
-      poll.dueAt =
-        getTime() +
-        drawBackoffMs(context, {initialMs, maxMs: MAX_BACKOFF_MS, attemptCount: poll.attemptCount});
+      poll.dueAt = getTime() + getBackoffMs(initialMs, poll.attemptCount);
       poll.attemptCount += 1;
       poll.polledAt = getTime();
       poll.hasNewAnswers = false;

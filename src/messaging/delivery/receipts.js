@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
 
@@ -57,6 +58,8 @@ export const createReceipts = (context, {neighbors}) => {
   const repeatedRecords = new Set();
   let recentRecords = [];
   let promptMessageAt = -Infinity;
+  let receivedAt = -Infinity;
+  let seriesEndAt = -Infinity;
   let sentAt = -Infinity;
   let minIntervalMs = 0;
 
@@ -81,6 +84,14 @@ export const createReceipts = (context, {neighbors}) => {
     return isDeferred ? getMaxDeferralMs(context) : 0;
   };
 
+  /** Receipts wait for the end of a series of messages, with which they would collide. */
+  const trackSeries = (frame, turnMs) => {
+    if (getTime() - receivedAt <= getHoldOffMs(frame)) {
+      seriesEndAt = getTime() + getHoldOffMs(frame) + turnMs;
+    }
+    receivedAt = getTime();
+  };
+
   /** Schedules the receipt of a message that `frame` has completed. */
   const addReceivedMessage = (record, frame) => {
     const deferralMs = frame.isRepair ? 0 : addNewMessage(record, frame.bufferedMs);
@@ -90,6 +101,7 @@ export const createReceipts = (context, {neighbors}) => {
     // The receipt of a burst tells farther phones that they can request it here.
     const packDelayMs = turnMs + (isSentAsBurst(frame.fragmentCount) ? 0 : deferralMs + roundMs);
 
+    trackSeries(frame, turnMs);
     learnDistance(record, frame.distance, frame.hopCount);
     record.forwarded.delete(ownNodeId);
     updateSchedule(
@@ -186,7 +198,7 @@ export const createReceipts = (context, {neighbors}) => {
 
   const listPlans = () =>
     Array.from(dueTimesByRecord, ([record, dueAt]) => ({
-      dueAt: Math.max(dueAt, getEarliestTime(record)),
+      dueAt: Math.max(clamp(seriesEndAt, dueAt, dueAt + MAX_DEFERRAL_MS), getEarliestTime(record)),
       trafficClass: record.isUrgent ? TrafficClass.SOS : TrafficClass.RECEIPT,
     }));
 

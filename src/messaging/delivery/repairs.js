@@ -14,7 +14,7 @@ import {sealMessageFragment} from '../log/messageLog';
 import {listRepairableMessages} from '../outbox/repairableMessages';
 import {addParity, getBurstDurationMs, getHopLimit} from '../transmission/pacing';
 import {includesMessage} from './requests';
-import {countTurnsAfter, getHoldOffMs, getReplySlotMs} from './timing';
+import {countTurnsAfter, getHoldOffMs, getReplySlotMs, getRoundMs} from './timing';
 
 const MAX_BATCH_FRAGMENT_COUNT = 16;
 // By then the requester has asked again, or another phone has answered.
@@ -38,6 +38,7 @@ export const createRepairs = (context, {receiptTable, neighbors}) => {
   // {lastBatch, maxFragmentCount, repairCounts}
   const historyByRequester = new Map();
   let queue = [];
+  let channelFreeAt = -Infinity;
 
   /** The order changes with each request, so one holder cannot always silence another. */
   const getTurnMs = ({requests}, frame, isFlooded) => {
@@ -94,6 +95,14 @@ export const createRepairs = (context, {receiptTable, neighbors}) => {
       repair.fragmentIndex += 1;
     }
     queue = queue.filter(repair => repair.frameCount > 0);
+  };
+
+  /** One batch at a time is on the air, because batches that overlap destroy each other. */
+  const receiveFragment = frame => {
+    recordFragment(frame);
+    if (frame.isRepair && (queue.length > 0 || waitingByRequester.size > 0)) {
+      channelFreeAt = getTime() + getHoldOffMs(frame) + getRoundMs(context) * random.getFloat();
+    }
   };
 
   /** Halves the batches of a requester that gains nothing from them, as on a one-way link. */
@@ -203,7 +212,7 @@ export const createRepairs = (context, {receiptTable, neighbors}) => {
 
   const listCandidates = transaction => {
     waitingByRequester.forEach((waiting, requesterNodeId) => {
-      if (waiting.dueAt <= getTime()) {
+      if (Math.max(waiting.dueAt, channelFreeAt) <= getTime()) {
         waitingByRequester.delete(requesterNodeId);
         queueBatch(transaction, requesterNodeId, waiting);
       }
@@ -211,13 +220,14 @@ export const createRepairs = (context, {receiptTable, neighbors}) => {
     queue = queue.filter(repair => repair.expiresAt > getTime());
     return queue.map(repair => ({
       trafficClass: getMessageRepairClass(repair.message),
-      delayMs: 0,
+      delayMs: channelFreeAt - getTime(),
       prepareFrame: () => prepareFragment(transaction, repair),
     }));
   };
 
   /** Returns when `listCandidates` has to run next. */
-  const getNextTurnAt = () => minBy([...waitingByRequester.values()], 'dueAt')?.dueAt ?? Infinity;
+  const getNextTurnAt = () =>
+    Math.max(channelFreeAt, minBy([...waitingByRequester.values()], 'dueAt')?.dueAt ?? Infinity);
 
-  return {receiveStatus, recordFragment, listCandidates, getNextTurnAt};
+  return {receiveStatus, receiveFragment, listCandidates, getNextTurnAt};
 };

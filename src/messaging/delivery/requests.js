@@ -6,7 +6,7 @@ import {MINUTE_MS, SECOND_MS} from '../../timeUnits';
 import {listLogGaps, listPackGaps} from '../log/gaps';
 import {TrafficClass} from '../transmission/trafficClasses';
 import {getMessageKey} from './receiptTable';
-import {drawBackoffMs, getHoldOffMs, getRoundMs, getStatusTurnMs} from './timing';
+import {drawBackoffMs, drawJitterFactor, getHoldOffMs, getRoundMs, getStatusTurnMs} from './timing';
 
 const BACKOFF = {initialMs: 5 * SECOND_MS, maxMs: 30 * MINUTE_MS};
 // A request is flooded once the neighbors have had this many attempts and this much time.
@@ -15,6 +15,7 @@ const LOCAL_TIMEOUT_MS = 10 * SECOND_MS;
 const LOCAL_TIMEOUT_PER_FRAGMENT_MS = 3 * SECOND_MS;
 // A gap that outlasts these attempts is probably unfillable, and counts as idle traffic.
 const PROMPT_ATTEMPT_COUNT = 5;
+const CONGESTION_GAP_COUNT = 5;
 const MAX_TURN_MS = 16 * SECOND_MS;
 const MAX_URGENT_TURN_MS = 6 * SECOND_MS;
 const MAX_URGENT_GAP_COUNT = 32;
@@ -52,6 +53,7 @@ export const createRequests = (context, {neighbors}) => {
   let urgentGaps = [];
   const discardedKeys = new Set();
   let channelFreeAt = -Infinity;
+  let intervalEndAt = -Infinity;
 
   const listGaps = () => [...urgentGaps, ...logGaps];
 
@@ -175,9 +177,18 @@ export const createRequests = (context, {neighbors}) => {
     }
   };
 
+  /** Many gaps at once are usually those of a congested channel, on which everyone has them. */
+  const recordSent = status => {
+    recordAttempt(status, ownNodeId);
+    if (status.requests.length >= CONGESTION_GAP_COUNT) {
+      intervalEndAt =
+        getTime() + getRoundMs(context) * context.getSlowdownFactor() * drawJitterFactor(context);
+    }
+  };
+
   const listPlans = () =>
     listGaps().map(gap => ({
-      dueAt: gap.isUrgent ? gap.dueAt : Math.max(gap.dueAt, channelFreeAt),
+      dueAt: gap.isUrgent ? gap.dueAt : Math.max(gap.dueAt, channelFreeAt, intervalEndAt),
       trafficClass: getRequestClass(gap),
     }));
 
@@ -199,6 +210,6 @@ export const createRequests = (context, {neighbors}) => {
     isCatchingUp: () => logGaps.some(gap => gap.attemptCount < LOCAL_ATTEMPT_COUNT),
     listPlans,
     prepareStatus,
-    recordSent: status => recordAttempt(status, ownNodeId),
+    recordSent,
   };
 };

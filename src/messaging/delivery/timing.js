@@ -1,12 +1,12 @@
-import {SECOND_MS} from '../../timeUnits';
+import {MessageKind} from '../../protocol/messageKinds';
 import {FLOOD_DURATION_MS} from '../transmission/pacing';
 
 // A slot holds the radio's backoff and one frame: a short status, or a full fragment.
 const STATUS_SLOT_MS = 500;
 const FRAGMENT_SLOT_MS = 650;
 const FLOOD_SLOT_MS = FRAGMENT_SLOT_MS + FLOOD_DURATION_MS;
-// The next frame of a batch of repairs starts within this time.
-const REPAIR_GAP_MS = SECOND_MS;
+// A phone that has more messages to send starts the next one within this time.
+const MESSAGE_GAP_MS = 800;
 
 /**
  * Returns how many members take their turn between `nodeId` and this phone. Turns follow the ranks
@@ -24,11 +24,11 @@ export const getStatusTurnMs = (context, nodeId) =>
 export const getRoundMs = ({ranking}) => ranking.nodeIds.length * STATUS_SLOT_MS;
 
 /** Returns the time until the relays of a received `frame`, and the rest of its burst, have ended. */
-export const getHoldOffMs = ({isFlooded, isRepair, fragmentCount, burstRemainingMs}) =>
+export const getHoldOffMs = ({kind, isFlooded, fragmentCount, burstRemainingMs}) =>
   Math.max(
     burstRemainingMs,
     isFlooded ? FLOOD_DURATION_MS : 0,
-    isRepair && fragmentCount === 1 ? REPAIR_GAP_MS : 0,
+    kind !== MessageKind.STATUS && fragmentCount === 1 ? MESSAGE_GAP_MS : 0,
   );
 
 export const getReplySlotMs = isReplyFlooded => (isReplyFlooded ? FLOOD_SLOT_MS : FRAGMENT_SLOT_MS);
@@ -42,6 +42,8 @@ export const getReplyDelayMs = (context, frame, isReplyFlooded) =>
 export const drawJitterFactor = ({random}, spread = 0.2) =>
   1 + spread * (2 * random.getFloat() - 1);
 
-/** Returns `initialMs` doubled `attemptCount` times, up to `maxMs`, with jitter. */
-export const drawBackoffMs = (context, {initialMs, maxMs, attemptCount}) =>
-  Math.min(maxMs, initialMs * 2 ** attemptCount) * drawJitterFactor(context);
+export const computeBackoffMs = ({initialMs, maxMs, attemptCount}) =>
+  Math.min(maxMs, initialMs * 2 ** attemptCount);
+
+export const drawBackoffMs = (context, backoff) =>
+  computeBackoffMs(backoff) * drawJitterFactor(context);

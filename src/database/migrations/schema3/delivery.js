@@ -9,6 +9,7 @@ export const ADD_DELIVERY_STATE = [
   'ALTER TABLE logs DROP COLUMN changedAt',
   'ALTER TABLE senders DROP COLUMN hopCount',
   'ALTER TABLE positions ADD COLUMN altitudeM INTEGER',
+  'CREATE INDEX awaitedAcksByMessage ON acks (packId, localId) WHERE ackedAt IS NULL',
 
   `CREATE TABLE answers (
     localId INTEGER NOT NULL REFERENCES messages ON DELETE CASCADE,
