@@ -4,7 +4,7 @@ import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 import uniq from 'lodash/uniq';
 
-import {listActiveNodeIds, listMembers} from '../../../src/database/members';
+import {listMembers} from '../../../src/database/members';
 import {isRemovedFromPack} from '../../../src/messaging/log/audience';
 import {decodeAnswer} from '../../../src/protocol/answers';
 import {MessageKind} from '../../../src/protocol/messageKinds';

@@ -87,3 +87,27 @@ test('live sharing slows down to less than half on a busy channel', async () => 
 
   expect(await countPositionFrames(2000)).toBeLessThan((await countPositionFrames(0)) / 2);
 });
+
+test('forty texts to an absent phone draw at most ten polls in ten minutes', async () => {
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
+  await ben.stop();
+
+  await Promise.all(range(40).map(index => ana.sendText(`Text ${index}`)));
+  await advanceTime(10 * MINUTE_MS);
+
+  const polls = (await listSentStatuses(ana)).filter(({entries}) =>
+    entries.some(entry => entry.isPoll),
+  );
+  expect(polls.length).toBeLessThanOrEqual(10);
+});
+
+test('one status confirms ten texts that were queued together', async () => {
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
+  const statusCount = (await listSentStatuses(ben)).length;
+
+  const localIds = await Promise.all(range(10).map(index => ana.sendText(`Text ${index}`)));
+  await advanceTime(MINUTE_MS);
+
+  expect(await listSentStatuses(ben)).toHaveLength(statusCount + 1);
+  expect(await ana.getMeter(localIds[0])).toEqual({ackCount: 1, recipientCount: 1});
+});
