@@ -18,6 +18,7 @@ import {createPositionGossip} from './positionGossip';
 import {createPresence} from './presence';
 import {createReceipts} from './receipts';
 import {createReceiptTable} from './receiptTable';
+import {createRecentMessages} from './recentMessages';
 import {createRepairs} from './repairs';
 import {createReportGossip} from './reportGossip';
 import {createRequests} from './requests';
@@ -45,6 +46,7 @@ const MAX_REQUEST_AGE_MS = MINUTE_MS;
 const createParts = context => {
   const receiptTable = createReceiptTable(context);
   const neighbors = createNeighbors(context);
+  const recentMessages = createRecentMessages(context, {neighbors});
   const requests = createRequests(context, {neighbors});
   const logSync = createLogSync(context, {neighbors, requests});
   const presence = createPresence(context, {
@@ -59,8 +61,8 @@ const createParts = context => {
       }
     },
   });
-  const receipts = createReceipts(context, {neighbors});
-  const polls = createPolls(context, {receiptTable, receipts, presence, neighbors});
+  const receipts = createReceipts(context, {neighbors, recentMessages});
+  const polls = createPolls(context, {receiptTable, receipts, presence, neighbors, recentMessages});
   const heartbeat = createHeartbeat(context, {receiptTable, presence, logSync, requests});
   const reportGossip = createReportGossip(context, {neighbors});
   return {
@@ -68,12 +70,13 @@ const createParts = context => {
     requests,
     logSync,
     neighbors,
+    recentMessages,
     presence,
     receipts,
     polls,
     reportGossip,
     repairs: createRepairs(context, {receiptTable, neighbors}),
-    positionGossip: createPositionGossip(context, {neighbors, receipts}),
+    positionGossip: createPositionGossip(context, {neighbors, recentMessages}),
     heartbeat,
   };
 };
@@ -91,7 +94,7 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
   };
   const parts = createParts(context);
   const {receiptTable, receipts, polls, requests, repairs, logSync} = parts;
-  const {neighbors, presence, heartbeat, positionGossip, reportGossip} = parts;
+  const {neighbors, recentMessages, presence, heartbeat, positionGossip, reportGossip} = parts;
   const statusSender = createStatusSender(context, parts);
   let listedPlans = [];
   let isRemoved = isRemovedFromPack(initialTransaction, packId);
@@ -116,7 +119,12 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
     }
     if (outcome === 'completed') {
       logSync.handleLogChange(transaction);
-      receipts.addReceivedMessage(receiptTable.getRecord(transaction, message), frame);
+      const record = receiptTable.getRecord(transaction, message);
+      // The age in a frame of an SOS is that of its newest attempt.
+      if (!frame.isRepair && !record.isUrgent) {
+        record.writtenAt = context.getTime() - frame.bufferedMs - (frame.ageMs ?? Infinity);
+      }
+      receipts.addReceivedMessage(record, frame);
     }
     for (const unblockedMessage of unblockedMessages) {
       receipts.addReceivedMessage(receiptTable.getRecord(transaction, unblockedMessage), {
@@ -147,9 +155,9 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
     const changedNodeIds = receiptTable.mergeReceipts(transaction, record, entry.receipts);
     receipts.receiveEntry(record, entry, frame);
     polls.receiveEntry(transaction, record, entry, changedNodeIds);
-    // A member's receipt shows that its phone transmitted after the author did.
-    if (record.firstSentAt !== null) {
-      const ageMs = context.getTime() - record.firstSentAt;
+    // A member's receipt shows that its phone transmitted after the message was written.
+    if (record.writtenAt > -Infinity) {
+      const ageMs = context.getTime() - record.writtenAt;
       changedNodeIds
         .filter(isMember)
         .forEach(nodeId => presence.receiveContact(transaction, {nodeId, ageMs}));
@@ -210,7 +218,8 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
   const handleMessageSent = (transaction, message) => {
     const record = receiptTable.getRecord(transaction, message);
     logSync.handleLogChange(transaction);
-    receipts.addOwnMessage(record);
+    record.writtenAt = context.getTime();
+    recentMessages.addRecord(record);
     polls.addOwnMessage(record);
   };
 
@@ -267,7 +276,7 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
     setMemberStatus: reportGossip.setOwnStatus,
     getReach: () => ({
       needsRelays: neighbors.needsRelays(),
-      isBridged: receipts.isPackBridged(),
+      isBridged: recentMessages.isPackBridged(),
     }),
     listCandidates,
     hasEarlierPlan,

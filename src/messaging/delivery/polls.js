@@ -6,7 +6,7 @@ import {UNKNOWN_DISTANCE} from '../../protocol/frame';
 import {MINUTE_MS, SECOND_MS} from '../../timeUnits';
 import {isRepairable} from '../outbox/repairableMessages';
 import {TrafficClass} from '../transmission/trafficClasses';
-import {createEntry, getReceiptTimeoutMs} from './receipts';
+import {createEntry} from './receipts';
 import {hasReceiptCode} from './receiptTable';
 import {computeBackoffMs, drawJitterFactor, getRoundMs} from './timing';
 
@@ -16,8 +16,12 @@ const SHORT_TIMEOUT_MS = 12 * SECOND_MS;
 const BLIND_ATTEMPT_COUNT = 6;
 // A flood costs more in a larger pack, so one more local poll precedes it per this many members.
 const MEMBERS_PER_LOCAL_ATTEMPT = 32;
+const MAX_SUMMARY_DELAY_MS = 100 * SECOND_MS;
 const MAX_BACKOFF_MS = 30 * MINUTE_MS;
 const MAX_LOADED_MESSAGE_COUNT = 256;
+
+/** By this time after a message, each receipt that was not lost or deferred has reached the author. */
+const getReceiptTimeoutMs = context => 5 * SECOND_MS + 4.5 * getRoundMs(context);
 
 const getLocalAttemptCount = ({ranking}) =>
   Math.ceil(ranking.nodeIds.length / MEMBERS_PER_LOCAL_ATTEMPT);
@@ -35,7 +39,10 @@ const getPollClass = ({attemptCount, ownAnswerCode}) => {
  * The StatusReason of a phone that awaits something. An author polls for missing receipts, and to
  * announce the answers that it has. A member who answered polls until the author has announced it.
  */
-export const createPolls = (context, {receiptTable, receipts, presence, neighbors}) => {
+export const createPolls = (
+  context,
+  {receiptTable, receipts, presence, neighbors, recentMessages},
+) => {
   const {packId, ownNodeId, getTime} = context;
   // {dueAt, attemptCount, polledAt, awaitedNodeIds, hasNewAnswers, ownAnswerCode}
   const pollsByLocalId = new Map();
@@ -74,7 +81,9 @@ export const createPolls = (context, {receiptTable, receipts, presence, neighbor
   const addOwnMessage = ({localId, recipientNodeId}) =>
     schedulePoll(
       localId,
-      recipientNodeId === null ? getReceiptTimeoutMs(context) : SHORT_TIMEOUT_MS,
+      recipientNodeId === null
+        ? getReceiptTimeoutMs(context) + recentMessages.getConversationDelayMs()
+        : SHORT_TIMEOUT_MS,
     );
 
   /** Starts to send the stored own answers that are not being sent yet. */
@@ -86,7 +95,7 @@ export const createPolls = (context, {receiptTable, receipts, presence, neighbor
           code,
         );
         resetBackoff();
-        const delayMs = isCallForHelp(code) ? 0 : 2 * getReceiptTimeoutMs(context);
+        const delayMs = isCallForHelp(code) ? 0 : 3 * getReceiptTimeoutMs(context);
         schedulePoll(localId, delayMs, {ownAnswerCode: code});
       }
     }
@@ -106,7 +115,7 @@ export const createPolls = (context, {receiptTable, receipts, presence, neighbor
       if (answerCodes.length > 0) {
         const delayMs = answerCodes.some(isCallForHelp)
           ? SHORT_TIMEOUT_MS / 2
-          : getReceiptTimeoutMs(context) - 2 * getRoundMs(context);
+          : Math.min(MAX_SUMMARY_DELAY_MS, getReceiptTimeoutMs(context));
         schedulePoll(localId, delayMs, {hasNewAnswers: true});
       }
       return;
@@ -134,7 +143,7 @@ export const createPolls = (context, {receiptTable, receipts, presence, neighbor
     });
   };
 
-  const seemsInReach = nodeId => !presence.isSilent(nodeId) && receipts.hasRecentReceipt(nodeId);
+  const seemsInReach = nodeId => !presence.isSilent(nodeId) && !recentMessages.isAbsent(nodeId);
 
   const canExpectReply = ({attemptCount, polledAt, awaitedNodeIds, ownAnswerCode}, record) => {
     if (awaitedNodeIds.some(nodeId => presence.getAgeMs(nodeId) < getTime() - polledAt)) {

@@ -17,7 +17,7 @@ const FLOOD_INTERVAL_COUNT = 2;
 const MAX_FORWARDED_AGE_INTERVAL_COUNT = 4;
 
 /** The StatusReason of live sharing. A phone sends its own position, and those that it has rarely heard. */
-export const createPositionGossip = (context, {neighbors, receipts}) => {
+export const createPositionGossip = (context, {neighbors, recentMessages}) => {
   const {packId, ownNodeId, budget, getTime, getLatestFix} = context;
   const positions = createGossipTable(context);
   let isSharing = false;
@@ -83,7 +83,7 @@ export const createPositionGossip = (context, {neighbors, receipts}) => {
 
   /** Only a flood crosses a bridge, so one phone of each neighborhood floods for all. */
   const isFloodDue = () => {
-    const isBridged = receipts.isPackBridged();
+    const isBridged = recentMessages.isPackBridged();
     const intervalCount = isBridged ? BRIDGED_FLOOD_INTERVAL_COUNT : FLOOD_INTERVAL_COUNT;
     return neighbors.needsRelays() && getTime() - floodedAt >= intervalCount * getIntervalMs();
   };

@@ -22,7 +22,7 @@ const MAX_RECORD_COUNT = 256;
  * @property {boolean} wasSent This phone has sent an entry for the message.
  * @property {boolean} isPoll This phone is to pass a poll on.
  * @property {boolean} isBridged A receipt had to be flooded, because no chain of phones led back.
- * @property {?number} firstSentAt When the author transmitted it, if this phone witnessed that.
+ * @property {number} writtenAt -Infinity unless this phone witnessed the first transmission.
  */
 
 export const getMessageKey = ({senderNodeId, msgId}) => `${senderNodeId}/${msgId}`;
@@ -73,7 +73,7 @@ export const createReceiptTable = ({packId, ownNodeId}) => {
       wasSent: false,
       isPoll: false,
       isBridged: false,
-      firstSentAt: null,
+      writtenAt: -Infinity,
     };
   };
 

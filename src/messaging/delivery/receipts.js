@@ -9,26 +9,17 @@ import {TrafficClass} from '../transmission/trafficClasses';
 import {coversReceipts, hasReceiptCode} from './receiptTable';
 import {countTurnsAfter, getHoldOffMs, getRoundMs, getStatusTurnMs} from './timing';
 
-// In a pack of this size, the receipts of a message that follows another within QUICK_REPLY_MS wait
-// up to MAX_DEFERRAL_MS for a third, so that one status covers two messages.
-const MIN_DEFERRING_MEMBER_COUNT = 8;
-const QUICK_REPLY_MS = 24 * SECOND_MS;
-const MAX_DEFERRAL_MS = 30 * SECOND_MS;
-const CONVERSATION_MS = 60 * SECOND_MS;
-const BRIDGED_REPEAT_COUNT = 3;
 // A phone's receipts are one round apart, and one more per this many members.
 const MEMBERS_PER_EXTRA_ROUND = 42;
+const MAX_ANSWER_INTERVAL_ROUND_COUNT = 1.5;
 // Each further millisecond of airtime in the hour adds THROTTLE_FACTOR to the interval of receipts.
 const THROTTLE_THRESHOLD_MS = 26 * SECOND_MS;
 const THROTTLE_FACTOR = 30;
-const RECENT_MESSAGE_COUNT = 4;
-
-const getMaxDeferralMs = ({ranking}) =>
-  ranking.nodeIds.length >= MIN_DEFERRING_MEMBER_COUNT ? MAX_DEFERRAL_MS : 0;
-
-/** By this time after a message, each receipt that was not lost has reached the author. */
-export const getReceiptTimeoutMs = context =>
-  5 * SECOND_MS + 4 * getRoundMs(context) + getMaxDeferralMs(context);
+const MAX_SERIES_WAIT_MS = 30 * SECOND_MS;
+// An entry is not repeated once this many phones at the same distance have carried its receipts.
+const SUFFICIENT_COPY_COUNT = 2;
+// A flood may be lost at a bridge, so the next one repeats this many of the newest messages.
+const FLOOD_REPEAT_COUNT = 3;
 
 /** Returns the Entry for `record` as it is now. `record` tells `recordSent` where it came from. */
 export const createEntry = record => ({...record, receipts: new Map(record.receipts), record});
@@ -51,13 +42,11 @@ const needsFlood = ({hasUplink, wasSent, recipientNodeId}) =>
   !hasUplink && (wasSent || recipientNodeId !== null);
 
 /** The StatusReason that moves receipts and answers toward the author, from phone to phone. */
-export const createReceipts = (context, {neighbors}) => {
+export const createReceipts = (context, {neighbors, recentMessages}) => {
   const {ownNodeId, getTime} = context;
   const dueTimesByRecord = new Map();
-  // These were sent, but no nearer phone was heard with them. The next status repeats them.
-  const repeatedRecords = new Set();
-  let recentRecords = [];
-  let promptMessageAt = -Infinity;
+  // The next status repeats these records, because no nearer phone was heard with their receipts.
+  const copyCountsByRecord = new Map();
   let receivedAt = -Infinity;
   let seriesEndAt = -Infinity;
   let sentAt = -Infinity;
@@ -72,18 +61,6 @@ export const createReceipts = (context, {neighbors}) => {
     }
   };
 
-  /** Notes the first transmission of a message, and returns the deferral of its receipts. */
-  const addNewMessage = (record, ageMs = 0) => {
-    record.firstSentAt = getTime() - ageMs;
-    if (record.recipientNodeId !== null) {
-      return 0;
-    }
-    recentRecords = [...recentRecords, record].slice(-RECENT_MESSAGE_COUNT);
-    const isDeferred = !record.isUrgent && getTime() - promptMessageAt < QUICK_REPLY_MS;
-    promptMessageAt = isDeferred ? -Infinity : getTime();
-    return isDeferred ? getMaxDeferralMs(context) : 0;
-  };
-
   /** Receipts wait for the end of a series of messages, with which they would collide. */
   const trackSeries = (frame, turnMs) => {
     if (getTime() - receivedAt <= getHoldOffMs(frame)) {
@@ -94,7 +71,7 @@ export const createReceipts = (context, {neighbors}) => {
 
   /** Schedules the receipt of a message that `frame` has completed. */
   const addReceivedMessage = (record, frame) => {
-    const deferralMs = frame.isRepair ? 0 : addNewMessage(record, frame.bufferedMs);
+    const deferralMs = frame.isRepair ? 0 : recentMessages.addRecord(record);
     const turnMs = getStatusTurnMs(context, record.senderNodeId);
     // The author's neighbors take the second round of a flood, and so bring the first one's along.
     const roundMs = frame.isFlooded && frame.hopCount === 0 ? getRoundMs(context) : 0;
@@ -132,23 +109,31 @@ export const createReceipts = (context, {neighbors}) => {
     }
   };
 
-  /** In a conversation, the round of the next message often saves a frame that is not yet sent. */
-  const getConversationDelayMs = () => {
-    const previousMessageAt = recentRecords.at(-2)?.firstSentAt ?? -Infinity;
-    return getTime() - previousMessageAt < CONVERSATION_MS ? getMaxDeferralMs(context) / 2 : 0;
-  };
-
+  /** In a conversation, the round of the next message often takes late receipts along. */
   const getForwardingDelayMs = frame =>
     getHoldOffMs(frame) +
-    getConversationDelayMs() +
+    recentMessages.getConversationDelayMs() / 2 +
     getRoundMs(context) +
     getStatusTurnMs(context, frame.senderNodeId);
 
   /** By this time after an own entry an uplink has had its turn. Behind a known bridge there is none. */
   const getUplinkTimeoutMs = ({senderNodeId}) =>
-    (recentRecords.some(record => record.isBridged) ? 0 : 2 * getConversationDelayMs()) +
+    (recentMessages.hasBridgedRecord() ? 0 : recentMessages.getConversationDelayMs()) +
     2 * getRoundMs(context) +
     countTurnsAfter(context, senderNodeId) * FLOOD_DURATION_MS;
+
+  const updateRepetition = (record, entry, {isFlooded}) => {
+    if (entry.distance <= record.distance && coversReceipts(entry.receipts, record.receipts)) {
+      const copyCount = (copyCountsByRecord.get(record) ?? Infinity) + 1;
+      if (entry.distance < record.distance || copyCount >= SUFFICIENT_COPY_COUNT) {
+        copyCountsByRecord.delete(record);
+      } else {
+        copyCountsByRecord.set(record, copyCount);
+      }
+    } else if (entry.distance === 0 || (isFlooded && record.distance === 1)) {
+      copyCountsByRecord.set(record, 0);
+    }
+  };
 
   /** `entry` has been merged into `record`. */
   const receiveEntry = (record, entry, frame) => {
@@ -164,11 +149,7 @@ export const createReceipts = (context, {neighbors}) => {
     if (record.isPoll && ((entry.isPoll && !isSenderNearer) || !lacksNeighborReceipt(record))) {
       record.isPoll = false;
     }
-    if ((isSenderNearer || isSenderAsNear) && coversReceipts(entry.receipts, record.receipts)) {
-      repeatedRecords.delete(record);
-    } else if (entry.distance === 0 || (frame.isFlooded && record.distance === 1)) {
-      repeatedRecords.add(record);
-    }
+    updateRepetition(record, entry, frame);
     if (frame.isFlooded && !entry.isPoll && entry.distance === UNKNOWN_DISTANCE) {
       record.isBridged = true;
       // What that flood lacked gets a new delay, so that a second flood does not follow at once.
@@ -190,15 +171,17 @@ export const createReceipts = (context, {neighbors}) => {
     if (recipientNodeId !== null) {
       return sentAt;
     }
-    return (
-      sentAt +
-      (isUrgent || hasAnswers ? Math.min(minIntervalMs, 1.5 * getRoundMs(context)) : minIntervalMs)
-    );
+    const maxIntervalMs =
+      isUrgent || hasAnswers ? MAX_ANSWER_INTERVAL_ROUND_COUNT * getRoundMs(context) : Infinity;
+    return sentAt + Math.min(minIntervalMs, maxIntervalMs);
   };
 
   const listPlans = () =>
     Array.from(dueTimesByRecord, ([record, dueAt]) => ({
-      dueAt: Math.max(clamp(seriesEndAt, dueAt, dueAt + MAX_DEFERRAL_MS), getEarliestTime(record)),
+      dueAt: Math.max(
+        clamp(seriesEndAt, dueAt, dueAt + MAX_SERIES_WAIT_MS),
+        getEarliestTime(record),
+      ),
       trafficClass: record.isUrgent ? TrafficClass.SOS : TrafficClass.RECEIPT,
     }));
 
@@ -209,9 +192,8 @@ export const createReceipts = (context, {neighbors}) => {
 
   /** Returns the entries that every status carries, most important first. */
   const listEntries = ({isFlooded}) => {
-    // An earlier flood may have been lost at the bridge.
     const bridgedRecords = isFlooded
-      ? recentRecords.slice(-BRIDGED_REPEAT_COUNT).filter(needsFlood)
+      ? recentMessages.listRecords().slice(-FLOOD_REPEAT_COUNT).filter(needsFlood)
       : [];
     const scheduledRecords = sortBy(
       [...dueTimesByRecord.keys()],
@@ -221,23 +203,25 @@ export const createReceipts = (context, {neighbors}) => {
         record => dueTimesByRecord.get(record),
       ],
     );
-    return union(scheduledRecords, [...repeatedRecords].reverse(), bridgedRecords).map(record => ({
-      ...createEntry(record),
-      distance: isFloodDue(record) ? UNKNOWN_DISTANCE : record.distance,
-    }));
+    return union(scheduledRecords, [...copyCountsByRecord.keys()].reverse(), bridgedRecords).map(
+      record => ({
+        ...createEntry(record),
+        distance: isFloodDue(record) ? UNKNOWN_DISTANCE : record.distance,
+      }),
+    );
   };
 
   const recordEntrySent = ({record, receipts}, isFlooded) => {
     const dueAt = dueTimesByRecord.get(record);
     if (dueAt === undefined) {
-      repeatedRecords.delete(record);
+      copyCountsByRecord.delete(record);
       return;
     }
     const isRepetition = record.wasSent && dueAt > getTime();
     sentAt = getTime();
     minIntervalMs = getMinIntervalMs();
     Object.assign(record, {wasSent: true, isPoll: false});
-    repeatedRecords.add(record);
+    copyCountsByRecord.set(record, 0);
     if (isFlooded || record.hasUplink) {
       markForwarded(record, receipts);
     }
@@ -248,19 +232,10 @@ export const createReceipts = (context, {neighbors}) => {
   };
 
   return {
-    addOwnMessage: addNewMessage,
     addReceivedMessage,
     addOwnAnswer,
     receiveEntry,
     listEntries,
-    hasRecentReceipt: nodeId =>
-      recentRecords.length < RECENT_MESSAGE_COUNT ||
-      recentRecords.some(record => record.receipts.has(nodeId)),
-    /** Returns whether a radio without a phone seems to be the only link between two groups. */
-    isPackBridged: () =>
-      neighbors.isBehindRelay() ||
-      recentRecords.filter(record => record.isBridged).length >=
-        Math.max(1, recentRecords.length / 2),
     listPlans,
     prepareStatus: () => ({isFlooded: [...dueTimesByRecord.keys()].some(isFloodDue)}),
     recordSent: ({entries, isFlooded}) =>

@@ -4,7 +4,7 @@ import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 import uniq from 'lodash/uniq';
 
-import {listMembers} from '../../../src/database/members';
+import {findMember, listMembers} from '../../../src/database/members';
 import {isRemovedFromPack} from '../../../src/messaging/log/audience';
 import {decodeAnswer} from '../../../src/protocol/answers';
 import {MessageKind} from '../../../src/protocol/messageKinds';
@@ -13,6 +13,10 @@ import {listSentFrames} from '../../support/testFrames';
 // Each function returns a description of every violation that it finds.
 
 export const isRemoved = ({services, packId}) => isRemovedFromPack(services.database, packId);
+
+/** A phone stores the chat of a member that it has removed, but does not show it. */
+const hasRemoved = ({services, packId}, {nodeId}) =>
+  findMember(services.database, {packId, nodeId}).status === 'left';
 
 const listRows = (tableName, phone, filter) => {
   const conditions = Object.keys(filter).map(column => `${column} = ?`);
@@ -34,7 +38,7 @@ const listDeliveries = phones =>
       .flatMap(message =>
         listRows('acks', sender, {localId: message.localId}).flatMap(({nodeId, ackedAt}) => {
           const recipient = phones.find(phone => phone.nodeId === nodeId);
-          if (!recipient) {
+          if (!recipient || hasRemoved(recipient, sender)) {
             return [];
           }
           const name = `message ${message.msgId} from ${sender.callsign} to ${recipient.callsign}`;
