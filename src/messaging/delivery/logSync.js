@@ -14,6 +14,7 @@ import {drawBackoffMs, getReplyDelayMs} from './timing';
 const SETTLING_MS = 8 * SECOND_MS;
 const BACKOFF = {initialMs: 10 * SECOND_MS, maxMs: 30 * MINUTE_MS};
 const PROMPT_ATTEMPT_COUNT = 3;
+const ANNOUNCEMENT_LIFETIME_MS = 45 * SECOND_MS;
 // Most phones hear a flood through a relay, although its sender has neighbors that can reply.
 const MIN_FLOOD_INTERVAL_MS = 10 * MINUTE_MS;
 // A local status can overtake a flooded one by this much.
@@ -30,13 +31,14 @@ const computeLogDigest = heads =>
  */
 export const createLogSync = (context, {neighbors, requests}) => {
   const {packId, getTime} = context;
-  const headSentTimes = new Map();
+  // {msgId, time} of the head that was last sent or heard, by log.
+  const announcementsByLog = new Map();
   const transientHeadsBySender = new Map();
   const statusTimesBySender = new Map();
   let logDigest = null;
   let previousLogDigest = null;
   let changedAt = -Infinity;
-  // {dueAt, isFlooded, digests}, where `digests` are those of the phones that differ.
+  // {dueAt, isFlooded, cause}, where `cause` is the newest Status whose digests differ.
   let reply = null;
   let attemptCount = 0;
   let backoffEndAt = -Infinity;
@@ -53,6 +55,19 @@ export const createLogSync = (context, {neighbors, requests}) => {
       digests.logDigest === logDigest ||
       digests.logDigest === readLogDigest(transaction));
 
+  const recordAnnouncements = heads => {
+    for (const head of heads.filter(item => !isAnnounced(item))) {
+      announcementsByLog.set(getLogKey(head), {msgId: head.msgId, time: getTime()});
+    }
+  };
+
+  const getAnnouncementTime = head => {
+    const announcement = announcementsByLog.get(getLogKey(head));
+    return announcement && announcement.msgId >= head.msgId ? announcement.time : -Infinity;
+  };
+
+  const isAnnounced = head => getTime() - getAnnouncementTime(head) < ANNOUNCEMENT_LIFETIME_MS;
+
   const resetBackoff = () => {
     attemptCount = 0;
     backoffEndAt = -Infinity;
@@ -65,16 +80,16 @@ export const createLogSync = (context, {neighbors, requests}) => {
     resetBackoff();
   };
 
-  const scheduleReply = (frame, newDigests) => {
+  const scheduleReply = (frame, cause) => {
     const needsFlood = neighbors.needsFloodedReply(frame);
-    if (needsFlood && newDigests && getTime() - floodedAt < MIN_FLOOD_INTERVAL_MS) {
+    if (needsFlood && cause && getTime() - floodedAt < MIN_FLOOD_INTERVAL_MS) {
       return;
     }
     const earliestAt = Math.max(getTime() + SECOND_MS, backoffEndAt, changedAt + SETTLING_MS);
     reply = {
       dueAt: reply?.dueAt ?? earliestAt + getReplyDelayMs(context, frame, needsFlood),
       isFlooded: reply?.isFlooded || needsFlood,
-      digests: newDigests ?? reply?.digests ?? null,
+      cause: cause ?? reply?.cause ?? null,
     };
   };
 
@@ -98,6 +113,7 @@ export const createLogSync = (context, {neighbors, requests}) => {
   const receiveStatus = (transaction, status, frame) => {
     statusTimesBySender.set(frame.senderNodeId, getTime());
     transientHeadsBySender.delete(frame.senderNodeId);
+    recordAnnouncements(status.heads);
     const isBehindByOne = status.logDigest === null || status.logDigest === previousLogDigest;
     if (status.requests.length > 0 || (isBehindByOne && getTime() - changedAt < SETTLING_MS)) {
       return;
@@ -131,36 +147,48 @@ export const createLogSync = (context, {neighbors, requests}) => {
     return reply ? [{dueAt: reply.dueAt, trafficClass}] : [];
   };
 
-  const prepareStatus = transaction => {
-    if (
-      transientHeadsBySender.size === 0 &&
-      (!reply.digests || hasSameDigests(transaction, reply.digests))
-    ) {
-      reply = null;
-      return null;
+  /** Heads need no reply if this phone has nothing to add to those that were announced. */
+  const hasNews = (transaction, logHeads) => {
+    const {cause, isFlooded} = reply;
+    if (!cause || hasSameDigests(transaction, cause)) {
+      return false;
     }
-    if (transientHeadsBySender.size === 0 && requests.isCatchingUp()) {
+    return cause.heads.length === 0 || isFlooded || !logHeads.every(isAnnounced);
+  };
+
+  const prepareStatus = transaction => {
+    const hasStaleSenders = transientHeadsBySender.size > 0;
+    if (!hasStaleSenders && requests.isCatchingUp()) {
       reply.dueAt = getTime() + SETTLING_MS;
       return null;
     }
     // Heads that do not fit go first in the next attempt.
     const logHeads = sortBy(listLogHeads(transaction, packId), [
-      head => headSentTimes.get(getLogKey(head)) ?? -Infinity,
+      getAnnouncementTime,
       head => getStream(head.msgId) !== Stream.ROLE,
     ]);
+    if (!hasStaleSenders && !hasNews(transaction, logHeads)) {
+      reply = null;
+      return null;
+    }
     return {
       heads: [...transientHeadsBySender.values(), ...logHeads],
+      headCount: logHeads.length,
       logDigest: readLogDigest(transaction),
       isFlooded: reply.isFlooded,
     };
   };
 
-  const recordSent = ({heads, isFlooded}, {isCause}) => {
+  const recordSent = ({heads, headCount, isFlooded}, {isCause}) => {
     if (isCause) {
+      const sentReply = reply;
       floodedAt = isFlooded ? getTime() : floodedAt;
-      heads.forEach(head => headSentTimes.set(getLogKey(head), getTime()));
+      recordAnnouncements(heads);
       transientHeadsBySender.clear();
       recordAttempt();
+      if (sentReply && attemptCount * heads.length < headCount) {
+        reply = {...sentReply, dueAt: backoffEndAt};
+      }
     }
   };
 

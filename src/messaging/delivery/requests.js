@@ -53,6 +53,7 @@ export const createRequests = (context, {neighbors}) => {
   let urgentGaps = [];
   const discardedKeys = new Set();
   let channelFreeAt = -Infinity;
+  let repairedLocallyAt = -Infinity;
   let intervalEndAt = -Infinity;
 
   const listGaps = () => [...urgentGaps, ...logGaps];
@@ -100,6 +101,9 @@ export const createRequests = (context, {neighbors}) => {
     if (outcome !== 'duplicate') {
       reloadLog(transaction, frame, frame);
     }
+    if (outcome === 'completed' && frame.isRepair && !frame.isFlooded) {
+      repairedLocallyAt = getTime();
+    }
     if (frame.isRepair || frame.fragmentCount > 1) {
       channelFreeAt = getTime() + getDelayAfterMs(frame);
     }
@@ -143,11 +147,10 @@ export const createRequests = (context, {neighbors}) => {
   const needsFlood = ({attemptCount, changedAt, missingCount}) => {
     const burstMs =
       missingCount < MAX_FRAGMENT_COUNT ? missingCount * LOCAL_TIMEOUT_PER_FRAGMENT_MS : 0;
-    return (
-      neighbors.isBehindRelay() ||
-      (attemptCount >= LOCAL_ATTEMPT_COUNT &&
-        getTime() - changedAt >= LOCAL_TIMEOUT_MS + getRoundMs(context) + burstMs)
-    );
+    const timeoutMs =
+      (LOCAL_TIMEOUT_MS + getRoundMs(context) + burstMs) * context.getSlowdownFactor();
+    const hasTimedOut = getTime() - Math.max(changedAt, repairedLocallyAt) >= timeoutMs;
+    return neighbors.isBehindRelay() || (attemptCount >= LOCAL_ATTEMPT_COUNT && hasTimedOut);
   };
 
   /** A neighbor's request counts as this phone's own attempt, since both will hear the repair. */
@@ -180,9 +183,10 @@ export const createRequests = (context, {neighbors}) => {
   /** Many gaps at once are usually those of a congested channel, on which everyone has them. */
   const recordSent = status => {
     recordAttempt(status, ownNodeId);
-    if (status.requests.length >= CONGESTION_GAP_COUNT) {
-      intervalEndAt =
-        getTime() + getRoundMs(context) * context.getSlowdownFactor() * drawJitterFactor(context);
+    if (status.requests.length > 0) {
+      const roundCount =
+        Math.min(1, status.requests.length / CONGESTION_GAP_COUNT) * context.getSlowdownFactor();
+      intervalEndAt = getTime() + roundCount * getRoundMs(context) * drawJitterFactor(context);
     }
   };
 

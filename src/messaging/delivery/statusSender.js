@@ -8,6 +8,7 @@ import {sealTransientFrame} from '../log/messageLog';
 import {getHopLimit} from '../transmission/pacing';
 
 const MAX_EXPLICIT_RANK_COUNT = 12;
+const MAX_EXTRA_ENTRY_COUNT = 3;
 
 /**
  * One reason for sending a status.
@@ -73,7 +74,9 @@ export const createStatusSender = (context, parts) => {
     const summary = heartbeat.readSummary(transaction, {isHeartbeat: cause === heartbeat});
     const entries = unionBy(
       causeFields.entries,
-      receipts.listEntries(causeFields),
+      receipts
+        .listEntries(causeFields)
+        .slice(0, cause === receipts ? Infinity : MAX_EXTRA_ENTRY_COUNT),
       summary.entries,
       'record',
     );
