@@ -82,9 +82,10 @@ const ANDROID_SETTINGS_ACTIONS = {
   notificationsDenied: () => notifee.openNotificationSettings(),
   fullScreenDenied: () => openSettings('fullscreen'),
   sosChannelBlocked: () => notifee.openNotificationSettings(getAndroidChannelId('sos')),
+  locationSwitchedOff: () => Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS'),
   batteryOptimized: () => notifee.openBatteryOptimizationSettings(),
 };
 
-/** @param {AlertProblem} problem */
+/** @param {AlertProblem | 'locationSwitchedOff'} problem */
 export const openAlertSettings = problem =>
   Platform.OS === 'android' ? ANDROID_SETTINGS_ACTIONS[problem]() : Linking.openSettings();

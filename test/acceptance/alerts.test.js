@@ -77,6 +77,15 @@ test.each([
   expect(view.queryAllByRole('tab', {name: 'You could miss an SOS'})).toHaveLength(expectedCount);
 });
 
+test("Alerts says when the phone's location is switched off", async () => {
+  const {view} = await openAlerts({
+    prepareServices: ({location}) =>
+      jest.spyOn(location, 'isLocationEnabled').mockResolvedValue(false),
+  });
+
+  expect(view.getByRole('button', {name: 'Turn on location'})).toBeOnTheScreen();
+});
+
 test('the alarm volume follows the volume keys', async () => {
   const {view, notifications} = await openAlerts();
 

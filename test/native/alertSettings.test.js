@@ -81,6 +81,7 @@ describe('Android', () => {
     ['notificationsDenied', 'notificationSettings'],
     ['sosChannelBlocked', 'channelSettings/sosAlarm'],
     ['fullScreenDenied', 'fullscreen'],
+    ['locationSwitchedOff', 'android.settings.LOCATION_SOURCE_SETTINGS'],
     ['batteryOptimized', 'batterySettings'],
   ])('opens the settings page for %s', async (problem, expectedPage) => {
     await notifications.openAlertSettings(problem);

@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {shallowEqual, useDispatch, useSelector} from 'react-redux';
@@ -31,6 +31,7 @@ import {
   selectLocationAccess,
   watchAlertSettings,
 } from '../../redux/permissions';
+import {watchLocationEnabled} from '../../redux/positions';
 import {selectIsRadioConnected} from '../../redux/radio';
 import {SECOND_MS} from '../../timeUnits';
 import ConnectionProblem from '../radio/ConnectionProblem';
@@ -46,6 +47,18 @@ const getIconsByLevel = colors => ({
 const selectOverallLevel = state => {
   const level = selectAlertLevel(state);
   return level === 'on' && !selectIsRadioConnected(state) ? 'notReceiving' : level;
+};
+
+/** Like `selectLocationAccess`, or 'switchedOff' while the phone's location switch is off. */
+const useLocationAccess = isVisible => {
+  const dispatch = useDispatch();
+  const access = useSelector(selectLocationAccess);
+  const [isEnabled, setEnabled] = useState(true);
+  useEffect(
+    () => (isVisible ? dispatch(watchLocationEnabled(setEnabled)) : undefined),
+    [dispatch, isVisible],
+  );
+  return isEnabled ? access : 'switchedOff';
 };
 
 const SettingProblem = ({problem, onFix}) => {
@@ -76,9 +89,8 @@ const AlertProblem = ({problem}) => {
   );
 };
 
-const LocationProblem = () => {
+const LocationProblem = ({locationAccess}) => {
   const {runCommand} = useCommand();
-  const locationAccess = useSelector(selectLocationAccess);
 
   const openSettings = () => runCommand(openAppSettings());
   const requestLocation = () =>
@@ -86,6 +98,9 @@ const LocationProblem = () => {
       onSuccess: status => status === 'blocked' && openSettings(),
     });
 
+  if (locationAccess === 'switchedOff') {
+    return <AlertProblem problem="locationSwitchedOff" />;
+  }
   if (locationAccess === 'off') {
     return <SettingProblem problem="locationOff" onFix={requestLocation} />;
   }
@@ -127,11 +142,10 @@ const SettingRow = ({name, icon, value, isProblem, onPress}) => {
   );
 };
 
-const PhoneSettings = () => {
+const PhoneSettings = ({locationAccess}) => {
   const {t} = useTranslation();
   const {runCommand} = useCommand();
   const {problems, alarmVolumePct} = useSelector(selectAlertSettings);
-  const locationAccess = useSelector(selectLocationAccess);
   const areNotificationsOff = problems.includes('notificationsDenied');
   const isAlarmBlocked = problems.includes('doNotDisturb');
   const getValueText = value => t(`settings.alerts.values.${value}`);
@@ -229,6 +243,7 @@ const AlertsScreen = () => {
   const isVisible = useIsScreenVisible();
   const {problems} = useSelector(selectAlertSettings);
   const level = useSelector(selectOverallLevel);
+  const locationAccess = useLocationAccess(isVisible);
 
   useEffect(() => (isVisible ? dispatch(watchAlertSettings()) : undefined), [dispatch, isVisible]);
 
@@ -245,9 +260,9 @@ const AlertsScreen = () => {
         <AlertProblem key={problem} problem={problem} />
       ))}
       <KeyProblems />
-      <LocationProblem />
+      <LocationProblem locationAccess={locationAccess} />
       <ConnectionProblem />
-      <PhoneSettings />
+      <PhoneSettings locationAccess={locationAccess} />
       <Tips />
     </Screen>
   );
