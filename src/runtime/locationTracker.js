@@ -25,6 +25,7 @@ const createClockCorrection = clock => {
 /** Holds the best recent fix of this phone. The location service runs only while someone tracks. */
 export const createLocationTracker = ({location, permissions, scheduler, clock}) => {
   const events = createNanoEvents();
+  const backgroundWatches = new Set();
   let latestFix = null;
 
   const setLatestFix = fix => {
@@ -55,7 +56,14 @@ export const createLocationTracker = ({location, permissions, scheduler, clock})
   /** `options` is {inBackground, intervalMs}. Returns a function that stops this caller's tracking. */
   const startTracking = options => {
     const correctClock = createClockCorrection(clock);
-    return location.watchFixes(fix => offerFix(correctClock(fix)), options);
+    const stopWatch = location.watchFixes(fix => offerFix(correctClock(fix)), options);
+    if (options?.inBackground) {
+      backgroundWatches.add(stopWatch);
+    }
+    return () => {
+      backgroundWatches.delete(stopWatch);
+      stopWatch();
+    };
   };
 
   /** Tracks the location until it has a current fix. Resolves with null after `timeoutMs`. */
@@ -69,7 +77,8 @@ export const createLocationTracker = ({location, permissions, scheduler, clock})
         stopFunctions = [
           events.on('fix', () => getCurrentFix() && resolve(latestFix)),
           scheduler.scheduleTask(() => resolve(null), timeoutMs),
-          startTracking(),
+          // A locked iPhone delivers fixes only to a background watch that is already running.
+          startTracking({inBackground: backgroundWatches.size > 0}),
         ];
         loadLastKnownFix().catch(reject);
       });

@@ -120,6 +120,22 @@ describe.each(['android', 'ios'])('live sharing on a locked %s phone', os => {
     expect(device.service.holdsWakeLock).toBe(false);
   });
 
+  test('measures sooner for a request that finds no current fix', async () => {
+    const {ana, advanceTime, moveTo} = await startLockedSharing();
+    const {locationTracker} = ana.core;
+    moveTo(SADDLE);
+    locationTracker.clearFix();
+    Object.assign(device.location, {gpsFix: null, position: null});
+
+    const pendingFix = locationTracker.waitForCurrentFix(MINUTE_MS);
+    await advanceTime(0);
+    const {gpsIntervalMs, taskOptions} = device.location;
+    await advanceTime(MINUTE_MS);
+
+    expect(gpsIntervalMs ?? taskOptions.deferredUpdatesInterval).toBe(5 * SECOND_MS);
+    expectNear(await pendingFix, SADDLE);
+  });
+
   test('stops GPS at its end', async () => {
     const {advanceTime} = await startLockedSharing();
 
