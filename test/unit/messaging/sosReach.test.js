@@ -36,9 +36,9 @@ const formSeparatePack = async (world, memberCount) => {
 test('crosses a repeater that three busy packs share within 65 s', async () => {
   const world = createTestWorld();
   const {mesh, clock, random} = world;
-  const [sender, ...recipients] = await formSeparatePack(world, 8);
-  await formSeparatePack(world, 8);
-  await formSeparatePack(world, 8);
+  const [sender, ...recipients] = await formSeparatePack(world, 12);
+  await formSeparatePack(world, 12);
+  await formSeparatePack(world, 12);
   mesh.setLossRate(0.2);
   mesh.addRadio({id: 'repeater', role: 'repeater', cluster: 1});
   for (const [index, phone] of world.phones.entries()) {
@@ -46,9 +46,9 @@ test('crosses a repeater that three busy packs share within 65 s', async () => {
     phone.services.location.setPosition(HUT_POSITION);
     phone.core.locationTracker.startTracking({intervalMs: 30 * SECOND_MS});
     await phone.messaging.setLiveSharing({packId: phone.packId, durationMs: HOUR_MS});
-    clock.setTimeout(() => phone.sendText('On our way'), random.getFloat() * 4 * MINUTE_MS);
+    clock.setTimeout(() => phone.sendText('On our way'), random.getFloat() * 15 * MINUTE_MS);
   }
-  await world.advanceTime(3 * MINUTE_MS);
+  await world.advanceTime(5 * MINUTE_MS);
 
   await sender.startSos();
   await world.advanceTime(65 * SECOND_MS);
