@@ -50,7 +50,7 @@ describe('the radio card', () => {
   });
 
   test.each([
-    [8_500, '27 of 36 s', /^Enough for about \d+ texts or 3 photos$/],
+    [8_500, '27 of 36 s', /^Enough for about \d+ texts or 2 photos$/],
     [29_500, '6 of 36 s', /^Enough for about \d+ texts. Photos have to wait.$/],
     [36_000, '0 of 36 s', /^Used up. You can send again in 4:00./],
   ])('describes the budget after %d ms of airtime', async (usedMs, seconds, capacity) => {
