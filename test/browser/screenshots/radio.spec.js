@@ -110,7 +110,10 @@ test('a repeater, and forgetting the radio', async ({openPreview}) => {
   await runOperation(app, SPARE_RADIO);
   await app.captureState('pairing/repeater-consent', 'Make this radio a repeater?');
 
-  await runOperation(app, 'Set up repeater');
+  await app.pressButton('Set up repeater');
+  await app.captureState('pairing/repeater-progress', 'Setting up the radio');
+
+  await app.advanceTime(OPERATION_MS);
   await app.captureState('pairing/repeater-ready', 'The repeater is ready');
   await runOperation(app, 'Done');
 

@@ -66,7 +66,7 @@ export const ConnectingStep = ({flow: {radio, knownRadio, returnToScan}}) => {
   );
 };
 
-export const SettingUpStep = ({flow: {setupStage, info, knownRadio}}) => {
+export const SettingUpStep = ({flow: {purpose, setupStage, info, knownRadio}}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
   useScreenAwake();
@@ -95,8 +95,8 @@ export const SettingUpStep = ({flow: {setupStage, info, knownRadio}}) => {
       {info.pin === null && newPin !== undefined && (
         <PinCard title={t('pairing.connecting.savedPinPrompt')} pin={newPin} />
       )}
-      <RadioActivity
-        icon="radio-handheld"
+      <StatusMessage
+        illustration={purpose === 'repeater' ? 'repeater' : 'radios'}
         title={t('pairing.setup.title')}
         message={t('pairing.setup.message')}
       />
@@ -117,10 +117,6 @@ export const ReadyStep = ({flow: {purpose, knownRadio, completeStep, returnToSca
     purpose === 'repeater' && {icon: 'lock-outline', text: t('pairing.ready.phoneTip')},
     purpose === 'repeater' && {icon: 'bell-ring-outline', text: t('buzzer.repeaterTip')},
   ]);
-  const emblemProps =
-    purpose === 'repeater'
-      ? {illustration: 'repeater'}
-      : {icon: 'check-bold', color: colors.success};
   const buttonProps =
     purpose === 'batch'
       ? {
@@ -134,7 +130,8 @@ export const ReadyStep = ({flow: {purpose, knownRadio, completeStep, returnToSca
   return (
     <StepScreen {...buttonProps}>
       <StatusMessage
-        {...emblemProps}
+        icon="check-bold"
+        color={colors.success}
         title={t(`pairing.ready.titles.${purpose}`, {label})}
         message={name}
       />
