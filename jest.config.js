@@ -10,6 +10,7 @@ const ESM_PACKAGES = [
   '@shopify/flash-list',
   'cheap-ruler',
   'expo/virtual',
+  'geodesy',
   'immer',
   'nanoevents',
   'qr/',
@@ -19,7 +20,6 @@ const ESM_PACKAGES = [
 // Libraries without state or timers.
 const WORKER_PACKAGES = [
   '@noble',
-  'geodesy',
   'lodash/(?!uniqueId|_)',
   'pako',
   'pure-rand',

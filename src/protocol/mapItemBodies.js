@@ -79,13 +79,15 @@ export const readRouteBody = reader => ({
 /** A `name` of null removes the item. */
 export const encodeMapItemEditBody = ({itemId, revision, name}) => {
   const writer = new BinaryWriter().fixed32(itemId).uint32(revision);
-  return (name === null ? writer : writeName(writer, name)).finish();
+  return (name === null ? writer.string('') : writeName(writer, name)).finish();
 };
+
+const parseEditedName = text => (text === '' ? null : parseName(text, MAX_MAP_ITEM_NAME_LENGTH));
 
 export const readMapItemEditBody = reader => ({
   itemId: reader.fixed32(),
   revision: reader.uint32(),
-  name: reader.isAtEnd() ? null : readItemName(reader),
+  name: parseEditedName(reader.string()),
 });
 
 /** Takes a PackView. A legacy pack has no commanders, so there every member may edit. */

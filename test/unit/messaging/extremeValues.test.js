@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import range from 'lodash/range';
 
 import {MAX_UNKNOWN_SENDER_COUNT} from '../../../src/protocol/limits';
+import {encodeContent} from '../../../src/protocol/messageContent';
 import {createMsgId, MAX_SEQUENCE} from '../../../src/protocol/messageId';
 import {MessageKind} from '../../../src/protocol/messageKinds';
 import {MINUTE_MS} from '../../../src/timeUnits';
@@ -11,6 +12,8 @@ import {createTestPack} from '../../support/testWorld';
 import * as arbitraries from '../protocol/arbitraries';
 
 const TEXT_CONTENT = {type: 'text', text: 'Hello'};
+// With its envelope, such a body fits one fragment.
+const MAX_BODY_BYTES = 130;
 
 test.each([MessageKind.TEXT, MessageKind.ROLE])(
   'a frame of kind %i with msgId 2^31 - 1 is dropped',
@@ -97,8 +100,11 @@ test('arbitrary authentic frames cause no failure and leave the timeline readabl
     replyNodeId: fc.constantFrom(ben.nodeId, 7),
     replyMsgId: fc.option(fc.nat(300)),
   });
+  const singleFragmentContent = arbitraries.content.filter(
+    content => encodeContent(content).body.length <= MAX_BODY_BYTES,
+  );
   const samples = fc.sample(
-    fc.tuple(header, arbitraries.frameFields, header, arbitraries.content),
+    fc.tuple(header, arbitraries.frameFields, header, singleFragmentContent),
     {seed: 1, numRuns: 400},
   );
 

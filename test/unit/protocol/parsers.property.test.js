@@ -2,18 +2,23 @@ import fc from 'fast-check';
 import isEqual from 'lodash/isEqual';
 
 import AppError from '../../../src/AppError';
+import {
+  decodeDepartureReceipt,
+  encodeDepartureReceipt,
+} from '../../../src/protocol/departureReceipt';
 import {decodeEnvelope, encodeEnvelope} from '../../../src/protocol/envelope';
 import {openFrame, sealFrame} from '../../../src/protocol/frame';
 import {decodeIdConflict, encodeIdConflict} from '../../../src/protocol/idConflict';
 import {decodeJoinCard, encodeJoinCard} from '../../../src/protocol/joinCard';
 import {decodeContent, encodeContent} from '../../../src/protocol/messageContent';
+import {MessageKind} from '../../../src/protocol/messageKinds';
 import {decodeQrText, encodeQrText} from '../../../src/protocol/qrText';
 import {decodeWelcome, decodeWelcomePart, encodeWelcome} from '../../../src/protocol/welcome';
 import {assertProperty, createMutatedBytesArbitrary} from '../../support/propertyTest';
 import * as arbitraries from './arbitraries';
 
 const PACK_KEY = new Uint8Array(32);
-const KIND_COUNT = 12;
+const KINDS = [0, ...Object.values(MessageKind)];
 
 /** Returns null for the AppError that a bad QR code causes. Any other error fails the test. */
 const decodeOrRefuse = (decode, text) => {
@@ -39,10 +44,16 @@ const FORMATS = {
     encode: encodeIdConflict,
     decode: decodeIdConflict,
   },
+  'departure receipt': {
+    values: arbitraries.idConflict.map(({senderNodeId, msgId}) => ({senderNodeId, msgId})),
+    encode: encodeDepartureReceipt,
+    decode: decodeDepartureReceipt,
+  },
   'message body': {
     values: arbitraries.content,
-    encode: content => Uint8Array.of(encodeContent(content).kind, ...encodeContent(content).body),
-    decode: bytes => decodeContent({kind: bytes[0] % KIND_COUNT, body: bytes.subarray(1)}),
+    encode: content =>
+      Uint8Array.of(KINDS.indexOf(encodeContent(content).kind), ...encodeContent(content).body),
+    decode: bytes => decodeContent({kind: KINDS[bytes[0] % KINDS.length], body: bytes.subarray(1)}),
   },
   // The bytes get a valid checksum, so that mutations reach the parser behind it.
   'join card': {

@@ -85,7 +85,7 @@ test.each([
     '07000000 ac02 02 5570 0102',
   ],
   [{type: 'mapItemEdit', itemId: 7, revision: 2, name: 'Up'}, 142, '07000000 02 02 5570'],
-  [{type: 'mapItemEdit', itemId: 7, revision: 2, name: null}, 142, '07000000 02'],
+  [{type: 'mapItemEdit', itemId: 7, revision: 2, name: null}, 142, '07000000 02 00'],
   [
     {
       type: 'sos',
