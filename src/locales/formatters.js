@@ -97,9 +97,10 @@ export const createFormatters = ({t, language, timeZone, uses24HourClock = true}
 
   const formatDistance = distanceM => {
     const roundedM = distanceM < 100 ? Math.round(distanceM) : Math.round(distanceM / 10) * 10;
+    const kilometers = round(distanceM / 1000, distanceM < 100_000 ? 1 : 0);
     return roundedM < 1000
       ? t('units.meters', {value: roundedM})
-      : t('units.kilometers', {value: numberFormat.format(distanceM / 1000)});
+      : t('units.kilometers', {value: numberFormat.format(kilometers)});
   };
 
   // The altitude of a fix is accurate to about 10 m at best.

@@ -33,14 +33,15 @@ export const loadSavedImports = createThunk(async ({messaging, dispatch}) => {
 
 const createImportCommand = commandName =>
   createThunk(async ({messaging, dispatch}, argument) => {
-    await messaging[commandName](argument);
+    const result = await messaging[commandName](argument);
     await dispatch(loadSavedImports());
+    return result;
   });
 
 /** Takes {routes, places}. */
 export const saveImport = createImportCommand('saveImport');
 
-/** Takes {packId, routes, places, savedImportId}. */
+/** Takes {packId, routes, places, savedImportId}. Resolves with the `itemId` of each route. */
 export const sendImport = createImportCommand('sendImport');
 
 /** Takes the `id`. */

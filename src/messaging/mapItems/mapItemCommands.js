@@ -55,7 +55,10 @@ export const addPlace = (transaction, membership, {place, replyToLocalId}) => {
   return content.itemId;
 };
 
-/** Queues those of `routes` and `places` that the pack lacks, and deletes `savedImportId`. */
+/**
+ * Queues those of `routes` and `places` that the pack lacks, and deletes `savedImportId`.
+ * Returns the `itemId` of each of `routes`.
+ */
 export const sendImport = (transaction, membership, {routes, places, savedImportId = null}) => {
   const stored = readSharedItems(transaction, membership.packId);
   const newRoutes = differenceWith(routes, stored.routes, isSameRoute).map(assignItemId);
@@ -72,6 +75,8 @@ export const sendImport = (transaction, membership, {routes, places, savedImport
   ];
   contents.forEach(content => queueContent(transaction, membership, {content}));
   deleteSavedImport(transaction, savedImportId);
+  const packRoutes = [...stored.routes, ...newRoutes];
+  return routes.map(route => packRoutes.find(other => isSameRoute(route, other)).itemId);
 };
 
 const findItem = (transaction, {packId, itemId}) => {

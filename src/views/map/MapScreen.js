@@ -1,4 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
+import some from 'lodash/some';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -65,7 +66,7 @@ const PackMap = ({pack, focus, navigation}) => {
   const showFocus = useEffectEvent(() => {
     const marker = findFocusedMarker(markers, focus);
     const focusedRoute = pack.routes.find(({itemId}) => itemId === focus.itemId);
-    const bounds = focusedRoute ? getRouteGeometry(focusedRoute).bounds : focus.bounds;
+    const bounds = focus.bounds ?? (focusedRoute && getRouteGeometry(focusedRoute).bounds);
     setSelectedId(marker?.id ?? focusedRoute?.itemId ?? null);
     if (focus.type === 'track') {
       setTrackChoice({nodeId: focus.nodeId, durationMs: Infinity});
@@ -78,11 +79,15 @@ const PackMap = ({pack, focus, navigation}) => {
     }
   });
 
+  // A new item can reach the store after the focus on it.
+  const isItemMissing =
+    focus?.itemId !== undefined && !some([...pack.places, ...pack.routes], {itemId: focus.itemId});
+
   useEffect(() => {
-    if (focus) {
+    if (focus && !isItemMissing) {
       showFocus();
     }
-  }, [focus]);
+  }, [focus, isItemMissing]);
 
   const showTrack = useEffectEvent(() =>
     camera.showPoints(listCorners(getEnclosingBounds(trackSegments.flat()))),

@@ -28,6 +28,9 @@ import MapSketch from '../routes/MapSketch';
 import {getPlaceStyle} from '../routes/placeStyles';
 import {useCurrentFix} from './sharing/useSharePosition';
 
+// A sketch cannot zoom out far enough for every two points on Earth.
+const MAX_SKETCHED_DISTANCE_M = 500_000;
+
 const PlacePreview = ({place, routes}) => {
   const {formatDistance, formatBearing} = useFormatters();
   const ownFix = useOwnFix();
@@ -40,7 +43,7 @@ const PlacePreview = ({place, routes}) => {
         height={132}
         backgroundSegments={routes.flatMap(route => getRouteGeometry(route).segments)}
         places={[place]}
-        ownFix={isElsewhere ? ownFix : null}
+        ownFix={isElsewhere && course.distanceM < MAX_SKETCHED_DISTANCE_M ? ownFix : null}
       />
       <ListRow
         title={formatDecimalDegrees(place)}

@@ -141,6 +141,7 @@ const RouteProgress = ({pack, route, markers, showsProfile, onOpenMarker}) => {
   const ownLocation = findOwnMarker(walkers)?.location;
   const leg = ownLocation && getNextLeg(geometry.vertices, stops, ownLocation);
   const isLost = Boolean(ownLocation) && isOffRoute(ownLocation.offRouteM, ownMarker.point);
+  const returnDistanceM = isLost ? ownLocation.offRouteM : 0;
   const sunsetAt = getSunsetTime(leg ? ownMarker.point : geometry.segments[0][0], now);
   const legTitle = leg?.place ? t('routes.toPlace', {name: leg.place.name}) : t('routes.toEnd');
   const captions = [
@@ -163,7 +164,7 @@ const RouteProgress = ({pack, route, markers, showsProfile, onOpenMarker}) => {
             variant="display"
             color={leg && ownMarker.isStale ? colors.textSecondary : colors.text}
             maxFontSizeMultiplier={1}>
-            {formatDistance(leg ? leg.distanceM : route.lengthM)}
+            {formatDistance(leg ? returnDistanceM + leg.distanceM : route.lengthM)}
           </AppText>
         </SummaryRow>
       </Touchable>

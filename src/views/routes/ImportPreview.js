@@ -81,9 +81,9 @@ const ImportActions = ({routes, places}) => {
     (places.length > MAX_PLACE_COUNT && t('errors.TOO_MANY_PLACES', {maxCount: MAX_PLACE_COUNT}));
   const isDisabled = isPending || Boolean(limitText) || routes.length + places.length === 0;
 
-  const showResult = () => {
+  const showResult = ([itemId]) => {
     const points = [...routes.flatMap(route => getRouteGeometry(route).segments.flat()), ...places];
-    showOnMap(navigation, {type: 'bounds', bounds: getEnclosingBounds(points)});
+    showOnMap(navigation, {type: 'bounds', bounds: getEnclosingBounds(points), itemId});
     dispatch(showNotice({key: 'routes.import.queued'}));
   };
   const sendChoice = () =>

@@ -64,6 +64,21 @@ describe('a new place', () => {
     expect(view.getByText('1.1 km · North · 0°')).toBeOnTheScreen();
   });
 
+  test('offers both readings of the UTM letter S', async () => {
+    const {view} = await typeCoordinates('18S 640000 4350000');
+
+    expect(view.getByText(/Write 18N for north or 18F for south/)).toBeOnTheScreen();
+  });
+
+  test('raises no notice if the map opens before the store has it', async () => {
+    const {view, ana} = await typeCoordinates('46.01, 8.0');
+    jest.spyOn(ana.messaging, 'addPlace').mockResolvedValue(HUT.itemId);
+
+    await view.pressButton('Send to the pack');
+
+    expect(view.queryByText(/has not shared a position/)).toBeNull();
+  });
+
   test('names the cause of ambiguous coordinates and sends nothing', async () => {
     const {view, listSentContents} = await typeCoordinates('46,01 N 8,0 O');
 

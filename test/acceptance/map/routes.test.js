@@ -116,6 +116,30 @@ describe('with a route', () => {
     expect(view.getByText(/^320 m off the route/)).toBeOnTheScreen();
   });
 
+  test('the distance to the next place includes the way back to the route', async () => {
+    const {view, location} = await openMapWithRoute();
+
+    await view.runAction(() =>
+      location.setPosition({...OWN_POSITION, ...offsetPoint(OWN_POSITION, 2000, 0)}),
+    );
+
+    expect(view.getByRole('button', {name: 'To Planika hut'})).toHaveTextContent(/4\.4 km$/);
+  });
+
+  test('the panel shows a further route that was just sent', async () => {
+    const {view, ana, chooseMapAction} = await openMapWithRoute();
+    const points = [20_000, 25_000].map(northM => offsetPoint(OWN_POSITION, 0, northM));
+    const tracks = [{name: 'Day 2', segments: [points]}];
+    ana.services.documents.setFileText(await writeGpx({tracks, waypoints: []}));
+    await chooseMapAction('Routes');
+    await view.pressButton('Import a GPX file');
+    await view.advanceTime(SECOND_MS);
+
+    await view.pressButton('Send to Ridge');
+
+    expect(view.getByRole('button', {name: 'Day 2'})).toHaveTextContent(/sunset at/);
+  });
+
   test('Offline maps downloads the area around it', async () => {
     const {view, ana, chooseMapAction} = await openMapWithRoute();
     await chooseMapAction('Offline maps');

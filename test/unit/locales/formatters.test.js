@@ -107,6 +107,7 @@ describe('numbers', () => {
     [644, '640 m'],
     [996, '1 km'],
     [1240, '1.2 km'],
+    [1_230_700, '1,231 km'],
   ])('a distance of %d m is rounded to "%s"', (distanceM, expectedText) => {
     expect(getFormatters('en').formatDistance(distanceM)).toBe(expectedText);
   });

@@ -9,7 +9,8 @@
  * @property {Fix | PlaceView} point The object from the store, so that it can key a cache.
  *
  * @typedef {object} MapFocus What another screen asks the Map tab to show, by `type`:
- *   'member' and 'track' {nodeId}; 'item' {itemId}; 'point' {nodeId, point}; 'bounds' {bounds}.
+ *   'member' and 'track' {nodeId}; 'item' {itemId}; 'point' {nodeId, point}; 'bounds' {bounds},
+ *   which also selects the route `itemId` if it has one.
  */
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
