@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-const SEED = 868;
+const SEED = Number(process.env.PROPERTY_SEED ?? 868);
 
-/** Checks a fast-check property with a fixed seed. PROPERTY_RUNS overrides `runCount`. */
+/** Checks a fast-check property with PROPERTY_SEED or a fixed seed. PROPERTY_RUNS overrides `runCount`. */
 export const assertProperty = (property, runCount = 200) =>
   fc.assert(property, {seed: SEED, numRuns: Number(process.env.PROPERTY_RUNS ?? runCount)});
 

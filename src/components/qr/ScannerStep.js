@@ -52,7 +52,7 @@ const ScanErrorBanner = ({error}) => {
   useAnnouncement(errorText);
 
   // A wrong clock on either phone makes a new card look expired, which the two times reveal.
-  const describeExpiry = ({expiresAt, now}) =>
+  const formatExpiry = ({expiresAt, now}) =>
     t('admission.expiredTimes', {
       expiryTime: formatTimestamp(expiresAt, now),
       ownTime: formatTimestamp(now, now),
@@ -63,7 +63,7 @@ const ScanErrorBanner = ({error}) => {
       <Banner
         icon="alert-circle-outline"
         title={errorText}
-        message={error.code === 'CARD_EXPIRED' ? describeExpiry(error.details) : null}
+        message={error.code === 'CARD_EXPIRED' ? formatExpiry(error.details) : null}
       />
     </View>
   );

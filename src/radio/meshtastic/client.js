@@ -2,7 +2,7 @@ import AppError, {wrapError} from '../../AppError';
 import {SECOND_MS} from '../../timeUnits';
 import {createBuzzerClient} from './buzzerClient';
 import {AdminMessage, INPUT_EVENT} from './configMessages';
-import {createConnection} from './connection';
+import {createApiConnection} from './connection';
 import {INITIAL_DEVICE_STATE, reduceDeviceState} from './deviceState';
 import {PORT, PRIORITY, QUEUE_RESULT, Routing, ROUTING_ERROR} from './messages';
 import {
@@ -67,7 +67,7 @@ export const createClient = ({transport, clock, random, events}) => {
     }
   };
 
-  const connection = createConnection({
+  const connection = createApiConnection({
     transport,
     clock,
     onMessage: handleMessage,

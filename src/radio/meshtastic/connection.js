@@ -11,7 +11,7 @@ const RESPONSE_TIMEOUT_MS = 10 * SECOND_MS;
  * Exchanges ToRadio and FromRadio messages over one connection of a byte transport.
  * A failed read, a failed write or a missing response closes the connection and calls `onLoss`.
  */
-export const createConnection = ({transport, clock, onMessage, onLoss}) => {
+export const createApiConnection = ({transport, clock, onMessage, onLoss}) => {
   // The firmware buffers only two queue statuses, so one request is in flight at a time.
   const requestMutex = new Mutex();
   let pendingOperation = null;

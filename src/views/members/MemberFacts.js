@@ -54,7 +54,7 @@ const MemberFacts = ({packId, member, fix, isOwn}) => {
   const offRouteM = useSelector(state => fix && selectOffRouteM(state, packId, fix));
   const {lastHeardAt, memberStatus: status} = member;
 
-  const describeFix = () => {
+  const formatFix = () => {
     const age = fix.fixedAt === null ? t('map.marker.unknownAge') : formatAge(now - fix.fixedAt);
     return `${age} · ${t('map.marker.accuracy', {distance: formatDistance(fix.accuracyM)})}`;
   };
@@ -81,7 +81,7 @@ const MemberFacts = ({packId, member, fix, isOwn}) => {
       <Fact
         icon="map-marker-outline"
         label={t('content.position')}
-        value={fix ? describeFix() : t('members.facts.unknown')}
+        value={fix ? formatFix() : t('members.facts.unknown')}
         isWarning={fix && isFixStale(fix, now)}
       />
       {fix && isOffRoute(offRouteM, fix) && (

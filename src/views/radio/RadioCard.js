@@ -17,7 +17,7 @@ import RadioSummary from './RadioSummary';
 // The count is for a text of typical length, so a large one is not shown to the last digit.
 const roundEstimate = count => (count < 20 ? count : floor(count, -1));
 
-const describeCapacity = ({textCount, photoCount}, t) =>
+const formatCapacity = ({textCount, photoCount}, t) =>
   t(photoCount > 0 ? 'radio.budget.textsAndPhotos' : 'radio.budget.textsOnly', {
     texts: t('radio.budget.textCount', {count: roundEstimate(textCount)}),
     photos: t('radio.budget.photoCount', {count: photoCount}),
@@ -47,7 +47,7 @@ const BudgetMeter = ({budget}) => {
       <AppText variant="caption" color={isExhausted ? colors.warning : colors.textSecondary}>
         {isExhausted
           ? t('radio.budget.exhausted', {countdown: formatCountdown(textSendableAt - now)})
-          : describeCapacity(budget, t)}
+          : formatCapacity(budget, t)}
       </AppText>
     </View>
   );

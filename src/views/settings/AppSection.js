@@ -11,7 +11,7 @@ import {selectWaitingCount} from '../../redux/outbox';
 import {selectAlertLevel} from '../../redux/permissions';
 import {selectAppearance, selectMorseWordsPerMinute} from '../../redux/settings';
 
-const describeRegions = (regions, {t, language}) => {
+const formatRegions = (regions, {t, language}) => {
   const unfinishedState = ['downloading', 'failed'].find(state =>
     regions.some(region => region.state === state),
   );
@@ -32,7 +32,7 @@ const describeRegions = (regions, {t, language}) => {
 const OfflineMapsRow = () => {
   const {t, i18n} = useTranslation();
   const value = useSelector(state =>
-    describeRegions(state.maps.regions, {t, language: i18n.language}),
+    formatRegions(state.maps.regions, {t, language: i18n.language}),
   );
   return (
     <LinkRow

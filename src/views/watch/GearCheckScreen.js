@@ -40,12 +40,12 @@ const GearRow = ({pack, member, problems, now}) => {
   const {nodeId, callsign, memberStatus: status} = member;
   const lastHeard = useMemberSubtitle(member, false);
 
-  const describeProblem = problem =>
+  const formatProblem = problem =>
     problem === 'notHeard' ? lastHeard.text : t(`gearCheck.problems.${problem}`, {...status});
   const listFigures = () =>
     ['phoneBattery', 'radioBattery']
       .filter(name => status[`${name}Pct`] !== null && !problems.includes(name))
-      .map(describeProblem);
+      .map(formatProblem);
 
   return (
     <View accessible testID="gear-row" style={styles.row}>
@@ -61,7 +61,7 @@ const GearRow = ({pack, member, problems, now}) => {
           <View key={problem} style={styles.line}>
             <Icon name={PROBLEM_ICONS[problem]} size={18} color={colors.warning} />
             <AppText color={colors.warning} maxFontSizeMultiplier={1.5} style={styles.text}>
-              {describeProblem(problem)}
+              {formatProblem(problem)}
             </AppText>
           </View>
         ))}

@@ -11,7 +11,7 @@ import {createTestPack, createTestWorld} from '../../support/testWorld';
 
 const type = makeCrashable(APP_PHONE);
 
-const describeStoredState = async phone => {
+const readStoredState = async phone => {
   const packs = await phone.messaging.listPacks();
   const secretNames = await phone.services.secureStorage.listSecretNames();
   return {
@@ -39,7 +39,7 @@ const listStatesAfterCrashes = async prepareAction => {
     hasCrashed = phone.runtime.isDead();
     phone.runtime.killAfterSteps(Infinity);
     await (hasCrashed ? phone.start() : phone.restart());
-    states.push(await describeStoredState(phone));
+    states.push(await readStoredState(phone));
   }
   return uniqWith(states, isEqual);
 };

@@ -20,7 +20,7 @@ import {assertProperty} from '../../support/propertyTest';
 import * as arbitraries from './arbitraries';
 
 // These bodies have no length of their own, so their new fields go into the envelope.
-const UNDELIMITED_TYPES = ['text', 'voice', 'photo', 'morse', 'route'];
+const UNDELIMITED_TYPES = ['text', 'voice', 'photo', 'morse', 'route', 'placeList'];
 
 const extraBytes = fc.uint8Array({minLength: 1, maxLength: 20});
 

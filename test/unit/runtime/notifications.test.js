@@ -136,7 +136,7 @@ test('a short disconnection is not reported', async () => {
   expect(notifications.listHistory()).toEqual([]);
 });
 
-test('a battery that wavers around its threshold is reported once', async () => {
+test('a battery that fluctuates around its threshold is reported once', async () => {
   const {ana, advanceTime, notifications} = await createLockedPhone();
 
   for (const batteryPct of [20, 21, 19]) {
