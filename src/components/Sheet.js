@@ -68,14 +68,14 @@ const Sheet = ({title, footer, onClose, children}) => {
           <ScrollArea
             ScrollComponent={BottomSheetScrollView}
             backgroundColor={colors.surface}
-            coveredHeight={footerHeight}
-            contentContainerStyle={{paddingBottom: footerHeight}}>
+            coveredHeight={footerHeight}>
             {title && (
               <AppText role="heading" variant="heading" style={styles.title}>
                 {title}
               </AppText>
             )}
             {children}
+            <View style={{height: footerHeight}} />
           </ScrollArea>
           <View
             style={[styles.bottomBar, {paddingBottom: bottom + BOTTOM_PADDING}]}

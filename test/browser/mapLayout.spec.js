@@ -1,3 +1,4 @@
+import {getButton} from './support/commonSteps';
 import {openMap} from './support/mapSteps';
 import {SMALL_PHONE} from './support/phoneSizes';
 import {expect, test} from './support/preview';
@@ -30,4 +31,23 @@ test('a small phone shows two SOS on the map below all its banners', async ({ope
       map.phone.getByTestId('map-terrain').getByText(`SOS · ${callsign}`, {exact: true}),
     ).toBeInViewport({ratio: 1});
   }
+});
+
+test('the overview has the next hut while members behind need a look', async ({openPreview}) => {
+  const {phone} = await openMap(openPreview);
+
+  await expect(phone.getByTestId('map-terrain').getByLabel('Planika hut')).toBeInViewport({
+    ratio: 1,
+  });
+});
+
+test("a place's sheet shows its last row above its buttons", async ({openPreview}) => {
+  const map = await openMap(openPreview);
+
+  await map.pressButtons('Planika hut');
+  await map.runInPhone(waitUntilSettled);
+
+  const row = await getButton(map.phone, 'Details for rescue').boundingBox();
+  const button = await getButton(map.phone, 'Open compass').boundingBox();
+  expect(row.y + row.height).toBeLessThan(button.y);
 });

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import {useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -36,8 +37,10 @@ const listOverviewPoints = (markers, route) => {
   }
   const places = markers.filter(marker => !isPerson(marker)).map(marker => marker.point);
   const planPoints = route ? listCorners(getRouteGeometry(route).bounds) : places;
+  // The order of `markers` changes with who needs a look.
+  const referencePoints = compact([findOwnMarker(markers)?.point ?? personPoints[0]]);
   return people.some(marker => marker.kind !== 'own') || planPoints.length === 0
-    ? [...personPoints, ...listNearbyPoints(places, personPoints.slice(0, 1))]
+    ? [...personPoints, ...listNearbyPoints(places, referencePoints)]
     : [...planPoints, ...listNearbyPoints(personPoints, planPoints)];
 };
 

@@ -86,7 +86,7 @@ export const useMarkers = focus => {
       isUrgent: true,
       // A silent member's label keeps the age of the position.
       note: concern.type === 'silent' ? marker.note : t(`watch.pinNotes.${concern.type}`),
-      caption: `${describeConcern({t, formatters, now}, concern, member)} · ${marker.caption}`,
+      caption: `${describeConcern({t, formatters, now}, concern, member)}\n${marker.caption}`,
     };
   };
 
