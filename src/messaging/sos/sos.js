@@ -5,7 +5,7 @@ import {findSos, updateSos} from '../../database/sosEvents';
 import {isFixStale, selectBetterFix} from '../../maps/geometry/fixes';
 import {SOS_REPEAT_INTERVAL_MS} from '../../protocol/limits';
 import {MessageKind} from '../../protocol/messageKinds';
-import {decodeSosFrame} from '../content/sos/sosAttempts';
+import {decodeSosFrame, isOpenSosFrame} from '../content/sos/sosAttempts';
 import {EARLY_FRAME_COUNT} from '../content/sos/sosSchedule';
 import {listOpenSos, listOwnOpenSos} from '../content/sos/sosState';
 import {createConfirmationSource} from './confirmationSource';
@@ -136,6 +136,9 @@ export const createSos = ({
       frame.kind === MessageKind.SOS_ACK && message && findRepliedMessage(transaction, message);
     if (repliedMessage && frame.isFlooded) {
       confirmationSource.cancelRepeat(repliedMessage);
+    }
+    if (outcome === 'completed' && isOpenSosFrame(frame)) {
+      relay.planEcho(transaction, message);
     }
     const isUnconfirmedAttempt =
       outcome === 'updated' && !frame.isRepair && !decodeSosFrame(frame).isConfirmed;
