@@ -38,12 +38,11 @@ const OBSERVATION_COLUMNS = {
 };
 
 /** Adds `stepMs` to the times at which the members were last heard, located and reported on. */
-export const shiftObservationTimes = (transaction, packId, stepMs) => {
+export const shiftObservationTimes = (transaction, stepMs) => {
   for (const [tableName, column] of Object.entries(OBSERVATION_COLUMNS)) {
-    transaction.execute(`UPDATE ${tableName} SET ${column} = ${column} + ? WHERE packId = ?`, [
-      stepMs,
-      packId,
-    ]);
+    const sql = `UPDATE ${tableName} SET ${column} = ${column} + ? RETURNING packId`;
+    transaction
+      .execute(sql, [stepMs])
+      .forEach(({packId}) => transaction.reportChange('packChanged', packId));
   }
-  transaction.reportChange('packChanged', packId);
 };

@@ -6,6 +6,7 @@ import {createDelivery} from './delivery/delivery';
 import {applyStoredMessages} from './inbox/completeMessage';
 import {createDepartureReceipts} from './inbox/departureReceipts';
 import {createInbox} from './inbox/inbox';
+import {createClockFollower} from './log/clockSteps';
 import {createGapMarking} from './log/gapMarkers';
 import {republishRallyPoints} from './mapItems/mapItemCommands';
 import {createDepartures} from './membership/departures';
@@ -54,12 +55,17 @@ export const createMessaging = ({
   random,
   logger,
 }) => {
-  const {runTransaction} = connection;
   const {getLatestFix} = locationTracker;
   const events = createNanoEvents();
   const reportFailure = error => events.emit('failure', error);
   const reportOutboxChange = () => events.emit('outboxChanged');
   const getMonotonicTime = createMonotonicTimeReader(clock);
+  const followClock = createClockFollower(getMonotonicTime);
+  const runTransaction = callback =>
+    connection.runTransaction(transaction => {
+      followClock(transaction);
+      return callback(transaction);
+    });
 
   const keyring = createKeyring({secureStorage, logger, runTransaction, reportFailure});
   const budget = createBudgetTracker({clock, getMonotonicTime});
@@ -87,7 +93,7 @@ export const createMessaging = ({
     random,
     getMonotonicTime,
     getLatestFix,
-    getSlowdownFactor: channelLoad.getSlowdownFactor,
+    channelLoad,
     scheduleTransmission,
   });
   const sos = createSos({

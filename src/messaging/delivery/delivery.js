@@ -1,11 +1,9 @@
-import {shiftObservationTimes} from '../../database/senders';
 import {MINUTE_MS} from '../../timeUnits';
 import {getSosPauseMs} from '../content/sos/sosPause';
 import {createPackDelivery} from './packDelivery';
 
 // The radio buffers the frames of a shorter disconnection.
 const MIN_OUTAGE_MS = MINUTE_MS / 2;
-const MIN_CLOCK_STEP_MS = MINUTE_MS;
 
 /**
  * Receipts, repairs and gossip for all packs. Each handler runs within the transaction of its cause.
@@ -17,7 +15,7 @@ export const createDelivery = ({
   getMonotonicTime,
   ...dependencies
 }) => {
-  // {packDelivery, openTransaction, changeNames, clockOffsetMs}. A pack that is left takes its entry with it.
+  // {packDelivery, openTransaction, changeNames}. A pack that is left takes its entry with it.
   const statesByMembership = new WeakMap();
   let disconnectedAt = Infinity;
 
@@ -33,19 +31,9 @@ export const createDelivery = ({
         packDelivery,
         openTransaction: null,
         changeNames: new Set(),
-        clockOffsetMs: transaction.now - getMonotonicTime(),
       });
     }
     return statesByMembership.get(membership);
-  };
-
-  /** If the clock is set back, the stored times follow it, so that nothing looks newer than it is. */
-  const followClock = (transaction, {packId}, state) => {
-    const stepMs = transaction.now - getMonotonicTime() - state.clockOffsetMs;
-    if (stepMs <= -MIN_CLOCK_STEP_MS) {
-      shiftObservationTimes(transaction, packId, stepMs);
-      state.clockOffsetMs += stepMs;
-    }
   };
 
   const openPack = (transaction, membership) => {
@@ -54,7 +42,6 @@ export const createDelivery = ({
     transaction.afterCommit(() => {
       state.openTransaction = null;
     });
-    followClock(transaction, membership, state);
     if (state.changeNames.delete('rosterChanged')) {
       state.packDelivery.reloadRoster(transaction);
     }

@@ -8,10 +8,12 @@ import {MINUTE_MS, SECOND_MS} from '../../timeUnits';
 import {listLogHeads} from '../log/gaps';
 import {TrafficClass} from '../transmission/trafficClasses';
 import {getMessageKey} from './receiptTable';
-import {drawBackoffMs, getReplyDelayMs} from './timing';
+import {drawBackoffMs, getReplyDelayMs, getRoundMs} from './timing';
 
 // Digests differ for this long after each message, while it spreads.
 const SETTLING_MS = 8 * SECOND_MS;
+// While messages keep arriving, heads would be outdated at once.
+const MAX_POSTPONEMENT_MS = 5 * MINUTE_MS;
 const BACKOFF = {initialMs: 10 * SECOND_MS, maxMs: 30 * MINUTE_MS};
 const PROMPT_ATTEMPT_COUNT = 3;
 const ANNOUNCEMENT_LIFETIME_MS = 45 * SECOND_MS;
@@ -38,7 +40,7 @@ export const createLogSync = (context, {neighbors, requests}) => {
   let logDigest = null;
   let previousLogDigest = null;
   let changedAt = -Infinity;
-  // {dueAt, isFlooded, cause}, where `cause` is the newest Status whose digests differ.
+  // {dueAt, scheduledAt, isFlooded, cause}, where `cause` is the newest Status whose digests differ.
   let reply = null;
   let attemptCount = 0;
   let backoffEndAt = -Infinity;
@@ -88,6 +90,7 @@ export const createLogSync = (context, {neighbors, requests}) => {
     const earliestAt = Math.max(getTime() + SECOND_MS, backoffEndAt, changedAt + SETTLING_MS);
     reply = {
       dueAt: reply?.dueAt ?? earliestAt + getReplyDelayMs(context, frame, needsFlood),
+      scheduledAt: reply?.scheduledAt ?? getTime(),
       isFlooded: reply?.isFlooded || needsFlood,
       cause: cause ?? reply?.cause ?? null,
     };
@@ -158,8 +161,9 @@ export const createLogSync = (context, {neighbors, requests}) => {
 
   const prepareStatus = transaction => {
     const hasStaleSenders = transientHeadsBySender.size > 0;
-    if (!hasStaleSenders && requests.isCatchingUp()) {
-      reply.dueAt = getTime() + SETTLING_MS;
+    const isBusy = requests.isCatchingUp() || getTime() - changedAt < getRoundMs(context) / 2;
+    if (!hasStaleSenders && isBusy && getTime() - reply.scheduledAt < MAX_POSTPONEMENT_MS) {
+      reply.dueAt = getTime() + Math.max(SETTLING_MS, getRoundMs(context));
       return null;
     }
     // Heads that do not fit go first in the next attempt.

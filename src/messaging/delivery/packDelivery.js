@@ -91,6 +91,8 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
     packId,
     ownNodeId,
     ranking: readRanking(initialTransaction),
+    getSlowdownFactor: () =>
+      dependencies.channelLoad.getSlowdownFactor({isBridged: recentMessages.hasBridgedRecord()}),
   };
   const parts = createParts(context);
   const {receiptTable, receipts, polls, requests, repairs, logSync} = parts;

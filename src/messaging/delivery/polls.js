@@ -21,7 +21,8 @@ const MAX_BACKOFF_MS = 30 * MINUTE_MS;
 const MAX_LOADED_MESSAGE_COUNT = 256;
 
 /** By this time after a message, each receipt that was not lost or deferred has reached the author. */
-const getReceiptTimeoutMs = context => 5 * SECOND_MS + 4.5 * getRoundMs(context);
+const getReceiptTimeoutMs = context =>
+  (5 * SECOND_MS + 4.5 * getRoundMs(context)) * context.getSlowdownFactor();
 
 const getLocalAttemptCount = ({ranking}) =>
   Math.ceil(ranking.nodeIds.length / MEMBERS_PER_LOCAL_ATTEMPT);

@@ -167,7 +167,10 @@ export const createRequests = (context, {neighbors}) => {
           ...BACKOFF,
           attemptCount: gap.attemptCount,
         });
-        gap.dueAt = getTime() + backoffsMs[gap.attemptCount] + turnMs;
+        gap.dueAt =
+          getTime() +
+          backoffsMs[gap.attemptCount] * (gap.isUrgent ? 1 : context.getSlowdownFactor()) +
+          turnMs;
         gap.attemptCount += 1;
       }
     }

@@ -3,7 +3,7 @@ import {FLOOD_DURATION_MS} from '../transmission/pacing';
 
 // A slot holds the radio's backoff and one frame: a short status, or a full fragment.
 const STATUS_SLOT_MS = 500;
-const FRAGMENT_SLOT_MS = 650;
+const FRAGMENT_SLOT_MS = 700;
 const FLOOD_SLOT_MS = FRAGMENT_SLOT_MS + FLOOD_DURATION_MS;
 // A phone that has more messages to send starts the next one within this time.
 const MESSAGE_GAP_MS = 800;

@@ -18,12 +18,10 @@ export const createChannelLoad = () => {
         channelUtilizationPct > CONGESTED_UTILIZATION_PCT ? 2 * SMOOTHING_WEIGHT : SMOOTHING_WEIGHT;
       meanUtilizationPct += weight * (channelUtilizationPct - meanUtilizationPct);
     },
-    /** Returns the factor for the intervals of traffic that can wait. */
-    getSlowdownFactor: () =>
-      clamp(
-        1 + (meanUtilizationPct - FREE_UTILIZATION_PCT) / UTILIZATION_STEP_PCT,
-        1,
-        MAX_SLOWDOWN_FACTOR,
-      ),
+    /** Returns the factor for the intervals of traffic that can wait. A bridge hears both sides. */
+    getSlowdownFactor: ({isBridged}) => {
+      const excessPct = (isBridged ? 2 : 1) * meanUtilizationPct - FREE_UTILIZATION_PCT;
+      return clamp(1 + excessPct / UTILIZATION_STEP_PCT, 1, MAX_SLOWDOWN_FACTOR);
+    },
   };
 };
