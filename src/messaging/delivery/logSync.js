@@ -16,7 +16,7 @@ const SETTLING_MS = 8 * SECOND_MS;
 const MAX_POSTPONEMENT_MS = 5 * MINUTE_MS;
 const BACKOFF = {initialMs: 10 * SECOND_MS, maxMs: 30 * MINUTE_MS};
 const PROMPT_ATTEMPT_COUNT = 3;
-const ANNOUNCEMENT_LIFETIME_MS = 45 * SECOND_MS;
+const ANNOUNCEMENT_LIFETIME_MS = 90 * SECOND_MS;
 // Most phones hear a flood through a relay, although its sender has neighbors that can reply.
 const MIN_FLOOD_INTERVAL_MS = 10 * MINUTE_MS;
 // A local status can overtake a flooded one by this much.
@@ -40,7 +40,6 @@ export const createLogSync = (context, {neighbors, requests}) => {
   let logDigest = null;
   let previousLogDigest = null;
   let changedAt = -Infinity;
-  // {dueAt, scheduledAt, isFlooded, cause}, where `cause` is the newest Status whose digests differ.
   let reply = null;
   let attemptCount = 0;
   let backoffEndAt = -Infinity;
@@ -82,18 +81,22 @@ export const createLogSync = (context, {neighbors, requests}) => {
     resetBackoff();
   };
 
-  const scheduleReply = (frame, cause) => {
+  const createReply = dueAt => ({
+    dueAt,
+    scheduledAt: getTime(),
+    isFlooded: false,
+    differingStatus: null,
+  });
+
+  const scheduleReply = (frame, differingStatus) => {
     const needsFlood = neighbors.needsFloodedReply(frame);
-    if (needsFlood && cause && getTime() - floodedAt < MIN_FLOOD_INTERVAL_MS) {
+    if (needsFlood && differingStatus && getTime() - floodedAt < MIN_FLOOD_INTERVAL_MS) {
       return;
     }
     const earliestAt = Math.max(getTime() + SECOND_MS, backoffEndAt, changedAt + SETTLING_MS);
-    reply = {
-      dueAt: reply?.dueAt ?? earliestAt + getReplyDelayMs(context, frame, needsFlood),
-      scheduledAt: reply?.scheduledAt ?? getTime(),
-      isFlooded: reply?.isFlooded || needsFlood,
-      cause: cause ?? reply?.cause ?? null,
-    };
+    reply ??= createReply(earliestAt + getReplyDelayMs(context, frame, needsFlood));
+    reply.isFlooded ||= needsFlood;
+    reply.differingStatus = differingStatus ?? reply.differingStatus;
   };
 
   const recordAttempt = () => {
@@ -152,17 +155,23 @@ export const createLogSync = (context, {neighbors, requests}) => {
 
   /** Heads need no reply if this phone has nothing to add to those that were announced. */
   const hasNews = (transaction, logHeads) => {
-    const {cause, isFlooded} = reply;
-    if (!cause || hasSameDigests(transaction, cause)) {
+    const {differingStatus, isFlooded} = reply;
+    if (differingStatus && hasSameDigests(transaction, differingStatus)) {
       return false;
     }
-    return cause.heads.length === 0 || isFlooded || !logHeads.every(isAnnounced);
+    return isFirstOfExchange() || isFlooded || !logHeads.every(isAnnounced);
   };
+
+  const isFirstOfExchange = () => reply.differingStatus?.heads.length === 0;
+
+  const shouldPostpone = () =>
+    isFirstOfExchange() &&
+    (requests.isCatchingUp() || getTime() - changedAt < getRoundMs(context) / 2) &&
+    getTime() - reply.scheduledAt < MAX_POSTPONEMENT_MS;
 
   const prepareStatus = transaction => {
     const hasStaleSenders = transientHeadsBySender.size > 0;
-    const isBusy = requests.isCatchingUp() || getTime() - changedAt < getRoundMs(context) / 2;
-    if (!hasStaleSenders && isBusy && getTime() - reply.scheduledAt < MAX_POSTPONEMENT_MS) {
+    if (!hasStaleSenders && shouldPostpone()) {
       reply.dueAt = getTime() + Math.max(SETTLING_MS, getRoundMs(context));
       return null;
     }
@@ -200,6 +209,9 @@ export const createLogSync = (context, {neighbors, requests}) => {
     readLogDigest,
     resetBackoff,
     handleLogChange,
+    announceHeads: () => {
+      reply ??= createReply(getTime());
+    },
     receiveStatus,
     reportStaleFrame,
     listPlans,

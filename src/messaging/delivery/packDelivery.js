@@ -23,6 +23,7 @@ import {createRepairs} from './repairs';
 import {createReportGossip} from './reportGossip';
 import {createRequests} from './requests';
 import {createStatusSender} from './statusSender';
+import {createSurge} from './surge';
 import {getRoundMs} from './timing';
 
 // A request that has waited this long in the radio's buffer has been answered or repeated.
@@ -78,6 +79,7 @@ const createParts = context => {
     repairs: createRepairs(context, {receiptTable, neighbors}),
     positionGossip: createPositionGossip(context, {neighbors, recentMessages}),
     heartbeat,
+    surge: createSurge(context),
   };
 };
 
@@ -95,7 +97,7 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
       dependencies.channelLoad.getSlowdownFactor({isBridged: recentMessages.hasBridgedRecord()}),
   };
   const parts = createParts(context);
-  const {receiptTable, receipts, polls, requests, repairs, logSync} = parts;
+  const {receiptTable, receipts, polls, requests, repairs, logSync, surge} = parts;
   const {neighbors, recentMessages, presence, heartbeat, positionGossip, reportGossip} = parts;
   const statusSender = createStatusSender(context, parts);
   let listedPlans = [];
@@ -118,6 +120,14 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
     requests.receiveFragment(transaction, frame, reception);
     if (outcome !== 'dropped' && outcome !== 'duplicate' && !frame.isRepair) {
       recordSenderHeard(transaction, frame);
+    }
+    if (outcome !== 'updated' && surge.recordFragment(frame)) {
+      logSync.announceHeads();
+    }
+    if (outcome === 'completed' && frame.isRepair && frame.ageMs !== null) {
+      correctAges([{nodeId: frame.senderNodeId, ageMs: frame.ageMs}], frame).forEach(contact =>
+        presence.receiveContact(transaction, contact),
+      );
     }
     if (outcome === 'completed') {
       logSync.handleLogChange(transaction);

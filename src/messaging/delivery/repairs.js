@@ -33,7 +33,7 @@ const isSameMessage = (first, second) =>
  */
 export const createRepairs = (context, {receiptTable, neighbors}) => {
   const {membership, packId, ownNodeId, random, getTime} = context;
-  // {requests, isFlooded, dueAt}
+  // {allRequests, requests, heardCount, isFlooded, dueAt}: `requests` are not yet heard answered.
   const waitingByRequester = new Map();
   // {lastBatch, maxFragmentCount, repairCounts}
   const historyByRequester = new Map();
@@ -68,7 +68,9 @@ export const createRepairs = (context, {receiptTable, neighbors}) => {
       // In a large, sparse pack the requester asks again before this phone's turn has come.
       const earlierDueAt = waitingByRequester.get(senderNodeId)?.dueAt ?? Infinity;
       waitingByRequester.set(senderNodeId, {
+        allRequests: status.requests,
         requests: status.requests,
+        heardCount: 0,
         isFlooded,
         dueAt: Math.min(dueAt, earlierDueAt),
       });

@@ -6,9 +6,11 @@ import {MessageKind} from '../../protocol/messageKinds';
 import {encodeStatus} from '../../protocol/status';
 import {sealTransientFrame} from '../log/messageLog';
 import {getHopLimit} from '../transmission/pacing';
+import {getStatusTurnMs} from './timing';
 
 const MAX_EXPLICIT_RANK_COUNT = 12;
 const MAX_EXTRA_ENTRY_COUNT = 3;
+const RESUME_ROUND_COUNT = 4;
 
 /**
  * One reason for sending a status.
@@ -104,11 +106,23 @@ export const createStatusSender = (context, parts) => {
     };
   };
 
+  /** After a surge the phones resume in the order of their ranks. */
+  const getResumeTime = reason => {
+    const isRepairing = reason === requests || reason === logSync;
+    const endAt = isRepairing ? parts.surge.getEndTime() : parts.surge.getRepairEndTime();
+    return endAt === -Infinity
+      ? endAt
+      : endAt + getStatusTurnMs(context, 0) * (isRepairing ? 1 : RESUME_ROUND_COUNT);
+  };
+
   /** Returns the earliest plan of each traffic class, with its `reason`. */
   const listPlans = () => {
     const plansByClass = new Map();
     for (const reason of reasons) {
-      for (const {dueAt, trafficClass} of reason.listPlans()) {
+      const resumeAt = getResumeTime(reason);
+      for (const plan of reason.listPlans()) {
+        const {trafficClass} = plan;
+        const dueAt = trafficClass.isUrgent ? plan.dueAt : Math.max(plan.dueAt, resumeAt);
         if (dueAt < (plansByClass.get(trafficClass)?.dueAt ?? Infinity)) {
           plansByClass.set(trafficClass, {dueAt, trafficClass, reason});
         }

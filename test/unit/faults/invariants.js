@@ -7,7 +7,7 @@ import uniq from 'lodash/uniq';
 import {findMember, listMembers} from '../../../src/database/members';
 import {isRemovedFromPack} from '../../../src/messaging/log/audience';
 import {decodeAnswer} from '../../../src/protocol/answers';
-import {MessageKind} from '../../../src/protocol/messageKinds';
+import {MessageKind, SOS_KINDS} from '../../../src/protocol/messageKinds';
 import {listSentFrames} from '../../support/testFrames';
 
 // Each function returns a description of every violation that it finds.
@@ -26,8 +26,11 @@ const listRows = (tableName, phone, filter) => {
 
 const listCopies = (recipient, {packId, senderNodeId, msgId, kind, body}) =>
   listRows('messages', recipient, {packId, senderNodeId, msgId, status: 'received'}).filter(
-    // The body of an SOS changes with each attempt.
-    copy => copy.visibility === 'shown' && (kind === MessageKind.SOS || isEqual(copy.body, body)),
+    // The body of an SOS changes with each attempt, and one that arrives ended is not shown.
+    copy =>
+      SOS_KINDS.includes(kind)
+        ? copy.kind === kind
+        : copy.visibility === 'shown' && isEqual(copy.body, body),
   );
 
 /** Role messages are left out: they also travel in welcomes, and the rosters are compared. */
