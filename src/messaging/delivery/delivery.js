@@ -104,7 +104,9 @@ export const createDelivery = ({
       changePack(transaction, membership, pack => pack.receiveConflictFrame(transaction, frame)),
     /** `frame` is transient, and not newer than its sender's `newestSequence`. */
     handleStaleFrame: (transaction, membership, frame, newestSequence) =>
-      changePack(transaction, membership, pack => pack.reportStaleFrame(frame, newestSequence)),
+      changePack(transaction, membership, pack =>
+        pack.receiveStaleFrame(transaction, frame, newestSequence),
+      ),
     handleMessageSent: (transaction, membership, message) =>
       changePack(transaction, membership, pack => pack.handleMessageSent(transaction, message)),
     handlePackJoined: (transaction, membership) =>

@@ -1,5 +1,6 @@
 import {sha256} from '@noble/hashes/sha2.js';
 import {createView} from '@noble/hashes/utils.js';
+import reject from 'lodash/reject';
 import sortBy from 'lodash/sortBy';
 
 import {encodeUtf8} from '../../protocol/binary';
@@ -16,7 +17,8 @@ const SETTLING_MS = 8 * SECOND_MS;
 const MAX_POSTPONEMENT_MS = 5 * MINUTE_MS;
 const BACKOFF = {initialMs: 10 * SECOND_MS, maxMs: 30 * MINUTE_MS};
 const PROMPT_ATTEMPT_COUNT = 3;
-const ANNOUNCEMENT_LIFETIME_MS = 90 * SECOND_MS;
+// For this many rounds, a head that was sent or heard is not sent in reply to other heads.
+const ANNOUNCEMENT_ROUND_COUNT = 10;
 // Most phones hear a flood through a relay, although its sender has neighbors that can reply.
 const MIN_FLOOD_INTERVAL_MS = 10 * MINUTE_MS;
 // A local status can overtake a flooded one by this much.
@@ -57,7 +59,7 @@ export const createLogSync = (context, {neighbors, requests}) => {
       digests.logDigest === readLogDigest(transaction));
 
   const recordAnnouncements = heads => {
-    for (const head of heads.filter(item => !isAnnounced(item))) {
+    for (const head of heads) {
       announcementsByLog.set(getLogKey(head), {msgId: head.msgId, time: getTime()});
     }
   };
@@ -67,7 +69,8 @@ export const createLogSync = (context, {neighbors, requests}) => {
     return announcement && announcement.msgId >= head.msgId ? announcement.time : -Infinity;
   };
 
-  const isAnnounced = head => getTime() - getAnnouncementTime(head) < ANNOUNCEMENT_LIFETIME_MS;
+  const isAnnounced = head =>
+    getTime() - getAnnouncementTime(head) < ANNOUNCEMENT_ROUND_COUNT * getRoundMs(context);
 
   const resetBackoff = () => {
     attemptCount = 0;
@@ -184,9 +187,11 @@ export const createLogSync = (context, {neighbors, requests}) => {
       reply = null;
       return null;
     }
+    const newHeads =
+      isFirstOfExchange() || reply.isFlooded ? logHeads : reject(logHeads, isAnnounced);
     return {
-      heads: [...transientHeadsBySender.values(), ...logHeads],
-      headCount: logHeads.length,
+      heads: [...transientHeadsBySender.values(), ...newHeads],
+      headCount: newHeads.length,
       logDigest: readLogDigest(transaction),
       isFlooded: reply.isFlooded,
     };

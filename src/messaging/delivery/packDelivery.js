@@ -2,6 +2,7 @@ import noop from 'lodash/noop';
 
 import {listActiveNodeIds} from '../../database/members';
 import {getStream, Stream} from '../../protocol/messageId';
+import {MessageKind} from '../../protocol/messageKinds';
 import {createRanking} from '../../protocol/ranks';
 import {decodeStatus} from '../../protocol/status';
 import {MINUTE_MS} from '../../timeUnits';
@@ -43,6 +44,8 @@ const MAX_REQUEST_AGE_MS = MINUTE_MS;
  * @property {object} budget
  * @property {object} random
  */
+
+const isTransient = ({msgId}) => getStream(msgId) === Stream.TRANSIENT;
 
 const createParts = context => {
   const receiptTable = createReceiptTable(context);
@@ -177,7 +180,7 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
   };
 
   const receiveHead = (transaction, head, frame) => {
-    if (getStream(head.msgId) !== Stream.TRANSIENT) {
+    if (!isTransient(head)) {
       receiveClaim(transaction, {...head, digest: null}, frame);
     } else if (head.senderNodeId === ownNodeId) {
       skipTransientSequence(transaction, membership, head.msgId);
@@ -205,7 +208,7 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
     }
     const status = {
       ...decodedStatus,
-      entries: decodedStatus.entries.filter(({msgId}) => getStream(msgId) !== Stream.TRANSIENT),
+      entries: decodedStatus.entries.filter(entry => !isTransient(entry)),
       requests: frame.bufferedMs < MAX_REQUEST_AGE_MS ? decodedStatus.requests : [],
       contacts: correctAges(decodedStatus.contacts, frame),
       positions: correctAges(decodedStatus.positions, frame),
@@ -225,6 +228,14 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
     positionGossip.receiveStatus(transaction, status, frame);
     reportGossip.receiveStatus(transaction, status, frame);
     heartbeat.receiveStatus(status, frame);
+  };
+
+  /** Two phones may each take the other's statuses for replays, so the correction is read anyway. */
+  const receiveStaleFrame = (transaction, frame, newestSequence) => {
+    const status =
+      frame.kind === MessageKind.STATUS ? decodeStatus(frame.data, context.ranking) : null;
+    status?.heads.filter(isTransient).forEach(head => receiveHead(transaction, head, frame));
+    logSync.reportStaleFrame(frame, newestSequence);
   };
 
   const handleMessageSent = (transaction, message) => {
@@ -276,7 +287,7 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
     receiveLogFrame,
     receiveStatusFrame,
     receiveConflictFrame,
-    reportStaleFrame: logSync.reportStaleFrame,
+    receiveStaleFrame,
     handleMessageSent,
     sendHeartbeat: heartbeat.sendHeartbeat,
     handleOutage: heartbeat.handleOutage,

@@ -85,9 +85,13 @@ export const createRepairs = (context, {receiptTable, neighbors}) => {
     waitingByRequester.forEach((waiting, requesterNodeId) => {
       if (
         reaches(waiting) &&
-        waiting.requests.some(request => includesMessage(request, fragment))
+        waiting.allRequests.some(request => includesMessage(request, fragment))
       ) {
-        waitingByRequester.delete(requesterNodeId);
+        waiting.requests = waiting.requests.filter(request => !includesMessage(request, fragment));
+        waiting.heardCount += 1;
+        if (waiting.requests.length === 0 || waiting.heardCount >= waiting.allRequests.length) {
+          waitingByRequester.delete(requesterNodeId);
+        }
       }
     });
     for (const repair of queue.filter(
