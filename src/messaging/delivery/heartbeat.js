@@ -18,6 +18,7 @@ const ISOLATION_INTERVALS = [
 const JOINING_WINDOW_MS = INTERVAL_MS / 3;
 const MIN_INTERVAL_MS = 3 * MINUTE_MS;
 // While an SOS is open, a member whom its floods do not reach learns of it from a heartbeat.
+const MIN_SOS_INTERVAL_MS = 2 * MINUTE_MS;
 const SOS_INTERVAL_PER_MEMBER_MS = 10 * SECOND_MS;
 const START_DELAY_MS = 2 * SECOND_MS;
 
@@ -34,7 +35,10 @@ export const createHeartbeat = (context, {receiptTable, presence, logSync, reque
 
   const getIntervalMs = () => {
     if (hasOpenSos) {
-      return Math.max(MIN_INTERVAL_MS, context.ranking.nodeIds.length * SOS_INTERVAL_PER_MEMBER_MS);
+      return Math.max(
+        MIN_SOS_INTERVAL_MS,
+        context.ranking.nodeIds.length * SOS_INTERVAL_PER_MEMBER_MS,
+      );
     }
     const isolationMs = presence.getIsolationMs();
     const isolation = ISOLATION_INTERVALS.find(({minIsolationMs}) => isolationMs > minIsolationMs);
@@ -50,7 +54,7 @@ export const createHeartbeat = (context, {receiptTable, presence, logSync, reque
     const openSosList = listOpenSos(transaction).filter(
       sos => sos.packId === packId && sos.msgId !== null,
     );
-    hasOpenSos = openSosList.length > 0;
+    hasOpenSos = openSosList.length > 0 && context.ranking.nodeIds.includes(context.ownNodeId);
     const isDue = getTime() - summarySentAt > getIntervalMs() && !requests.isCatchingUp();
     if (!isHeartbeat && !isDue) {
       return {entries: []};
@@ -74,7 +78,7 @@ export const createHeartbeat = (context, {receiptTable, presence, logSync, reque
   const receiveStatus = (status, frame) => {
     recordSearch(status, frame);
     const isNear = dueAt - getTime() < JOINING_WINDOW_MS && getTime() - sentAt > MIN_INTERVAL_MS;
-    if (status.contacts.length > 0 && isNear) {
+    if (status.contacts.length > 0 && isNear && !hasOpenSos) {
       dueAt = Math.min(
         dueAt,
         getTime() + getHoldOffMs(frame) + getStatusTurnMs(context, frame.senderNodeId),
@@ -112,7 +116,7 @@ export const createHeartbeat = (context, {receiptTable, presence, logSync, reque
       summarySentAt = -Infinity;
       dueAt = Math.min(dueAt, drawStartTime());
     },
-    listPlans: () => [{dueAt, trafficClass: TrafficClass.IDLE}],
+    listPlans: () => [{dueAt, trafficClass: hasOpenSos ? TrafficClass.SOS : TrafficClass.IDLE}],
     prepareStatus,
     recordSent,
   };

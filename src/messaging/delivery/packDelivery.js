@@ -51,6 +51,7 @@ const createParts = context => {
   const receiptTable = createReceiptTable(context);
   const neighbors = createNeighbors(context);
   const recentMessages = createRecentMessages(context, {neighbors});
+  const surge = createSurge(context);
   const requests = createRequests(context, {neighbors});
   const logSync = createLogSync(context, {neighbors, requests});
   const presence = createPresence(context, {
@@ -79,10 +80,10 @@ const createParts = context => {
     receipts,
     polls,
     reportGossip,
-    repairs: createRepairs(context, {receiptTable, neighbors}),
+    repairs: createRepairs(context, {receiptTable, neighbors, surge}),
     positionGossip: createPositionGossip(context, {neighbors, recentMessages}),
     heartbeat,
-    surge: createSurge(context),
+    surge,
   };
 };
 
@@ -243,6 +244,7 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
     logSync.handleLogChange(transaction);
     record.writtenAt = context.getTime();
     recentMessages.addRecord(record);
+    surge.recordOwnMessage(message);
     polls.addOwnMessage(record);
   };
 
@@ -295,6 +297,8 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
     reloadRoster: transaction => {
       context.ranking = readRanking(transaction);
       isRemoved = isRemovedFromPack(transaction, packId);
+      // A member whose removal turns out to be void is awaited again.
+      polls.loadOwnMessages(transaction);
     },
     setMemberStatus: reportGossip.setOwnStatus,
     getReach: () => ({

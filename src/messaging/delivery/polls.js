@@ -75,9 +75,9 @@ export const createPolls = (
   };
 
   const loadOwnMessages = transaction =>
-    listAwaitedLocalIds(transaction, {packId, limit: MAX_LOADED_MESSAGE_COUNT}).forEach(localId =>
-      schedulePoll(localId, getReceiptTimeoutMs(context)),
-    );
+    listAwaitedLocalIds(transaction, {packId, limit: MAX_LOADED_MESSAGE_COUNT})
+      .filter(localId => !pollsByLocalId.has(localId))
+      .forEach(localId => schedulePoll(localId, getReceiptTimeoutMs(context)));
 
   const addOwnMessage = ({localId, recipientNodeId}) =>
     schedulePoll(

@@ -109,7 +109,7 @@ export const createStatusSender = (context, parts) => {
   /** After a surge the phones resume in the order of their ranks. */
   const getResumeTime = reason => {
     const isRepairing = reason === requests || reason === logSync;
-    const endAt = isRepairing ? parts.surge.getEndTime() : parts.surge.getRepairEndTime();
+    const endAt = isRepairing ? parts.surge.getRepeatEndTime() : parts.surge.getRepairEndTime();
     return endAt === -Infinity
       ? endAt
       : endAt + getStatusTurnMs(context, 0) * (isRepairing ? 1 : RESUME_ROUND_COUNT);
