@@ -9,6 +9,8 @@ import {OPEN_DEMO_LABEL, openDemo, pressControls} from './demoSteps';
 // [route, a text of that screen, the controls that lead to it]
 const SCREENS = [
   [Route.CHAT_TAB, '2 need a look', []],
+  [Route.CHAT_TAB, /from Jonas.* not arrived/, ['Ridge', 'Dolomites']],
+  [Route.CHAT_TAB, /Vera/, ['Ridge', 'Dolomites']],
   [Route.MAP_TAB, 'Share my position', ['Map']],
   [Route.PACK_TAB, 'Has not moved for 39 min', ['Pack']],
   [Route.PACK_TAB, 'Mara answered', ['Pack', 'Mara']],
@@ -28,6 +30,7 @@ const SCREENS = [
   [Route.DIRECT_THREADS, 'Write to one person', ['Direct messages']],
   [Route.MESSAGE_SEARCH, /^Find texts/, ['Search messages']],
   [Route.OUTBOX, 'Sending now', ['Settings', 'Outbox']],
+  [Route.OUTBOX, 'You left the pack', ['Settings', 'Outbox']],
   [Route.PHOTO_VIEWER, /day · \d+:\d+/, ['Pack', 'Ilka', 'Message', 'Open photo']],
   [Route.SEND_PHOTO, 'Your camera stays off in the demo', ['Attach', 'Camera']],
   [Route.SEND_PHOTO, /^Uses [\d.]+ s of sending time/, ['Attach', 'Gallery']],
