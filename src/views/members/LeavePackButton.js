@@ -95,18 +95,18 @@ const LeavePackDialog = ({pack, leaveStatus, onClose}) => {
       isConfirmDisabled={needsSuccessor && successorNodeId === null}
       onConfirm={confirmLeaving}
       onCancel={onClose}>
-      {isAnnounced && <ReachWarning members={otherMembers} />}
-      {undeliveredCount > 0 && (
-        <AppText color={colors.warning}>
-          {t('leaving.undelivered', {count: undeliveredCount})}
-        </AppText>
-      )}
       {needsSuccessor && (
         <SuccessorPicker
           pack={pack}
           selectedNodeId={successorNodeId}
           onSelect={setSuccessorNodeId}
         />
+      )}
+      {isAnnounced && <ReachWarning members={otherMembers} />}
+      {undeliveredCount > 0 && (
+        <AppText color={colors.warning}>
+          {t('leaving.undelivered', {count: undeliveredCount})}
+        </AppText>
       )}
       <Button
         variant="secondary"

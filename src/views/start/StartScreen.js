@@ -10,6 +10,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import ScrollArea from '../../components/ScrollArea';
+import {useIsTallLayout} from '../../components/useIsTallLayout';
 import {openHomeTab, Route} from '../../navigation/routes';
 import {setDemoOpen} from '../../redux/app';
 import {selectActivePackId} from '../../redux/packs';
@@ -95,6 +96,7 @@ const StartScreen = ({navigation}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
+  const isTall = useIsTallLayout();
   const hasPack = useSelector(state => selectActivePackId(state) !== null);
 
   const renderShortcut = (label, icon, routeName) => (
@@ -113,12 +115,16 @@ const StartScreen = ({navigation}) => {
         {renderShortcut(t('settings.language.title'), 'translate', Route.LANGUAGE)}
         <View style={styles.sosButton}>{hasPack && <SosButton />}</View>
       </View>
-      <ScrollArea alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollArea
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, !isTall && styles.compactContent]}>
         <View style={styles.introduction}>
-          <Logo size={84} />
-          <AppText role="heading" variant="display" style={styles.name}>
-            {APP_NAME}
-          </AppText>
+          <View style={[styles.brand, !isTall && styles.compactBrand]}>
+            <Logo size={isTall ? 84 : 48} />
+            <AppText role="heading" variant="display" style={styles.name}>
+              {APP_NAME}
+            </AppText>
+          </View>
           <AppText color={colors.textSecondary} maxFontSizeMultiplier={1.4} style={styles.tagline}>
             {t('start.tagline')}
           </AppText>
@@ -143,6 +149,7 @@ const styles = StyleSheet.create({
     paddingVertical: 16,
     gap: 36,
   },
+  compactContent: {paddingTop: 0, gap: 12},
   topBar: {
     paddingHorizontal: 16,
     paddingVertical: 8,
@@ -154,6 +161,8 @@ const styles = StyleSheet.create({
   links: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center'},
   link: {minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: 8, flexShrink: 1},
   introduction: {gap: 8},
+  brand: {gap: 8},
+  compactBrand: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
   name: {fontSize: 40, lineHeight: 48, letterSpacing: -0.8},
   tagline: {fontSize: 18, lineHeight: 26},
   actions: {gap: 10},
