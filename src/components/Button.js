@@ -8,6 +8,7 @@ import Touchable from './Touchable';
 const getVariants = colors => ({
   primary: {backgroundColor: colors.primary, color: colors.onPrimary},
   secondary: {backgroundColor: colors.surfaceVariant, color: colors.text},
+  success: {backgroundColor: colors.success, color: colors.background},
   warning: {backgroundColor: colors.warning, color: colors.onWarning},
   danger: {backgroundColor: applyOpacity(colors.danger, 0.16), color: colors.danger},
   text: {backgroundColor: 'transparent', color: colors.textSecondary},

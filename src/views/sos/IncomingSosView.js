@@ -29,6 +29,7 @@ import {useRescueFacts} from './useRescueFacts';
 const getConfirmationIcons = colors => ({
   none: {icon: 'account-clock'},
   queued: {icon: 'clock-outline', iconColor: colors.warning},
+  pending: {icon: 'timer-sand'},
   sent: {icon: 'check'},
   delivered: {icon: 'check-all', iconColor: colors.success},
 });

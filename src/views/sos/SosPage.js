@@ -22,10 +22,11 @@ import {openHomeTab} from '../../navigation/routes';
 import {activatePack} from '../../redux/packs';
 import {dialEmergencyNumber} from '../../redux/sos';
 
-/** A translucent card, which suits both the red and the plain background. */
+/** In the dark theme the card is translucent, which suits both the red and the plain background. */
 export const SosCard = ({style, children}) => {
+  const {isDark} = useTheme();
   const styles = useStyles();
-  return <View style={[styles.card, style]}>{children}</View>;
+  return <View style={[styles.card, isDark && styles.translucentCard, style]}>{children}</View>;
 };
 
 export const SosRow = ({icon, iconColor, trailingIcon, ...rowProps}) => {
@@ -98,7 +99,8 @@ const SosPage = ({backgroundColor, backdrop, header, actions, mainButton, childr
 const useStyles = createStyleHook(colors => ({
   screen: {flex: 1, backgroundColor: colors.background},
   content: {flexGrow: 1, paddingHorizontal: 16, paddingBottom: 4, gap: 10},
-  card: {borderRadius: radius.card, backgroundColor: applyOpacity(colors.text, 0.08)},
+  card: {borderRadius: radius.card, backgroundColor: colors.surface},
+  translucentCard: {backgroundColor: applyOpacity(colors.text, 0.08)},
   row: {minHeight: 56},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   action: {flexGrow: 1, maxWidth: '100%', minHeight: TOUCH_TARGET_SIZE + 4, paddingHorizontal: 10},

@@ -65,7 +65,7 @@ export const useOwnSosStatus = sos => {
     unsent: t('sos.own.notAlerted'),
     paused: t('sos.own.attemptsSent', {count: sos.attemptCount}),
     sending: t('sos.own.nextAttempt', {count: Math.max(0, Math.ceil(remainingMs / SECOND_MS))}),
-    confirmed: t('sos.own.updating'),
+    confirmed: t(sos.fix ? 'sos.own.updating' : 'sos.own.repeating'),
   };
   const title = t(`sos.status.${status}`, {attempt: sos.attemptCount});
   return {status, title, detail: details[status], radioProblem};

@@ -18,7 +18,7 @@ const MAX_PLACE_DISTANCE_M = 10_000;
  * @property {string} coordinates
  * @property {?string} measurement The accuracy and time of a Fix.
  * @property {boolean} isStale
- * @property {{label: string, value: string}[]} details Altitude, nearest place and UTM.
+ * @property {{label: string, value: string}[]} details Altitude, UTM and nearest place.
  * @property {string} text All of these, one per line.
  */
 
@@ -68,8 +68,8 @@ export const useRescueFacts = (packId, point) => {
     t('units.meters', {value: formatNumber(Math.round(point.altitudeM))});
   const details = [
     {label: t('rescue.altitude'), value: altitude},
-    {label: t('rescue.nearestPlace'), value: formatNearestPlace()},
     {label: t('map.marker.utm'), value: formatUtm(point)},
+    {label: t('rescue.nearestPlace'), value: formatNearestPlace()},
   ].filter(({value}) => value);
   const coordinates = formatDecimalDegrees(point);
   const isFix = point.accuracyM !== undefined;

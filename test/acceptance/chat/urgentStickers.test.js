@@ -85,6 +85,6 @@ describe('Need help', () => {
 
     await sendSticker(chat, ben, 'needHelp');
 
-    expect(chat.getByText('1.1 km South · 310 m lower')).toBeOnTheScreen();
+    expect(chat.getByText('1.1 km south · 310 m lower')).toBeOnTheScreen();
   });
 });

@@ -2,7 +2,7 @@ import {Platform} from 'react-native';
 
 import {SOS_REPEAT_INTERVAL_MS} from '../../../src/protocol/limits';
 import {HUT_POSITION, SADDLE_POSITION} from '../../support/testContents';
-import {holdSosButton, renderSosPack, startOwnSos} from './sosSteps';
+import {holdSosButton, renderSosPack, runAndDeliver, startOwnSos} from './sosSteps';
 
 const HUT_COORDINATES = '46.37821 N, 13.83664 E';
 
@@ -45,6 +45,15 @@ describe('the position of an own SOS', () => {
 
     expect(view.getByText('Sending, attempt 1')).toBeOnTheScreen();
     expect(view.getByText('SOS without a position')).toBeOnTheScreen();
+  });
+
+  test('is not said to go out after a confirmation if there is none', async () => {
+    const {view, ben} = await startOwnSos({locationPermission: 'denied'});
+    await view.advanceTime(SOS_REPEAT_INTERVAL_MS);
+
+    await runAndDeliver(view, ben.confirmSos);
+
+    expect(view.getByText('It keeps going out until you end it')).toBeOnTheScreen();
   });
 
   test('can be allowed from the SOS screen', async () => {

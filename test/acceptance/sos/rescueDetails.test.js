@@ -33,8 +33,8 @@ test('"Share" passes on everything that a rescue service asks for', async () => 
     '46.36514 N, 13.82871 E',
     expect.stringMatching(/^Within 6 m · measured at \d\d:\d\d$/),
     'Altitude: 1,840 m',
-    'Nearest place: 600 m north of Vodnik hut',
     expect.stringMatching(/^UTM: 33T 40990\d 513528\d$/),
+    'Nearest place: 600 m north of Vodnik hut',
   ]);
 });
 

@@ -46,7 +46,7 @@ const OwnAnswer = ({message: {localId, ownAnswer}, askerName}) => {
   return (
     <>
       <RequestButtons
-        buttons={[createButton('ok', 'primary'), createButton('needHelp', 'warning')]}
+        buttons={[createButton('ok', 'success'), createButton('needHelp', 'warning')]}
       />
       <AppText variant="caption" color={colors.textSecondary} maxFontSizeMultiplier={1.4}>
         {ownAnswer ? t(answerKey, {callsign: askerName}) : t('rollCall.positionNote')}

@@ -35,7 +35,7 @@ const HELP_REQUEST_LIFETIME_MS = 12 * HOUR_MS;
 /** The distance, direction and height from this phone to `fix`, and the age of a stale one. */
 const SenderCourse = ({fix}) => {
   const {colors} = useTheme();
-  const {formatAge, formatDirection, formatDistance, formatHeightDifference} = useFormatters();
+  const {formatAge, formatDistance, formatHeightDifference, formatTowards} = useFormatters();
   const ownFix = useOwnFix();
   const now = useNow();
   if (!isFixCurrent(ownFix, now) || fix.fixedAt === null) {
@@ -44,7 +44,7 @@ const SenderCourse = ({fix}) => {
   const {distanceM, bearingDegrees, heightDifferenceM, isTargetOld} = getCourse(ownFix, fix, now);
   const distance = formatDistance(distanceM);
   const facts = [
-    bearingDegrees === null ? distance : `${distance} ${formatDirection(bearingDegrees)}`,
+    bearingDegrees === null ? distance : `${distance} ${formatTowards(bearingDegrees)}`,
     heightDifferenceM !== null && formatHeightDifference(heightDifferenceM),
     isTargetOld && formatAge(now - fix.fixedAt),
   ];
