@@ -17,7 +17,8 @@ const MAX_ACTIVITY_STEP_MS = DAY_MS;
  * @property {?number} liveSharingUntil
  * @property {boolean} isSharingForTrip A trip has set `liveSharingUntil`, and its end clears it.
  * @property {?string} sharingChoice One of SHARING_CHOICES, or null until the user has chosen.
- * @property {?number} watchSince With `watchUntil`, the time for which the user turned the watch on.
+ * @property {?number} watchSince When the trip began or, without one, the user turned the watch on.
+ * @property {?number} watchUntil The end of a watch that the user turned on.
  * @property {?number} watchUntil
  * @property {boolean} isWatchDeclined The user has turned the watch off for the running trip.
  * @property {?number} silenceLimitMs Null for the default.

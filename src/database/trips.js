@@ -2,10 +2,10 @@ import {queryRow, upsertRow} from './rows';
 
 /**
  * @typedef {object} Trip
- * @property {number} localId The message that started it.
+ * @property {number} localId The message that started or last extended it.
  * @property {number} revision
  * @property {number} starterNodeId
- * @property {number} startedAt By this phone's clock.
+ * @property {number} startedAt The time of that message, by this phone's clock.
  * @property {number} endsAt Equals `startedAt` if the message ended a trip, or its age is unknown.
  */
 

@@ -3,7 +3,8 @@ import {insertRow, queryRows, upsertRow} from './rows';
 /** @returns {Movement[]} */
 export const listMovements = (transaction, packId) =>
   transaction.execute(
-    'SELECT nodeId, latitude, longitude, stillSince, fixedAt, droveAt FROM movements WHERE packId = ?',
+    `SELECT nodeId, latitude, longitude, stillSince, fixedAt, droveAt, drivenM
+     FROM movements WHERE packId = ?`,
     [packId],
   );
 

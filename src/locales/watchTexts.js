@@ -10,9 +10,9 @@ export const formatNames = (t, {members}, nodeIds) => {
   return nodeIds.length > MAX_NAME_COUNT ? `${names} +${nodeIds.length - MAX_NAME_COUNT}` : names;
 };
 
-/** Describes a Concern about a MemberView. */
-export const describeConcern = ({t, formatters, now}, {type, since}, {memberStatus}) =>
+/** Describes a Concern about a MemberView. Stillness is known only up to their newest fix. */
+export const describeConcern = ({t, formatters, now}, {type, since}, {memberStatus, fix}) =>
   t(`watch.concerns.${type}`, {
-    duration: formatters.formatShortAge(now - since),
+    duration: formatters.formatShortAge((type === 'still' ? fix.fixedAt : now) - since),
     percent: memberStatus?.[`${type}Pct`],
   });

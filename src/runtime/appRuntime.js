@@ -105,7 +105,7 @@ export const createAppRuntime = services => {
   startMessageNotifications({store, messaging, notifications, i18n, appInfo, clock, reportFailure});
   startSosAlerts({store, notifications, i18n, reportFailure});
   startRequestAlerts({store, messaging, notifications, i18n, reportFailure});
-  startWatchAlerts({store, messaging, notifications, i18n, appInfo, clock, reportFailure});
+  startWatchAlerts({store, messaging, radio, notifications, i18n, appInfo, clock, reportFailure});
   startStatusReports({store, core, battery: services.battery, location, appInfo, logger});
   startConnectionAlerts({store, radio, notifications, clock, i18n, reportFailure});
   startRadioBatteryAlerts({store, notifications, i18n, reportFailure});

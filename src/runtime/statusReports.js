@@ -5,7 +5,7 @@ import {getMembershipProblem} from '../redux/membership';
 import {selectPacks} from '../redux/packs';
 import {selectCanAlertsSound, selectLocationAccess} from '../redux/permissions';
 import {encodeReadinessFlags} from '../watch/gearCheck';
-import {SHARING_CHOICES} from '../watch/sharingChoices';
+import {encodeSharingChoice} from '../watch/sharingChoices';
 import {observeStore} from './observeStore';
 
 /** Sets this phone's MemberStatus in each of `packs`. `conditions` are those of `encodeReadinessFlags`. */
@@ -17,10 +17,9 @@ export const reportMemberStatus = async ({core, battery, appVersion, packs, cond
     appVersion,
   };
   for (const pack of packs.filter(other => getMembershipProblem(other) === null)) {
-    const sharingChoice = pack.sharingChoice && SHARING_CHOICES.indexOf(pack.sharingChoice);
     await core.messaging.setMemberStatus({
       packId: pack.id,
-      status: {...deviceStatus, sharingChoice},
+      status: {...deviceStatus, sharingChoice: encodeSharingChoice(pack)},
     });
   }
 };
@@ -46,7 +45,7 @@ const selectIsReady = state => state.app.status === 'ready';
 const selectInputs = state =>
   selectIsReady(state) && [
     selectConditions(state),
-    selectPacks(state).map(pack => [pack.id, pack.sharingChoice]),
+    selectPacks(state).map(pack => [pack.id, encodeSharingChoice(pack)]),
   ];
 
 /** Reports on each change, and with the radio's telemetry, which also wakes a locked phone. */

@@ -3,10 +3,11 @@ import maxBy from 'lodash/maxBy';
 
 import {getFormatters} from '../locales/formatters';
 import {describeConcern, formatNames} from '../locales/watchTexts';
-import {selectPack} from '../redux/packs';
+import {selectPack, selectPacks} from '../redux/packs';
 import {snoozeForNight, snoozeMember} from '../redux/watch';
 import {HOUR_MS} from '../timeUnits';
 import {getNextMorning} from '../watch/snoozes';
+import {canLeadTrip, isEndReminderDue} from '../watch/trips';
 import {observeNotificationAction} from './notificationActions';
 
 const SNOOZE_ACTION_ID = 'snoozeMembers';
@@ -14,10 +15,14 @@ const NIGHT_ACTION_ID = 'snoozeForNight';
 // Earlier in the day, one wrong press on the lock screen would mute the watch for the whole hike.
 const MAX_NIGHT_DURATION_MS = 13 * HOUR_MS;
 
-/** Shows each WatchNotice. The notice that a concern has cleared replaces the one that raised it. */
+/**
+ * Shows each WatchNotice, and a reminder before the watch ends. The notice that concerns have cleared
+ * replaces the one that raised them only if both name the same members.
+ */
 export const startWatchAlerts = ({
   store,
   messaging,
+  radio,
   notifications,
   i18n,
   appInfo,
@@ -41,7 +46,7 @@ export const startWatchAlerts = ({
     const formatters = getFormatters({i18n, appInfo});
     const names = {callsign: formatNames(t, pack, nodeIds), pack: pack.name};
     await notifications.showNotification({
-      id: `watch/${packId}/${type}/${nodeIds[0]}`,
+      id: `watch/${packId}/${type}/${nodeIds.join()}`,
       title: type === 'isolated' ? pack.name : t('notifications.packMessage', names),
       data: {packId, nodeIds: nodeIds.join()},
       ...(isCleared
@@ -55,6 +60,28 @@ export const startWatchAlerts = ({
   };
 
   messaging.on('watchNotice', notice => showNotice(notice).catch(reportFailure));
+
+  const remindedEndByPackId = new Map();
+
+  const showEndReminder = pack => {
+    remindedEndByPackId.set(pack.id, pack.watch.until);
+    const time = getFormatters({i18n, appInfo}).formatTime(pack.watch.until);
+    return notifications.showNotification({
+      id: `watch/${pack.id}/end`,
+      channel: 'message',
+      title: pack.name,
+      body: i18n.t(pack.trip && canLeadTrip(pack) ? 'trips.endsSoon' : 'watch.endsSoon', {time}),
+      data: {packId: pack.id},
+    });
+  };
+
+  // The radio's telemetry also wakes a locked phone.
+  radio.on('telemetry', () =>
+    selectPacks(store.getState())
+      .filter(pack => remindedEndByPackId.get(pack.id) !== pack.watch.until)
+      .filter(pack => isEndReminderDue(pack, clock.getTime()))
+      .forEach(pack => showEndReminder(pack).catch(reportFailure)),
+  );
 
   // A notification can outlast its pack.
   const observeAction = (actionId, listThunks) =>

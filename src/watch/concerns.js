@@ -1,8 +1,10 @@
 import differenceWith from 'lodash/differenceWith';
 import map from 'lodash/map';
 import partition from 'lodash/partition';
+import some from 'lodash/some';
 
 import {isActive} from '../protocol/roster';
+import {listOtherMembers} from './contact';
 import {createContext, RULES} from './rules';
 import {isSnoozed, PACK_SNOOZE_ID} from './snoozes';
 
@@ -81,8 +83,11 @@ export const listMemberConcerns = ({watch}, nodeId) =>
 export const needsLook = (pack, nodeId) =>
   listMemberConcerns(pack, nodeId).length > 0 && !isSnoozed(pack.watch, nodeId);
 
-export const countMembersNeedingLook = pack =>
-  pack.members.filter(({nodeId}) => needsLook(pack, nodeId)).length;
+/** Returns the nodeIds of the other members who need a look or have one of the open `sosEvents`. */
+export const listFlaggedNodeIds = (pack, sosEvents) =>
+  map(listOtherMembers(pack), 'nodeId').filter(
+    nodeId => needsLook(pack, nodeId) || some(sosEvents, {packId: pack.id, senderNodeId: nodeId}),
+  );
 
 export const findIsolation = ({watch}) =>
   watch.concerns.find(concern => concern.type === 'isolated') ?? null;

@@ -9,6 +9,7 @@ const MIN_INTERVAL_MS = MINUTE_MS;
 // After a longer time without a fix, its owner may have left and come back.
 const MAX_INTERVAL_MS = HOUR_MS;
 const MIN_VEHICLE_SPEED_M_PER_S = 9;
+const MAX_DRIVE_PAUSE_MS = 15 * MINUTE_MS;
 
 /**
  * @typedef {object} Movement
@@ -18,6 +19,7 @@ const MIN_VEHICLE_SPEED_M_PER_S = 9;
  * @property {number} stillSince
  * @property {number} fixedAt The time of the newest fix that it includes.
  * @property {?number} droveAt When the member last moved at the speed of a vehicle.
+ * @property {number} drivenM The length of the drive that ended at `droveAt`.
  */
 
 /** Returns the Movement after `fix`, or `movement` itself, which may be undefined, if `fix` adds nothing. */
@@ -26,7 +28,15 @@ export const updateMovement = (movement, {nodeId, fix}) => {
     return movement;
   }
   const {latitude, longitude, accuracyM, fixedAt} = fix;
-  const arrival = {nodeId, latitude, longitude, stillSince: fixedAt, fixedAt, droveAt: null};
+  const arrival = {
+    nodeId,
+    latitude,
+    longitude,
+    stillSince: fixedAt,
+    fixedAt,
+    droveAt: null,
+    drivenM: 0,
+  };
   if (!movement) {
     return arrival;
   }
@@ -42,6 +52,10 @@ export const updateMovement = (movement, {nodeId, fix}) => {
   if (distanceM <= STILL_RADIUS_M + accuracyM && intervalMs <= MAX_INTERVAL_MS) {
     return {...movement, fixedAt};
   }
-  const isDriving = distanceM / (intervalMs / SECOND_MS) >= MIN_VEHICLE_SPEED_M_PER_S;
-  return {...arrival, droveAt: isDriving ? fixedAt : movement.droveAt};
+  const {droveAt, drivenM} = movement;
+  if (distanceM / (intervalMs / SECOND_MS) < MIN_VEHICLE_SPEED_M_PER_S) {
+    return {...arrival, droveAt, drivenM};
+  }
+  const isSameDrive = droveAt !== null && movement.fixedAt - droveAt <= MAX_DRIVE_PAUSE_MS;
+  return {...arrival, droveAt: fixedAt, drivenM: distanceM + (isSameDrive ? drivenM : 0)};
 };

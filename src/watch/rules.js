@@ -38,18 +38,23 @@ const RECOVERED_BATTERY_PCT = 20;
 const getDistanceM = (first, second, {now}) => getCourse(first, second, now).distanceM;
 
 /**
- * Returns [{nodeId, fix}] for everyone whose whereabouts are known. A phone that is in contact and
- * shares its position but has no newer fix is indoors, so its stale fix still counts.
+ * Whether `fix` says where its owner was at `time`. A phone that has been sharing during this watch
+ * but has no newer fix is indoors, so its stale fix still counts.
  */
+const isLocatedAt = ({fix, isSharing}, time, {watch}) =>
+  fix !== null && (!isFixStale(fix, time) || (isSharing && fix.fixedAt >= watch.since));
+
+const isSharingForTrip = (member, {trip}) => trip !== null && getReportedChoice(member) === 'trips';
+
+/** Returns [{nodeId, fix}] for everyone whose whereabouts are known. */
 const listWhereabouts = ({pack, ownFix, now}) =>
   [
     {nodeId: pack.ownNodeId, fix: ownFix, isSharing: pack.liveSharingUntil !== null},
     ...listOtherMembers(pack).map(member => ({
       ...member,
-      isSharing:
-        pack.trip !== null && getReportedChoice(member) === 'trips' && isInContact(member, now),
+      isSharing: isSharingForTrip(member, pack) && isInContact(member, now),
     })),
-  ].filter(({fix, isSharing}) => fix && (isSharing || !isFixStale(fix, now)));
+  ].filter(person => isLocatedAt(person, now, pack));
 
 /** Returns the distances from the position of `member` to everyone else's. */
 const listDistancesM = (member, context) =>
@@ -62,12 +67,13 @@ const hasCompany = (member, context) =>
 
 /** The phone was switched off at night or at a hut, beside someone who is still there. */
 const hasTurnedIn = (member, context) => {
+  const {pack} = context;
   const {fix, lastHeardAt} = member;
   const isHutAtFix = place =>
     place.kind === 'hut' && getDistanceM(place, fix, context) <= COMPANY_DISTANCE_M;
   return (
-    fix !== null &&
-    (isNight(fix, lastHeardAt) || context.pack.places.some(isHutAtFix)) &&
+    isLocatedAt({fix, isSharing: isSharingForTrip(member, pack)}, lastHeardAt, pack) &&
+    (isNight(fix, lastHeardAt) || pack.places.some(isHutAtFix)) &&
     hasCompany(member, context)
   );
 };
@@ -80,7 +86,8 @@ const hasDeparted = ({nodeId, fix, lastHeardAt}, context) => {
     return lastHeardAt - movement.fixedAt < CONTACT_GAP_MS;
   }
   const isNear = fix && ownFix && getDistanceM(ownFix, fix, context) < MIN_DEPARTURE_DISTANCE_M;
-  return movementsByNodeId[pack.ownNodeId]?.droveAt > lastHeardAt && !isNear;
+  const {droveAt, drivenM} = movementsByNodeId[pack.ownNodeId] ?? {};
+  return droveAt > lastHeardAt && drivenM >= MIN_DEPARTURE_DISTANCE_M && !isNear;
 };
 
 const exceedsSilenceLimit = (lastHeardAt, {pack, now}) =>

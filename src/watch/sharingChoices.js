@@ -12,6 +12,12 @@ export const isAnsweredAutomatically = ({sentAt, storedAt, isTimeUnknown}, shari
   !isTimeUnknown &&
   storedAt - sentAt <= MAX_REQUEST_AGE_MS;
 
+/** Returns the `sharingChoice` of a MemberStatus. A phone that has stopped sharing only answers requests. */
+export const encodeSharingChoice = ({sharingChoice, trip, liveSharingUntil}) => {
+  const hasStopped = sharingChoice === 'trips' && trip !== null && liveSharingUntil === null;
+  return sharingChoice && SHARING_CHOICES.indexOf(hasStopped ? 'onRequest' : sharingChoice);
+};
+
 /** Returns the choice that the phone of a MemberView has reported, or null. */
 export const getReportedChoice = ({memberStatus}) =>
   SHARING_CHOICES[memberStatus?.sharingChoice] ?? null;

@@ -1,3 +1,9 @@
+import {MINUTE_MS} from '../timeUnits';
+import {isInContact, listOtherMembers} from './contact';
+
+// Long enough for an extension to reach the locked phones before their tracking stops.
+const END_REMINDER_LEAD_MS = 30 * MINUTE_MS;
+
 /** A legacy pack has no commanders, so each of its members may start and end a trip. */
 export const canLeadTrip = ({isLegacy, ownRole, ownStatus}) =>
   ownStatus === 'active' && (isLegacy || ownRole === 'commander');
@@ -17,7 +23,7 @@ export const getWatchPeriod = ({pack, ownMember, trip, now}) => {
     return {since: null, until: null};
   }
   if (pack.watchUntil > now) {
-    return {since: trip?.startedAt ?? pack.watchSince, until: pack.watchUntil};
+    return {since: pack.watchSince, until: pack.watchUntil};
   }
   if (!trip) {
     return {since: null, until: null};
@@ -25,5 +31,15 @@ export const getWatchPeriod = ({pack, ownMember, trip, now}) => {
   const isLeader = pack.isLegacy
     ? trip.starterNodeId === ownMember.nodeId
     : ownMember.role === 'commander';
-  return {since: trip.startedAt, until: isLeader && !pack.isWatchDeclined ? trip.endsAt : null};
+  return {since: pack.watchSince, until: isLeader && !pack.isWatchDeclined ? trip.endsAt : null};
+};
+
+/** Whether the watch of a PackView is about to end although the pack does not seem to have gone home. */
+export const isEndReminderDue = (pack, now) => {
+  const {until, concerns} = pack.watch;
+  return (
+    until > now &&
+    until - now <= END_REMINDER_LEAD_MS &&
+    (concerns.length > 0 || listOtherMembers(pack).some(member => isInContact(member, now)))
+  );
 };

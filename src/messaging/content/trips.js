@@ -13,7 +13,10 @@ export const updateTripSharing = (transaction, packId) => {
   }
 };
 
-/** Only a message that becomes the newest has an effect, so sharing that was stopped stays off. */
+/**
+ * Only a message that becomes the newest has an effect. A start during a trip extends that trip,
+ * so sharing that was stopped and a watch that was declined stay off.
+ */
 export const applyTrip = (transaction, message, content) => {
   const {packId, localId} = message;
   const previousTrip = findNewestTrip(transaction, packId);
@@ -24,10 +27,14 @@ export const applyTrip = (transaction, message, content) => {
   if (!isNewest || previousTrip?.localId === localId || !(trip || wasRunning)) {
     return;
   }
-  updateTripSharing(transaction, packId);
-  const isWatchOn = findPack(transaction, packId).watchUntil > transaction.now;
+  const pack = findPack(transaction, packId);
+  const isExtension = trip !== null && wasRunning;
+  if (!isExtension || pack.isSharingForTrip) {
+    updateTripSharing(transaction, packId);
+  }
   updateWatchSettings(transaction, packId, {
-    watchUntil: trip && isWatchOn ? trip.endsAt : null,
-    isWatchDeclined: false,
+    watchSince: isExtension ? pack.watchSince : (trip?.startedAt ?? null),
+    watchUntil: trip && pack.watchUntil > transaction.now ? trip.endsAt : null,
+    isWatchDeclined: isExtension && pack.isWatchDeclined,
   });
 };

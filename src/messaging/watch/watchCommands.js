@@ -1,9 +1,11 @@
+import clamp from 'lodash/clamp';
+
 import {findPack, saveSharingChoice, updateWatchSettings} from '../../database/packs';
 import {findNewestTrip, findRunningTrip} from '../../database/trips';
 import {assertInRange} from '../../protocol/binary';
 import {SILENCE_THRESHOLD_MS} from '../../protocol/limits';
 import {MAX_TRIP_REVISION} from '../../protocol/tripBodies';
-import {DAY_MS, HOUR_MS} from '../../timeUnits';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../timeUnits';
 import {SHARING_CHOICES} from '../../watch/sharingChoices';
 import {updateTripSharing} from '../content/trips';
 import {assertCommander} from '../membership/roleCommands';
@@ -17,10 +19,16 @@ const queueTripChange = (transaction, membership, content) => {
     assertCommander(transaction, membership);
   }
   const newestRevision = findNewestTrip(transaction, packId)?.revision ?? 0;
-  const revision = Math.min(newestRevision + 1, MAX_TRIP_REVISION);
+  // The lower bound makes it outrank the earlier changes that this phone has not received yet.
+  const revision = clamp(
+    newestRevision + 1,
+    Math.floor(transaction.now / MINUTE_MS),
+    MAX_TRIP_REVISION,
+  );
   queueContent(transaction, membership, {content: {...content, revision}});
 };
 
+/** During a trip, this extends it to `durationMs` from now. */
 export const startTrip = (transaction, membership, {durationMs}) =>
   queueTripChange(transaction, membership, {type: 'trip', durationMs});
 
@@ -39,10 +47,10 @@ export const setSharingChoice = (transaction, {packId, sharingChoice}) => {
 /** The choice lasts until the running trip ends. */
 export const setWatchOn = (transaction, {packId, isOn}) => {
   const {now} = transaction;
-  const endsAt =
-    findRunningTrip(transaction, packId)?.endsAt ?? now + WATCH_DURATION_WITHOUT_TRIP_MS;
+  const trip = findRunningTrip(transaction, packId);
+  const endsAt = trip?.endsAt ?? now + WATCH_DURATION_WITHOUT_TRIP_MS;
   updateWatchSettings(transaction, packId, {
-    watchSince: now,
+    watchSince: trip ? findPack(transaction, packId).watchSince : now,
     watchUntil: isOn ? endsAt : null,
     isWatchDeclined: !isOn,
   });

@@ -12,7 +12,8 @@ import Touchable from '../../components/Touchable';
 import UnreadBadge from '../../components/UnreadBadge';
 import {getUnreadCount, selectActivePack, selectPacks} from '../../redux/packs';
 import {selectIsRadioConnected} from '../../redux/radio';
-import {countMembersNeedingLook, findIsolation} from '../../watch/concerns';
+import {selectSosEvents} from '../../redux/sos';
+import {findIsolation, listFlaggedNodeIds} from '../../watch/concerns';
 import PackSwitcherSheet from '../packs/PackSwitcherSheet';
 import HomeHeader from './HomeHeader';
 
@@ -23,11 +24,11 @@ const selectOtherUnreadCount = state =>
   );
 
 /** Returns what the watch has noticed, or null. */
-const getWarning = (t, pack) => {
+const getWarning = (t, pack, sosEvents) => {
   if (findIsolation(pack)) {
     return t('watch.nobodyInRange');
   }
-  const count = countMembersNeedingLook(pack);
+  const count = listFlaggedNodeIds(pack, sosEvents).length;
   return count > 0 ? t('watch.headerCount', {count}) : null;
 };
 
@@ -41,7 +42,7 @@ const PackHeader = ({subtitle}) => {
   const isConnected = useSelector(selectIsRadioConnected);
   const warning = useSelector(state => {
     const pack = selectActivePack(state);
-    return pack && getWarning(t, pack);
+    return pack && getWarning(t, pack, selectSosEvents(state));
   });
   const [isSwitcherOpen, setSwitcherOpen] = useState(false);
 

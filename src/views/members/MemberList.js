@@ -4,6 +4,7 @@ import partition from 'lodash/partition';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
 
 import {TOUCH_TARGET_SIZE, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
@@ -15,7 +16,8 @@ import {Route} from '../../navigation/routes';
 import {MAX_MEMBER_COUNT} from '../../protocol/limits';
 import {getSearchTerms, hasAllTerms} from '../../protocol/searchText';
 import {getThreadUnreadCount} from '../../redux/packs';
-import {needsLook} from '../../watch/concerns';
+import {selectSosEvents} from '../../redux/sos';
+import {listFlaggedNodeIds} from '../../watch/concerns';
 import {listActiveMembers, listFormerMembers} from './memberLists';
 import MemberRow from './MemberRow';
 
@@ -75,9 +77,10 @@ const MemberList = ({pack, ownFix, header, footer, action, onOpen}) => {
   const isSearching = terms.length > 0;
   const isMatch = member => hasAllTerms(member.callsign, terms);
 
+  const flaggedNodeIds = listFlaggedNodeIds(pack, useSelector(selectSosEvents));
   const [flaggedMembers, otherMembers] = partition(
     listActiveMembers(pack).filter(isMatch),
-    member => needsLook(pack, member.nodeId),
+    member => flaggedNodeIds.includes(member.nodeId),
   );
   const otherTitle =
     flaggedMembers.length > 0

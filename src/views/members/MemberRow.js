@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useSelector} from 'react-redux';
 
 import {createStyleHook, radius, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
@@ -15,6 +16,7 @@ import {useNow} from '../../components/useNow';
 import {describeConcern, formatNames} from '../../locales/watchTexts';
 import {getCourse} from '../../maps/geometry/geodesy';
 import {getThreadUnreadCount} from '../../redux/packs';
+import {selectOpenSosOfSender} from '../../redux/sos';
 import {listMemberConcerns, needsLook} from '../../watch/concerns';
 import {findCompanion} from '../../watch/formation';
 
@@ -66,7 +68,7 @@ const MemberCourse = ({ownFix, memberFix, isInline}) => {
   );
 };
 
-/** Returns the {text, color} of the first that applies: a concern, a companion, the last contact. */
+/** Returns the {text, color} of the first that applies: an SOS, a concern, a companion, the last contact. */
 const useRowSubtitle = (pack, member, ownFix) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
@@ -74,6 +76,13 @@ const useRowSubtitle = (pack, member, ownFix) => {
   const now = useNow();
   const isOwn = member.nodeId === pack.ownNodeId;
   const lastHeard = useMemberSubtitle(member, isOwn);
+  const sos = useSelector(state =>
+    selectOpenSosOfSender(state, {packId: pack.id, senderNodeId: member.nodeId}),
+  );
+  if (sos) {
+    const since = t('sos.details.since', {time: formatters.formatTimestamp(sos.startedAt, now)});
+    return {text: `${t('content.sos')} · ${since}`, color: colors.danger};
+  }
   const [concern] = listMemberConcerns(pack, member.nodeId);
   if (concern) {
     return {

@@ -23,6 +23,7 @@ import {Route, showOnMap} from '../../navigation/routes';
 import {isActive} from '../../protocol/roster';
 import {canManageMembers, getMembershipProblem} from '../../redux/membership';
 import {getThreadUnreadCount, selectMember, selectPack} from '../../redux/packs';
+import {selectOpenSosOfSender} from '../../redux/sos';
 import {locateMember, observeLocateRequest} from '../../redux/watch';
 import {HOUR_MS} from '../../timeUnits';
 import {listMemberConcerns} from '../../watch/concerns';
@@ -121,6 +122,7 @@ const MemberDetails = ({pack, member, onManage, onClose}) => {
   const isOwn = nodeId === pack.ownNodeId;
   const ownFix = useOwnFix(isOwn || member.fix !== null);
   const locateRequest = useLocateRequest(packId, nodeId, now);
+  const sos = useSelector(state => selectOpenSosOfSender(state, {packId, senderNodeId: nodeId}));
 
   const fix = isOwn ? ownFix : member.fix;
   const course = !isOwn && fix && ownFix && getCourse(ownFix, fix, now);
@@ -191,7 +193,9 @@ const MemberDetails = ({pack, member, onManage, onClose}) => {
         <MemberFacts packId={packId} member={member} fix={fix} isOwn={isOwn} />
         <View style={styles.card}>
           {renderLink('card-account-phone-outline', t('rescue.title'), () =>
-            openScreen(Route.RESCUE_DETAILS, {packId, nodeId}),
+            sos
+              ? openScreen(Route.SOS, {localId: sos.localId})
+              : openScreen(Route.RESCUE_DETAILS, {packId, nodeId}),
           )}
           {isOwn &&
             areBothMembers &&

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import compact from 'lodash/compact';
-import partition from 'lodash/partition';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
 
 import {TOUCH_TARGET_SIZE, useTheme} from '../../assets/theme';
 import ActionRow from '../../components/ActionRow';
@@ -15,8 +15,9 @@ import {useFormatters} from '../../components/useFormatters';
 import {useIsNarrow} from '../../components/useIsNarrow';
 import {useNow} from '../../components/useNow';
 import {openHomeTab, Route} from '../../navigation/routes';
+import {selectSosEvents} from '../../redux/sos';
 import {sendRollCall} from '../../redux/watch';
-import {findIsolation, needsLook} from '../../watch/concerns';
+import {findIsolation, listFlaggedNodeIds} from '../../watch/concerns';
 import {isInContact, listOtherMembers} from '../../watch/contact';
 import {getSpreadM} from '../../watch/formation';
 import {getSnoozeEnd, PACK_SNOOZE_ID} from '../../watch/snoozes';
@@ -33,8 +34,9 @@ const ContactSummary = ({pack, ownFix}) => {
   const {formatDistance} = useFormatters();
   const now = useNow();
   const members = listOtherMembers(pack);
-  const [flaggedMembers, otherMembers] = partition(members, ({nodeId}) => needsLook(pack, nodeId));
-  const flaggedCount = flaggedMembers.length;
+  const flaggedNodeIds = listFlaggedNodeIds(pack, useSelector(selectSosEvents));
+  const flaggedCount = flaggedNodeIds.length;
+  const otherMembers = members.filter(({nodeId}) => !flaggedNodeIds.includes(nodeId));
   const contactCount = otherMembers.filter(member => isInContact(member, now)).length;
   const spreadM = getSpreadM(pack, ownFix, now);
   const captions = [

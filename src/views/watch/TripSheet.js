@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useSelector} from 'react-redux';
 
 import {createStyleHook, useTheme} from '../../assets/theme';
 import ActionRow from '../../components/ActionRow';
@@ -14,9 +15,11 @@ import SwitchRow from '../../components/SwitchRow';
 import {useCommand} from '../../components/useCommand';
 import {useFormatters} from '../../components/useFormatters';
 import {useNow} from '../../components/useNow';
+import {formatNames} from '../../locales/watchTexts';
 import {Route} from '../../navigation/routes';
 import {SILENCE_THRESHOLD_MS} from '../../protocol/limits';
 import {MAX_TRIP_DURATION_MS} from '../../protocol/tripBodies';
+import {selectSosEvents} from '../../redux/sos';
 import {
   endSnooze,
   endTrip,
@@ -27,12 +30,12 @@ import {
   startTrip,
 } from '../../redux/watch';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../timeUnits';
+import {listFlaggedNodeIds} from '../../watch/concerns';
 import {isSnoozed, PACK_SNOOZE_ID} from '../../watch/snoozes';
 import {canLeadTrip} from '../../watch/trips';
 
-const DAY_TRIP_MS = 12 * HOUR_MS;
 const TRIP_DURATIONS_MS = [
-  DAY_TRIP_MS,
+  12 * HOUR_MS,
   ...[1, 2, 3, 4, 5, 7, 10].map(dayCount => dayCount * DAY_MS),
   MAX_TRIP_DURATION_MS,
 ];
@@ -40,28 +43,58 @@ const SILENCE_LIMITS_MS = [SILENCE_THRESHOLD_MS, 40 * MINUTE_MS, HOUR_MS, 2 * HO
 
 const createOptions = (values, format) => values.map(value => ({value, label: format(value)}));
 
-const TripStart = ({packId, onStarted}) => {
+/** Starts a trip or, if `trip` is running, extends it. */
+const TripDurationForm = ({packId, trip, onSaved}) => {
   const {t} = useTranslation();
   const {formatDuration, formatEndTime} = useFormatters();
   const {runCommand, isPending} = useCommand();
   const now = useNow();
-  const [durationMs, setDurationMs] = useState(DAY_TRIP_MS);
+  const durationsMs = TRIP_DURATIONS_MS.filter(
+    value => !trip || now + value > trip.endsAt || value === MAX_TRIP_DURATION_MS,
+  );
+  const [durationMs, setDurationMs] = useState(durationsMs[0]);
   return (
     <>
       <OptionTiles
         label={t('trips.duration')}
-        options={createOptions(TRIP_DURATIONS_MS, formatDuration)}
+        options={createOptions(durationsMs, formatDuration)}
         value={durationMs}
         minTileWidth={88}
         onChange={setDurationMs}
       />
       <Button
         icon="hiking"
-        label={t('trips.start', {time: formatEndTime(now + durationMs, now)})}
+        label={t(trip ? 'trips.extendUntil' : 'trips.start', {
+          time: formatEndTime(now + durationMs, now),
+        })}
         isLoading={isPending}
-        onPress={() => runCommand(startTrip({packId, durationMs}), {onSuccess: onStarted})}
+        onPress={() => runCommand(startTrip({packId, durationMs}), {onSuccess: onSaved})}
       />
     </>
+  );
+};
+
+/** The end of a trip discards its concerns, so the dialog names the members who have one. */
+const EndTripDialog = ({pack, onClose}) => {
+  const {colors} = useTheme();
+  const {t} = useTranslation();
+  const {runCommand, isPending} = useCommand();
+  const flaggedNodeIds = listFlaggedNodeIds(pack, useSelector(selectSosEvents));
+  return (
+    <ConfirmDialog
+      icon="flag-checkered"
+      title={t('trips.endTitle')}
+      message={t('trips.endMessage')}
+      confirmLabel={t('trips.end')}
+      isPending={isPending}
+      onConfirm={() => runCommand(endTrip(pack.id), {onSuccess: onClose})}
+      onCancel={onClose}>
+      {flaggedNodeIds.length > 0 && (
+        <AppText variant="bodyBold" color={colors.warning}>
+          {t('trips.endWarning', {names: formatNames(t, pack, flaggedNodeIds)})}
+        </AppText>
+      )}
+    </ConfirmDialog>
   );
 };
 
@@ -119,27 +152,19 @@ const TripSheet = ({pack, onClose}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatEndTime} = useFormatters();
-  const {runCommand, isPending} = useCommand();
+  const {runCommand} = useCommand();
   const now = useNow();
   const [isEnding, setEnding] = useState(false);
+  const [isExtending, setExtending] = useState(false);
   const {id: packId, trip, sharingChoice} = pack;
   const canLead = canLeadTrip(pack);
 
   if (isEnding && trip && canLead) {
-    return (
-      <ConfirmDialog
-        icon="flag-checkered"
-        title={t('trips.endTitle')}
-        message={t('trips.endMessage')}
-        confirmLabel={t('trips.end')}
-        isPending={isPending}
-        onConfirm={() => runCommand(endTrip(packId), {onSuccess: onClose})}
-        onCancel={onClose}
-      />
-    );
+    return <EndTripDialog pack={pack} onClose={onClose} />;
   }
 
   const idleTitle = t(canLead ? 'trips.startTitle' : 'trips.none');
+  const showsDurations = !trip || isExtending;
   const canResumeSharing = trip && sharingChoice === 'trips' && pack.liveSharingUntil === null;
   return (
     <Sheet
@@ -147,14 +172,26 @@ const TripSheet = ({pack, onClose}) => {
       onClose={onClose}>
       <View style={styles.block}>
         <AppText color={colors.textSecondary}>{t('trips.explanation')}</AppText>
-        {canLead && !trip && <TripStart packId={packId} onStarted={onClose} />}
-        {canLead && trip && (
-          <Button
-            variant="secondary"
-            icon="flag-checkered"
-            label={t('trips.end')}
-            onPress={() => setEnding(true)}
-          />
+        {canLead && showsDurations && (
+          <TripDurationForm packId={packId} trip={trip} onSaved={onClose} />
+        )}
+        {canLead && !showsDurations && (
+          <View style={styles.buttons}>
+            <Button
+              variant="secondary"
+              icon="clock-plus-outline"
+              label={t('trips.extend')}
+              style={styles.button}
+              onPress={() => setExtending(true)}
+            />
+            <Button
+              variant="secondary"
+              icon="flag-checkered"
+              label={t('trips.end')}
+              style={styles.button}
+              onPress={() => setEnding(true)}
+            />
+          </View>
         )}
         {canResumeSharing && (
           <Button
@@ -183,6 +220,8 @@ const TripSheet = ({pack, onClose}) => {
 
 const useStyles = createStyleHook(colors => ({
   block: {paddingHorizontal: 16, paddingBottom: 8, gap: 12},
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+  button: {flexGrow: 1, maxWidth: '100%'},
   divider: {height: 1, marginHorizontal: 16, marginVertical: 8, backgroundColor: colors.outline},
 }));
 

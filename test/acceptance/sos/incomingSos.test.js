@@ -3,7 +3,9 @@ import {MessageKind} from '../../../src/protocol/messageKinds';
 import {deleteAllData} from '../../../src/redux/app';
 import {MINUTE_MS} from '../../../src/timeUnits';
 import {ALARM_LOCK_MS} from '../../../src/views/sos/SosAlarmOverlay';
+import {getMemberRow, renderPackTab} from '../../support/membershipScreens';
 import {listSentFrames} from '../../support/testFrames';
+import {createAppPack} from '../commonSteps';
 import {confirmFirstSos, holdSosButton, renderSosPack, runAndDeliver} from './sosSteps';
 
 const OWN_POSITION = {latitude: 46, longitude: 8};
@@ -192,6 +194,33 @@ test('the SOS of a member who is marked as left keeps its banner', async () => {
   expect(view.getByText('SOS from Ben in Ridge')).toBeOnTheScreen();
 });
 
+describe('the sender of an open SOS', () => {
+  const silenceOnPackTab = async () => {
+    const world = await createAppPack(2);
+    const view = await renderPackTab(world);
+    await runAndDeliver(view, world.ben.startSos);
+    await view.pressButton(SILENCE_LABEL);
+    return view;
+  };
+
+  test('leads the Pack tab and counts in the header', async () => {
+    const view = await silenceOnPackTab();
+
+    expect(view.getByText('1 needs a look')).toBeOnTheScreen();
+    expect(view.getByText('Needs a look')).toBeOnTheScreen();
+    expect(getMemberRow(view, 'Ben').getByText(/^SOS · since/)).toBeOnTheScreen();
+  });
+
+  test('has that SOS as their details for rescue', async () => {
+    const view = await silenceOnPackTab();
+
+    await view.pressButton(/^Ben.*SOS · since/);
+    await view.pressButton(/^Details for rescue/);
+
+    expect(view.getByRole('heading', {name: 'Ben needs help'})).toBeOnTheScreen();
+  });
+});
+
 describe('a second attempt with another position', () => {
   const receiveSecondAttempt = async ({view, ben}) => {
     await movePhone(ben, SECOND_POSITION);
@@ -242,6 +271,19 @@ describe('the own confirmation', () => {
     await view.advanceTime(3 * MINUTE_MS);
 
     expect(view.getByText('It may not have reached Ben yet.')).toBeOnTheScreen();
+  });
+
+  test('is not shown as sent while it follows those of three others', async () => {
+    const world = await createAppPack(5);
+    const view = await renderPackTab(world);
+    await runAndDeliver(view, world.ben.startSos);
+    for (const phone of world.phones.slice(2)) {
+      await runAndDeliver(view, () => confirmFirstSos(phone));
+    }
+
+    await view.pressButton('Confirm');
+
+    expect(view.getByText('Ben may not know it yet. Ridgecall keeps trying.')).toBeOnTheScreen();
   });
 
   test("is shown as arrived after the sender's ack", async () => {

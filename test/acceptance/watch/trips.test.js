@@ -48,6 +48,17 @@ describe('a trip', () => {
     expect((await world.ben.getPack()).liveSharingUntil).toBeNull();
   });
 
+  test('can be extended by a commander', async () => {
+    const view = await renderPackTab(await startSharedTrip(await createAppPack(2)));
+    await view.pressButton(/^Trip until/);
+
+    await view.pressButton('Extend trip');
+    await pressControl(view, 'radio', '14 days');
+    await view.pressButton(/^Extend, until 26 Jun/);
+
+    expect(view.getByRole('button', {name: /^Trip until 26 Jun/})).toHaveTextContent(/Watch on/);
+  });
+
   test('asks a member who has not chosen, and shares after one tap', async () => {
     const world = await createAppPack(2);
     await world.ana.messaging.startTrip({packId: world.ana.packId, durationMs: DAY_MS});
@@ -94,6 +105,25 @@ describe('a member who has stopped', () => {
 
     expect(view.getByText(/^Has not moved for \d+ min$/)).toBeOnTheScreen();
     expect(view.getByText('Radio battery')).toBeOnTheScreen();
+  });
+
+  test('is not said to be still for longer than their positions show', async () => {
+    const world = await createStraggler();
+    await world.cleo.messaging.setLiveSharing({packId: world.cleo.packId, durationMs: null});
+    await world.advanceTime(20 * MINUTE_MS);
+
+    const view = await renderPackTab(world);
+
+    expect(view.getByText(/^Has not moved for 2\d min$/)).toBeOnTheScreen();
+  });
+
+  test('is named before the trip is ended', async () => {
+    const view = await renderPackTab(await createStraggler());
+
+    await view.pressButton(/^Trip until/);
+    await view.pressButton('End trip');
+
+    expect(view.getByText('Still to check on: Cleo')).toBeOnTheScreen();
   });
 
   test('no longer counts once snoozed', async () => {

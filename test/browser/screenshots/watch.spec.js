@@ -26,12 +26,18 @@ const captureTrip = async ({phone, capture}) => {
   await pressRow(phone, /^Trip until/);
   await capture('trip');
 
+  await pressButtons(phone, 'Extend trip');
+  await capture('extend-trip');
+
   await pressRow(phone, /^My position/);
   await capture('sharing-choice');
 
   await pressButtons(phone, 'Back');
   await pressRow(phone, /^Trip until/);
-  await pressButtons(phone, 'End trip', 'End trip');
+  await pressButtons(phone, 'End trip');
+  await capture('end-trip');
+
+  await pressButtons(phone, 'End trip');
   await pressRow(phone, /^Start a trip/);
   await capture('start-trip');
 };

@@ -4,6 +4,7 @@ import {APP_PHONE} from '../../support/appPhone';
 import {makeLockable} from '../../support/lockablePhones';
 import {createTestPack} from '../../support/testWorld';
 import {
+  chooseSharing,
   getTrailPosition,
   listWatchNotices,
   movePhones,
@@ -60,6 +61,35 @@ describe('a silent member', () => {
     await silencePhones(world, [world.cleo, world.dario], 30);
 
     expect(listWatchNotices(world.ana)).toEqual([expect.stringMatching(/Cleo, Dario|Dario, Cleo/)]);
+  });
+
+  test.each(['cleo', 'dario'])(
+    'stays in a shared notice when only %s is heard again',
+    async name => {
+      const world = await startTrip({memberCount: 4});
+      await silencePhones(world, [world.cleo, world.dario], 30);
+
+      world[name].radio.setInRange(true);
+      await world.advanceTime(5 * MINUTE_MS);
+
+      const bodies = world.ana.services.notifications.listShown().map(({body}) => body);
+      expect(bodies).toContainEqual(expect.stringMatching(/^Not heard for/));
+    },
+  );
+
+  test('who shares nothing is reported although this phone has made a short, fast descent', async () => {
+    const world = await createPack();
+    const {ana} = world;
+    movePhones([ana], 0);
+    await chooseSharing(ana, 'trips');
+    await ana.messaging.startTrip({packId: ana.packId, durationMs: DAY_MS});
+    await world.advanceTime(3 * MINUTE_MS);
+    await silencePhones(world, [world.cleo], 2);
+
+    await travel(world, [ana], {minuteCount: 3, mPerMinute: DRIVING_M_PER_MINUTE});
+    await world.advanceTime(30 * MINUTE_MS);
+
+    expect(listWatchNotices(ana)).toEqual([CLEO_NOT_HEARD]);
   });
 
   test('is reported to another member only if they keep watch', async () => {
@@ -142,11 +172,67 @@ test('reports a nearly flat radio', async () => {
   expect(listWatchNotices(world.ana)).toEqual(['Ben in Ridge: Radio battery at 6%']);
 });
 
+const startTripAtHut = async () => {
+  const world = await startTrip();
+  const place = {kind: 'hut', name: 'Planika', ...getTrailPosition(0)};
+  await world.ana.messaging.addPlace({packId: world.ana.packId, place});
+  return world;
+};
+
+describe('an old position at a hut, of a member who has stopped sharing,', () => {
+  const stopSharing = async (world, {messaging, packId}) => {
+    await messaging.setLiveSharing({packId, durationMs: null});
+    await world.advanceTime(40 * MINUTE_MS);
+  };
+
+  test('does not excuse their silence', async () => {
+    const world = await startTripAtHut();
+    await stopSharing(world, world.cleo);
+
+    await silencePhones(world, [world.cleo], 25);
+
+    expect(listWatchNotices(world.ana)).toEqual([CLEO_NOT_HEARD]);
+  });
+
+  test('does not count as company for a silent member', async () => {
+    const world = await startTripAtHut();
+    await stopSharing(world, world.ben);
+
+    movePhones([world.ana, world.ben], 400);
+    await silencePhones(world, [world.cleo], 25);
+
+    expect(listWatchNotices(world.ana)).toContainEqual(CLEO_NOT_HEARD);
+  });
+});
+
+describe('the end of the watch', () => {
+  test('is announced once on a locked phone while others are in contact', async () => {
+    const world = await startSharedTrip(
+      await createPack({type: makeLockable(APP_PHONE, {os: 'ios'})}),
+      HOUR_MS,
+    );
+    world.ana.runtime.setLocked(true);
+
+    await world.advanceTime(40 * MINUTE_MS);
+
+    expect(listWatchNotices(world.ana)).toEqual([
+      expect.stringMatching(/^Ridge: The trip ends at/),
+    ]);
+  });
+
+  test('is not announced when the pack has driven home', async () => {
+    const world = await startSharedTrip(await createPack(), HOUR_MS);
+
+    await silencePhones(world, world.phones, 5);
+    await travel(world, [world.ana], {minuteCount: 35, mPerMinute: DRIVING_M_PER_MINUTE});
+
+    expect(listWatchNotices(world.ana)).toEqual([]);
+  });
+});
+
 describe('a phone that is switched off at a hut', () => {
   const switchOffAtHut = async () => {
-    const world = await startTrip();
-    const place = {kind: 'hut', name: 'Planika', ...getTrailPosition(0)};
-    await world.ana.messaging.addPlace({packId: world.ana.packId, place});
+    const world = await startTripAtHut();
     await silencePhones(world, [world.cleo], 40);
     return world;
   };

@@ -22,6 +22,7 @@ export const ADD_WATCH = [
     stillSince INTEGER NOT NULL,
     fixedAt INTEGER NOT NULL,
     droveAt INTEGER,
+    drivenM REAL NOT NULL,
     PRIMARY KEY (packId, nodeId)
   )`,
 
