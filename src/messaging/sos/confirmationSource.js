@@ -6,7 +6,7 @@ import {
   listConfirmationMessages,
   listConfirmations,
 } from '../content/sos/sosConfirmations';
-import {LARGE_PACK_SIZE} from '../content/sos/sosPause';
+import {getSosPauseMs, LARGE_PACK_SIZE} from '../content/sos/sosPause';
 import {listOpenSos} from '../content/sos/sosState';
 import {queueContent} from '../outbox/outboxCommands';
 import {TrafficClass} from '../transmission/trafficClasses';
@@ -71,8 +71,9 @@ export const createConfirmationSource = ({keyring, random, getMonotonicTime}) =>
     const excessCount =
       countActiveMembers(transaction, sos.packId) - 1 - MAX_CONFIRMATION_MESSAGE_COUNT;
     if (excessCount > 0) {
+      const pauseMs = getSosPauseMs(transaction, keyring.getMembership(sos.packId));
       getPlan(sos).ownMessageAt =
-        getMonotonicTime() + random.getFloat() * excessCount * SPREAD_PER_MEMBER_MS;
+        getMonotonicTime() + pauseMs + random.getFloat() * excessCount * SPREAD_PER_MEMBER_MS;
     } else {
       queueOwnMessage(transaction, sos);
     }

@@ -5,10 +5,11 @@ import {findSos, updateSos} from '../../database/sosEvents';
 import {isFixStale, selectBetterFix} from '../../maps/geometry/fixes';
 import {SOS_REPEAT_INTERVAL_MS} from '../../protocol/limits';
 import {MessageKind} from '../../protocol/messageKinds';
-import {decodeSosFrame, isOpenSosFrame} from '../content/sos/sosAttempts';
+import {decodeSosFrame} from '../content/sos/sosAttempts';
 import {EARLY_FRAME_COUNT} from '../content/sos/sosSchedule';
 import {listOpenSos, listOwnOpenSos} from '../content/sos/sosState';
 import {createConfirmationSource} from './confirmationSource';
+import {createEchoSource} from './echoSource';
 import {
   addSosCopy,
   closeSos,
@@ -62,6 +63,7 @@ export const createSos = ({
   });
   const confirmationSource = createConfirmationSource({keyring, random, getMonotonicTime});
   const relay = createSosRelay({keyring, random, getMonotonicTime});
+  const echoSource = createEchoSource({keyring, random, getMonotonicTime});
   // Spares a transaction for each fix while no own SOS is open.
   let mayHaveOwnSos = false;
 
@@ -89,6 +91,7 @@ export const createSos = ({
 
   const start = async () => {
     relay.clearState();
+    echoSource.clearState();
     confirmationSource.clearState();
     mayHaveOwnSos = true;
     await runTransaction(transaction => {
@@ -137,8 +140,8 @@ export const createSos = ({
     if (repliedMessage && frame.isFlooded) {
       confirmationSource.cancelRepeat(repliedMessage);
     }
-    if (outcome === 'completed' && isOpenSosFrame(frame)) {
-      relay.planEcho(transaction, message);
+    if (outcome === 'completed' && echoSource.planEcho(transaction, message)) {
+      transaction.afterCommit(scheduleTransmission);
     }
     const isUnconfirmedAttempt =
       outcome === 'updated' && !frame.isRepair && !decodeSosFrame(frame).isConfirmed;
@@ -172,7 +175,7 @@ export const createSos = ({
     runWithReserve(transaction => command(transaction, argument));
 
   return {
-    sources: [attemptSource, confirmationSource, relay],
+    sources: [attemptSource, confirmationSource, relay, echoSource],
     commands: mapValues(commands, bindCommand),
     start,
     runWithReserve,

@@ -7,18 +7,22 @@ import {findSos} from '../../database/sosEvents';
 import {SOS_SILENCE_THRESHOLD_MS} from '../../protocol/limits';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../timeUnits';
 import {applyCarriedEvents, decodeSosFrame} from '../content/sos/sosAttempts';
-import {LARGE_PACK_SIZE} from '../content/sos/sosPause';
+import {getSosPauseMs} from '../content/sos/sosPause';
 import {isOpenSos, listOpenSos} from '../content/sos/sosState';
 import {sealMessageFragment} from '../log/messageLog';
 import {FLOOD_DURATION_MS} from '../transmission/pacing';
 import {TrafficClass} from '../transmission/trafficClasses';
+import {prepareLocalRepair} from './echoSource';
 
 const MIN_RELAY_INTERVAL_MS = 20 * SECOND_MS;
 const MAX_RELAY_INTERVAL_MS = HOUR_MS;
 // On a busy channel, half of the floods die at a repeater. Three attempts in a minute are too few.
 const FIRST_MINUTE_INTERVAL_MS = 6 * SECOND_MS;
+// During the pause of a large pack, those frames go to the neighbors only, who echo them.
+const PAUSE_INTERVAL_MS = 3 * SECOND_MS;
 
-const ECHO_WINDOW_MS = 14 * SECOND_MS;
+const isPaused = (transaction, {packId, ownNodeId}) =>
+  getSosPauseMs(transaction, {packId, nodeId: ownNodeId}) > 0;
 
 const lacksFirstMinuteReceipts = (transaction, sos) => {
   if (Math.abs(transaction.now - sos.storedAt) >= MINUTE_MS) {
@@ -51,8 +55,6 @@ export const createSosRelay = ({keyring, random, getMonotonicTime}) => {
   // By localId: {heardAt, dueAt, jitterFactor}. `heardAt` is the last frame of the SOS, heard or sent.
   const timersByLocalId = new Map();
 
-  const echoTimesByLocalId = new Map();
-
   const restartTimer = ({localId}) => {
     const timer = {
       heardAt: getMonotonicTime(),
@@ -82,7 +84,10 @@ export const createSosRelay = ({keyring, random, getMonotonicTime}) => {
       return dueAt;
     }
     if (sos.isOwn) {
-      const earlyDueAt = Math.max(heardAt, attemptAt) + FIRST_MINUTE_INTERVAL_MS * jitterFactor;
+      const earlyIntervalMs = isPaused(transaction, sos)
+        ? PAUSE_INTERVAL_MS
+        : FIRST_MINUTE_INTERVAL_MS;
+      const earlyDueAt = Math.max(heardAt, attemptAt) + earlyIntervalMs * jitterFactor;
       return lacksFirstMinuteReceipts(transaction, sos) ? earlyDueAt : dueAt;
     }
     const silenceMs = heardAt - attemptAt;
@@ -110,37 +115,18 @@ export const createSosRelay = ({keyring, random, getMonotonicTime}) => {
     return lacksEnding;
   };
 
-  /**
-   * In a crowd, the first relay of a flood cancels all others, even if it reaches nobody new. About
-   * LARGE_PACK_SIZE holders therefore send a new SOS once more, to their neighbors only.
-   */
-  const planEcho = (transaction, {localId, packId}) => {
-    const probability = LARGE_PACK_SIZE / countActiveMembers(transaction, packId);
-    if (probability < 1 && random.getFloat() < probability) {
-      const delayMs = FLOOD_DURATION_MS + random.getFloat() * ECHO_WINDOW_MS;
-      echoTimesByLocalId.set(localId, getMonotonicTime() + delayMs);
-    }
+  const prepareRelay = (transaction, sos) => {
+    const membership = keyring.getMembership(sos.packId);
+    const repair = isPaused(transaction, sos)
+      ? prepareLocalRepair(transaction, membership, sos)
+      : {frame: sealFloodedRepair(transaction, membership, sos)};
+    return {...repair, recordSent: () => restartTimer(sos)};
   };
-
-  const createEchoCandidate = (transaction, sos) => ({
-    trafficClass: TrafficClass.SOS,
-    delayMs: (echoTimesByLocalId.get(sos.localId) ?? Infinity) - getMonotonicTime(),
-    prepareFrame: () => ({
-      frame: sealMessageFragment(transaction, keyring.getMembership(sos.packId), sos, 0, {
-        isRepair: true,
-      }),
-      hopLimit: 0,
-      recordSent: () => echoTimesByLocalId.delete(sos.localId),
-    }),
-  });
 
   const createCandidate = (transaction, sos) => ({
     trafficClass: TrafficClass.SOS,
     delayMs: getDueTime(transaction, sos) - getMonotonicTime(),
-    prepareFrame: () => ({
-      frame: sealFloodedRepair(transaction, keyring.getMembership(sos.packId), sos),
-      recordSent: () => restartTimer(sos),
-    }),
+    prepareFrame: () => prepareRelay(transaction, sos),
   });
 
   const listCandidates = transaction => {
@@ -150,13 +136,8 @@ export const createSosRelay = ({keyring, random, getMonotonicTime}) => {
       .filter(sos => sos && !isOpenSos(sos));
     return [...listOpenSos(transaction), ...endedSosList]
       .filter(sos => sos.lastAttemptAt !== null && keyring.findMembership(sos.packId))
-      .flatMap(sos => [createCandidate(transaction, sos), createEchoCandidate(transaction, sos)]);
+      .map(sos => createCandidate(transaction, sos));
   };
 
-  const clearState = () => {
-    timersByLocalId.clear();
-    echoTimesByLocalId.clear();
-  };
-
-  return {listCandidates, handleSosFrame, requestRelay, planEcho, clearState};
+  return {listCandidates, handleSosFrame, requestRelay, clearState: () => timersByLocalId.clear()};
 };

@@ -4,7 +4,7 @@ import {listOpenSos} from './sosState';
 
 /** Above this size, the receipts of one SOS fill the channel for longer than an attempt's interval. */
 export const LARGE_PACK_SIZE = 16;
-const PAUSE_MS = 25 * SECOND_MS;
+const PAUSE_MS = 35 * SECOND_MS;
 // The phones resume one after the other, in the order of their admission.
 const RESUME_SLOT_MS = 500;
 
