@@ -73,7 +73,7 @@ export const separatePins = clusters => {
   return pins;
 };
 
-const createLabel = ({x, y, labelSize: {width, height}}, side) => {
+const createLabel = ({x, y}, {width, height}, side) => {
   const anchor = LABEL_ANCHORS[side];
   const left = x + LABEL_OFFSET_PX - anchor.x * (width + 2 * LABEL_OFFSET_PX);
   const top = y + LABEL_OFFSET_PX - anchor.y * (height + 2 * LABEL_OFFSET_PX);
@@ -83,7 +83,8 @@ const createLabel = ({x, y, labelSize: {width, height}}, side) => {
 /**
  * Gives each of `pins` a `label`, {side, left, top, right, bottom}, inside `mapBox` and clear of
  * pins, other labels and the rectangles `obstacles`. Without room, or without a `labelSize`, it is
- * null. A pin that `isUrgent` then gets the side that is covered least.
+ * null. A pin that `isUrgent` then gets one of its `shortLabelSize`, which `isShort`, on the side
+ * that is covered least.
  */
 export const layOutLabels = (pins, {mapBox, obstacles}) => {
   const boxes = [...obstacles, ...pins.map(pin => pin.box)];
@@ -92,15 +93,21 @@ export const layOutLabels = (pins, {mapBox, obstacles}) => {
     getOverlapArea(label, mapBox) +
     sumBy(boxes, box => getOverlapArea(label, box));
 
+  const findBestLabel = (pin, size) => {
+    const labels = Object.keys(LABEL_ANCHORS).map(side => createLabel(pin, size, side));
+    return minBy(labels, getHiddenArea);
+  };
+
   return pins.map(pin => {
     if (!pin.labelSize || getOverlapArea(pin.box, mapBox) === 0) {
       return {...pin, label: null};
     }
-    const labels = Object.keys(LABEL_ANCHORS).map(side => createLabel(pin, side));
-    const label = minBy(labels, getHiddenArea);
-    if (getHiddenArea(label) > 0 && !pin.isUrgent) {
+    const fullLabel = findBestLabel(pin, pin.labelSize);
+    const hasRoom = getHiddenArea(fullLabel) === 0;
+    if (!hasRoom && !pin.isUrgent) {
       return {...pin, label: null};
     }
+    const label = hasRoom ? fullLabel : {...findBestLabel(pin, pin.shortLabelSize), isShort: true};
     boxes.push(label);
     return {...pin, label};
   });

@@ -19,6 +19,7 @@ const layOutPins = (points, {obstacles = [], isUrgent = false} = {}) =>
       ...pin,
       isUrgent,
       labelSize: {width: 100, height: 26},
+      shortLabelSize: {width: 40, height: 26},
     })),
     {mapBox: MAP_BOX, obstacles},
   );
@@ -55,8 +56,10 @@ test('leaves out a label that has no room', () => {
   expect(layOutPins([[100, 100]], {obstacles: [MAP_BOX]})[0].label).toBeNull();
 });
 
-test('always labels an urgent pin', () => {
-  expect(layOutPins([[100, 100]], {obstacles: [MAP_BOX], isUrgent: true})[0].label).not.toBeNull();
+test('gives an urgent pin without room a short label', () => {
+  const [{label}] = layOutPins([[100, 100]], {obstacles: [MAP_BOX], isUrgent: true});
+
+  expect(label).toMatchObject({isShort: true, right: label.left + 40});
 });
 
 test('lets no label of a crowd cover a pin or another label', () => {

@@ -32,8 +32,8 @@ const NARROW_CHARACTER = /[\p{Ll}\p{P}\d ]/u;
 export const getLabelText = ([{title, note}, ...others]) =>
   others.length > 0 ? `${title} +${others.length}` : [title, note].filter(Boolean).join(' · ');
 
-export const estimateLabelSize = (markers, fontScale) => {
-  const textWidth = sumBy([...getLabelText(markers)], character =>
+export const estimateLabelSize = (text, fontScale) => {
+  const textWidth = sumBy([...text], character =>
     NARROW_CHARACTER.test(character) ? NARROW_CHARACTER_WIDTH : WIDE_CHARACTER_WIDTH,
   );
   return {
@@ -54,7 +54,7 @@ export const PinLabel = ({pin: {markers, label, shift}, fontScale, isSelected, o
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles();
-  const [{kind, needsLook, isStale}] = markers;
+  const [{kind, title, needsLook, isStale}] = markers;
   const anchor = LABEL_ANCHORS[label.side];
   const [paddingLeft, paddingRight] = getPaddings(anchor.x, shift.x);
   const [paddingTop, paddingBottom] = getPaddings(anchor.y, shift.y);
@@ -73,6 +73,7 @@ export const PinLabel = ({pin: {markers, label, shift}, fontScale, isSelected, o
   return (
     <View style={[styles.labelFrame, {paddingLeft, paddingRight, paddingTop, paddingBottom}]}>
       <PinButton
+        aria-label={getLabelText(markers)}
         accessibilityHint={t('map.marker.openHint')}
         style={[styles.label, isSelected && styles.selectedLabel, {backgroundColor}]}
         onPress={onPress}>
@@ -82,7 +83,7 @@ export const PinLabel = ({pin: {markers, label, shift}, fontScale, isSelected, o
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}
           style={{maxWidth: MAX_LABEL_WIDTH * fontScale}}>
-          {getLabelText(markers)}
+          {label.isShort ? title : getLabelText(markers)}
         </AppText>
       </PinButton>
     </View>

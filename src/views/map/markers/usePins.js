@@ -8,13 +8,14 @@ import {
 } from '../../../maps/geometry/pinLayout';
 import {projectToScreen} from '../../../maps/geometry/viewport';
 import {MAX_MAP_FONT_SCALE, PANEL_OVERLAP} from '../base/mapStyle';
-import {estimateLabelSize, getPinFrameSize, MarkerPin, OwnPin, PinLabel} from './MarkerPins';
-
-// On a lower map, the label of a fresh SOS leaves out its age, so that two of them fit.
-const MIN_SOS_NOTE_MAP_HEIGHT = 240;
-
-const getNote = ({kind, isStale, note}, {height}) =>
-  kind === 'sos' && !isStale && height < MIN_SOS_NOTE_MAP_HEIGHT ? null : note;
+import {
+  estimateLabelSize,
+  getLabelText,
+  getPinFrameSize,
+  MarkerPin,
+  OwnPin,
+  PinLabel,
+} from './MarkerPins';
 
 /** Members merge with members and places with places. Whoever needs attention stays visible. */
 export const getClusterKey = (marker, selectedId) =>
@@ -29,13 +30,16 @@ export const usePins = ({markers, viewport, selectedId, listObstacles, onPress})
   const screenMarkers = markers.map(marker => ({
     ...marker,
     ...projectToScreen(viewport, marker.point),
-    note: getNote(marker, viewport),
     clusterKey: getClusterKey(marker, selectedId),
   }));
   const unlabelledPins = separatePins(clusterMarkers(screenMarkers)).map(pin => ({
     ...pin,
     isUrgent: pin.markers[0].clusterKey === null,
-    labelSize: pin.markers[0].kind === 'own' ? null : estimateLabelSize(pin.markers, fontScale),
+    labelSize:
+      pin.markers[0].kind === 'own'
+        ? null
+        : estimateLabelSize(getLabelText(pin.markers), fontScale),
+    shortLabelSize: estimateLabelSize(pin.markers[0].title, fontScale),
   }));
   const pinBoxes = unlabelledPins.map(pin => pin.box);
   const labelledPins = layOutLabels(unlabelledPins, {
