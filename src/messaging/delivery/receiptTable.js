@@ -94,7 +94,8 @@ export const createReceiptTable = ({packId, ownNodeId}) => {
   const findRecord = (transaction, entry) => {
     const {senderNodeId, msgId, digest} = entry;
     const record = recordsByKey.get(getMessageKey(entry));
-    if (record?.digest === digest) {
+    // An own message may have been reissued under another id since its record was made.
+    if (record?.digest === digest && !record.isOwn) {
       return record;
     }
     const message = findMessageByMsgId(transaction, {packId, senderNodeId, msgId});

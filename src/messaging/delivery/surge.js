@@ -1,10 +1,10 @@
 import {MINUTE_MS, SECOND_MS} from '../../timeUnits';
 import {countTurnsAfter} from './timing';
 
-const MIN_AUTHOR_COUNT = 18;
-const WINDOW_MS = MINUTE_MS;
+const MIN_AUTHOR_COUNT = 12;
+const WINDOW_MS = 75 * SECOND_MS;
 // A surge, and later its repair, has ended after this long without a frame of it.
-const SURGE_GAP_MS = 10 * SECOND_MS;
+const SURGE_GAP_MS = 15 * SECOND_MS;
 const REPAIR_GAP_MS = 30 * SECOND_MS;
 const MAX_REPAIR_MS = 5 * MINUTE_MS;
 // A flood in a pack large enough for a surge lasts this long.
