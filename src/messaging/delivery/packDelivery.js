@@ -7,6 +7,7 @@ import {createRanking} from '../../protocol/ranks';
 import {decodeStatus} from '../../protocol/status';
 import {MINUTE_MS} from '../../timeUnits';
 import {receiveIdConflict, recordClaimedMessage} from '../claims/claims';
+import {getKindRules} from '../content/contentTypes';
 import {isRemovedFromPack} from '../log/audience';
 import {skipPrunedLog} from '../log/prunedLogs';
 import {skipTransientSequence} from '../log/transientSequence';
@@ -125,7 +126,7 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
     if (outcome !== 'dropped' && outcome !== 'duplicate' && !frame.isRepair) {
       recordSenderHeard(transaction, frame);
     }
-    if (outcome !== 'updated' && surge.recordFragment(frame)) {
+    if (!getKindRules(frame.kind).trafficClass.isUrgent && surge.recordFragment(frame)) {
       logSync.announceHeads();
     }
     if (outcome === 'completed' && frame.isRepair && frame.ageMs !== null) {

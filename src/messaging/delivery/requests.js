@@ -169,7 +169,8 @@ export const createRequests = (context, {neighbors}) => {
         });
         gap.dueAt =
           getTime() +
-          backoffsMs[gap.attemptCount] * (gap.isUrgent ? 1 : context.getSlowdownFactor()) +
+          backoffsMs[gap.attemptCount] *
+            (isFlooded && !gap.isUrgent ? context.getSlowdownFactor() : 1) +
           turnMs;
         gap.attemptCount += 1;
       }

@@ -2,11 +2,12 @@ import {BUDGET_MS} from '../../radio/airtimeBudget';
 import {SECOND_MS} from '../../timeUnits';
 
 // Each limit reserves the airtime above it for the queues before it. The user's own texts and role
-// messages have the last 4 s to themselves.
+// messages have the last 3.3 s, enough for ten texts, to themselves.
 const URGENT = {queueName: 'urgent', limitMs: Infinity, isUrgent: true};
 const STANDARD = {queueName: 'standard', limitMs: BUDGET_MS};
-const CONTROL = {queueName: 'control', limitMs: BUDGET_MS - 4 * SECOND_MS};
-const IDLE = {...CONTROL, queueName: 'idle', isIdle: true};
+// Room for three heartbeats, so that a phone that has spent its budget does not look dead.
+const IDLE = {queueName: 'idle', limitMs: BUDGET_MS - 3.3 * SECOND_MS, isIdle: true};
+const CONTROL = {queueName: 'control', limitMs: BUDGET_MS - 4.5 * SECOND_MS};
 const DEFERRABLE = {queueName: 'deferrable', limitMs: BUDGET_MS - 6 * SECOND_MS};
 const BACKGROUND = {queueName: 'background', limitMs: BUDGET_MS - 9 * SECOND_MS};
 
@@ -30,7 +31,7 @@ export const TrafficClass = {
   IDLE: {...IDLE, priority: 6},
   LIVE_POSITION: {...BACKGROUND, priority: 6, isPaced: true},
   MEDIA_REPAIR: {...BACKGROUND, priority: 7, isPaced: true},
-  OWN_MEDIA_REPAIR: {...CONTROL, priority: 7, isPaced: true},
+  OWN_MEDIA_REPAIR: {...DEFERRABLE, priority: 7, isPaced: true},
   VOICE: {...DEFERRABLE, priority: 8, isPaced: true},
   PHOTO: {...DEFERRABLE, priority: 9, isPaced: true},
 };
