@@ -73,6 +73,18 @@ describe('a trip', () => {
     expect(view.getByText(SHARING_TEXT)).toBeOnTheScreen();
   });
 
+  test('keeps its sharing with the default of "Share live"', async () => {
+    const world = await startSharedTrip(await createAppPack(2));
+    const view = await renderPackTab(world);
+    await view.pressTab('Map');
+
+    await view.pressButton('Share live');
+    await view.pressButton('Start sharing');
+
+    const {liveSharingUntil, trip} = await world.ana.getPack();
+    expect(liveSharingUntil).toBe(trip.endsAt);
+  });
+
   test('lets a member stop sharing with one tap, and share again', async () => {
     const world = await startSharedTrip(await createAppPack(2));
     const view = await renderPackTab(world, world.ben);

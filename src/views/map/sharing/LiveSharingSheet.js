@@ -13,9 +13,11 @@ import {useCommand} from '../../../components/useCommand';
 import {useFormatters} from '../../../components/useFormatters';
 import {selectActivePack} from '../../../redux/packs';
 import {setLiveSharing} from '../../../redux/positions';
+import {setSharingChoice} from '../../../redux/watch';
 import {HOUR_MS, MINUTE_MS} from '../../../timeUnits';
 
 const DURATIONS_MS = [30 * MINUTE_MS, HOUR_MS, 4 * HOUR_MS, 8 * HOUR_MS];
+const UNTIL_TRIP_END = Infinity;
 const MIN_OPTION_WIDTH = 140;
 
 const LiveSharingSheet = ({onClose}) => {
@@ -26,7 +28,8 @@ const LiveSharingSheet = ({onClose}) => {
   const {runCommand, isPending} = useCommand();
   const {fontScale} = useWindowDimensions();
   const pack = useSelector(selectActivePack);
-  const [durationMs, setDurationMs] = useState(HOUR_MS);
+  const sharesDuringTrip = Boolean(pack?.trip) && pack.sharingChoice === 'trips';
+  const [durationMs, setDurationMs] = useState(sharesDuringTrip ? UNTIL_TRIP_END : HOUR_MS);
   if (!pack) {
     return null;
   }
@@ -41,13 +44,27 @@ const LiveSharingSheet = ({onClose}) => {
         style={[
           styles.option,
           {flexBasis: MIN_OPTION_WIDTH * fontScale},
+          optionMs === UNTIL_TRIP_END && styles.wideOption,
           isSelected && styles.selectedOption,
         ]}
         onPress={() => setDurationMs(optionMs)}>
         <RadioButtonIcon isSelected={isSelected} size={20} />
-        <AppText>{formatDuration(optionMs)}</AppText>
+        <AppText style={styles.label}>
+          {optionMs === UNTIL_TRIP_END
+            ? t('positionSharing.untilTripEnd')
+            : formatDuration(optionMs)}
+        </AppText>
       </Touchable>
     );
+  };
+
+  const startSharing = () => {
+    const {id: packId, sharingChoice} = pack;
+    const command =
+      durationMs === UNTIL_TRIP_END
+        ? setSharingChoice({packId, sharingChoice})
+        : setLiveSharing({packId, durationMs});
+    runCommand(command, {onSuccess: onClose});
   };
 
   const interval = formatDuration(pack.liveSharingIntervalMs);
@@ -56,9 +73,7 @@ const LiveSharingSheet = ({onClose}) => {
       icon="access-point"
       label={t('map.liveSharing.start')}
       isLoading={isPending}
-      onPress={() =>
-        runCommand(setLiveSharing({packId: pack.id, durationMs}), {onSuccess: onClose})
-      }
+      onPress={startSharing}
     />
   );
   return (
@@ -68,6 +83,7 @@ const LiveSharingSheet = ({onClose}) => {
           {t('map.liveSharing.explanation', {pack: pack.name, interval})}
         </AppText>
         <View role="radiogroup" style={styles.options}>
+          {sharesDuringTrip && renderOption(UNTIL_TRIP_END)}
           {DURATIONS_MS.map(renderOption)}
         </View>
       </View>
@@ -88,7 +104,9 @@ const useStyles = createStyleHook(colors => ({
     gap: 8,
     backgroundColor: colors.surfaceVariant,
   },
+  wideOption: {flexBasis: '100%'},
   selectedOption: {backgroundColor: colors.primaryContainer},
+  label: {flexShrink: 1},
 }));
 
 export default LiveSharingSheet;
