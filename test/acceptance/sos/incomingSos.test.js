@@ -214,7 +214,7 @@ describe('the sender of an open SOS', () => {
   test('has that SOS as their details for rescue', async () => {
     const view = await silenceOnPackTab();
 
-    await view.pressButton(/^Ben.*SOS · since/);
+    await view.pressButton(/^SOS · since/);
     await view.pressButton(/^Details for rescue/);
 
     expect(view.getByRole('heading', {name: 'Ben needs help'})).toBeOnTheScreen();
