@@ -116,9 +116,9 @@ test.describe(`at 320 dp and font scale 2, for a commander named ${WIDEST_CALLSI
     await scanCard(preview, 'Zoe');
     await pressButtons(phone, 'Accept', 'Done');
     await openMember(phone, 'Zoe', 'Show welcome', 'Add another member', 'Back');
-    await openMember(phone, 'Zoe', 'Role and removal', 'Promote to commander', 'Promote');
+    await openMember(phone, 'Mara', 'Role and removal', 'Promote to commander', 'Promote');
     await openMember(phone, WIDEST_CALLSIGN, 'Role and removal', 'Demote yourself', 'Cancel');
-    await openMember(phone, 'Zoe', 'Role and removal', 'Demote to member', 'Demote');
+    await openMember(phone, 'Mara', 'Role and removal', 'Demote to member', 'Demote');
     await openMember(phone, 'Zoe', 'Role and removal', 'Remove from pack', 'Remove');
     await pressButtons(phone, 'Leave pack');
     await pressElement(phone.getByRole('radio'));
