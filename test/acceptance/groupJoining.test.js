@@ -91,6 +91,18 @@ test('an avatar shows the whole flag with which a callsign starts', async () => 
   expect(view.getAllByText('🇸🇮', {includeHiddenElements: true})).not.toHaveLength(0);
 });
 
+test('the chat of a removed phone says why, and does not invite a greeting', async () => {
+  const pack = await createAppPack(2);
+  await pack.ana.changeMember('markLeft', pack.ben);
+  await pack.advanceTime(10 * SECOND_MS);
+  const [view] = await renderPhones(pack, [pack.ben]);
+
+  await view.pressButton('Continue');
+
+  expect(view.getByText(/^A commander removed you/)).toBeOnTheScreen();
+  expect(view.queryByText(/^Say hello/)).toBeNull();
+});
+
 describe('leaving with nobody in reach', () => {
   const openLeaveDialog = async () => {
     const pack = await createAppPack(2);

@@ -8,19 +8,22 @@ import ErrorBoundary from '../../components/ErrorBoundary';
 import Header from '../../components/Header';
 import Touchable from '../../components/Touchable';
 import {useLocalRules} from '../../components/useLocalRules';
+import {useNow} from '../../components/useNow';
 import {useScreenBlur} from '../../components/useScreenBlur';
 import {selectPacks} from '../../redux/packs';
 import {selectIsRadioConnected} from '../../redux/radio';
 import {selectSosEvents} from '../../redux/sos';
+import {MINUTE_MS} from '../../timeUnits';
 import BandBanner from '../radio/BandBanner';
 import RadioBanner from '../radio/RadioBanner';
 import SosBanners from '../sos/SosBanners';
 import LiveSharingBanner, {SharingChoiceBanner} from './LiveSharingBanner';
-import OtherVersionBanner from './OtherVersionBanner';
+import OtherVersionBanner, {selectRecentOtherVersions} from './OtherVersionBanner';
 
-const selectHasSeveralBanners = (state, isBandProhibited) =>
+const selectHasSeveralBanners = (state, {isBandProhibited, now}) =>
   [
     isBandProhibited,
+    selectRecentOtherVersions(state, now).length > 0,
     selectSosEvents(state).length > 0,
     !selectIsRadioConnected(state),
     ...selectPacks(state).map(pack => pack.liveSharingUntil !== null),
@@ -33,7 +36,10 @@ const selectHasSeveralBanners = (state, isBandProhibited) =>
 const StatusBanners = () => {
   const isLow = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
   const {isBandProhibited} = useLocalRules();
-  const hasSeveralBanners = useSelector(state => selectHasSeveralBanners(state, isBandProhibited));
+  const now = useNow(MINUTE_MS);
+  const hasSeveralBanners = useSelector(state =>
+    selectHasSeveralBanners(state, {isBandProhibited, now}),
+  );
   const [isExpanded, setExpanded] = useState(false);
   useScreenBlur(() => setExpanded(false));
   const otherBanners = (

@@ -10,12 +10,15 @@ import {HOUR_MS, MINUTE_MS} from '../../timeUnits';
 const DISPLAY_DURATION_MS = HOUR_MS;
 const MAX_NAME_COUNT = 2;
 
+export const selectRecentOtherVersions = (state, now) =>
+  (selectActivePack(state)?.otherVersions ?? []).filter(
+    ({heardAt}) => Math.abs(now - heardAt) < DISPLAY_DURATION_MS,
+  );
+
 /** Newer versions come first, because the user can fix those. */
 const selectWarning = (state, now, unknownName) => {
   const pack = selectActivePack(state);
-  const recentPhones = (pack?.otherVersions ?? []).filter(
-    ({heardAt}) => Math.abs(now - heardAt) < DISPLAY_DURATION_MS,
-  );
+  const recentPhones = selectRecentOtherVersions(state, now);
   if (recentPhones.length === 0) {
     return null;
   }

@@ -13,7 +13,7 @@ import {useErrorText} from '../../../components/useErrorText';
 import {useMemberLabel} from '../../../components/useMemberLabel';
 import {Route} from '../../../navigation/routes';
 import {PACK_THREAD_ID} from '../../../protocol/threads';
-import {canManageMembers} from '../../../redux/membership';
+import {canManageMembers, getMembershipProblem} from '../../../redux/membership';
 import {
   loadFirstPage,
   loadOlderPage,
@@ -29,12 +29,21 @@ const selectIsAlone = (state, packId) => {
   return pack?.memberCount === 1 && canManageMembers(pack);
 };
 
+const selectCanWrite = (state, packId) => {
+  const pack = selectPack(state, packId);
+  return Boolean(pack) && getMembershipProblem(pack) === null;
+};
+
 const EmptyThread = ({thread: {packId, threadId}}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {callsign, color} = useMemberLabel(packId, threadId);
   const isAlone = useSelector(state => selectIsAlone(state, packId));
+  const canWrite = useSelector(state => selectCanWrite(state, packId));
 
+  if (!canWrite) {
+    return null;
+  }
   if (threadId !== PACK_THREAD_ID) {
     return (
       <StatusMessage
