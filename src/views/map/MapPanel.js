@@ -148,6 +148,7 @@ const MapPanel = ({
       <MarkerSummary
         marker={featuredMarker}
         ownMarker={ownMarker}
+        isCompact={!isTall}
         distanceVariant={route && isTall && !isSos ? 'bodyBold' : 'display'}
       />
     </Touchable>

@@ -19,7 +19,7 @@ import {isPerson} from './markers';
 export const SUMMARY_ICON_SIZE = 44;
 
 /** Like ListRow, but without padding and with a limited height, because it stands below the map. */
-export const SummaryRow = ({leading, title, caption, isWarning, children}) => {
+export const SummaryRow = ({leading, title, caption, maxCaptionLineCount, isWarning, children}) => {
   const {colors} = useTheme();
   return (
     <View style={styles.row}>
@@ -31,6 +31,7 @@ export const SummaryRow = ({leading, title, caption, isWarning, children}) => {
         <AppText
           variant="caption"
           color={isWarning ? colors.warning : colors.textSecondary}
+          numberOfLines={maxCaptionLineCount}
           maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}>
           {caption}
         </AppText>
@@ -63,7 +64,7 @@ const MarkerIcon = ({marker: {kind, packId, nodeId, point}}) => {
 };
 
 /** Who or what a marker is and, with `ownMarker`, its distance and bearing from this phone. */
-const MarkerSummary = ({marker, ownMarker, distanceVariant = 'display'}) => {
+const MarkerSummary = ({marker, ownMarker, distanceVariant = 'display', isCompact}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {formatDistance, formatBearing} = useFormatters();
@@ -78,9 +79,10 @@ const MarkerSummary = ({marker, ownMarker, distanceVariant = 'display'}) => {
 
   return (
     <SummaryRow
-      leading={<MarkerIcon marker={marker} />}
+      leading={!isCompact && <MarkerIcon marker={marker} />}
       title={marker.title}
       caption={[marker.caption, offRouteText].filter(Boolean).join('\n')}
+      maxCaptionLineCount={isCompact ? 2 : undefined}
       isWarning={marker.isStale || marker.needsLook}>
       {course && (
         <View style={styles.course}>
@@ -95,7 +97,7 @@ const MarkerSummary = ({marker, ownMarker, distanceVariant = 'display'}) => {
               variant="caption"
               color={colors.textSecondary}
               style={styles.bearing}
-              maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}>
+              maxFontSizeMultiplier={isCompact ? 1 : MAX_MAP_FONT_SCALE}>
               {formatBearing(course.bearingDegrees)}
             </AppText>
           )}
