@@ -19,14 +19,15 @@ const selectMarkers = (state, focus) => {
   return pack ? listMarkers({pack, sosEvents, ownFix: selectOwnFix(state), focus}) : [];
 };
 
-/** Returns [{nodeId, memberStatus, concern}] for the members who need a look. */
+/** Returns [{nodeId, memberStatus, fix, concern}] for the members who need a look. */
 const selectFlaggedMembers = state => {
   const pack = selectActivePack(state);
   return (pack?.members ?? [])
     .filter(({nodeId}) => needsLook(pack, nodeId))
-    .map(({nodeId, memberStatus}) => ({
+    .map(({nodeId, memberStatus, fix}) => ({
       nodeId,
       memberStatus,
+      fix,
       concern: listMemberConcerns(pack, nodeId)[0],
     }));
 };
