@@ -66,6 +66,7 @@ test('the direct threads of a full pack', async ({openPreview}) => {
 
 test('direct threads and search without members, and when they cannot load', async ({
   openPreview,
+  pageErrors,
 }) => {
   const chat = await openChat(openPreview, {scenario: 'alone'});
   await chat.pressButton(/Direct messages/);
@@ -87,6 +88,7 @@ test('direct threads and search without members, and when they cannot load', asy
   await chat.phone.getByRole('searchbox').fill('hut');
   await expect(chat.phone.getByText(en.chat.loadFailed)).toBeVisible();
   await chat.capture('threads-search-failed');
+  expect(pageErrors.splice(0).join()).toContain('disk I/O error');
 });
 
 test('a photo whose repair waits for sending time', async ({openPreview}) => {
