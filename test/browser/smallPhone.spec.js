@@ -47,6 +47,14 @@ test('the scroll hint leads to the end of the join card, and disappears', async 
   await expect(getScrollHint(phone)).toHaveCount(0);
 });
 
+test('a new pack has Add member in view', async ({openPreview}) => {
+  const {phone} = await openGermanPhone(openPreview, 'alone');
+
+  await openHomeTab(phone, 'tabs.pack');
+
+  await expectInView(getButton(phone, t('members.add')));
+});
+
 test('Accept is in view together with its warning', async ({openPreview}) => {
   const app = await openGermanPhone(openPreview, 'alone');
   await openHomeTab(app.phone, 'tabs.pack');

@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-// The screen's bars, the own row and two buttons.
-const HEIGHT_AROUND_ALONE_MESSAGE = 480;
+// The screen's bars, the trip card, the own row and two buttons.
+const HEIGHT_AROUND_ALONE_MESSAGE = 590;
 
 import {radius, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
@@ -85,16 +85,13 @@ const PackMembers = ({pack}) => {
   const footer = (
     <View style={styles.listFooter}>
       {canManage && isAlone && (
-        <>
-          <View style={{minHeight: height - HEIGHT_AROUND_ALONE_MESSAGE}}>
-            <StatusMessage
-              illustration="singleTent"
-              title={t('members.aloneTitle')}
-              message={t('members.aloneMessage')}
-            />
-          </View>
-          <Button {...addButtonProps} />
-        </>
+        <View style={{minHeight: height - HEIGHT_AROUND_ALONE_MESSAGE}}>
+          <StatusMessage
+            illustration="singleTent"
+            title={t('members.aloneTitle')}
+            message={t('members.aloneMessage')}
+          />
+        </View>
       )}
       {pack.isLegacy && (
         <Button
@@ -118,6 +115,7 @@ const PackMembers = ({pack}) => {
         action={canManage && !isAlone && <TextButton {...addButtonProps} />}
         onOpen={setShownNodeId}
       />
+      {canManage && isAlone && <Button {...addButtonProps} style={styles.addButton} />}
       {shownNodeId !== null && (
         <MemberSheet packId={pack.id} nodeId={shownNodeId} onClose={() => setShownNodeId(null)} />
       )}
@@ -141,6 +139,7 @@ const styles = StyleSheet.create({
   titleLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8},
   title: {flexShrink: 1},
   listFooter: {paddingTop: 16, paddingBottom: 8, gap: 8},
+  addButton: {margin: 16, marginTop: 8},
 });
 
 export default PackScreen;
