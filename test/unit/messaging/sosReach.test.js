@@ -33,6 +33,18 @@ const formSeparatePack = async (world, memberCount) => {
   return phones;
 };
 
+test('three SOS at once alarm a large pack in three clusters within 60 s', async () => {
+  const world = createTestWorld();
+  const phones = await formSeparatePack(world, 18);
+  world.mesh.setLossRate(0.2);
+  phones.forEach((phone, index) => phone.radio.setCluster(index % 3));
+
+  await Promise.all(phones.slice(0, 3).map(phone => phone.startSos()));
+  await world.advanceTime(MINUTE_MS);
+
+  expect((await Promise.all(phones.map(listAlarms))).flat()).toHaveLength(3 * 17);
+});
+
 test('crosses a repeater that three busy packs share within 65 s', async () => {
   const world = createTestWorld();
   const {mesh, clock, random} = world;
