@@ -108,6 +108,18 @@ describe('a roll call', () => {
     );
   });
 
+  test('lists those who are OK last in its full list of names', async () => {
+    const {view, ben, cleo} = await startRollCall(3);
+    await view.runAction(() => pressNotificationButton(ben, 'OK'));
+    await view.runAction(() => pressNotificationButton(cleo, 'Need help'));
+    await view.advanceTime(ROUND_TRIP_MS);
+
+    await view.pressElement(view.getByTestId('roll-call'));
+
+    const headings = view.getAllByRole('heading', {name: /^1 /});
+    expect(headings.map(heading => heading.props.children)).toEqual(['1 needs help', '1 OK']);
+  });
+
   test('notifies the asker once of a member who needs help', async () => {
     const {view, ana, ben} = await startRollCall(3);
 

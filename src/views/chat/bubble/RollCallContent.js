@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -55,7 +56,7 @@ const OwnAnswer = ({message: {localId, ownAnswer}, askerName}) => {
   );
 };
 
-/** The live card of a roll call. Its rows open the full list of names. */
+/** The live card of a roll call. Its rows open the full list of names, with those who are OK last. */
 const RollCallContent = ({message, onLongPress}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
@@ -71,6 +72,7 @@ const RollCallContent = ({message, onLongPress}) => {
   const groups = Object.entries(getGroupIcons(colors))
     .filter(([state]) => nodeIdsByState[state])
     .map(([state, icon]) => ({
+      state,
       icon,
       nodeIds: nodeIdsByState[state],
       title: t(`rollCall.groups.${state}`, {count: nodeIdsByState[state].length}),
@@ -108,7 +110,7 @@ const RollCallContent = ({message, onLongPress}) => {
         <MemberGroupsSheet
           packId={pack.id}
           title={t('rollCall.question')}
-          groups={groups}
+          groups={sortBy(groups, ({state}) => state === 'ok')}
           onClose={() => setListOpen(false)}
         />
       )}
