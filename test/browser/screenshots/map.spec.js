@@ -25,7 +25,7 @@ test('base map', async ({openPreview}) => {
   await pressButtons('Cancel');
   await map.pressBackdrop();
 
-  await map.longPressAt(60, 260);
+  await map.longPressAt(90, 210);
   await phone.getByLabel('Name', {exact: true}).fill('Upper bridge');
   await capture('map/new-place');
   await phone.getByLabel('Coordinates').fill('46,382 N 13,84 O');
