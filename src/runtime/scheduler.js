@@ -24,8 +24,10 @@ export const createScheduler = (clock, onError) => {
 
   /** Returns a function that cancels the task. */
   const scheduleTask = (callback, delayMs) => {
-    const task = {callback, deadline: clock.getTime() + delayMs};
-    task.timerId = clock.setTimeout(() => runTask(task), delayMs);
+    // A timer can drop a fraction, and would then fire before the task's wait is over.
+    const wholeDelayMs = Math.ceil(delayMs);
+    const task = {callback, deadline: clock.getTime() + wholeDelayMs};
+    task.timerId = clock.setTimeout(() => runTask(task), wholeDelayMs);
     tasks.add(task);
     return () => {
       cancelTask(task);

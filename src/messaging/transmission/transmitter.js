@@ -145,7 +145,7 @@ export const createTransmitter = ({
 
     activeLoop = null;
     if (isStarted && delayMs !== Infinity) {
-      cancelTimer = scheduler.scheduleTask(scheduleTransmission, Math.ceil(delayMs));
+      cancelTimer = scheduler.scheduleTask(scheduleTransmission, delayMs);
     }
   };
 
