@@ -36,17 +36,17 @@ const listSteps = ({phones: [ana, ben], clock}) => [
 ];
 
 const generateFixture = async () => {
-  const world = await createTestPack({memberCount: 3, type: APP_PHONE});
-  const [ana, ben] = world.phones;
-  for (const runStep of listSteps(world)) {
+  const simulation = await createTestPack({memberCount: 3, type: APP_PHONE});
+  const [ana, ben] = simulation.phones;
+  for (const runStep of listSteps(simulation)) {
     await runStep();
-    await world.advanceTime(2 * MINUTE_MS);
+    await simulation.advanceTime(2 * MINUTE_MS);
   }
   await ben.sendContent(PHOTO_CONTENT);
-  await world.advanceTime(10 * SECOND_MS);
+  await simulation.advanceTime(10 * SECOND_MS);
   ana.radio.setPower(false);
   await ana.sendText('Still queued');
-  await world.advanceTime(0);
+  await simulation.advanceTime(0);
 
   const {database} = ana.services;
   const secrets = await exportSecrets(ana);

@@ -22,12 +22,12 @@ const COLLIDING_PUBLIC_KEYS = [
 const formatTime = time => new Date(time).toTimeString().slice(0, 5);
 
 const renderAddMember = async ({memberCount = 1} = {}) => {
-  const world = await createAppPack(1);
-  const [ana] = world.phones;
-  await world.fillPack(ana, memberCount);
-  const view = await renderPackTab(world);
+  const simulation = await createAppPack(1);
+  const [ana] = simulation.phones;
+  await simulation.fillPack(ana, memberCount);
+  const view = await renderPackTab(simulation);
   await view.pressButton('Add member');
-  return {world, ana, view};
+  return {simulation, ana, view};
 };
 
 const acceptCard = async (view, cardText) => {
@@ -36,8 +36,8 @@ const acceptCard = async (view, cardText) => {
 };
 
 test('check 5: a pack of 64 blocks the next joiner before the camera opens', async () => {
-  const {world, view} = await renderAddMember({memberCount: 63});
-  await acceptCard(view, world.createCardText('Ben'));
+  const {simulation, view} = await renderAddMember({memberCount: 63});
+  await acceptCard(view, simulation.createCardText('Ben'));
 
   await view.pressButton('Add another member');
 
@@ -46,8 +46,8 @@ test('check 5: a pack of 64 blocks the next joiner before the camera opens', asy
 });
 
 test('adds nobody when the card is rejected', async () => {
-  const {world, view} = await renderAddMember();
-  await view.scanCode(world.createCardText('Ben'));
+  const {simulation, view} = await renderAddMember();
+  await view.scanCode(simulation.createCardText('Ben'));
   expect(view.getByText('Ben')).toBeOnTheScreen();
 
   await view.pressButton('Reject');
@@ -60,34 +60,34 @@ test.each([
   ['truncated', cardText => cardText.slice(0, -8), /^This code is incomplete/],
   ['expired', cardText => cardText, /^This card has expired/],
 ])('explains a code that is %s and keeps scanning', async (_, alterText, expectedMessage) => {
-  const {world, view} = await renderAddMember();
-  const oldCardText = world.createCardText('Ben');
+  const {simulation, view} = await renderAddMember();
+  const oldCardText = simulation.createCardText('Ben');
   await view.advanceTime(10 * MINUTE_MS);
 
   await view.scanCode(alterText(oldCardText));
 
   expect(view.getByText(expectedMessage)).toBeOnTheScreen();
-  await view.scanCode(world.createCardText('Ben'));
+  await view.scanCode(simulation.createCardText('Ben'));
   expect(view.getByRole('button', {name: 'Accept'})).toBeOnTheScreen();
 });
 
 test("shows both phones' times for an expired card", async () => {
-  const {world, view} = await renderAddMember();
-  const cardText = world.createCardText('Ben');
-  const expiryTime = formatTime(world.clock.getTime() + 10 * MINUTE_MS);
+  const {simulation, view} = await renderAddMember();
+  const cardText = simulation.createCardText('Ben');
+  const expiryTime = formatTime(simulation.clock.getTime() + 10 * MINUTE_MS);
   await view.advanceTime(14 * MINUTE_MS);
 
   await view.scanCode(cardText);
 
-  const ownTime = formatTime(world.clock.getTime());
+  const ownTime = formatTime(simulation.clock.getTime());
   expect(view.getByText(new RegExp(`at ${expiryTime} .* says ${ownTime}`))).toBeOnTheScreen();
 });
 
 test('adds the days to the times when a clock is a day off', async () => {
-  const {world, ana, view} = await renderAddMember();
+  const {simulation, ana, view} = await renderAddMember();
   ana.services.clock.shiftTime(DAY_MS);
 
-  await view.scanCode(world.createCardText('Ben'));
+  await view.scanCode(simulation.createCardText('Ben'));
 
   expect(view.getByText(/\(Yesterday\).*\(Today\)/)).toBeOnTheScreen();
 });
@@ -97,9 +97,9 @@ test.each([
   ['another letter case', 'ZOË'],
   ['decomposed Unicode', 'Zoe\u0308'],
 ])('recognizes a taken callsign that is typed with %s', async (_, typedCallsign) => {
-  const world = await createTestPack({memberCount: 1, type: APP_PHONE, callsign: 'Zoë'});
-  await world.addPhone({type: APP_PHONE});
-  const [commanderView, joinerView] = await renderPhones(world, world.phones);
+  const simulation = await createTestPack({memberCount: 1, type: APP_PHONE, callsign: 'Zoë'});
+  await simulation.addPhone({type: APP_PHONE});
+  const [commanderView, joinerView] = await renderPhones(simulation, simulation.phones);
   await openJoinCard(joinerView, typedCallsign);
   await openCardScanner(commanderView);
 
@@ -111,8 +111,8 @@ test.each([
 });
 
 test("asks for a new card when its nodeId equals a member's", async () => {
-  const {world, view} = await renderAddMember();
-  const expiresAt = world.clock.getTime() + MINUTE_MS;
+  const {simulation, view} = await renderAddMember();
+  const expiresAt = simulation.clock.getTime() + MINUTE_MS;
   const [firstKey, secondKey] = COLLIDING_PUBLIC_KEYS;
   await acceptCard(view, encodeJoinCard({publicKey: firstKey, callsign: 'Ben', expiresAt}));
   await view.pressButton('Add another member');
@@ -123,8 +123,8 @@ test("asks for a new card when its nodeId equals a member's", async () => {
 });
 
 test('shows the same welcome at once for a card that is already admitted', async () => {
-  const {world, view} = await renderAddMember();
-  const cardText = world.createCardText('Ben');
+  const {simulation, view} = await renderAddMember();
+  const cardText = simulation.createCardText('Ben');
   await acceptCard(view, cardText);
   const welcomeText = readQrCode(view);
   await view.pressButton('Add another member');
@@ -135,8 +135,8 @@ test('shows the same welcome at once for a card that is already admitted', async
 });
 
 test('shows the same welcome again from the member list', async () => {
-  const {world, view} = await renderAddMember();
-  await acceptCard(view, world.createCardText('Ben'));
+  const {simulation, view} = await renderAddMember();
+  await acceptCard(view, simulation.createCardText('Ben'));
   const welcomeText = readQrCode(view);
   await view.pressButton('Done');
 

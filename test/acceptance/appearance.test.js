@@ -44,8 +44,8 @@ describe('appearance', () => {
 });
 
 test('times follow a change of the time zone while the app runs', async () => {
-  const {ana, chat, world} = await startChat(1);
-  ana.services.clock.shiftTime(Date.parse('2028-06-14T10:15Z') - world.clock.getTime());
+  const {ana, chat, simulation} = await startChat(1);
+  ana.services.clock.shiftTime(Date.parse('2028-06-14T10:15Z') - simulation.clock.getTime());
   await chat.sendText('At the border');
 
   ana.services.appInfo.getTimeSettings = () => ({timeZone: 'Europe/Kyiv', uses24HourClock: false});

@@ -16,31 +16,31 @@ const getSwitch = view => view.getByRole('switch', {name: SWITCH_NAME});
 
 describe('the switch', () => {
   test('is on by default, and the radio sounds', async () => {
-    const {world, phone, view} = await openRadioScreen();
+    const {simulation, phone, view} = await openRadioScreen();
     expect(getSwitch(view)).toBeChecked();
 
-    await view.runAction(() => raiseSos(world.ben, world.advanceTime));
+    await view.runAction(() => raiseSos(simulation.ben, simulation.advanceTime));
 
     expect(isBuzzing(phone)).toBe(true);
   });
 
   test('keeps the radio silent while it is off, also after a restart', async () => {
-    const {world, phone, view} = await openRadioScreen();
+    const {simulation, phone, view} = await openRadioScreen();
     await view.pressElement(getSwitch(view));
 
     await view.runAction(phone.restart);
-    await view.runAction(() => raiseSos(world.ben, world.advanceTime));
+    await view.runAction(() => raiseSos(simulation.ben, simulation.advanceTime));
 
     expect(getBuzzCount(phone)).toBe(0);
   });
 
   test('does not keep an own SOS from sounding the other radios', async () => {
-    const {world, phone, view} = await openRadioScreen();
+    const {simulation, phone, view} = await openRadioScreen();
     await view.pressElement(getSwitch(view));
 
-    await view.runAction(() => raiseSos(phone, world.advanceTime));
+    await view.runAction(() => raiseSos(phone, simulation.advanceTime));
 
-    expect(isBuzzing(world.ben)).toBe(true);
+    expect(isBuzzing(simulation.ben)).toBe(true);
   });
 
   test('comes on when a radio from release 1.0.0 is set up again', async () => {

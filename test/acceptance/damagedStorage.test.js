@@ -5,10 +5,10 @@ import {fillDisk} from '../support/testStorage';
 import {createTestPack} from '../support/testWorld';
 
 const openDamagedApp = async damageFile => {
-  const world = await createTestPack({memberCount: 2, type: APP_PHONE});
-  await restartWithDamage(world.ana, damageFile);
-  const [view] = await renderPhones(world, [world.ana]);
-  return {view, ana: world.ana};
+  const simulation = await createTestPack({memberCount: 2, type: APP_PHONE});
+  await restartWithDamage(simulation.ana, damageFile);
+  const [view] = await renderPhones(simulation, [simulation.ana]);
+  return {view, ana: simulation.ana};
 };
 
 test('a repair names what is missing', async () => {
@@ -37,14 +37,14 @@ test('a file that does not open offers to keep what is readable', async () => {
 });
 
 test('the alarm of an SOS that cannot be stored is silenced on screen', async () => {
-  const world = await createTestPack({memberCount: 2, type: APP_PHONE});
-  const [view] = await renderPhones(world, [world.ana]);
-  world.ana.services.spaceReserve.releaseSpace();
-  fillDisk(world.ana);
-  await view.runAction(() => world.ben.startSos());
+  const simulation = await createTestPack({memberCount: 2, type: APP_PHONE});
+  const [view] = await renderPhones(simulation, [simulation.ana]);
+  simulation.ana.services.spaceReserve.releaseSpace();
+  fillDisk(simulation.ana);
+  await view.runAction(() => simulation.ben.startSos());
   await view.advanceTime(10_000);
 
   await view.pressButton('Silence');
 
-  expect(world.ana.services.alarm.isSounding()).toBe(false);
+  expect(simulation.ana.services.alarm.isSounding()).toBe(false);
 });

@@ -23,33 +23,33 @@ const readPackKey = async ({services: {secureStorage}}) => {
 
 /** Ben shows his card. Ana, the commander, has no screen. */
 const renderJoiner = async ({memberCount = 1} = {}) => {
-  const world = await createTestPack({memberCount: 1});
-  const [ana] = world.phones;
-  await world.fillPack(ana, memberCount);
-  const ben = await world.addPhone({type: APP_PHONE});
-  const [view] = await renderPhones(world, [ben]);
+  const simulation = await createTestPack({memberCount: 1});
+  const [ana] = simulation.phones;
+  await simulation.fillPack(ana, memberCount);
+  const ben = await simulation.addPhone({type: APP_PHONE});
+  const [view] = await renderPhones(simulation, [ben]);
   await openJoinCard(view, 'Ben');
   const admitShownCard = () =>
     ana.messaging.admitMember({packId: ana.packId, qrText: readQrCode(view)});
-  return {world, ben, view, admitShownCard};
+  return {simulation, ben, view, admitShownCard};
 };
 
 /** Ana has accepted Ben's card and shows his welcome. Every other phone shows a card. */
 const renderWelcome = async ({joinerCount = 1, memberCount = 1, onTransmission} = {}) => {
-  const world = await createAppPack(1);
-  world.mesh.on('transmission', transmission => onTransmission?.(transmission));
-  await world.fillPack(world.phones[0], memberCount);
+  const simulation = await createAppPack(1);
+  simulation.mesh.on('transmission', transmission => onTransmission?.(transmission));
+  await simulation.fillPack(simulation.phones[0], memberCount);
   for (let index = 0; index < joinerCount; index++) {
-    await world.addPhone({type: APP_PHONE});
+    await simulation.addPhone({type: APP_PHONE});
   }
-  const [anaView, ...joinerViews] = await renderPhones(world, world.phones);
+  const [anaView, ...joinerViews] = await renderPhones(simulation, simulation.phones);
   for (const [index, view] of joinerViews.entries()) {
-    await openJoinCard(view, world.phones[index + 1].callsign);
+    await openJoinCard(view, simulation.phones[index + 1].callsign);
   }
   await openCardScanner(anaView);
   await anaView.scanCode(readQrCode(joinerViews[0]));
   await anaView.pressButton('Accept');
-  return {world, anaView, joinerViews};
+  return {simulation, anaView, joinerViews};
 };
 
 const expectJoined = async view => {
@@ -62,7 +62,7 @@ describe('the exchange', () => {
   test('check 3: the joiner sees the pack, and the radio log has no pack key', async () => {
     const sniffedFrames = [];
     const onTransmission = ({frame}) => sniffedFrames.push(bytesToHex(frame));
-    const {world, anaView, joinerViews} = await renderWelcome({onTransmission});
+    const {simulation, anaView, joinerViews} = await renderWelcome({onTransmission});
     const [benView] = joinerViews;
 
     await benView.pressButton('Scan the welcome');
@@ -72,18 +72,18 @@ describe('the exchange', () => {
     await expectJoined(benView);
     expect(anaView.getByLabelText('Ben is in the pack and on the radio')).toBeOnTheScreen();
     expect(sniffedFrames).not.toHaveLength(0);
-    expect(sniffedFrames.join()).not.toContain(bytesToHex(await readPackKey(world.phones[1])));
+    expect(sniffedFrames.join()).not.toContain(bytesToHex(await readPackKey(simulation.phones[1])));
   });
 
   test('check 4: a third phone cannot open the welcome', async () => {
-    const {world, anaView, joinerViews} = await renderWelcome({joinerCount: 2});
+    const {simulation, anaView, joinerViews} = await renderWelcome({joinerCount: 2});
     const cleoView = joinerViews[1];
 
     await cleoView.pressButton('Scan the welcome');
     await cleoView.scanCode(readQrCode(anaView));
 
     expect(cleoView.getByText('This welcome is not for this phone')).toBeOnTheScreen();
-    expect(await world.phones[2].messaging.listPacks()).toEqual([]);
+    expect(await simulation.phones[2].messaging.listPacks()).toEqual([]);
   });
 
   test('joins from a cycling welcome, starting at any part', async () => {

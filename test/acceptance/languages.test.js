@@ -9,9 +9,9 @@ const DELIVERY_MS = 10 * SECOND_MS;
 
 describe('the screens', () => {
   const openStart = async locale => {
-    const world = createTestWorld();
-    const phone = await world.addPhone({type: APP_PHONE, isPaired: false, locale});
-    const [view] = await renderPhones(world, [phone]);
+    const simulation = createTestWorld();
+    const phone = await simulation.addPhone({type: APP_PHONE, isPaired: false, locale});
+    const [view] = await renderPhones(simulation, [phone]);
     return view;
   };
 
@@ -46,20 +46,20 @@ describe('the screens', () => {
 
 describe('on a locked German phone', () => {
   const createLockedPack = async () => {
-    const world = await createTestPack({memberCount: 2, type: APP_PHONE, locale: 'de-DE'});
-    const [ana, ben] = world.phones;
+    const simulation = await createTestPack({memberCount: 2, type: APP_PHONE, locale: 'de-DE'});
+    const [ana, ben] = simulation.phones;
     ben.services.appState.setForeground(false);
-    return {world, ana, ben};
+    return {simulation, ana, ben};
   };
 
   const selectLanguage = (phone, language) =>
     phone.runtime.store.dispatch(saveSetting('language', language));
 
   test("a message notification is in the phone's language", async () => {
-    const {world, ana, ben} = await createLockedPack();
+    const {simulation, ana, ben} = await createLockedPack();
 
     await ana.sendContent({type: 'sticker', sticker: 'needHelp', argument: 0});
-    await world.advanceTime(DELIVERY_MS);
+    await simulation.advanceTime(DELIVERY_MS);
 
     expect(ben.services.notifications.listShown()).toMatchObject([
       {title: 'Ana in „Ridge“', body: 'Brauche Hilfe'},
@@ -67,11 +67,11 @@ describe('on a locked German phone', () => {
   });
 
   test('an SOS notification follows the selected language', async () => {
-    const {world, ana, ben} = await createLockedPack();
+    const {simulation, ana, ben} = await createLockedPack();
     await selectLanguage(ben, 'it');
 
     await ana.startSos();
-    await world.advanceTime(DELIVERY_MS);
+    await simulation.advanceTime(DELIVERY_MS);
 
     expect(ben.services.notifications.listShown()).toMatchObject([{title: 'SOS da Ana'}]);
   });

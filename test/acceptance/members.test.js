@@ -15,11 +15,11 @@ const OWN_POSITION = {latitude: 46, longitude: 8};
 
 /** Ben shares a position 1.1 km north of OWN_POSITION. */
 const createPackWithPosition = async () => {
-  const world = await createAppPack(2);
-  const fix = {latitude: 46.01, longitude: 8, accuracyM: 6, fixedAt: world.clock.getTime()};
-  await world.phones[1].sendContent({type: 'position', fix});
-  await world.advanceTime(MINUTE_MS);
-  return world;
+  const simulation = await createAppPack(2);
+  const fix = {latitude: 46.01, longitude: 8, accuracyM: 6, fixedAt: simulation.clock.getTime()};
+  await simulation.phones[1].sendContent({type: 'position', fix});
+  await simulation.advanceTime(MINUTE_MS);
+  return simulation;
 };
 
 const openRoleActions = async (view, callsign) => {
@@ -29,8 +29,8 @@ const openRoleActions = async (view, callsign) => {
 
 describe('roles', () => {
   test("check 10: the receivers' Pack screens show a promoted member as commander", async () => {
-    const world = await createAppPack(3);
-    const views = await renderPhones(world, world.phones);
+    const simulation = await createAppPack(3);
+    const views = await renderPhones(simulation, simulation.phones);
     for (const view of views) {
       await openPackTab(view);
       expect(getMemberRow(view, 'Ben').getByText('Member')).toBeOnTheScreen();
@@ -48,9 +48,9 @@ describe('roles', () => {
   });
 
   test('check 11: a legacy pack shows the hint and no role actions', async () => {
-    const world = await createLegacyTestPack({memberCount: 2, type: APP_PHONE});
+    const simulation = await createLegacyTestPack({memberCount: 2, type: APP_PHONE});
 
-    const view = await renderPackTab(world);
+    const view = await renderPackTab(simulation);
 
     expect(view.getByText('legacy')).toBeOnTheScreen();
     expect(view.getByText(/create a new pack to manage members/)).toBeOnTheScreen();
@@ -62,9 +62,9 @@ describe('roles', () => {
   });
 
   test('demotes another commander', async () => {
-    const world = await createAppPack(2);
-    await world.phones[0].changeMember('promote', world.phones[1]);
-    const view = await renderPackTab(world);
+    const simulation = await createAppPack(2);
+    await simulation.phones[0].changeMember('promote', simulation.phones[1]);
+    const view = await renderPackTab(simulation);
 
     await openRoleActions(view, 'Ben');
     await view.pressButton('Demote to member');
@@ -74,9 +74,9 @@ describe('roles', () => {
   });
 
   test('takes the actions from a commander who demotes themselves', async () => {
-    const world = await createAppPack(2);
-    await world.phones[0].changeMember('promote', world.phones[1]);
-    const view = await renderPackTab(world);
+    const simulation = await createAppPack(2);
+    await simulation.phones[0].changeMember('promote', simulation.phones[1]);
+    const view = await renderPackTab(simulation);
 
     await openRoleActions(view, 'Ana');
     await view.pressButton('Demote yourself');
@@ -87,11 +87,11 @@ describe('roles', () => {
   });
 
   test('keeps the role actions closed after being demoted and promoted', async () => {
-    const world = await createAppPack(2);
-    const {ana, ben} = world;
+    const simulation = await createAppPack(2);
+    const {ana, ben} = simulation;
     await ana.changeMember('promote', ben);
-    await world.advanceTime(MINUTE_MS);
-    const view = await renderPackTab(world, ben);
+    await simulation.advanceTime(MINUTE_MS);
+    const view = await renderPackTab(simulation, ben);
     await openRoleActions(view, 'Ana');
 
     for (const type of ['demote', 'promote']) {
@@ -127,15 +127,15 @@ describe('roles', () => {
 
 describe('the list', () => {
   test('tells recently heard, silent and never heard members apart', async () => {
-    const world = await createAppPack(3);
-    const [ana, ben, cleo] = world.phones;
-    await world.fillPack(ana, 4);
+    const simulation = await createAppPack(3);
+    const [ana, ben, cleo] = simulation.phones;
+    await simulation.fillPack(ana, 4);
     cleo.radio.setInRange(false);
-    await world.advanceTime(HOUR_MS);
+    await simulation.advanceTime(HOUR_MS);
     await ben.sendText('At the hut');
-    await world.advanceTime(MINUTE_MS / 2);
+    await simulation.advanceTime(MINUTE_MS / 2);
 
-    const view = await renderPackTab(world);
+    const view = await renderPackTab(simulation);
 
     expect(getMemberRow(view, 'Ben').getByText('Heard just now')).toBeOnTheScreen();
     expect(getMemberRow(view, 'Cleo').getByText('Not heard for 1 hour')).toBeOnTheScreen();
@@ -143,9 +143,9 @@ describe('the list', () => {
   });
 
   test('warns of a member who was never heard only 20 minutes after they joined', async () => {
-    const world = await createAppPack(1);
-    await world.fillPack(world.ana, 2);
-    const view = await renderPackTab(world);
+    const simulation = await createAppPack(1);
+    await simulation.fillPack(simulation.ana, 2);
+    const view = await renderPackTab(simulation);
     expect(view.getByText('Not heard yet')).toHaveStyle({color: DARK_PALETTE.textSecondary});
 
     await view.advanceTime(21 * MINUTE_MS);
@@ -154,11 +154,11 @@ describe('the list', () => {
   });
 
   test('has a search above 12 members', async () => {
-    const world = await createAppPack(1);
-    await world.fillPack(world.ana, 12);
-    const view = await renderPackTab(world);
+    const simulation = await createAppPack(1);
+    await simulation.fillPack(simulation.ana, 12);
+    const view = await renderPackTab(simulation);
     expect(view.queryByLabelText('Search members')).toBeNull();
-    await view.runAction(() => world.fillPack(world.ana, 13));
+    await view.runAction(() => simulation.fillPack(simulation.ana, 13));
 
     await view.typeText('Search members', 'HÏKER 13');
 
@@ -166,34 +166,34 @@ describe('the list', () => {
   });
 
   test('shows distance and direction only once this phone has a fix', async () => {
-    const world = await createPackWithPosition();
-    const view = await renderPackTab(world);
+    const simulation = await createPackWithPosition();
+    const view = await renderPackTab(simulation);
     expect(view.queryByText(/km$/)).toBeNull();
 
-    await view.runAction(() => world.phones[0].services.location.setPosition(OWN_POSITION));
+    await view.runAction(() => simulation.phones[0].services.location.setPosition(OWN_POSITION));
 
     expect(getMemberRow(view, 'Ben').getByText('1.1 km')).toBeOnTheScreen();
     expect(getMemberRow(view, 'Ben').getByLabelText('North')).toBeOnTheScreen();
   });
 
   test('shows the age of a stale position', async () => {
-    const world = await createPackWithPosition();
-    world.phones[0].services.location.setPosition(OWN_POSITION);
-    await world.advanceTime(44 * MINUTE_MS);
+    const simulation = await createPackWithPosition();
+    simulation.phones[0].services.location.setPosition(OWN_POSITION);
+    await simulation.advanceTime(44 * MINUTE_MS);
 
-    const view = await renderPackTab(world);
+    const view = await renderPackTab(simulation);
 
     expect(getMemberRow(view, 'Ben').getByText('45 min ago')).toBeOnTheScreen();
   });
 
   test('keeps the unread direct message of a former member reachable', async () => {
-    const world = await createAppPack(2);
-    const [ana, ben] = world.phones;
+    const simulation = await createAppPack(2);
+    const [ana, ben] = simulation.phones;
     await ben.sendText('Heading down', {to: ana});
-    await world.advanceTime(MINUTE_MS);
+    await simulation.advanceTime(MINUTE_MS);
     await ben.messaging.leavePack({packId: ben.packId});
-    await world.advanceTime(MINUTE_MS);
-    const view = await renderPackTab(world);
+    await simulation.advanceTime(MINUTE_MS);
+    const view = await renderPackTab(simulation);
     expect(view.getByRole('button', {name: /^Ben/})).toHaveTextContent(/No longer in the pack1$/);
 
     await view.pressButton(/^Ben/);
@@ -202,10 +202,10 @@ describe('the list', () => {
   });
 
   test('renders only the rows near the screen of a full pack', async () => {
-    const world = await createAppPack(1);
-    await world.fillPack(world.phones[0], 64);
+    const simulation = await createAppPack(1);
+    await simulation.fillPack(simulation.phones[0], 64);
 
-    const view = await renderPackTab(world);
+    const view = await renderPackTab(simulation);
 
     expect(view.getByText('Members · 64 of 64')).toBeOnTheScreen();
     expect(view.getAllByTestId('member-row').length).toBeLessThan(32);
@@ -214,43 +214,43 @@ describe('the list', () => {
 
 describe('own membership', () => {
   test('explains having been removed', async () => {
-    const world = await createAppPack(2);
-    const [ana, ben] = world.phones;
+    const simulation = await createAppPack(2);
+    const [ana, ben] = simulation.phones;
     await ana.changeMember('markLeft', ben);
-    await world.advanceTime(MINUTE_MS);
+    await simulation.advanceTime(MINUTE_MS);
 
-    const view = await renderPackTab(world, ben);
+    const view = await renderPackTab(simulation, ben);
 
     expect(view.getByText('You were removed from the pack')).toBeOnTheScreen();
   });
 
   test('explains missing keys and offers no member actions', async () => {
-    const world = await createAppPack(2);
-    await deletePackKeys(world.phones[0]);
+    const simulation = await createAppPack(2);
+    await deletePackKeys(simulation.phones[0]);
 
-    const view = await renderPackTab(world);
+    const view = await renderPackTab(simulation);
 
     expect(view.getByText("The pack's keys are missing")).toBeOnTheScreen();
     expect(view.queryAllByRole('button', {name: 'Add member'})).toEqual([]);
   });
 
   test('tells the later of two concurrent 64th joiners that the pack is full', async () => {
-    const world = await createTestPack({memberCount: 1});
-    const [ana] = world.phones;
-    await world.fillPack(ana, 62);
-    const ben = await world.addPhone();
-    await world.joinPack(ben, ana);
+    const simulation = await createTestPack({memberCount: 1});
+    const [ana] = simulation.phones;
+    await simulation.fillPack(ana, 62);
+    const ben = await simulation.addPhone();
+    await simulation.joinPack(ben, ana);
     await ana.changeMember('promote', ben);
-    await world.advanceTime(2 * HOUR_MS);
-    const cleo = await world.addPhone({type: APP_PHONE});
-    const dario = await world.addPhone({type: APP_PHONE});
+    await simulation.advanceTime(2 * HOUR_MS);
+    const cleo = await simulation.addPhone({type: APP_PHONE});
+    const dario = await simulation.addPhone({type: APP_PHONE});
 
-    await world.joinPack(cleo, ana);
-    await world.joinPack(dario, ben);
-    await world.advanceTime(5 * MINUTE_MS);
+    await simulation.joinPack(cleo, ana);
+    await simulation.joinPack(dario, ben);
+    await simulation.advanceTime(5 * MINUTE_MS);
 
     // Operations with equal counters apply in the order of their signers' ids.
-    const view = await renderPackTab(world, ana.nodeId < ben.nodeId ? dario : cleo);
+    const view = await renderPackTab(simulation, ana.nodeId < ben.nodeId ? dario : cleo);
     expect(view.getByText('This pack is full')).toBeOnTheScreen();
   });
 });

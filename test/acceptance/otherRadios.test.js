@@ -6,13 +6,13 @@ import {openTab} from '../support/openScreens';
 
 /** Opens `flowName` from the radio screen, next to radios with the ids b100, b101 and so on. */
 const openFlow = async (flowName, radioStates = [{}]) => {
-  const {world, phone, view} = await openTab('Settings');
+  const {simulation, phone, view} = await openTab('Settings');
   const radios = radioStates.map((state, index) =>
-    world.mesh.addRadio({id: `b${100 + index}`, role: null, ...state}),
+    simulation.mesh.addRadio({id: `b${100 + index}`, role: null, ...state}),
   );
   await view.pressButton(/Meshtastic_a000/);
   await view.pressButton(flowName);
-  return {world, phone, view, radios};
+  return {simulation, phone, view, radios};
 };
 
 const pressButtons = async (view, ...names) => {
@@ -71,12 +71,12 @@ test.each([
 ])(
   'an SOS raises the alarm while the phone stays on "%s"',
   async (stepTitle, flowName, radioState, buttonNames) => {
-    const {world, view} = await openFlow(flowName, [radioState]);
+    const {simulation, view} = await openFlow(flowName, [radioState]);
     await pressButtons(view, /b100/, ...buttonNames);
     await view.advanceTime(REBOOT_DELAY_MS);
     expect(view.getByText(stepTitle)).toBeOnTheScreen();
 
-    await view.runAction(world.ben.startSos);
+    await view.runAction(simulation.ben.startSos);
     await view.advanceTime(REBOOT_DELAY_MS);
 
     expect(view.getByText('Ben needs help')).toBeOnTheScreen();
@@ -84,17 +84,17 @@ test.each([
 );
 
 test('a confirmation is sent while the phone stays on a failed set-up', async () => {
-  const {world, phone, view, radios} = await openFlow('Set up a repeater');
+  const {simulation, phone, view, radios} = await openFlow('Set up a repeater');
   await pressButtons(view, /b100/, 'Set up repeater');
   radios[0].setPower(false);
   await view.advanceTime(MINUTE_MS);
-  await view.runAction(world.ben.startSos);
+  await view.runAction(simulation.ben.startSos);
   await view.advanceTime(MINUTE_MS);
 
   await view.runAction(phone.confirmSos);
   await view.advanceTime(MINUTE_MS);
 
-  expect(await world.ben.getSos()).toMatchObject({state: 'confirmed'});
+  expect(await simulation.ben.getSos()).toMatchObject({state: 'confirmed'});
 });
 
 describe('preparing radios', () => {

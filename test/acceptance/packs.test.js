@@ -13,9 +13,9 @@ import {createLegacyTestPack, createTestWorld} from '../support/testWorld';
 import {createAppPack} from './commonSteps';
 
 const renderEmptyPacks = async () => {
-  const world = createTestWorld();
-  const phone = await world.addPhone({type: APP_PHONE});
-  const [view] = await renderPhones(world, [phone]);
+  const simulation = createTestWorld();
+  const phone = await simulation.addPhone({type: APP_PHONE});
+  const [view] = await renderPhones(simulation, [phone]);
   await openPacks(view);
   return {phone, view};
 };
@@ -29,12 +29,12 @@ const submitPack = async (view, {name, callsign}) => {
 
 /** Ana's open pack is Valley, and Ben has written one message in Ridge. */
 const renderTwoPacks = async () => {
-  const world = await createAppPack(2);
-  const [ana, ben] = world.phones;
+  const simulation = await createAppPack(2);
+  const [ana, ben] = simulation.phones;
   await ana.messaging.createPack({name: 'Valley', callsign: 'Annie'});
   await ben.sendText('At the hut');
-  await world.advanceTime(MINUTE_MS);
-  return renderPackTab(world);
+  await simulation.advanceTime(MINUTE_MS);
+  return renderPackTab(simulation);
 };
 
 describe('creating', () => {
@@ -120,11 +120,11 @@ describe('leaving', () => {
   });
 
   test('warns about the deleted history and undelivered messages', async () => {
-    const world = await createAppPack(2);
-    const [ana, ben] = world.phones;
+    const simulation = await createAppPack(2);
+    const [ana, ben] = simulation.phones;
     ana.radio.setInRange(false);
     await ben.sendText('Anyone there?');
-    const view = await renderPackTab(world, ben);
+    const view = await renderPackTab(simulation, ben);
 
     await view.pressButton('Leave pack');
 
@@ -133,9 +133,9 @@ describe('leaving', () => {
   });
 
   test('requires ending the own SOS first', async () => {
-    const world = await createAppPack(1);
-    const view = await renderPackTab(world);
-    await view.runAction(world.phones[0].startSos);
+    const simulation = await createAppPack(1);
+    const view = await renderPackTab(simulation);
+    await view.runAction(simulation.phones[0].startSos);
 
     await view.pressButton('Leave pack');
 
@@ -152,8 +152,8 @@ describe('leaving', () => {
   });
 
   test('makes the chosen successor the commander', async () => {
-    const world = await createAppPack(3);
-    const [anaView, benView] = await renderPhones(world, world.phones.slice(0, 2));
+    const simulation = await createAppPack(3);
+    const [anaView, benView] = await renderPhones(simulation, simulation.phones.slice(0, 2));
     await openPackTab(anaView);
     await openPackTab(benView);
 
@@ -167,10 +167,10 @@ describe('leaving', () => {
   });
 
   test('needs no successor from a last commander whose keys are missing', async () => {
-    const world = await createAppPack(2);
-    const [ana] = world.phones;
+    const simulation = await createAppPack(2);
+    const [ana] = simulation.phones;
     await deletePackKeys(ana);
-    const view = await renderPackTab(world);
+    const view = await renderPackTab(simulation);
 
     await view.pressButton('Leave pack');
     await view.pressButton('Leave pack');

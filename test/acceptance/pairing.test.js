@@ -77,16 +77,16 @@ describe('the scan', () => {
   });
 
   test('lists the strongest radio first', async () => {
-    const {world, view} = await openPairing({radioState: {rssi: -90}});
+    const {simulation, view} = await openPairing({radioState: {rssi: -90}});
 
-    await view.runAction(() => world.mesh.addRadio({id: 'b111', rssi: -40}));
+    await view.runAction(() => simulation.mesh.addRadio({id: 'b111', rssi: -40}));
 
     expect(view.getAllByText(/Meshtastic/)[0]).toHaveTextContent('Meshtastic_b111');
   });
 
   test('drops a radio that is switched off, and keeps the others', async () => {
-    const {world, phone, view} = await openPairing();
-    await view.runAction(() => world.mesh.addRadio({id: 'b111'}));
+    const {simulation, phone, view} = await openPairing();
+    await view.runAction(() => simulation.mesh.addRadio({id: 'b111'}));
 
     phone.radio.setPower(false);
     await view.advanceTime(10 * SECOND_MS);

@@ -8,9 +8,9 @@ import {setUsedBudget} from '../support/testStorage';
 const FIRST_RELEASE_RADIOS = {radioState: {history: 'firstRelease'}};
 
 const openRadioScreen = async options => {
-  const {world, phone, view} = await openTab('Settings', options);
+  const {simulation, phone, view} = await openTab('Settings', options);
   await view.pressButton(/Meshtastic_a000/);
-  return {world, phone, view};
+  return {simulation, phone, view};
 };
 
 const acceptSetup = async view => {
@@ -100,10 +100,10 @@ describe('the radio banner', () => {
 
 describe('the radio screen', () => {
   test('pairing a different radio keeps the messages, the nodeId and the role', async () => {
-    const {world, phone, view} = await openRadioScreen();
+    const {simulation, phone, view} = await openRadioScreen();
     await view.runAction(() => phone.sendText('Old radio'));
     await view.advanceTime(10 * SECOND_MS);
-    world.mesh.addRadio({id: 'b111', role: null});
+    simulation.mesh.addRadio({id: 'b111', role: null});
 
     await view.pressButton('Pair a different radio');
     await view.pressButton(/Meshtastic_b111/);
@@ -114,12 +114,12 @@ describe('the radio screen', () => {
     expect(view.getAllByText('RC_b111')[0]).toBeOnTheScreen();
     expect(await phone.getPack()).toMatchObject({ownNodeId: phone.nodeId, ownRole: 'commander'});
     expect(await phone.listTexts()).toEqual(['Old radio', 'New radio']);
-    expect(await world.phones[1].listTexts()).toEqual(['Old radio', 'New radio']);
+    expect(await simulation.phones[1].listTexts()).toEqual(['Old radio', 'New radio']);
   });
 
   test('shows the safety notice only for the first radio', async () => {
-    const {world, view} = await openRadioScreen();
-    world.mesh.addRadio({id: 'b111'});
+    const {simulation, view} = await openRadioScreen();
+    simulation.mesh.addRadio({id: 'b111'});
     await view.pressButton('Pair a different radio');
     await view.pressButton(/Meshtastic_b111/);
     await view.pressButton('Use it as my radio');

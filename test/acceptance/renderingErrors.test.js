@@ -82,10 +82,10 @@ test('Settings shares the diagnostics', async () => {
 });
 
 test('a failed start shares diagnostics with its cause', async () => {
-  const world = createTestWorld();
+  const simulation = createTestWorld();
   const prepareServices = ({database}) => breakMethod(database, 'open');
-  const phone = await world.addPhone({type: APP_PHONE, isPaired: false, prepareServices});
-  const [view] = await renderPhones(world, [phone]);
+  const phone = await simulation.addPhone({type: APP_PHONE, isPaired: false, prepareServices});
+  const [view] = await renderPhones(simulation, [phone]);
 
   await view.pressButton('Share diagnostics');
 

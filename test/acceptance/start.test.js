@@ -6,16 +6,16 @@ import {createTestPack, createTestWorld} from '../support/testWorld';
 import {takeUnexpectedErrors} from '../support/unexpectedErrors';
 
 const renderPhoneWithoutPack = async options => {
-  const world = createTestWorld();
-  await world.addPhone({type: APP_PHONE, ...options});
-  const [view] = await renderPhones(world, world.phones);
+  const simulation = createTestWorld();
+  await simulation.addPhone({type: APP_PHONE, ...options});
+  const [view] = await renderPhones(simulation, simulation.phones);
   return view;
 };
 
 const renderPhoneWithPack = async () => {
-  const world = await createTestPack({memberCount: 1, type: APP_PHONE, isPaired: false});
-  const [view] = await renderPhones(world, world.phones);
-  return {phone: world.phones[0], view};
+  const simulation = await createTestPack({memberCount: 1, type: APP_PHONE, isPaired: false});
+  const [view] = await renderPhones(simulation, simulation.phones);
+  return {phone: simulation.phones[0], view};
 };
 
 describe('the Start screen', () => {

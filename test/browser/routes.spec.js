@@ -1,7 +1,7 @@
 import {MINUTE_MS} from '../../src/timeUnits';
 import {pressButtons, pressTab} from './support/commonSteps';
 import {openMap} from './support/mapSteps';
-import {openJoinCard} from './support/membershipSteps';
+import {chooseTripSharing, openJoinCard} from './support/membershipSteps';
 import {expect, test} from './support/preview';
 
 test('a route imported on one phone appears on a phone that joins later', async ({openPreview}) => {
@@ -15,6 +15,7 @@ test('a route imported on one phone appears on a phone that joins later', async 
   await openJoinCard(joiner, 'Noor');
   await pressTab(commander, 'Pack');
   await pressButtons(commander, 'Add member', 'Accept');
+  await chooseTripSharing(joiner);
   await pressTab(joiner, 'Map');
   await map.advanceTime(5 * MINUTE_MS);
 

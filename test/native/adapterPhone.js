@@ -106,15 +106,15 @@ export const createAdapterPack = async (os, {locationStatus = 'granted'} = {}) =
   setPermissionStatus(device, 'bluetooth', 'granted');
   setPermissionStatus(device, 'notifications', 'granted');
   setPermissionStatus(device, 'location', locationStatus);
-  const world = createTestWorld();
-  const bluetooth = createFakeBluetooth(world);
+  const simulation = createTestWorld();
+  const bluetooth = createFakeBluetooth(simulation);
   let phoneProcess;
   let point = {latitude: 46.5, longitude: 7.8};
-  Date.now = world.clock.getTime;
-  startGpsReceiver(world.clock, () => point);
+  Date.now = simulation.clock.getTime;
+  startGpsReceiver(simulation.clock, () => point);
 
   const createInstance = fakeServices => {
-    phoneProcess = startProcess(world.clock);
+    phoneProcess = startProcess(simulation.clock);
     DeviceEventEmitter.removeAllListeners();
     BleManager.sharedInstance = null;
     Object.assign(NativeModules.BlePlx, createBleModuleMock({device, bluetooth, phoneProcess}));
@@ -132,13 +132,15 @@ export const createAdapterPack = async (os, {locationStatus = 'granted'} = {}) =
       permissions: createPermissions(),
       secureStorage: createSecureStorage(),
       settingsStorage: createSettingsStorage(),
-      radioLink: createMeshtasticLink({transport, clock, random: world.random}),
+      radioLink: createMeshtasticLink({transport, clock, random: simulation.random}),
     });
   };
 
-  const ana = await world.addPhone({type: {createServices: createAppServices, createInstance}});
-  const ben = await world.addPhone();
-  await world.formPack(world.phones);
+  const ana = await simulation.addPhone({
+    type: {createServices: createAppServices, createInstance},
+  });
+  const ben = await simulation.addPhone();
+  await simulation.formPack(simulation.phones);
 
   const killProcess = () => {
     phoneProcess.kill();
@@ -180,7 +182,7 @@ export const createAdapterPack = async (os, {locationStatus = 'granted'} = {}) =
     ana,
     ben,
     bluetooth,
-    advanceTime: world.advanceTime,
+    advanceTime: simulation.advanceTime,
     lockScreen: () => setAppState('background'),
     openApp: () => setAppState('active'),
     moveTo: newPoint => {

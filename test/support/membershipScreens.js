@@ -28,8 +28,8 @@ export const openCardScanner = async view => {
   await view.pressButton('Add member');
 };
 
-export const renderPackTab = async (world, phone = world.phones[0]) => {
-  const [view] = await renderPhones(world, [phone]);
+export const renderPackTab = async (simulation, phone = simulation.phones[0]) => {
+  const [view] = await renderPhones(simulation, [phone]);
   await openPackTab(view);
   return view;
 };

@@ -10,16 +10,16 @@ export const readFixture = name =>
   fs.readFileSync(path.join(__dirname, '../../dev/fixtures', name));
 
 /** Adds a phone that starts on the fixture `databaseName` and the keychain `secrets`. */
-export const addRestoredPhone = async (world, {databaseName, secrets, ...phoneOptions}) => {
+export const addRestoredPhone = async (simulation, {databaseName, secrets, ...phoneOptions}) => {
   const prepareServices = async services => {
     services.database = createSqlJsDatabase(Uint8Array.from(readFixture(databaseName)));
     for (const [name, hex] of Object.entries(secrets)) {
       await services.secureStorage.setSecret(name, hexToBytes(hex));
     }
   };
-  const phone = await world.addPhone({...phoneOptions, prepareServices});
+  const phone = await simulation.addPhone({...phoneOptions, prepareServices});
   const [pack] = await phone.messaging.listPacks();
-  await world.selectPack(phone, pack.id);
+  await simulation.selectPack(phone, pack.id);
   return phone;
 };
 
@@ -29,13 +29,18 @@ export const addRestoredPhone = async (world, {databaseName, secrets, ...phoneOp
  */
 export const createUpgradedPack = async phoneOptions => {
   const {savedAt, phones} = JSON.parse(readFixture('schema-2-pack/pack.json'));
-  const world = createTestWorld({seed: 2});
-  await world.advanceTime(savedAt - world.clock.getTime());
+  const simulation = createTestWorld({seed: 2});
+  await simulation.advanceTime(savedAt - simulation.clock.getTime());
   for (const {callsign, secrets, lastFrame} of phones) {
     const databaseName = `schema-2-pack/${callsign}.sqlite`;
-    const phone = await addRestoredPhone(world, {...phoneOptions, callsign, databaseName, secrets});
+    const phone = await addRestoredPhone(simulation, {
+      ...phoneOptions,
+      callsign,
+      databaseName,
+      secrets,
+    });
     phone.releasedFrame = hexToBytes(lastFrame);
   }
-  const [ana, ben, cleo] = world.phones;
-  return {...world, ana, ben, cleo};
+  const [ana, ben, cleo] = simulation.phones;
+  return {...simulation, ana, ben, cleo};
 };

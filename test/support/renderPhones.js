@@ -16,13 +16,13 @@ const TRANSITION_MS = 1000;
  * Renders the real App for each of `phones`, which have the type APP_PHONE. Returns one view per
  * phone: Testing Library's queries, limited to that phone, and the actions of a user.
  */
-export const renderPhones = async (world, phones) => {
+export const renderPhones = async (simulation, phones) => {
   /** Advances the virtual clock, then finishes the animations, which run on Jest's fake timers. */
   const advanceTime = async durationMs => {
-    await act(() => world.advanceTime(durationMs));
+    await act(() => simulation.advanceTime(durationMs));
     await act(() => {
       jest.advanceTimersByTime(TRANSITION_MS);
-      return world.advanceTime(0);
+      return simulation.advanceTime(0);
     });
   };
 

@@ -106,34 +106,34 @@ export const createTestWorld = ({seed = 1} = {}) => {
   };
 };
 
-const addPhoneNames = world => ({
-  ...world,
-  ...keyBy(world.phones, phone => phone.callsign.toLowerCase()),
+const addPhoneNames = simulation => ({
+  ...simulation,
+  ...keyBy(simulation.phones, phone => phone.callsign.toLowerCase()),
 });
 
-/** A world whose `phones`, also named `ana`, `ben` and so on, form "Ridge". Ana is its commander. */
+/** A simulation whose `phones`, also named `ana`, `ben` and so on, form "Ridge". Ana is its commander. */
 export const createTestPack = async ({memberCount, seed, ...phoneOptions}) => {
-  const world = createTestWorld({seed});
+  const simulation = createTestWorld({seed});
   for (let index = 0; index < memberCount; index++) {
-    await world.addPhone(phoneOptions);
+    await simulation.addPhone(phoneOptions);
   }
-  await world.formPack(world.phones);
-  return addPhoneNames(world);
+  await simulation.formPack(simulation.phones);
+  return addPhoneNames(simulation);
 };
 
 /** Like `createTestPack`, but each phone has migrated "Ridge" from a schema 1 database. */
 export const createLegacyTestPack = async ({memberCount, ...phoneOptions}) => {
-  const world = createTestWorld();
+  const simulation = createTestWorld();
   for (let index = 0; index < memberCount; index++) {
-    const phone = await world.addPhone(phoneOptions);
+    const phone = await simulation.addPhone(phoneOptions);
     await phone.stop();
     await phone.core.connection.deleteFile();
   }
-  const {packId} = await createLegacyPack({name: 'Ridge', members: world.phones});
-  for (const phone of world.phones) {
+  const {packId} = await createLegacyPack({name: 'Ridge', members: simulation.phones});
+  for (const phone of simulation.phones) {
     await phone.start();
-    await world.selectPack(phone, packId);
+    await simulation.selectPack(phone, packId);
   }
-  await world.advanceTime(MINUTE_MS);
-  return addPhoneNames(world);
+  await simulation.advanceTime(MINUTE_MS);
+  return addPhoneNames(simulation);
 };

@@ -14,13 +14,13 @@ export const chooseSharing = ({messaging, packId}, sharingChoice) =>
   messaging.setSharingChoice({packId, sharingChoice});
 
 /** Everyone stands at the start of the trail and shares during trips, and the commander starts one. */
-export const startSharedTrip = async (world, durationMs = 12 * HOUR_MS) => {
-  const [commander] = world.phones;
-  movePhones(world.phones, 0);
-  await Promise.all(world.phones.map(phone => chooseSharing(phone, 'trips')));
+export const startSharedTrip = async (simulation, durationMs = 12 * HOUR_MS) => {
+  const [commander] = simulation.phones;
+  movePhones(simulation.phones, 0);
+  await Promise.all(simulation.phones.map(phone => chooseSharing(phone, 'trips')));
   await commander.messaging.startTrip({packId: commander.packId, durationMs});
-  await world.advanceTime(3 * MINUTE_MS);
-  return world;
+  await simulation.advanceTime(3 * MINUTE_MS);
+  return simulation;
 };
 
 /** Returns "title: body" of each notice of the watch that an APP_PHONE has shown. */

@@ -28,19 +28,19 @@ const addChatSteps = view => {
 };
 
 /** Renders each of `phones` on the pack chat, or on the direct thread with `peer`. */
-export const renderChats = async (world, phones, peer) => {
+export const renderChats = async (simulation, phones, peer) => {
   phones.forEach(phone => openThread(phone, peer));
-  return (await renderPhones(world, phones)).map(addChatSteps);
+  return (await renderPhones(simulation, phones)).map(addChatSteps);
 };
 
-export const renderChat = async (world, phone, peer) =>
-  (await renderChats(world, [phone], peer))[0];
+export const renderChat = async (simulation, phone, peer) =>
+  (await renderChats(simulation, [phone], peer))[0];
 
 /** Forms a pack and renders the pack chat of Ana, its commander. */
 export const startChat = async memberCount => {
-  const world = await createAppPack(memberCount);
-  const [ana, ben, cleo, dario] = world.phones;
-  return {world, ana, ben, cleo, dario, chat: await renderChat(world, ana)};
+  const simulation = await createAppPack(memberCount);
+  const [ana, ben, cleo, dario] = simulation.phones;
+  return {simulation, ana, ben, cleo, dario, chat: await renderChat(simulation, ana)};
 };
 
 // The sizes that FlashList's Jest setup reports.
@@ -52,15 +52,15 @@ export const injectText = (phone, sender, {text, ...fields}) =>
 
 /** Renders Ana's chat after she has read "Text 1" to "Text <textCount>" from Ben. */
 export const startLongChat = async textCount => {
-  const world = await createAppPack(3);
-  const [ana, ben, cleo] = world.phones;
-  await world.advanceTime(HOUR_MS);
+  const simulation = await createAppPack(3);
+  const [ana, ben, cleo] = simulation.phones;
+  await simulation.advanceTime(HOUR_MS);
   for (let msgId = 1; msgId <= textCount; msgId++) {
     await injectText(ana, ben, {msgId, text: `Text ${msgId}`});
   }
-  await world.advanceTime(DELIVERY_TIME_MS);
+  await simulation.advanceTime(DELIVERY_TIME_MS);
   await ana.messaging.markThreadRead(ana.getThread());
-  return {world, ana, ben, cleo, chat: await renderChat(world, ana)};
+  return {simulation, ana, ben, cleo, chat: await renderChat(simulation, ana)};
 };
 
 export const scrollToTop = (chat, rowCount) =>

@@ -11,8 +11,8 @@ import {createAppPack, createPermissionOptions} from '../commonSteps';
 import {DELIVERY_TIME_MS, renderChat, renderChats, startChat} from './chatSteps';
 
 const startTwoChats = async () => {
-  const world = await createAppPack(2);
-  return renderChats(world, world.phones);
+  const simulation = await createAppPack(2);
+  return renderChats(simulation, simulation.phones);
 };
 
 describe('text', () => {
@@ -171,23 +171,23 @@ describe('a notice replaces the composer', () => {
   });
 
   test('when the pack was full at the admission', async () => {
-    const world = await createAppPack(2);
-    const [, ben] = world.phones;
+    const simulation = await createAppPack(2);
+    const [, ben] = simulation.phones;
     updateRow(ben.services.database, 'members', {nodeId: ben.nodeId}, {status: 'refused'});
     await ben.restart();
 
-    const chat = await renderChat(world, ben);
+    const chat = await renderChat(simulation, ben);
 
     expect(chat.getByText(/The pack was already full/)).toBeOnTheScreen();
     expect(chat.queryByLabelText('Message')).not.toBeOnTheScreen();
   });
 
   test('when the keys of the pack are missing', async () => {
-    const world = await createAppPack(1);
-    const [ana] = world.phones;
+    const simulation = await createAppPack(1);
+    const [ana] = simulation.phones;
     await deletePackKeys(ana);
 
-    const chat = await renderChat(world, ana);
+    const chat = await renderChat(simulation, ana);
 
     expect(chat.getByText(/cannot read the keys/)).toBeOnTheScreen();
     expect(chat.queryByLabelText('Message')).not.toBeOnTheScreen();

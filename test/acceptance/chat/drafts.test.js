@@ -32,13 +32,13 @@ describe('a draft', () => {
   });
 
   test('survives a restart', async () => {
-    const world = await createAppPack(1);
-    const [ana] = world.phones;
-    const firstChat = await renderChat(world, ana);
+    const simulation = await createAppPack(1);
+    const [ana] = simulation.phones;
+    const firstChat = await renderChat(simulation, ana);
     await firstChat.typeText('Message', 'Half a thought');
 
     await firstChat.runAction(ana.restart);
-    const secondChat = await renderChat(world, ana);
+    const secondChat = await renderChat(simulation, ana);
 
     expect(secondChat.getInput()).toHaveDisplayValue('Half a thought');
   });

@@ -9,9 +9,9 @@ import {DELIVERY_TIME_MS, renderChat, renderChats, startChat} from './chatSteps'
 
 describe('a direct message', () => {
   const sendFromAnaToBen = async () => {
-    const world = await createAppPack(3);
-    const [anaChat, benChat, cleoChat] = await renderChats(world, world.phones);
-    const [ana, ben, cleo] = world.phones;
+    const simulation = await createAppPack(3);
+    const [anaChat, benChat, cleoChat] = await renderChats(simulation, simulation.phones);
+    const [ana, ben, cleo] = simulation.phones;
     await anaChat.runAction(() => openThread(ana, ben));
     await anaChat.sendText('Is your knee OK?');
     await anaChat.advanceTime(DELIVERY_TIME_MS);
@@ -51,9 +51,9 @@ describe('a direct message', () => {
 });
 
 test('an open thread and its sheet close without a failure when the pack is left', async () => {
-  const world = await createAppPack(2);
-  const [ana, ben] = world.phones;
-  const chat = await renderChat(world, ben, ana);
+  const simulation = await createAppPack(2);
+  const [ana, ben] = simulation.phones;
+  const chat = await renderChat(simulation, ben, ana);
   await chat.sendText('Heading home');
   await chat.typeText('Message', 'Unsaved draft');
   await chat.pressText('0/1');
@@ -138,27 +138,27 @@ describe("a system line on Cleo's phone", () => {
     ['Ben left the pack', ([, ben]) => leavePack(ben)],
     ['Ana left the pack and made Ben a commander', ([ana, ben]) => leavePack(ana, ben)],
   ])('says "%s"', async (expectedText, changeRoster) => {
-    const world = await createAppPack(3);
-    const chat = await renderChat(world, world.phones[2]);
+    const simulation = await createAppPack(3);
+    const chat = await renderChat(simulation, simulation.phones[2]);
 
-    await changeRoster(world.phones);
+    await changeRoster(simulation.phones);
     await chat.advanceTime(DELIVERY_TIME_MS);
 
     expect(chat.getByText(expectedText)).toBeOnTheScreen();
   });
 
   test('says who confirmed an SOS and that it has ended', async () => {
-    const world = await createAppPack(3);
-    const [ana, ben, cleo] = world.phones;
+    const simulation = await createAppPack(3);
+    const [ana, ben, cleo] = simulation.phones;
     await ana.startSos();
-    await world.advanceTime(DELIVERY_TIME_MS);
+    await simulation.advanceTime(DELIVERY_TIME_MS);
     const [sos] = await ben.messaging.listSosEvents();
     await ben.messaging.confirmSos(sos.localId);
-    await world.advanceTime(DELIVERY_TIME_MS);
+    await simulation.advanceTime(DELIVERY_TIME_MS);
     await ana.endSos();
-    await world.advanceTime(DELIVERY_TIME_MS);
+    await simulation.advanceTime(DELIVERY_TIME_MS);
 
-    const chat = await renderChat(world, cleo);
+    const chat = await renderChat(simulation, cleo);
 
     expect(chat.getByText('Ben confirmed the SOS from Ana')).toBeOnTheScreen();
     expect(chat.getByText('Ana ended the SOS')).toBeOnTheScreen();
@@ -176,8 +176,8 @@ describe("users' text stays text", () => {
   ];
 
   test.each([...SPECIAL_TEXTS, 'a\u0000b'])('in the message %j and its quote', async text => {
-    const world = await createAppPack(2);
-    const [senderChat, receiverChat] = await renderChats(world, world.phones);
+    const simulation = await createAppPack(2);
+    const [senderChat, receiverChat] = await renderChats(simulation, simulation.phones);
 
     await senderChat.sendText(text);
     await senderChat.advanceTime(DELIVERY_TIME_MS);
@@ -187,13 +187,13 @@ describe("users' text stays text", () => {
   });
 
   test.each(SPECIAL_TEXTS)('in the callsign %j', async callsign => {
-    const world = createTestWorld();
-    await world.addPhone({callsign});
-    const ben = await world.addPhone({type: APP_PHONE});
-    await world.addPhone();
-    await world.formPack(world.phones);
+    const simulation = createTestWorld();
+    await simulation.addPhone({callsign});
+    const ben = await simulation.addPhone({type: APP_PHONE});
+    await simulation.addPhone();
+    await simulation.formPack(simulation.phones);
 
-    const chat = await renderChat(world, ben);
+    const chat = await renderChat(simulation, ben);
 
     expect(chat.getByText(`${callsign} added Cleo`)).toBeOnTheScreen();
   });

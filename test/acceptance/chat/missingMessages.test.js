@@ -43,10 +43,10 @@ describe('a phone with another version', () => {
   };
 
   test('is named when it sends a frame of release 1.0.0', async () => {
-    const world = await createUpgradedPack({type: APP_PHONE});
-    const {ana, ben, cleo} = world;
+    const simulation = await createUpgradedPack({type: APP_PHONE});
+    const {ana, ben, cleo} = simulation;
     [ana, ben].forEach(phone => phone.radio.setPower(false));
-    const chat = await renderChat(world, cleo);
+    const chat = await renderChat(simulation, cleo);
 
     cleo.services.radioLink.injectFrame(ana.releasedFrame);
     await chat.advanceTime(SECOND_MS);

@@ -12,11 +12,11 @@ const startChatWithRadioOff = async memberCount => {
 };
 
 const startChatWithoutBudget = async releaseInMs => {
-  const world = await createAppPack(2);
-  const [ana, ben] = world.phones;
+  const simulation = await createAppPack(2);
+  const [ana, ben] = simulation.phones;
   await setUsedBudget(ana, {releaseInMs: releaseInMs + DELIVERY_TIME_MS});
-  await world.advanceTime(DELIVERY_TIME_MS);
-  return {ben, chat: await renderChat(world, ana)};
+  await simulation.advanceTime(DELIVERY_TIME_MS);
+  return {ben, chat: await renderChat(simulation, ana)};
 };
 
 const reconnectRadio = async (chat, phone) => {
@@ -121,12 +121,12 @@ describe('a queued message', () => {
 
 describe('outbox', () => {
   test('lists the waiting messages of every pack with their destinations', async () => {
-    const world = await createAppPack(2);
-    const [ana, ben] = world.phones;
+    const simulation = await createAppPack(2);
+    const [ana, ben] = simulation.phones;
     ana.radio.setPower(false);
     await ana.sendText('For Ben', {to: ben});
-    await world.formPack([ana], 'Glacier');
-    const chat = await renderChat(world, ana);
+    await simulation.formPack([ana], 'Glacier');
+    const chat = await renderChat(simulation, ana);
     await chat.sendText('For everyone');
 
     await chat.pressText('Radio not connected');
@@ -180,14 +180,14 @@ describe('outbox', () => {
 });
 
 test('a sent photo says that its repair waits for sending time', async () => {
-  const world = await createAppPack(2);
-  const [ana, ben] = world.phones;
+  const simulation = await createAppPack(2);
+  const [ana, ben] = simulation.phones;
   ben.radio.setPower(false);
   await ana.sendContent(PHOTO_CONTENT);
-  await world.advanceTime(DELIVERY_TIME_MS);
+  await simulation.advanceTime(DELIVERY_TIME_MS);
   await setUsedBudget(ana, {releaseInMs: HOUR_MS});
 
-  const chat = await renderChat(world, ana);
+  const chat = await renderChat(simulation, ana);
 
   expect(chat.getByText(/^Resending waits for sending time/)).toBeOnTheScreen();
 });

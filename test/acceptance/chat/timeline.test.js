@@ -36,8 +36,8 @@ describe('timeline', () => {
   });
 
   test('starts no new day for a sender whose clock is days behind', async () => {
-    const {chat, world, ana, ben} = await startChat(2);
-    const sentAt = world.clock.getTime() - 3 * DAY_MS;
+    const {chat, simulation, ana, ben} = await startChat(2);
+    const sentAt = simulation.clock.getTime() - 3 * DAY_MS;
 
     await chat.runAction(() => injectText(ana, ben, {msgId: 1, text: 'Slow clock', sentAt}));
 
@@ -66,10 +66,10 @@ describe('timeline', () => {
   });
 
   test('loads again after a failure', async () => {
-    const world = await createAppPack(2);
-    const [ana] = world.phones;
+    const simulation = await createAppPack(2);
+    const [ana] = simulation.phones;
     const repairDatabase = breakMethod(ana.services.database, 'executeAsync');
-    const chat = await renderChat(world, ana);
+    const chat = await renderChat(simulation, ana);
 
     repairDatabase();
     await chat.pressButton('Try again');
@@ -142,9 +142,9 @@ describe('new messages', () => {
 
 describe('replies', () => {
   test('a reply shows its quote to a third member', async () => {
-    const world = await createAppPack(3);
-    const [ana, ben, cleo] = world.phones;
-    const [anaChat, cleoChat] = await renderChats(world, [ana, cleo]);
+    const simulation = await createAppPack(3);
+    const [ana, ben, cleo] = simulation.phones;
+    const [anaChat, cleoChat] = await renderChats(simulation, [ana, cleo]);
     await ben.sendText('Which path?');
     await anaChat.advanceTime(DELIVERY_TIME_MS);
 
@@ -209,8 +209,8 @@ describe('consecutive system lines', () => {
 });
 
 test('a text from yesterday that arrives today shows its age', async () => {
-  const {chat, world, ana, ben} = await startChat(2);
-  const sentAt = world.clock.getTime() - DAY_MS;
+  const {chat, simulation, ana, ben} = await startChat(2);
+  const sentAt = simulation.clock.getTime() - DAY_MS;
 
   await chat.runAction(() =>
     injectText(ana, ben, {msgId: 1, text: 'At the lake', sentAt, ageMs: DAY_MS}),
@@ -220,13 +220,13 @@ test('a text from yesterday that arrives today shows its age', async () => {
 });
 
 test('messages that were never in view are unread after a restart', async () => {
-  const world = await createAppPack(2);
-  const [ana, ben] = world.phones;
+  const simulation = await createAppPack(2);
+  const [ana, ben] = simulation.phones;
   for (let msgId = 1; msgId <= 20; msgId++) {
     await injectText(ana, ben, {msgId, text: `Text ${msgId}`});
   }
-  await world.advanceTime(DELIVERY_TIME_MS);
-  const chat = await renderChat(world, ana);
+  await simulation.advanceTime(DELIVERY_TIME_MS);
+  const chat = await renderChat(simulation, ana);
   await chat.advanceTime(SECOND_MS);
 
   await chat.runAction(() => ana.runtime.store.dispatch(restartApp()));

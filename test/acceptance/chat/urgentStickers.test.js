@@ -72,14 +72,14 @@ describe('Need help', () => {
   });
 
   test('shows the way to its sender', async () => {
-    const {chat, world, ana, ben} = await startChat(2);
+    const {chat, simulation, ana, ben} = await startChat(2);
     await chat.runAction(() => ana.setFix({latitude: 46.36, longitude: 13.83, altitudeM: 2100}));
     const fix = {
       latitude: 46.35,
       longitude: 13.83,
       altitudeM: 1790,
       accuracyM: 5,
-      fixedAt: world.clock.getTime(),
+      fixedAt: simulation.clock.getTime(),
     };
     await ben.sendContent({type: 'position', fix});
 

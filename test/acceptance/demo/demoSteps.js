@@ -8,11 +8,11 @@ export const OPEN_DEMO_LABEL = 'Look around without a device';
 const TAB_NAMES = ['Chat', 'Map', 'Pack', 'Settings'];
 
 export const renderFreshInstall = async () => {
-  const world = createTestWorld();
-  const phone = await world.addPhone({type: APP_PHONE, isPaired: false});
+  const simulation = createTestWorld();
+  const phone = await simulation.addPhone({type: APP_PHONE, isPaired: false});
   // The real app writes a backup shortly after its start, which is no effect of the demo.
-  await world.advanceTime(10 * SECOND_MS);
-  const [view] = await renderPhones(world, [phone]);
+  await simulation.advanceTime(10 * SECOND_MS);
+  const [view] = await renderPhones(simulation, [phone]);
   return {phone, view};
 };
 

@@ -27,9 +27,9 @@ const recordCalls = services => {
 };
 
 const openDemoInRealPack = async () => {
-  const world = await createTestPack({memberCount: 2, type: APP_PHONE});
-  const [ana, ben] = world.phones;
-  const [view] = await renderPhones(world, [ana]);
+  const simulation = await createTestPack({memberCount: 2, type: APP_PHONE});
+  const [ana, ben] = simulation.phones;
+  const [view] = await renderPhones(simulation, [ana]);
   await pressControls(view, OPEN_DEMO_LABEL);
   return {view, ana, ben};
 };

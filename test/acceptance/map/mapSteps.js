@@ -19,7 +19,7 @@ export const HUT = {
 /** Opens the Map tab on Ana's phone, which is at `position` or, with null, has no fix. */
 export const openMap = async ({position = OWN_POSITION, ...options} = {}) => {
   const preparePhone = ({services}) => services.location.setPosition(position);
-  const {world, phone: ana, view} = await openTab('Map', {preparePhone, ...options});
+  const {simulation, phone: ana, view} = await openTab('Map', {preparePhone, ...options});
 
   const receiveContent = async (sender, content) => {
     await view.runAction(() => sender.sendContent(content));
@@ -27,18 +27,21 @@ export const openMap = async ({position = OWN_POSITION, ...options} = {}) => {
   };
 
   return {
-    world,
+    simulation,
     view,
     ana,
-    ben: world.phones[1],
+    ben: simulation.phones[1],
     location: ana.services.location,
     receiveContent,
     receivePosition: (sender, fix) =>
-      receiveContent(sender, {type: 'position', fix: {fixedAt: world.clock.getTime(), ...fix}}),
+      receiveContent(sender, {
+        type: 'position',
+        fix: {fixedAt: simulation.clock.getTime(), ...fix},
+      }),
     /** The contents of the pack chat on Ben's phone, once Ana's outbox has had time to empty. */
     listSentContents: async () => {
       await view.advanceTime(TRANSFER_MS);
-      return (await world.phones[1].listMessages()).map(message => message.content);
+      return (await simulation.phones[1].listMessages()).map(message => message.content);
     },
     fireGesture: (testId, events) =>
       view.runAction(() => fireGestureHandler(getByGestureTestId(testId), events)),

@@ -47,8 +47,10 @@ describe('markers', () => {
   });
 
   test('dates a pin by its fix, and "last heard" by the latest message', async () => {
-    const {world, view, ben, receiveContent, receivePosition} = await openMap({position: null});
-    const fixedAt = world.clock.getTime() - 40 * MINUTE_MS;
+    const {simulation, view, ben, receiveContent, receivePosition} = await openMap({
+      position: null,
+    });
+    const fixedAt = simulation.clock.getTime() - 40 * MINUTE_MS;
     await receivePosition(ben, {...NORTH_POSITION, fixedAt});
     await view.advanceTime(4 * MINUTE_MS);
     await receiveContent(ben, {type: 'text', text: 'Still here'});
@@ -81,8 +83,8 @@ describe('markers', () => {
   });
 
   test('merges members who stand together, and lists them on a press', async () => {
-    const {world, view, receivePosition} = await openMapWithBen({memberCount: 3});
-    await receivePosition(world.phones[2], {...NORTH_POSITION, accuracyM: 12});
+    const {simulation, view, receivePosition} = await openMapWithBen({memberCount: 3});
+    await receivePosition(simulation.phones[2], {...NORTH_POSITION, accuracyM: 12});
 
     await view.pressButton('Ben +1');
 
@@ -90,8 +92,8 @@ describe('markers', () => {
   });
 
   test('zooms in on a cluster whose members are apart', async () => {
-    const {world, view, receivePosition} = await openMapWithBen({memberCount: 3});
-    await receivePosition(world.phones[2], {...NORTH_POSITION, longitude: 8.0008});
+    const {simulation, view, receivePosition} = await openMapWithBen({memberCount: 3});
+    await receivePosition(simulation.phones[2], {...NORTH_POSITION, longitude: 8.0008});
 
     await view.pressButton('Ben +1');
 
@@ -206,8 +208,8 @@ describe('view', () => {
   });
 
   test("shows a bubble's earlier position beside the member's pin", async () => {
-    const {world, view, ben, receivePosition} = await openMap();
-    await receivePosition(ben, {...NORTH_POSITION, fixedAt: world.clock.getTime() - HOUR_MS});
+    const {simulation, view, ben, receivePosition} = await openMap();
+    await receivePosition(ben, {...NORTH_POSITION, fixedAt: simulation.clock.getTime() - HOUR_MS});
     await receivePosition(ben, {...NORTH_POSITION, longitude: 8.003});
     await view.pressTab(/Chat/);
 

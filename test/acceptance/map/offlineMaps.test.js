@@ -95,12 +95,12 @@ test('shows the finished map and the failure once a stalled download is stopped'
 });
 
 test('dims a downloaded map only at night', async () => {
-  const {view, world, ana} = await downloadSwitzerland();
+  const {view, simulation, ana} = await downloadSwitzerland();
   const getDimming = () => view.getByTestId('map-dimming', {includeHiddenElements: true});
   await view.pressButton('Back');
   expect(getDimming()).toHaveStyle({opacity: 0});
 
-  ana.services.clock.shiftTime((23 - new Date(world.clock.getTime()).getUTCHours()) * HOUR_MS);
+  ana.services.clock.shiftTime((23 - new Date(simulation.clock.getTime()).getUTCHours()) * HOUR_MS);
   await view.advanceTime(MINUTE_MS);
 
   expect(getDimming()).toHaveStyle({opacity: 0.62});

@@ -64,9 +64,9 @@ describe('an import', () => {
   });
 
   test('from another app is kept on a phone without a radio', async () => {
-    const world = createTestWorld();
-    const phone = await world.addPhone({type: APP_PHONE, isPaired: false});
-    const [view] = await renderPhones(world, [phone]);
+    const simulation = createTestWorld();
+    const phone = await simulation.addPhone({type: APP_PHONE, isPaired: false});
+    const [view] = await renderPhones(simulation, [phone]);
     phone.services.documents.setFileText(await writeGpx(CLIMB));
 
     await view.runAction(phone.services.documents.openFile);

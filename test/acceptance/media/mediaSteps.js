@@ -11,12 +11,12 @@ export const REPAIR_MS = 20 * MINUTE_MS;
 
 /** Renders Ana's and Ben's phones on the pack chat, or with `isDirect` on their direct thread. */
 export const renderMediaPack = async ({isDirect, preparePhones, ...phoneOptions} = {}) => {
-  const world = await createTestPack({memberCount: 2, type: APP_PHONE, ...phoneOptions});
-  const [ana, ben] = world.phones;
+  const simulation = await createTestPack({memberCount: 2, type: APP_PHONE, ...phoneOptions});
+  const [ana, ben] = simulation.phones;
   await preparePhones?.({ana, ben});
   openThread(ana, isDirect ? ben : null);
   openThread(ben, isDirect ? ana : null);
-  const [anaView, benView] = await renderPhones(world, world.phones);
+  const [anaView, benView] = await renderPhones(simulation, simulation.phones);
 
   const sendFromAna = async content => {
     await anaView.runAction(() => ana.sendContent(content, {to: isDirect ? ben : null}));

@@ -27,7 +27,7 @@ const receiveSos = async ({position = OWN_POSITION, senderPosition = FIRST_POSIT
 
 const receiveSosInOtherPack = async () => {
   const pack = await renderSosPack();
-  await pack.view.runAction(() => pack.world.formPack([pack.ana], 'Valley'));
+  await pack.view.runAction(() => pack.simulation.formPack([pack.ana], 'Valley'));
   await movePhone(pack.ben, FIRST_POSITION);
   await runAndDeliver(pack.view, pack.ben.startSos);
   return pack;
@@ -92,8 +92,12 @@ describe('the alarm', () => {
   });
 
   test("falls back to the sender's last shared position", async () => {
-    const {world, view, ben} = await renderSosPack();
-    const fix = {...FIRST_POSITION, accuracyM: 8, fixedAt: world.clock.getTime() - 40 * MINUTE_MS};
+    const {simulation, view, ben} = await renderSosPack();
+    const fix = {
+      ...FIRST_POSITION,
+      accuracyM: 8,
+      fixedAt: simulation.clock.getTime() - 40 * MINUTE_MS,
+    };
     await runAndDeliver(view, () => ben.sendContent({type: 'position', fix}));
 
     await runAndDeliver(view, ben.startSos);
@@ -196,9 +200,9 @@ test('the SOS of a member who is marked as left keeps its banner', async () => {
 
 describe('the sender of an open SOS', () => {
   const silenceOnPackTab = async () => {
-    const world = await createAppPack(2);
-    const view = await renderPackTab(world);
-    await runAndDeliver(view, world.ben.startSos);
+    const simulation = await createAppPack(2);
+    const view = await renderPackTab(simulation);
+    await runAndDeliver(view, simulation.ben.startSos);
     await view.pressButton(SILENCE_LABEL);
     return view;
   };
@@ -274,10 +278,10 @@ describe('the own confirmation', () => {
   });
 
   test('is not shown as sent while it follows those of three others', async () => {
-    const world = await createAppPack(5);
-    const view = await renderPackTab(world);
-    await runAndDeliver(view, world.ben.startSos);
-    for (const phone of world.phones.slice(2)) {
+    const simulation = await createAppPack(5);
+    const view = await renderPackTab(simulation);
+    await runAndDeliver(view, simulation.ben.startSos);
+    for (const phone of simulation.phones.slice(2)) {
       await runAndDeliver(view, () => confirmFirstSos(phone));
     }
 

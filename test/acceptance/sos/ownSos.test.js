@@ -22,11 +22,11 @@ const cancelSos = async view => {
 };
 
 test('check 9: an SOS repeats every 30 s until a member comes into range and confirms', async () => {
-  const world = await createAppPack(2);
-  const [ana, ben] = world.phones;
+  const simulation = await createAppPack(2);
+  const [ana, ben] = simulation.phones;
   ben.radio.setInRange(false);
   openThread(ana);
-  const [anaView, benView] = await renderPhones(world, world.phones);
+  const [anaView, benView] = await renderPhones(simulation, simulation.phones);
 
   await holdSosButton(anaView);
   expect(anaView.getByText('Sending, attempt 1')).toBeOnTheScreen();
@@ -121,8 +121,8 @@ describe('while sending', () => {
   });
 
   test('says when the pack has nobody else', async () => {
-    const {world, view, ana} = await renderSosPack();
-    await view.runAction(() => world.formPack([ana], 'Solo'));
+    const {simulation, view, ana} = await renderSosPack();
+    await view.runAction(() => simulation.formPack([ana], 'Solo'));
 
     await holdSosButton(view);
 
@@ -130,8 +130,8 @@ describe('while sending', () => {
   });
 
   test('names each pack to which it goes', async () => {
-    const {world, view, ana} = await renderSosPack();
-    await view.runAction(() => world.formPack([ana], 'Solo'));
+    const {simulation, view, ana} = await renderSosPack();
+    await view.runAction(() => simulation.formPack([ana], 'Solo'));
 
     await holdSosButton(view);
 

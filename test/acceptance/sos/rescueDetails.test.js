@@ -55,8 +55,8 @@ test('the sender adds what happened and how many people with one tap each', asyn
 });
 
 test('the details also open for a member who has sent no SOS', async () => {
-  const {world, view, ben} = await renderSosPack({position: OWN_POSITION});
-  const fix = {...SENDER_POSITION, accuracyM: 6, fixedAt: world.clock.getTime()};
+  const {simulation, view, ben} = await renderSosPack({position: OWN_POSITION});
+  const fix = {...SENDER_POSITION, accuracyM: 6, fixedAt: simulation.clock.getTime()};
   await runAndDeliver(view, () => ben.sendContent({type: 'position', fix}));
   await view.pressTab(/Map/);
   await view.pressButton(/^Ben · /);

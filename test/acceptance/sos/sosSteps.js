@@ -11,18 +11,18 @@ export const DELIVERY_MS = 20 * SECOND_MS;
 
 /** A pack of three, with Ana's phone rendered on the chat. Ben and Cleo have no screens. */
 export const renderSosPack = async ({position = null, locationPermission = 'granted'} = {}) => {
-  const world = createTestWorld();
+  const simulation = createTestWorld();
   const prepareServices = ({location, permissions}) => {
     location.setPosition(position);
     permissions.setStatus('location', locationPermission);
   };
-  const ana = await world.addPhone({type: APP_PHONE, prepareServices});
-  const ben = await world.addPhone();
-  const cleo = await world.addPhone();
-  await world.formPack(world.phones);
+  const ana = await simulation.addPhone({type: APP_PHONE, prepareServices});
+  const ben = await simulation.addPhone();
+  const cleo = await simulation.addPhone();
+  await simulation.formPack(simulation.phones);
   openThread(ana);
-  const [view] = await renderPhones(world, [ana]);
-  return {world, view, ana, ben, cleo};
+  const [view] = await renderPhones(simulation, [ana]);
+  return {simulation, view, ana, ben, cleo};
 };
 
 export const holdSosButton = async (view, durationMs = SOS_HOLD_MS) => {

@@ -12,16 +12,16 @@ const listShownTexts = ({services}) =>
 describe('Locate', () => {
   /** Ana locates Ben, who is 1.1 km to the north. */
   const locateBen = async (sharingChoice, prepareBen) => {
-    const world = await createAppPack(2);
-    movePhones([world.ana], 0);
-    movePhones([world.ben], 1100);
-    await chooseSharing(world.ben, sharingChoice);
-    prepareBen?.(world.ben);
-    const view = await renderPackTab(world);
+    const simulation = await createAppPack(2);
+    movePhones([simulation.ana], 0);
+    movePhones([simulation.ben], 1100);
+    await chooseSharing(simulation.ben, sharingChoice);
+    prepareBen?.(simulation.ben);
+    const view = await renderPackTab(simulation);
     await view.pressButton(/^Ben/);
     await view.pressButton('Locate');
     await view.advanceTime(ROUND_TRIP_MS);
-    return {...world, view};
+    return {...simulation, view};
   };
 
   test('is answered by a phone whose owner allowed that, and tells them who asked', async () => {
@@ -58,12 +58,12 @@ describe('Locate', () => {
   });
 
   test('can be answered in the direct thread', async () => {
-    const world = await createAppPack(2);
-    const {ana, ben} = world;
+    const simulation = await createAppPack(2);
+    const {ana, ben} = simulation;
     movePhones([ben], 0);
     await ana.sendContent({type: 'locate'}, {to: ben});
-    await world.advanceTime(MINUTE_MS);
-    const chat = await renderChat(world, ben, ana);
+    await simulation.advanceTime(MINUTE_MS);
+    const chat = await renderChat(simulation, ben, ana);
 
     await chat.pressButton('Send position');
 
@@ -73,10 +73,10 @@ describe('Locate', () => {
 });
 
 test.each(['Need help', 'Danger'])('%s comes with the position, as its sheet says', async label => {
-  const world = await createAppPack(2);
-  movePhones([world.ana], 0);
-  movePhones([world.ben], 1100);
-  const [anaChat, benChat] = await renderChats(world, world.phones);
+  const simulation = await createAppPack(2);
+  movePhones([simulation.ana], 0);
+  movePhones([simulation.ben], 1100);
+  const [anaChat, benChat] = await renderChats(simulation, simulation.phones);
   await benChat.pressButton('Stickers');
   expect(benChat.getByText('Need help and Danger also send your position.')).toBeOnTheScreen();
 
@@ -88,12 +88,12 @@ test.each(['Need help', 'Danger'])('%s comes with the position, as its sheet say
 
 describe('a roll call', () => {
   const startRollCall = async (memberCount, prepareWorld) => {
-    const world = await createAppPack(memberCount);
-    prepareWorld?.(world);
-    const view = await renderPackTab(world);
+    const simulation = await createAppPack(memberCount);
+    prepareWorld?.(simulation);
+    const view = await renderPackTab(simulation);
     await view.pressButton('Roll call');
     await view.advanceTime(MINUTE_MS);
-    return {...world, view};
+    return {...simulation, view};
   };
 
   test('shows who answered what, who has not answered, and who was not reached', async () => {
@@ -132,10 +132,10 @@ describe('a roll call', () => {
   });
 
   test('is answered on its card, which says when the asker has the answer', async () => {
-    const world = await createAppPack(2);
-    await world.ana.sendContent({type: 'rollCall'});
-    await world.advanceTime(MINUTE_MS);
-    const chat = await renderChat(world, world.ben);
+    const simulation = await createAppPack(2);
+    await simulation.ana.sendContent({type: 'rollCall'});
+    await simulation.advanceTime(MINUTE_MS);
+    const chat = await renderChat(simulation, simulation.ben);
 
     await chat.pressButton('OK');
     expect(chat.getByText('Your answer is on its way to Ana')).toBeOnTheScreen();
@@ -147,8 +147,8 @@ describe('a roll call', () => {
 
 describe('Got it', () => {
   const answerText = async () => {
-    const world = await createAppPack(2);
-    const [anaChat, benChat] = await renderChats(world, world.phones);
+    const simulation = await createAppPack(2);
+    const [anaChat, benChat] = await renderChats(simulation, simulation.phones);
     await anaChat.sendText('We turn at the saddle');
     await anaChat.advanceTime(MINUTE_MS);
     await benChat.runMessageAction('We turn at the saddle', 'Got it');

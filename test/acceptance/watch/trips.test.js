@@ -15,17 +15,17 @@ const pressControl = (view, role, name) => view.pressElement(view.getByRole(role
 
 /** Cleo stays at the start, and the others are 1.7 km further on. */
 const createStraggler = async () => {
-  const world = await startSharedTrip(await createAppPack(3));
-  movePhones([world.ana, world.ben], 1700);
-  await world.advanceTime(25 * MINUTE_MS);
-  return world;
+  const simulation = await startSharedTrip(await createAppPack(3));
+  movePhones([simulation.ana, simulation.ben], 1700);
+  await simulation.advanceTime(25 * MINUTE_MS);
+  return simulation;
 };
 
 describe('a trip', () => {
   test('that a commander starts turns on their watch and their sharing', async () => {
-    const world = await createAppPack(2);
-    await chooseSharing(world.ana, 'trips');
-    const view = await renderPackTab(world);
+    const simulation = await createAppPack(2);
+    await chooseSharing(simulation.ana, 'trips');
+    const view = await renderPackTab(simulation);
 
     await view.pressButton(/^Start a trip/);
     await pressControl(view, 'radio', '14 days');
@@ -36,8 +36,8 @@ describe('a trip', () => {
   });
 
   test("that a commander ends early stops a member's sharing", async () => {
-    const world = await startSharedTrip(await createAppPack(2));
-    const view = await renderPackTab(world);
+    const simulation = await startSharedTrip(await createAppPack(2));
+    const view = await renderPackTab(simulation);
 
     await view.pressButton(/^Trip until/);
     await view.pressButton('End trip');
@@ -45,7 +45,7 @@ describe('a trip', () => {
     await view.advanceTime(MINUTE_MS);
 
     expect(view.queryByText(SHARING_TEXT)).toBeNull();
-    expect((await world.ben.getPack()).liveSharingUntil).toBeNull();
+    expect((await simulation.ben.getPack()).liveSharingUntil).toBeNull();
   });
 
   test('can be extended by a commander', async () => {
@@ -60,10 +60,10 @@ describe('a trip', () => {
   });
 
   test('asks a member who has not chosen, and shares after one tap', async () => {
-    const world = await createAppPack(2);
-    await world.ana.messaging.startTrip({packId: world.ana.packId, durationMs: DAY_MS});
-    await world.advanceTime(MINUTE_MS);
-    const view = await renderPackTab(world, world.ben);
+    const simulation = await createAppPack(2);
+    await simulation.ana.messaging.startTrip({packId: simulation.ana.packId, durationMs: DAY_MS});
+    await simulation.advanceTime(MINUTE_MS);
+    const view = await renderPackTab(simulation, simulation.ben);
     await view.pressButton(/^A trip is running/);
     expect(view.getByText(/^Only the members of Ridge can see it/)).toBeOnTheScreen();
     expect(view.queryByRole('radio', {checked: true})).toBeNull();
@@ -74,20 +74,20 @@ describe('a trip', () => {
   });
 
   test('keeps its sharing with the default of "Share live"', async () => {
-    const world = await startSharedTrip(await createAppPack(2));
-    const view = await renderPackTab(world);
+    const simulation = await startSharedTrip(await createAppPack(2));
+    const view = await renderPackTab(simulation);
     await view.pressTab('Map');
 
     await view.pressButton('Share live');
     await view.pressButton('Start sharing');
 
-    const {liveSharingUntil, trip} = await world.ana.getPack();
+    const {liveSharingUntil, trip} = await simulation.ana.getPack();
     expect(liveSharingUntil).toBe(trip.endsAt);
   });
 
   test('lets a member stop sharing with one tap, and share again', async () => {
-    const world = await startSharedTrip(await createAppPack(2));
-    const view = await renderPackTab(world, world.ben);
+    const simulation = await startSharedTrip(await createAppPack(2));
+    const view = await renderPackTab(simulation, simulation.ben);
 
     await view.pressButton('Stop sharing live with Ridge');
     expect(view.queryByText(SHARING_TEXT)).toBeNull();
@@ -120,11 +120,14 @@ describe('a member who has stopped', () => {
   });
 
   test('is not said to be still for longer than their positions show', async () => {
-    const world = await createStraggler();
-    await world.cleo.messaging.setLiveSharing({packId: world.cleo.packId, durationMs: null});
-    await world.advanceTime(20 * MINUTE_MS);
+    const simulation = await createStraggler();
+    await simulation.cleo.messaging.setLiveSharing({
+      packId: simulation.cleo.packId,
+      durationMs: null,
+    });
+    await simulation.advanceTime(20 * MINUTE_MS);
 
-    const view = await renderPackTab(world);
+    const view = await renderPackTab(simulation);
 
     expect(view.getByText(/^Has not moved for 2\d min$/)).toBeOnTheScreen();
   });
@@ -149,9 +152,9 @@ describe('a member who has stopped', () => {
   });
 
   test('has a notification that opens the Pack tab', async () => {
-    const world = await createStraggler();
-    const {notifications} = world.ana.services;
-    const view = await renderPackTab(world);
+    const simulation = await createStraggler();
+    const {notifications} = simulation.ana.services;
+    const view = await renderPackTab(simulation);
     await view.pressTab('Settings');
 
     await view.runAction(() => notifications.pressNotification(notifications.listShown().at(-1)));
@@ -162,47 +165,47 @@ describe('a member who has stopped', () => {
 
 describe('the watch', () => {
   test('can be turned on by a member, without a trip', async () => {
-    const world = await createAppPack(2);
-    const view = await renderPackTab(world, world.ben);
+    const simulation = await createAppPack(2);
+    const view = await renderPackTab(simulation, simulation.ben);
     await view.pressButton(/^No trip is running/);
 
     await pressControl(view, 'switch', /^Keep watch/);
-    world.ana.radio.setBatteryPct(6);
+    simulation.ana.radio.setBatteryPct(6);
     await view.advanceTime(3 * MINUTE_MS);
 
-    expect(listWatchNotices(world.ben)).toEqual(['Ana in Ridge: Radio battery at 6%']);
+    expect(listWatchNotices(simulation.ben)).toEqual(['Ana in Ridge: Radio battery at 6%']);
   });
 
   test('gives no notice while it is snoozed for the night', async () => {
-    const world = await startSharedTrip(await createAppPack(2));
-    const view = await renderPackTab(world);
+    const simulation = await startSharedTrip(await createAppPack(2));
+    const view = await renderPackTab(simulation);
     await view.pressButton(/^Trip until/);
 
     await pressControl(view, 'switch', /^Snooze for the night/);
-    world.ben.radio.setBatteryPct(6);
+    simulation.ben.radio.setBatteryPct(6);
     await view.advanceTime(3 * MINUTE_MS);
     await view.pressButton('Close');
 
     expect(view.getByText('Radio battery at 6%')).toBeOnTheScreen();
-    expect(listWatchNotices(world.ana)).toEqual([]);
+    expect(listWatchNotices(simulation.ana)).toEqual([]);
   });
 });
 
 describe('the gear check', () => {
-  const openGearCheck = async world => {
-    await world.advanceTime(3 * MINUTE_MS);
-    const view = await renderPackTab(world);
+  const openGearCheck = async simulation => {
+    await simulation.advanceTime(3 * MINUTE_MS);
+    const view = await renderPackTab(simulation);
     await view.pressButton('Gear check');
     return view;
   };
 
   const createReadyPack = async () => {
-    const world = await createAppPack(2);
-    movePhones(world.phones, 0);
+    const simulation = await createAppPack(2);
+    movePhones(simulation.phones, 0);
     await Promise.all(
-      world.phones.map(({runtime}) => runtime.store.dispatch(downloadCountry('CH'))),
+      simulation.phones.map(({runtime}) => runtime.store.dispatch(downloadCountry('CH'))),
     );
-    return world;
+    return simulation;
   };
 
   test('counts phones with alerts, location, a map and charge as ready', async () => {
@@ -229,12 +232,12 @@ describe('the gear check', () => {
       ({services}) => Object.assign(services.appInfo, {getVersion: () => '0.9.0'}),
     ],
   ])('gives the reason "%s", with its age', async (expectedReason, changePhone) => {
-    const world = await createReadyPack();
-    await world.advanceTime(MINUTE_MS);
-    changePhone(world.ben);
-    await world.ben.restart();
+    const simulation = await createReadyPack();
+    await simulation.advanceTime(MINUTE_MS);
+    changePhone(simulation.ben);
+    await simulation.ben.restart();
 
-    const view = await openGearCheck(world);
+    const view = await openGearCheck(simulation);
 
     expect(view.getByText('1 of 2')).toBeOnTheScreen();
     expect(view.getAllByTestId('gear-row')[0]).toHaveTextContent(
@@ -243,12 +246,12 @@ describe('the gear check', () => {
   });
 
   test('does not count a member who is not heard', async () => {
-    const world = await createReadyPack();
-    await world.advanceTime(3 * MINUTE_MS);
-    world.ben.radio.setInRange(false);
-    await world.advanceTime(20 * MINUTE_MS);
+    const simulation = await createReadyPack();
+    await simulation.advanceTime(3 * MINUTE_MS);
+    simulation.ben.radio.setInRange(false);
+    await simulation.advanceTime(20 * MINUTE_MS);
 
-    const view = await openGearCheck(world);
+    const view = await openGearCheck(simulation);
 
     expect(view.getAllByTestId('gear-row')[0]).toHaveTextContent(/Ben.*Not heard for/);
   });

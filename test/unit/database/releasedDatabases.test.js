@@ -12,13 +12,13 @@ import {createTestWorld} from '../../support/testWorld';
 
 describe.each(['schema-2'])('the database %s', fixtureName => {
   const openFixture = async () => {
-    const world = createTestWorld();
-    const phone = await addRestoredPhone(world, {
+    const simulation = createTestWorld();
+    const phone = await addRestoredPhone(simulation, {
       type: APP_PHONE,
       databaseName: `${fixtureName}.sqlite`,
       secrets: JSON.parse(readFixture(`${fixtureName}.keychain.json`)),
     });
-    return {world, phone, pack: await phone.getPack()};
+    return {simulation, phone, pack: await phone.getPack()};
   };
 
   test('has its pack, roles, position and rally point', async () => {
@@ -96,9 +96,9 @@ describe.each(['schema-2'])('the database %s', fixtureName => {
   });
 
   test('sends its queued text with the stored key and the next msgId', async () => {
-    const {world, phone} = await openFixture();
+    const {simulation, phone} = await openFixture();
 
-    await world.advanceTime(MINUTE_MS);
+    await simulation.advanceTime(MINUTE_MS);
 
     expect((await listSentFrames(phone, MessageKind.TEXT))[0]).toMatchObject({msgId: 3});
   });

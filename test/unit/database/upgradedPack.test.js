@@ -10,9 +10,9 @@ const findMessageOfType = async (phone, type) =>
 describe('a pack of release 1.0.0, 20 minutes after all phones have updated', () => {
   let ana, ben, cleo;
   beforeAll(async () => {
-    const world = await createUpgradedPack();
-    await world.advanceTime(20 * MINUTE_MS);
-    ({ana, ben, cleo} = world);
+    const simulation = await createUpgradedPack();
+    await simulation.advanceTime(20 * MINUTE_MS);
+    ({ana, ben, cleo} = simulation);
   });
 
   test('has repaired the signed roster changes', async () => {

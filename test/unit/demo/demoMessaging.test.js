@@ -58,9 +58,9 @@ const collectObjects = async messaging => {
 
 /** Returns a real phone that has sent every type of content, and has one message queued. */
 const createBusyPhone = async () => {
-  const world = await createTestPack({memberCount: 2});
-  const [ana, ben] = world.phones;
-  const fix = {...HUT_POSITION, accuracyM: 5, fixedAt: world.clock.getTime()};
+  const simulation = await createTestPack({memberCount: 2});
+  const [ana, ben] = simulation.phones;
+  const fix = {...HUT_POSITION, accuracyM: 5, fixedAt: simulation.clock.getTime()};
   const replyToLocalId = await ana.sendContent({type: 'sticker', sticker: 'ok'});
   const steps = [
     () => ana.sendText('Hello', {replyToLocalId}),
@@ -89,7 +89,7 @@ const createBusyPhone = async () => {
     () => ana.messaging.createJoinCard({callsign: 'Ana'}),
   ];
   for (const runStep of steps) {
-    await world.advanceTime(MINUTE_MS);
+    await simulation.advanceTime(MINUTE_MS);
     await runStep();
   }
   return ana;

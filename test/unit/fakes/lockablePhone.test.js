@@ -23,10 +23,10 @@ test.each([
 
 describe.each(['ios', 'android'])('a locked %s phone', os => {
   const createLockedPair = async () => {
-    const world = await createTestPack({memberCount: 2, type: makeLockable(CORE_PHONE, {os})});
-    world.ben.runtime.setLocked(true);
-    await world.advanceTime(10 * MINUTE_MS);
-    return world;
+    const simulation = await createTestPack({memberCount: 2, type: makeLockable(CORE_PHONE, {os})});
+    simulation.ben.runtime.setLocked(true);
+    await simulation.advanceTime(10 * MINUTE_MS);
+    return simulation;
   };
 
   test('wakes for a frame and sends its receipt', async () => {

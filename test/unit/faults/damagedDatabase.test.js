@@ -17,15 +17,15 @@ import {createTestWorld} from '../../support/testWorld';
 
 /** Ana's phone runs the whole app. She and Ben have each written one text. */
 const createUsedPack = async () => {
-  const world = createTestWorld();
-  const ana = await world.addPhone({type: APP_PHONE});
-  const ben = await world.addPhone();
-  await world.formPack(world.phones);
+  const simulation = createTestWorld();
+  const ana = await simulation.addPhone({type: APP_PHONE});
+  const ben = await simulation.addPhone();
+  await simulation.formPack(simulation.phones);
   await ana.sendText('Leaving at six');
-  await world.advanceTime(MINUTE_MS);
+  await simulation.advanceTime(MINUTE_MS);
   await ben.sendText('At the hut');
-  await world.advanceTime(MINUTE_MS);
-  return {...world, ana, ben};
+  await simulation.advanceTime(MINUTE_MS);
+  return {...simulation, ana, ben};
 };
 
 const getState = phone => phone.runtime.store.getState();

@@ -24,17 +24,17 @@ const readStoredState = async phone => {
 
 /**
  * Kills the process at each step of an action in turn, restarts the phone, and returns the
- * distinct states that result. `prepareAction` resolves with {world, phone, runAction}.
+ * distinct states that result. `prepareAction` resolves with {simulation, phone, runAction}.
  */
 const listStatesAfterCrashes = async prepareAction => {
   const states = [];
   for (let stepCount = 0, hasCrashed = true; hasCrashed; stepCount++) {
-    const {world, phone, runAction} = await prepareAction();
+    const {simulation, phone, runAction} = await prepareAction();
     phone.radio.setPower(false);
-    await world.advanceTime(0);
+    await simulation.advanceTime(0);
     phone.runtime.killAfterSteps(stepCount);
     runAction().catch(noop);
-    await world.advanceTime(0);
+    await simulation.advanceTime(0);
 
     hasCrashed = phone.runtime.isDead();
     phone.runtime.killAfterSteps(Infinity);
@@ -56,10 +56,10 @@ const JOINED = {...createPackState(2), secretTypes: ['joinCard', 'pack']};
 
 test('an interrupted creation leaves no pack or a whole one', async () => {
   const states = await listStatesAfterCrashes(async () => {
-    const world = createTestWorld();
-    const phone = await world.addPhone({type});
+    const simulation = createTestWorld();
+    const phone = await simulation.addPhone({type});
     return {
-      world,
+      simulation,
       phone,
       runAction: () => phone.messaging.createPack({name: 'Ridge', callsign: 'Ana'}),
     };
@@ -70,12 +70,12 @@ test('an interrupted creation leaves no pack or a whole one', async () => {
 
 test('an interrupted join leaves the card’s key or a whole pack', async () => {
   const states = await listStatesAfterCrashes(async () => {
-    const world = await createTestPack({memberCount: 1});
-    const [{messaging: commander, packId}] = world.phones;
-    const phone = await world.addPhone({type});
+    const simulation = await createTestPack({memberCount: 1});
+    const [{messaging: commander, packId}] = simulation.phones;
+    const phone = await simulation.addPhone({type});
     const {qrText} = await phone.messaging.createJoinCard({callsign: 'Ben'});
     const welcome = await commander.admitMember({packId, qrText});
-    return {world, phone, runAction: () => phone.messaging.scanWelcome(welcome)};
+    return {simulation, phone, runAction: () => phone.messaging.scanWelcome(welcome)};
   });
 
   expect(states).toEqual([{...EMPTY, secretTypes: ['joinCard']}, JOINED]);
@@ -83,9 +83,9 @@ test('an interrupted join leaves the card’s key or a whole pack', async () => 
 
 test('an interrupted departure leaves the whole pack or only the message that announces it', async () => {
   const states = await listStatesAfterCrashes(async () => {
-    const world = await createTestPack({memberCount: 2, type});
-    const [, phone] = world.phones;
-    return {world, phone, runAction: () => phone.messaging.leavePack({packId: phone.packId})};
+    const simulation = await createTestPack({memberCount: 2, type});
+    const [, phone] = simulation.phones;
+    return {simulation, phone, runAction: () => phone.messaging.leavePack({packId: phone.packId})};
   });
 
   expect(states).toEqual([
@@ -96,12 +96,12 @@ test('an interrupted departure leaves the whole pack or only the message that an
 
 test('an interrupted migration is completed by the next start', async () => {
   const states = await listStatesAfterCrashes(async () => {
-    const world = createTestWorld();
-    const phone = await world.addPhone({type});
+    const simulation = createTestWorld();
+    const phone = await simulation.addPhone({type});
     await phone.stop();
     await phone.core.connection.deleteFile();
     await createLegacyPack({name: 'Ridge', members: [phone, {callsign: 'Ben'}]});
-    return {world, phone, runAction: phone.runtime.start};
+    return {simulation, phone, runAction: phone.runtime.start};
   });
 
   expect(states).toEqual([createPackState(2)]);
@@ -109,9 +109,9 @@ test('an interrupted migration is completed by the next start', async () => {
 
 test('an interrupted “Delete all data” leaves everything or nothing', async () => {
   const states = await listStatesAfterCrashes(async () => {
-    const world = await createTestPack({memberCount: 1, type});
-    const [phone] = world.phones;
-    return {world, phone, runAction: () => phone.runtime.store.dispatch(deleteAllData())};
+    const simulation = await createTestPack({memberCount: 1, type});
+    const [phone] = simulation.phones;
+    return {simulation, phone, runAction: () => phone.runtime.store.dispatch(deleteAllData())};
   });
 
   expect(states).toEqual([createPackState(1), EMPTY]);

@@ -54,16 +54,16 @@ describe('with a full disk', () => {
 
   describe('an SOS that cannot be stored', () => {
     const receiveUnstoredSos = async () => {
-      const world = await createAppPack();
-      const {services} = world.ben;
+      const simulation = await createAppPack();
+      const {services} = simulation.ben;
       services.appState.setForeground(false);
       services.spaceReserve.releaseSpace();
-      const freeDisk = fillDisk(world.ben);
-      await world.ana.startSos();
-      await world.advanceTime(10_000);
+      const freeDisk = fillDisk(simulation.ben);
+      await simulation.ana.startSos();
+      await simulation.advanceTime(10_000);
       const findNotification = () =>
         services.notifications.listShown().find(({title}) => title === 'SOS');
-      return {...world, ...services, freeDisk, findNotification};
+      return {...simulation, ...services, freeDisk, findNotification};
     };
 
     test('sounds the alarm, and a notification names the cause', async () => {

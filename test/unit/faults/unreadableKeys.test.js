@@ -5,19 +5,19 @@ import {createTestPack} from '../../support/testWorld';
 
 /** Ana and Ben are in Ridge and Valley. Ana's locked phone restarts and reads Ridge's secret wrongly. */
 const restartWithSecret = async readRidgeSecret => {
-  const world = await createTestPack({memberCount: 2, type: APP_PHONE});
-  const {ana} = world;
+  const simulation = await createTestPack({memberCount: 2, type: APP_PHONE});
+  const {ana} = simulation;
   const ridgeSecretName = getPackSecretName(ana.packId, ana.nodeId);
-  await world.formPack(world.phones, 'Valley');
+  await simulation.formPack(simulation.phones, 'Valley');
   const {secureStorage, appState} = ana.services;
   const {getSecret} = secureStorage;
   secureStorage.getSecret = name =>
     name === ridgeSecretName ? readRidgeSecret() : getSecret(name);
   appState.setForeground(false);
   await ana.restart();
-  await world.advanceTime(MINUTE_MS);
+  await simulation.advanceTime(MINUTE_MS);
   return {
-    ...world,
+    ...simulation,
     ...ana.services,
     restoreSecret: () => Object.assign(secureStorage, {getSecret}),
   };

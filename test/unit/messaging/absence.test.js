@@ -9,9 +9,9 @@ import {createTestPack} from '../../support/testWorld';
 const DANGER_STICKER = {type: 'sticker', sticker: 'danger', argument: 0};
 
 const createPackWithoutCleo = async () => {
-  const world = await createTestPack({memberCount: 3});
-  world.cleo.radio.setPower(false);
-  return world;
+  const simulation = await createTestPack({memberCount: 3});
+  simulation.cleo.radio.setPower(false);
+  return simulation;
 };
 
 /** Ana and Ben write in turn. The clocks skip the idle time, which keeps the simulation short. */
@@ -37,22 +37,22 @@ test.each([
   ['100 hours', {textCount: 100, intervalMs: HOUR_MS}],
   ['14 days', {textCount: 28, intervalMs: 12 * HOUR_MS}],
 ])('a member who was away for %s gets every text, in order', async (_, conversation) => {
-  const world = await createPackWithoutCleo();
-  const texts = await exchangeTexts(world, conversation);
+  const simulation = await createPackWithoutCleo();
+  const texts = await exchangeTexts(simulation, conversation);
 
-  await bringCleoBack(world, conversation.textCount * MINUTE_MS);
+  await bringCleoBack(simulation, conversation.textCount * MINUTE_MS);
 
-  expect(await listContents(world.cleo)).toEqual(texts.map(text => ({type: 'text', text})));
+  expect(await listContents(simulation.cleo)).toEqual(texts.map(text => ({type: 'text', text})));
 });
 
 test('an urgent sticker is repaired first, then the newest text', async () => {
-  const world = await createPackWithoutCleo();
-  const {ana, ben} = world;
+  const simulation = await createPackWithoutCleo();
+  const {ana, ben} = simulation;
   await ana.sendContent(DANGER_STICKER);
-  await exchangeTexts(world, {textCount: 6, intervalMs: HOUR_MS});
+  await exchangeTexts(simulation, {textCount: 6, intervalMs: HOUR_MS});
   ben.radio.setPower(false);
 
-  await bringCleoBack(world);
+  await bringCleoBack(simulation);
 
   const repairs = (await listSentFrames(ana)).filter(
     frame => frame.isRepair && frame.senderNodeId === ana.nodeId && frame.kind !== MessageKind.ROLE,
@@ -61,15 +61,18 @@ test('an urgent sticker is repaired first, then the newest text', async () => {
 });
 
 test('an expired photo leaves a marker before its sender’s next text', async () => {
-  const world = await createPackWithoutCleo();
-  await world.ana.sendContent(PHOTO_CONTENT);
-  await world.advanceTime(2 * MINUTE_MS);
-  await exchangeTexts(world, {textCount: 3, intervalMs: DAY_MS});
+  const simulation = await createPackWithoutCleo();
+  await simulation.ana.sendContent(PHOTO_CONTENT);
+  await simulation.advanceTime(2 * MINUTE_MS);
+  await exchangeTexts(simulation, {textCount: 3, intervalMs: DAY_MS});
 
-  await bringCleoBack(world);
+  await bringCleoBack(simulation);
 
-  expect(await world.cleo.listMessages()).toMatchObject([
-    {senderNodeId: world.ana.nodeId, content: {type: 'gap', firstSequence: 1, lastSequence: 1}},
+  expect(await simulation.cleo.listMessages()).toMatchObject([
+    {
+      senderNodeId: simulation.ana.nodeId,
+      content: {type: 'gap', firstSequence: 1, lastSequence: 1},
+    },
     {content: {text: 'Text 0'}},
     {content: {text: 'Text 1'}},
     {content: {text: 'Text 2'}},
@@ -77,12 +80,12 @@ test('an expired photo leaves a marker before its sender’s next text', async (
 });
 
 test('texts older than the repair window are marked as missing', async () => {
-  const world = await createPackWithoutCleo();
-  await exchangeTexts(world, {textCount: 20, intervalMs: DAY_MS});
+  const simulation = await createPackWithoutCleo();
+  await exchangeTexts(simulation, {textCount: 20, intervalMs: DAY_MS});
 
-  await bringCleoBack(world);
+  await bringCleoBack(simulation);
 
-  expect((await listContents(world.cleo)).filter(({type}) => type === 'gap')).toMatchObject([
+  expect((await listContents(simulation.cleo)).filter(({type}) => type === 'gap')).toMatchObject([
     {firstSequence: 1},
     {firstSequence: 1},
   ]);
@@ -104,12 +107,12 @@ test('every member who lacks a text gets a marker, although only one of them req
 
 describe('the marker of a gap', () => {
   const loseFirstTexts = async () => {
-    const world = await createTestPack({memberCount: 2});
-    await loseFrames(world.ben, frame => frame.msgId <= 2);
+    const simulation = await createTestPack({memberCount: 2});
+    await loseFrames(simulation.ben, frame => frame.msgId <= 2);
     for (const text of ['One', 'Two', 'Three']) {
-      await world.ana.sendText(text);
+      await simulation.ana.sendText(text);
     }
-    return world;
+    return simulation;
   };
 
   test('does not appear in the first minute', async () => {

@@ -149,9 +149,9 @@ test('the cost of a photo includes the wait behind queued photos', async () => {
 
 describe('of ten queued photos, the last', () => {
   const queueNinePhotos = async () => {
-    const world = await createTestPack({memberCount: 2});
-    await Promise.all(range(9).map(() => world.ana.sendContent(PHOTO_CONTENT)));
-    return world;
+    const simulation = await createTestPack({memberCount: 2});
+    await Promise.all(range(9).map(() => simulation.ana.sendContent(PHOTO_CONTENT)));
+    return simulation;
   };
 
   test('is sent when the outbox says, hours later', async () => {

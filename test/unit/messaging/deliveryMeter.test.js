@@ -47,14 +47,14 @@ test('a text without a receipt for 10 minutes has not failed, and a later receip
 });
 
 test('a later joiner is not a recipient', async () => {
-  const world = await createTestPack({memberCount: 2});
-  const [ana] = world.phones;
+  const simulation = await createTestPack({memberCount: 2});
+  const [ana] = simulation.phones;
   const localId = await ana.sendText('Before Cleo');
-  await world.advanceTime(MINUTE_MS);
+  await simulation.advanceTime(MINUTE_MS);
 
-  const cleo = await world.addPhone();
-  await world.joinPack(cleo, ana);
-  await world.advanceTime(30 * MINUTE_MS);
+  const cleo = await simulation.addPhone();
+  await simulation.joinPack(cleo, ana);
+  await simulation.advanceTime(30 * MINUTE_MS);
 
   expect(await ana.getMeter(localId)).toEqual({ackCount: 1, recipientCount: 1});
   expect(await cleo.listTexts()).toEqual([]);

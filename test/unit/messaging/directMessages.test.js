@@ -62,17 +62,17 @@ test('a direct box replayed under another msgId is discarded', async () => {
 });
 
 test('a direct message that precedes its sender’s admission is confirmed only once decrypted', async () => {
-  const world = await createTestPack({memberCount: 2});
-  const [ana, ben] = world.phones;
-  const cleo = await world.addPhone();
+  const simulation = await createTestPack({memberCount: 2});
+  const [ana, ben] = simulation.phones;
+  const cleo = await simulation.addPhone();
   const stopLosing = await loseFrames(ben, frame => frame.kind === MessageKind.ROLE);
-  await world.joinPack(cleo, ana);
+  await simulation.joinPack(cleo, ana);
   const localId = await cleo.sendText('Hi, I am new', {to: ben});
-  await world.advanceTime(20 * MINUTE_MS);
+  await simulation.advanceTime(20 * MINUTE_MS);
   expect(await cleo.getMeter(localId)).toEqual({ackCount: 0, recipientCount: 1});
 
   stopLosing();
-  await world.advanceTime(45 * MINUTE_MS);
+  await simulation.advanceTime(45 * MINUTE_MS);
 
   expect(await ben.listTexts(cleo)).toEqual(['Hi, I am new']);
   expect(await cleo.getMeter(localId)).toEqual({ackCount: 1, recipientCount: 1});

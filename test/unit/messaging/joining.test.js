@@ -4,13 +4,13 @@ import {MINUTE_MS} from '../../../src/timeUnits';
 import {createTestPack} from '../../support/testWorld';
 
 const createJoiner = async (callsign = 'Noor') => {
-  const world = await createTestPack({memberCount: 2});
-  const [ana, ben] = world.phones;
-  const joiner = await world.addPhone();
+  const simulation = await createTestPack({memberCount: 2});
+  const [ana, ben] = simulation.phones;
+  const joiner = await simulation.addPhone();
   const {qrText} = await joiner.messaging.createJoinCard({callsign});
   const admitCard = (text = qrText) =>
     ana.messaging.admitMember({packId: ana.packId, qrText: text});
-  return {world, ana, ben, joiner, qrText, admitCard};
+  return {simulation, ana, ben, joiner, qrText, admitCard};
 };
 
 const getRoster = async phone =>
@@ -22,13 +22,13 @@ const getRoster = async phone =>
   }));
 
 test('a joiner gets the same roster as everyone else', async () => {
-  const {world, ana, ben, joiner} = await createJoiner();
+  const {simulation, ana, ben, joiner} = await createJoiner();
   await ana.changeMember('promote', ben);
-  await world.advanceTime(MINUTE_MS);
+  await simulation.advanceTime(MINUTE_MS);
   await ben.changeMember('demote', ana);
 
-  await world.joinPack(joiner, ben);
-  await world.advanceTime(MINUTE_MS);
+  await simulation.joinPack(joiner, ben);
+  await simulation.advanceTime(MINUTE_MS);
 
   expect(await getRoster(joiner)).toEqual(await getRoster(ana));
   expect(await getRoster(joiner)).toMatchObject([
@@ -39,10 +39,10 @@ test('a joiner gets the same roster as everyone else', async () => {
 });
 
 test('no secret key is in the database file', async () => {
-  const {world, ana, joiner} = await createJoiner();
-  await world.joinPack(joiner, ana);
+  const {simulation, ana, joiner} = await createJoiner();
+  await simulation.joinPack(joiner, ana);
   const {secureStorage, database} = joiner.services;
-  await world.advanceTime(MINUTE_MS);
+  await simulation.advanceTime(MINUTE_MS);
 
   const secret = await secureStorage.getSecret(`pack.${joiner.packId}.${joiner.nodeId}`);
   const fileHex = bytesToHex(database.exportFile());
@@ -62,9 +62,9 @@ test.each([
 });
 
 test('refuses a card after 10 minutes', async () => {
-  const {world, admitCard} = await createJoiner();
+  const {simulation, admitCard} = await createJoiner();
 
-  await world.advanceTime(10 * MINUTE_MS);
+  await simulation.advanceTime(10 * MINUTE_MS);
 
   await expect(admitCard()).rejects.toMatchObject({code: 'CARD_EXPIRED'});
 });
@@ -92,9 +92,9 @@ test('scanning the same card again gives the same welcome', async () => {
 });
 
 test('a welcome opens after a restart and a new card', async () => {
-  const {world, ana, joiner, admitCard} = await createJoiner();
+  const {simulation, ana, joiner, admitCard} = await createJoiner();
   const welcome = await admitCard();
-  await world.advanceTime(20 * MINUTE_MS);
+  await simulation.advanceTime(20 * MINUTE_MS);
 
   await joiner.restart();
   await joiner.messaging.createJoinCard({callsign: 'Other'});
@@ -103,8 +103,8 @@ test('a welcome opens after a restart and a new card', async () => {
 });
 
 test('a welcome does not open on another phone with a card of the same callsign', async () => {
-  const {world, admitCard} = await createJoiner();
-  const stranger = await world.addPhone();
+  const {simulation, admitCard} = await createJoiner();
+  const stranger = await simulation.addPhone();
   await stranger.messaging.createJoinCard({callsign: 'Noor'});
 
   await expect(stranger.messaging.scanWelcome(await admitCard())).rejects.toMatchObject({
@@ -125,8 +125,8 @@ test('a welcome does not resume a membership that was left', async () => {
 });
 
 test('the parts of a large welcome open in any order, and only when all are scanned', async () => {
-  const {world, ana, joiner, admitCard} = await createJoiner();
-  await world.fillPack(ana, 63);
+  const {simulation, ana, joiner, admitCard} = await createJoiner();
+  await simulation.fillPack(ana, 63);
   const [firstPart, ...otherParts] = await admitCard();
   expect(await joiner.messaging.scanWelcome(otherParts)).toMatchObject({
     packId: null,
@@ -139,29 +139,29 @@ test('the parts of a large welcome open in any order, and only when all are scan
 });
 
 test('a text from a member whose admission is still missing is shown, and the admission follows', async () => {
-  const {world, ana, ben, joiner} = await createJoiner();
+  const {simulation, ana, ben, joiner} = await createJoiner();
   ana.radio.setPower(false);
-  await world.joinPack(joiner, ana);
+  await simulation.joinPack(joiner, ana);
   await joiner.sendText('Hello');
-  await world.advanceTime(1500);
+  await simulation.advanceTime(1500);
   expect([await ben.listTexts(), (await ben.getPack()).memberCount]).toEqual([['Hello'], 2]);
 
-  await world.advanceTime(2 * MINUTE_MS);
+  await simulation.advanceTime(2 * MINUTE_MS);
 
   expect((await ben.getPack()).memberCount).toBe(3);
 });
 
 test('a joiner gets no earlier history from a commander who joined late', async () => {
-  const {world, ana, joiner: lateCommander} = await createJoiner();
+  const {simulation, ana, joiner: lateCommander} = await createJoiner();
   await ana.sendText('Before either joined');
-  await world.advanceTime(MINUTE_MS);
-  await world.joinPack(lateCommander, ana);
+  await simulation.advanceTime(MINUTE_MS);
+  await simulation.joinPack(lateCommander, ana);
   await ana.changeMember('promote', lateCommander);
-  await world.advanceTime(MINUTE_MS);
+  await simulation.advanceTime(MINUTE_MS);
 
-  const joiner = await world.addPhone();
-  await world.joinPack(joiner, lateCommander);
-  await world.advanceTime(15 * MINUTE_MS);
+  const joiner = await simulation.addPhone();
+  await simulation.joinPack(joiner, lateCommander);
+  await simulation.advanceTime(15 * MINUTE_MS);
 
   expect(await joiner.listTexts()).toEqual([]);
 });
@@ -188,8 +188,8 @@ describe('a card that two packs accept', () => {
 });
 
 test('refuses a callsign that differs from a member’s only in its apostrophe', async () => {
-  const {world, admitCard} = await createJoiner('O’Neil');
-  await admitCard(world.createCardText("O'Neil"));
+  const {simulation, admitCard} = await createJoiner('O’Neil');
+  await admitCard(simulation.createCardText("O'Neil"));
 
   await expect(admitCard()).rejects.toMatchObject({code: 'CALLSIGN_TAKEN'});
 });

@@ -51,19 +51,19 @@ test('pack state of an unknown kind reaches someone who joins a month later', as
 
 describe('a stored message whose kind the app learns in an update', () => {
   const createUpdatedPack = async () => {
-    const world = await createTestPack({memberCount: 2});
-    const {ana, ben} = world;
+    const simulation = await createTestPack({memberCount: 2});
+    const {ana, ben} = simulation;
     const position = {...HUT_POSITION, accuracyM: 8, fixAgeSeconds: 0};
     const {kind, body} = encodeContent({type: 'position', position});
     await injectMessage(ben, {senderNodeId: ana.nodeId, msgId: 1, kind: UNKNOWN_KIND, body});
-    await world.advanceTime(0);
+    await simulation.advanceTime(0);
     await ben.stop();
     ben.services.database.execute('UPDATE messages SET kind = ? WHERE kind = ?', [
       kind,
       UNKNOWN_KIND,
     ]);
     await ben.start();
-    return world;
+    return simulation;
   };
 
   test('is applied at the next start', async () => {

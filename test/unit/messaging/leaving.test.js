@@ -108,13 +108,13 @@ describe('leaving', () => {
   });
 
   test('and rejoining gives a new identity under the same callsign', async () => {
-    const world = await createTestPack({memberCount: 2});
-    const [ana, ben] = world.phones;
+    const simulation = await createTestPack({memberCount: 2});
+    const [ana, ben] = simulation.phones;
     const oldNodeId = ben.nodeId;
     await leavePack(ben);
-    await world.advanceTime(MINUTE_MS);
+    await simulation.advanceTime(MINUTE_MS);
 
-    await world.joinPack(ben, ana);
+    await simulation.joinPack(ben, ana);
 
     expect((await ana.getPack()).members.slice(1)).toMatchObject([
       {nodeId: oldNodeId, callsign: 'Ben', status: 'left'},

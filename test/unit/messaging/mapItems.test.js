@@ -33,10 +33,10 @@ const listNames = async phone => {
 
 /** Ben, who is no commander, has added the hut. */
 const createPackWithHut = async () => {
-  const world = await createTestPack({memberCount: 3});
-  const itemId = await addHut(world.ben);
-  await world.advanceTime(MINUTE_MS);
-  return {...world, itemId};
+  const simulation = await createTestPack({memberCount: 3});
+  const itemId = await addHut(simulation.ben);
+  await simulation.advanceTime(MINUTE_MS);
+  return {...simulation, itemId};
 };
 
 const joinLater = async ({ana, addPhone, joinPack, advanceTime}) => {
@@ -47,34 +47,34 @@ const joinLater = async ({ana, addPhone, joinPack, advanceTime}) => {
 };
 
 test('places and a route that were added three weeks ago reach a joiner', async () => {
-  const world = await createTestPack({memberCount: 1});
-  await addHut(world.ana);
-  await sendImport(world.ana, {routes: [ROUTE], places: [{...HUT, name: 'Vodnik'}]});
-  await world.advanceTime(21 * DAY_MS);
+  const simulation = await createTestPack({memberCount: 1});
+  await addHut(simulation.ana);
+  await sendImport(simulation.ana, {routes: [ROUTE], places: [{...HUT, name: 'Vodnik'}]});
+  await simulation.advanceTime(21 * DAY_MS);
 
-  const joiner = await joinLater(world);
+  const joiner = await joinLater(simulation);
 
   expect(await joiner.getPack()).toMatchObject({places: [HUT, {name: 'Vodnik'}], routes: [ROUTE]});
 });
 
 test('a rally point from the message log of release 1.0.0 reaches a joiner, and nobody has it twice', async () => {
-  const world = await createTestPack({memberCount: 2});
-  await world.ben.sendContent({...HUT, type: 'rallyPoint'});
-  await world.advanceTime(MINUTE_MS);
+  const simulation = await createTestPack({memberCount: 2});
+  await simulation.ben.sendContent({...HUT, type: 'rallyPoint'});
+  await simulation.advanceTime(MINUTE_MS);
 
-  await joinLater(world);
+  await joinLater(simulation);
 
-  expect(await Promise.all(world.phones.map(listNames))).toEqual(times(3, () => ['Planika']));
+  expect(await Promise.all(simulation.phones.map(listNames))).toEqual(times(3, () => ['Planika']));
 });
 
 test('a rally point in a direct thread stays between the two members', async () => {
-  const world = await createTestPack({memberCount: 3});
-  await world.ana.sendContent({...HUT, type: 'rallyPoint'}, {to: world.ben});
-  await world.advanceTime(MINUTE_MS);
+  const simulation = await createTestPack({memberCount: 3});
+  await simulation.ana.sendContent({...HUT, type: 'rallyPoint'}, {to: simulation.ben});
+  await simulation.advanceTime(MINUTE_MS);
 
-  await joinLater(world);
+  await joinLater(simulation);
 
-  expect(await Promise.all(world.phones.map(listNames))).toEqual([
+  expect(await Promise.all(simulation.phones.map(listNames))).toEqual([
     ['Planika'],
     ['Planika'],
     [],
@@ -83,15 +83,15 @@ test('a rally point in a direct thread stays between the two members', async () 
 });
 
 test.each(['ben', 'ana'])('a new name from %s reaches a member who was away', async editor => {
-  const world = await createPackWithHut();
-  world.cleo.radio.setPower(false);
-  await renameItem(world[editor], world.itemId, 'Dom Planika');
-  await world.advanceTime(MINUTE_MS);
+  const simulation = await createPackWithHut();
+  simulation.cleo.radio.setPower(false);
+  await renameItem(simulation[editor], simulation.itemId, 'Dom Planika');
+  await simulation.advanceTime(MINUTE_MS);
 
-  world.cleo.radio.setPower(true);
-  await world.advanceTime(CATCH_UP_MS);
+  simulation.cleo.radio.setPower(true);
+  await simulation.advanceTime(CATCH_UP_MS);
 
-  expect(await listNames(world.cleo)).toEqual(['Dom Planika']);
+  expect(await listNames(simulation.cleo)).toEqual(['Dom Planika']);
 });
 
 test("a member cannot remove another member's place", async () => {

@@ -165,9 +165,9 @@ describe('after three days away', () => {
   };
 
   test('a member gets the roster and the texts', async () => {
-    const world = await createTestPack({memberCount: 3});
+    const simulation = await createTestPack({memberCount: 3});
 
-    const cleo = await returnAfterThreeDays(world, async (ana, ben) => {
+    const cleo = await returnAfterThreeDays(simulation, async (ana, ben) => {
       await ana.sendText('Old news');
       await ana.changeMember('promote', ben);
     });
@@ -181,9 +181,11 @@ describe('after three days away', () => {
   });
 
   test('a member still gets a text that had reached nobody', async () => {
-    const world = await createTestPack({memberCount: 2});
+    const simulation = await createTestPack({memberCount: 2});
 
-    const ben = await returnAfterThreeDays(world, ana => ana.sendText('Key is under the stone'));
+    const ben = await returnAfterThreeDays(simulation, ana =>
+      ana.sendText('Key is under the stone'),
+    );
 
     expect(await ben.listTexts()).toEqual(['Key is under the stone']);
   });

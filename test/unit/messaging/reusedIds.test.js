@@ -22,12 +22,12 @@ describe('after Ana’s database is restored from a backup', () => {
 
   /** What Ana sends at once gets its id before she has heard anyone. */
   const restoreBefore = async runLostSteps => {
-    const world = await createTestPack({memberCount: 3});
-    const backup = world.ana.services.database.exportFile();
-    await runLostSteps(world);
-    await world.advanceTime(MINUTE_MS);
-    await replaceDatabase(world.ana, backup);
-    return world;
+    const simulation = await createTestPack({memberCount: 3});
+    const backup = simulation.ana.services.database.exportFile();
+    await runLostSteps(simulation);
+    await simulation.advanceTime(MINUTE_MS);
+    await replaceDatabase(simulation.ana, backup);
+    return simulation;
   };
 
   test('she skips the ids that the others hold', async () => {
@@ -74,9 +74,9 @@ describe('after Ana’s database is restored from a backup', () => {
   });
 
   test('a member who got the text under both ids shows it once', async () => {
-    const {ana, cleo, advanceTime} = await restoreBefore(async world => {
-      world.cleo.radio.setInRange(false);
-      await sendTwoTexts(world);
+    const {ana, cleo, advanceTime} = await restoreBefore(async simulation => {
+      simulation.cleo.radio.setInRange(false);
+      await sendTwoTexts(simulation);
     });
     cleo.radio.setInRange(true);
 
@@ -97,8 +97,8 @@ describe('after Ana’s database is restored from a backup', () => {
   });
 
   test('a role change with a reused id takes effect beside the lost one', async () => {
-    const {ana, ben, cleo, advanceTime} = await restoreBefore(world =>
-      world.ana.changeMember('promote', world.ben),
+    const {ana, ben, cleo, advanceTime} = await restoreBefore(simulation =>
+      simulation.ana.changeMember('promote', simulation.ben),
     );
 
     await ana.changeMember('promote', cleo);
@@ -158,11 +158,11 @@ describe('after a forged frame has taken Ana’s next id', () => {
 
 describe('a forged text with the highest id', () => {
   const createPackWithForgery = async () => {
-    const world = await createTestPack({memberCount: 2});
-    const {ana, ben} = world;
+    const simulation = await createTestPack({memberCount: 2});
+    const {ana, ben} = simulation;
     await injectMessage(ben, {senderNodeId: ana.nodeId, msgId: MAX_SEQUENCE, content: FORGED_TEXT});
-    await world.advanceTime(30 * MINUTE_MS);
-    return world;
+    await simulation.advanceTime(30 * MINUTE_MS);
+    return simulation;
   };
 
   test('opens no gap', async () => {

@@ -113,15 +113,15 @@ describe('a pack migrated from schema 1', () => {
 });
 
 test('a queued text goes to the pack that it was written in', async () => {
-  const world = await createTestPack({memberCount: 2});
-  const [ana, ben] = world.phones;
-  const cleo = await world.addPhone();
+  const simulation = await createTestPack({memberCount: 2});
+  const [ana, ben] = simulation.phones;
+  const cleo = await simulation.addPhone();
   ana.radio.setPower(false);
   await ana.sendText('For Ridge');
-  await world.formPack([cleo, ana], 'Valley');
+  await simulation.formPack([cleo, ana], 'Valley');
 
   ana.radio.setPower(true);
-  await world.advanceTime(MINUTE_MS);
+  await simulation.advanceTime(MINUTE_MS);
 
   expect([await ben.listTexts(), await cleo.listTexts()]).toEqual([['For Ridge'], []]);
 });

@@ -15,64 +15,64 @@ const listAlarms = async phone =>
 
 /** Ben has confirmed Ana's SOS while Cleo is out of range. */
 const createConfirmedSos = async () => {
-  const world = await createTestPack({memberCount: 3});
-  world.cleo.radio.setInRange(false);
-  await world.ana.startSos();
-  await world.advanceTime(5 * SECOND_MS);
-  await world.ben.confirmSos();
-  await world.advanceTime(MINUTE_MS);
-  return world;
+  const simulation = await createTestPack({memberCount: 3});
+  simulation.cleo.radio.setInRange(false);
+  await simulation.ana.startSos();
+  await simulation.advanceTime(5 * SECOND_MS);
+  await simulation.ben.confirmSos();
+  await simulation.advanceTime(MINUTE_MS);
+  return simulation;
 };
 
-const formSeparatePack = async (world, memberCount) => {
+const formSeparatePack = async (simulation, memberCount) => {
   const phones = [];
   for (const index of range(memberCount)) {
-    phones.push(await world.addPhone({callsign: `Hiker ${index}`}));
+    phones.push(await simulation.addPhone({callsign: `Hiker ${index}`}));
   }
-  await world.formPack(phones);
+  await simulation.formPack(phones);
   return phones;
 };
 
 test('three SOS at once alarm a large pack in three clusters within 60 s', async () => {
-  const world = createTestWorld();
-  const phones = await formSeparatePack(world, 18);
-  world.mesh.setLossRate(0.2);
+  const simulation = createTestWorld();
+  const phones = await formSeparatePack(simulation, 18);
+  simulation.mesh.setLossRate(0.2);
   phones.forEach((phone, index) => phone.radio.setCluster(index % 3));
 
   await Promise.all(phones.slice(0, 3).map(phone => phone.startSos()));
-  await world.advanceTime(MINUTE_MS);
+  await simulation.advanceTime(MINUTE_MS);
 
   expect((await Promise.all(phones.map(listAlarms))).flat()).toHaveLength(3 * 17);
 });
 
 test('crosses a repeater that three busy packs share within 65 s', async () => {
-  const world = createTestWorld();
-  const {mesh, clock, random} = world;
-  const [sender, ...recipients] = await formSeparatePack(world, 12);
-  await formSeparatePack(world, 12);
-  await formSeparatePack(world, 12);
+  const simulation = createTestWorld();
+  const {mesh, clock, random} = simulation;
+  const [sender, ...recipients] = await formSeparatePack(simulation, 12);
+  await formSeparatePack(simulation, 12);
+  await formSeparatePack(simulation, 12);
   mesh.setLossRate(0.2);
   mesh.addRadio({id: 'repeater', role: 'repeater', cluster: 1});
-  for (const [index, phone] of world.phones.entries()) {
+  for (const [index, phone] of simulation.phones.entries()) {
     phone.radio.setCluster(2 * (index % 2));
     phone.services.location.setPosition(HUT_POSITION);
     phone.core.locationTracker.startTracking({intervalMs: 30 * SECOND_MS});
     await phone.messaging.setLiveSharing({packId: phone.packId, durationMs: HOUR_MS});
     clock.setTimeout(() => phone.sendText('On our way'), random.getFloat() * 15 * MINUTE_MS);
   }
-  await world.advanceTime(5 * MINUTE_MS);
+  await simulation.advanceTime(5 * MINUTE_MS);
 
   await sender.startSos();
-  await world.advanceTime(65 * SECOND_MS);
+  await simulation.advanceTime(65 * SECOND_MS);
 
   expect((await Promise.all(recipients.map(listAlarms))).flat()).toHaveLength(recipients.length);
 });
 
 test('reaches a member behind a radio that cancels its relay within 35 s', async () => {
-  const world = await createTestPack({memberCount: 4});
-  const [a, b, c, d] = world.phones.map(phone => phone.radio.id);
+  const simulation = await createTestPack({memberCount: 4});
+  const [a, b, c, d] = simulation.phones.map(phone => phone.radio.id);
   // The weakest receiver, b, relays first. That cancels the relay of c, the only neighbor of d.
-  world.mesh.setLinks(
+  simulation.mesh.setLinks(
     createLinkMatrix([
       [a, b, -10],
       [a, c, 5],
@@ -81,10 +81,10 @@ test('reaches a member behind a radio that cancels its relay within 35 s', async
     ]),
   );
 
-  await world.ana.startSos();
-  await world.advanceTime(35 * SECOND_MS);
+  await simulation.ana.startSos();
+  await simulation.advanceTime(35 * SECOND_MS);
 
-  expect(await listAlarms(world.dario)).toHaveLength(1);
+  expect(await listAlarms(simulation.dario)).toHaveLength(1);
 });
 
 test('one position update alarms a member who returns after the confirmation', async () => {
@@ -129,12 +129,12 @@ describe('in a pack of 8 in which everyone confirms', () => {
       .filter(frame => frame.isFlooded).length;
 
   test('the sender learns of all confirmations', async () => {
-    const world = await createTestPack({memberCount: 8});
+    const simulation = await createTestPack({memberCount: 8});
 
-    await confirmByAll(world);
-    await world.advanceTime(2 * MINUTE_MS);
+    await confirmByAll(simulation);
+    await simulation.advanceTime(2 * MINUTE_MS);
 
-    expect((await world.ana.getSos()).confirmerNodeIds).toHaveLength(7);
+    expect((await simulation.ana.getSos()).confirmerNodeIds).toHaveLength(7);
   });
 
   test('only the first three confirmations are messages', async () => {
@@ -153,22 +153,22 @@ describe('in a pack of 8 in which everyone confirms', () => {
   });
 
   test('a sender who hears nothing draws few repeated confirmations', async () => {
-    const world = await createTestPack({memberCount: 8});
-    await loseFrames(world.ana, () => true);
+    const simulation = await createTestPack({memberCount: 8});
+    await loseFrames(simulation.ana, () => true);
 
-    await confirmByAll(world);
-    await world.advanceTime(10 * MINUTE_MS);
+    await confirmByAll(simulation);
+    await simulation.advanceTime(10 * MINUTE_MS);
 
-    expect(await countConfirmationFrames(world.phones)).toBeLessThan(20);
+    expect(await countConfirmationFrames(simulation.phones)).toBeLessThan(20);
   });
 });
 
 describe('after 15 days', () => {
   const createOldSos = async () => {
-    const world = await createConfirmedSos();
-    world.ana.radio.setPower(false);
-    world.phones.forEach(phone => phone.services.clock.shiftTime(15 * DAY_MS));
-    return world;
+    const simulation = await createConfirmedSos();
+    simulation.ana.radio.setPower(false);
+    simulation.phones.forEach(phone => phone.services.clock.shiftTime(15 * DAY_MS));
+    return simulation;
   };
 
   test('an SOS whose sender has fallen silent is still open', async () => {
@@ -203,16 +203,16 @@ describe('after 15 days', () => {
 describe('a member of several packs', () => {
   /** Ana and Ben are in "Ridge" and, with Cleo, in "Valley". Dario is only in "Ridge". */
   const createTwoPacks = async () => {
-    const world = createTestWorld();
+    const simulation = createTestWorld();
     const [ana, ben, cleo, dario] = [
-      await world.addPhone(),
-      await world.addPhone(),
-      await world.addPhone(),
-      await world.addPhone(),
+      await simulation.addPhone(),
+      await simulation.addPhone(),
+      await simulation.addPhone(),
+      await simulation.addPhone(),
     ];
-    await world.formPack([ana, ben, dario]);
-    await world.formPack([ana, ben, cleo], 'Valley');
-    return {...world, ana, ben, cleo, dario};
+    await simulation.formPack([ana, ben, dario]);
+    await simulation.formPack([ana, ben, cleo], 'Valley');
+    return {...simulation, ana, ben, cleo, dario};
   };
 
   test('alarms each person of the packs that were heard once', async () => {
@@ -267,17 +267,17 @@ describe('a member of several packs', () => {
   });
 
   test('uses less than half of the legal duty cycle for 6 packs', async () => {
-    const world = createTestWorld();
-    const [ana, ben] = [await world.addPhone(), await world.addPhone()];
+    const simulation = createTestWorld();
+    const [ana, ben] = [await simulation.addPhone(), await simulation.addPhone()];
     for (const index of range(6)) {
-      await world.formPack([ana, ben], `Pack ${index}`);
+      await simulation.formPack([ana, ben], `Pack ${index}`);
     }
     ben.radio.setInRange(false);
     await ana.startSos();
-    await world.advanceTime(2 * MINUTE_MS);
+    await simulation.advanceTime(2 * MINUTE_MS);
     const previousCount = ana.services.radioLink.getWrittenFrames().length;
 
-    await world.advanceTime(10 * MINUTE_MS);
+    await simulation.advanceTime(10 * MINUTE_MS);
 
     const frames = ana.services.radioLink.getWrittenFrames().slice(previousCount);
     const airtimeMs = frames.reduce((totalMs, frame) => totalMs + getAirtimeMs(frame.length), 0);

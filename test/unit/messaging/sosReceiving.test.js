@@ -6,14 +6,14 @@ import {createTestPack} from '../../support/testWorld';
 
 /** Ana's SOS is confirmed by Ben while Cleo's radio is off. */
 const createConfirmedSos = async () => {
-  const world = await createTestPack({memberCount: 3});
-  const [ana, ben, cleo] = world.phones;
+  const simulation = await createTestPack({memberCount: 3});
+  const [ana, ben, cleo] = simulation.phones;
   cleo.radio.setPower(false);
   await ana.startSos();
-  await world.advanceTime(5 * SECOND_MS);
+  await simulation.advanceTime(5 * SECOND_MS);
   await ben.confirmSos();
-  await world.advanceTime(MINUTE_MS);
-  return {world, ana, ben, cleo};
+  await simulation.advanceTime(MINUTE_MS);
+  return {simulation, ana, ben, cleo};
 };
 
 test('two attempts are one SOS at the second position, even if the first is replayed', async () => {
@@ -81,28 +81,28 @@ test('a confirmation counts as delivered only once the sender’s phone has it',
 });
 
 test('reaches a member who returns after it was confirmed', async () => {
-  const {world, cleo} = await createConfirmedSos();
+  const {simulation, cleo} = await createConfirmedSos();
 
   cleo.radio.setPower(true);
-  await world.advanceTime(MINUTE_MS);
+  await simulation.advanceTime(MINUTE_MS);
 
   expect(await cleo.getSos()).toMatchObject({isAlarming: true, state: 'confirmed'});
 });
 
 test('reaches a member who joins after the repeats have stopped', async () => {
-  const {world, ana} = await createConfirmedSos();
-  const dario = await world.addPhone();
+  const {simulation, ana} = await createConfirmedSos();
+  const dario = await simulation.addPhone();
 
-  await world.joinPack(dario, ana);
-  await world.advanceTime(MINUTE_MS);
+  await simulation.joinPack(dario, ana);
+  await simulation.advanceTime(MINUTE_MS);
 
   expect(await dario.getSos()).toMatchObject({isAlarming: true, senderNodeId: ana.nodeId});
 });
 
 test('never alarms a member who returns after it was ended', async () => {
-  const {world, ana, cleo} = await createConfirmedSos();
+  const {simulation, ana, cleo} = await createConfirmedSos();
   await ana.endSos();
-  await world.advanceTime(MINUTE_MS);
+  await simulation.advanceTime(MINUTE_MS);
   const openEvents = [];
   cleo.messaging.on('sosChanged', async () =>
     openEvents.push(...(await cleo.messaging.listSosEvents())),
@@ -110,7 +110,7 @@ test('never alarms a member who returns after it was ended', async () => {
 
   ana.radio.setPower(false);
   cleo.radio.setPower(true);
-  await world.advanceTime(2 * MINUTE_MS);
+  await simulation.advanceTime(2 * MINUTE_MS);
 
   expect((await cleo.listMessages())[0].content.sos.state).toBe('cancelled');
   expect(openEvents).toEqual([]);
@@ -144,13 +144,13 @@ test('shows its own position, not an earlier one with a later timestamp', async 
 });
 
 test('ends when its sender leaves before the all-clear could be sent', async () => {
-  const {world, ana, ben} = await createConfirmedSos();
+  const {simulation, ana, ben} = await createConfirmedSos();
   ana.radio.setPower(false);
   await ana.endSos();
   await ana.messaging.leavePack({packId: ana.packId, successorNodeId: ben.nodeId});
 
   ana.radio.setPower(true);
-  await world.advanceTime(MINUTE_MS);
+  await simulation.advanceTime(MINUTE_MS);
 
   expect(await ben.messaging.listSosEvents()).toEqual([]);
 });

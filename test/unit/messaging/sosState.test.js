@@ -9,11 +9,11 @@ import {createTestPack} from '../../support/testWorld';
 
 /** Ben's SOS alarms Ana, the commander, and Cleo. */
 const createOpenSos = async () => {
-  const world = await createTestPack({memberCount: 3});
-  await world.ben.setFix(HUT_POSITION);
-  await world.ben.startSos();
-  await world.advanceTime(10 * SECOND_MS);
-  return world;
+  const simulation = await createTestPack({memberCount: 3});
+  await simulation.ben.setFix(HUT_POSITION);
+  await simulation.ben.startSos();
+  await simulation.advanceTime(10 * SECOND_MS);
+  return simulation;
 };
 
 const closeSos = async phone => phone.messaging.closeSos((await phone.getSos()).localId);
@@ -21,10 +21,10 @@ const closeSos = async phone => phone.messaging.closeSos((await phone.getSos()).
 const getSosMessage = async phone =>
   (await phone.listMessages()).find(({content}) => content.type === 'sos');
 
-const addJoiner = async world => {
-  const joiner = await world.addPhone();
-  await world.joinPack(joiner, world.ana);
-  await world.advanceTime(MINUTE_MS);
+const addJoiner = async simulation => {
+  const joiner = await simulation.addPhone();
+  await simulation.joinPack(joiner, simulation.ana);
+  await simulation.advanceTime(MINUTE_MS);
   return joiner;
 };
 
@@ -95,12 +95,12 @@ test('an ended SOS keeps its times, positions and confirmers', async () => {
 
 describe("a commander's closure", () => {
   const createClosedSos = async () => {
-    const world = await createOpenSos();
-    world.ben.radio.setPower(false);
-    await world.advanceTime(10 * MINUTE_MS);
-    await closeSos(world.ana);
-    await world.advanceTime(MINUTE_MS);
-    return world;
+    const simulation = await createOpenSos();
+    simulation.ben.radio.setPower(false);
+    await simulation.advanceTime(10 * MINUTE_MS);
+    await closeSos(simulation.ana);
+    await simulation.advanceTime(MINUTE_MS);
+    return simulation;
   };
 
   test('closes the SOS on the other phones', async () => {
@@ -114,10 +114,10 @@ describe("a commander's closure", () => {
   });
 
   test('spares a joiner the alarm', async () => {
-    const world = await createClosedSos();
+    const simulation = await createClosedSos();
 
-    const dario = await addJoiner(world);
-    await world.advanceTime(30 * MINUTE_MS);
+    const dario = await addJoiner(simulation);
+    await simulation.advanceTime(30 * MINUTE_MS);
 
     expect(await dario.messaging.listSosEvents()).toEqual([]);
   });
@@ -160,25 +160,25 @@ describe("a commander's closure", () => {
 
 describe('a joiner', () => {
   test('ignores the replay of an SOS that had ended', async () => {
-    const world = await createOpenSos();
-    const [attempt] = await listSentFrames(world.ben, MessageKind.SOS);
-    await world.ben.endSos();
-    await world.advanceTime(MINUTE_MS);
-    const dario = await addJoiner(world);
+    const simulation = await createOpenSos();
+    const [attempt] = await listSentFrames(simulation.ben, MessageKind.SOS);
+    await simulation.ben.endSos();
+    await simulation.advanceTime(MINUTE_MS);
+    const dario = await addJoiner(simulation);
 
     dario.services.radioLink.injectFrame(attempt.bytes);
-    await world.advanceTime(0);
+    await simulation.advanceTime(0);
 
     expect(await dario.listMessages()).toEqual([]);
   });
 
   test("gets an open SOS without its sender's earlier texts", async () => {
-    const world = await createOpenSos();
-    await world.ben.sendText('Written before the join');
-    await world.advanceTime(MINUTE_MS);
+    const simulation = await createOpenSos();
+    await simulation.ben.sendText('Written before the join');
+    await simulation.advanceTime(MINUTE_MS);
 
-    const dario = await addJoiner(world);
-    await world.advanceTime(10 * MINUTE_MS);
+    const dario = await addJoiner(simulation);
+    await simulation.advanceTime(10 * MINUTE_MS);
 
     expect(await dario.listMessages()).toMatchObject([{content: {sos: {isAlarming: true}}}]);
   });
@@ -188,15 +188,15 @@ describe('a forged end has no effect', () => {
   const forgeEnding = (sos, nodeId) => signEnding(sos, 1000, {...generateIdentity(), nodeId});
 
   test.each([
-    ['unsigned', world => world.ben, () => null],
-    ["in the sender's name", world => world.ben, forgeEnding],
-    ["in a commander's name", world => world.ana, forgeEnding],
+    ['unsigned', simulation => simulation.ben, () => null],
+    ["in the sender's name", simulation => simulation.ben, forgeEnding],
+    ["in a commander's name", simulation => simulation.ana, forgeEnding],
   ])('as a message, %s', async (_, selectSigner, createEnding) => {
-    const world = await createOpenSos();
-    const sos = await world.cleo.getSos();
-    const {nodeId} = selectSigner(world);
+    const simulation = await createOpenSos();
+    const sos = await simulation.cleo.getSos();
+    const {nodeId} = selectSigner(simulation);
 
-    await injectMessage(world.cleo, {
+    await injectMessage(simulation.cleo, {
       senderNodeId: nodeId,
       msgId: 2,
       replyNodeId: sos.senderNodeId,
@@ -204,8 +204,8 @@ describe('a forged end has no effect', () => {
       content: {type: 'sosEnd', sosId: sos.sosId, ending: createEnding(sos, nodeId)},
     });
 
-    expect(await world.cleo.getSos()).toMatchObject({isAlarming: true});
-    expect((await world.cleo.listMessages()).map(({content}) => content.type)).not.toContain(
+    expect(await simulation.cleo.getSos()).toMatchObject({isAlarming: true});
+    expect((await simulation.cleo.listMessages()).map(({content}) => content.type)).not.toContain(
       'sosEnd',
     );
   });

@@ -117,16 +117,16 @@ test('a draft with a NUL survives a restart', async () => {
 
 describe('with wrong clocks', () => {
   const exchangeTexts = async (benShiftMs, cleoShiftMs) => {
-    const world = await createTestPack({memberCount: 3});
-    const [ana, ben, cleo] = world.phones;
-    const startTime = world.clock.getTime();
+    const simulation = await createTestPack({memberCount: 3});
+    const [ana, ben, cleo] = simulation.phones;
+    const startTime = simulation.clock.getTime();
     ben.services.clock.shiftTime(benShiftMs ?? -startTime);
     cleo.services.clock.shiftTime(cleoShiftMs);
-    for (const phone of world.phones) {
+    for (const phone of simulation.phones) {
       await phone.sendText(phone.callsign);
-      await world.advanceTime(20 * SECOND_MS);
+      await simulation.advanceTime(20 * SECOND_MS);
     }
-    return {ana, ben, startTime, now: world.clock.getTime()};
+    return {ana, ben, startTime, now: simulation.clock.getTime()};
   };
 
   test('answers dated 1970 and tomorrow sort in the order of the conversation', async () => {

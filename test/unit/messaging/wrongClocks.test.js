@@ -24,9 +24,9 @@ describe.each([
   ['a day fast', DAY_MS],
 ])('when Ana’s clock is %s', (_, shiftMs) => {
   const createPack = async memberCount => {
-    const world = await createTestPack({memberCount});
-    world.ana.services.clock.shiftTime(shiftMs);
-    return world;
+    const simulation = await createTestPack({memberCount});
+    simulation.ana.services.clock.shiftTime(shiftMs);
+    return simulation;
   };
 
   test('her new position is new', async () => {
@@ -86,9 +86,9 @@ describe.each([
 test.each(['ana', 'ben'])(
   'a text is still repaired by %s after that clock is corrected from the year 2000',
   async name => {
-    const world = await createTestPack({memberCount: 3});
-    const {ana, ben, cleo, advanceTime, clock} = world;
-    const holder = world[name];
+    const simulation = await createTestPack({memberCount: 3});
+    const {ana, ben, cleo, advanceTime, clock} = simulation;
+    const holder = simulation[name];
     const errorMs = clock.getTime() - YEAR_2000;
     holder.services.clock.shiftTime(-errorMs);
     cleo.radio.setInRange(false);

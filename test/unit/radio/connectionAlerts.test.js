@@ -10,11 +10,11 @@ test.each([
 ])(
   'the notification of a lost connection says "%s" if that is the remedy',
   async (remedy, breakConnection) => {
-    const world = createTestWorld();
-    const phone = await world.addPhone({type: APP_PHONE});
+    const simulation = createTestWorld();
+    const phone = await simulation.addPhone({type: APP_PHONE});
 
     breakConnection(phone);
-    await world.advanceTime(3 * MINUTE_MS);
+    await simulation.advanceTime(3 * MINUTE_MS);
 
     expect(phone.services.notifications.listShown()).toMatchObject([
       {body: expect.stringContaining(remedy)},

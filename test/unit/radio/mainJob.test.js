@@ -5,23 +5,23 @@ import {createTestWorld} from '../../support/testWorld';
 
 describe.each(['2.7.26', '2.8.4'])('on two factory radios with firmware %s', firmwareVersion => {
   const setUpPack = async () => {
-    const world = createTestWorld();
+    const simulation = createTestWorld();
     for (const callsign of ['Ana', 'Ben']) {
       const radioState = {role: null, firmwareVersion};
-      const {core, radio} = await world.addPhone({
+      const {core, radio} = await simulation.addPhone({
         type: APP_PHONE,
         callsign,
         isPaired: false,
         radioState,
       });
       await core.radio.connectCandidate(radio.getState());
-      await world.clock.advanceUntilSettled(
+      await simulation.clock.advanceUntilSettled(
         core.radio.setUpCandidate('member', {adoptsRadio: true}),
       );
     }
-    await world.formPack(world.phones);
-    const [ana, ben] = world.phones;
-    return {...world, ana, ben};
+    await simulation.formPack(simulation.phones);
+    const [ana, ben] = simulation.phones;
+    return {...simulation, ana, ben};
   };
 
   test('a photo arrives', async () => {

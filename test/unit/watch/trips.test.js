@@ -32,13 +32,13 @@ describe('a trip', () => {
   });
 
   test('reaches a member who joins during it, with the same end', async () => {
-    const world = await startTrip();
-    const cleo = await world.addPhone();
+    const simulation = await startTrip();
+    const cleo = await simulation.addPhone();
 
-    await world.joinPack(cleo, world.ana);
-    await world.advanceTime(15 * MINUTE_MS);
+    await simulation.joinPack(cleo, simulation.ana);
+    await simulation.advanceTime(15 * MINUTE_MS);
 
-    const [first, second] = await Promise.all([world.ana.getPack(), cleo.getPack()]);
+    const [first, second] = await Promise.all([simulation.ana.getPack(), cleo.getPack()]);
     expect(Math.abs(first.trip.endsAt - second.trip.endsAt)).toBeLessThan(MINUTE_MS);
   });
 
@@ -143,10 +143,10 @@ describe('a position report', () => {
     (await phone.getPack()).members.find(({nodeId}) => nodeId === owner.nodeId).fix;
 
   const createLocatablePack = async () => {
-    const world = await createTestPack({memberCount: 3});
-    await chooseSharing(world.ben, 'onRequest');
-    await world.ben.setFix(getTrailPosition(0));
-    return world;
+    const simulation = await createTestPack({memberCount: 3});
+    await chooseSharing(simulation.ben, 'onRequest');
+    await simulation.ben.setFix(getTrailPosition(0));
+    return simulation;
   };
 
   test('for a locate request reaches only the asker', async () => {
