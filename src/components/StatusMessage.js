@@ -13,7 +13,7 @@ const StatusMessage = ({icon, illustration, color, title, message, isLoading, ch
       {icon && <IconTile icon={icon} color={color} size={80} />}
       {illustration && <Illustration name={illustration} />}
       <View style={styles.texts}>
-        <AppText role="heading" variant="title" isCentered>
+        <AppText role="heading" aria-live="polite" variant="title" isCentered>
           {title}
         </AppText>
         {message && (
