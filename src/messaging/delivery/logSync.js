@@ -19,6 +19,7 @@ const BACKOFF = {initialMs: 10 * SECOND_MS, maxMs: 30 * MINUTE_MS};
 const PROMPT_ATTEMPT_COUNT = 3;
 // For this many rounds, a head that was sent or heard is not sent in reply to other heads.
 const ANNOUNCEMENT_ROUND_COUNT = 10;
+const MAX_ANNOUNCEMENT_MS = 96 * SECOND_MS;
 // Most phones hear a flood through a relay, although its sender has neighbors that can reply.
 const MIN_FLOOD_INTERVAL_MS = 10 * MINUTE_MS;
 // A local status can overtake a flooded one by this much.
@@ -70,7 +71,8 @@ export const createLogSync = (context, {neighbors, requests}) => {
   };
 
   const isAnnounced = head =>
-    getTime() - getAnnouncementTime(head) < ANNOUNCEMENT_ROUND_COUNT * getRoundMs(context);
+    getTime() - getAnnouncementTime(head) <
+    Math.min(ANNOUNCEMENT_ROUND_COUNT * getRoundMs(context), MAX_ANNOUNCEMENT_MS);
 
   const resetBackoff = () => {
     attemptCount = 0;

@@ -52,7 +52,6 @@ const createParts = context => {
   const receiptTable = createReceiptTable(context);
   const neighbors = createNeighbors(context);
   const recentMessages = createRecentMessages(context, {neighbors});
-  const surge = createSurge(context);
   const requests = createRequests(context, {neighbors});
   const logSync = createLogSync(context, {neighbors, requests});
   const presence = createPresence(context, {
@@ -81,10 +80,10 @@ const createParts = context => {
     receipts,
     polls,
     reportGossip,
-    repairs: createRepairs(context, {receiptTable, neighbors, surge}),
+    repairs: createRepairs(context, {receiptTable, neighbors}),
     positionGossip: createPositionGossip(context, {neighbors, recentMessages}),
     heartbeat,
-    surge,
+    surge: createSurge(context),
   };
 };
 
@@ -126,7 +125,10 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
     if (outcome !== 'dropped' && outcome !== 'duplicate' && !frame.isRepair) {
       recordSenderHeard(transaction, frame);
     }
-    if (!getKindRules(frame.kind).trafficClass.isUrgent && surge.recordFragment(frame)) {
+    if (!getKindRules(frame.kind).trafficClass.isUrgent) {
+      surge.recordFragment(frame);
+    }
+    if (surge.isActive()) {
       logSync.announceHeads();
     }
     if (outcome === 'completed' && frame.isRepair && frame.ageMs !== null) {
@@ -245,7 +247,6 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
     logSync.handleLogChange(transaction);
     record.writtenAt = context.getTime();
     recentMessages.addRecord(record);
-    surge.recordOwnMessage(message);
     polls.addOwnMessage(record);
   };
 

@@ -31,7 +31,7 @@ const isSameMessage = (first, second) =>
  * another one answer. A repair is {message, missingCount, frameCount, fragmentIndex, isFlooded,
  * requesterNodeId, expiresAt}.
  */
-export const createRepairs = (context, {receiptTable, neighbors, surge}) => {
+export const createRepairs = (context, {receiptTable, neighbors}) => {
   const {membership, packId, ownNodeId, random, getTime} = context;
   // {allRequests, requests, heardCount, isFlooded, dueAt}: `requests` are not yet heard answered.
   const waitingByRequester = new Map();
@@ -191,17 +191,6 @@ export const createRepairs = (context, {receiptTable, neighbors, surge}) => {
     queue = [...queue.filter(repair => repair.requesterNodeId !== requesterNodeId), ...batch];
   };
 
-  /** Floods a message of one fragment again, without a request. */
-  const queueRepeat = message =>
-    queue.push({
-      message,
-      frameCount: 1,
-      fragmentIndex: 0,
-      isFlooded: true,
-      requesterNodeId: null,
-      expiresAt: getTime() + BATCH_TIMEOUT_MS,
-    });
-
   const prepareFragment = (transaction, repair) => {
     // An SOS may have changed since the repair was queued.
     const message = findMessage(transaction, repair.message.localId);
@@ -228,10 +217,6 @@ export const createRepairs = (context, {receiptTable, neighbors, surge}) => {
   };
 
   const listCandidates = transaction => {
-    const repeatedMessage = surge.takeDueMessage();
-    if (repeatedMessage) {
-      queueRepeat(repeatedMessage);
-    }
     waitingByRequester.forEach((waiting, requesterNodeId) => {
       if (Math.max(waiting.dueAt, channelFreeAt) <= getTime()) {
         waitingByRequester.delete(requesterNodeId);
@@ -247,10 +232,8 @@ export const createRepairs = (context, {receiptTable, neighbors, surge}) => {
   };
 
   /** Returns when `listCandidates` has to run next. */
-  const getNextTurnAt = () => {
-    const requestDueAt = minBy([...waitingByRequester.values()], 'dueAt')?.dueAt ?? Infinity;
-    return Math.min(Math.max(requestDueAt, channelFreeAt), surge.getOwnRepeatTime());
-  };
+  const getNextTurnAt = () =>
+    Math.max(channelFreeAt, minBy([...waitingByRequester.values()], 'dueAt')?.dueAt ?? Infinity);
 
   return {receiveStatus, receiveFragment, listCandidates, getNextTurnAt};
 };

@@ -26,8 +26,8 @@ const RESUME_ROUND_COUNT = 4;
 /** Builds the statuses of one pack. Each takes along what other reasons have waiting. */
 export const createStatusSender = (context, parts) => {
   const {membership, ownNodeId, getTime} = context;
-  const {requests, receipts, polls, logSync, positionGossip, reportGossip, presence, heartbeat} =
-    parts;
+  const {requests, receipts, polls, logSync, surge} = parts;
+  const {positionGossip, reportGossip, presence, heartbeat} = parts;
   const reasons = [
     requests,
     receipts,
@@ -68,10 +68,12 @@ export const createStatusSender = (context, parts) => {
     );
   };
 
-  const prepareFrame = (transaction, cause) => {
-    const causeFields = cause.prepareStatus(transaction);
-    if (!causeFields) {
-      return null;
+  const isRepairReason = reason => reason === requests || reason === logSync;
+
+  /** During a surge, requests and heads stay short. */
+  const addWaitingFields = (transaction, cause, causeFields) => {
+    if (isRepairReason(cause) && surge.isActive()) {
+      return {entries: [], ...causeFields};
     }
     const summary = heartbeat.readSummary(transaction, {isHeartbeat: cause === heartbeat});
     const entries = unionBy(
@@ -82,16 +84,24 @@ export const createStatusSender = (context, parts) => {
       summary.entries,
       'record',
     );
-    const fields = {
+    return {
       ...summary,
       positions: positionGossip.listDuePositions(transaction),
       reports: reportGossip.listReports(),
       ...causeFields,
       entries,
     };
+  };
+
+  const prepareFrame = (transaction, cause) => {
+    const causeFields = cause.prepareStatus(transaction);
+    if (!causeFields) {
+      return null;
+    }
+    const fields = addWaitingFields(transaction, cause, causeFields);
     const {bytes, status} = encodeStatus(fields, {
       ranking: context.ranking,
-      explicitNodeIds: selectExplicitNodeIds(entries),
+      explicitNodeIds: selectExplicitNodeIds(fields.entries),
     });
     const {isFlooded} = status;
     return {
@@ -108,8 +118,8 @@ export const createStatusSender = (context, parts) => {
 
   /** After a surge the phones resume in the order of their ranks. */
   const getResumeTime = reason => {
-    const isRepairing = reason === requests || reason === logSync;
-    const endAt = isRepairing ? parts.surge.getRepeatEndTime() : parts.surge.getRepairEndTime();
+    const isRepairing = isRepairReason(reason);
+    const endAt = isRepairing ? surge.getEndTime() : surge.getRepairEndTime();
     return endAt === -Infinity
       ? endAt
       : endAt + getStatusTurnMs(context, 0) * (isRepairing ? 1 : RESUME_ROUND_COUNT);

@@ -1,0 +1,79 @@
+import range from 'lodash/range';
+
+import {createSurge} from '../../../src/messaging/delivery/surge';
+import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
+
+/** Returns a detector that has heard one message from each of `senderNodeIds`, and its clock. */
+const createDetector = ({senderNodeIds, intervalMs = SECOND_MS, memberCount = 64}) => {
+  const clock = {time: 0};
+  const surge = createSurge({getTime: () => clock.time, ranking: {nodeIds: range(memberCount)}});
+  for (const senderNodeId of senderNodeIds) {
+    clock.time += intervalMs;
+    surge.recordFragment({senderNodeId, isRepair: false});
+  }
+  return {surge, clock};
+};
+
+const recordRepairs = ({surge, clock}, durationMs) => {
+  const endAt = clock.time + durationMs;
+  while (clock.time < endAt) {
+    clock.time += 10 * SECOND_MS;
+    surge.recordFragment({senderNodeId: 1, isRepair: true});
+  }
+};
+
+describe('a surge', () => {
+  test('starts when many members write within a minute', () => {
+    const {surge} = createDetector({senderNodeIds: range(12)});
+
+    expect(surge.isActive()).toBe(true);
+  });
+
+  test('does not start when one member writes many messages', () => {
+    const {surge} = createDetector({senderNodeIds: Array(30).fill(1)});
+
+    expect(surge.isActive()).toBe(false);
+  });
+
+  test('does not start when many members write in turn', () => {
+    const {surge} = createDetector({senderNodeIds: range(30), intervalMs: 15 * SECOND_MS});
+
+    expect(surge.isActive()).toBe(false);
+  });
+
+  test('does not start in a small pack', () => {
+    const {surge} = createDetector({senderNodeIds: range(12), memberCount: 12});
+
+    expect(surge.isActive()).toBe(false);
+  });
+
+  test('ends within ten minutes although members keep writing', () => {
+    const {surge} = createDetector({senderNodeIds: range(120), intervalMs: 5 * SECOND_MS});
+
+    expect(surge.isActive()).toBe(false);
+  });
+
+  test('ends when no repairs follow', () => {
+    const {surge, clock} = createDetector({senderNodeIds: range(12)});
+
+    clock.time += 2 * MINUTE_MS;
+
+    expect(surge.isActive()).toBe(false);
+  });
+
+  test('lasts while repairs are heard', () => {
+    const detector = createDetector({senderNodeIds: range(12)});
+
+    recordRepairs(detector, 5 * MINUTE_MS);
+
+    expect(detector.surge.isActive()).toBe(true);
+  });
+
+  test('ends within ten minutes although repairs continue', () => {
+    const detector = createDetector({senderNodeIds: range(12)});
+
+    recordRepairs(detector, 10 * MINUTE_MS);
+
+    expect(detector.surge.isActive()).toBe(false);
+  });
+});
