@@ -52,8 +52,9 @@ const createParts = context => {
   const receiptTable = createReceiptTable(context);
   const neighbors = createNeighbors(context);
   const recentMessages = createRecentMessages(context, {neighbors});
+  const surge = createSurge(context);
   const requests = createRequests(context, {neighbors});
-  const logSync = createLogSync(context, {neighbors, requests});
+  const logSync = createLogSync(context, {neighbors, requests, surge});
   const presence = createPresence(context, {
     neighbors,
     onContact: (nodeId, {wasSilent}) => {
@@ -80,10 +81,10 @@ const createParts = context => {
     receipts,
     polls,
     reportGossip,
-    repairs: createRepairs(context, {receiptTable, neighbors}),
+    repairs: createRepairs(context, {receiptTable, neighbors, surge}),
     positionGossip: createPositionGossip(context, {neighbors, recentMessages}),
     heartbeat,
-    surge: createSurge(context),
+    surge,
   };
 };
 

@@ -31,7 +31,7 @@ const isSameMessage = (first, second) =>
  * another one answer. A repair is {message, missingCount, frameCount, fragmentIndex, isFlooded,
  * requesterNodeId, expiresAt}.
  */
-export const createRepairs = (context, {receiptTable, neighbors}) => {
+export const createRepairs = (context, {receiptTable, neighbors, surge}) => {
   const {membership, packId, ownNodeId, random, getTime} = context;
   // {allRequests, requests, heardCount, isFlooded, dueAt}: `requests` are not yet heard answered.
   const waitingByRequester = new Map();
@@ -216,9 +216,15 @@ export const createRepairs = (context, {receiptTable, neighbors}) => {
     };
   };
 
+  /** After a surge, an author does not yield to other batches, since it may be the only holder. */
+  const getEarliestTime = messageIds =>
+    surge.isActive() && messageIds.some(({senderNodeId}) => senderNodeId === ownNodeId)
+      ? -Infinity
+      : channelFreeAt;
+
   const listCandidates = transaction => {
     waitingByRequester.forEach((waiting, requesterNodeId) => {
-      if (Math.max(waiting.dueAt, channelFreeAt) <= getTime()) {
+      if (Math.max(waiting.dueAt, getEarliestTime(waiting.requests)) <= getTime()) {
         waitingByRequester.delete(requesterNodeId);
         queueBatch(transaction, requesterNodeId, waiting);
       }
@@ -226,7 +232,7 @@ export const createRepairs = (context, {receiptTable, neighbors}) => {
     queue = queue.filter(repair => repair.expiresAt > getTime());
     return queue.map(repair => ({
       trafficClass: getMessageRepairClass(repair.message),
-      delayMs: channelFreeAt - getTime(),
+      delayMs: getEarliestTime([repair.message]) - getTime(),
       prepareFrame: () => prepareFragment(transaction, repair),
     }));
   };

@@ -1,3 +1,5 @@
+import clamp from 'lodash/clamp';
+
 import {MINUTE_MS, SECOND_MS} from '../../timeUnits';
 
 const MIN_MEMBER_COUNT = 24;
@@ -22,21 +24,22 @@ export const createSurge = context => {
   let endAt = -Infinity;
   let repairedAt = -Infinity;
 
-  const recordMessage = senderNodeId => {
-    const now = getTime();
-    messageTimesByAuthor.set(senderNodeId, now);
-    const messageTimes = [...messageTimesByAuthor.values()].filter(time => now - time < WINDOW_MS);
+  const recordMessage = (senderNodeId, writtenAt) => {
+    messageTimesByAuthor.set(senderNodeId, writtenAt);
+    const messageTimes = [...messageTimesByAuthor.values()].filter(
+      time => Math.abs(writtenAt - time) < WINDOW_MS,
+    );
     if (messageTimes.length >= MIN_AUTHOR_COUNT) {
-      startedAt = now - startedAt < MIN_INTERVAL_MS ? startedAt : now;
-      endAt = Math.min(now + SURGE_GAP_MS, startedAt + MAX_DURATION_MS);
+      startedAt = writtenAt - startedAt < MIN_INTERVAL_MS ? startedAt : writtenAt;
+      endAt = clamp(writtenAt + SURGE_GAP_MS, endAt, startedAt + MAX_DURATION_MS);
     }
   };
 
-  const recordFragment = ({senderNodeId, isRepair}) => {
-    if (isRepair) {
-      repairedAt = getTime();
-    } else if (context.ranking.nodeIds.length >= MIN_MEMBER_COUNT) {
-      recordMessage(senderNodeId);
+  /** The ages of repaired messages reveal a surge to a phone that has heard too little of it. */
+  const recordFragment = ({senderNodeId, isRepair, ageMs}) => {
+    repairedAt = isRepair ? getTime() : repairedAt;
+    if (context.ranking.nodeIds.length >= MIN_MEMBER_COUNT && ageMs !== null) {
+      recordMessage(senderNodeId, getTime() - ageMs);
     }
   };
 

@@ -9,7 +9,7 @@ const createDetector = ({senderNodeIds, intervalMs = SECOND_MS, memberCount = 64
   const surge = createSurge({getTime: () => clock.time, ranking: {nodeIds: range(memberCount)}});
   for (const senderNodeId of senderNodeIds) {
     clock.time += intervalMs;
-    surge.recordFragment({senderNodeId, isRepair: false});
+    surge.recordFragment({senderNodeId, isRepair: false, ageMs: 0});
   }
   return {surge, clock};
 };
@@ -18,7 +18,7 @@ const recordRepairs = ({surge, clock}, durationMs) => {
   const endAt = clock.time + durationMs;
   while (clock.time < endAt) {
     clock.time += 10 * SECOND_MS;
-    surge.recordFragment({senderNodeId: 1, isRepair: true});
+    surge.recordFragment({senderNodeId: 1, isRepair: true, ageMs: clock.time});
   }
 };
 
@@ -27,6 +27,26 @@ describe('a surge', () => {
     const {surge} = createDetector({senderNodeIds: range(12)});
 
     expect(surge.isActive()).toBe(true);
+  });
+
+  test('starts when repairs show that many members have just written', () => {
+    const {surge} = createDetector({senderNodeIds: []});
+
+    range(12).forEach(senderNodeId =>
+      surge.recordFragment({senderNodeId, isRepair: true, ageMs: 2 * MINUTE_MS}),
+    );
+
+    expect(surge.isActive()).toBe(true);
+  });
+
+  test('does not start when a phone catches up on an old one', () => {
+    const {surge} = createDetector({senderNodeIds: []});
+
+    range(12).forEach(senderNodeId =>
+      surge.recordFragment({senderNodeId, isRepair: true, ageMs: 30 * MINUTE_MS}),
+    );
+
+    expect(surge.isActive()).toBe(false);
   });
 
   test('does not start when one member writes many messages', () => {
