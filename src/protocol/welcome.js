@@ -32,6 +32,7 @@ import {readName} from './userText';
  * @property {{nodeId: number, sequence: number}[]} sosStarts An earlier SOS has ended.
  * @property {{nodeId: number, first: number, last: number}[]} roleRanges The sequence numbers of
  *   the role logs that `operations` stands for, so that no pruned operation is requested.
+ * @property {{nodeId: number, sequence: number}[]} stateHeads The pack state to request at once.
  */
 
 const KEY_LABEL = 'ridgecall/1/welcome';
@@ -47,9 +48,9 @@ const readLoggedOperation = reader => ({
   ...readOperation(reader),
 });
 
-const writeHistoryStart = (writer, {nodeId, sequence}) => writer.fixed32(nodeId).uint32(sequence);
+const writeLogPosition = (writer, {nodeId, sequence}) => writer.fixed32(nodeId).uint32(sequence);
 
-const readHistoryStart = reader => ({
+const readLogPosition = reader => ({
   nodeId: reader.fixed32(),
   sequence: assertInRange('sequence', reader.uint32(), 1, MAX_SEQUENCE),
 });
@@ -73,13 +74,15 @@ export const encodeWelcome = ({
   admission,
   sosStarts = [],
   roleRanges = [],
+  stateHeads = [],
 }) => {
   const writer = new BinaryWriter().raw(hexToBytes(packId)).raw(packKey).string(packName);
   writeList(writer, operations, writeLoggedOperation);
-  writeList(writer, historyStarts, writeHistoryStart);
+  writeList(writer, historyStarts, writeLogPosition);
   writer.fixed32(admission.senderNodeId).fixed32(admission.msgId).bytes(admission.payload);
-  writeList(writer, sosStarts, writeHistoryStart);
+  writeList(writer, sosStarts, writeLogPosition);
   writeList(writer, roleRanges, writeRoleRange);
+  writeList(writer, stateHeads, writeLogPosition);
   return writer.finish();
 };
 
@@ -89,11 +92,12 @@ export const decodeWelcome = bytes =>
     packKey: reader.readRawBytes(KEY_BYTES),
     packName: readName(reader, MAX_PACK_NAME_LENGTH),
     operations: reader.readList(readLoggedOperation),
-    historyStarts: reader.readList(readHistoryStart),
+    historyStarts: reader.readList(readLogPosition),
     admission: {senderNodeId: reader.fixed32(), msgId: reader.fixed32(), payload: reader.bytes()},
     // A version 1 welcome ends here.
-    sosStarts: reader.isAtEnd() ? [] : reader.readList(readHistoryStart),
+    sosStarts: reader.isAtEnd() ? [] : reader.readList(readLogPosition),
     roleRanges: reader.isAtEnd() ? [] : reader.readList(readRoleRange),
+    stateHeads: reader.isAtEnd() ? [] : reader.readList(readLogPosition),
   }));
 
 /** Seals `welcome` to the joiner's key and returns the QR text of each part. */

@@ -78,6 +78,11 @@ export const createDelivery = ({
       statesByMembership.get(keyring.findMembership(packId))?.changeNames.add(changeName);
       scheduleTransmission();
     }
+    // A repaired database can lack messages that the state in memory takes for held.
+    if (changeName === 'repairReportChanged') {
+      keyring.listMemberships().forEach(membership => statesByMembership.delete(membership));
+      scheduleTransmission();
+    }
   };
 
   const handleConnect = () => {

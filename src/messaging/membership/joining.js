@@ -15,7 +15,7 @@ import {getFragment, getFragmentCount} from '../../protocol/fragments';
 import {encodeJoinCard} from '../../protocol/joinCard';
 import {generateIdentity} from '../../protocol/keys';
 import {JOIN_CARD_LIFETIME_MS, MAX_CALLSIGN_LENGTH} from '../../protocol/limits';
-import {addHeldSequence} from '../../protocol/logState';
+import {addHeldSequence, addKnownSequence} from '../../protocol/logState';
 import {createMsgId, Stream} from '../../protocol/messageId';
 import {MessageKind} from '../../protocol/messageKinds';
 import {parseName} from '../../protocol/userText';
@@ -60,6 +60,11 @@ const recordHeldRoleRange = (transaction, packId, {nodeId, first, last}) => {
   saveLog(transaction, range(first, last + 1).reduce(addHeldSequence, log));
 };
 
+const recordStateHead = (transaction, packId, {nodeId, sequence}) => {
+  const log = getLog(transaction, {packId, nodeId, stream: Stream.STATE});
+  saveLog(transaction, addKnownSequence(log, sequence));
+};
+
 const storeWelcome = (transaction, membership, welcome) => {
   const {packId, packName: name, admission} = welcome;
   if (findPack(transaction, packId)) {
@@ -76,6 +81,7 @@ const storeWelcome = (transaction, membership, welcome) => {
   for (const {nodeId, sequence} of welcome.historyStarts) {
     saveLog(transaction, createLog({packId, nodeId, stream: Stream.MESSAGE}, sequence));
   }
+  welcome.stateHeads.forEach(stateHead => recordStateHead(transaction, packId, stateHead));
   welcome.sosStarts.forEach(sosStart => saveSosStart(transaction, {packId, ...sosStart}));
   receiveAdmission(transaction, membership, admission);
   markJoinCardsUsed(transaction);

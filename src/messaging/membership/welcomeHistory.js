@@ -4,6 +4,7 @@ import {listMessagesSinceAdmission} from '../../database/messages';
 import {listRoleOperations} from '../../database/roleOperations';
 import {getSosStart, listSosOfSender} from '../../database/sosEvents';
 import {getRecipientNodeId} from '../../protocol/directMessage';
+import {getHeadSequence} from '../../protocol/logState';
 import {getSequence, Stream} from '../../protocol/messageId';
 import {getHighestValue, invertRanges} from '../../protocol/ranges';
 import {pruneFormerMembers} from '../../protocol/rosterPruning';
@@ -79,5 +80,8 @@ export const readWelcomeHistory = (transaction, {commander, joiner}) => {
     ),
     historyStarts: knowsHistory ? listStarts(computeHistoryStart) : [],
     sosStarts: listStarts(computeSosStart),
+    stateHeads: listMemberLogs(Stream.STATE)
+      .map(log => ({nodeId: log.nodeId, sequence: getHeadSequence(log)}))
+      .filter(({sequence}) => sequence > 0),
   };
 };

@@ -161,5 +161,6 @@ export const welcome = createRecord({
     }),
     {maxLength: 3},
   ),
+  stateHeads: fc.array(createRecord({nodeId: uint32, sequence}), {maxLength: 3}),
   admission: createRecord({senderNodeId: uint32, msgId: uint32, payload: createBytes(1, 200)}),
 });
