@@ -2,6 +2,7 @@ import {SILENCE_THRESHOLD_MS} from '../../src/protocol/limits';
 import {SECOND_MS} from '../../src/timeUnits';
 import {APP_PHONE} from '../support/appPhone';
 import {
+  chooseTripSharing,
   openCardScanner,
   openJoinCard,
   readQrCode,
@@ -72,6 +73,7 @@ test('the card says that a welcome is for another phone', async () => {
 test('the callsign is remembered after leaving the only pack', async () => {
   const {ben, anaView, benView} = await acceptNewUser();
   await benView.scanCode(readQrCode(anaView));
+  await chooseTripSharing(benView);
   const [{id: packId}] = await ben.messaging.listPacks();
   await benView.runAction(() => ben.messaging.leavePack({packId}));
 

@@ -118,7 +118,8 @@ describe('in the background', () => {
 
     await view.advanceTime(MINUTE_MS);
 
-    expect(readSetting).not.toHaveBeenCalled();
+    // The gear check reads it once a minute, with the radio's telemetry.
+    expect(readSetting).toHaveBeenCalledTimes(1);
   });
 
   test('the age of a position keeps counting', async () => {

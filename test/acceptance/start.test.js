@@ -116,11 +116,12 @@ describe('a rendering error', () => {
 
   test('offers a restart, which keeps the stored pack', async () => {
     const {phone, view} = await renderPhoneWithPack();
-    phone.services.appInfo.getVersion = () => {
+    const getVersion = jest.spyOn(phone.services.appInfo, 'getVersion').mockImplementation(() => {
       throw new Error('getVersion failed');
-    };
+    });
     await view.pressButton('Continue');
     await view.pressTab('Settings');
+    getVersion.mockRestore();
     takeUnexpectedErrors();
 
     await view.pressButton('Restart Ridgecall');

@@ -35,7 +35,7 @@ const SCREENS = [
   [Route.SEND_PHOTO, 'Your camera stays off in the demo', ['Attach', 'Camera']],
   [Route.SEND_PHOTO, /^Uses [\d.]+ s of sending time/, ['Attach', 'Gallery']],
   [Route.COMPASS, 'Straight ahead', ['Map', 'Hut', 'Open compass']],
-  [Route.MAP_LIST, 'Without a position · 2', ['Map', 'More map actions', 'Members and places']],
+  [Route.MAP_LIST, 'Members and places', ['Map', 'More map actions', 'Members and places']],
   [Route.NEW_PLACE, 'New place', ['Map', 'Add a place']],
   [Route.ROUTES, 'Triglav', ['Settings', 'Routes']],
   [Route.IMPORT, 'Keep on this phone', ['Settings', 'Routes', 'Import a GPX file']],
