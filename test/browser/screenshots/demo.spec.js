@@ -52,7 +52,7 @@ test('demo chat and packs', async ({openPreview}) => {
 
   await captureAfter('camera', 'Attach', 'Camera');
   await captureAfter('photo-preview', 'Take photo');
-  await captureAfter('packs', 'Back', 'Ridge', 'All packs');
+  await captureAfter('packs', 'Back', /^Ridge/, 'All packs');
   await captureAfter('create-pack', 'Create pack');
   await pressButton('Back');
   await captureAfter('legacy-chat', 'Dolomites');

@@ -80,7 +80,8 @@ export const useScrollPosition = ({listRef, thread, timeline, rowIds}) => {
   }, [clock, dispatch, isFocused, targetLocalId, thread]);
 
   const handleScroll = ({nativeEvent: {contentOffset, contentSize, layoutMeasurement}}) => {
-    if (!isFocused) {
+    // The last event of a scroll can follow the unmount.
+    if (!isFocused || !listRef.current) {
       return;
     }
     const endDistance = contentSize.height - layoutMeasurement.height - contentOffset.y;

@@ -55,6 +55,10 @@ export const useUnreadMessages = ({listRef, thread, rowIds}) => {
   const markRead = localIds => runCommand(markMessagesRead({packId, localIds}));
 
   const handleViewableIds = viewableIds => {
+    // FlashList reports from a timer, which can fire after the unmount.
+    if (!listRef.current) {
+      return;
+    }
     const visibleIds = isWholeListVisible(listRef.current) ? rowIds : viewableIds;
     const topMessage = selectMessage(store.getState(), visibleIds[0]);
     if (!isVisible || !topMessage || unreadCursors.length === 0) {
