@@ -64,7 +64,7 @@ test('demo map, members and settings', async ({openPreview}) => {
   const {pressButton, pressTab, captureAfter} = await openDemo(openPreview);
   await pressTab('Map');
   await captureAfter('map');
-  await captureAfter('compass', 'Hut', 'Open compass');
+  await captureAfter('compass', /^Hut/, 'Open compass');
   await pressButton('Back');
 
   await pressTab('Pack');

@@ -46,7 +46,7 @@ const captureChat = async app => {
 
 const captureOtherTabs = async app => {
   await app.pressTab('tabs.map');
-  await app.captureScreen('map', 'map.sharePosition');
+  await app.captureScreen('map', 'map.sharePositionShort');
 
   await app.pressTab('tabs.pack');
   await app.captureScreen('pack', 'members.add');
