@@ -59,8 +59,11 @@ export const listMessagesByOriginalId = (transaction, {packId, senderNodeId}, or
   queryRows(
     transaction,
     `SELECT * FROM messages
-     WHERE packId = ? AND senderNodeId = ? AND COALESCE(originalMsgId, msgId) = ?`,
-    [packId, senderNodeId, originalMsgId],
+     WHERE packId = ? AND senderNodeId = ? AND msgId = ? AND originalMsgId IS NULL
+     UNION ALL
+     SELECT * FROM messages INDEXED BY reissuedMessages
+     WHERE packId = ? AND senderNodeId = ? AND originalMsgId = ?`,
+    [packId, senderNodeId, originalMsgId, packId, senderNodeId, originalMsgId],
   );
 
 export const listQueuedMessages = transaction =>

@@ -15,7 +15,7 @@ import {getSearchText} from '../../protocol/searchText';
 import {followsKindRules, getContentType, getKindRules} from '../content/contentTypes';
 import {isFromBeforeAdmission} from '../log/audience';
 import {updateGapMarkers} from '../log/gapMarkers';
-import {moveMessage, recordHeldMessage} from '../log/messageLog';
+import {moveMessage, recordHeldMessage, releaseMsgId} from '../log/messageLog';
 import {getIncomingSortFields} from '../log/timeline';
 import {openMessage} from './openMessage';
 
@@ -49,29 +49,39 @@ const isSameContent = (first, second) =>
     ? first.sosId === second.sosId
     : isEqual(first, second);
 
-/** Returns the stored copy, under an earlier msgId, of a `message` that its author has reissued. */
-const findEarlierCopy = (transaction, message, envelope) => {
-  if (!envelope?.originalMsgId) {
+/** Returns the stored copy, under another msgId, of a `message` that its author has reissued. */
+const findStoredCopy = (transaction, message, envelope) => {
+  // The first copy has no `originalMsgId`. Outside chat, storing it beside a later one is harmless.
+  const isChat = getStream(message.msgId) === Stream.MESSAGE;
+  if (!envelope || !(envelope.originalMsgId || isChat)) {
     return null;
   }
-  const content = decodeContent({kind: message.kind, body: envelope.body});
-  return listMessagesByOriginalId(transaction, message, envelope.originalMsgId).find(
-    copy =>
-      copy.status === 'received' &&
-      copy.isDirect === message.isDirect &&
-      isDecodedContent(content) &&
-      isSameContent(decodeContent(copy), content),
-  );
+  const hasSameContent = copy => {
+    const content = decodeContent({kind: message.kind, body: envelope.body});
+    return isDecodedContent(content) && isSameContent(decodeContent(copy), content);
+  };
+  return listMessagesByOriginalId(transaction, message, envelope.originalMsgId ?? message.msgId)
+    .filter(copy => copy.localId !== message.localId && copy.status === 'received')
+    .find(copy => copy.isDirect === message.isDirect && hasSameContent(copy));
+};
+
+/** Keeps one row, under the higher msgId: the copies of a message can arrive in any order. */
+const mergeCopies = (transaction, storedCopy, heldMessage, {body}) => {
+  deleteMessage(transaction, heldMessage);
+  if (heldMessage.msgId < storedCopy.msgId) {
+    releaseMsgId(transaction, heldMessage);
+    return storedCopy;
+  }
+  getKindRules(heldMessage.kind).moveContent(transaction, storedCopy, heldMessage.msgId);
+  const wireColumns = pick(heldMessage, 'msgId', 'payload', 'digest', 'fragmentCount');
+  return moveMessage(transaction, storedCopy, {...wireColumns, body});
 };
 
 const storeOpenedMessage = (transaction, heldMessage, {threadId, envelope, isRepair}) => {
   const {sentAt = transaction.now, ...envelopeColumns} = envelope ?? {};
-  const earlierCopy = findEarlierCopy(transaction, heldMessage, envelope);
-  if (earlierCopy) {
-    deleteMessage(transaction, heldMessage);
-    getKindRules(heldMessage.kind).moveContent(transaction, earlierCopy, heldMessage.msgId);
-    const wireColumns = pick(heldMessage, 'msgId', 'payload', 'digest', 'fragmentCount');
-    return moveMessage(transaction, earlierCopy, {...wireColumns, body: envelope.body});
+  const storedCopy = findStoredCopy(transaction, heldMessage, envelope);
+  if (storedCopy) {
+    return mergeCopies(transaction, storedCopy, heldMessage, envelope);
   }
 
   const openedMessage = updateMessage(transaction, heldMessage, {

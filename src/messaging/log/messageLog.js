@@ -41,18 +41,20 @@ export const allocateLogMsgId = (transaction, {packId, nodeId}, stream) => {
   return messageKey.msgId;
 };
 
-/**
- * Applies `changes`, which give a reissued `message` its new `msgId`. Unless it is chat, the other
- * message with the previous id is then requested.
- */
-export const moveMessage = (transaction, message, changes) => {
-  for (const reply of listReplies(transaction, message)) {
-    updateMessage(transaction, reply, {replyMsgId: changes.msgId});
-  }
+/** After a reissue, the other message with the id of `message` is requested, unless it is chat. */
+export const releaseMsgId = (transaction, message) => {
   const log = getMessageLog(transaction, message);
   if (log.stream !== Stream.MESSAGE) {
     saveLog(transaction, removeHeldSequence(log, getSequence(message.msgId)));
   }
+};
+
+/** Applies `changes`, which give a reissued `message` its new `msgId`. */
+export const moveMessage = (transaction, message, changes) => {
+  for (const reply of listReplies(transaction, message)) {
+    updateMessage(transaction, reply, {replyMsgId: changes.msgId});
+  }
+  releaseMsgId(transaction, message);
   const originalMsgId = message.originalMsgId ?? message.msgId;
   return updateMessage(transaction, message, {...changes, originalMsgId});
 };

@@ -109,6 +109,33 @@ describe('after Ana’s database is restored from a backup', () => {
   });
 });
 
+describe.each([
+  ['its first copy', {msgId: 1}],
+  ['an earlier reissue', {msgId: 2, originalMsgId: 1}],
+])('a reissued text that is followed by %s', (_, lateFields) => {
+  const receiveCopies = async () => {
+    const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
+    const fields = {senderNodeId: ana.nodeId, content: {type: 'text', text: 'Bridge is out'}};
+    await injectMessage(ben, {...fields, msgId: 3, originalMsgId: 1});
+    await injectMessage(ben, {...fields, ...lateFields});
+    await advanceTime(SECOND_MS);
+    return ben;
+  };
+
+  test('is shown once', async () => {
+    const ben = await receiveCopies();
+
+    expect(await ben.listTexts()).toEqual(['Bridge is out']);
+  });
+
+  test('keeps its highest id', async () => {
+    const ben = await receiveCopies();
+
+    const sql = 'SELECT msgId FROM messages WHERE kind = ?';
+    expect(ben.services.database.execute(sql, [MessageKind.TEXT])).toEqual([{msgId: 3}]);
+  });
+});
+
 describe('after a forged frame has taken Ana’s next id', () => {
   const forgeDirectFrame = (receiver, author, fields) =>
     injectFrame(receiver, {

@@ -21,6 +21,8 @@ export const EXTEND_MESSAGE_LOGS = [
   'CREATE INDEX gapMarkers ON messages (packId, senderNodeId) WHERE kind = 256',
 
   'ALTER TABLE messages ADD COLUMN originalMsgId INTEGER',
+  `CREATE INDEX reissuedMessages ON messages (packId, senderNodeId, originalMsgId)
+   WHERE originalMsgId IS NOT NULL`,
   `CREATE TABLE idConflicts (
     localId INTEGER PRIMARY KEY REFERENCES messages ON DELETE CASCADE,
     isReportDue INTEGER NOT NULL,
