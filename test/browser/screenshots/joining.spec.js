@@ -1,7 +1,12 @@
 import {SILENCE_THRESHOLD_MS} from '../../../src/protocol/limits';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
 import {openTab, pressButtons, pressTab} from '../support/commonSteps';
-import {openJoinCard, scanCard, WIDEST_CALLSIGN} from '../support/membershipSteps';
+import {
+  chooseTripSharing,
+  openJoinCard,
+  scanCard,
+  WIDEST_CALLSIGN,
+} from '../support/membershipSteps';
 import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
 import {test} from '../support/preview';
 
@@ -90,6 +95,7 @@ test('admitted to a pack that was full', async ({openPreview}) => {
   for (const partText of await preview.runInHost(admitPhone, laterCallsign)) {
     await preview.scanText(partText);
   }
+  await chooseTripSharing(phone);
   await pressTab(phone, 'Pack');
   await preview.advanceTime(5 * MINUTE_MS);
   await phone.getByText('This pack is full').waitFor();
