@@ -18,7 +18,7 @@ test('offline maps', async ({openPreview}) => {
   await searchBox.fill('slo');
   await capture('offline-maps/search');
   await setControls({mapScript: 'stall'});
-  await pressButtons('Slovenia', 'Download this area');
+  await pressButtons(/^Slovenia/, 'Download this area');
   await capture('offline-maps/trip-area');
   await pressButtons('Download');
   await advanceTime(DOWNLOAD_MS);
