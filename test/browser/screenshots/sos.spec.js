@@ -43,8 +43,8 @@ test('own SOS', async ({openPreview}) => {
   await runAndDeliver(chat, 'Mara', 'confirmSos');
   await runAndDeliver(chat, 'Jonas', 'confirmSos');
   await chat.capture('sos/confirmed');
-  await chat.phone.getByRole('radio', {name: '2'}).click();
   await chat.phone.getByRole('radio', {name: 'Injury'}).click();
+  await chat.phone.getByRole('radio', {name: '2'}).click();
   await chat.capture('sos/details');
   for (const callsign of ['Ilka', 'Noor', 'Piet']) {
     await runAndDeliver(chat, callsign, 'confirmSos');
