@@ -44,15 +44,17 @@ const ListRow = ({
   );
 };
 
+export const LIST_ROW_LAYOUT = {
+  minHeight: 64,
+  paddingHorizontal: 16,
+  paddingVertical: 10,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: 12,
+};
+
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 64,
-    paddingHorizontal: 16,
-    paddingVertical: 10,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-  },
+  row: LIST_ROW_LAYOUT,
   texts: {flex: 1},
   titleLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
   title: {maxWidth: '100%'},

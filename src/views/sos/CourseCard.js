@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
+import {LIST_ROW_LAYOUT} from '../../components/ListRow';
 import Touchable from '../../components/Touchable';
 import {useFormatters} from '../../components/useFormatters';
 import {useNow} from '../../components/useNow';
@@ -67,14 +68,7 @@ const CourseCard = ({target, onPress}) => {
 };
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 64,
-    paddingHorizontal: 16,
-    paddingVertical: 10,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-  },
+  row: LIST_ROW_LAYOUT,
   texts: {flex: 1},
 });
 
