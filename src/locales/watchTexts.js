@@ -14,5 +14,6 @@ export const formatNames = (t, {members}, nodeIds) => {
 export const describeConcern = ({t, formatters, now}, {type, since}, {memberStatus, fix}) =>
   t(`watch.concerns.${type}`, {
     duration: formatters.formatShortAge((type === 'still' ? fix.fixedAt : now) - since),
+    age: formatters.formatAge(now - since),
     percent: memberStatus?.[`${type}Pct`],
   });

@@ -1,6 +1,7 @@
 import mapValues from 'lodash/mapValues';
 
 import {saveDraft, saveMorseDraft} from '../database/drafts';
+import {deleteHelpRequest} from '../database/helpRequests';
 import {findMessage} from '../database/messages';
 import {markMessagesRead, markThreadRead} from '../database/unreadMessages';
 import {deleteSavedImport, saveImport} from '../database/savedImports';
@@ -39,6 +40,7 @@ const TRANSACTION_COMMANDS = {
   setWatchOn,
   setSilenceLimit,
   saveSnooze,
+  deleteHelpRequest,
 };
 
 /** Called with (transaction, membership, argument), for the Membership of `argument.packId`. */

@@ -41,6 +41,11 @@ export const endSnooze = createThunk(({messaging}, member) =>
   messaging.saveSnooze({...member, endsAt: null}),
 );
 
+/** Takes {packId, nodeId}. It has no effect on other phones. */
+export const dismissHelpRequest = createThunk(({messaging}, member) =>
+  messaging.deleteHelpRequest(member),
+);
+
 /** Takes {localId, answer}. An `answer` of null withdraws the previous one. */
 export const answerMessage = createThunk(({messaging}, request) =>
   messaging.answerMessage(request),

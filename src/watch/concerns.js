@@ -1,7 +1,9 @@
 import differenceWith from 'lodash/differenceWith';
+import find from 'lodash/find';
 import map from 'lodash/map';
 import partition from 'lodash/partition';
 import some from 'lodash/some';
+import union from 'lodash/union';
 
 import {isActive} from '../protocol/roster';
 import {listOtherMembers} from './contact';
@@ -80,14 +82,32 @@ export const updateConcerns = observation => {
 export const listMemberConcerns = ({watch}, nodeId) =>
   watch.concerns.filter(concern => concern.nodeId === nodeId && concern.type !== 'isolated');
 
-export const needsLook = (pack, nodeId) =>
-  listMemberConcerns(pack, nodeId).length > 0 && !isSnoozed(pack.watch, nodeId);
+/** Returns the member's HelpRequest as {type: 'help', nodeId, since}, like a Concern, or null. */
+export const findHelpConcern = ({helpRequests}, nodeId) => {
+  const request = find(helpRequests, {nodeId});
+  return request ? {type: 'help', nodeId, since: request.requestedAt} : null;
+};
 
-/** Returns the nodeIds of the other members who need a look or have one of the open `sosEvents`. */
-export const listFlaggedNodeIds = (pack, sosEvents) =>
-  map(listOtherMembers(pack), 'nodeId').filter(
-    nodeId => needsLook(pack, nodeId) || some(sosEvents, {packId: pack.id, senderNodeId: nodeId}),
+export const findMainConcern = (pack, nodeId) =>
+  findHelpConcern(pack, nodeId) ?? listMemberConcerns(pack, nodeId)[0] ?? null;
+
+/** A snooze does not cover a request for help. */
+export const needsLook = (pack, nodeId) =>
+  findHelpConcern(pack, nodeId) !== null ||
+  (listMemberConcerns(pack, nodeId).length > 0 && !isSnoozed(pack.watch, nodeId));
+
+/**
+ * Returns the nodeIds of the other members who have one of the open `sosEvents`, then of those who
+ * have asked for help, then of the rest who need a look.
+ */
+export const listFlaggedNodeIds = (pack, sosEvents) => {
+  const nodeIds = map(listOtherMembers(pack), 'nodeId');
+  return union(
+    nodeIds.filter(nodeId => some(sosEvents, {packId: pack.id, senderNodeId: nodeId})),
+    nodeIds.filter(nodeId => findHelpConcern(pack, nodeId)),
+    nodeIds.filter(nodeId => needsLook(pack, nodeId)),
   );
+};
 
 export const findIsolation = ({watch}) =>
   watch.concerns.find(concern => concern.type === 'isolated') ?? null;

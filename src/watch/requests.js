@@ -1,7 +1,9 @@
 import groupBy from 'lodash/groupBy';
 
-import {MINUTE_MS} from '../timeUnits';
+import {HOUR_MS, MINUTE_MS} from '../timeUnits';
 
+/** After this time, a member's present position says nothing about their "Need help". */
+export const HELP_REQUEST_LIFETIME_MS = 12 * HOUR_MS;
 // A receipt from a member in reach arrives within this time.
 const RECEIPT_TIMEOUT_MS = MINUTE_MS;
 

@@ -2,6 +2,7 @@ import {findAnswerCode, saveAnswer} from '../../database/answers';
 import {findMessage} from '../../database/messages';
 import {decodeAnswer, encodeAnswer, PLAIN_RECEIPT_CODE} from '../../protocol/answers';
 import {assertCanSend} from '../log/audience';
+import {applyRollCallAnswer} from './helpRequests';
 import {requestPositionReport} from './positionReports';
 import {applySosAnswer} from './sos/sosConfirmations';
 
@@ -41,8 +42,8 @@ export const receiveAnswer = (transaction, {localId, nodeId, code, isOwnAnswer})
   if (ownCode !== null) {
     saveOwnAnswer(transaction, {nodeId}, message, decodeAnswer(ownCode));
   }
-  if (!isOwnAnswer && decodeAnswer(code) === 'needHelp') {
-    transaction.reportChange('helpAnswered', `${localId}/${nodeId}`);
+  if (!isOwnAnswer) {
+    applyRollCallAnswer(transaction, message, {nodeId, answer: decodeAnswer(code)});
   }
   applySosAnswer(transaction, message);
 };

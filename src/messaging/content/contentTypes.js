@@ -9,6 +9,7 @@ import {decodeContent, getTypeOfKind, isKnownKind} from '../../protocol/messageC
 import {getStream, Stream} from '../../protocol/messageId';
 import {isUrgentSticker} from '../../protocol/stickers';
 import {getRepairClass, getStartedClass, TrafficClass} from '../transmission/trafficClasses';
+import {applyHelpSticker} from './helpRequests';
 import {applyPlaceList, applyRallyPoint, applyRoute, buildRallyPointContent} from './mapItems';
 import {
   applyLocateRequest,
@@ -125,7 +126,12 @@ const readRecipients = (transaction, message) =>
 
 const CONTENT_TYPES = {
   text: BUBBLE,
-  sticker: {...WITH_POSITION_REPORT, isUrgent: isUrgentSticker, handleSent: handleStickerSent},
+  sticker: {
+    ...WITH_POSITION_REPORT,
+    isUrgent: isUrgentSticker,
+    applyContent: applyHelpSticker,
+    handleSent: handleStickerSent,
+  },
   morse: {...BUBBLE, buildView: buildMorseContent},
   voice: {...MEDIA, trafficClass: TrafficClass.VOICE},
   photo: {...MEDIA, trafficClass: TrafficClass.PHOTO},

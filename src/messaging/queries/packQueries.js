@@ -1,3 +1,4 @@
+import {listHelpRequests} from '../../database/helpRequests';
 import {listMapItemRows} from '../../database/mapItems';
 import {listMemberReports} from '../../database/memberReports';
 import {listMembers} from '../../database/members';
@@ -20,6 +21,7 @@ const readPackView = (transaction, keyring, pack) =>
     otherVersions: listOtherVersions(transaction, pack.id),
     unreadCounts: listUnreadCounts(transaction, pack.id),
     trip: findRunningTrip(transaction, pack.id),
+    helpRequests: listHelpRequests(transaction, pack.id),
     concerns: listConcerns(transaction, pack.id),
     snoozes: listSnoozes(transaction, pack.id),
     now: transaction.now,

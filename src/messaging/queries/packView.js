@@ -7,6 +7,7 @@ import {decodeMemberStatus} from '../../protocol/memberStatus';
 import {decodeContent} from '../../protocol/messageContent';
 import {isActive} from '../../protocol/roster';
 import {isUrgentSticker} from '../../protocol/stickers';
+import {HELP_REQUEST_LIFETIME_MS} from '../../watch/requests';
 import {getWatchPeriod} from '../../watch/trips';
 import {buildMapItemViews} from '../content/mapItems';
 import {getLiveSharingIntervalMs} from '../positions/liveSharing';
@@ -43,6 +44,7 @@ import {getLiveSharingIntervalMs} from '../positions/liveSharing';
  * @property {{nodeId: number, isNewer: boolean, heardAt: number}[]} otherVersions The senders
  *   whose frames have another version.
  * @property {object[]} urgentMessages The unread urgent stickers: [{localId, senderNodeId, sticker}]
+ * @property {HelpRequest[]} helpRequests The open ones.
  * @property {?number} liveSharingUntil
  * @property {number} liveSharingIntervalMs
  * @property {?string} sharingChoice One of SHARING_CHOICES, or null until the user has chosen.
@@ -78,6 +80,7 @@ export const buildPackView = ({
   unreadCounts,
   otherVersions = [],
   unreadStickers = [],
+  helpRequests = [],
   trip,
   concerns = [],
   snoozes = [],
@@ -104,6 +107,9 @@ export const buildPackView = ({
       .filter(({version}) => version !== FRAME_VERSION)
       .map(({nodeId, version, heardAt}) => ({nodeId, isNewer: version > FRAME_VERSION, heardAt})),
     urgentMessages: unreadStickers.map(buildStickerView).filter(isUrgentSticker),
+    helpRequests: helpRequests.filter(
+      ({requestedAt}) => now - requestedAt < HELP_REQUEST_LIFETIME_MS,
+    ),
     liveSharingIntervalMs: getLiveSharingIntervalMs(memberCount),
     sharingChoice: pack.sharingChoice,
     trip,

@@ -36,10 +36,9 @@ const MapListScreen = ({navigation}) => {
   const pack = useSelector(selectActivePack);
   const ownFix = useOwnFix();
   const [query, setQuery] = useState('');
-  const markers = sortBy(useMarkers(), [
-    marker => !marker.isUrgent,
-    marker => ownFix && getStepDistanceM(ownFix, marker.point),
-  ]);
+  const markers = sortBy(useMarkers(), marker =>
+    marker.isUrgent || !ownFix ? -1 : getStepDistanceM(ownFix, marker.point),
+  );
   const people = markers.filter(isPerson);
 
   const queryKey = foldText(query);

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
-import partition from 'lodash/partition';
+import difference from 'lodash/difference';
+import filter from 'lodash/filter';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -77,11 +78,10 @@ const MemberList = ({pack, ownFix, header, footer, action, onOpen}) => {
   const isSearching = terms.length > 0;
   const isMatch = member => hasAllTerms(member.callsign, terms);
 
+  const activeMembers = listActiveMembers(pack).filter(isMatch);
   const flaggedNodeIds = listFlaggedNodeIds(pack, useSelector(selectSosEvents));
-  const [flaggedMembers, otherMembers] = partition(
-    listActiveMembers(pack).filter(isMatch),
-    member => flaggedNodeIds.includes(member.nodeId),
-  );
+  const flaggedMembers = flaggedNodeIds.flatMap(nodeId => filter(activeMembers, {nodeId}));
+  const otherMembers = difference(activeMembers, flaggedMembers);
   const otherTitle =
     flaggedMembers.length > 0
       ? t('members.othersTitle')

@@ -17,7 +17,7 @@ import {describeConcern, formatNames} from '../../locales/watchTexts';
 import {getCourse} from '../../maps/geometry/geodesy';
 import {getThreadUnreadCount} from '../../redux/packs';
 import {selectOpenSosOfSender} from '../../redux/sos';
-import {listMemberConcerns, needsLook} from '../../watch/concerns';
+import {findMainConcern, needsLook} from '../../watch/concerns';
 import {findCompanion} from '../../watch/formation';
 
 /** The distance to a member, and the direction with north at the top, as on the map. */
@@ -83,7 +83,7 @@ const useRowSubtitle = (pack, member, ownFix) => {
     const since = t('sos.details.since', {time: formatters.formatTimestamp(sos.startedAt, now)});
     return {text: `${t('content.sos')} · ${since}`, color: colors.danger};
   }
-  const [concern] = listMemberConcerns(pack, member.nodeId);
+  const concern = findMainConcern(pack, member.nodeId);
   if (concern) {
     return {
       text: describeConcern({t, formatters, now}, concern, member),

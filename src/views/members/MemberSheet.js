@@ -26,9 +26,9 @@ import {getThreadUnreadCount, selectMember, selectPack} from '../../redux/packs'
 import {selectOpenSosOfSender} from '../../redux/sos';
 import {locateMember, observeLocateRequest} from '../../redux/watch';
 import {HOUR_MS} from '../../timeUnits';
-import {listMemberConcerns} from '../../watch/concerns';
+import {findHelpConcern, listMemberConcerns} from '../../watch/concerns';
 import {getLocateState} from '../../watch/requests';
-import ConcernNote from '../watch/ConcernNote';
+import ConcernNote, {HelpNote} from '../watch/ConcernNote';
 import LocateStatus from '../watch/LocateStatus';
 import MemberActions from './MemberActions';
 import MemberFacts from './MemberFacts';
@@ -126,6 +126,7 @@ const MemberDetails = ({pack, member, onManage, onClose}) => {
 
   const fix = isOwn ? ownFix : member.fix;
   const course = !isOwn && fix && ownFix && getCourse(ownFix, fix, now);
+  const helpConcern = findHelpConcern(pack, nodeId);
   const concerns = listMemberConcerns(pack, nodeId);
   const areBothMembers = isActive(member) && getMembershipProblem(pack) === null;
   const isAsking = locateRequest && getLocateState(locateRequest, now) === 'asking';
@@ -152,6 +153,7 @@ const MemberDetails = ({pack, member, onManage, onClose}) => {
         {course?.isOriginOld && (
           <StatusLine text={t('map.marker.oldOwnFix', {age: formatAge(now - ownFix.fixedAt)})} />
         )}
+        {helpConcern && <HelpNote pack={pack} concern={helpConcern} />}
         {concerns.length > 0 && <ConcernNote pack={pack} concerns={concerns} />}
         {!isOwn && (
           <View style={styles.tiles}>

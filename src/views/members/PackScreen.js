@@ -4,9 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-// The screen's bars, the trip card, the own row and two buttons.
-const HEIGHT_AROUND_ALONE_MESSAGE = 590;
-
 import {radius, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -24,6 +21,9 @@ import PackSummary from '../watch/PackSummary';
 import LeavePackButton from './LeavePackButton';
 import MemberList from './MemberList';
 import MemberSheet from './MemberSheet';
+
+// The screen's bars, the trip card, the own row and two buttons.
+const HEIGHT_AROUND_ALONE_MESSAGE = 590;
 
 /** Explains a problem with this phone's membership, or else the limits of a legacy pack. */
 const PackNotice = ({pack}) => {

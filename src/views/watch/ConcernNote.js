@@ -10,10 +10,11 @@ import {useFormatters} from '../../components/useFormatters';
 import {useIsNarrow} from '../../components/useIsNarrow';
 import {useNow} from '../../components/useNow';
 import {describeConcern} from '../../locales/watchTexts';
-import {endSnooze, snoozeMember} from '../../redux/watch';
+import {dismissHelpRequest, endSnooze, snoozeMember} from '../../redux/watch';
 import {getSnoozeEnd} from '../../watch/snoozes';
 
 const CONCERN_ICONS = {
+  help: 'lifebuoy',
   isolated: 'access-point-off',
   silent: 'access-point-off',
   still: 'timer-alert-outline',
@@ -21,8 +22,8 @@ const CONCERN_ICONS = {
   radioBattery: 'battery-alert-variant-outline',
 };
 
-/** The `concerns` about one member, with the button that snoozes them. */
-const ConcernNote = ({pack, concerns}) => {
+/** The button runs `createAction({packId, nodeId})`. */
+const Note = ({pack, concerns, caption, buttonLabel, createAction}) => {
   const {colors} = useTheme();
   const styles = useStyles();
   const {t} = useTranslation();
@@ -32,8 +33,6 @@ const ConcernNote = ({pack, concerns}) => {
   const isNarrow = useIsNarrow();
   const [{nodeId, type}] = concerns;
   const member = pack.members.find(other => other.nodeId === nodeId);
-  const snoozeEndsAt = getSnoozeEnd(pack.watch, nodeId);
-  const toggleSnooze = snoozeEndsAt === null ? snoozeMember : endSnooze;
 
   return (
     <View style={[styles.note, isNarrow ? styles.stacked : styles.inline]}>
@@ -44,19 +43,49 @@ const ConcernNote = ({pack, concerns}) => {
             {describeConcern({t, formatters, now}, concern, member)}
           </AppText>
         ))}
-        {snoozeEndsAt !== null && (
+        {caption && (
           <AppText variant="caption" color={colors.textSecondary}>
-            {t('watch.snoozedUntil', {time: formatters.formatEndTime(snoozeEndsAt, now)})}
+            {caption}
           </AppText>
         )}
       </View>
       <TextButton
-        label={t(snoozeEndsAt === null ? 'watch.snooze' : 'watch.resume')}
+        label={buttonLabel}
         color={colors.warning}
-        onPress={() => runCommand(toggleSnooze({packId: pack.id, nodeId}))}
+        onPress={() => runCommand(createAction({packId: pack.id, nodeId}))}
       />
     </View>
   );
+};
+
+/** Takes the result of `findHelpConcern`. */
+export const HelpNote = ({pack, concern}) => {
+  const {t} = useTranslation();
+  return (
+    <Note
+      pack={pack}
+      concerns={[concern]}
+      buttonLabel={t('watch.dismiss')}
+      createAction={dismissHelpRequest}
+    />
+  );
+};
+
+/** The `concerns` about one member, with the button that snoozes them. */
+const ConcernNote = ({pack, concerns}) => {
+  const {t} = useTranslation();
+  const {formatEndTime} = useFormatters();
+  const now = useNow();
+  const snoozeEndsAt = getSnoozeEnd(pack.watch, concerns[0].nodeId);
+  const snoozeProps =
+    snoozeEndsAt === null
+      ? {buttonLabel: t('watch.snooze'), createAction: snoozeMember}
+      : {
+          caption: t('watch.snoozedUntil', {time: formatEndTime(snoozeEndsAt, now)}),
+          buttonLabel: t('watch.resume'),
+          createAction: endSnooze,
+        };
+  return <Note pack={pack} concerns={concerns} {...snoozeProps} />;
 };
 
 const useStyles = createStyleHook(colors => ({

@@ -40,7 +40,7 @@ test('check 1: shows sample content on every tab, calls no service and stores no
   const sampleTextsByTab = {
     Chat: 'Meet at the hut in an hour',
     Map: 'Piet · not moving',
-    Pack: 'Not heard for 1 h',
+    Pack: 'Asked for help 10 min ago',
     Settings: 'RC01_4f2a',
   };
 

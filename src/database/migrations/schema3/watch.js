@@ -36,6 +36,14 @@ export const ADD_WATCH = [
     PRIMARY KEY (packId, nodeId, type)
   )`,
 
+  `CREATE TABLE helpRequests (
+    packId TEXT NOT NULL REFERENCES packs ON DELETE CASCADE,
+    nodeId INTEGER NOT NULL,
+    localId INTEGER NOT NULL,
+    requestedAt INTEGER NOT NULL,
+    PRIMARY KEY (packId, nodeId)
+  )`,
+
   `CREATE TABLE snoozes (
     packId TEXT NOT NULL REFERENCES packs ON DELETE CASCADE,
     nodeId INTEGER NOT NULL,

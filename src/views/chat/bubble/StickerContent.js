@@ -23,14 +23,12 @@ import {showOnMap} from '../../../navigation/routes';
 import {isUrgentSticker} from '../../../protocol/stickers';
 import {selectMember} from '../../../redux/packs';
 import {selectReadOnlyReason, sendMessage} from '../../../redux/threads';
-import {HOUR_MS} from '../../../timeUnits';
+import {HELP_REQUEST_LIFETIME_MS} from '../../../watch/requests';
 import {getStickerIcons} from '../stickerIcons';
 import {useContentSummary} from '../useContentSummary';
 import ReportedFixButton from './ReportedFixButton';
 
 const COMING_TO_YOU = {type: 'sticker', sticker: 'comingToYou'};
-// After this time, the sender's present position says nothing about the request.
-const HELP_REQUEST_LIFETIME_MS = 12 * HOUR_MS;
 
 /** The distance, direction and height from this phone to `fix`, and the age of a stale one. */
 const SenderCourse = ({fix}) => {

@@ -10,7 +10,7 @@ import {isFixCurrent, isFixStale} from '../../../maps/geometry/fixes';
 import {selectOwnFix} from '../../../redux/location';
 import {selectActivePack} from '../../../redux/packs';
 import {selectSosEvents} from '../../../redux/sos';
-import {listMemberConcerns, needsLook} from '../../../watch/concerns';
+import {findMainConcern, needsLook} from '../../../watch/concerns';
 import {listMarkers} from './markers';
 
 const selectMarkers = (state, focus) => {
@@ -28,13 +28,13 @@ const selectFlaggedMembers = state => {
       nodeId,
       memberStatus,
       fix,
-      concern: listMemberConcerns(pack, nodeId)[0],
+      concern: findMainConcern(pack, nodeId),
     }));
 };
 
 /**
- * Returns the active pack's Markers, the urgent ones first. Each also has a `title`, a `caption`, the
- * short `note` of its label or null, `isStale`, `needsLook` and `isUrgent`.
+ * Returns the active pack's Markers, the most urgent first. Each also has a `title`, a `caption`, the
+ * short `note` of its label or null, `isStale`, `needsLook`, `needsHelp` and `isUrgent`.
  */
 export const useMarkers = focus => {
   const {t} = useTranslation();
@@ -71,6 +71,7 @@ export const useMarkers = focus => {
     note: null,
     isStale: false,
     needsLook: false,
+    needsHelp: marker.kind === 'sos',
     isUrgent: marker.kind === 'sos',
     ...getTexts(marker),
   });
@@ -84,6 +85,7 @@ export const useMarkers = focus => {
     return {
       ...marker,
       needsLook: true,
+      needsHelp: concern.type === 'help',
       isUrgent: true,
       // A silent member's label keeps the age of the position.
       note: concern.type === 'silent' ? marker.note : t(`watch.pinNotes.${concern.type}`),
@@ -91,5 +93,8 @@ export const useMarkers = focus => {
     };
   };
 
-  return sortBy(markers.map(addTexts).map(addConcern), marker => !marker.isUrgent);
+  return sortBy(markers.map(addTexts).map(addConcern), [
+    marker => !marker.needsHelp,
+    marker => !marker.isUrgent,
+  ]);
 };
