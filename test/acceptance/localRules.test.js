@@ -68,6 +68,15 @@ describe('the emergency call', () => {
     expect(ana.services.dialer.getDialedNumber()).toBe('119');
   });
 
+  test('has the same number in Settings', async () => {
+    const {view} = await renderSosPack({position: KOSCIUSZKO});
+    await view.pressTab('Settings');
+
+    await view.pressButton('Not an emergency service');
+
+    expect(view.getByText(/In an emergency, call 000/)).toBeOnTheScreen();
+  });
+
   test('is 112 without the location permission', async () => {
     const {view} = await startOwnSos({position: FUJI, locationPermission: 'blocked'});
 

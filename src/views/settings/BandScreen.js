@@ -8,7 +8,7 @@ const BandScreen = () => {
   return (
     <NoticePage
       title={t('settings.band.title')}
-      icon="access-point"
+      illustration="radios"
       headline={t('settings.band.headline')}
       summary={t('settings.band.summary')}
       tips={[
