@@ -8,6 +8,8 @@ import ListRow from './ListRow';
 /** A row of a Section that is one switch, for a press and for a screen reader. */
 const SwitchRow = ({icon, isOn, onChange, ...rowProps}) => {
   const {colors} = useTheme();
+  // In a light theme, Paper's thumb is as white as the card while the switch is off.
+  const thumbProps = isOn ? {} : {thumbColor: colors.textSecondary};
   return (
     <ListRow
       role="switch"
@@ -15,7 +17,7 @@ const SwitchRow = ({icon, isOn, onChange, ...rowProps}) => {
       leading={icon && <Icon name={icon} color={colors.textSecondary} />}
       trailing={
         <View aria-hidden style={styles.control}>
-          <Switch value={isOn} color={colors.primary} />
+          <Switch value={isOn} color={colors.primary} {...thumbProps} />
         </View>
       }
       onPress={() => onChange(!isOn)}

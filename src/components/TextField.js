@@ -10,7 +10,7 @@ const TextField = ({label, hint, errorText, counter, ...inputProps}) => {
   const {colors} = useTheme();
   const styles = useStyles();
   const [isFocused, setFocused] = useState(false);
-  const noteColor = errorText ? colors.danger : colors.textSecondary;
+  const noteColor = errorText ? colors.warning : colors.textSecondary;
   const note = errorText ?? hint;
   return (
     <View style={styles.field}>
@@ -53,7 +53,7 @@ const useStyles = createStyleHook(colors => ({
     fontSize: 18,
   },
   focused: {borderColor: colors.primary},
-  invalid: {borderColor: colors.danger},
+  invalid: {borderColor: colors.warning},
   note: {paddingHorizontal: 4},
 }));
 

@@ -8,12 +8,13 @@ import {useGuardedPress} from './doubleTapGuard';
  */
 const Touchable = ({style, disabled, isRepeatable, onPress, ...pressableProps}) => {
   const handlePress = useGuardedPress(onPress, isRepeatable);
+  const isDimmed = disabled && !pressableProps['aria-busy'];
   return (
     <Pressable
       role="button"
       // Android enables a disabled view again only for false, not for undefined.
       disabled={Boolean(disabled)}
-      style={({pressed}) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({pressed}) => [style, pressed && styles.pressed, isDimmed && styles.disabled]}
       onPress={handlePress}
       {...pressableProps}
     />
