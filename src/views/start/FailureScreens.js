@@ -33,13 +33,13 @@ const ShareDiagnosticsButton = () => {
   );
 };
 
-/** A failure that replaces the navigator, and so has no header. `children` are its buttons. */
-const FailurePage = ({icon, title, message, children}) => {
+/** A failure that replaces the navigator, and so has no header. `actions` go to its Screen. */
+const FailurePage = ({icon, title, message, ...actions}) => {
   const {colors} = useTheme();
   const {top} = useSafeAreaInsets();
   return (
     <>
-      <Screen header={<View style={{height: top}} />} footer={children}>
+      <Screen header={<View style={{height: top}} />} {...actions}>
         <StatusMessage icon={icon} color={colors.warning} title={title} message={message} />
       </Screen>
       <NoticeBar />
@@ -54,24 +54,31 @@ export const StartFailureScreen = () => {
   const [isDialogOpen, setDialogOpen] = useState(false);
 
   const isDeletionFailure = failureCode === 'DELETION_INCOMPLETE';
+  const mainButton =
+    failureCode === 'STORAGE_DAMAGED' ? (
+      <Button label={t('storage.repair')} onPress={() => runCommand(repairStorage())} />
+    ) : (
+      <Button label={t('common.tryAgain')} onPress={() => runCommand(restartApp())} />
+    );
+  const otherButtons = (
+    <>
+      <ShareDiagnosticsButton />
+      <Button
+        label={t('settings.deleteAll.action')}
+        variant="text"
+        onPress={() => setDialogOpen(true)}
+      />
+    </>
+  );
   return (
     <ModalHost>
       <FailurePage
         icon="database-alert-outline"
         title={t(isDeletionFailure ? 'start.deletionFailureTitle' : 'start.failureTitle')}
-        message={t(`errors.${failureCode}`)}>
-        {failureCode === 'STORAGE_DAMAGED' ? (
-          <Button label={t('storage.repair')} onPress={() => runCommand(repairStorage())} />
-        ) : (
-          <Button label={t('common.tryAgain')} onPress={() => runCommand(restartApp())} />
-        )}
-        <ShareDiagnosticsButton />
-        <Button
-          label={t('settings.deleteAll.action')}
-          variant="text"
-          onPress={() => setDialogOpen(true)}
-        />
-      </FailurePage>
+        message={t(`errors.${failureCode}`)}
+        footer={mainButton}
+        secondaryAction={otherButtons}
+      />
       {isDialogOpen && <DeleteAllDataDialog onClose={() => setDialogOpen(false)} />}
     </ModalHost>
   );
@@ -85,15 +92,17 @@ export const CrashScreen = ({onRetry}) => {
     <FailurePage
       icon="alert-circle-outline"
       title={t('start.crashTitle')}
-      message={t('start.crashMessage')}>
-      <Button
-        label={t('start.restart')}
-        icon="restart"
-        isLoading={isPending}
-        onPress={() => runCommand(restartApp(), {onSuccess: onRetry})}
-      />
-      <ShareDiagnosticsButton />
-    </FailurePage>
+      message={t('start.crashMessage')}
+      footer={
+        <Button
+          label={t('start.restart')}
+          icon="restart"
+          isLoading={isPending}
+          onPress={() => runCommand(restartApp(), {onSuccess: onRetry})}
+        />
+      }
+      secondaryAction={<ShareDiagnosticsButton />}
+    />
   );
 };
 
@@ -104,9 +113,8 @@ const FailedScreen = ({onRetry}) => {
   const navigation = useNavigation();
   const {runCommand} = useCommand();
   const isTab = navigation.getState().type === 'tab';
-  const footer = (
+  const otherButtons = (
     <>
-      <Button label={t('common.tryAgain')} onPress={onRetry} />
       <ShareDiagnosticsButton />
       <Button label={t('start.restart')} variant="text" onPress={() => runCommand(restartApp())} />
     </>
@@ -115,7 +123,8 @@ const FailedScreen = ({onRetry}) => {
     <Screen
       isTab={isTab}
       header={<Header hasBackButton={!isTab && navigation.canGoBack()} />}
-      footer={footer}>
+      footer={<Button label={t('common.tryAgain')} onPress={onRetry} />}
+      secondaryAction={otherButtons}>
       <StatusMessage
         icon="alert-circle-outline"
         color={colors.warning}

@@ -22,11 +22,12 @@ const APP_NAME = 'Ridgecall';
 
 const {width, height, majorPath, minorPath} = contourLines;
 
-/** The contour lines of a generated terrain, which fade out toward the bottom of the screen. */
+/** The contour lines of a generated terrain, which fade out above the tagline. */
 const ContourBackdrop = () => {
   const {colors} = useTheme();
+  const isTall = useIsTallLayout();
   return (
-    <View aria-hidden style={styles.backdrop}>
+    <View aria-hidden style={[styles.backdrop, !isTall && styles.compactBackdrop]}>
       <Svg
         width="100%"
         height="100%"
@@ -168,6 +169,7 @@ const styles = StyleSheet.create({
   actions: {gap: 10},
   note: {marginTop: 4},
   backdrop: {position: 'absolute', top: 0, left: 0, right: 0, height: '70%', pointerEvents: 'none'},
+  compactBackdrop: {height: '40%'},
 });
 
 export default StartScreen;
