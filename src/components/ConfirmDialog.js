@@ -8,10 +8,13 @@ import AppText from './AppText';
 import Button from './Button';
 import IconTile from './IconTile';
 import ModalPortal from './ModalPortal';
-import ScrollArea from './ScrollArea';
+import ScrollArea, {useWarningGate} from './ScrollArea';
 import {useIsTallLayout} from './useIsTallLayout';
 
-/** A dialog that is open while it is mounted. Without `onConfirm` it has only the cancel button. */
+/**
+ * A dialog that is open while it is mounted. Without `onConfirm` it has only the cancel button.
+ * One that `isDestructive` can be confirmed only once all its content has been in view.
+ */
 const ConfirmDialog = ({
   icon,
   title,
@@ -31,6 +34,7 @@ const ConfirmDialog = ({
   const {t} = useTranslation();
   const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
   const hasRoom = useIsTallLayout() && keyboardHeight === 0;
+  const warningGate = useWarningGate();
   return (
     <ModalPortal onClose={onCancel}>
       <Modal
@@ -40,7 +44,10 @@ const ConfirmDialog = ({
         contentContainerStyle={styles.dialog}
         onDismiss={onCancel}>
         <View role="dialog" style={styles.body}>
-          <ScrollArea backgroundColor={colors.surface} contentContainerStyle={styles.content}>
+          <ScrollArea
+            warningGate={isDestructive ? warningGate : undefined}
+            backgroundColor={colors.surface}
+            contentContainerStyle={styles.content}>
             {icon && hasRoom && (
               <IconTile icon={icon} color={isDestructive ? colors.danger : undefined} />
             )}
@@ -56,7 +63,7 @@ const ConfirmDialog = ({
                 label={confirmLabel}
                 variant={isDestructive ? 'danger' : 'primary'}
                 isLoading={isPending}
-                disabled={isConfirmDisabled}
+                disabled={isConfirmDisabled || warningGate.isLocked}
                 style={styles.button}
                 onPress={onConfirm}
               />

@@ -9,9 +9,9 @@ import {useIsTallLayout} from './useIsTallLayout';
 /**
  * A header, scrolling content and a footer that stays above the keyboard and the home bar.
  * `secondaryAction` joins the footer where there is room, and otherwise follows the content.
- * On a Home tab (`isTab`) the tab bar already covers the home bar.
+ * On a Home tab (`isTab`) the tab bar already covers the home bar. `warningGate` is ScrollArea's.
  */
-const Screen = ({header, footer, secondaryAction, isTab, children}) => {
+const Screen = ({header, footer, secondaryAction, isTab, warningGate, children}) => {
   const {bottom} = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : bottom;
   const isTall = useIsTallLayout();
@@ -21,7 +21,7 @@ const Screen = ({header, footer, secondaryAction, isTab, children}) => {
     <KeyboardAvoidingArea bottomInset={bottomInset} style={styles.fill}>
       <View style={[styles.fill, {paddingBottom: bottomInset}]}>
         {header}
-        <ScrollArea contentContainerStyle={styles.content}>
+        <ScrollArea warningGate={warningGate} contentContainerStyle={styles.content}>
           {children}
           {!hasRoom && secondaryAction}
         </ScrollArea>

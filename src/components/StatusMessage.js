@@ -4,14 +4,19 @@ import {useTheme} from '../assets/theme';
 import AppText from './AppText';
 import IconTile from './IconTile';
 import Illustration from './illustrations/Illustration';
+import {useIsTallLayout} from './useIsTallLayout';
 
-/** Fills the free space with an empty, loading or error state, under an `icon` or `illustration`. */
+/**
+ * Fills the free space with an empty, loading or error state, under an `illustration`, an `icon`,
+ * or an illustration with the icon as its badge.
+ */
 const StatusMessage = ({icon, illustration, color, title, message, isLoading, children}) => {
   const {colors} = useTheme();
+  const iconSize = useIsTallLayout() ? 80 : 48;
   return (
     <View style={styles.container}>
-      {icon && <IconTile icon={icon} color={color} size={80} />}
-      {illustration && <Illustration name={illustration} />}
+      {illustration && <Illustration name={illustration} icon={icon} color={color} />}
+      {!illustration && icon && <IconTile icon={icon} color={color} size={iconSize} />}
       <View style={styles.texts}>
         <AppText role="heading" aria-live="polite" variant="title" isCentered>
           {title}

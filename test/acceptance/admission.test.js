@@ -105,9 +105,8 @@ test.each([
 
   await commanderView.scanCode(readQrCode(joinerView));
 
-  expect(
-    commanderView.getByText(/is already called Zoë\..* remove the old entry/i),
-  ).toBeOnTheScreen();
+  expect(commanderView.getByText(/is already called Zoë$/)).toBeOnTheScreen();
+  expect(commanderView.getByText(/remove the old entry/)).toBeOnTheScreen();
 });
 
 test("asks for a new card when its nodeId equals a member's", async () => {

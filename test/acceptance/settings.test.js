@@ -61,6 +61,16 @@ describe('the radio card', () => {
     expect(view.getByText(seconds)).toBeOnTheScreen();
     expect(view.getByText(capacity)).toBeOnTheScreen();
   });
+
+  test('promises no texts while the firmware refuses to send', async () => {
+    const {phone, view} = await openSettings();
+    phone.services.radioLink.refuseWrites('RADIO_DUTY_CYCLE');
+
+    await view.runAction(() => phone.sendText('At the fork'));
+
+    expect(view.queryByText(/^Enough for about/)).toBeNull();
+    expect(view.getByText(/^Messages wait for the radio’s own limit/)).toBeOnTheScreen();
+  });
 });
 
 describe('the language', () => {

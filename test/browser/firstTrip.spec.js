@@ -44,7 +44,7 @@ test('two fresh phones go from Start to a confirmed text', async ({openPreview})
   await pressButtons(commander, 'Add member', 'Accept');
   await chooseTripSharing(joiner);
   await joiner.getByText('2 members · Radio connected').waitFor();
-  await commander.getByText('In so far · 1').waitFor();
+  await commander.getByText('Joined so far · 1').waitFor();
   await pressButtons(commander, 'Done');
   await sendText(commander, 'Meet at the hut');
   await preview.advanceTime(MINUTE_MS);

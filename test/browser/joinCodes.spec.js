@@ -6,7 +6,7 @@ import {decodeJoinCard, encodeJoinCard} from '../../src/protocol/joinCard';
 import {generateIdentity} from '../../src/protocol/keys';
 import {decodeWelcomePart, openWelcome} from '../../src/protocol/welcome';
 import {MINUTE_MS, SECOND_MS} from '../../src/timeUnits';
-import {openTab, pressButtons, pressElement} from './support/commonSteps';
+import {openTab, pressButtons, pressElement, readWarnings} from './support/commonSteps';
 import {
   openMember,
   admitMembers,
@@ -63,8 +63,8 @@ const openLargeTextPackTab = async openPreview => {
   return {preview, phone};
 };
 
-test('the join card decodes from a screenshot at 320 dp', async ({openPreview}) => {
-  const preview = await openPreview({scenario: 'paired', ...SMALL_PHONE});
+test('the join card decodes from a screenshot at 320 dp with large text', async ({openPreview}) => {
+  const preview = await openPreview({scenario: 'paired', ...SMALL_PHONE_WITH_LARGE_TEXT});
 
   await openJoinCard(preview.phones[0], WIDEST_CALLSIGN);
 
@@ -114,14 +114,17 @@ test.describe(`at 320 dp and font scale 2, for a commander named ${WIDEST_CALLSI
 
     await pressButtons(phone, 'Add member');
     await scanCard(preview, 'Zoe');
+    await readWarnings(phone, 'Accept');
     await pressButtons(phone, 'Accept', 'Done');
     await openMember(phone, 'Zoe', 'Show welcome', 'Add another member', 'Back');
     await openMember(phone, 'Mara', 'Role and removal', 'Promote to commander', 'Promote');
     await openMember(phone, WIDEST_CALLSIGN, 'Role and removal', 'Demote yourself', 'Cancel');
     await openMember(phone, 'Mara', 'Role and removal', 'Demote to member', 'Demote');
-    await openMember(phone, 'Zoe', 'Role and removal', 'Remove from pack', 'Remove');
-    await pressButtons(phone, 'Leave pack');
+    await openMember(phone, 'Zoe', 'Role and removal', 'Remove from pack');
+    await readWarnings(phone, 'Remove');
+    await pressButtons(phone, 'Remove', 'Leave pack');
     await pressElement(phone.getByRole('radio'));
+    await readWarnings(phone, 'Leave pack');
     await pressButtons(phone, 'Leave pack');
 
     await expect(phone.getByText('No packs yet')).toBeVisible();

@@ -1,5 +1,11 @@
 import {createI18n} from '../../src/locales/i18n';
-import {getButton, pressButtons, pressTab} from './support/commonSteps';
+import {
+  getButton,
+  getScrollHint,
+  pressButtons,
+  pressTab,
+  readWarnings,
+} from './support/commonSteps';
 import {scanCard} from './support/membershipSteps';
 import {SMALL_PHONE, SMALL_PHONE_WITH_LARGE_TEXT} from './support/phoneSizes';
 import {expect, test} from './support/preview';
@@ -14,8 +20,6 @@ const openHomeTab = async (phone, tabKey) => {
   await pressButtons(phone, t('common.continue'));
   await pressTab(phone, t(tabKey));
 };
-
-const getScrollHint = scope => scope.getByTestId('scroll-hint').filter({visible: true});
 
 const expectInView = locator => expect(locator).toBeInViewport({ratio: 0.95});
 
@@ -34,6 +38,34 @@ test('the pairing consent shows its button and its first warning', async ({openP
   await expectInView(phone.getByText(t('pairing.consent.channel')));
 });
 
+test('the pairing consent cannot be given before its last warning was in view', async ({
+  openPreview,
+}) => {
+  const phone = await openConsent(openPreview);
+
+  await expect(getButton(phone, t('pairing.consent.accept.member'))).toBeDisabled();
+  await expectInView(getButton(phone, t('common.readOn')));
+});
+
+test('the pairing consent is enabled when its last warning comes into view', async ({
+  openPreview,
+}) => {
+  const phone = await openConsent(openPreview);
+
+  await readWarnings(phone, t('pairing.consent.accept.member'));
+
+  await expectInView(phone.getByText(t('settings.disclaimer.summary')));
+});
+
+test('the pairing consent stays enabled after scrolling back', async ({openPreview}) => {
+  const phone = await openConsent(openPreview);
+  await readWarnings(phone, t('pairing.consent.accept.member'));
+
+  await phone.getByText(t('pairing.consent.titles.member')).click();
+
+  await expect(getButton(phone, t('pairing.consent.accept.member'))).toBeEnabled();
+});
+
 test('the scroll hint leads to the end of the join card, and disappears', async ({openPreview}) => {
   const {phone} = await openGermanPhone(openPreview, 'paired');
   await pressButtons(phone, t('start.openPacks'), t('packs.join'));
@@ -47,6 +79,16 @@ test('the scroll hint leads to the end of the join card, and disappears', async 
   await expect(getScrollHint(phone)).toHaveCount(0);
 });
 
+test('a form brings its invalid field into view', async ({openPreview}) => {
+  const {phone} = await openGermanPhone(openPreview, 'paired', SMALL_PHONE_WITH_LARGE_TEXT);
+  await pressButtons(phone, t('start.openPacks'), t('packs.create'));
+  await phone.getByLabel(t('packs.name')).fill('Ridge');
+
+  await pressButtons(phone, t('packs.create'));
+
+  await expectInView(phone.getByLabel(t('packs.callsign')));
+});
+
 test('a new pack has Add member in view', async ({openPreview}) => {
   const {phone} = await openGermanPhone(openPreview, 'alone');
 
@@ -55,26 +97,48 @@ test('a new pack has Add member in view', async ({openPreview}) => {
   await expectInView(getButton(phone, t('members.add')));
 });
 
-test('Accept is in view together with its warning', async ({openPreview}) => {
-  const app = await openGermanPhone(openPreview, 'alone');
+const openCardReview = async (openPreview, size) => {
+  const app = await openGermanPhone(openPreview, 'alone', size);
   await openHomeTab(app.phone, 'tabs.pack');
   await pressButtons(app.phone, t('members.add'));
-
   await scanCard(app, 'Zoe');
+  return app.phone;
+};
 
-  await expectInView(getButton(app.phone, t('admission.accept')));
-  await expectInView(app.phone.getByText(t('admission.reviewMessage')));
+test('Accept is in view together with its warning', async ({openPreview}) => {
+  const phone = await openCardReview(openPreview, SMALL_PHONE);
+
+  await expectInView(getButton(phone, t('admission.accept')));
+  await expectInView(phone.getByText(t('admission.reviewMessage')));
+  await expect(getButton(phone, t('admission.accept'))).toBeEnabled();
 });
 
-test('a dialog that scrolls keeps its buttons in view', async ({openPreview}) => {
+test('Accept is disabled while large text keeps its warning out of view', async ({openPreview}) => {
+  const phone = await openCardReview(openPreview, SMALL_PHONE_WITH_LARGE_TEXT);
+
+  await expect(getButton(phone, t('admission.accept'))).toBeDisabled();
+});
+
+const openDeletionDialog = async openPreview => {
   const app = await openGermanPhone(openPreview, 'alone', SMALL_PHONE_WITH_LARGE_TEXT);
   await openHomeTab(app.phone, 'tabs.settings');
-
   await app.pressButton(t('settings.deleteAll.action'));
+  return app.phone.getByRole('dialog');
+};
 
-  const dialog = app.phone.getByRole('dialog');
+test('a dialog that scrolls keeps its buttons in view', async ({openPreview}) => {
+  const dialog = await openDeletionDialog(openPreview);
+
   await expectInView(getButton(dialog, t('common.cancel')));
   await expectInView(getScrollHint(dialog));
+});
+
+test('a deletion cannot be confirmed before its whole dialog was in view', async ({
+  openPreview,
+}) => {
+  const dialog = await openDeletionDialog(openPreview);
+
+  await expect(getButton(dialog, t('settings.deleteAll.confirm'))).toBeDisabled();
 });
 
 test('a sheet that scrolls keeps its button in view', async ({openPreview}) => {

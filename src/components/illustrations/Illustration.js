@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {G, Path} from 'react-native-svg';
 
 import {useTheme} from '../../assets/theme';
+import Icon from '../Icon';
 import {JoiningScene, RadiosScene} from './deviceScenes';
 import {
   CampScene,
@@ -33,6 +34,7 @@ const WIDTH = 300;
 const HEIGHT = 200;
 const MIN_DISPLAY_HEIGHT = 80;
 const MAX_DISPLAY_HEIGHT = 220;
+const BADGE_SIZE = 56;
 const CONTOUR_COUNT = 8;
 const MAJOR_CONTOUR_INTERVAL = 3;
 
@@ -93,11 +95,22 @@ const Drawing = memo(({name}) => {
   );
 });
 
+const StatusBadge = ({icon, color}) => {
+  const {colors} = useTheme();
+  const tint = {backgroundColor: color ?? colors.primaryText, borderColor: colors.background};
+  return (
+    <View style={[styles.badge, tint]}>
+      <Icon name={icon} size={26} color={colors.background} />
+    </View>
+  );
+};
+
 /**
  * The scene `name`, a key of SCENES. It takes only the height that its siblings leave free, so it
  * shrinks and then disappears on a small screen, with large text or above the keyboard.
+ * `icon` adds a badge in `color`.
  */
-const Illustration = ({name, isCentered}) => {
+const Illustration = ({name, icon, color, isCentered}) => {
   const [hasSpace, setHasSpace] = useState(false);
   return (
     <View
@@ -105,6 +118,7 @@ const Illustration = ({name, isCentered}) => {
       style={[styles.space, isCentered && styles.centered]}
       onLayout={({nativeEvent}) => setHasSpace(nativeEvent.layout.height >= MIN_DISPLAY_HEIGHT)}>
       {hasSpace && <Drawing name={name} />}
+      {hasSpace && icon && <StatusBadge icon={icon} color={color} />}
     </View>
   );
 };
@@ -112,6 +126,17 @@ const Illustration = ({name, isCentered}) => {
 const styles = StyleSheet.create({
   space: {flexGrow: 1, alignSelf: 'stretch', maxHeight: MAX_DISPLAY_HEIGHT},
   centered: {marginVertical: 'auto'},
+  badge: {
+    position: 'absolute',
+    bottom: 0,
+    alignSelf: 'center',
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    borderRadius: BADGE_SIZE / 2,
+    borderWidth: 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });
 
 export default Illustration;

@@ -34,7 +34,7 @@ const CornerMarkers = () => {
             d={TOP_LEFT_PATH}
             transform={`rotate(${degrees} 50 50)`}
             fill="none"
-            stroke={colors.primary}
+            stroke={colors.white}
             strokeWidth={1.8}
             strokeLinecap="round"
           />
@@ -58,12 +58,17 @@ const ScanErrorBanner = ({error}) => {
       ownTime: formatTimestamp(now, now),
     });
 
+  const formatAdvice = {
+    CARD_EXPIRED: formatExpiry,
+    CALLSIGN_TAKEN: () => t('admission.callsignAdvice'),
+  }[error.code];
+
   return (
     <View style={styles.bannerContainer}>
       <Banner
         icon="alert-circle-outline"
         title={errorText}
-        message={error.code === 'CARD_EXPIRED' ? formatExpiry(error.details) : null}
+        message={formatAdvice?.(error.details)}
       />
     </View>
   );
@@ -90,7 +95,9 @@ const ScannerStep = ({header, step, scanError, progress, onCodeScanned}) => {
         header={header}
         footer={<Button label={t('common.openSettings')} onPress={openSettings} />}>
         <StatusMessage
+          illustration="joining"
           icon="camera-off"
+          color={colors.warning}
           title={t('permissions.camera.title')}
           message={t('permissions.camera.reason')}
         />
@@ -104,6 +111,7 @@ const ScannerStep = ({header, step, scanError, progress, onCodeScanned}) => {
         header={header}
         footer={<Button label={t('common.tryAgain')} onPress={restartCamera} />}>
         <StatusMessage
+          illustration="joining"
           icon="camera-off"
           color={colors.warning}
           title={t('scanner.failedTitle')}

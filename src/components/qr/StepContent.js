@@ -10,14 +10,14 @@ import SegmentBar from './SegmentBar';
 const STEP_COUNT = 2;
 
 /** `children` with the progress and instructions of a step: 1 is the card and 2 the welcome. */
-const StepContent = ({stepNumber, title, message, children}) => {
+const StepContent = ({stepNumber, title, message, onInstructionsLayout, children}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
   // Otherwise instructions above a code would push it off the screen.
   const isTall = useIsTallLayout();
 
   const instructions = title && (
-    <View style={styles.instructions}>
+    <View style={styles.instructions} onLayout={onInstructionsLayout}>
       <AppText role="heading" variant="title">
         {title}
       </AppText>

@@ -13,6 +13,7 @@ import ScannerStep from '../../components/qr/ScannerStep';
 import StepContent from '../../components/qr/StepContent';
 import {useScanCommand} from '../../components/qr/useScanCommand';
 import Screen from '../../components/Screen';
+import {useWarningGate} from '../../components/ScrollArea';
 import StatusMessage from '../../components/StatusMessage';
 import {useBackButton} from '../../components/useBackButton';
 import {useCommand} from '../../components/useCommand';
@@ -104,8 +105,15 @@ const CardReviewStep = ({header, packName, callsign, isPending, onAccept, onReje
   const {colors} = useTheme();
   const styles = useStyles();
   const {t} = useTranslation();
+  const warningGate = useWarningGate();
   const acceptButton = (
-    <Button icon="check" label={t('admission.accept')} isLoading={isPending} onPress={onAccept} />
+    <Button
+      icon="check"
+      label={t('admission.accept')}
+      isLoading={isPending}
+      disabled={warningGate.isLocked}
+      onPress={onAccept}
+    />
   );
   const rejectButton = (
     <Button
@@ -116,18 +124,23 @@ const CardReviewStep = ({header, packName, callsign, isPending, onAccept, onReje
     />
   );
   return (
-    <Screen header={header} footer={acceptButton} secondaryAction={rejectButton}>
+    <Screen
+      header={header}
+      footer={acceptButton}
+      secondaryAction={rejectButton}
+      warningGate={warningGate}>
       <StepContent
         stepNumber={1}
         title={t('admission.reviewTitle', {pack: packName})}
-        message={t('admission.reviewMessage')}>
+        message={t('admission.reviewMessage')}
+        onInstructionsLayout={warningGate.onWarningLayout}>
         <View style={styles.card}>
           <Illustration name="joining" />
           <View style={styles.reviewTexts}>
             <AppText variant="display" isCentered>
               {callsign}
             </AppText>
-            <AppText color={colors.textSecondary} isCentered>
+            <AppText color={colors.textSecondary} isCentered maxFontSizeMultiplier={1.4}>
               {t('admission.reviewRole')}
             </AppText>
           </View>
@@ -181,6 +194,7 @@ const AddMemberScreen = ({navigation}) => {
         header={header}
         footer={<Button label={t('admission.backToMembers')} onPress={goBack} />}>
         <StatusMessage
+          illustration="camp"
           icon="account-group"
           color={colors.warning}
           title={t('admission.fullTitle')}

@@ -7,6 +7,7 @@ import {useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Header from '../../components/Header';
+import Illustration from '../../components/illustrations/Illustration';
 import NameField from '../../components/NameField';
 import Screen from '../../components/Screen';
 import {useCommand} from '../../components/useCommand';
@@ -24,13 +25,17 @@ const CreatePackScreen = ({navigation}) => {
   const [name, setName] = useState('');
   const [callsign, setCallsign] = useState(latestCallsign);
   const [isSubmitted, setSubmitted] = useState(false);
+  const nameInputRef = useRef(null);
   const callsignInputRef = useRef(null);
 
+  // Focus scrolls an invalid field into view.
   const submitForm = () => {
     setSubmitted(true);
-    const error =
-      findNameError(name, MAX_PACK_NAME_LENGTH) ?? findNameError(callsign, MAX_CALLSIGN_LENGTH);
-    if (!error && !isPending) {
+    if (findNameError(name, MAX_PACK_NAME_LENGTH)) {
+      nameInputRef.current.focus();
+    } else if (findNameError(callsign, MAX_CALLSIGN_LENGTH)) {
+      callsignInputRef.current.focus();
+    } else if (!isPending) {
       runCommand(createPack({name, callsign}), {onSuccess: () => openSharingChoice(navigation)});
     }
   };
@@ -44,6 +49,7 @@ const CreatePackScreen = ({navigation}) => {
           {t('packs.createIntro')}
         </AppText>
         <NameField
+          ref={nameInputRef}
           autoFocus
           label={t('packs.name')}
           hint={t('packs.nameHint')}
@@ -63,6 +69,7 @@ const CreatePackScreen = ({navigation}) => {
           onSubmitEditing={submitForm}
         />
       </View>
+      <Illustration isCentered name="singleTent" />
     </Screen>
   );
 };

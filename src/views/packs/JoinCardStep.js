@@ -92,6 +92,7 @@ const JoinCardStep = ({
   const renderExpiredCard = () => (
     <StepContent stepNumber={1}>
       <StatusMessage
+        illustration="joining"
         icon="timer-off-outline"
         color={colors.warning}
         title={t('joining.expiredTitle')}

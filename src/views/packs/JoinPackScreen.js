@@ -8,6 +8,7 @@ import StepContent from '../../components/qr/StepContent';
 import Screen from '../../components/Screen';
 import {useBackButton} from '../../components/useBackButton';
 import {useCommand} from '../../components/useCommand';
+import {useIsTallLayout} from '../../components/useIsTallLayout';
 import {closeScreen, openSharingChoice} from '../../navigation/routes';
 import {MAX_CALLSIGN_LENGTH} from '../../protocol/limits';
 import {findNameError} from '../../protocol/userText';
@@ -20,6 +21,8 @@ const CallsignStep = ({header, initialCallsign, isPending, onSubmit}) => {
   const {t} = useTranslation();
   const [callsign, setCallsign] = useState(initialCallsign);
   const [isSubmitted, setSubmitted] = useState(false);
+  // On a small phone, only the field with its label and hint fits above the keyboard.
+  const hasInstructions = useIsTallLayout();
 
   const submitCallsign = () => {
     setSubmitted(true);
@@ -40,7 +43,7 @@ const CallsignStep = ({header, initialCallsign, isPending, onSubmit}) => {
     <Screen header={header} footer={footer}>
       <StepContent
         stepNumber={1}
-        title={t('joining.callsignTitle')}
+        title={hasInstructions && t('joining.callsignTitle')}
         message={t('joining.callsignMessage')}>
         <CallsignField
           autoFocus

@@ -6,6 +6,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
+import Illustration from '../../components/illustrations/Illustration';
 import LinkRow from '../../components/LinkRow';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
@@ -106,6 +107,7 @@ const PacksScreen = ({navigation, route}) => {
           {t('packs.allReceiving')}
         </AppText>
       )}
+      <Illustration isCentered name="camp" />
     </Screen>
   );
 };

@@ -63,7 +63,7 @@ const SetupHeader = ({title, navigation}) => {
           message={t('pairing.leave.message')}
           confirmLabel={t('pairing.leave.confirm')}
           cancelLabel={t('pairing.leave.stay')}
-          isDestructive
+          isCancelPreferred
           onConfirm={() => closeScreen(navigation)}
           onCancel={() => setDialogOpen(false)}
         />

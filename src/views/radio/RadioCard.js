@@ -9,7 +9,7 @@ import ProgressBar from '../../components/ProgressBar';
 import Section from '../../components/Section';
 import {useFormatters} from '../../components/useFormatters';
 import {useNow} from '../../components/useNow';
-import {selectBudget} from '../../redux/outbox';
+import {selectAirtimeDelay, selectBudget, selectWaitingCount} from '../../redux/outbox';
 import {selectIsBatteryLow, selectIsSetupOutdated} from '../../redux/radio';
 import {HOUR_MS, SECOND_MS} from '../../timeUnits';
 import RadioSummary from './RadioSummary';
@@ -23,6 +23,9 @@ const formatCapacity = ({textCount, photoCount}, t) =>
     photos: t('radio.budget.photoCount', {count: photoCount}),
   });
 
+const selectIsRadioLimited = state =>
+  selectAirtimeDelay(state)?.cause === 'dutyCycle' && selectWaitingCount(state) > 0;
+
 const BudgetMeter = ({budget}) => {
   const {colors} = useTheme();
   const styles = useStyles();
@@ -31,6 +34,16 @@ const BudgetMeter = ({budget}) => {
   const {remainingMs, totalMs, textCount, textSendableAt} = budget;
   const isExhausted = textCount === 0;
   const now = useNow(isExhausted ? SECOND_MS : HOUR_MS);
+  const isRadioLimited = useSelector(selectIsRadioLimited);
+
+  const formatWarning = () => {
+    if (isRadioLimited) {
+      return t('radio.budget.radioLimited');
+    }
+    const countdown = formatCountdown(textSendableAt - now);
+    return isExhausted ? t('radio.budget.exhausted', {countdown}) : null;
+  };
+  const warning = formatWarning();
 
   return (
     <View style={styles.meter}>
@@ -44,10 +57,8 @@ const BudgetMeter = ({budget}) => {
         </AppText>
       </View>
       <ProgressBar fraction={remainingMs / totalMs} label={t('radio.budget.title')} />
-      <AppText variant="caption" color={isExhausted ? colors.warning : colors.textSecondary}>
-        {isExhausted
-          ? t('radio.budget.exhausted', {countdown: formatCountdown(textSendableAt - now)})
-          : formatCapacity(budget, t)}
+      <AppText variant="caption" color={warning ? colors.warning : colors.textSecondary}>
+        {warning ?? formatCapacity(budget, t)}
       </AppText>
     </View>
   );

@@ -1,6 +1,6 @@
 import attempt from 'lodash/attempt';
 import isError from 'lodash/isError';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import TextField from '../../components/TextField';
@@ -15,11 +15,12 @@ const SETTINGS = {
 
 /**
  * The state of a SettingField for `settingName`, 'label' or 'pin'. `submitValue(onValid)` passes the
- * parsed value to `onValid`, or shows why the text is invalid.
+ * parsed value to `onValid`, or focuses the field and shows why its text is invalid.
  */
 export const useSettingField = (settingName, initialText) => {
   const [text, setText] = useState(initialText);
   const [error, setError] = useState(null);
+  const inputRef = useRef(null);
 
   const changeText = newText => {
     setText(newText);
@@ -30,16 +31,17 @@ export const useSettingField = (settingName, initialText) => {
     const result = attempt(SETTINGS[settingName].parseText, text);
     if (isError(result)) {
       setError(result);
+      inputRef.current.focus();
     } else {
       onValid(result);
     }
   };
 
-  return {settingName, initialText, error, changeText, submitValue};
+  return {settingName, initialText, error, inputRef, changeText, submitValue};
 };
 
 export const SettingField = ({
-  field: {settingName, initialText, error, changeText},
+  field: {settingName, initialText, error, inputRef, changeText},
   ...inputProps
 }) => {
   const {t} = useTranslation();
@@ -47,6 +49,7 @@ export const SettingField = ({
   // Uncontrolled: a dialog's portal delivers a new `value` one render late, which moves the cursor.
   return (
     <TextField
+      ref={inputRef}
       label={t(`radio.${settingName}.title`)}
       hint={t(`radio.${settingName}.hint`)}
       errorText={errorText}

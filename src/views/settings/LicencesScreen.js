@@ -11,6 +11,7 @@ import AppText from '../../components/AppText';
 import Header from '../../components/Header';
 import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
+import ScrollArea from '../../components/ScrollArea';
 import Section from '../../components/Section';
 import Sheet from '../../components/Sheet';
 import {SAMPLE_MEDIA_CREDITS} from '../../demo/sampleMedia';
@@ -86,13 +87,13 @@ const LicencesScreen = () => {
   );
 
   return (
-    <>
+    <View style={[styles.screen, {paddingBottom: bottom}]}>
       <Header title={t('settings.licences.title')} />
-      <FlatList
+      <ScrollArea
+        ScrollComponent={FlatList}
         data={licences.packages}
         keyExtractor={library => library.name}
         renderItem={renderLibrary}
-        style={{marginBottom: bottom}}
         contentContainerStyle={styles.content}
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
@@ -103,11 +104,12 @@ const LicencesScreen = () => {
         }
       />
       {openLicence && <LicenceSheet {...openLicence} onClose={() => setOpenLicence(null)} />}
-    </>
+    </View>
   );
 };
 
 const useStyles = createStyleHook(colors => ({
+  screen: {flex: 1},
   content: {padding: 16},
   header: {gap: 16},
   row: {backgroundColor: colors.surface},

@@ -1,5 +1,5 @@
 import {SECOND_MS} from '../../../src/timeUnits';
-import {pressElement} from '../support/commonSteps';
+import {pressElement, readWarnings} from '../support/commonSteps';
 import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
 import {test} from '../support/preview';
 import {openStart} from '../support/settingsSteps';
@@ -42,6 +42,33 @@ test('pairing a factory radio', async ({openPreview}) => {
 
   await app.advanceTime(OPERATION_MS);
   await app.captureState('pairing/ready', 'Your radio is ready');
+});
+
+test('the reasons behind the permission prompts', async ({openPreview}) => {
+  const app = await openStart(openPreview);
+  await app.setControls({
+    permissions: {bluetooth: 'denied', notifications: 'denied', location: 'denied'},
+  });
+  await app.runInPhone(({services: {permissions}}) => {
+    const {requestPermission} = permissions;
+    permissions.requestPermission = async name => {
+      await new Promise(resolve => (window.answerPrompt = resolve));
+      return requestPermission(name);
+    };
+  });
+  const answerPrompt = () => app.runInPhone(() => window.answerPrompt());
+
+  await app.pressButton('Pair radio');
+  await app.captureState('pairing/bluetooth-reason', 'Connect to your radio');
+
+  await answerPrompt();
+  await runOperation(app, OWN_RADIO);
+  await runOperation(app, 'Set up radio');
+  await app.pressButton('Done');
+  await app.captureState('pairing/notifications-reason', 'Hear an SOS in your pocket');
+
+  await answerPrompt();
+  await app.captureState('pairing/location-reason', 'Let your pack find you');
 });
 
 test('pairing problems', async ({openPreview}) => {
@@ -89,6 +116,10 @@ test('the radio screen', async ({openPreview}) => {
   const app = await openRadioScreen(openPreview);
   await app.captureState('radio/connected', 'Make it beep');
 
+  await app.pressButton('Change label');
+  await app.captureState('radio/change-label', 'Save label');
+  await app.pressButton('Cancel');
+
   await app.pressButton('Change PIN');
   await app.phone.getByRole('textbox', {name: 'PIN'}).fill('4829');
   await app.pressButton('Save PIN');
@@ -130,6 +161,10 @@ test('a repeater, and forgetting the radio', async ({openPreview}) => {
 
   await app.pressButton('Forget radio');
   await app.captureState('radio/none', 'No radio paired');
+
+  await app.pressButton('Pair radio');
+  await runOperation(app, OWN_RADIO);
+  await app.captureState('pairing/already-set-up', 'This radio is already set up');
 });
 
 test('preparing radios', async ({openPreview}) => {
@@ -177,6 +212,7 @@ test('preparing radios in German, on a small phone with large text', async ({ope
   await runOperation(app, SPARE_RADIO);
   await app.captureState('pairing/small-batch-consent', 'Kürzel');
 
+  await readWarnings(app.phone, 'Funkgerät einrichten');
   await runOperation(app, 'Funkgerät einrichten');
   await app.captureState('pairing/small-batch-ready', 'RC01 ist bereit');
 });

@@ -69,6 +69,7 @@ test('the states of the radio card', async ({openPreview}) => {
 test('the pages of Settings', async ({openPreview}) => {
   const app = await openStart(openPreview, {scenario: 'alone'});
   await app.openSettings();
+  await capturePage(app, 'Appearance', 'settings/appearance');
   await capturePage(app, 'Language', 'settings/language');
   await capturePage(app, 'Morse speed', 'settings/morse-speed');
   await capturePage(app, 'Alerts', 'settings/alerts-on');
@@ -92,6 +93,9 @@ test('the pages of Settings', async ({openPreview}) => {
 
   await app.pressButton('Open-source licences');
   await app.captureState('settings/licences', 'FFmpeg');
+  await app.pressButton('FFmpeg');
+  await app.captureState('settings/licence-lgpl', 'Version 2.1, February 1999');
+  await app.page.mouse.click(10, 50);
   await app.pressButton('@noble/ciphers');
   await app.captureState('settings/licence-text', 'Permission is hereby granted');
 });
@@ -103,4 +107,7 @@ test('Settings on a small phone with large text', async ({openPreview}) => {
   await capturePage(app, 'Meshtastic_', 'settings/small-radio');
   await capturePage(app, 'Morse speed', 'settings/small-morse-speed');
   await app.capture('settings/small-rows');
+
+  await app.pressButton('Delete all data');
+  await app.captureState('settings/small-delete-all-data', 'Read on');
 });

@@ -1,5 +1,8 @@
+import {waitUntilSettled} from './settling';
+
 // Longer than the timeout in src/components/doubleTapGuard.js.
 const MIN_PRESS_INTERVAL_MS = 420;
+const SCROLL_DURATION_MS = 1000;
 
 /** An init script that records the time of each document's last click. */
 export const recordClickTimes = () => {
@@ -29,6 +32,18 @@ export const getButton = (scope, name) => scope.getByRole('button', {name, exact
 export const pressButtons = async (scope, ...names) => {
   for (const name of names) {
     await pressElement(getButton(scope, name));
+  }
+};
+
+export const getScrollHint = scope => scope.getByTestId('scroll-hint').filter({visible: true});
+
+/** Presses "Read on" until the button `name`, which accepts a warning, is enabled. */
+export const readWarnings = async (scope, name) => {
+  const button = getButton(scope, name);
+  await button.evaluate(waitUntilSettled);
+  while (await button.isDisabled()) {
+    await getScrollHint(scope).last().click();
+    await button.page().waitForTimeout(SCROLL_DURATION_MS);
   }
 };
 

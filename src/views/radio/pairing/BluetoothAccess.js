@@ -115,6 +115,7 @@ export const BluetoothProblem = ({errorCode, onRetry}) => {
   return (
     <Screen footer={settingsButton || retryButton}>
       <StatusMessage
+        illustration="radios"
         icon={icon}
         color={colors.warning}
         title={t(titleKey)}

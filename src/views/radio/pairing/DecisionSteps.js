@@ -2,19 +2,33 @@
 import {useTranslation} from 'react-i18next';
 
 import {useTheme} from '../../../assets/theme';
+import {useWarningGate} from '../../../components/ScrollArea';
 import StatusMessage from '../../../components/StatusMessage';
 import TipList from '../../../components/TipList';
 import {useErrorText} from '../../../components/useErrorText';
-import {useIsTallLayout} from '../../../components/useIsTallLayout';
 import {createFirmwareError} from '../../../radio/rules/support';
 import {SavedPinReminder} from '../SavedPinList';
 import {CandidateCard, StepScreen, useSafetyNotice} from './StepParts';
 
-const DecisionPage = ({icon, color, title, message, tips, children, ...buttonProps}) => {
-  const showsIcon = useIsTallLayout();
+const DecisionPage = ({
+  illustration = 'radios',
+  icon,
+  title,
+  message,
+  tips,
+  children,
+  ...stepProps
+}) => {
+  const {colors} = useTheme();
   return (
-    <StepScreen {...buttonProps}>
-      <StatusMessage icon={showsIcon && icon} color={color} title={title} message={message} />
+    <StepScreen {...stepProps}>
+      <StatusMessage
+        illustration={illustration}
+        icon={icon}
+        color={colors.warning}
+        title={title}
+        message={message}
+      />
       {tips && <TipList tips={tips} />}
       {children}
     </StepScreen>
@@ -22,13 +36,11 @@ const DecisionPage = ({icon, color, title, message, tips, children, ...buttonPro
 };
 
 export const FirmwareStep = ({flow: {radio, info, selectRadio, returnToScan}}) => {
-  const {colors} = useTheme();
   const {t} = useTranslation();
   const errorText = useErrorText(createFirmwareError(info));
   return (
     <DecisionPage
       icon="update"
-      color={colors.warning}
       title={t('pairing.firmware.title')}
       message={errorText}
       tips={[
@@ -44,12 +56,11 @@ export const FirmwareStep = ({flow: {radio, info, selectRadio, returnToScan}}) =
 };
 
 export const OtherModelStep = ({flow: {completeStep, returnToScan}}) => {
-  const {colors} = useTheme();
   const {t} = useTranslation();
+  const warningGate = useWarningGate();
   return (
     <DecisionPage
-      icon="help-circle-outline"
-      color={colors.warning}
+      icon="help"
       title={t('pairing.otherModel.title')}
       message={t('pairing.otherModel.message')}
       tips={[
@@ -57,6 +68,8 @@ export const OtherModelStep = ({flow: {completeStep, returnToScan}}) => {
         {icon: 'clipboard-check-outline', text: t('pairing.otherModel.testTip')},
       ]}
       proceedLabel={t('pairing.otherModel.accept')}
+      proceedVariant="secondary"
+      warningGate={warningGate}
       onProceed={completeStep}
       onChooseAnother={returnToScan}
     />
@@ -64,9 +77,9 @@ export const OtherModelStep = ({flow: {completeStep, returnToScan}}) => {
 };
 
 export const InUseStep = ({flow: {purpose, info, knownRadio, completeStep, returnToScan}}) => {
-  const {colors} = useTheme();
   const {t} = useTranslation();
-  const {safetyNotice, acceptSafetyNotice} = useSafetyNotice();
+  const {safetyTips, acceptSafetyNotice} = useSafetyNotice();
+  const warningGate = useWarningGate();
   const isRepeater = info.role === 'repeater';
 
   const handleProceed = () => {
@@ -76,8 +89,8 @@ export const InUseStep = ({flow: {purpose, info, knownRadio, completeStep, retur
 
   return (
     <DecisionPage
-      icon={isRepeater ? 'radio-tower' : 'account-question-outline'}
-      color={colors.warning}
+      illustration={isRepeater ? 'repeater' : 'radios'}
+      icon={isRepeater ? 'exclamation-thick' : 'account-question-outline'}
       title={t(`pairing.inUse.titles.${info.role}`)}
       message={
         isRepeater
@@ -86,10 +99,11 @@ export const InUseStep = ({flow: {purpose, info, knownRadio, completeStep, retur
       }
       proceedLabel={t(purpose === 'member' ? 'pairing.inUse.adopt' : 'pairing.inUse.change')}
       proceedVariant={isRepeater || purpose !== 'member' ? 'danger' : 'primary'}
+      warningGate={warningGate}
       onProceed={handleProceed}
       onChooseAnother={returnToScan}>
       <CandidateCard radio={knownRadio} />
-      {safetyNotice}
+      {safetyTips.length > 0 && <TipList tips={safetyTips} />}
     </DecisionPage>
   );
 };
@@ -103,8 +117,7 @@ export const FailureStep = ({
   const isPartlyChanged = setupStage !== null;
   return (
     <DecisionPage
-      icon={!isPartlyChanged && 'alert-circle-outline'}
-      color={colors.warning}
+      icon="exclamation-thick"
       title={t(`pairing.failureTitles.${operationStep}`)}
       message={errorText}
       tips={

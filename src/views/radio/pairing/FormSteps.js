@@ -3,11 +3,12 @@ import maxBy from 'lodash/maxBy';
 import omit from 'lodash/omit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import Illustration from '../../../components/illustrations/Illustration';
+import {useWarningGate} from '../../../components/ScrollArea';
 import TipList from '../../../components/TipList';
-import {useIsTallLayout} from '../../../components/useIsTallLayout';
 import {FIRST_NUMBERED_LABEL, getNextLabel, suggestLabel} from '../../../radio/rules/label';
 import {generatePin} from '../../../radio/rules/pin';
 import {selectKnownRadios, selectPairedRadio} from '../../../redux/radio';
@@ -65,30 +66,23 @@ export const ConsentStep = ({
   const {t} = useTranslation();
   const role = getRadioRole(purpose);
   const labelField = useSettingField('label', batch?.nextLabel ?? suggestLabel(info, role));
-  const {safetyNotice, acceptSafetyNotice} = useSafetyNotice();
-  const isTall = useIsTallLayout();
+  const {safetyTips, acceptSafetyNotice} = useSafetyNotice();
+  const warningGate = useWarningGate();
 
   const handleLabel = label => {
     acceptSafetyNotice();
     startSetup(label);
   };
 
-  const warnings = (
-    <>
-      <TipList
-        tips={[
-          {icon: 'swap-horizontal', text: t('pairing.consent.channel')},
-          {icon: 'restore', text: t('pairing.consent.reset')},
-        ]}
-      />
-      {safetyNotice}
-    </>
-  );
-  // Where the page must scroll, the field with its suggested label gives way to the warnings.
-  const isFieldFirst = isTall && !safetyNotice;
+  const warnings = [
+    {icon: 'swap-horizontal', text: t('pairing.consent.channel')},
+    {icon: 'restore', text: t('pairing.consent.reset')},
+    ...safetyTips,
+  ];
   return (
     <StepScreen
       proceedLabel={t(`pairing.consent.accept.${role}`)}
+      warningGate={warningGate}
       onProceed={() => labelField.submitValue(handleLabel)}
       onChooseAnother={returnToScan}>
       <BandCard />
@@ -97,9 +91,10 @@ export const ConsentStep = ({
         message={t(`pairing.consent.purposes.${purpose}`)}
       />
       <CandidateCard radio={knownRadio} />
-      {!isFieldFirst && warnings}
+      <View onLayout={warningGate.onWarningLayout}>
+        <TipList tips={warnings} />
+      </View>
       <SettingField field={labelField} />
-      {isFieldFirst && warnings}
     </StepScreen>
   );
 };

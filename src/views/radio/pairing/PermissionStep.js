@@ -11,7 +11,10 @@ import {useCommand} from '../../../components/useCommand';
 import {useIsScreenVisible} from '../../../components/useIsScreenVisible';
 import {requestPermission} from '../../../redux/permissions';
 
-const ICONS_BY_PERMISSION = {notifications: 'bell-ring-outline', location: 'map-marker-radius'};
+const PICTURES_BY_PERMISSION = {
+  notifications: {illustration: 'chat', icon: 'bell-ring-outline'},
+  location: {illustration: 'route', icon: 'map-marker-radius'},
+};
 
 /** Gives the reason behind the system's prompt. The flow continues whatever the user answers. */
 const PermissionStep = ({flow: {step: permissionName, radio, completeStep}}) => {
@@ -40,7 +43,7 @@ const PermissionStep = ({flow: {step: permissionName, radio, completeStep}}) => 
         />
       </Section>
       <StatusMessage
-        icon={ICONS_BY_PERMISSION[permissionName]}
+        {...PICTURES_BY_PERMISSION[permissionName]}
         title={t(`pairing.${permissionName}.title`)}
         message={t(`pairing.${permissionName}.reason`)}
       />

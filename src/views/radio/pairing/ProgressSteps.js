@@ -11,10 +11,11 @@ import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
 import StatusMessage from '../../../components/StatusMessage';
 import TipList from '../../../components/TipList';
+import {useIsTallLayout} from '../../../components/useIsTallLayout';
 import {useScreenAwake} from '../../../components/useScreenAwake';
 import {FACTORY_PIN} from '../../../radio/rules/pin';
 import RadioActivity from './RadioActivity';
-import {StepScreen} from './StepParts';
+import {ActivityLine, getIllustration, StepScreen} from './StepParts';
 
 const STAGES = ['writing', 'restarting', 'verifying'];
 
@@ -41,9 +42,16 @@ const PinCard = ({title, pin, note}) => {
 export const ConnectingStep = ({flow: {radio, knownRadio, returnToScan}}) => {
   const {t} = useTranslation();
   const [pin = FACTORY_PIN, ...earlierPins] = knownRadio?.pins ?? [];
+  const isTall = useIsTallLayout();
+  const title = t('pairing.connecting.title');
+  const footer = (
+    <>
+      {!isTall && <ActivityLine text={title} />}
+      <Button label={t('common.cancel')} variant="secondary" onPress={returnToScan} />
+    </>
+  );
   return (
-    <Screen
-      footer={<Button label={t('common.cancel')} variant="secondary" onPress={returnToScan} />}>
+    <Screen footer={footer}>
       {pin === FACTORY_PIN ? (
         <PinCard
           title={t('pairing.connecting.factoryPinPrompt')}
@@ -57,11 +65,7 @@ export const ConnectingStep = ({flow: {radio, knownRadio, returnToScan}}) => {
           note={earlierPins.length > 0 && t('radio.pin.earlier', {pins: earlierPins.join(', ')})}
         />
       )}
-      <RadioActivity
-        icon="bluetooth-connect"
-        title={t('pairing.connecting.title')}
-        message={radio.name}
-      />
+      {isTall && <RadioActivity icon="bluetooth-connect" title={title} message={radio.name} />}
     </Screen>
   );
 };
@@ -96,7 +100,7 @@ export const SettingUpStep = ({flow: {purpose, setupStage, info, knownRadio}}) =
         <PinCard title={t('pairing.connecting.savedPinPrompt')} pin={newPin} />
       )}
       <StatusMessage
-        illustration={purpose === 'repeater' ? 'repeater' : 'radios'}
+        illustration={getIllustration(purpose)}
         title={t('pairing.setup.title')}
         message={t('pairing.setup.message')}
       />
@@ -130,6 +134,7 @@ export const ReadyStep = ({flow: {purpose, knownRadio, completeStep, returnToSca
   return (
     <StepScreen {...buttonProps}>
       <StatusMessage
+        illustration={getIllustration(purpose)}
         icon="check-bold"
         color={colors.success}
         title={t(`pairing.ready.titles.${purpose}`, {label})}

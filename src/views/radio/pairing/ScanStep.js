@@ -1,6 +1,6 @@
 import compact from 'lodash/compact';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, View} from 'react-native';
+import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {applyOpacity, createStyleHook, useTheme} from '../../../assets/theme';
@@ -16,7 +16,7 @@ import {selectKnownRadio, selectPairedRadio} from '../../../redux/radio';
 import RadioRow from '../RadioRow';
 import RadioSummary from '../RadioSummary';
 import {BluetoothProblem, BluetoothReason, useBluetoothAccess} from './BluetoothAccess';
-import {StepHeading} from './StepParts';
+import {ActivityLine, getIllustration, StepHeading} from './StepParts';
 import {useRadioScan} from './useRadioScan';
 
 const SIGNAL_ICONS = {
@@ -46,8 +46,6 @@ const ScanResultRow = ({radio: {id, name, signalLevel}, onPress}) => {
 };
 
 const ScanResults = ({radios, flow: {purpose, batch, selectRadio}}) => {
-  const {colors} = useTheme();
-  const styles = useStyles();
   const {t} = useTranslation();
   return (
     <>
@@ -60,13 +58,8 @@ const ScanResults = ({radios, flow: {purpose, batch, selectRadio}}) => {
           <ScanResultRow key={radio.id} radio={radio} onPress={() => selectRadio(radio)} />
         ))}
       </Section>
-      <Illustration isCentered name={purpose === 'repeater' ? 'repeater' : 'radios'} />
-      <View style={styles.activity}>
-        <ActivityIndicator aria-hidden color={colors.primary} />
-        <AppText variant="caption" color={colors.textSecondary} style={styles.activityText}>
-          {t('pairing.scan.searching')}
-        </AppText>
-      </View>
+      <Illustration isCentered name={getIllustration(purpose)} />
+      <ActivityLine text={t('pairing.scan.searching')} />
     </>
   );
 };
@@ -157,8 +150,6 @@ const ScanStep = ({flow}) => {
 };
 
 const useStyles = createStyleHook(colors => ({
-  activity: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8},
-  activityText: {flexShrink: 1},
   chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   chip: {
     paddingHorizontal: 10,

@@ -9,12 +9,13 @@ import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
-import TipList from '../../../components/TipList';
 import {useCommand} from '../../../components/useCommand';
 import {showFailure} from '../../../redux/app';
 import {playCandidateBeep} from '../../../redux/pairing';
 import {saveSetting} from '../../../redux/settings';
 import RadioRow from '../RadioRow';
+
+export const getIllustration = purpose => (purpose === 'repeater' ? 'repeater' : 'radios');
 
 export const StepHeading = ({title, message}) => {
   const {colors} = useTheme();
@@ -23,17 +24,39 @@ export const StepHeading = ({title, message}) => {
       <AppText role="heading" variant="title">
         {title}
       </AppText>
-      <AppText color={colors.textSecondary}>{message}</AppText>
+      <AppText color={colors.textSecondary} maxFontSizeMultiplier={1.6}>
+        {message}
+      </AppText>
     </View>
   );
 };
 
-/** A step with a main button. `onChooseAnother` adds the usual `secondaryAction`. */
+export const ActivityLine = ({text}) => {
+  const {colors} = useTheme();
+  return (
+    <View style={styles.activity}>
+      <ActivityIndicator aria-hidden color={colors.primary} />
+      <AppText
+        variant="caption"
+        color={colors.textSecondary}
+        maxFontSizeMultiplier={1.5}
+        style={styles.activityText}>
+        {text}
+      </AppText>
+    </View>
+  );
+};
+
+/**
+ * A step with a main button, which is disabled while `warningGate` is locked. `onChooseAnother` adds
+ * the usual `secondaryAction`.
+ */
 export const StepScreen = ({
   proceedLabel,
   proceedVariant,
   onProceed,
   onChooseAnother,
+  warningGate,
   ...screenProps
 }) => {
   const {t} = useTranslation();
@@ -42,14 +65,22 @@ export const StepScreen = ({
   );
   return (
     <Screen
-      footer={<Button label={proceedLabel} variant={proceedVariant} onPress={onProceed} />}
+      footer={
+        <Button
+          label={proceedLabel}
+          variant={proceedVariant}
+          disabled={warningGate?.isLocked}
+          onPress={onProceed}
+        />
+      }
       secondaryAction={chooseAnotherButton}
+      warningGate={warningGate}
       {...screenProps}
     />
   );
 };
 
-/** Render `safetyNotice`, which is false once a step's button has called `acceptSafetyNotice`. */
+/** `safetyTips` are for a TipList, and are empty once a step has called `acceptSafetyNotice`. */
 export const useSafetyNotice = () => {
   const {t} = useTranslation();
   const {runCommand} = useCommand();
@@ -63,7 +94,7 @@ export const useSafetyNotice = () => {
     },
   ];
   return {
-    safetyNotice: !isAccepted && <TipList title={t('pairing.safety.title')} tips={tips} />,
+    safetyTips: isAccepted ? [] : tips,
     acceptSafetyNotice: () => runCommand(saveSetting('hasAcceptedSafetyNotice', true)),
   };
 };
@@ -104,5 +135,7 @@ export const CandidateCard = ({radio: {name, firmwareVersion}}) => {
 
 const styles = StyleSheet.create({
   heading: {paddingHorizontal: 4, gap: 4},
+  activity: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8},
+  activityText: {flexShrink: 1},
   indicator: {width: TOUCH_TARGET_SIZE},
 });
