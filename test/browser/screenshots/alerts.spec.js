@@ -52,6 +52,8 @@ test('a compass that needs calibration', async ({openPreview}) => {
 
 test('damaged storage', async ({openPreview}) => {
   const app = await openStart(openPreview, {scenario: 'alone'});
+  // A scenario has no membership backup until the app has run for a moment.
+  await app.advanceTime(MINUTE_MS);
   await damageStorage(app, 'truncateDatabase');
   await app.captureState('storage/damaged', 'Keep what is readable');
   await app.pressButton('Keep what is readable');

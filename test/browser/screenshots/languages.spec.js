@@ -1,24 +1,29 @@
-import {createI18n} from '../../../src/locales/i18n';
+import {createI18n, LANGUAGE_NAMES} from '../../../src/locales/i18n';
 import {SECOND_MS} from '../../../src/timeUnits';
-import {getButton, pressButtons, pressTab} from '../support/commonSteps';
+import {
+  getButton,
+  pressButtons,
+  pressElement,
+  pressTab,
+  readWarnings,
+} from '../support/commonSteps';
 import {startHold} from '../support/holdSteps';
+import {scanCard} from '../support/membershipSteps';
+import {SMALL_PHONE} from '../support/phoneSizes';
 import {test} from '../support/preview';
 import {openStart} from '../support/settingsSteps';
 
 const SOS_DELIVERY_MS = 20 * SECOND_MS;
-const GERMAN_VARIANTS = [
-  {variantName: 'de', locale: 'de', fontScale: 1},
+const SETUP_MS = 45 * SECOND_MS;
+const TRANSLATED_LANGUAGES = Object.keys(LANGUAGE_NAMES).filter(language => language !== 'en');
+const VARIANTS = [
+  ...TRANSLATED_LANGUAGES.map(locale => ({variantName: locale, locale, fontScale: 1})),
   {variantName: 'de-large-text', locale: 'de', fontScale: 2},
 ];
-const VARIANTS = [
-  ...GERMAN_VARIANTS,
-  {variantName: 'pl', locale: 'pl', fontScale: 1},
-  {variantName: 'uk', locale: 'uk', fontScale: 1},
-];
 
-/** Opens `scenario` at 320 dp, with steps that take translation keys in place of texts. */
+/** Opens `scenario` on a small phone, with steps that take translation keys in place of texts. */
 const openVariant = async (openPreview, scenario, {variantName, locale, fontScale}) => {
-  const app = await openStart(openPreview, {scenario, locale, fontScale, width: 320, height: 640});
+  const app = await openStart(openPreview, {scenario, locale, fontScale, ...SMALL_PHONE});
   const t = createI18n().getFixedT(locale);
   return {
     ...app,
@@ -67,20 +72,46 @@ const captureSos = async app => {
   await app.captureScreen('incoming-sos', 'sos.incoming.silence');
 };
 
-for (const variant of GERMAN_VARIANTS) {
-  test(`Start and pairing in ${variant.variantName}`, async ({openPreview}) => {
-    const app = await openVariant(openPreview, 'fresh', variant);
-    await app.captureScreen('start', 'start.openDemo');
+const capturePairing = async app => {
+  await app.captureScreen('start', 'start.openDemo');
 
-    await app.pressTranslatedButton('start.pairRadio');
-    await app.captureScreen('pairing-results', 'pairing.scan.nearby');
+  await app.pressTranslatedButton('start.pairRadio');
+  await app.captureScreen('pairing-results', 'pairing.scan.nearby');
 
-    await app.pressButton('Meshtastic_4f2a');
-    await app.captureScreen('pairing-consent', 'pairing.consent.titles.member');
-  });
-}
+  await app.pressButton('Meshtastic_4f2a');
+  await app.captureScreen('pairing-consent', 'pairing.consent.titles.member');
+
+  await readWarnings(app.phone, app.t('pairing.consent.accept.member'));
+  await app.pressTranslatedButton('pairing.consent.accept.member');
+  await app.advanceTime(SETUP_MS);
+  await app.captureScreen('pairing-ready', 'pairing.ready.titles.member');
+  await app.pressTranslatedButton('common.done');
+};
+
+const captureJoining = async app => {
+  await app.pressTranslatedButton('packs.join');
+  await app.phone.getByLabel(app.t('packs.callsign')).fill('Lena');
+  await app.pressTranslatedButton('joining.showCard');
+  await app.captureScreen('join-card', 'joining.scanWelcome');
+  await app.pressTranslatedButton('common.back');
+
+  await app.pressTranslatedButton('packs.create');
+  await app.phone.getByLabel(app.t('packs.name')).fill('Ridge');
+  await app.phone.getByLabel(app.t('packs.callsign')).fill('Lena');
+  await app.pressTranslatedButton('packs.create');
+  await pressElement(app.phone.getByRole('radio').first());
+  await app.pressTranslatedButton('members.add');
+  await scanCard(app, 'Noor');
+  await app.captureScreen('card-review', 'admission.accept');
+};
 
 for (const variant of VARIANTS) {
+  test(`set-up in ${variant.variantName}`, async ({openPreview}) => {
+    const app = await openVariant(openPreview, 'fresh', variant);
+    await capturePairing(app);
+    await captureJoining(app);
+  });
+
   test(`a trip in ${variant.variantName}`, async ({openPreview}) => {
     const app = await openVariant(openPreview, 'trip', variant);
     await captureChat(app);
