@@ -9,6 +9,7 @@ import {JoiningScene, RadiosScene} from './deviceScenes';
 import {
   CampScene,
   ChatScene,
+  DirectChatScene,
   OutboxScene,
   RepeaterScene,
   RouteScene,
@@ -24,6 +25,7 @@ const SCENES = {
   camp: CampScene,
   singleTent: SingleTentScene,
   chat: ChatScene,
+  directChat: DirectChatScene,
   outbox: OutboxScene,
   map: MapScene,
   route: RouteScene,

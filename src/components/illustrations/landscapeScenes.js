@@ -113,6 +113,30 @@ export const ChatScene = () => (
   </>
 );
 
+const Padlock = placement => (
+  <Group {...placement}>
+    <Solid outline="M-16 0v-10a16 16 0 0 1 32 0V0H9v-10a9 9 0 0 0-18 0V0z" />
+    <Solid
+      isAccented
+      outline="M-17 0h34a7 7 0 0 1 7 7v22a7 7 0 0 1-7 7h-34a7 7 0 0 1-7-7V7a7 7 0 0 1 7-7z"
+      shade="M14 0h3a7 7 0 0 1 7 7v22a7 7 0 0 1-7 7h-3z"
+    />
+    <Solid outline="M-2.5 19a5 5 0 1 1 5 0l1 8h-7z" />
+  </Group>
+);
+
+export const DirectChatScene = () => (
+  <>
+    <Peak shape="dome" x={178} scale={0.42} />
+    <Peak x={138} scale={0.56} />
+    <Tent x={44} scale={0.6} />
+    <Tent x={254} scale={0.6} />
+    <DottedLine d="M46 126c2-36 30-60 70-62M254 126c-2-36-30-60-70-62" />
+    <Padlock x={150} y={50} />
+    <Ground />
+  </>
+);
+
 export const OutboxScene = () => (
   <>
     <Peak shape="dome" x={194} scale={0.48} />

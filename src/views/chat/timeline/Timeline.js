@@ -37,7 +37,7 @@ const selectCanWrite = (state, packId) => {
 const EmptyThread = ({thread: {packId, threadId}}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {callsign, color} = useMemberLabel(packId, threadId);
+  const {callsign} = useMemberLabel(packId, threadId);
   const isAlone = useSelector(state => selectIsAlone(state, packId));
   const canWrite = useSelector(state => selectCanWrite(state, packId));
 
@@ -47,8 +47,7 @@ const EmptyThread = ({thread: {packId, threadId}}) => {
   if (threadId !== PACK_THREAD_ID) {
     return (
       <StatusMessage
-        icon="lock"
-        color={color}
+        illustration="directChat"
         title={t('chat.empty.directTitle')}
         message={t('chat.empty.directMessage', {callsign})}
       />
