@@ -43,7 +43,7 @@ const MorseDraftPreview = ({code, alphabetId, errorText, placeholder}) => {
       <View style={styles.card}>
         <AppText
           variant="caption"
-          color={errorText ? colors.danger : colors.textSecondary}
+          color={errorText ? colors.warning : colors.textSecondary}
           aria-live="polite"
           numberOfLines={3}
           maxFontSizeMultiplier={MAX_FONT_SCALE}

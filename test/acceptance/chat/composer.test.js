@@ -43,10 +43,13 @@ describe('text', () => {
     expect(await ana.listTexts()).toEqual([]);
   });
 
-  test('of only white space cannot be sent', async () => {
+  test.each([
+    ['white space', ' \n '],
+    ['a zero-width space', '\u200b'],
+  ])('of only %s cannot be sent', async (_, text) => {
     const {chat} = await startChat(1);
 
-    await chat.typeText('Message', ' \n ');
+    await chat.typeText('Message', text);
 
     expect(chat.queryByRole('button', {name: 'Send'})).not.toBeOnTheScreen();
   });

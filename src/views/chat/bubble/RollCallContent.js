@@ -22,7 +22,7 @@ import RequestCard, {RequestButtons, RequestInset} from './RequestCard';
 /** In the order of the card's rows. */
 const getGroupIcons = colors => ({
   ok: {name: 'check-circle', color: colors.success},
-  needHelp: {name: 'alert-circle', color: colors.danger},
+  needHelp: {name: 'lifebuoy', color: colors.warning},
   received: {name: 'timer-sand', color: colors.textSecondary},
   unanswered: {name: 'timer-sand', color: colors.textSecondary},
   asking: {name: 'radar', color: colors.textSecondary},

@@ -126,7 +126,7 @@ const ByteCounter = ({byteCount}) => {
     return null;
   }
   const isOverLimit = byteCount > MAX_TEXT_BYTES;
-  const color = isOverLimit ? colors.danger : colors.textSecondary;
+  const color = isOverLimit ? colors.warning : colors.textSecondary;
   const label = t('chat.composer.byteCount', {byteCount, maxByteCount: MAX_TEXT_BYTES});
   return (
     <View style={styles.line}>

@@ -61,7 +61,7 @@ const useStyles = createStyleHook(colors => ({
     alignItems: 'flex-end',
     backgroundColor: colors.surfaceVariant,
   },
-  invalid: {outlineStyle: 'solid', outlineWidth: 2, outlineColor: colors.danger},
+  invalid: {outlineStyle: 'solid', outlineWidth: 2, outlineColor: colors.warning},
   textArea: {flex: 1, justifyContent: 'center'},
   placeholder: {position: 'absolute', left: 18, right: 0, pointerEvents: 'none'},
   input: {

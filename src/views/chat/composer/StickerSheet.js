@@ -70,7 +70,12 @@ const StickerSheet = ({onSend, onClose}) => {
   return (
     <Sheet title={t('chat.composer.stickersTitle')} onClose={onClose}>
       <TileGrid tiles={stickerTiles} columnCount={3} />
-      <AppText variant="caption" color={colors.textSecondary} isCentered style={styles.note}>
+      <AppText
+        variant="caption"
+        color={colors.textSecondary}
+        maxFontSizeMultiplier={1.3}
+        isCentered
+        style={styles.note}>
         {t('locate.stickerNote')}
       </AppText>
     </Sheet>
