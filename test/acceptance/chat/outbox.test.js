@@ -1,4 +1,4 @@
-import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
+import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
 import {openThread} from '../../support/appPhone';
 import {PHOTO_CONTENT} from '../../support/testContents';
 import {setUsedBudget} from '../../support/testStorage';
@@ -179,15 +179,39 @@ describe('outbox', () => {
   });
 });
 
-test('a sent photo says that its repair waits for sending time', async () => {
-  const simulation = await createAppPack(2);
-  const [ana, ben] = simulation.phones;
-  ben.radio.setPower(false);
-  await ana.sendContent(PHOTO_CONTENT);
-  await simulation.advanceTime(DELIVERY_TIME_MS);
-  await setUsedBudget(ana, {releaseInMs: HOUR_MS});
+describe('a repair that waits for sending time', () => {
+  const WAIT_TEXT = /^Resending waits for sending time/;
 
-  const chat = await renderChat(simulation, ana);
+  const sendAndExhaustBudget = async (content, {elapsedMs = 0} = {}) => {
+    const simulation = await createAppPack(2);
+    const [ana, ben] = simulation.phones;
+    ben.radio.setPower(false);
+    await ana.sendContent(content);
+    await simulation.advanceTime(DELIVERY_TIME_MS);
+    ana.services.clock.shiftTime(elapsedMs);
+    await setUsedBudget(ana, {releaseInMs: HOUR_MS});
+    return renderChat(simulation, ana);
+  };
 
-  expect(chat.getByText(/^Resending waits for sending time/)).toBeOnTheScreen();
+  test('is stated under a sent photo', async () => {
+    const chat = await sendAndExhaustBudget(PHOTO_CONTENT);
+
+    expect(chat.getByText(WAIT_TEXT)).toBeOnTheScreen();
+  });
+
+  test('is not promised for a photo that is three days old', async () => {
+    const chat = await sendAndExhaustBudget(PHOTO_CONTENT, {elapsedMs: 3 * DAY_MS});
+
+    expect(chat.getByText('0/1')).toBeOnTheScreen();
+    expect(chat.queryByText(WAIT_TEXT)).not.toBeOnTheScreen();
+  });
+
+  test("does not put a photo's countdown in the delivery details of a text", async () => {
+    const chat = await sendAndExhaustBudget({type: 'text', text: 'At the hut'});
+
+    await chat.pressText('0/1');
+
+    expect(chat.getByText('0 of 1 confirmed')).toBeOnTheScreen();
+    expect(chat.queryByText(WAIT_TEXT)).not.toBeOnTheScreen();
+  });
 });

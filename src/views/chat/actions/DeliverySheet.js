@@ -74,8 +74,17 @@ const RecipientList = ({title, packId, deliveries}) => {
   );
 };
 
-const DeliverySheet = ({message: {localId, packId, meter}, onClose}) => {
+const Note = ({text}) => {
   const {colors} = useTheme();
+  return (
+    <AppText variant="caption" color={colors.textSecondary} maxFontSizeMultiplier={1.4}>
+      {text}
+    </AppText>
+  );
+};
+
+const DeliverySheet = ({message, onClose}) => {
+  const {localId, packId, meter} = message;
   const styles = useStyles();
   const {t} = useTranslation();
   const {runCommand} = useCommand();
@@ -96,12 +105,13 @@ const DeliverySheet = ({message: {localId, packId, meter}, onClose}) => {
             {hasRecipients ? t('chat.delivery.summary', meter) : t('chat.delivery.noRecipients')}
           </AppText>
           {hasRecipients && <MeterSegments meter={meter} isWide />}
-          <RepairWaitLabel meter={meter} color={colors.warning} variant="caption" />
-          <AppText variant="caption" color={colors.textSecondary} maxFontSizeMultiplier={1.4}>
-            {t(hasRecipients ? 'chat.delivery.note' : 'chat.delivery.noRecipientsNote')}
-          </AppText>
+          <RepairWaitLabel message={message} variant="caption" />
+          <Note
+            text={t(hasRecipients ? 'chat.delivery.meaning' : 'chat.delivery.noRecipientsNote')}
+          />
         </View>
         <RecipientList title={t('chat.delivery.awaited')} packId={packId} deliveries={awaited} />
+        {awaited.length > 0 && <Note text={t('chat.delivery.note')} />}
         <RecipientList
           title={t('chat.delivery.delivered')}
           packId={packId}

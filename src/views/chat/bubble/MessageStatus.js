@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
 import {useServices} from '../../../components/ServicesContext';
 import {useFormatters} from '../../../components/useFormatters';
 import {useNow} from '../../../components/useNow';
@@ -21,7 +22,16 @@ const DeliveryMeter = ({meter}) => {
   }
   return (
     <View role="img" aria-label={t('chat.delivery.summary', meter)} style={styles.meter}>
-      <MeterSegments meter={meter} />
+      {/* A single segment would look like a battery. */}
+      {meter.recipientCount === 1 ? (
+        <Icon
+          name={meter.ackCount === 1 ? 'check-circle' : 'circle-outline'}
+          size={14}
+          color={colors.secondary}
+        />
+      ) : (
+        <MeterSegments meter={meter} />
+      )}
       <AppText variant="small" color={colors.onOutgoingBubble} style={styles.count}>
         {`${meter.ackCount}/${meter.recipientCount}`}
       </AppText>
@@ -64,9 +74,7 @@ const MessageStatus = ({message}) => {
         {message.content.type === 'morse' ? t('chat.status.morse', {time}) : time}
       </AppText>
       {message.meter && <DeliveryMeter meter={message.meter} />}
-      {message.meter && message.fragmentCount > 1 && (
-        <RepairWaitLabel meter={message.meter} color={colors.warning} />
-      )}
+      {message.meter && <RepairWaitLabel message={message} />}
     </>
   );
 };

@@ -1,16 +1,33 @@
 import {useSelector} from 'react-redux';
 
+import {useTheme} from '../../../assets/theme';
+import {MEDIA_REPAIR_WINDOW_MS} from '../../../protocol/limits';
 import {selectBudget} from '../../../redux/outbox';
 import CountdownLabel from '../CountdownLabel';
 
-/** Says that a sent message, which a recipient may lack, cannot be repaired yet. */
-const RepairWaitLabel = ({meter, ...labelProps}) => {
-  const isIncomplete = meter.ackCount < meter.recipientCount;
-  const endsAt = useSelector(state =>
-    isIncomplete ? selectBudget(state)?.repairSendableAt : null,
-  );
+// The types that the budget's `repairSendableAt` applies to.
+const LARGE_CONTENT_TYPES = ['photo', 'voice', 'route', 'placeList'];
+
+const selectRepairSendableAt = (state, {content, meter, sentAt}) => {
+  const sendableAt = selectBudget(state)?.repairSendableAt;
+  const awaitsRepair =
+    LARGE_CONTENT_TYPES.includes(content.type) &&
+    meter.ackCount < meter.recipientCount &&
+    sendableAt - sentAt < MEDIA_REPAIR_WINDOW_MS;
+  return awaitsRepair ? sendableAt : null;
+};
+
+/** Says that a sent `message`, which a recipient may lack, cannot be repaired yet. */
+const RepairWaitLabel = ({message, variant}) => {
+  const {colors} = useTheme();
+  const endsAt = useSelector(state => selectRepairSendableAt(state, message));
   return endsAt ? (
-    <CountdownLabel textKey="chat.status.repairWait" endsAt={endsAt} {...labelProps} />
+    <CountdownLabel
+      textKey="chat.status.repairWait"
+      endsAt={endsAt}
+      color={colors.warning}
+      variant={variant}
+    />
   ) : null;
 };
 

@@ -11,7 +11,7 @@ const ReportedFixButton = ({nodeId, fix}) => {
   const button = {
     variant: 'translucent',
     icon: 'map-outline',
-    label: t('chat.showOnMap'),
+    label: t('map.showOnMap'),
     onPress: () => showOnMap(navigation, {type: 'point', nodeId, point: fix}),
   };
   return <RequestButtons buttons={[button]} />;

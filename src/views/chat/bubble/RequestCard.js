@@ -5,7 +5,7 @@ import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Icon from '../../../components/Icon';
 
-const CARD_WIDTH = 270;
+export const CARD_WIDTH = 270;
 
 /** The box that holds the answers. */
 export const RequestInset = ({children}) => <View style={useStyles().inset}>{children}</View>;

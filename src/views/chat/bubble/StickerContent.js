@@ -7,7 +7,6 @@ import {useSelector} from 'react-redux';
 
 import {createStyleHook, radius, TOUCH_TARGET_SIZE, useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
-import {bubbleContentStyles} from '../../../components/bubbleContent';
 import Button from '../../../components/Button';
 import Icon from '../../../components/Icon';
 import IconButton from '../../../components/IconButton';
@@ -27,12 +26,14 @@ import {HELP_REQUEST_LIFETIME_MS} from '../../../watch/requests';
 import {getStickerIcons} from '../stickerIcons';
 import {useContentSummary} from '../useContentSummary';
 import ReportedFixButton from './ReportedFixButton';
+import {CARD_WIDTH} from './RequestCard';
 
 const COMING_TO_YOU = {type: 'sticker', sticker: 'comingToYou'};
 
 /** The distance, direction and height from this phone to `fix`, and the age of a stale one. */
 const SenderCourse = ({fix}) => {
   const {colors} = useTheme();
+  const {t} = useTranslation();
   const {formatAge, formatDistance, formatHeightDifference, formatTowards} = useFormatters();
   const ownFix = useOwnFix();
   const now = useNow();
@@ -44,12 +45,17 @@ const SenderCourse = ({fix}) => {
   const facts = [
     bearingDegrees === null ? distance : `${distance} ${formatTowards(bearingDegrees)}`,
     heightDifferenceM !== null && formatHeightDifference(heightDifferenceM),
-    isTargetOld && formatAge(now - fix.fixedAt),
   ];
+  const textProps = {variant: 'caption', color: colors.warning, maxFontSizeMultiplier: 1.3};
   return (
-    <AppText variant="caption" color={colors.warning} maxFontSizeMultiplier={1.3}>
-      {compact(facts).join(' · ')}
-    </AppText>
+    <>
+      <AppText {...textProps}>{compact(facts).join(' · ')}</AppText>
+      {isTargetOld && (
+        <AppText {...textProps}>
+          {t('chat.positionAge', {age: formatAge(now - fix.fixedAt)})}
+        </AppText>
+      )}
+    </>
   );
 };
 
@@ -69,7 +75,7 @@ const Sticker = ({content, children}) => {
         <IconTile icon={icon} color={color} size={40} />
       )}
       <View style={styles.texts}>
-        <AppText variant={isUrgent ? 'title' : 'bodyBold'}>{label}</AppText>
+        <AppText variant={isUrgent ? 'title' : 'heading'}>{label}</AppText>
         {children}
       </View>
     </View>
@@ -97,7 +103,7 @@ const HelpRequest = ({message, onLongPress}) => {
   const showSender = () => showOnMap(navigation, {type: 'member', nodeId});
 
   return (
-    <View style={bubbleContentStyles.fullWidth}>
+    <View style={styles.card}>
       <Sticker content={message.content}>{fix && <SenderCourse fix={fix} />}</Sticker>
       <View style={styles.actions}>
         {canAnswer && (
@@ -114,7 +120,7 @@ const HelpRequest = ({message, onLongPress}) => {
         {fix && canAnswer && (
           <IconButton
             icon="map-outline"
-            label={t('chat.showOnMap')}
+            label={t('map.showOnMap')}
             backgroundColor={colors.surface}
             style={styles.mapButton}
             onPress={showSender}
@@ -124,7 +130,7 @@ const HelpRequest = ({message, onLongPress}) => {
           <Button
             variant="translucent"
             icon="map-outline"
-            label={t('chat.showOnMap')}
+            label={t('map.showOnMap')}
             style={styles.wideButton}
             onPress={showSender}
           />
@@ -138,7 +144,7 @@ const HelpRequest = ({message, onLongPress}) => {
 const LocatedSticker = ({message: {content, senderNodeId, isOwn}}) => {
   const styles = useStyles();
   return (
-    <View style={[bubbleContentStyles.fullWidth, styles.locatedSticker]}>
+    <View style={styles.card}>
       <Sticker content={content}>{!isOwn && <SenderCourse fix={content.fix} />}</Sticker>
       <ReportedFixButton nodeId={senderNodeId} fix={content.fix} />
     </View>
@@ -157,10 +163,10 @@ const StickerContent = ({message, onLongPress}) => {
 
 const useStyles = createStyleHook(colors => ({
   sticker: {marginTop: 2, flexDirection: 'row', alignItems: 'center', gap: 10},
-  locatedSticker: {marginBottom: 4, gap: 10},
+  card: {width: CARD_WIDTH, maxWidth: '100%', marginBottom: 4, gap: 10},
   urgentTile: {padding: 10, borderRadius: radius.button, backgroundColor: colors.warning},
   texts: {flexShrink: 1},
-  actions: {marginTop: 10, marginBottom: 4, flexDirection: 'row', gap: 8},
+  actions: {flexDirection: 'row', gap: 8},
   wideButton: {flex: 1, minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: 8},
   mapButton: {borderRadius: radius.button},
 }));
