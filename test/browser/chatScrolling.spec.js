@@ -69,10 +69,18 @@ test('a late message can be reached several pages back', async ({openPreview}) =
 test('scrolling up loads every page of the history', async ({openPreview}) => {
   const chat = await openChat(openPreview, {scenario: 'full-pack'});
 
-  await expect(async () => {
-    await chat.scrollBy(-3000);
-    await expect(chat.phone.getByText('Yesterday')).toBeInViewport({timeout: 500});
-  }).toPass({intervals: [0]});
+  await chat.scrollUpTo(chat.getButton('62 earlier updates'));
+
+  await expect(chat.timeline.getByText('Yesterday')).toBeInViewport();
+});
+
+test('expanding system lines shows the first of them', async ({openPreview}) => {
+  const chat = await openChat(openPreview, {scenario: 'full-pack'});
+  await chat.scrollUpTo(chat.getButton('62 earlier updates'));
+
+  await chat.pressButton('62 earlier updates');
+
+  await expect(chat.getButton('Show fewer')).toBeInViewport();
 });
 
 test('closing a photo returns to the same position', async ({openPreview}) => {

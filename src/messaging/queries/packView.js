@@ -43,7 +43,8 @@ import {getLiveSharingIntervalMs} from '../positions/liveSharing';
  * @property {Object<number, number>} unreadCountByThreadId
  * @property {{nodeId: number, isNewer: boolean, heardAt: number}[]} otherVersions The senders
  *   whose frames have another version.
- * @property {object[]} urgentMessages The unread urgent stickers: [{localId, senderNodeId, sticker}]
+ * @property {object[]} urgentMessages The unread urgent stickers:
+ *   [{packId, threadId, localId, senderNodeId, sentAt, sticker}]
  * @property {HelpRequest[]} helpRequests The open ones.
  * @property {?number} liveSharingUntil
  * @property {number} liveSharingIntervalMs
@@ -65,7 +66,7 @@ export const buildMemberView = (member, position, report) => ({
 });
 
 const buildStickerView = row => ({
-  ...pick(row, 'localId', 'senderNodeId'),
+  ...pick(row, 'packId', 'threadId', 'localId', 'senderNodeId', 'sentAt'),
   sticker: decodeContent(row).sticker,
 });
 

@@ -10,6 +10,7 @@ import Touchable from '../../components/Touchable';
 import {useLocalRules} from '../../components/useLocalRules';
 import {useNow} from '../../components/useNow';
 import {useScreenBlur} from '../../components/useScreenBlur';
+import {selectAirtimeDelay} from '../../redux/outbox';
 import {selectPacks} from '../../redux/packs';
 import {selectIsRadioConnected} from '../../redux/radio';
 import {selectSosEvents} from '../../redux/sos';
@@ -17,15 +18,21 @@ import {MINUTE_MS} from '../../timeUnits';
 import BandBanner from '../radio/BandBanner';
 import RadioBanner from '../radio/RadioBanner';
 import SosBanners from '../sos/SosBanners';
-import LiveSharingBanner, {SharingChoiceBanner} from './LiveSharingBanner';
+import LiveSharingBanner, {
+  selectNeedsSharingChoice,
+  SharingChoiceBanner,
+} from './LiveSharingBanner';
 import OtherVersionBanner, {selectRecentOtherVersions} from './OtherVersionBanner';
+import UrgentMessageBanner, {selectUrgentMessagesElsewhere} from './UrgentMessageBanner';
 
 const selectHasSeveralBanners = (state, {isBandProhibited, now}) =>
   [
     isBandProhibited,
     selectRecentOtherVersions(state, now).length > 0,
     selectSosEvents(state).length > 0,
-    !selectIsRadioConnected(state),
+    selectUrgentMessagesElsewhere(state).length > 0,
+    !selectIsRadioConnected(state) || selectAirtimeDelay(state) !== null,
+    selectNeedsSharingChoice(state),
     ...selectPacks(state).map(pack => pack.liveSharingUntil !== null),
   ].filter(Boolean).length > 1;
 
@@ -44,6 +51,7 @@ const StatusBanners = () => {
   useScreenBlur(() => setExpanded(false));
   const otherBanners = (
     <>
+      <UrgentMessageBanner />
       <BandBanner />
       <RadioBanner />
       <OtherVersionBanner />

@@ -18,7 +18,7 @@ import {selectLiveSharingStatus, setLiveSharing} from '../../redux/positions';
 
 const MAX_FONT_SCALE = 1.3;
 
-/** It stays for days, so it takes one line while the active pack gets the position. */
+/** It stays for days, so it takes one line unless sharing is paused. */
 const SharingLine = ({pack}) => {
   const {colors} = useTheme();
   const styles = useStyles();
@@ -30,7 +30,9 @@ const SharingLine = ({pack}) => {
   const isActivePack = useSelector(selectActivePackId) === pack.id;
   const statusColor = status === 'running' ? colors.success : colors.warning;
   const isMerged = useContext(MergedBannersContext);
-  const title = t('positionSharing.until', {time: formatEndTime(pack.liveSharingUntil, now)});
+  const title = isActivePack
+    ? t('positionSharing.until', {time: formatEndTime(pack.liveSharingUntil, now)})
+    : t('map.liveSharing.running', {pack: pack.name});
   if (isMerged) {
     return <Banner tone="neutral" icon="access-point" title={title} />;
   }
@@ -42,13 +44,13 @@ const SharingLine = ({pack}) => {
         <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {title}
         </AppText>
-        {(status !== 'running' || !isActivePack) && (
+        {status !== 'running' && (
           <AppText
             variant="caption"
             color={statusColor}
             aria-live="polite"
             maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {t(`map.liveSharing.${status}`, {pack: pack.name})}
+            {t(`map.liveSharing.${status}`)}
           </AppText>
         )}
       </View>
@@ -64,7 +66,7 @@ const SharingLine = ({pack}) => {
   );
 };
 
-const selectNeedsChoice = state => {
+export const selectNeedsSharingChoice = state => {
   const pack = selectActivePack(state);
   return Boolean(pack?.trip) && pack.sharingChoice === null && pack.ownStatus === 'active';
 };
@@ -73,7 +75,7 @@ const selectNeedsChoice = state => {
 export const SharingChoiceBanner = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const needsChoice = useSelector(selectNeedsChoice);
+  const needsChoice = useSelector(selectNeedsSharingChoice);
   return (
     needsChoice && (
       <Banner

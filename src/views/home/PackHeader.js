@@ -1,10 +1,10 @@
 import sumBy from 'lodash/sumBy';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {TOUCH_TARGET_SIZE, useTheme} from '../../assets/theme';
+import {TOUCH_TARGET_SIZE, typography, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import StatusLine from '../../components/StatusLine';
@@ -16,6 +16,8 @@ import {selectSosEvents} from '../../redux/sos';
 import {findIsolation, listFlaggedNodeIds} from '../../watch/concerns';
 import PackSwitcherSheet from '../packs/PackSwitcherSheet';
 import HomeHeader from './HomeHeader';
+
+const MAX_FONT_SCALE = 1.3;
 
 const selectOtherUnreadCount = state =>
   sumBy(
@@ -32,12 +34,37 @@ const getWarning = (t, pack, sosEvents) => {
   return count > 0 ? t('watch.headerCount', {count}) : null;
 };
 
+/** One line. If "Radio connected" does not fit, it wraps out of view. */
+const DefaultStatus = ({isConnected}) => {
+  const {colors} = useTheme();
+  const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
+  const count = useSelector(state => selectActivePack(state)?.memberCount);
+  const height = Math.ceil(typography.caption.lineHeight * Math.min(fontScale, MAX_FONT_SCALE));
+  return (
+    <View style={[styles.statusLine, {height}]}>
+      <StatusLine
+        text={t('common.memberCount', {count})}
+        isOk={isConnected}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      />
+      {isConnected && (
+        <AppText
+          variant="caption"
+          color={colors.textSecondary}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {` · ${t('common.radioConnected')}`}
+        </AppText>
+      )}
+    </View>
+  );
+};
+
 /** The header that names the active pack and switches to another. */
-const PackHeader = ({subtitle}) => {
+const PackHeader = ({subtitle, action}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
   const packName = useSelector(state => selectActivePack(state)?.name);
-  const memberCount = useSelector(state => selectActivePack(state)?.memberCount);
   const otherUnreadCount = useSelector(selectOtherUnreadCount);
   const isConnected = useSelector(selectIsRadioConnected);
   const warning = useSelector(state => {
@@ -46,10 +73,9 @@ const PackHeader = ({subtitle}) => {
   });
   const [isSwitcherOpen, setSwitcherOpen] = useState(false);
 
-  const members = t('common.memberCount', {count: memberCount});
-  const status = isConnected ? `${members} · ${t('common.radioConnected')}` : members;
+  const statusText = warning ?? subtitle;
   return (
-    <HomeHeader>
+    <HomeHeader action={action}>
       <Touchable
         accessibilityHint={t('common.switchPack')}
         style={styles.switcher}
@@ -61,12 +87,16 @@ const PackHeader = ({subtitle}) => {
           <Icon name="chevron-down" size={20} color={colors.textSecondary} />
           <UnreadBadge count={otherUnreadCount} />
         </View>
-        <StatusLine
-          text={warning ?? subtitle ?? status}
-          isOk={isConnected && !warning}
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
-        />
+        {statusText ? (
+          <StatusLine
+            text={statusText}
+            isOk={isConnected && !warning}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          />
+        ) : (
+          <DefaultStatus isConnected={isConnected} />
+        )}
       </Touchable>
       {isSwitcherOpen && <PackSwitcherSheet onClose={() => setSwitcherOpen(false)} />}
     </HomeHeader>
@@ -74,9 +104,10 @@ const PackHeader = ({subtitle}) => {
 };
 
 const styles = StyleSheet.create({
-  switcher: {minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center', paddingRight: 8},
-  titleLine: {flexDirection: 'row', alignItems: 'center', gap: 4},
+  switcher: {minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center'},
+  titleLine: {flexDirection: 'row', alignItems: 'center', gap: 4, paddingRight: 8},
   title: {flexShrink: 1},
+  statusLine: {flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden'},
 });
 
 export default PackHeader;

@@ -35,6 +35,15 @@ describe('timeline', () => {
     expect(chat.getByRole('heading', {name: 'Today'})).toBeOnTheScreen();
   });
 
+  test('names an earlier day whose heading is out of view', async () => {
+    const {chat, ana} = await startLongChat(30);
+
+    ana.services.clock.shiftTime(DAY_MS);
+    await chat.advanceTime(DELIVERY_TIME_MS);
+
+    expect(chat.getByText('Yesterday')).not.toHaveProp('role', 'heading');
+  });
+
   test('starts no new day for a sender whose clock is days behind', async () => {
     const {chat, simulation, ana, ben} = await startChat(2);
     const sentAt = simulation.clock.getTime() - 3 * DAY_MS;
@@ -86,16 +95,29 @@ describe('new messages', () => {
     return chat;
   };
 
+  const receiveWhileHidden = async (chat, sender) => {
+    await chat.pressTab('Pack');
+    await sender.sendText('At the lake');
+    await chat.advanceTime(DELIVERY_TIME_MS);
+    await chat.pressTab('Chat');
+  };
+
   test('get a marker if they arrived while the chat was hidden', async () => {
     const {chat, ben} = await startChat(2);
-    await chat.pressTab('Pack');
-    await ben.sendText('At the lake');
-    await chat.advanceTime(DELIVERY_TIME_MS);
 
-    await chat.pressTab('Chat');
+    await receiveWhileHidden(chat, ben);
 
     expect(chat.getByRole('heading', {name: 'New messages'})).toBeOnTheScreen();
     expect(chat.queryByLabelText('1 unread message')).not.toBeOnTheScreen();
+  });
+
+  test('lose their marker when the user replies', async () => {
+    const {chat, ben} = await startChat(2);
+    await receiveWhileHidden(chat, ben);
+
+    await chat.sendText('See you there');
+
+    expect(chat.queryByRole('heading', {name: 'New messages'})).not.toBeOnTheScreen();
   });
 
   test('get no marker and no notification while the chat is open', async () => {

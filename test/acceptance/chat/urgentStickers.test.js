@@ -1,9 +1,10 @@
 import {HOUR_MS} from '../../../src/timeUnits';
 import {injectMessage} from '../../support/testFrames';
-import {DELIVERY_TIME_MS, scrollToTop, startChat, startLongChat} from './chatSteps';
+import {createAppPack} from '../commonSteps';
+import {DELIVERY_TIME_MS, renderChat, scrollToTop, startChat, startLongChat} from './chatSteps';
 
-const sendSticker = async (chat, phone, sticker) => {
-  await phone.sendContent({type: 'sticker', sticker});
+const sendSticker = async (chat, phone, sticker, options) => {
+  await phone.sendContent({type: 'sticker', sticker}, options);
   await chat.advanceTime(DELIVERY_TIME_MS);
 };
 
@@ -46,6 +47,41 @@ test('the notification of an urgent sticker leads to it, also pages back', async
   await chat.runAction(() => notifications.pressNotification(notifications.listShown()[0]));
 
   expect(chat.getByText('Danger')).toBeOnTheScreen();
+});
+
+describe('the banner of an unread urgent sticker', () => {
+  test('names the newest on another tab, and counts the others', async () => {
+    const {chat, ben, cleo} = await startChat(3);
+    await chat.pressTab('Settings');
+
+    await sendSticker(chat, ben, 'needHelp');
+    await sendSticker(chat, cleo, 'stop');
+
+    expect(chat.getByText('Stop · Cleo · +1')).toBeOnTheScreen();
+  });
+
+  test('leads to a direct thread, and then disappears', async () => {
+    const {chat, ana, ben} = await startChat(2);
+    await sendSticker(chat, ben, 'danger', {to: ana});
+
+    await chat.pressText('Danger · Ben');
+    await chat.advanceTime(DELIVERY_TIME_MS);
+    await chat.pressButton('Back');
+
+    expect(chat.queryByText('Danger · Ben')).not.toBeOnTheScreen();
+  });
+
+  test('leads to another pack', async () => {
+    const simulation = await createAppPack(2);
+    const [ana, ben] = simulation.phones;
+    await simulation.formPack([ana], 'Glacier');
+    const chat = await renderChat(simulation, ana);
+    await sendSticker(chat, ben, 'danger');
+
+    await chat.pressText('Danger · Ben');
+
+    expect(chat.getByText('Danger')).toBeOnTheScreen();
+  });
 });
 
 describe('Need help', () => {

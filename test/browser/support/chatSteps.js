@@ -1,3 +1,5 @@
+import {expect} from '@playwright/test';
+
 import {BUDGET_MS, BUDGET_WINDOW_MS} from '../../../src/radio/airtimeBudget';
 import {injectMessage, injectOtherVersionFrame} from '../../support/testFrames';
 import {getButton, pressButtons} from './commonSteps';
@@ -36,6 +38,15 @@ export const openChat = async (openPreview, options) => {
   const input = phone.getByRole('textbox', {name: 'Message', exact: true}).last();
   const timeline = phone.getByTestId('timeline').last();
 
+  const scrollBy = top =>
+    timeline.evaluate((element, offset) => (element.scrollTop += offset), top);
+
+  const scrollUpTo = locator =>
+    expect(async () => {
+      await scrollBy(-3000);
+      await expect(locator).toBeInViewport({timeout: 500});
+    }).toPass({intervals: [0]});
+
   const restartAfterSql = async sql => {
     await preview.runInPhone(async ({runtime, services}, statement) => {
       await runtime.stop();
@@ -61,7 +72,8 @@ export const openChat = async (openPreview, options) => {
     },
     longPressText: text => timeline.getByText(text).last().click({delay: LONG_PRESS_MS}),
     closeSheet: () => getButton(phone, 'Close').click({position: {x: 20, y: 70}}),
-    scrollBy: top => timeline.evaluate((element, offset) => (element.scrollTop += offset), top),
+    scrollBy,
+    scrollUpTo,
     setRadioPower: isPowered =>
       preview.runInPhone(({getRadio}, value) => getRadio().setPower(value), isPowered),
     /** Calls a method of dev/simulation/simulatedMember.js. */

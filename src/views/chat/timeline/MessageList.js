@@ -4,12 +4,15 @@ import take from 'lodash/take';
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
-import {useDispatch, useStore} from 'react-redux';
+import {useDispatch, useSelector, useStore} from 'react-redux';
 
 import {createStyleHook, useTheme} from '../../../assets/theme';
+import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
 import UnreadBadge from '../../../components/UnreadBadge';
 import {useCommand} from '../../../components/useCommand';
+import {useFormatters} from '../../../components/useFormatters';
+import {useNow} from '../../../components/useNow';
 import {
   evictDistantMessages,
   jumpToMessage,
@@ -17,6 +20,8 @@ import {
   loadOlderPage,
   selectMessage,
 } from '../../../redux/messages';
+import {MINUTE_MS} from '../../../timeUnits';
+import {getTimelineTime, isFirstOfDay} from '../grouping';
 import TimelineRow from './TimelineRow';
 import UnreadChips from './UnreadChips';
 import {useCollapsedRuns} from './useCollapsedRuns';
@@ -27,6 +32,29 @@ import {useUnreadMessages} from './useUnreadMessages';
 const HEIGHT_AROUND_HEADER = 360;
 const VIEWABILITY_CONFIG = {viewAreaCoveragePercentThreshold: 10};
 const MIN_PRECEDING_ROW_COUNT = 10;
+
+/** Names the day of the top row if that is not today and its heading is out of view. */
+const DayChip = ({rowIds, topRowId}) => {
+  const styles = useStyles();
+  const {formatDay, isSameDay} = useFormatters();
+  const now = useNow(MINUTE_MS);
+  const previousId = rowIds[rowIds.indexOf(topRowId) - 1];
+  const message = useSelector(state => selectMessage(state, topRowId));
+  const previousMessage = useSelector(state => selectMessage(state, previousId));
+  if (!message || isFirstOfDay(previousMessage, message, isSameDay)) {
+    return null;
+  }
+  const time = getTimelineTime(message);
+  return (
+    !isSameDay(time, now) && (
+      <View style={styles.dayChip}>
+        <AppText variant="captionBold" maxFontSizeMultiplier={1.3}>
+          {formatDay(time, now)}
+        </AppText>
+      </View>
+    )
+  );
+};
 
 const JumpToNewestButton = ({unreadCount, onPress}) => {
   const {colors} = useTheme();
@@ -54,7 +82,11 @@ const MessageList = ({thread, timeline, header, onOpenActions, onOpenDelivery}) 
   const dispatch = useDispatch();
   const {runCommand} = useCommand();
   const listRef = useRef(null);
-  const {rowIds, togglesById} = useCollapsedRuns(timeline.localIds);
+  const showMessage = useCallback(
+    localId => dispatch(jumpToMessage({...thread, localId})),
+    [dispatch, thread],
+  );
+  const {rowIds, togglesById} = useCollapsedRuns(timeline.localIds, showMessage);
   const scrolling = useScrollPosition({listRef, thread, timeline, rowIds});
   const unread = useUnreadMessages({listRef, thread, rowIds});
 
@@ -67,11 +99,6 @@ const MessageList = ({thread, timeline, header, onOpenActions, onOpenDelivery}) 
       runCommand(loadOlderPage(thread));
     }
   }, [isNearStart, runCommand, thread, timeline.startCursor]);
-
-  const showMessage = useCallback(
-    localId => dispatch(jumpToMessage({...thread, localId})),
-    [dispatch, thread],
-  );
 
   const getItemType = useCallback(
     localId => selectMessage(store.getState(), localId)?.content.type,
@@ -133,13 +160,16 @@ const MessageList = ({thread, timeline, header, onOpenActions, onOpenDelivery}) 
         onViewableItemsChanged={handleViewableItemsChange}
         {...scrolling.listProps}
       />
-      <UnreadChips
-        packId={thread.packId}
-        aboveIds={unread.aboveIds}
-        belowIds={unread.belowIds}
-        onShow={showMessage}
-        onMarkRead={unread.markRead}
-      />
+      <View style={styles.chips}>
+        <UnreadChips
+          packId={thread.packId}
+          aboveIds={unread.aboveIds}
+          belowIds={unread.belowIds}
+          onShow={showMessage}
+          onMarkRead={unread.markRead}
+        />
+        <DayChip rowIds={rowIds} topRowId={topRowId} />
+      </View>
       {!scrolling.isAtEnd && (
         <JumpToNewestButton
           unreadCount={unread.belowIds.length}
@@ -153,6 +183,23 @@ const MessageList = ({thread, timeline, header, onOpenActions, onOpenDelivery}) 
 const useStyles = createStyleHook(colors => ({
   container: {flex: 1},
   header: {padding: 16},
+  chips: {
+    position: 'absolute',
+    top: 8,
+    left: 16,
+    right: 16,
+    alignItems: 'center',
+    gap: 8,
+    pointerEvents: 'box-none',
+  },
+  dayChip: {
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+    borderRadius: 16,
+    pointerEvents: 'none',
+    backgroundColor: colors.floatingSurface,
+    boxShadow: `0 2px 10px ${colors.shadow}`,
+  },
   corner: {position: 'absolute', right: 12, bottom: 8},
   jumpButton: {boxShadow: `0 2px 10px ${colors.shadow}`},
   badge: {position: 'absolute', top: -8, right: -4, pointerEvents: 'none'},

@@ -1,4 +1,3 @@
-import compact from 'lodash/compact';
 import filter from 'lodash/filter';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -9,8 +8,8 @@ import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import IconButton from '../../../components/IconButton';
 import Touchable from '../../../components/Touchable';
-import {useMemberLabel} from '../../../components/useMemberLabel';
 import {selectPack} from '../../../redux/packs';
+import {useNewestUrgentMessage} from '../../home/UrgentMessageBanner';
 
 const JumpButton = ({icon, label, color, style, onPress}) => {
   const styles = useStyles();
@@ -29,20 +28,17 @@ const JumpButton = ({icon, label, color, style, onPress}) => {
   );
 };
 
-/** `message` is one of a pack's `urgentMessages`, and `otherCount` the number of further ones. */
-const UrgentChip = ({packId, message, otherCount, isAbove, onPress}) => {
+const UrgentChip = ({urgentMessages, aboveIds, onShow}) => {
   const {colors} = useTheme();
   const styles = useStyles();
-  const {t} = useTranslation();
-  const {callsign} = useMemberLabel(packId, message.senderNodeId);
-  const labels = [t(`stickers.${message.sticker}`), callsign, otherCount > 0 && `+${otherCount}`];
+  const {message, label} = useNewestUrgentMessage(urgentMessages);
   return (
     <JumpButton
-      icon={isAbove ? 'arrow-up' : 'arrow-down'}
-      label={compact(labels).join(' · ')}
+      icon={aboveIds.includes(message.localId) ? 'arrow-up' : 'arrow-down'}
+      label={label}
       color={colors.onWarning}
       style={[styles.chip, styles.urgentChip]}
-      onPress={onPress}
+      onPress={() => onShow(message.localId)}
     />
   );
 };
@@ -56,42 +52,33 @@ const UnreadChips = ({packId, aboveIds, belowIds, onShow, onMarkRead}) => {
     useSelector(state => selectPack(state, packId)?.urgentMessages),
     ({localId}) => aboveIds.includes(localId) || belowIds.includes(localId),
   );
-  const newestUrgent = urgentMessages.at(-1);
 
+  if (urgentMessages.length > 0) {
+    return <UrgentChip urgentMessages={urgentMessages} aboveIds={aboveIds} onShow={onShow} />;
+  }
   return (
-    <View style={styles.chips}>
-      {newestUrgent && (
-        <UrgentChip
-          packId={packId}
-          message={newestUrgent}
-          otherCount={urgentMessages.length - 1}
-          isAbove={aboveIds.includes(newestUrgent.localId)}
-          onPress={() => onShow(newestUrgent.localId)}
+    aboveIds.length > 0 && (
+      <View style={styles.chip}>
+        <JumpButton
+          icon="arrow-up"
+          label={t('chat.unseenAbove', {count: aboveIds.length})}
+          color={colors.text}
+          onPress={() => onShow(aboveIds[0])}
         />
-      )}
-      {!newestUrgent && aboveIds.length > 0 && (
-        <View style={styles.chip}>
-          <JumpButton
-            icon="arrow-up"
-            label={t('chat.unseenAbove', {count: aboveIds.length})}
-            color={colors.text}
-            onPress={() => onShow(aboveIds[0])}
-          />
-          <IconButton
-            icon="close"
-            label={t('chat.markAsRead')}
-            color={colors.textSecondary}
-            onPress={() => onMarkRead(aboveIds)}
-          />
-        </View>
-      )}
-    </View>
+        <IconButton
+          icon="close"
+          label={t('chat.markAsRead')}
+          color={colors.textSecondary}
+          onPress={() => onMarkRead(aboveIds)}
+        />
+      </View>
+    )
   );
 };
 
 const useStyles = createStyleHook(colors => ({
-  chips: {position: 'absolute', top: 8, maxWidth: '92%', alignSelf: 'center'},
   chip: {
+    maxWidth: '100%',
     minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
     borderRadius: TOUCH_TARGET_SIZE / 2,

@@ -31,9 +31,10 @@ const listRuns = (messages, isSameDay) => {
 
 /**
  * Hides all but the newest line of each run of system lines. Returns the remaining `rowIds`, and
- * by the localId of a run's first row its toggle: {hiddenCount, onPress}.
+ * by the localId of a run's first row its toggle: {hiddenCount, onPress}. The list would grow
+ * upwards out of view, so expanding a run calls `showMessage` with its first localId.
  */
-export const useCollapsedRuns = localIds => {
+export const useCollapsedRuns = (localIds, showMessage) => {
   const {isSameDay} = useFormatters();
   const [expandedIds, setExpandedIds] = useState([]);
   const runs = useSelector(
@@ -54,10 +55,13 @@ export const useCollapsedRuns = localIds => {
         hiddenIds.push(...run.slice(0, -1));
         togglesById[run.at(-1)] = {
           hiddenCount: run.length - 1,
-          onPress: () => setExpandedIds([...expandedIds, ...run]),
+          onPress: () => {
+            setExpandedIds([...expandedIds, ...run]);
+            showMessage(run[0]);
+          },
         };
       }
     }
     return {rowIds: difference(localIds, hiddenIds), togglesById};
-  }, [expandedIds, localIds, runs]);
+  }, [expandedIds, localIds, runs, showMessage]);
 };

@@ -10,6 +10,7 @@ import {compareCursors} from '../../../protocol/threads';
 import {selectMessage} from '../../../redux/messages';
 import {selectPack} from '../../../redux/packs';
 import {listUnreadCursors, markMessagesRead} from '../../../redux/threads';
+import {useOwnMessageListener} from '../useOwnMessageListener';
 
 // FlashList starts at the offset of its last row, and a list that cannot scroll never corrects it.
 const isWholeListVisible = list =>
@@ -17,7 +18,8 @@ const isWholeListVisible = list =>
 
 /**
  * Marks each message as read once it has been in view. Returns the unread ones above and below the
- * view, and `firstUnreadId`: the oldest that was unread when the screen became visible.
+ * view, and `firstUnreadId`: the oldest that was unread when the screen became visible, until the
+ * user sends a message.
  */
 export const useUnreadMessages = ({listRef, thread, rowIds}) => {
   const {packId, threadId} = thread;
@@ -30,6 +32,7 @@ export const useUnreadMessages = ({listRef, thread, rowIds}) => {
   const [unreadCursors, setUnreadCursors] = useState([]);
   const [firstUnreadId, setFirstUnreadId] = useState(null);
   const [offscreenIds, setOffscreenIds] = useState({above: [], below: []});
+  useOwnMessageListener(thread, () => setFirstUnreadId(null));
 
   useEffect(() => {
     if (isVisible) {
