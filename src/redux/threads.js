@@ -12,7 +12,7 @@ import {selectMember, selectPack} from './packs';
 
 const WORDLESS_CONTENTS = [
   ...STICKER_TYPES.map(sticker => ({type: 'sticker', sticker})),
-  ...['photo', 'voice', 'position', 'sos'].map(type => ({type})),
+  ...['photo', 'voice', 'position', 'sos', 'rollCall', 'locate'].map(type => ({type})),
 ];
 
 export const threadsSlice = createSlice({
@@ -22,6 +22,8 @@ export const threadsSlice = createSlice({
     visibleThread: null,
     // By thread key, the number of messages that the user has sent since the start.
     sentCounts: {},
+    // Outlives the search screen, which a jump to a result closes.
+    searchQuery: '',
   },
   reducers: {
     showThread: (state, {payload: thread}) => {
@@ -32,13 +34,16 @@ export const threadsSlice = createSlice({
         state.visibleThread = null;
       }
     },
+    setSearchQuery: (state, {payload: query}) => {
+      state.searchQuery = query;
+    },
     countSentMessage: (state, {payload: threadKey}) => {
       state.sentCounts[threadKey] = (state.sentCounts[threadKey] ?? 0) + 1;
     },
   },
 });
 
-export const {showThread, hideThread} = threadsSlice.actions;
+export const {showThread, hideThread, setSearchQuery} = threadsSlice.actions;
 
 /** The thread that the user is looking at, or null. */
 export const selectForegroundThread = state =>

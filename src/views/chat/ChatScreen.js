@@ -1,93 +1,106 @@
 import {useNavigation} from '@react-navigation/native';
-import omit from 'lodash/omit';
-import sum from 'lodash/sum';
-import take from 'lodash/take';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {useKeyboardState} from 'react-native-keyboard-controller';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {createStyleHook, useTheme} from '../../assets/theme';
-import AppText from '../../components/AppText';
-import Avatar from '../../components/Avatar';
-import Icon from '../../components/Icon';
+import {useTheme} from '../../assets/theme';
+import ActionRow from '../../components/ActionRow';
 import IconButton from '../../components/IconButton';
-import Touchable from '../../components/Touchable';
+import Sheet from '../../components/Sheet';
 import UnreadBadge from '../../components/UnreadBadge';
+import {useIsNarrow} from '../../components/useIsNarrow';
 import {Route} from '../../navigation/routes';
 import {PACK_THREAD_ID} from '../../protocol/threads';
-import {selectActivePackId, selectPack} from '../../redux/packs';
+import {
+  getThreadUnreadCount,
+  getUnreadCount,
+  selectActivePack,
+  selectActivePackId,
+} from '../../redux/packs';
 import PackHeader from '../home/PackHeader';
 import ThreadView from './ThreadView';
 
-const MAX_AVATAR_COUNT = 3;
+const LINKS = [
+  {icon: 'magnify', labelKey: 'search.title', route: Route.MESSAGE_SEARCH},
+  {icon: 'forum-outline', labelKey: 'directThreads.title', route: Route.DIRECT_THREADS},
+];
 
-/** Leads to the pack's direct threads, with the senders of unread ones, and to the search. */
-const ChatToolbar = ({packId}) => {
+const selectDirectUnreadCount = state => {
+  const pack = selectActivePack(state);
+  return pack ? getUnreadCount(pack) - getThreadUnreadCount(pack, PACK_THREAD_ID) : 0;
+};
+
+/** One button for all LINKS, for a header that has no room for more. */
+const LinkMenu = ({directUnreadCount}) => {
   const {colors} = useTheme();
-  const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const unreadCounts = omit(
-    useSelector(state => selectPack(state, packId)?.unreadCountByThreadId),
-    PACK_THREAD_ID,
-  );
-  const unreadNodeIds = Object.keys(unreadCounts).map(Number);
-  const color = unreadNodeIds.length > 0 ? colors.text : colors.textSecondary;
+  const [isOpen, setOpen] = useState(false);
+  const unreadText = directUnreadCount > 0 && t('common.unreadCount', {count: directUnreadCount});
+
+  const openRoute = route => {
+    setOpen(false);
+    navigation.navigate(route);
+  };
 
   return (
-    <View style={styles.toolbar}>
-      <Touchable
-        style={styles.directButton}
-        onPress={() => navigation.navigate(Route.DIRECT_THREADS)}>
-        <Icon name="forum-outline" size={20} color={color} />
-        <AppText
-          variant="captionBold"
-          color={color}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          style={styles.label}>
-          {t('directThreads.title')}
-        </AppText>
-        <View style={styles.avatars}>
-          {take(unreadNodeIds, MAX_AVATAR_COUNT).map(nodeId => (
-            <Avatar key={nodeId} packId={packId} nodeId={nodeId} size={24} />
+    <>
+      <IconButton icon="forum-outline" label={t('chat.menu')} onPress={() => setOpen(true)} />
+      {isOpen && (
+        <Sheet onClose={() => setOpen(false)}>
+          {LINKS.map(({icon, labelKey, route}) => (
+            <ActionRow
+              key={route}
+              icon={icon}
+              label={t(labelKey)}
+              value={route === Route.DIRECT_THREADS && unreadText}
+              valueColor={colors.primaryText}
+              onPress={() => openRoute(route)}
+            />
           ))}
-        </View>
-        <UnreadBadge count={sum(Object.values(unreadCounts))} />
-      </Touchable>
-      <IconButton
-        icon="magnify"
-        label={t('search.title')}
-        color={colors.textSecondary}
-        onPress={() => navigation.navigate(Route.MESSAGE_SEARCH)}
-      />
+        </Sheet>
+      )}
+    </>
+  );
+};
+
+const HeaderLinks = () => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
+  const directUnreadCount = useSelector(selectDirectUnreadCount);
+
+  const renderButton = ({icon, labelKey, route}) => (
+    <IconButton
+      key={route}
+      icon={icon}
+      label={t(labelKey)}
+      onPress={() => navigation.navigate(route)}
+    />
+  );
+
+  return (
+    <View style={styles.links}>
+      {isNarrow ? <LinkMenu directUnreadCount={directUnreadCount} /> : LINKS.map(renderButton)}
+      <UnreadBadge count={directUnreadCount} style={styles.badge} />
     </View>
   );
 };
 
 const ChatScreen = () => {
   const packId = useSelector(selectActivePackId);
-  const isTyping = useKeyboardState(keyboard => keyboard.isVisible);
   return (
     <>
-      <PackHeader />
-      {packId && !isTyping && <ChatToolbar packId={packId} />}
+      <PackHeader action={<HeaderLinks />} />
       {packId && <ThreadView key={packId} packId={packId} threadId={PACK_THREAD_ID} />}
     </>
   );
 };
 
-const useStyles = createStyleHook(colors => ({
-  toolbar: {
-    paddingLeft: 16,
-    paddingRight: 4,
-    flexDirection: 'row',
-    backgroundColor: colors.surface,
-  },
-  directButton: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8},
-  label: {flexShrink: 1, fontSize: 14},
-  avatars: {flexDirection: 'row', gap: 2},
-}));
+const styles = StyleSheet.create({
+  links: {marginLeft: -12, marginRight: 2, flexDirection: 'row'},
+  badge: {position: 'absolute', top: 0, right: 0, pointerEvents: 'none'},
+});
 
 export default ChatScreen;

@@ -4,6 +4,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 
+import {useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import {useMemberLabel} from '../../components/useMemberLabel';
@@ -15,9 +16,11 @@ import ThreadView from './ThreadView';
 
 // On a narrower phone the callsign needs the avatar's space.
 const MIN_WINDOW_WIDTH_FOR_AVATAR = 360;
+const SUBTITLE_PROPS = {variant: 'caption', maxFontSizeMultiplier: 1.2};
 
 /** The header title of a direct thread. */
 const MemberTitle = ({packId, nodeId}) => {
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {callsign, hasLeft} = useMemberLabel(packId, nodeId);
   const lastHeard = useLastHeard(packId, nodeId);
@@ -34,11 +37,11 @@ const MemberTitle = ({packId, nodeId}) => {
         <AppText role="heading" variant="title" numberOfLines={1}>
           {callsign}
         </AppText>
-        <AppText variant="captionBold" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-          {packName}
-        </AppText>
-        <AppText variant="caption" color={lastHeard.color} maxFontSizeMultiplier={1.2}>
-          {hasLeft ? t('chat.formerMember') : lastHeard.text}
+        <AppText {...SUBTITLE_PROPS} color={colors.textSecondary}>
+          {`${packName} · `}
+          <AppText {...SUBTITLE_PROPS} color={lastHeard.color}>
+            {hasLeft ? t('chat.formerMember') : lastHeard.text}
+          </AppText>
         </AppText>
       </View>
     </MemberButton>

@@ -22,7 +22,7 @@ import {foldText, getSearchTerms} from '../../protocol/searchText';
 import {PACK_THREAD_ID} from '../../protocol/threads';
 import {jumpToMessage} from '../../redux/messages';
 import {selectActivePack, selectActivePackId} from '../../redux/packs';
-import {searchMessages} from '../../redux/threads';
+import {searchMessages, setSearchQuery} from '../../redux/threads';
 import MessageRow from './MessageRow';
 import {useContentSummary} from './useContentSummary';
 
@@ -123,8 +123,14 @@ const SearchScreen = ({navigation}) => {
   const {bottom} = useSafeAreaInsets();
   const packId = useSelector(selectActivePackId);
   const packName = useSelector(state => selectActivePack(state)?.name);
-  const [{query, limit}, setRequest] = useState({query: '', limit: RESULTS_PER_PAGE});
+  const query = useSelector(state => state.threads.searchQuery);
+  const [limit, setLimit] = useState(RESULTS_PER_PAGE);
   const result = useSearchResult({packId, query, limit});
+
+  const changeQuery = text => {
+    dispatch(setSearchQuery(text));
+    setLimit(RESULTS_PER_PAGE);
+  };
 
   const showMessage = message => {
     Keyboard.dismiss();
@@ -134,7 +140,7 @@ const SearchScreen = ({navigation}) => {
 
   const loadMoreResults = () => {
     if (result.messages.length === limit) {
-      setRequest({query, limit: limit + RESULTS_PER_PAGE});
+      setLimit(limit + RESULTS_PER_PAGE);
     }
   };
 
@@ -151,10 +157,11 @@ const SearchScreen = ({navigation}) => {
       <Header title={t('search.title')} />
       <SearchField
         autoFocus
+        selectTextOnFocus
         label={t('search.input')}
         value={query}
         maxLength={MAX_TEXT_BYTES}
-        onChangeText={text => setRequest({query: text, limit: RESULTS_PER_PAGE})}
+        onChangeText={changeQuery}
       />
       {isEmpty(result?.messages) ? (
         <ScrollArea contentContainerStyle={[styles.status, {paddingBottom: bottom + 16}]}>

@@ -125,6 +125,8 @@ test('sending a photo', async ({openPreview}) => {
   await chat.capture('media/photo-sent');
   await chat.pressButton('Open photo');
   await chat.capture('media/photo-viewer');
+  await chat.phone.getByRole('img', {name: 'Photo', exact: true}).dblclick({delay: 50});
+  await chat.capture('media/photo-viewer-zoomed');
 
   await chat.setControls({permissions: {camera: 'blocked'}});
   await chat.exhaustBudget(12 * MINUTE_MS);

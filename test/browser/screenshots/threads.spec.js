@@ -2,15 +2,18 @@ import {TRANSLATIONS} from '../../../src/locales/translations';
 import {HOUR_MS, MINUTE_MS} from '../../../src/timeUnits';
 import {PHOTO_CONTENT} from '../../support/testContents';
 import {openChat} from '../support/chatSteps';
+import {pressButtons, pressTab} from '../support/commonSteps';
+import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
 import {expect, test} from '../support/preview';
 
 const {de, en} = TRANSLATIONS;
+const SMALL_GERMAN_PHONE = {...SMALL_PHONE_WITH_LARGE_TEXT, locale: 'de'};
 const VARIANTS = [
-  {suffix: '', texts: en, options: {}},
-  {suffix: '-small-de', texts: de, options: {width: 320, height: 568, locale: 'de', fontScale: 2}},
+  {suffix: '', texts: en, menuButtons: [], options: {}},
+  {suffix: '-small-de', texts: de, menuButtons: [de.chat.menu], options: SMALL_GERMAN_PHONE},
 ];
 
-for (const {suffix, texts, options} of VARIANTS) {
+for (const {suffix, texts, menuButtons, options} of VARIANTS) {
   test(`urgent stickers, search, direct threads and appearance${suffix}`, async ({openPreview}) => {
     const chat = await openChat(openPreview, options);
     const capture = name => chat.capture(`threads-${name}${suffix}`);
@@ -21,6 +24,9 @@ for (const {suffix, texts, options} of VARIANTS) {
     await chat.runAsMember('Jonas', 'sendSticker', 'needHelp');
     await chat.advanceTime(MINUTE_MS);
     await capture('need-help');
+    await chat.pressButton(texts.stickers.comingToYou);
+    await chat.advanceTime(MINUTE_MS);
+    await capture('need-help-answered');
 
     const content = {type: 'sticker', sticker: 'danger'};
     await chat.receiveMessage({
@@ -36,7 +42,7 @@ for (const {suffix, texts, options} of VARIANTS) {
     await urgentChip.click();
     await capture('urgent-late');
 
-    await chat.pressButton(texts.search.title);
+    await pressButtons(chat.phone, ...menuButtons, texts.search.title);
     await capture('search-start');
     await chat.phone.getByRole('searchbox').fill('the');
     await expect(chat.phone.getByText(texts.search.hint)).toBeHidden();
@@ -46,22 +52,60 @@ for (const {suffix, texts, options} of VARIANTS) {
     await capture('search-none');
     await chat.pressButton(texts.common.back);
 
-    await chat.pressButton(new RegExp(texts.directThreads.title));
+    await pressButtons(chat.phone, ...menuButtons, texts.directThreads.title);
     await capture('direct-list');
     await chat.pressButton(/^Mara/);
     await capture('direct-thread');
 
     await chat.openThread();
-    await chat.phone.getByRole('tab', {name: texts.tabs.settings}).click();
+    await pressTab(chat.phone, texts.tabs.settings);
+    await chat.runAsMember('Mara', 'sendSticker', 'danger');
+    await chat.advanceTime(MINUTE_MS);
+    await capture('urgent-banner');
     await chat.pressButton(new RegExp(texts.appearance.title));
     await capture('appearance');
   });
 }
 
-test('the direct threads of a full pack', async ({openPreview}) => {
+test('the menu of a narrow header', async ({openPreview}) => {
+  const chat = await openChat(openPreview, SMALL_GERMAN_PHONE);
+  await chat.pressButton(de.chat.menu);
+  await chat.capture('threads-menu-small-de');
+});
+
+test('the notifications of a locked phone', async ({openPreview}) => {
+  const chat = await openChat(openPreview);
+  await chat.setControls({isLocked: true});
+  await chat.runInHost(({getMember}) => getMember('Mara').radio.setInRange(false));
+  await chat.runAsMember('Mara', 'sendSticker', 'stop');
+  await chat.advanceTime(5 * MINUTE_MS);
+  await chat.runInHost(({getMember}) => getMember('Mara').radio.setInRange(true));
+  await chat.runAsMember('Mara', 'sendText', 'Storm, turn back');
+  await chat.runAsMember('Jonas', 'sendSticker', 'needHelp', {to: 'Lena'});
+  await chat.advanceTime(2 * MINUTE_MS);
+  await expect(chat.systems[0].getByText(/^Written .*: Stop$/)).toBeVisible();
+  await chat.capture('threads-notifications');
+});
+
+test("yesterday's messages and system lines in a full pack", async ({openPreview}) => {
+  const chat = await openChat(openPreview, {scenario: 'full-pack'});
+  await chat.scrollUpTo(chat.phone.getByText('Yesterday'));
+  await chat.capture('threads-earlier-day');
+  await chat.scrollUpTo(chat.getButton('62 earlier updates'));
+  await chat.capture('threads-updates-collapsed');
+  await chat.pressButton('62 earlier updates');
+  await chat.capture('threads-updates-expanded');
+});
+
+test('the direct threads and the search of a full pack', async ({openPreview}) => {
   const chat = await openChat(openPreview, {scenario: 'full-pack'});
   await chat.pressButton(/Direct messages/);
   await chat.capture('threads-direct-list-crowded');
+
+  await pressButtons(chat.phone, 'Back', en.search.title);
+  await chat.phone.getByRole('searchbox').fill('hut');
+  await expect(chat.phone.getByText(en.search.hint)).toBeHidden();
+  await chat.capture('threads-search-crowded');
 });
 
 test('direct threads and search without members, and when they cannot load', async ({

@@ -19,6 +19,7 @@ beforeAll(async () => {
     await ana.sendText(text);
   }
   await ana.sendContent({type: 'sticker', sticker: 'needHelp'});
+  await ana.sendContent({type: 'rollCall'});
   await ana.sendContent({type: 'morse', code: '..-. --- --.'});
 });
 
@@ -41,6 +42,10 @@ test.each([
 
 test('finds a sticker by its label', async () => {
   expect(await findContents('help')).toMatchObject([{sticker: 'needHelp'}]);
+});
+
+test('finds a roll call by its label', async () => {
+  expect(await findContents('roll call')).toMatchObject([{type: 'rollCall'}]);
 });
 
 test('finds Morse by its letters', async () => {
