@@ -9,13 +9,14 @@ import {useFormatters} from '../../components/useFormatters';
 import {useNow} from '../../components/useNow';
 import {isUrgentSticker} from '../../protocol/stickers';
 import {MINUTE_MS} from '../../timeUnits';
+import PhotoThumbnail from '../media/PhotoThumbnail';
 
 /** A message in a list outside its thread. `children` is its summary, and `nodeId` the avatar's. */
 const MessageRow = ({message, nodeId, title, unreadCount = 0, children, onPress}) => {
   const {colors} = useTheme();
   const {formatDay, formatTime, isSameDay} = useFormatters();
   const now = useNow(MINUTE_MS);
-  const {packId, sentAt, content} = message;
+  const {packId, localId, sentAt, content} = message;
   return (
     <Touchable style={styles.row} onPress={onPress}>
       <Avatar packId={packId} nodeId={nodeId} />
@@ -42,6 +43,7 @@ const MessageRow = ({message, nodeId, title, unreadCount = 0, children, onPress}
           <UnreadBadge count={unreadCount} />
         </View>
       </View>
+      {content.type === 'photo' && <PhotoThumbnail key={localId} content={content} />}
     </Touchable>
   );
 };

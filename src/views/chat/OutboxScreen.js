@@ -22,6 +22,7 @@ import {discardDeparture} from '../../redux/membership';
 import {selectDepartures, selectWaitingCount} from '../../redux/outbox';
 import {selectPack} from '../../redux/packs';
 import {selectHasPairedRadio} from '../../redux/radio';
+import PhotoThumbnail from '../media/PhotoThumbnail';
 import CancelMessageDialog from './actions/CancelMessageDialog';
 import CountdownLabel from './CountdownLabel';
 import StatusLabel from './StatusLabel';
@@ -36,7 +37,7 @@ const getReasonIcons = colors => ({
 });
 
 /** `children` are the status lines. Without `onCancel` the card has no button. */
-const OutboxCard = ({destination, time, summary, cancelLabel, onCancel, children}) => {
+const OutboxCard = ({destination, time, summary, thumbnail, cancelLabel, onCancel, children}) => {
   const {colors} = useTheme();
   const styles = useStyles();
   const {formatTimestamp} = useFormatters();
@@ -52,7 +53,12 @@ const OutboxCard = ({destination, time, summary, cancelLabel, onCancel, children
             {formatTimestamp(time, now)}
           </AppText>
         </View>
-        <AppText numberOfLines={3}>{summary}</AppText>
+        <View style={styles.summaryLine}>
+          {thumbnail}
+          <AppText numberOfLines={3} style={styles.summary}>
+            {summary}
+          </AppText>
+        </View>
         {children}
       </View>
       {onCancel && (
@@ -84,6 +90,7 @@ const OutboxEntry = ({entry: {message, reason, sendableAt}, onCancel}) => {
       destination={t(destinationKey, {pack, callsign})}
       time={message.sentAt}
       summary={summary}
+      thumbnail={message.content.type === 'photo' && <PhotoThumbnail content={message.content} />}
       cancelLabel={t('chat.actions.cancel')}
       onCancel={message.canCancel ? () => onCancel(message.localId) : null}>
       {sendableAt === null ? (
@@ -208,6 +215,8 @@ const useStyles = createStyleHook(colors => ({
   entryTexts: {flex: 1, gap: 4},
   destinationLine: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
   destination: {flexShrink: 1},
+  summaryLine: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  summary: {flex: 1},
   progress: {marginTop: 4},
 }));
 

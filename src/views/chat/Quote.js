@@ -4,10 +4,11 @@ import {View} from 'react-native';
 import {createStyleHook, TOUCH_TARGET_SIZE, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import {useMemberLabel} from '../../components/useMemberLabel';
+import PhotoThumbnail from '../media/PhotoThumbnail';
 import {useContentSummary} from './useContentSummary';
 
 /** The sender and summary of `message`. Its `content` is null if it has not arrived. */
-const Quote = ({message: {packId, senderNodeId, content}, numberOfLines = 2, style}) => {
+const Quote = ({message: {packId, localId, senderNodeId, content}, numberOfLines = 2, style}) => {
   const {colors} = useTheme();
   const styles = useStyles();
   const {t} = useTranslation();
@@ -27,6 +28,9 @@ const Quote = ({message: {packId, senderNodeId, content}, numberOfLines = 2, sty
           {summary ?? t('chat.quote.missing')}
         </AppText>
       </View>
+      {content?.type === 'photo' && (
+        <PhotoThumbnail key={localId} content={content} style={styles.thumbnail} />
+      )}
     </View>
   );
 };
@@ -39,6 +43,7 @@ const useStyles = createStyleHook(colors => ({
     flexDirection: 'row',
     backgroundColor: colors.bubbleInset,
   },
+  thumbnail: {marginLeft: 'auto', alignSelf: 'center'},
   stripe: {width: 3},
   texts: {flexShrink: 1, paddingHorizontal: 10, paddingVertical: 6},
 }));

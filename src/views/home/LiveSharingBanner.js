@@ -33,8 +33,9 @@ const SharingLine = ({pack}) => {
   const title = isActivePack
     ? t('positionSharing.until', {time: formatEndTime(pack.liveSharingUntil, now)})
     : t('map.liveSharing.running', {pack: pack.name});
+  const pauseText = status === 'running' ? null : t(`map.liveSharing.${status}`);
   if (isMerged) {
-    return <Banner tone="neutral" icon="access-point" title={title} />;
+    return <Banner tone="neutral" icon="access-point" title={pauseText ?? title} />;
   }
 
   return (
@@ -44,13 +45,13 @@ const SharingLine = ({pack}) => {
         <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {title}
         </AppText>
-        {status !== 'running' && (
+        {pauseText && (
           <AppText
             variant="caption"
             color={statusColor}
             aria-live="polite"
             maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {t(`map.liveSharing.${status}`)}
+            {pauseText}
           </AppText>
         )}
       </View>

@@ -25,7 +25,7 @@ const TILE_SIZE = 40;
 const RESERVED_SIZE = {width: 32, height: 460};
 const MIN_HEIGHT = 96;
 
-/** The airtime of `content`, and any wait for the budget or the radio. */
+/** Any wait for the budget or the radio, and below it the airtime of `content`. */
 const PhotoCost = ({threadId, content}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
@@ -45,14 +45,6 @@ const PhotoCost = ({threadId, content}) => {
   }
   return (
     <Section>
-      <ListRow
-        leading={<IconTile icon="timer-outline" size={TILE_SIZE} />}
-        title={t('photo.cost', {seconds: Math.ceil(cost.airtimeMs / SECOND_MS)})}
-        subtitle={t('photo.budget', {
-          remainingSeconds: Math.floor(budget.remainingMs / SECOND_MS),
-          totalSeconds: budget.totalMs / SECOND_MS,
-        })}
-      />
       {cost.waitMs > 0 && (
         <ListRow
           leading={<IconTile icon="timer-sand" color={colors.warning} size={TILE_SIZE} />}
@@ -67,6 +59,14 @@ const PhotoCost = ({threadId, content}) => {
           subtitle={t('photo.disconnectedMessage')}
         />
       )}
+      <ListRow
+        leading={<IconTile icon="timer-outline" size={TILE_SIZE} />}
+        title={t('photo.cost', {seconds: Math.ceil(cost.airtimeMs / SECOND_MS)})}
+        subtitle={t('photo.budget', {
+          remainingSeconds: Math.floor(budget.remainingMs / SECOND_MS),
+          totalSeconds: budget.totalMs / SECOND_MS,
+        })}
+      />
     </Section>
   );
 };

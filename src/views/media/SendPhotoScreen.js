@@ -14,9 +14,10 @@ import PreviewStep from './PreviewStep';
 
 const SendPhotoScreen = ({navigation, route}) => {
   const {colors} = useTheme();
-  const {thread, replyToLocalId, source} = route.params;
+  const {thread, replyToLocalId} = route.params;
   const {t} = useTranslation();
   const {runCommand, isPending} = useCommand();
+  const [source, setSource] = useState(route.params.source);
   const [photo, setPhoto] = useState(null);
   const [error, setError] = useState(null);
   const errorText = useErrorText(error);
@@ -32,10 +33,18 @@ const SendPhotoScreen = ({navigation, route}) => {
     setError(null);
   };
 
+  const showPickedPhoto = pickedPhoto => {
+    setSource('gallery');
+    setPhoto(pickedPhoto);
+  };
+
   const openGallery = ({onCancel} = {}) =>
     runCommand(pickPhoto(), {
-      onSuccess: pickedPhoto => (pickedPhoto ? setPhoto(pickedPhoto) : onCancel?.()),
-      onError: showError,
+      onSuccess: pickedPhoto => (pickedPhoto ? showPickedPhoto(pickedPhoto) : onCancel?.()),
+      onError: pickError => {
+        setSource('gallery');
+        showError(pickError);
+      },
     });
 
   const openInitialSource = useEffectEvent(() => {

@@ -136,6 +136,15 @@ describe('outbox', () => {
     expect(chat.getAllByText('Waiting for your radio')).toHaveLength(2);
   });
 
+  test('shows which photo is waiting', async () => {
+    const {chat, ana} = await startChatWithRadioOff(2);
+    await chat.runAction(() => ana.sendContent(PHOTO_CONTENT));
+
+    await chat.pressText('Radio not connected');
+
+    expect(chat.getByTestId('photo-thumbnail')).toBeOnTheScreen();
+  });
+
   test('counts down an exhausted budget', async () => {
     const {chat} = await startChatWithoutBudget(4 * MINUTE_MS);
     await chat.sendText('On the ridge');

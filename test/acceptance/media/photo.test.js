@@ -113,6 +113,15 @@ describe('the camera', () => {
     expect(ana.services.permissions.getSettingsOpenCount()).toBe(1);
   });
 
+  test('is not offered again after a photo from the gallery', async () => {
+    const {anaView} = await renderMediaPack(createPermissionOptions('camera', 'blocked'));
+    await attachPhoto(anaView, 'Camera');
+
+    await anaView.pressButton('Choose from gallery');
+
+    expect(anaView.getByRole('button', {name: 'Choose another'})).toBeOnTheScreen();
+  });
+
   test('explains a failure and can be restarted', async () => {
     const {anaView} = await renderMediaPack();
     await attachPhoto(anaView, 'Camera');

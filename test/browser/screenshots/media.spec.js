@@ -73,6 +73,17 @@ test('voice notes', async ({openPreview}) => {
   await chat.phone.getByText('0:03').waitFor();
   await chat.capture('media/voice-playing', {isSettled: false});
 
+  await chat.runInPhone(({services: {audioRecorder}}) => {
+    const {stopRecording} = audioRecorder;
+    audioRecorder.stopRecording = async () => (await stopRecording()).fill(0);
+  });
+  await startHold(chat.page, chat.getButton('Hold to talk'));
+  await chat.phone.getByText('6 s', {exact: true}).waitFor();
+  await chat.page.mouse.up();
+  await chat.phone.getByText('Nothing was recorded').waitFor();
+  await chat.capture('media/voice-silent');
+  await chat.advanceTime(MINUTE_MS);
+
   await chat.setControls({permissions: {microphone: 'blocked'}});
   await chat.pressButton('Hold to talk');
   await chat.capture('media/voice-microphone-denied');
@@ -175,6 +186,18 @@ test('Morse', async ({openPreview}) => {
   await chat.capture('media/morse-playing');
   await chat.pressButton('Morse alphabet: English');
   await chat.capture('media/morse-alphabets');
+});
+
+test('SOS and Ukrainian in Morse', async ({openPreview}) => {
+  const chat = await openChat(openPreview);
+  await chooseAttachment(chat, 'Morse');
+  await chat.pressButton('Type instead');
+  await chat.phone.getByLabel('Text to send as Morse').fill('привіт');
+  await chat.pressButton('Send Morse');
+  await chat.pressButton('Use the Morse key');
+  await chat.pauseTime();
+  await keyLetters(chat, ['...---...']);
+  await chat.capture('media/morse-sos');
 });
 
 test('media on a small phone with large text', async ({openPreview}) => {

@@ -23,6 +23,7 @@ for (const [screenName, options] of Object.entries(SCREENS)) {
     await chat.receiveMessage({senderNodeId: nodeIds[0], msgId: 12, content});
     await chat.advanceTime(3 * MINUTE_MS);
     await expect(chat.phone.getByText(/not arrived|nicht angekommen/)).toBeVisible();
+    await expect(chat.phone.getByText(content.text)).toBeInViewport({ratio: 1});
     await chat.capture(`chat/gap-marker-${screenName}`);
 
     for (const senderNodeId of nodeIds.slice(0, 4)) {
@@ -32,6 +33,7 @@ for (const [screenName, options] of Object.entries(SCREENS)) {
     await chat.capture(`chat/older-version-${screenName}`);
 
     await chat.receiveOtherVersion({senderNodeId: nodeIds[4], version: FRAME_VERSION + 1});
+    await expect(chat.phone.getByText(/^(Newer|Neuere) app/i)).toBeVisible();
     await chat.capture(`chat/newer-version-${screenName}`);
   });
 }

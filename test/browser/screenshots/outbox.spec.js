@@ -39,12 +39,22 @@ test('the outbox', async ({openPreview}) => {
   await openOutbox(chat, 'Waiting at the fork');
   await chat.capture('outbox/budget-countdown');
 
-  await chat.advanceTime(4 * MINUTE_MS + 20 * SECOND_MS);
+  await chat.advanceTime(4 * MINUTE_MS + 6 * SECOND_MS);
   await chat.capture('outbox/sending');
 
   await chat.advanceTime(60 * MINUTE_MS);
   await expect(chat.phone.getByText('Nothing is waiting')).toBeVisible();
   await chat.capture('outbox/empty');
+});
+
+test('ten photos in the outbox', async ({openPreview}) => {
+  const chat = await openChat(openPreview);
+  for (let photoNumber = 1; photoNumber <= 10; photoNumber++) {
+    await queuePhoto(chat);
+  }
+  await chat.advanceTime(2 * MINUTE_MS);
+  await chat.pressButton(/^Sending time is short/);
+  await chat.capture('outbox/ten-photos');
 });
 
 test('the outbox on a small phone with large text', async ({openPreview}) => {

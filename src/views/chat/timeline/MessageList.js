@@ -140,7 +140,7 @@ const MessageList = ({thread, timeline, header, onOpenActions, onOpenDelivery}) 
   };
 
   return (
-    <View style={styles.container} onLayout={scrolling.handleResize}>
+    <View style={styles.container} onLayout={scrolling.followEnd}>
       <FlashList
         ref={listRef}
         testID="timeline"

@@ -95,11 +95,15 @@ export const useScrollPosition = ({listRef, thread, timeline, rowIds}) => {
   };
 
   // The keyboard, a banner or the composer changes the list's height.
-  const handleResize = () => {
+  const followEnd = () => {
     if (isAtEnd && isFocused && targetLocalId === null) {
       scrollToNewest();
     }
   };
+
+  // FlashList alone can stop short of the end after a row is inserted above the last one.
+  const handleRowsChange = useEffectEvent(followEnd);
+  useEffect(() => handleRowsChange(), [rowIds.length]);
 
   const listProps = {
     maintainVisibleContentPosition: endCursor ? KEEP_POSITION : FOLLOW_END,
@@ -109,5 +113,5 @@ export const useScrollPosition = ({listRef, thread, timeline, rowIds}) => {
       initialScrollIndexParams: TARGET_OFFSET,
     }),
   };
-  return {isAtEnd, scrollToNewest, handleResize, listProps};
+  return {isAtEnd, scrollToNewest, followEnd, listProps};
 };
