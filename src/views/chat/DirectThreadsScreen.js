@@ -1,5 +1,7 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
+import filter from 'lodash/filter';
+import find from 'lodash/find';
 import some from 'lodash/some';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,22 +13,25 @@ import {useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Header from '../../components/Header';
 import ScrollArea from '../../components/ScrollArea';
+import SearchField from '../../components/SearchField';
 import StatusMessage from '../../components/StatusMessage';
 import {useCommand} from '../../components/useCommand';
-import {useErrorText} from '../../components/useErrorText';
+import {useIsNarrow} from '../../components/useIsNarrow';
 import {useMemberLabel} from '../../components/useMemberLabel';
 import {Route} from '../../navigation/routes';
+import {getSearchTerms, hasAllTerms} from '../../protocol/searchText';
+import {selectWaitingCount} from '../../redux/outbox';
 import {getThreadUnreadCount, selectActivePack} from '../../redux/packs';
 import {listDirectThreads} from '../../redux/threads';
+import {MAX_MEMBER_COUNT_WITHOUT_SEARCH} from '../members/MemberList';
 import {listOtherActiveMembers} from '../members/memberLists';
 import MemberSummaryRow from '../members/MemberSummaryRow';
+import LoadFailure from './LoadFailure';
 import MessageRow from './MessageRow';
 import {useContentSummary} from './useContentSummary';
 
-const ListStatus = props => (
-  <ScrollArea contentContainerStyle={styles.status}>
-    <StatusMessage {...props} />
-  </ScrollArea>
+const ListStatus = ({children}) => (
+  <ScrollArea contentContainerStyle={styles.status}>{children}</ScrollArea>
 );
 
 const ThreadRow = ({message, unreadCount, onPress}) => {
@@ -51,13 +56,19 @@ const ThreadList = ({pack, messages}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {bottom} = useSafeAreaInsets();
+  const [query, setQuery] = useState('');
+  const terms = getSearchTerms(query);
   const members = listOtherActiveMembers(pack).filter(
     ({nodeId}) => !some(messages, {threadId: nodeId}),
   );
-  const items = [
+  const allItems = [
     ...messages.map(message => ({nodeId: message.threadId, message})),
     ...members.map(member => ({nodeId: member.nodeId, member})),
   ];
+  const items = allItems.filter(({nodeId}) =>
+    hasAllTerms(find(pack.members, {nodeId}).callsign, terms),
+  );
+  const firstMember = find(items, 'member')?.member;
 
   const renderItem = ({item: {nodeId, message, member}}) => {
     const openThread = () => navigation.navigate(Route.DIRECT_THREAD, {nodeId});
@@ -72,7 +83,7 @@ const ThreadList = ({pack, messages}) => {
     }
     return (
       <>
-        {member === members[0] && (
+        {member === firstMember && (
           <AppText
             role="heading"
             variant="captionBold"
@@ -86,24 +97,38 @@ const ThreadList = ({pack, messages}) => {
     );
   };
 
-  if (items.length === 0) {
+  if (allItems.length === 0) {
     return (
-      <ListStatus
-        illustration="singleTent"
-        title={t('chat.empty.aloneTitle')}
-        message={t('directThreads.empty')}
-      />
+      <ListStatus>
+        <StatusMessage
+          illustration="singleTent"
+          title={t('chat.empty.aloneTitle')}
+          message={t('directThreads.empty')}
+        />
+      </ListStatus>
     );
   }
   return (
-    <FlashList
-      data={items}
-      keyExtractor={item => String(item.nodeId)}
-      getItemType={item => (item.message ? 'thread' : 'member')}
-      renderItem={renderItem}
-      maintainVisibleContentPosition={{disabled: true}}
-      contentContainerStyle={{paddingBottom: bottom}}
-    />
+    <>
+      {pack.memberCount > MAX_MEMBER_COUNT_WITHOUT_SEARCH && (
+        <SearchField label={t('members.search')} value={query} onChangeText={setQuery} />
+      )}
+      <FlashList
+        data={items}
+        keyExtractor={item => String(item.nodeId)}
+        getItemType={item => (item.message ? 'thread' : 'member')}
+        renderItem={renderItem}
+        ListEmptyComponent={
+          <AppText color={colors.textSecondary} isCentered style={styles.heading}>
+            {t('members.noMatch')}
+          </AppText>
+        }
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{disabled: true}}
+        contentContainerStyle={{paddingBottom: bottom}}
+      />
+    </>
   );
 };
 
@@ -112,24 +137,29 @@ const DirectThreadsScreen = () => {
   const {t} = useTranslation();
   const {runCommand} = useCommand();
   const isFocused = useIsFocused();
+  const isNarrow = useIsNarrow();
   const pack = useSelector(selectActivePack);
   const [{messages, error}, setResult] = useState({});
-  const errorText = useErrorText(error);
 
-  // A received message changes the unread counts, and a sent one the focus.
+  // A received message changes the unread counts, and a sent one the focus and the outbox.
+  const waitingCount = useSelector(selectWaitingCount);
   useEffect(() => {
-    if (isFocused && pack?.id) {
+    if (isFocused && pack?.id && !error) {
       runCommand(listDirectThreads(pack.id), {
         onSuccess: newestMessages => setResult({messages: newestMessages}),
         onError: loadError => setResult({error: loadError}),
       });
     }
-  }, [isFocused, pack?.id, pack?.unreadCountByThreadId, runCommand]);
+  }, [error, isFocused, pack?.id, pack?.unreadCountByThreadId, runCommand, waitingCount]);
 
   return (
     <>
       <Header>
-        <AppText role="heading" variant="title" numberOfLines={1}>
+        <AppText
+          role="heading"
+          variant={isNarrow ? 'heading' : 'title'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.15}>
           {t('directThreads.title')}
         </AppText>
         <AppText
@@ -140,14 +170,13 @@ const DirectThreadsScreen = () => {
           {pack?.name}
         </AppText>
       </Header>
-      {pack && messages && <ThreadList pack={pack} messages={messages} />}
+      {pack && messages && (
+        <ThreadList pack={pack} messages={filter(messages, {packId: pack.id})} />
+      )}
       {error && (
-        <ListStatus
-          icon="message-alert-outline"
-          color={colors.warning}
-          title={t('chat.loadFailed')}
-          message={errorText}
-        />
+        <ListStatus>
+          <LoadFailure error={error} onRetry={() => setResult({})} />
+        </ListStatus>
       )}
     </>
   );

@@ -1,3 +1,4 @@
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {useTheme} from '../../assets/theme';
@@ -11,12 +12,28 @@ import {isUrgentSticker} from '../../protocol/stickers';
 import {MINUTE_MS} from '../../timeUnits';
 import PhotoThumbnail from '../media/PhotoThumbnail';
 
+const TimeOrStatus = ({message: {sentAt, status}}) => {
+  const {colors} = useTheme();
+  const {t} = useTranslation();
+  const {formatDay, formatTime, isSameDay} = useFormatters();
+  const now = useNow(MINUTE_MS);
+  const isUnsent = status === 'queued' || status === 'failed';
+  const time = isSameDay(sentAt, now) ? formatTime(sentAt) : formatDay(sentAt, now);
+  return (
+    <AppText
+      variant="small"
+      color={isUnsent ? colors.warning : colors.textSecondary}
+      maxFontSizeMultiplier={1.5}>
+      {isUnsent ? t(`chat.status.${status}`) : time}
+    </AppText>
+  );
+};
+
 /** A message in a list outside its thread. `children` is its summary, and `nodeId` the avatar's. */
 const MessageRow = ({message, nodeId, title, unreadCount = 0, children, onPress}) => {
   const {colors} = useTheme();
-  const {formatDay, formatTime, isSameDay} = useFormatters();
-  const now = useNow(MINUTE_MS);
-  const {packId, localId, sentAt, content} = message;
+  const {packId, localId, content} = message;
+  const textColor = unreadCount > 0 ? colors.text : colors.textSecondary;
   return (
     <Touchable style={styles.row} onPress={onPress}>
       <Avatar packId={packId} nodeId={nodeId} />
@@ -29,13 +46,11 @@ const MessageRow = ({message, nodeId, title, unreadCount = 0, children, onPress}
             style={styles.title}>
             {title}
           </AppText>
-          <AppText variant="small" color={colors.textSecondary} maxFontSizeMultiplier={1.5}>
-            {isSameDay(sentAt, now) ? formatTime(sentAt) : formatDay(sentAt, now)}
-          </AppText>
+          <TimeOrStatus message={message} />
         </View>
         <View style={styles.summaryLine}>
           <AppText
-            color={isUrgentSticker(content) ? colors.warning : colors.textSecondary}
+            color={isUrgentSticker(content) ? colors.warning : textColor}
             maxFontSizeMultiplier={1.5}
             style={styles.fill}>
             {children}

@@ -1,12 +1,12 @@
 import {FlashList} from '@shopify/flash-list';
 import isEmpty from 'lodash/isEmpty';
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, Text} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {createStyleHook, useTheme} from '../../assets/theme';
+import {createStyleHook} from '../../assets/theme';
 import Header from '../../components/Header';
 import KeyboardAvoidingArea from '../../components/KeyboardAvoidingArea';
 import ScrollArea from '../../components/ScrollArea';
@@ -14,7 +14,6 @@ import SearchField from '../../components/SearchField';
 import {useServices} from '../../components/ServicesContext';
 import StatusMessage from '../../components/StatusMessage';
 import {useCommand} from '../../components/useCommand';
-import {useErrorText} from '../../components/useErrorText';
 import {useMemberLabel} from '../../components/useMemberLabel';
 import {openThreadScreen} from '../../navigation/routes';
 import {MAX_TEXT_BYTES} from '../../protocol/limits';
@@ -23,34 +22,39 @@ import {PACK_THREAD_ID} from '../../protocol/threads';
 import {jumpToMessage} from '../../redux/messages';
 import {selectActivePack, selectActivePackId} from '../../redux/packs';
 import {searchMessages, setSearchQuery} from '../../redux/threads';
+import LoadFailure from './LoadFailure';
 import MessageRow from './MessageRow';
 import {useContentSummary} from './useContentSummary';
 
 const RESULTS_PER_PAGE = 50;
 const TYPING_PAUSE_MS = 150;
 
-/** Returns {query, messages} or {query, error} of the latest finished search, or null. */
-const useSearchResult = ({packId, query, limit}) => {
+/** `result` is {query, messages} or {query, error} of the latest finished search, or null. */
+const useSearch = ({packId, query, limit}) => {
   const {clock} = useServices();
   const {runCommand} = useCommand();
   const [result, setResult] = useState(null);
   const isBlank = getSearchTerms(query).length === 0;
+
+  const runSearch = useCallback(
+    () =>
+      runCommand(searchMessages({packId, query, limit}), {
+        onSuccess: messages => setResult({query, messages}),
+        onError: error => setResult({query, error}),
+      }),
+    [limit, packId, query, runCommand],
+  );
 
   useEffect(() => {
     if (isBlank) {
       setResult(null);
       return undefined;
     }
-    const runSearch = () =>
-      runCommand(searchMessages({packId, query, limit}), {
-        onSuccess: messages => setResult({query, messages}),
-        onError: error => setResult({query, error}),
-      });
     const timerId = clock.setTimeout(runSearch, TYPING_PAUSE_MS);
     return () => clock.clearTimeout(timerId);
-  }, [clock, isBlank, limit, packId, query, runCommand]);
+  }, [clock, isBlank, runSearch]);
 
-  return isBlank ? null : result;
+  return {result: isBlank ? null : result, runSearch};
 };
 
 const ResultRow = ({message, terms, onPress}) => {
@@ -90,22 +94,14 @@ const ResultRow = ({message, terms, onPress}) => {
 };
 
 /** The states without a row: before the first result, after a failure, and without a match. */
-const SearchStatus = ({result, packName}) => {
-  const {colors} = useTheme();
+const SearchStatus = ({result, packName, onRetry}) => {
   const {t} = useTranslation();
-  const errorText = useErrorText(result?.error);
   if (!result) {
-    return <StatusMessage illustration="search" title={packName} message={t('search.hint')} />;
+    const title = t('search.packTitle', {pack: packName});
+    return <StatusMessage illustration="search" title={title} message={t('search.hint')} />;
   }
   if (result.error) {
-    return (
-      <StatusMessage
-        icon="message-alert-outline"
-        color={colors.warning}
-        title={t('chat.loadFailed')}
-        message={errorText}
-      />
-    );
+    return <LoadFailure error={result.error} onRetry={onRetry} />;
   }
   return (
     <StatusMessage
@@ -125,7 +121,7 @@ const SearchScreen = ({navigation}) => {
   const packName = useSelector(state => selectActivePack(state)?.name);
   const query = useSelector(state => state.threads.searchQuery);
   const [limit, setLimit] = useState(RESULTS_PER_PAGE);
-  const result = useSearchResult({packId, query, limit});
+  const {result, runSearch} = useSearch({packId, query, limit});
 
   const changeQuery = text => {
     dispatch(setSearchQuery(text));
@@ -165,7 +161,7 @@ const SearchScreen = ({navigation}) => {
       />
       {isEmpty(result?.messages) ? (
         <ScrollArea contentContainerStyle={[styles.status, {paddingBottom: bottom + 16}]}>
-          <SearchStatus result={result} packName={packName} />
+          <SearchStatus result={result} packName={packName} onRetry={runSearch} />
         </ScrollArea>
       ) : (
         <FlashList

@@ -22,7 +22,7 @@ import {listFlaggedNodeIds} from '../../watch/concerns';
 import {listActiveMembers, listFormerMembers} from './memberLists';
 import MemberRow from './MemberRow';
 
-const MAX_MEMBER_COUNT_WITHOUT_SEARCH = 12;
+export const MAX_MEMBER_COUNT_WITHOUT_SEARCH = 12;
 // Anchoring would scroll the list after a row that a promotion or an unread message moves.
 const SCROLL_ANCHORING = {disabled: true};
 

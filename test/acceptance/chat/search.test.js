@@ -1,4 +1,5 @@
 import {SECOND_MS} from '../../../src/timeUnits';
+import {breakMethod} from '../../support/testStorage';
 import {DELIVERY_TIME_MS, startChat, startLongChat} from './chatSteps';
 
 const searchFor = async (chat, query) => {
@@ -37,6 +38,17 @@ describe('search', () => {
     await chat.advanceTime(SECOND_MS);
 
     expect(chat.getByRole('button', {name: /Text 12/})).toBeOnTheScreen();
+  });
+
+  test('can be repeated after a failure', async () => {
+    const {chat, ana} = await startLongChat(1);
+    const repairDatabase = breakMethod(ana.services.database, 'executeAsync');
+    await searchFor(chat, 'text');
+    repairDatabase();
+
+    await chat.pressButton('Try again');
+
+    expect(chat.getByRole('button', {name: /Text 1/})).toBeOnTheScreen();
   });
 
   test('says when nothing matches', async () => {
@@ -81,5 +93,27 @@ describe('the Chat tab', () => {
 
     expect(chat.getByRole('heading', {name: 'Ben'})).toBeOnTheScreen();
     expect(chat.getByText(/^Ridge · Heard/)).toBeOnTheScreen();
+  });
+});
+
+describe('the list of direct threads', () => {
+  test('marks a message that has not gone out', async () => {
+    const {chat, ana, ben} = await startChat(2);
+    await chat.runAction(() => ana.radio.setPower(false));
+    await chat.runAction(() => ana.sendText('Wait for me', {to: ben}));
+
+    await chat.pressButton('Direct messages');
+
+    expect(chat.getByRole('button', {name: /Wait for me/})).toHaveTextContent(/Queued/);
+  });
+
+  test('finds a member of a large pack by callsign', async () => {
+    const {chat, simulation, ana} = await startChat(1);
+    await chat.runAction(() => simulation.fillPack(ana, 13));
+    await chat.pressButton('Direct messages');
+
+    await chat.typeText('Search members', 'hiker 13');
+
+    expect(chat.getByRole('button', {name: /Hiker/})).toHaveTextContent(/Hiker 13/);
   });
 });

@@ -1,15 +1,6 @@
-import {SAMPLE_PHOTO_DATA} from '../../../src/demo/sampleMedia';
-import {PACK_THREAD_ID} from '../../../src/protocol/threads';
 import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
 import {openChat} from '../support/chatSteps';
 import {expect, test} from '../support/preview';
-
-const queuePhoto = chat =>
-  chat.runInPhone(
-    ({runtime, getPack}, request) =>
-      runtime.core.messaging.sendMessage({packId: getPack().id, ...request}),
-    {threadId: PACK_THREAD_ID, content: {type: 'photo', data: SAMPLE_PHOTO_DATA}},
-  );
 
 const openOutbox = async (chat, messageText) => {
   await chat.longPressText(messageText);
@@ -22,8 +13,8 @@ test('the outbox', async ({openPreview}) => {
   await chat.openThread('Ilka');
   await chat.sendText('The tape is in my top pocket.');
   await chat.openThread();
-  await queuePhoto(chat);
-  await queuePhoto(chat);
+  await chat.queuePhoto();
+  await chat.queuePhoto();
   await chat.sendText('Waiting at the fork');
   await openOutbox(chat, 'Waiting at the fork');
   await chat.capture('outbox/radio-not-connected');
@@ -50,7 +41,7 @@ test('the outbox', async ({openPreview}) => {
 test('ten photos in the outbox', async ({openPreview}) => {
   const chat = await openChat(openPreview);
   for (let photoNumber = 1; photoNumber <= 10; photoNumber++) {
-    await queuePhoto(chat);
+    await chat.queuePhoto();
   }
   await chat.advanceTime(2 * MINUTE_MS);
   await chat.pressButton(/^Sending time is short/);

@@ -1,6 +1,5 @@
 import {TRANSLATIONS} from '../../../src/locales/translations';
 import {HOUR_MS, MINUTE_MS} from '../../../src/timeUnits';
-import {PHOTO_CONTENT} from '../../support/testContents';
 import {openChat} from '../support/chatSteps';
 import {pressButtons, pressTab} from '../support/commonSteps';
 import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
@@ -52,7 +51,7 @@ for (const {suffix, texts, menuButtons, options} of VARIANTS) {
     await capture('search-none');
     await chat.pressButton(texts.common.back);
 
-    await pressButtons(chat.phone, ...menuButtons, texts.directThreads.title);
+    await pressButtons(chat.phone, ...menuButtons, new RegExp(texts.directThreads.title));
     await capture('direct-list');
     await chat.pressButton(/^Mara/);
     await capture('direct-thread');
@@ -137,11 +136,7 @@ test('direct threads and search without members, and when they cannot load', asy
 
 test('a photo whose repair waits for sending time', async ({openPreview}) => {
   const chat = await openChat(openPreview);
-  await chat.runInPhone(
-    ({runtime, getPack}, request) =>
-      runtime.core.messaging.sendMessage({...request, packId: getPack().id}),
-    {content: PHOTO_CONTENT},
-  );
+  await chat.queuePhoto();
   await chat.advanceTime(2 * MINUTE_MS);
   await chat.exhaustBudget(20 * MINUTE_MS);
   await expect(chat.phone.getByText(/^Resending waits/).last()).toBeVisible();

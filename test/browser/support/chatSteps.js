@@ -1,5 +1,6 @@
 import {expect} from '@playwright/test';
 
+import {SAMPLE_PHOTO_DATA} from '../../../src/demo/sampleMedia';
 import {BUDGET_MS, BUDGET_WINDOW_MS} from '../../../src/radio/airtimeBudget';
 import {injectMessage, injectOtherVersionFrame} from '../../support/testFrames';
 import {getButton, pressButtons} from './commonSteps';
@@ -70,6 +71,12 @@ export const openChat = async (openPreview, options) => {
       await input.fill(text);
       await pressButton('Send');
     },
+    queuePhoto: () =>
+      preview.runInPhone(
+        ({runtime, getPack}, content) =>
+          runtime.core.messaging.sendMessage({packId: getPack().id, content}),
+        {type: 'photo', data: SAMPLE_PHOTO_DATA},
+      ),
     longPressText: text => timeline.getByText(text).last().click({delay: LONG_PRESS_MS}),
     closeSheet: () => getButton(phone, 'Close').click({position: {x: 20, y: 70}}),
     scrollBy,

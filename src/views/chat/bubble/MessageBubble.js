@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import {createStyleHook, radius, useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
+import {BUBBLE_CONTENT_WIDTH} from '../../../components/bubbleContent';
 import ErrorBoundary from '../../../components/ErrorBoundary';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
@@ -20,9 +21,11 @@ import PhotoContent from '../../media/PhotoContent';
 import VoiceContent from '../../media/VoiceContent';
 import SosContent from '../../sos/SosContent';
 import Quote from '../Quote';
+import {MAX_LABEL_FONT_SCALE} from '../StatusLabel';
 import {useContentSummary} from '../useContentSummary';
 import LocateContent from './LocateContent';
 import MessageStatus from './MessageStatus';
+import RepairWaitLabel from './RepairWaitLabel';
 import RollCallContent from './RollCallContent';
 import StickerContent from './StickerContent';
 
@@ -38,11 +41,19 @@ const SenderName = ({packId, nodeId}) => {
   const {callsign, color, hasLeft} = useMemberLabel(packId, nodeId);
   return (
     <View style={styles.line}>
-      <AppText variant="captionBold" color={color} numberOfLines={1} style={styles.callsign}>
+      <AppText
+        variant="captionBold"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        style={styles.callsign}>
         {callsign}
       </AppText>
       {hasLeft && (
-        <AppText variant="small" color={colors.textSecondary}>
+        <AppText
+          variant="small"
+          color={colors.textSecondary}
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
           {t('chat.formerMember')}
         </AppText>
       )}
@@ -142,6 +153,7 @@ const Bubble = ({
         onLongPress={openActions}>
         <MessageStatus message={message} />
       </Touchable>
+      {isSent && <RepairWaitLabel message={message} style={styles.repairWait} />}
     </Touchable>
   );
 };
@@ -189,6 +201,7 @@ const useStyles = createStyleHook(colors => ({
     justifyContent: 'flex-end',
     columnGap: 6,
   },
+  repairWait: {maxWidth: BUBBLE_CONTENT_WIDTH},
   line: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8},
   callsign: {flexShrink: 1},
   unavailableRow: {flexDirection: 'row', alignItems: 'center', gap: 8},

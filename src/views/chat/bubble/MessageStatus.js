@@ -8,10 +8,9 @@ import {useServices} from '../../../components/ServicesContext';
 import {useFormatters} from '../../../components/useFormatters';
 import {useNow} from '../../../components/useNow';
 import {getTimelineTime} from '../grouping';
-import StatusLabel from '../StatusLabel';
+import StatusLabel, {MAX_LABEL_FONT_SCALE} from '../StatusLabel';
 import MeterSegments from './MeterSegments';
 import QueuedStatus from './QueuedStatus';
-import RepairWaitLabel from './RepairWaitLabel';
 
 const DeliveryMeter = ({meter}) => {
   const {colors} = useTheme();
@@ -32,7 +31,11 @@ const DeliveryMeter = ({meter}) => {
       ) : (
         <MeterSegments meter={meter} />
       )}
-      <AppText variant="small" color={colors.onOutgoingBubble} style={styles.count}>
+      <AppText
+        variant="small"
+        color={colors.onOutgoingBubble}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        style={styles.count}>
         {`${meter.ackCount}/${meter.recipientCount}`}
       </AppText>
     </View>
@@ -70,11 +73,10 @@ const MessageStatus = ({message}) => {
   return (
     <>
       {message.isLate && <LateLabel message={message} />}
-      <AppText variant="small" color={color}>
+      <AppText variant="small" color={color} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
         {message.content.type === 'morse' ? t('chat.status.morse', {time}) : time}
       </AppText>
       {message.meter && <DeliveryMeter meter={message.meter} />}
-      {message.meter && <RepairWaitLabel message={message} />}
     </>
   );
 };

@@ -18,7 +18,7 @@ const selectRepairSendableAt = (state, {content, meter, sentAt}) => {
 };
 
 /** Says that a sent `message`, which a recipient may lack, cannot be repaired yet. */
-const RepairWaitLabel = ({message, variant}) => {
+const RepairWaitLabel = ({message, ...labelProps}) => {
   const {colors} = useTheme();
   const endsAt = useSelector(state => selectRepairSendableAt(state, message));
   return endsAt ? (
@@ -26,7 +26,7 @@ const RepairWaitLabel = ({message, variant}) => {
       textKey="chat.status.repairWait"
       endsAt={endsAt}
       color={colors.warning}
-      variant={variant}
+      {...labelProps}
     />
   ) : null;
 };

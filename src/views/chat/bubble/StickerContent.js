@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import compact from 'lodash/compact';
 import some from 'lodash/some';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {createStyleHook, radius, TOUCH_TARGET_SIZE, useTheme} from '../../../assets/theme';
@@ -29,6 +29,8 @@ import ReportedFixButton from './ReportedFixButton';
 import {CARD_WIDTH} from './RequestCard';
 
 const COMING_TO_YOU = {type: 'sticker', sticker: 'comingToYou'};
+// With larger text and icons, a help request would be taller than a small phone's timeline.
+const MAX_FONT_SCALE_WITH_ICONS = 1.5;
 
 /** The distance, direction and height from this phone to `fix`, and the age of a stale one. */
 const SenderCourse = ({fix}) => {
@@ -59,23 +61,27 @@ const SenderCourse = ({fix}) => {
   );
 };
 
-const Sticker = ({content, children}) => {
+const StickerTile = ({content}) => {
   const {colors} = useTheme();
   const styles = useStyles();
-  const label = useContentSummary(content);
   const {icon, color} = getStickerIcons(colors)[content.sticker];
-  const isUrgent = isUrgentSticker(content);
+  return isUrgentSticker(content) ? (
+    <View style={styles.urgentTile}>
+      <Icon name={icon} size={28} color={colors.onWarning} />
+    </View>
+  ) : (
+    <IconTile icon={icon} color={color} size={40} />
+  );
+};
+
+const Sticker = ({content, hasTile = true, children}) => {
+  const styles = useStyles();
+  const label = useContentSummary(content);
   return (
     <View style={styles.sticker}>
-      {isUrgent ? (
-        <View style={styles.urgentTile}>
-          <Icon name={icon} size={28} color={colors.onWarning} />
-        </View>
-      ) : (
-        <IconTile icon={icon} color={color} size={40} />
-      )}
+      {hasTile && <StickerTile content={content} />}
       <View style={styles.texts}>
-        <AppText variant={isUrgent ? 'title' : 'heading'}>{label}</AppText>
+        <AppText variant={isUrgentSticker(content) ? 'title' : 'heading'}>{label}</AppText>
         {children}
       </View>
     </View>
@@ -93,6 +99,7 @@ const HelpRequest = ({message, onLongPress}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {runCommand, isPending} = useCommand();
+  const hasIcons = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICONS;
   const fix = useSelector(state => selectMember(state, packId, nodeId)?.fix);
   const canAnswer = useSelector(
     state => !selectReadOnlyReason(state, message) && !selectIsAnswered(state, localId),
@@ -104,12 +111,14 @@ const HelpRequest = ({message, onLongPress}) => {
 
   return (
     <View style={styles.card}>
-      <Sticker content={message.content}>{fix && <SenderCourse fix={fix} />}</Sticker>
+      <Sticker content={message.content} hasTile={hasIcons}>
+        {fix && <SenderCourse fix={fix} />}
+      </Sticker>
       <View style={styles.actions}>
         {canAnswer && (
           <Button
             variant="warning"
-            icon="run-fast"
+            icon={hasIcons ? 'run-fast' : undefined}
             label={t('stickers.comingToYou')}
             isLoading={isPending}
             style={styles.wideButton}

@@ -9,7 +9,6 @@ import Button from '../../../components/Button';
 import ScrollArea from '../../../components/ScrollArea';
 import StatusMessage from '../../../components/StatusMessage';
 import {useCommand} from '../../../components/useCommand';
-import {useErrorText} from '../../../components/useErrorText';
 import {useMemberLabel} from '../../../components/useMemberLabel';
 import {Route} from '../../../navigation/routes';
 import {PACK_THREAD_ID} from '../../../protocol/threads';
@@ -22,6 +21,7 @@ import {
   unloadTimeline,
 } from '../../../redux/messages';
 import {selectPack} from '../../../redux/packs';
+import LoadFailure from '../LoadFailure';
 import MessageList from './MessageList';
 
 const selectIsAlone = (state, packId) => {
@@ -92,7 +92,6 @@ const Timeline = ({thread, ...listProps}) => {
   const {localIds, startCursor, isLoaded, targetLocalId} = timeline;
   const hasOnlySystemLines = useSelector(state => selectHasOnlySystemLines(state, thread));
   const [loadError, setLoadError] = useState(null);
-  const errorText = useErrorText(loadError);
 
   useEffect(() => {
     if (!isLoaded && !loadError) {
@@ -131,15 +130,7 @@ const Timeline = ({thread, ...listProps}) => {
           color={colors.primary}
         />
       )}
-      {loadError && (
-        <StatusMessage
-          icon="message-alert-outline"
-          color={colors.warning}
-          title={t('chat.loadFailed')}
-          message={errorText}>
-          <Button icon="refresh" label={t('common.tryAgain')} onPress={() => setLoadError(null)} />
-        </StatusMessage>
-      )}
+      {loadError && <LoadFailure error={loadError} onRetry={() => setLoadError(null)} />}
     </ScrollArea>
   );
 };
