@@ -22,8 +22,8 @@ import PackHeader from '../home/PackHeader';
 import ThreadView from './ThreadView';
 
 const LINKS = [
-  {icon: 'magnify', labelKey: 'search.title', route: Route.MESSAGE_SEARCH},
   {icon: 'forum-outline', labelKey: 'directThreads.title', route: Route.DIRECT_THREADS},
+  {icon: 'magnify', labelKey: 'search.title', route: Route.MESSAGE_SEARCH},
 ];
 
 const selectDirectUnreadCount = state => {
@@ -99,8 +99,8 @@ const ChatScreen = () => {
 };
 
 const styles = StyleSheet.create({
-  links: {marginLeft: -12, marginRight: 2, flexDirection: 'row'},
-  badge: {position: 'absolute', top: 0, right: 0, pointerEvents: 'none'},
+  links: {marginLeft: -8, flexDirection: 'row'},
+  badge: {position: 'absolute', top: 2, left: 24, pointerEvents: 'none'},
 });
 
 export default ChatScreen;

@@ -107,7 +107,7 @@ describe('Need help', () => {
     expect(chat.queryByRole('button', {name: 'Coming to you'})).not.toBeOnTheScreen();
   });
 
-  test('shows the way to its sender', async () => {
+  const receiveRequestWithFix = async ({fixAgeMs}) => {
     const {chat, simulation, ana, ben} = await startChat(2);
     await chat.runAction(() => ana.setFix({latitude: 46.36, longitude: 13.83, altitudeM: 2100}));
     const fix = {
@@ -115,12 +115,22 @@ describe('Need help', () => {
       longitude: 13.83,
       altitudeM: 1790,
       accuracyM: 5,
-      fixedAt: simulation.clock.getTime(),
+      fixedAt: simulation.clock.getTime() - fixAgeMs,
     };
     await ben.sendContent({type: 'position', fix});
-
     await sendSticker(chat, ben, 'needHelp');
+    return chat;
+  };
+
+  test('shows the way to its sender', async () => {
+    const chat = await receiveRequestWithFix({fixAgeMs: 0});
 
     expect(chat.getByText('1.1 km south · 310 m lower')).toBeOnTheScreen();
+  });
+
+  test("states the age of an old position as the position's", async () => {
+    const chat = await receiveRequestWithFix({fixAgeMs: HOUR_MS});
+
+    expect(chat.getByText('Position from 1 hour ago')).toBeOnTheScreen();
   });
 });

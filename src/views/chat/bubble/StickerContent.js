@@ -28,6 +28,7 @@ import {useContentSummary} from '../useContentSummary';
 import ReportedFixButton from './ReportedFixButton';
 import {CARD_WIDTH} from './RequestCard';
 
+const NO_BREAK_SPACE = '\u00a0';
 const COMING_TO_YOU = {type: 'sticker', sticker: 'comingToYou'};
 // With larger text and icons, a help request would be taller than a small phone's timeline.
 const MAX_FONT_SCALE_WITH_ICONS = 1.5;
@@ -46,7 +47,8 @@ const SenderCourse = ({fix}) => {
   const distance = formatDistance(distanceM);
   const facts = [
     bearingDegrees === null ? distance : `${distance} ${formatTowards(bearingDegrees)}`,
-    heightDifferenceM !== null && formatHeightDifference(heightDifferenceM),
+    heightDifferenceM !== null &&
+      formatHeightDifference(heightDifferenceM).replaceAll(' ', NO_BREAK_SPACE),
   ];
   const textProps = {variant: 'caption', color: colors.warning, maxFontSizeMultiplier: 1.3};
   return (
