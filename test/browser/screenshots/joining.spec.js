@@ -1,6 +1,6 @@
 import {SILENCE_THRESHOLD_MS} from '../../../src/protocol/limits';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
-import {openTab, pressButtons, pressTab} from '../support/commonSteps';
+import {openTab, pressButtons, pressTab, readWarnings} from '../support/commonSteps';
 import {
   chooseTripSharing,
   openJoinCard,
@@ -138,6 +138,7 @@ test('joining with large text', async ({openPreview}) => {
   await scanCard(preview, WIDEST_CALLSIGN);
   await preview.capture('admission/review-large-text');
 
+  await readWarnings(phone, 'Accept');
   await pressButtons(phone, 'Accept');
   await preview.capture('admission/welcome-large-text');
 
