@@ -28,7 +28,7 @@ export const startSosAlerts = ({store, notifications, i18n, reportFailure}) => {
       id: getNotificationId(sos),
       channel: 'sos',
       title: i18n.t('notifications.sosTitle', {callsign}),
-      body: i18n.t('notifications.sosBody', {pack: selectPack(state, packId).name}),
+      body: i18n.t('notifications.sosBody', {callsign, pack: selectPack(state, packId).name}),
       data: {packId, threadId: String(PACK_THREAD_ID), localId: String(sos.localId)},
       actions: [{id: SILENCE_ACTION_ID, title: i18n.t('notifications.silenceSos')}],
     };

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {useSelector} from 'react-redux';
 
-import {applyOpacity, createStyleHook, useTheme} from '../../assets/theme';
+import {applyOpacity, createStyleHook, radius, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
@@ -50,18 +50,22 @@ const RedBackdrop = () => {
   );
 };
 
+/** On a light page a red backdrop would be pink, so there the headline itself is red. */
 const Headline = ({title, summary}) => {
+  const {colors, isDark} = useTheme();
   const styles = useStyles();
   return (
-    <View style={styles.headline}>
-      <View style={styles.halo}>
+    <View style={[styles.headline, !isDark && styles.redHeadline]}>
+      <View style={[styles.halo, !isDark && styles.whiteHalo]}>
         <SosDisc size={60} />
       </View>
       <View style={styles.headlineTexts}>
-        <AppText role="heading" variant="display" maxFontSizeMultiplier={1}>
+        <AppText role="heading" variant="display" color={colors.onSos} maxFontSizeMultiplier={1}>
           {title}
         </AppText>
-        <AppText maxFontSizeMultiplier={1.3}>{summary}</AppText>
+        <AppText color={colors.onSos} maxFontSizeMultiplier={1.3}>
+          {summary}
+        </AppText>
       </View>
     </View>
   );
@@ -128,7 +132,7 @@ const CloseSosButton = ({sos, callsign}) => {
  */
 const IncomingSosView = ({sos, header, isLocked, onConfirmed}) => {
   const {localId, packId, fix, isAlarming} = sos;
-  const {colors} = useTheme();
+  const {colors, isDark} = useTheme();
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {runCommand, isPending} = useCommand();
@@ -187,7 +191,7 @@ const IncomingSosView = ({sos, header, isLocked, onConfirmed}) => {
   return (
     <SosPage
       backgroundColor={colors.sosBackground}
-      backdrop={<RedBackdrop />}
+      backdrop={isDark && <RedBackdrop />}
       header={header}
       actions={actions}
       mainButton={hasConfirmed ? <EmergencyCallButton /> : confirmButton}>
@@ -221,8 +225,15 @@ const IncomingSosView = ({sos, header, isLocked, onConfirmed}) => {
 
 const useStyles = createStyleHook(colors => ({
   headline: {marginBottom: 2, flexDirection: 'row', alignItems: 'center', gap: 10},
+  redHeadline: {
+    marginBottom: 0,
+    padding: 8,
+    borderRadius: radius.card,
+    backgroundColor: colors.sos,
+  },
   headlineTexts: {flex: 1},
   halo: {padding: 5, borderRadius: 999, backgroundColor: applyOpacity(colors.sos, 0.25)},
+  whiteHalo: {padding: 2, backgroundColor: colors.onSos},
 }));
 
 export default IncomingSosView;

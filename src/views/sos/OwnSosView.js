@@ -12,6 +12,7 @@ import ConfirmDialog from '../../components/ConfirmDialog';
 import Header from '../../components/Header';
 import Icon from '../../components/Icon';
 import {useCommand} from '../../components/useCommand';
+import {useIsNarrow} from '../../components/useIsNarrow';
 import {useMemberLabel} from '../../components/useMemberLabel';
 import {useNow} from '../../components/useNow';
 import {usePermission} from '../../components/usePermission';
@@ -69,21 +70,25 @@ const RadioProblemCard = ({radioProblem}) => {
 
 const StatusCards = ({sos}) => {
   const {colors} = useTheme();
+  const isNarrow = useIsNarrow();
   const {status, title, detail, radioProblem} = useOwnSosStatus(sos);
   const {icon, backgroundColor, color} = getStatusStyles(colors)[status];
   return (
     <>
       <View style={[styles.status, {backgroundColor}]}>
-        <Icon name={icon} size={32} color={color} />
-        <AppText
-          role="heading"
-          aria-live="assertive"
-          variant="display"
-          color={color}
-          maxFontSizeMultiplier={1.1}
-          isCentered>
-          {title}
-        </AppText>
+        <View style={styles.statusTitle}>
+          {!isNarrow && <Icon name={icon} size={28} color={color} />}
+          <AppText
+            role="heading"
+            aria-live="assertive"
+            variant="display"
+            color={color}
+            maxFontSizeMultiplier={1.1}
+            isCentered
+            style={styles.statusText}>
+            {title}
+          </AppText>
+        </View>
         <AppText color={color} maxFontSizeMultiplier={1.3} isCentered>
           {detail}
         </AppText>
@@ -275,10 +280,12 @@ const OwnSosView = ({sos}) => {
 const styles = StyleSheet.create({
   status: {
     paddingHorizontal: 12,
-    paddingVertical: 12,
+    paddingVertical: 14,
     borderRadius: radius.card,
     alignItems: 'center',
   },
+  statusTitle: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 8},
+  statusText: {flexShrink: 1},
 });
 
 export default OwnSosView;

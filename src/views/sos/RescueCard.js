@@ -36,7 +36,7 @@ const RescueCard = ({facts, warning}) => {
         accessibilityHint={t('map.marker.copyHint')}
         onPress={() => runCommand(copyText(coordinates))}>
         <View style={styles.titleLine}>
-          <AppText variant="caption" style={styles.title}>
+          <AppText variant="caption" maxFontSizeMultiplier={1.2} style={styles.title}>
             {t('rescue.readAloud')}
           </AppText>
           <Icon name="content-copy" size={18} color={colors.textSecondary} />
@@ -48,7 +48,8 @@ const RescueCard = ({facts, warning}) => {
       {measurement && (
         <AppText
           variant={isStale ? 'captionBold' : 'caption'}
-          color={isStale ? colors.warning : colors.text}>
+          color={isStale ? colors.warning : colors.text}
+          maxFontSizeMultiplier={1.5}>
           {measurement}
         </AppText>
       )}

@@ -2,10 +2,10 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import union from 'lodash/union';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StatusBar, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
 
-import {ThemeContext, THEMES, useTheme} from '../../assets/theme';
+import {useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ErrorBoundary from '../../components/ErrorBoundary';
@@ -128,19 +128,16 @@ const SosAlarmOverlay = ({sos}) => {
   );
   return (
     <View role="alertdialog" style={StyleSheet.absoluteFill}>
-      <StatusBar barStyle="light-content" />
-      <ThemeContext value={THEMES.dark}>
-        <ModalHost>
-          <ErrorBoundary key={localId} Fallback={PlainAlarm}>
-            <IncomingSosView
-              sos={sos}
-              header={header}
-              isLocked={isLocked}
-              onConfirmed={openSosScreen}
-            />
-          </ErrorBoundary>
-        </ModalHost>
-      </ThemeContext>
+      <ModalHost>
+        <ErrorBoundary key={localId} Fallback={PlainAlarm}>
+          <IncomingSosView
+            sos={sos}
+            header={header}
+            isLocked={isLocked}
+            onConfirmed={openSosScreen}
+          />
+        </ErrorBoundary>
+      </ModalHost>
     </View>
   );
 };

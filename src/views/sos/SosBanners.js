@@ -28,7 +28,7 @@ const OwnSosBanner = ({sos, onPress}) => {
   );
 };
 
-const IncomingSosBanner = ({sos, onPress}) => {
+export const IncomingSosBanner = ({sos, onPress}) => {
   const {t} = useTranslation();
   const {callsign} = useMemberLabel(sos.packId, sos.senderNodeId);
   const pack = usePackNames([sos.packId]);

@@ -81,7 +81,7 @@ const useStyles = createStyleHook(colors => ({
     justifyContent: 'center',
     gap: 8,
     pointerEvents: 'none',
-    backgroundColor: applyOpacity(colors.sosBackground, 0.98),
+    backgroundColor: colors.sosBackground,
   },
   gauge: {
     width: RING_SIZE,

@@ -101,7 +101,7 @@ const useStyles = createStyleHook(colors => ({
   content: {flexGrow: 1, paddingHorizontal: 16, paddingBottom: 4, gap: 10},
   card: {borderRadius: radius.card, backgroundColor: colors.surface},
   translucentCard: {backgroundColor: applyOpacity(colors.text, 0.08)},
-  row: {minHeight: 56},
+  row: {minHeight: TOUCH_TARGET_SIZE},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   action: {flexGrow: 1, maxWidth: '100%', minHeight: TOUCH_TARGET_SIZE + 4, paddingHorizontal: 10},
   footer: {paddingHorizontal: 16, paddingTop: 8, paddingBottom: 12, gap: 8},

@@ -2,7 +2,6 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
-import DarkScreen from '../../components/DarkScreen';
 import Header from '../../components/Header';
 import {selectOpenSos, selectOpenSosOfSender, watchSos} from '../../redux/sos';
 import EndedSosView from './EndedSosView';
@@ -44,11 +43,7 @@ const SosScreen = ({navigation, route}) => {
     return <OwnSosView sos={sos} />;
   }
   const header = <Header hasSosButton={false} action={<SosButton isOutlined />} />;
-  return (
-    <DarkScreen>
-      <IncomingSosView sos={sos} header={header} />
-    </DarkScreen>
-  );
+  return <IncomingSosView sos={sos} header={header} />;
 };
 
 export default SosScreen;

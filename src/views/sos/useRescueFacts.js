@@ -46,8 +46,9 @@ export const useRescueFacts = (packId, point) => {
   };
 
   const formatNearestPlace = () => {
+    // The name of a hazard means nothing to a rescue service.
     const courses = places
-      .filter(place => place.name !== point.name)
+      .filter(place => place.name !== point.name && place.kind !== 'hazard')
       .map(place => ({name: place.name, ...getCourse(place, point, now)}));
     const course = minBy(courses, 'distanceM');
     if (!course || course.distanceM > MAX_PLACE_DISTANCE_M) {

@@ -92,6 +92,10 @@ test('own SOS in a pack with nobody else', async ({openPreview}) => {
 
 test('incoming SOS', async ({openPreview}) => {
   const chat = await openChat(openPreview);
+  await chat.runInHost(({getMember}) => getMember('Noor').device.setControls({hasFix: false}));
+  // Noor's phone keeps its last fix until it restarts.
+  await chat.reloadPage();
+  await chat.openThread();
   await runAndDeliver(chat, 'Mara', 'startSos');
   await chat.runInHost(({getMember}) =>
     getMember('Mara').messaging.setSosDetails({cause: 'injury', peopleCount: 1}),
@@ -108,7 +112,6 @@ test('incoming SOS', async ({openPreview}) => {
   await chat.pressButton('Keep SOS on');
   await chat.pressButton('Back');
 
-  await chat.runInHost(({getMember}) => getMember('Noor').device.setControls({hasFix: false}));
   await runAndDeliver(chat, 'Noor', 'startSos');
   await chat.capture('sos/incoming-without-position');
   await chat.pressButton('Silence without confirming');
