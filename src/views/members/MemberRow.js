@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useSelector} from 'react-redux';
 
 import {createStyleHook, radius, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
@@ -13,12 +12,11 @@ import {useFormatters} from '../../components/useFormatters';
 import {useIsNarrow} from '../../components/useIsNarrow';
 import {useMemberSubtitle} from '../../components/useMemberSubtitle';
 import {useNow} from '../../components/useNow';
-import {describeConcern, formatNames} from '../../locales/watchTexts';
+import {formatNames} from '../../locales/watchTexts';
 import {getCourse} from '../../maps/geometry/geodesy';
 import {getThreadUnreadCount} from '../../redux/packs';
-import {selectOpenSosOfSender} from '../../redux/sos';
-import {findMainConcern, needsLook} from '../../watch/concerns';
 import {findCompanion} from '../../watch/formation';
+import {useMemberWarning} from './useMemberWarning';
 
 /** The distance to a member, and the direction with north at the top, as on the map. */
 const MemberCourse = ({ownFix, memberFix, isInline}) => {
@@ -76,19 +74,9 @@ const useRowSubtitle = (pack, member, ownFix) => {
   const now = useNow();
   const isOwn = member.nodeId === pack.ownNodeId;
   const lastHeard = useMemberSubtitle(member, isOwn);
-  const sos = useSelector(state =>
-    selectOpenSosOfSender(state, {packId: pack.id, senderNodeId: member.nodeId}),
-  );
-  if (sos) {
-    const since = t('sos.details.since', {time: formatters.formatTimestamp(sos.startedAt, now)});
-    return {text: `${t('content.sos')} · ${since}`, color: colors.danger};
-  }
-  const concern = findMainConcern(pack, member.nodeId);
-  if (concern) {
-    return {
-      text: describeConcern({t, formatters, now}, concern, member),
-      color: needsLook(pack, member.nodeId) ? colors.warning : colors.textSecondary,
-    };
+  const warning = useMemberWarning(pack, member);
+  if (warning) {
+    return warning;
   }
   const companionNodeId = isOwn ? null : findCompanion({pack, member, ownFix, now});
   if (companionNodeId === null) {

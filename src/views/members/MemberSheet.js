@@ -28,6 +28,7 @@ import {locateMember, observeLocateRequest} from '../../redux/watch';
 import {HOUR_MS} from '../../timeUnits';
 import {findHelpConcern, listMemberConcerns} from '../../watch/concerns';
 import {getLocateState} from '../../watch/requests';
+import {IncomingSosBanner} from '../sos/SosBanners';
 import ConcernNote, {HelpNote} from '../watch/ConcernNote';
 import LocateStatus from '../watch/LocateStatus';
 import MemberActions from './MemberActions';
@@ -70,7 +71,7 @@ const MemberHeading = ({packId, member, isOwn, course}) => {
             {formatDistance(course.distanceM)}
           </AppText>
           {course.bearingDegrees !== null && (
-            <AppText {...captionProps} style={styles.bearing}>
+            <AppText {...captionProps} maxFontSizeMultiplier={1} style={styles.bearing}>
               {formatBearing(course.bearingDegrees)}
             </AppText>
           )}
@@ -137,6 +138,10 @@ const MemberDetails = ({pack, member, onManage, onClose}) => {
     onClose();
     navigation.navigate(routeName, params);
   };
+  const openRescueDetails = () =>
+    sos
+      ? openScreen(Route.SOS, {localId: sos.localId})
+      : openScreen(Route.RESCUE_DETAILS, {packId, nodeId});
   const showTrack = () => {
     onClose();
     showOnMap(navigation, {type: 'track', nodeId});
@@ -152,6 +157,11 @@ const MemberDetails = ({pack, member, onManage, onClose}) => {
         {!isOwn && fix && !ownFix && <StatusLine text={t('map.marker.noOwnFix')} />}
         {course?.isOriginOld && (
           <StatusLine text={t('map.marker.oldOwnFix', {age: formatAge(now - ownFix.fixedAt)})} />
+        )}
+        {sos && !isOwn && (
+          <View style={styles.sosBanner}>
+            <IncomingSosBanner sos={sos} onPress={openRescueDetails} />
+          </View>
         )}
         {helpConcern && <HelpNote pack={pack} concern={helpConcern} />}
         {concerns.length > 0 && <ConcernNote pack={pack} concerns={concerns} />}
@@ -194,11 +204,7 @@ const MemberDetails = ({pack, member, onManage, onClose}) => {
         )}
         <MemberFacts packId={packId} member={member} fix={fix} isOwn={isOwn} />
         <View style={styles.card}>
-          {renderLink('card-account-phone-outline', t('rescue.title'), () =>
-            sos
-              ? openScreen(Route.SOS, {localId: sos.localId})
-              : openScreen(Route.RESCUE_DETAILS, {packId, nodeId}),
-          )}
+          {renderLink('card-account-phone-outline', t('rescue.title'), openRescueDetails)}
           {isOwn &&
             areBothMembers &&
             renderLink('map-marker-outline', t('positionSharing.label'), () =>
@@ -267,6 +273,7 @@ const useStyles = createStyleHook(colors => ({
   names: {flex: 1},
   course: {maxWidth: '40%', alignItems: 'flex-end'},
   bearing: {textAlign: 'right'},
+  sosBanner: {borderRadius: radius.button, overflow: 'hidden'},
   tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   tile: {
     flexGrow: 1,

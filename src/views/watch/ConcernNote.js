@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {createStyleHook, radius, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
@@ -13,6 +13,8 @@ import {describeConcern} from '../../locales/watchTexts';
 import {dismissHelpRequest, endSnooze, snoozeMember} from '../../redux/watch';
 import {getSnoozeEnd} from '../../watch/snoozes';
 
+// With less room for the text, the button moves below it.
+const MIN_TEXT_WIDTH = 90;
 const CONCERN_ICONS = {
   help: 'lifebuoy',
   isolated: 'access-point-off',
@@ -31,13 +33,14 @@ const Note = ({pack, concerns, caption, buttonLabel, createAction}) => {
   const {runCommand} = useCommand();
   const now = useNow();
   const isNarrow = useIsNarrow();
+  const {fontScale} = useWindowDimensions();
   const [{nodeId, type}] = concerns;
   const member = pack.members.find(other => other.nodeId === nodeId);
 
   return (
-    <View style={[styles.note, isNarrow ? styles.stacked : styles.inline]}>
+    <View style={styles.note}>
       {!isNarrow && <Icon name={CONCERN_ICONS[type]} size={22} color={colors.warning} />}
-      <View style={[styles.texts, !isNarrow && styles.inlineTexts]}>
+      <View style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
         {concerns.map(concern => (
           <AppText key={concern.type} color={colors.warning} maxFontSizeMultiplier={1.5}>
             {describeConcern({t, formatters, now}, concern, member)}
@@ -92,12 +95,14 @@ const useStyles = createStyleHook(colors => ({
   note: {
     paddingHorizontal: 12,
     borderRadius: radius.button,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 10,
     backgroundColor: colors.warningContainer,
   },
-  inline: {flexDirection: 'row', alignItems: 'center', gap: 10},
-  stacked: {alignItems: 'flex-end'},
-  texts: {paddingVertical: 8, alignSelf: 'stretch', justifyContent: 'center'},
-  inlineTexts: {flex: 1},
+  texts: {flexGrow: 1, flexShrink: 1, paddingVertical: 8},
 }));
 
 export default ConcernNote;

@@ -9,12 +9,14 @@ import Avatar from '../../components/Avatar';
 import Badge from '../../components/Badge';
 import Header from '../../components/Header';
 import Icon from '../../components/Icon';
+import LinkRow from '../../components/LinkRow';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import {useFormatters} from '../../components/useFormatters';
 import {useIsNarrow} from '../../components/useIsNarrow';
 import {useMemberSubtitle} from '../../components/useMemberSubtitle';
 import {useNow} from '../../components/useNow';
+import {Route} from '../../navigation/routes';
 import {isActive} from '../../protocol/roster';
 import {selectActivePack} from '../../redux/packs';
 import {listGearProblems} from '../../watch/gearCheck';
@@ -31,6 +33,22 @@ const PROBLEM_ICONS = {
   locationApproximate: 'map-marker-radius-outline',
   noMap: 'map-outline',
 };
+
+// The screens that solve this phone's own problems.
+const REMEDIES = [
+  {
+    problems: ['alertsOff', 'locationOff', 'locationApproximate'],
+    icon: 'bell-outline',
+    labelKey: 'settings.alerts.title',
+    routeName: Route.ALERTS,
+  },
+  {
+    problems: ['noMap'],
+    icon: 'download',
+    labelKey: 'offlineMaps.title',
+    routeName: Route.OFFLINE_MAPS,
+  },
+];
 
 const GearRow = ({pack, member, problems, now}) => {
   const {colors} = useTheme();
@@ -88,6 +106,10 @@ const GearCheckScreen = () => {
     .filter(isActive)
     .map(member => ({member, problems: listGearProblems(pack, member, now)}));
   const [readyResults, otherResults] = partition(results, ({problems}) => problems.length === 0);
+  const ownResult = results.find(({member}) => member.nodeId === pack.ownNodeId);
+  const remedies = REMEDIES.filter(({problems}) =>
+    problems.some(problem => ownResult?.problems.includes(problem)),
+  );
 
   const renderSection = (title, sectionResults) =>
     sectionResults.length > 0 && (
@@ -107,13 +129,20 @@ const GearCheckScreen = () => {
           caption={t('gearCheck.readyCaption')}
           groups={[
             {color: colors.success, count: readyResults.length},
-            {color: colors.warning, count: otherResults.length},
+            {color: colors.attentionRing, count: otherResults.length},
           ]}
         />
         <AppText variant="caption" color={colors.textSecondary} maxFontSizeMultiplier={1.4}>
           {t('gearCheck.explanation')}
         </AppText>
       </Section>
+      {remedies.length > 0 && (
+        <Section title={t('gearCheck.remediesTitle')}>
+          {remedies.map(({icon, labelKey, routeName}) => (
+            <LinkRow key={routeName} icon={icon} label={t(labelKey)} routeName={routeName} />
+          ))}
+        </Section>
+      )}
       {renderSection(t('gearCheck.notReady'), otherResults)}
       {renderSection(t('gearCheck.ready'), readyResults)}
     </Screen>

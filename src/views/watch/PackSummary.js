@@ -53,7 +53,7 @@ const ContactSummary = ({pack, ownFix}) => {
       groups={[
         {color: colors.success, count: contactCount},
         {color: colors.outline, count: otherMembers.length - contactCount},
-        {color: colors.warning, count: flaggedCount},
+        {color: colors.attentionRing, count: flaggedCount},
       ]}
     />
   );

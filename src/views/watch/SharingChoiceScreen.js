@@ -50,10 +50,10 @@ const SharingChoiceScreen = ({navigation, route}) => {
   return (
     <Screen header={<Header />}>
       <View style={styles.introduction}>
-        <AppText role="heading" variant="display">
+        <AppText role="heading" variant="display" maxFontSizeMultiplier={1}>
           {t('positionSharing.title')}
         </AppText>
-        <AppText color={colors.textSecondary}>
+        <AppText color={colors.textSecondary} maxFontSizeMultiplier={1.3}>
           {t('positionSharing.audience', {pack: pack.name})}
         </AppText>
       </View>

@@ -43,8 +43,8 @@ const SILENCE_LIMITS_MS = [SILENCE_THRESHOLD_MS, 40 * MINUTE_MS, HOUR_MS, 2 * HO
 
 const createOptions = (values, format) => values.map(value => ({value, label: format(value)}));
 
-/** Starts a trip or, if `trip` is running, extends it. */
-const TripDurationForm = ({packId, trip, onSaved}) => {
+/** Returns the `durationTiles` and the `saveButton` that start a trip or extend the running one. */
+const useTripDurationForm = ({id: packId, trip}, onSaved) => {
   const {t} = useTranslation();
   const {formatDuration, formatEndTime} = useFormatters();
   const {runCommand, isPending} = useCommand();
@@ -52,16 +52,19 @@ const TripDurationForm = ({packId, trip, onSaved}) => {
   const durationsMs = TRIP_DURATIONS_MS.filter(
     value => !trip || now + value > trip.endsAt || value === MAX_TRIP_DURATION_MS,
   );
-  const [durationMs, setDurationMs] = useState(durationsMs[0]);
-  return (
-    <>
+  const [chosenMs, setChosenMs] = useState(null);
+  const durationMs = durationsMs.includes(chosenMs) ? chosenMs : durationsMs[0];
+  return {
+    durationTiles: (
       <OptionTiles
         label={t('trips.duration')}
         options={createOptions(durationsMs, formatDuration)}
         value={durationMs}
         minTileWidth={88}
-        onChange={setDurationMs}
+        onChange={setChosenMs}
       />
+    ),
+    saveButton: (
       <Button
         icon="hiking"
         label={t(trip ? 'trips.extendUntil' : 'trips.start', {
@@ -70,8 +73,8 @@ const TripDurationForm = ({packId, trip, onSaved}) => {
         isLoading={isPending}
         onPress={() => runCommand(startTrip({packId, durationMs}), {onSuccess: onSaved})}
       />
-    </>
-  );
+    ),
+  };
 };
 
 /** The end of a trip discards its concerns, so the dialog names the members who have one. */
@@ -80,20 +83,25 @@ const EndTripDialog = ({pack, onClose}) => {
   const {t} = useTranslation();
   const {runCommand, isPending} = useCommand();
   const flaggedNodeIds = listFlaggedNodeIds(pack, useSelector(selectSosEvents));
+  const hasFlaggedMembers = flaggedNodeIds.length > 0;
   return (
     <ConfirmDialog
       icon="flag-checkered"
       title={t('trips.endTitle')}
-      message={t('trips.endMessage')}
       confirmLabel={t('trips.end')}
+      isDestructive={hasFlaggedMembers}
+      isCancelPreferred={hasFlaggedMembers}
       isPending={isPending}
       onConfirm={() => runCommand(endTrip(pack.id), {onSuccess: onClose})}
       onCancel={onClose}>
-      {flaggedNodeIds.length > 0 && (
-        <AppText variant="bodyBold" color={colors.warning}>
+      {hasFlaggedMembers && (
+        <AppText variant="bodyBold" color={colors.warning} maxFontSizeMultiplier={1.3}>
           {t('trips.endWarning', {names: formatNames(t, pack, flaggedNodeIds)})}
         </AppText>
       )}
+      <AppText color={colors.textSecondary} maxFontSizeMultiplier={1.3}>
+        {t('trips.endMessage')}
+      </AppText>
     </ConfirmDialog>
   );
 };
@@ -158,6 +166,7 @@ const TripSheet = ({pack, onClose}) => {
   const [isExtending, setExtending] = useState(false);
   const {id: packId, trip, sharingChoice} = pack;
   const canLead = canLeadTrip(pack);
+  const {durationTiles, saveButton} = useTripDurationForm(pack, onClose);
 
   if (isEnding && trip && canLead) {
     return <EndTripDialog pack={pack} onClose={onClose} />;
@@ -169,12 +178,13 @@ const TripSheet = ({pack, onClose}) => {
   return (
     <Sheet
       title={trip ? t('trips.until', {time: formatEndTime(trip.endsAt, now)}) : idleTitle}
+      footer={canLead && showsDurations && saveButton}
       onClose={onClose}>
       <View style={styles.block}>
-        <AppText color={colors.textSecondary}>{t('trips.explanation')}</AppText>
-        {canLead && showsDurations && (
-          <TripDurationForm packId={packId} trip={trip} onSaved={onClose} />
-        )}
+        <AppText color={colors.textSecondary} maxFontSizeMultiplier={1.3}>
+          {t('trips.explanation')}
+        </AppText>
+        {canLead && showsDurations && durationTiles}
         {canLead && !showsDurations && (
           <View style={styles.buttons}>
             <Button

@@ -1,6 +1,8 @@
+import {DAYLIGHT_PALETTE} from '../../../src/assets/palette';
 import {SOS_REPEAT_INTERVAL_MS} from '../../../src/protocol/limits';
 import {MessageKind} from '../../../src/protocol/messageKinds';
 import {deleteAllData} from '../../../src/redux/app';
+import {setSettings} from '../../../src/redux/settings';
 import {MINUTE_MS} from '../../../src/timeUnits';
 import {ALARM_LOCK_MS} from '../../../src/views/sos/SosAlarmOverlay';
 import {getMemberRow, renderPackTab} from '../../support/membershipScreens';
@@ -373,4 +375,24 @@ describe('the screen of an incoming SOS', () => {
 
     expect(view.getByText('Pair radio')).toBeOnTheScreen();
   });
+});
+
+test('the alarm follows the Daylight theme', async () => {
+  const {view, ana} = await receiveSos();
+
+  await view.runAction(() => ana.runtime.store.dispatch(setSettings({appearance: 'daylight'})));
+
+  expect(view.getByText('Read this to the rescue service')).toHaveStyle({
+    color: DAYLIGHT_PALETTE.text,
+  });
+});
+
+test("a member's sheet shows their open SOS", async () => {
+  const {view} = await receiveSos();
+  await view.pressButton('Map');
+  await view.pressButton(/^SOS · Ben · /);
+
+  await view.pressButton('SOS from Ben in Ridge');
+
+  expect(view.getByText('Read this to the rescue service')).toBeOnTheScreen();
 });

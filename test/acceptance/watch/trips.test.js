@@ -208,6 +208,16 @@ describe('the gear check', () => {
     return simulation;
   };
 
+  test('leads to the offline maps if this phone has no map of the area', async () => {
+    const simulation = await createAppPack(2);
+    movePhones(simulation.phones, 0);
+    const view = await openGearCheck(simulation);
+
+    await view.pressButton('Offline maps');
+
+    expect(view.getByText('No maps yet')).toBeOnTheScreen();
+  });
+
   test('counts phones with alerts, location, a map and charge as ready', async () => {
     const view = await openGearCheck(await createReadyPack());
 

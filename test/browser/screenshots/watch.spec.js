@@ -1,5 +1,12 @@
 import {MINUTE_MS} from '../../../src/timeUnits';
-import {getButton, openTab, pressButtons, pressElement} from '../support/commonSteps';
+import {
+  getButton,
+  openTab,
+  pressButtons,
+  pressElement,
+  pressTab,
+  readWarnings,
+} from '../support/commonSteps';
 import {openMember} from '../support/membershipSteps';
 import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
 import {test} from '../support/preview';
@@ -37,6 +44,7 @@ const captureTrip = async ({phone, capture}) => {
   await pressButtons(phone, 'End trip');
   await capture('end-trip');
 
+  await readWarnings(phone, 'End trip');
   await pressButtons(phone, 'End trip');
   await pressRow(phone, /^Start a trip/);
   await capture('start-trip');
@@ -67,7 +75,25 @@ const captureRequests = async ({preview, phone, capture}) => {
   await capture('locate-request');
 };
 
-const FLOWS = {members: captureMembers, trip: captureTrip, requests: captureRequests};
+const captureHelpRequest = async ({preview, phone, capture}) => {
+  await preview.runInHost(({getMember}) => getMember('Jonas').sendSticker('needHelp'));
+  await preview.advanceTime(2 * MINUTE_MS);
+  await capture('help-pack');
+
+  await openMember(phone, 'Jonas');
+  await capture('help-member');
+
+  await closeSheet(phone);
+  await pressTab(phone, 'Map');
+  await capture('help-map');
+};
+
+const FLOWS = {
+  help: captureHelpRequest,
+  members: captureMembers,
+  trip: captureTrip,
+  requests: captureRequests,
+};
 const OPTIONS_BY_SUFFIX = {'': {}, '-large-text': SMALL_PHONE_WITH_LARGE_TEXT};
 
 for (const [flowName, captureFlow] of Object.entries(FLOWS)) {
@@ -84,6 +110,13 @@ for (const [flowName, captureFlow] of Object.entries(FLOWS)) {
     });
   }
 }
+
+test('the gear check of 64 members', async ({openPreview}) => {
+  const preview = await openPreview({scenario: 'full-pack'});
+  await openTab(preview.phones[0], 'Pack');
+  await pressButtons(preview.phones[0], 'Gear check');
+  await preview.capture('watch/gear-check-full-pack');
+});
 
 test('the Pack tab in German', async ({openPreview}) => {
   const preview = await openPreview({scenario: 'trip', locale: 'de-DE', width: 320, height: 640});
