@@ -10,6 +10,7 @@ import ListRow from '../../components/ListRow';
 import NameDialog from '../../components/NameDialog';
 import Section from '../../components/Section';
 import {useFormatters} from '../../components/useFormatters';
+import {useIsTallLayout} from '../../components/useIsTallLayout';
 import {expandBounds, measureBounds} from '../../maps/geometry/bounds';
 import {
   AREA_MAX_ZOOM,
@@ -48,11 +49,16 @@ export const RouteAreaCard = ({route}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {startDownload, isPending, limitDialog} = useRegionDownload();
+  const isTall = useIsTallLayout();
   const bounds = getRouteMapBounds(route);
   const {sizeText, isTooLarge} = useAreaSize(bounds);
   return (
     <Section>
-      <MapSketch height={168} segments={getRouteGeometry(route).segments} bounds={bounds} />
+      <MapSketch
+        height={isTall ? 168 : 88}
+        segments={getRouteGeometry(route).segments}
+        bounds={bounds}
+      />
       <ListRow
         title={route.name}
         subtitle={isTooLarge ? `${sizeText} · ${t('offlineMaps.route.tooLarge')}` : sizeText}

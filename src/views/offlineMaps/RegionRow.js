@@ -26,18 +26,19 @@ const getStyleByStatus = colors => ({
   waiting: {icon: 'clock-outline', color: colors.textSecondary},
   downloading: {icon: 'progress-download', color: colors.primaryText},
   ready: {icon: 'check', color: colors.success},
-  failed: {icon: 'alert-circle-outline', color: colors.danger},
+  failed: {icon: 'alert-circle-outline', color: colors.warning},
 });
 
 /** Returns {status, text, icon, color}. A region that is in line has the status 'waiting'. */
-export const useRegionStatus = ({id, state, progressPct, sizeBytes}) => {
+export const useRegionStatus = ({id, state, progressPct, sizeBytes, failureCode}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
   const {formatNumber} = useFormatters();
   const isActive = useSelector(selectActiveRegionId) === id;
   const status = state === 'downloading' && !isActive ? 'waiting' : state;
   const size = t('offlineMaps.megabytes', {value: formatNumber(sizeBytes / MEGABYTE_BYTES)});
-  const text = t(`offlineMaps.status.${status}`, {percent: progressPct, size});
+  const textName = failureCode === 'MAP_DOWNLOAD_INTERRUPTED' ? 'interrupted' : status;
+  const text = t(`offlineMaps.status.${textName}`, {percent: progressPct, size});
   return {status, text, ...getStyleByStatus(colors)[status]};
 };
 

@@ -94,6 +94,14 @@ test('shows the finished map and the failure once a stalled download is stopped'
   expect(view.getByText('A map download failed')).toBeOnTheScreen();
 });
 
+test('does not call a download that the user stopped a failure', async () => {
+  const {view} = await downloadSwitzerland('stall');
+
+  await view.pressButton('Stop downloading');
+
+  expect(view.getByText('Stopped at 40%')).toBeOnTheScreen();
+});
+
 test('dims a downloaded map only at night', async () => {
   const {view, simulation, ana} = await downloadSwitzerland();
   const getDimming = () => view.getByTestId('map-dimming', {includeHiddenElements: true});

@@ -1,3 +1,4 @@
+import {openTab} from '../support/commonSteps';
 import {openMap} from '../support/mapSteps';
 import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
 import {test} from '../support/preview';
@@ -37,6 +38,18 @@ test('offline maps', async ({openPreview}) => {
 
   await addCountry('Greenland');
   await capture('offline-maps/limit-reached');
+});
+
+test('a restart during a stalled download', async ({openPreview}) => {
+  const map = await openMap(openPreview);
+  await map.setControls({mapScript: 'stall'});
+  await map.pressButtons('More map actions', /^Offline maps/, 'Download the map for this route');
+  await map.advanceTime(DOWNLOAD_MS);
+  await map.reloadPage();
+  await openTab(map.phone, 'Map');
+  await map.capture('offline-maps/map-after-restart');
+  await map.pressButtons('More map actions', /^Offline maps/);
+  await map.capture('offline-maps/interrupted');
 });
 
 test('offline maps on a small phone with large text', async ({openPreview}) => {
