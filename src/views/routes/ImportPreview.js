@@ -12,6 +12,7 @@ import Button from '../../components/Button';
 import CheckboxRow from '../../components/CheckboxRow';
 import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
+import ScrollArea from '../../components/ScrollArea';
 import Section from '../../components/Section';
 import Touchable from '../../components/Touchable';
 import {useCommand} from '../../components/useCommand';
@@ -214,12 +215,12 @@ const ImportPreview = ({header, content}) => {
     <View style={styles.overview}>
       <Section>
         <MapSketch
-          height={isTall ? 196 : 96}
+          height={isTall ? 196 : 120}
           segments={candidates.filter(isChosen).flatMap(candidate => candidate.outline)}
           backgroundSegments={candidates.slice(0, MAX_ROUTE_COUNT).flatMap(({outline}) => outline)}
           places={candidates.length + places.length > 0 ? places : content.places}
         />
-        {routes.length === 1 && getRouteGeometry(routes[0]).hasProfile && (
+        {isTall && routes.length === 1 && getRouteGeometry(routes[0]).hasProfile && (
           <ElevationProfile route={routes[0]} height={64} />
         )}
       </Section>
@@ -229,7 +230,8 @@ const ImportPreview = ({header, content}) => {
   return (
     <View style={[styles.fill, {paddingBottom: bottom}]}>
       {header}
-      <SectionList
+      <ScrollArea
+        ScrollComponent={SectionList}
         sections={sections.filter(section => section.data.length > 0)}
         extraData={chosenItems}
         renderSectionHeader={renderSectionHeader}
