@@ -29,7 +29,7 @@ const getTones = colors => ({
 // Several banners can stack above a list that must stay usable.
 const MAX_FONT_SCALE = 1.3;
 
-/** Inside a true value, a banner is one line that shares its row with others and is no button. */
+/** Inside a true value, a banner is only its title, shares its row with others and is no button. */
 export const MergedBannersContext = createContext(false);
 
 /** A full-width strip below the header. With `onPress` it has a chevron, otherwise `action`. */
@@ -44,9 +44,9 @@ const Banner = ({tone = 'warning', icon, title, message, onPress, action}) => {
         <AppText
           variant="captionBold"
           color={titleColor}
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={1}
-          style={styles.texts}>
+          style={styles.mergedTitle}>
           {title}
         </AppText>
       </View>
@@ -84,7 +84,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
   },
-  mergedBanner: {flex: 1, paddingLeft: 12, flexDirection: 'row', alignItems: 'center', gap: 6},
+  mergedBanner: {
+    flex: 1,
+    minHeight: 34,
+    paddingLeft: 12,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
+  mergedTitle: {flex: 1, fontSize: 12, lineHeight: 14},
   texts: {flex: 1, paddingVertical: 8},
 });
 

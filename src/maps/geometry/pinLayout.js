@@ -7,20 +7,25 @@
  * @property {number} y
  */
 import maxBy from 'lodash/maxBy';
-import minBy from 'lodash/minBy';
 import range from 'lodash/range';
-import sumBy from 'lodash/sumBy';
 
 export const PIN_SIZE_PX = 34;
-/** The distance from a pin's center to the near edge of its label. */
-export const LABEL_OFFSET_PX = 24;
-/** The part of a label that faces its pin, for each side in order of preference. */
-export const LABEL_ANCHORS = {
-  right: {x: 0, y: 0.5},
-  left: {x: 1, y: 0.5},
-  above: {x: 0.5, y: 1},
-  below: {x: 0.5, y: 0},
+/**
+ * The sides of a pin, in order of preference. The point `anchor` of a label faces the pin, and is
+ * `offsetPx` from its center on each axis on which it is not centered.
+ */
+export const LABEL_SIDES = {
+  right: {anchor: {x: 0, y: 0.5}, offsetPx: 24},
+  left: {anchor: {x: 1, y: 0.5}, offsetPx: 24},
+  above: {anchor: {x: 0.5, y: 1}, offsetPx: 24},
+  below: {anchor: {x: 0.5, y: 0}, offsetPx: 24},
+  aboveRight: {anchor: {x: 0, y: 1}, offsetPx: 18},
+  aboveLeft: {anchor: {x: 1, y: 1}, offsetPx: 18},
+  belowRight: {anchor: {x: 0, y: 0}, offsetPx: 18},
+  belowLeft: {anchor: {x: 1, y: 0}, offsetPx: 18},
 };
+// A label at a corner can be mistaken for a neighbor's, so it needs `allowsCornerLabel`.
+const STRAIGHT_SIDES = ['right', 'left', 'above', 'below'];
 
 // A shifted pin must still contain its position, so this is half of a touch target.
 const SHIFT_PX = 24;
@@ -74,40 +79,37 @@ export const separatePins = clusters => {
 };
 
 const createLabel = ({x, y}, {width, height}, side) => {
-  const anchor = LABEL_ANCHORS[side];
-  const left = x + LABEL_OFFSET_PX - anchor.x * (width + 2 * LABEL_OFFSET_PX);
-  const top = y + LABEL_OFFSET_PX - anchor.y * (height + 2 * LABEL_OFFSET_PX);
+  const {anchor, offsetPx} = LABEL_SIDES[side];
+  const left = x + offsetPx - anchor.x * (width + 2 * offsetPx);
+  const top = y + offsetPx - anchor.y * (height + 2 * offsetPx);
   return {side, left, top, right: left + width, bottom: top + height};
 };
 
+const listLabelCandidates = pin => [
+  ...STRAIGHT_SIDES.map(side => createLabel(pin, pin.labelSize, side)),
+  ...(pin.allowsCornerLabel ? Object.keys(LABEL_SIDES) : STRAIGHT_SIDES).map(side => ({
+    ...createLabel(pin, pin.shortLabelSize, side),
+    isShort: true,
+  })),
+];
+
 /**
  * Gives each of `pins` a `label`, {side, left, top, right, bottom}, inside `mapBox` and clear of
- * pins, other labels and the rectangles `obstacles`. Without room, or without a `labelSize`, it is
- * null. A pin that `isUrgent` then gets one of its `shortLabelSize`, which `isShort`, on the side
- * that is covered least.
+ * pins, other labels and the rectangles `obstacles`. It has the pin's `labelSize` or else its
+ * `shortLabelSize`, and then `isShort`. Without room, or without a `labelSize`, it is null.
  */
 export const layOutLabels = (pins, {mapBox, obstacles}) => {
   const boxes = [...obstacles, ...pins.map(pin => pin.box)];
-  const getHiddenArea = label =>
-    getOverlapArea(label, label) -
-    getOverlapArea(label, mapBox) +
-    sumBy(boxes, box => getOverlapArea(label, box));
-
-  const findBestLabel = (pin, size) => {
-    const labels = Object.keys(LABEL_ANCHORS).map(side => createLabel(pin, size, side));
-    return minBy(labels, getHiddenArea);
-  };
+  const hasRoom = label =>
+    getOverlapArea(label, mapBox) === getOverlapArea(label, label) &&
+    boxes.every(box => getOverlapArea(label, box) === 0);
 
   return pins.map(pin => {
-    if (!pin.labelSize || getOverlapArea(pin.box, mapBox) === 0) {
+    const needsLabel = pin.labelSize && getOverlapArea(pin.box, mapBox) > 0;
+    const label = needsLabel && listLabelCandidates(pin).find(hasRoom);
+    if (!label) {
       return {...pin, label: null};
     }
-    const fullLabel = findBestLabel(pin, pin.labelSize);
-    const hasRoom = getHiddenArea(fullLabel) === 0;
-    if (!hasRoom && !pin.isUrgent) {
-      return {...pin, label: null};
-    }
-    const label = hasRoom ? fullLabel : {...findBestLabel(pin, pin.shortLabelSize), isShort: true};
     boxes.push(label);
     return {...pin, label};
   });

@@ -141,10 +141,11 @@ export const getNextLeg = (vertices, stops, location) => {
     stops.find(stop => stop.distanceM > location.distanceM + ARRIVAL_DISTANCE_M) ??
     stops.find(stop => stop.distanceM > end.distanceM - ARRIVAL_DISTANCE_M) ??
     end;
+  const detourM = target.offRouteM > ON_ROUTE_DISTANCE_M ? target.offRouteM : 0;
   const getRemainder = key => Math.max(0, target[key] - location[key]);
   return {
     place: target.place ?? null,
-    distanceM: getRemainder('distanceM'),
+    distanceM: getRemainder('distanceM') + detourM,
     climbM: getRemainder('climbM'),
     descentM: getRemainder('descentM'),
   };

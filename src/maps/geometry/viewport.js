@@ -8,6 +8,9 @@ export const MAX_ZOOM = 17;
 const MAX_FIT_ZOOM = 14.5;
 // The scale is at the top, the buttons are on the right, and the panel overlaps the bottom.
 const FIT_PADDING_PX = {left: 48, right: 88, top: 60, bottom: 60};
+// A low map has no height to spare, so its points stay beside the scale instead of below it.
+const LOW_FIT_PADDING_PX = {left: 120, right: 88, top: 26, bottom: 50};
+const MAX_LOW_HEIGHT_PX = 220;
 // A fitted camera moves in steps, so that GPS noise does not shake the map.
 const FIT_ZOOM_STEP = 0.125;
 const FIT_CENTER_STEP_PX = 16;
@@ -57,7 +60,7 @@ const getExtent = values => {
 /** Returns the camera that shows all `points`, of which there is at least one. */
 export const fitCamera = (points, {width, height}, options = {}) => {
   const {
-    padding = FIT_PADDING_PX,
+    padding = height > MAX_LOW_HEIGHT_PX ? FIT_PADDING_PX : LOW_FIT_PADDING_PX,
     maxZoom = MAX_FIT_ZOOM,
     centerStepPx = FIT_CENTER_STEP_PX,
   } = options;

@@ -1,13 +1,12 @@
 import sortBy from 'lodash/sortBy';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SectionList, StyleSheet, View} from 'react-native';
+import {SectionList, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 
 import {useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
-import Avatar from '../../components/Avatar';
 import Header from '../../components/Header';
 import KeyboardAvoidingArea from '../../components/KeyboardAvoidingArea';
 import SearchField from '../../components/SearchField';
@@ -18,15 +17,12 @@ import {getStepDistanceM} from '../../maps/geometry/routeGeometry';
 import {showOnMap} from '../../navigation/routes';
 import {foldText} from '../../protocol/searchText';
 import {selectActivePack} from '../../redux/packs';
-import {listOtherMembers} from '../../watch/contact';
-import {findOwnMarker, isPerson} from './markers/markers';
-import MarkerSummary, {SUMMARY_ICON_SIZE, SummaryRow} from './markers/MarkerSummary';
+import {findOwnMarker, isPerson, listUnlocatedMembers} from './markers/markers';
+import MarkerSummary from './markers/MarkerSummary';
 import {useMarkers} from './markers/useMarkers';
+import UnlocatedMemberRow from './UnlocatedMemberRow';
 
-const listUnlocatedMembers = (pack, people) =>
-  listOtherMembers(pack)
-    .filter(({nodeId}) => !people.some(marker => marker.nodeId === nodeId))
-    .map(({nodeId, callsign}) => ({id: `member/${nodeId}`, nodeId, title: callsign, point: null}));
+const createMemberRow = member => ({id: `member/${member.nodeId}`, title: member.callsign, member});
 
 /** Everyone and every place, whoever needs attention first and then the nearest. */
 const MapListScreen = ({navigation}) => {
@@ -44,7 +40,7 @@ const MapListScreen = ({navigation}) => {
   const queryKey = foldText(query);
   const sections = [
     {key: 'members', data: people},
-    {key: 'unlocated', data: pack ? listUnlocatedMembers(pack, people) : []},
+    {key: 'unlocated', data: pack ? listUnlocatedMembers(pack, people).map(createMemberRow) : []},
     {key: 'places', data: markers.filter(marker => marker.kind === 'place')},
   ]
     .map(({key, data}) => ({key, data: data.filter(row => foldText(row.title).includes(queryKey))}))
@@ -69,13 +65,7 @@ const MapListScreen = ({navigation}) => {
         />
       </Touchable>
     ) : (
-      <View style={styles.row}>
-        <SummaryRow
-          leading={<Avatar packId={pack.id} nodeId={item.nodeId} size={SUMMARY_ICON_SIZE} />}
-          title={item.title}
-          caption={t('map.list.notShared')}
-        />
-      </View>
+      <UnlocatedMemberRow pack={pack} member={item.member} style={styles.row} />
     );
 
   const renderSectionHeader = ({section}) => (
@@ -99,7 +89,11 @@ const MapListScreen = ({navigation}) => {
         keyboardDismissMode="on-drag"
         contentContainerStyle={[styles.list, {paddingBottom: bottom + 8}]}
         ListEmptyComponent={
-          <StatusMessage icon="map-search-outline" title={t('map.list.noMatch')} />
+          <StatusMessage
+            icon="map-search-outline"
+            title={t('map.list.noMatch')}
+            message={t('map.list.noMatchMessage')}
+          />
         }
       />
     </KeyboardAvoidingArea>

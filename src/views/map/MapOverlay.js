@@ -22,7 +22,9 @@ const PROBLEM_ICONS = {
 const PADDING = 12;
 const BUTTON_GAP = 8;
 const BUTTON_PAIR_HEIGHT = 2 * TOUCH_TARGET_SIZE + BUTTON_GAP;
-const SCALE_BOX = {left: 0, top: 0, right: 160, bottom: 44};
+const SCALE_LEFT = 16;
+const SCALE_BOTTOM = 44;
+const NORTH_MARK_WIDTH = 32;
 const CHIP_BOX = {left: PADDING, top: 52, right: 232, bottom: 104};
 // A lower map has room only for the upper pair of buttons.
 const MIN_ZOOM_BUTTONS_HEIGHT = 2 * (BUTTON_PAIR_HEIGHT + PADDING) + PANEL_OVERLAP;
@@ -31,11 +33,13 @@ const MIN_ZOOM_BUTTONS_HEIGHT = 2 * (BUTTON_PAIR_HEIGHT + PADDING) + PANEL_OVERL
 const hasRoomForChip = pinBoxes => pinBoxes.every(box => getOverlapArea(box, CHIP_BOX) === 0);
 
 /** Lists the rectangles that the overlay covers, for the layout of labels. */
-export const listOverlayBoxes = ({width, height}, {problem}, pinBoxes) => {
+export const listOverlayBoxes = (viewport, {problem, isGrid}, pinBoxes) => {
+  const {width, height} = viewport;
+  const scaleRight = SCALE_LEFT + (isGrid ? NORTH_MARK_WIDTH : 0) + getScale(viewport).lengthPx;
   const column = {left: width - PADDING - TOUCH_TARGET_SIZE, right: width};
   const bottom = height - PANEL_OVERLAP;
   return [
-    SCALE_BOX,
+    {left: 0, top: 0, right: scaleRight + PADDING, bottom: SCALE_BOTTOM},
     {...column, top: 0, bottom: PADDING + BUTTON_PAIR_HEIGHT},
     height >= MIN_ZOOM_BUTTONS_HEIGHT && {
       ...column,
@@ -47,14 +51,14 @@ export const listOverlayBoxes = ({width, height}, {problem}, pinBoxes) => {
 };
 
 /** The grid has no landmarks, so there the scale bar also shows where north is. */
-const ScaleBar = ({viewport, baseMap: {isGrid, dimOpacity}}) => {
+const ScaleBar = ({viewport, baseMap: {isGrid, isDark}}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles();
   const {formatDistance} = useFormatters();
   const {distanceM, lengthPx} = getScale(viewport);
   const distance = formatDistance(distanceM);
-  const color = isGrid || dimOpacity > 0 ? colors.text : THEMES.daylight.colors.text;
+  const color = isDark ? colors.text : THEMES.daylight.colors.text;
   const textProps = {variant: 'captionBold', color, maxFontSizeMultiplier: MAX_MAP_FONT_SCALE};
   return (
     <View accessible role="img" aria-label={t('map.scale', {distance})} style={styles.scale}>
@@ -155,7 +159,7 @@ const useStyles = createStyleHook(colors => ({
   floating: getFloatingStyle(colors),
   scale: {
     position: 'absolute',
-    left: 16,
+    left: SCALE_LEFT,
     top: PADDING,
     flexDirection: 'row',
     alignItems: 'center',

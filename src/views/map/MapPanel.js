@@ -18,14 +18,17 @@ import {Route} from '../../navigation/routes';
 import {PACK_THREAD_ID} from '../../protocol/threads';
 import {showNotice} from '../../redux/app';
 import {selectSavedImports} from '../../redux/imports';
+import {selectSosEvents} from '../../redux/sos';
+import {listFlaggedNodeIds} from '../../watch/concerns';
 import {PANEL_OVERLAP} from './base/mapStyle';
-import {findOwnMarker, isPerson} from './markers/markers';
+import {findOwnMarker, isPerson, listUnlocatedMembers} from './markers/markers';
 import MarkerSummary, {SUMMARY_ICON_SIZE, SummaryRow} from './markers/MarkerSummary';
 import RouteProgress from './RouteProgress';
 import LiveSharingSheet from './sharing/LiveSharingSheet';
 import LocationBanner from './sharing/LocationBanner';
 import {canLocate} from './sharing/useLocationStatus';
 import {useSharePosition} from './sharing/useSharePosition';
+import UnlocatedMemberRow from './UnlocatedMemberRow';
 
 const MIN_WIDE_WINDOW_WIDTH = 375;
 
@@ -37,7 +40,7 @@ const TracksRow = ({packId, tracks: {nodeId, segments}, onHide}) => {
     <SummaryRow
       leading={<IconTile icon="map-marker-path" size={SUMMARY_ICON_SIZE} />}
       title={nodeId === null ? t('map.tracks.everyone') : t('map.tracks.member', {callsign})}
-      caption={segments ? hint : t('common.loading')}>
+      captions={[{text: segments ? hint : t('common.loading')}]}>
       <IconButton icon="close" label={t('map.tracks.hide')} onPress={onHide} />
     </SummaryRow>
   );
@@ -52,7 +55,7 @@ const SavedImportRow = () => {
       <SummaryRow
         leading={<IconTile icon="map-marker-path" size={SUMMARY_ICON_SIZE} />}
         title={t('routes.saved.title')}
-        caption={t('routes.saved.reminder')}>
+        captions={[{text: t('routes.saved.reminder')}]}>
         <Icon name="chevron-right" size={20} color={colors.textSecondary} />
       </SummaryRow>
     </Touchable>
@@ -67,7 +70,7 @@ const EmptyRow = ({hasOwnFix}) => {
     <SummaryRow
       leading={<IconTile icon={icon} color={colors.textSecondary} size={SUMMARY_ICON_SIZE} />}
       title={t(hasOwnFix ? 'map.empty.title' : 'map.location.waiting.title')}
-      caption={t('map.empty.message')}
+      captions={[{text: t('map.empty.message')}]}
     />
   );
 };
@@ -112,6 +115,24 @@ const PanelButtons = ({packId, canShare, mapCenter}) => {
   );
 };
 
+/**
+ * Returns {featuredMarker}, or {unlocatedMember} if whoever most needs a look has no position. While
+ * someone on the map needs help, no selection takes their place.
+ */
+const findFeaturedSubject = ({pack, sosEvents, markers, selectedId, route}) => {
+  const destinations = markers.filter(marker => !marker.isOwn || !isPerson(marker));
+  const helpMarkers = destinations.filter(marker => marker.needsHelp);
+  const candidates = helpMarkers.length > 0 ? helpMarkers : destinations;
+  const selectedMarker = candidates.find(marker => marker.id === selectedId);
+  const [flaggedNodeId] = listFlaggedNodeIds(pack, sosEvents);
+  const unlocatedMember = listUnlocatedMembers(pack, markers).find(
+    ({nodeId}) => nodeId === flaggedNodeId,
+  );
+  return unlocatedMember && !selectedMarker
+    ? {unlocatedMember}
+    : {featuredMarker: selectedMarker ?? candidates.find(marker => marker.isUrgent || !route)};
+};
+
 /** The panel below the map: whoever needs attention, the route, and the main actions. */
 const MapPanel = ({
   pack,
@@ -130,10 +151,15 @@ const MapPanel = ({
   const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const hasSavedImport = useSelector(selectSavedImports).length > 0;
   const ownMarker = findOwnMarker(markers);
-  const destinations = markers.filter(marker => !marker.isOwn || !isPerson(marker));
-  const featuredMarker =
-    destinations.find(marker => marker.id === selectedId) ??
-    destinations.find(marker => marker.isUrgent || !route);
+  const sosEvents = useSelector(selectSosEvents);
+  const {featuredMarker, unlocatedMember} = findFeaturedSubject({
+    pack,
+    sosEvents,
+    markers,
+    selectedId,
+    route,
+  });
+  const needsHelp = featuredMarker?.needsHelp;
   const isSos = featuredMarker?.kind === 'sos';
   const swipeUp = Gesture.Fling()
     .runOnJS(true)
@@ -149,22 +175,25 @@ const MapPanel = ({
         marker={featuredMarker}
         ownMarker={ownMarker}
         isCompact={!isTall}
-        distanceVariant={route && isTall && !isSos ? 'bodyBold' : 'display'}
+        distanceVariant={route && isTall && !needsHelp ? 'bodyBold' : 'display'}
       />
     </Touchable>
   );
   const rows = [
     tracks && <TracksRow key="tracks" packId={pack.id} tracks={tracks} onHide={onHideTracks} />,
-    isSos && markerRow,
-    !canLocate(locationStatus) && <LocationBanner key="location" status={locationStatus} />,
-    !isSos && !tracks && markerRow,
+    needsHelp && markerRow,
+    !canLocate(locationStatus) && (
+      <LocationBanner key="location" status={locationStatus} isCompact={!isTall} />
+    ),
+    !needsHelp && !tracks && markerRow,
+    unlocatedMember && <UnlocatedMemberRow key="member" pack={pack} member={unlocatedMember} />,
     route && !isSos && (
       <RouteProgress
         key="route"
         pack={pack}
         route={route}
         markers={markers}
-        showsProfile={isTall && !tracks}
+        showsProfile={isTall && !tracks && !needsHelp}
         onOpenMarker={onOpenMarker}
       />
     ),
@@ -192,7 +221,7 @@ const useStyles = createStyleHook(colors => ({
   panel: {
     // With large text on a small phone, the panel shrinks before the map does.
     flexShrink: 100,
-    minHeight: 140,
+    minHeight: 148,
     marginTop: -PANEL_OVERLAP,
     paddingVertical: 8,
     borderTopLeftRadius: radius.sheet,

@@ -58,7 +58,7 @@ const PackMap = ({pack, focus, navigation}) => {
   const camera = useMapCamera(markers, route);
   const {viewport} = camera;
   const baseMap = useBaseMap(viewport);
-  const {lines, trackSegments} = useMapLines(route, trackChoice);
+  const {lines, trackSegments} = useMapLines(route, trackChoice, baseMap.isDark);
   // An empty grid is nowhere in particular.
   const knownViewport = markers.length > 0 || route || !baseMap.isGrid ? viewport : null;
   const closeSheet = () => setSheet(null);
@@ -72,6 +72,8 @@ const PackMap = ({pack, focus, navigation}) => {
       setTrackChoice({nodeId: focus.nodeId, durationMs: Infinity});
     } else if (bounds) {
       camera.showPoints(listCorners(bounds));
+    } else if (marker?.needsHelp && ownMarker) {
+      camera.showPoints([marker.point, ownMarker.point]);
     } else if (marker) {
       camera.showPoint(marker.point);
     } else {

@@ -11,6 +11,7 @@ import OptionTiles from '../../components/OptionTiles';
 import Sheet from '../../components/Sheet';
 import Touchable from '../../components/Touchable';
 import {useFormatters} from '../../components/useFormatters';
+import {useIsTallLayout} from '../../components/useIsTallLayout';
 import {getVisibleBounds} from '../../maps/geometry/bounds';
 import {Route} from '../../navigation/routes';
 import {HOUR_MS} from '../../timeUnits';
@@ -62,30 +63,31 @@ export const MapMenuSheet = ({
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {navigate} = useNavigation();
+  const isTall = useIsTallLayout();
   const links = [
     {
       icon: 'magnify',
       title: t('map.list.title'),
-      subtitle: t('map.list.hint'),
+      subtitle: isTall && t('map.list.hint'),
       onPress: () => navigate(Route.MAP_LIST),
     },
     {
       icon: 'map-marker-path',
       title: t('routes.title'),
-      subtitle: t('routes.hint'),
+      subtitle: isTall && t('routes.hint'),
       onPress: () => navigate(Route.ROUTES),
     },
     {
       icon: 'download',
       title: t('offlineMaps.title'),
-      subtitle: t(mapProblem ? `map.baseMap.${mapProblem}` : 'offlineMaps.hint'),
+      subtitle: mapProblem ? t(`map.baseMap.${mapProblem}`) : isTall && t('offlineMaps.hint'),
       subtitleColor: mapProblem ? colors.warning : undefined,
       onPress: onOfflineMapsPress,
     },
     {
       icon: 'export-variant',
       title: t('tripExport.title'),
-      subtitle: t('tripExport.hint'),
+      subtitle: isTall && t('tripExport.hint'),
       onPress: () => navigate(Route.EXPORT, {packId: pack.id}),
     },
   ];

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import inRange from 'lodash/inRange';
 import keyBy from 'lodash/keyBy';
 import minBy from 'lodash/minBy';
 import {useEffect, useMemo, useState} from 'react';
@@ -33,12 +34,12 @@ import MarkerDisc from './markers/MarkerDisc';
 import {getLabelText} from './markers/MarkerPins';
 import {findOwnMarker, isPerson} from './markers/markers';
 import {SummaryRow} from './markers/MarkerSummary';
-import {getClusterKey} from './markers/usePins';
+import {addClusterKeys} from './markers/usePins';
 
 const PROFILE_HEIGHT = 80;
 const DISC_SIZE = 24;
 const OWN_DISC_SIZE = 16;
-const STACK_STEP_PX = 18;
+const STACK_OFFSETS_PX = [-18, 18, -36, 36];
 
 /**
  * Returns the nearest of `routes` to `fix`, or else the newest. Where one day's route ends and the
@@ -80,22 +81,23 @@ const useEarlierPoints = (pack, ownFix) => {
   return ownEarlierPoint ? {...storedPoints, [pack.ownNodeId]: ownEarlierPoint} : storedPoints;
 };
 
-/** Moves a cluster that an earlier one would hide above it or, at the top, below it. */
+/** Moves a cluster that earlier ones would hide to the nearest free step above or below them. */
 const stackClusters = clusters =>
   clusters.map((cluster, index) => {
-    const isHidden = clusters
+    const coveringCount = clusters
       .slice(0, index)
-      .some(other => Math.abs(other.x - cluster.x) < OWN_DISC_SIZE);
-    const stepPx = cluster.y >= STACK_STEP_PX + DISC_SIZE / 2 ? -STACK_STEP_PX : STACK_STEP_PX;
-    return isHidden ? {...cluster, y: cluster.y + stepPx} : cluster;
+      .filter(other => Math.abs(other.x - cluster.x) < OWN_DISC_SIZE).length;
+    const freeYs = STACK_OFFSETS_PX.map(offsetPx => cluster.y + offsetPx).filter(y =>
+      inRange(y, DISC_SIZE / 2, PROFILE_HEIGHT - DISC_SIZE / 2),
+    );
+    return {...cluster, y: [cluster.y, ...freeYs][coveringCount] ?? cluster.y};
   });
 
 const ProfileMarkers = ({markers, projectLocation, onOpenMarker}) => {
   const styles = useStyles();
-  const screenMarkers = markers.map(marker => ({
+  const screenMarkers = addClusterKeys(markers).map(marker => ({
     ...marker,
     ...projectLocation(marker.location),
-    clusterKey: getClusterKey(marker),
   }));
 
   const renderCluster = ({markers: group, x, y}) => {
@@ -144,11 +146,16 @@ const RouteProgress = ({pack, route, markers, showsProfile, onOpenMarker}) => {
   const returnDistanceM = isLost ? ownLocation.offRouteM : 0;
   const sunsetAt = getSunsetTime(leg ? ownMarker.point : geometry.segments[0][0], now);
   const legTitle = leg?.place ? t('routes.toPlace', {name: leg.place.name}) : t('routes.toEnd');
+  const details = [
+    ...(isLost ? [] : listClimbTexts(leg ?? geometry)),
+    ...(sunsetAt > now ? [t('routes.sunset', {time: formatTime(sunsetAt)})] : []),
+  ];
   const captions = [
-    ...(isLost
-      ? [t('routes.offRoute', {distance: formatDistance(ownLocation.offRouteM)})]
-      : listClimbTexts(leg ?? geometry)),
-    ...(sunsetAt === null ? [] : [t('routes.sunset', {time: formatTime(sunsetAt)})]),
+    isLost && {
+      text: t('routes.offRoute', {distance: formatDistance(ownLocation.offRouteM)}),
+      color: colors.warning,
+    },
+    details.length > 0 && {text: details.join(' · ')},
   ];
 
   return (
@@ -156,10 +163,7 @@ const RouteProgress = ({pack, route, markers, showsProfile, onOpenMarker}) => {
       <Touchable
         accessibilityHint={t('routes.title')}
         onPress={() => navigation.navigate(Route.ROUTES)}>
-        <SummaryRow
-          title={leg ? legTitle : route.name}
-          caption={captions.join(' · ')}
-          isWarning={isLost}>
+        <SummaryRow title={leg ? legTitle : route.name} captions={captions}>
           <AppText
             variant="display"
             color={leg && ownMarker.isStale ? colors.textSecondary : colors.text}

@@ -79,7 +79,7 @@ const useTracks = (pack, choice) => {
  * Returns the MapLines (see maps/mapProvider.js) of the active pack's routes and of `trackChoice`,
  * and the `trackSegments` of the latter, which are null until they are read.
  */
-export const useMapLines = (currentRoute, trackChoice) => {
+export const useMapLines = (currentRoute, trackChoice, isMapDark) => {
   const {colors} = useTheme();
   const pack = useSelector(selectActivePack);
   const {routes, ownNodeId} = pack ?? {};
@@ -90,7 +90,7 @@ export const useMapLines = (currentRoute, trackChoice) => {
       id: `route-${route.itemId}`,
       segments: getRouteGeometry(route).segments,
       color: colors.primary,
-      casingColor: colors.white,
+      casingColor: isMapDark ? colors.surface : colors.white,
       ...(route === currentRoute ? ROUTE_WIDTHS : OTHER_ROUTE_WIDTHS),
     });
     const createTrackLine = ({member, segments}) => ({
@@ -107,5 +107,5 @@ export const useMapLines = (currentRoute, trackChoice) => {
       lines: [...(routes ?? []).map(createRouteLine), ...trackLines],
       trackSegments: tracks === NO_TRACKS ? null : trackLines.flatMap(line => line.segments),
     };
-  }, [colors, currentRoute, ownNodeId, routes, tracks]);
+  }, [colors, currentRoute, isMapDark, ownNodeId, routes, tracks]);
 };

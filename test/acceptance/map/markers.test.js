@@ -110,6 +110,15 @@ describe('markers', () => {
     expect(view.queryByText('Ben')).not.toBeOnTheScreen();
   });
 
+  test('offers to locate a member without a position from the list', async () => {
+    const {view, chooseMapAction} = await openMapWithBen({memberCount: 3});
+    await chooseMapAction('Members and places');
+
+    await view.pressButton('Cleo');
+
+    expect(view.getByRole('button', {name: 'Locate'})).toBeEnabled();
+  });
+
   test('turns the cone of the own position with the phone', async () => {
     const {view, location} = await openMap();
 

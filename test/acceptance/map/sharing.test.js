@@ -42,7 +42,7 @@ describe('"Share my position"', () => {
     const {view} = await openMapWithoutPermission();
 
     expect(view.getByRole('button', {name: 'Share my position'})).toBeDisabled();
-    expect(view.getByText(/you cannot share your position/)).toBeOnTheScreen();
+    expect(view.getByText('Distances and sharing need it.')).toBeOnTheScreen();
   });
 
   test('is enabled once location is allowed', async () => {
@@ -143,4 +143,12 @@ describe('live sharing', () => {
 
     expect(view.getByText('Paused: low on sending time')).toBeOnTheScreen();
   });
+});
+
+test('rounds the interval of live sharing to the nearest minute', async () => {
+  const {view} = await openMap();
+
+  await view.pressButton('Share live');
+
+  expect(view.getByText(/about every 2 minutes/)).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import {MINUTE_MS} from '../../../src/timeUnits';
 import {renderPackTab} from '../../support/membershipScreens';
 import {createAppPack} from '../commonSteps';
-import {NORTH_POSITION, openMap} from '../map/mapSteps';
+import {HUT, NORTH_POSITION, openMap} from '../map/mapSteps';
 
 const NEED_HELP = {type: 'sticker', sticker: 'needHelp'};
 
@@ -37,4 +37,27 @@ test("the map's panel features the member who has asked for help", async () => {
   await receiveContent(simulation.cleo, NEED_HELP);
 
   expect(view.getByText(/^Asked for help just now/)).toBeOnTheScreen();
+});
+
+test("the request replaces a selected place in the map's panel", async () => {
+  const {view, ben, receiveContent, receivePosition, chooseMapAction} = await openMap();
+  await receivePosition(ben, NORTH_POSITION);
+  await receiveContent(ben, HUT);
+  await chooseMapAction('Members and places');
+  await view.pressButton(HUT.name);
+
+  await receiveContent(ben, NEED_HELP);
+
+  expect(view.getByText('Asked for help just now')).toBeOnTheScreen();
+});
+
+test("the map's panel features the request of a member without a position", async () => {
+  const {view, ben, receiveContent} = await openMap();
+  ben.services.location.setPosition(null);
+
+  await receiveContent(ben, NEED_HELP);
+
+  expect(view.getByRole('button', {name: 'Asked for help just now'})).toHaveTextContent(
+    /Has not shared a position/,
+  );
 });

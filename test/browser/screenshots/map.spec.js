@@ -61,8 +61,10 @@ test('tracks, list and sharing', async ({openPreview}) => {
   await pressTab(phone, 'Chat');
   await capture('map/bubbles');
   await map.runInHost(({getMember}) => getMember('Jonas').startSos());
-  await pressButtons(/^Map$/, 'Zoom out');
+  await pressButtons(/^Map$/);
   await capture('map/sos-marker');
+  await pressButtons(/^SOS · Jonas/);
+  await capture('map/sos-member-sheet');
 });
 
 test('grid', async ({openPreview}) => {
@@ -108,6 +110,16 @@ test('members standing together', async ({openPreview}) => {
   await capture('map/group');
   await pressButtons(/\+\d+$/);
   await capture('map/group-opened');
+});
+
+test('many members who need a look', async ({openPreview}) => {
+  const map = await openMap(openPreview, {scenario: 'full-pack'});
+  await map.runInPhone(({runtime, getPack}) =>
+    runtime.core.messaging.setWatchOn({packId: getPack().id, isOn: true}),
+  );
+  await map.advanceTime(HOUR_MS / 2);
+  await map.pressButtons('Zoom out', 'Zoom out');
+  await map.capture('map/many-flagged');
 });
 
 test('small phone with large text', async ({openPreview}) => {

@@ -13,11 +13,11 @@ const MAP_BOX = {left: 0, top: 0, right: 390, bottom: 500};
 
 const createMarker = ([x, y, clusterKey = 'member']) => ({x, y, clusterKey});
 
-const layOutPins = (points, {obstacles = [], isUrgent = false} = {}) =>
+const layOutPins = (points, {obstacles = [], allowsCornerLabel = false} = {}) =>
   layOutLabels(
     separatePins(clusterMarkers(points.map(createMarker))).map(pin => ({
       ...pin,
-      isUrgent,
+      allowsCornerLabel,
       labelSize: {width: 100, height: 26},
       shortLabelSize: {width: 40, height: 26},
     })),
@@ -56,10 +56,26 @@ test('leaves out a label that has no room', () => {
   expect(layOutPins([[100, 100]], {obstacles: [MAP_BOX]})[0].label).toBeNull();
 });
 
-test('gives an urgent pin without room a short label', () => {
-  const [{label}] = layOutPins([[100, 100]], {obstacles: [MAP_BOX], isUrgent: true});
+test('gives a pin a short label if only that has room', () => {
+  const walls = [
+    {...MAP_BOX, right: 70},
+    {...MAP_BOX, left: 170},
+  ];
+
+  const [{label}] = layOutPins([[100, 100]], {obstacles: walls});
 
   expect(label).toMatchObject({isShort: true, right: label.left + 40});
+});
+
+test('puts a label at a corner if that is allowed and the sides are taken', () => {
+  const cross = [
+    {...MAP_BOX, left: 90, right: 110},
+    {...MAP_BOX, top: 90, bottom: 110},
+  ];
+
+  const [{label}] = layOutPins([[100, 100]], {obstacles: cross, allowsCornerLabel: true});
+
+  expect(label.side).toBe('aboveRight');
 });
 
 test('lets no label of a crowd cover a pin or another label', () => {
@@ -69,8 +85,8 @@ test('lets no label of a crowd cover a pin or another label', () => {
   });
 
   assertProperty(
-    fc.property(crowd, points => {
-      const pins = layOutPins(points);
+    fc.property(crowd, fc.boolean(), (points, allowsCornerLabel) => {
+      const pins = layOutPins(points, {allowsCornerLabel});
       const labels = pins.flatMap(pin => pin.label ?? []);
       const boxes = [...labels, ...pins.map(pin => pin.box)];
       return labels.every(label =>

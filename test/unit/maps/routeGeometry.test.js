@@ -72,6 +72,10 @@ describe('the next leg', () => {
     });
   });
 
+  test('includes the detour to a place beside the route', () => {
+    expect(getLeg(1000, [createPoint(1500, 200)]).distanceM).toEqual(matchMeters(700));
+  });
+
   test('leads to the end if the only place ahead is far from the route', () => {
     expect(getLeg(1000, [createPoint(2000, 900)])).toMatchObject({
       place: null,

@@ -47,11 +47,13 @@ export const useBaseMap = viewport => {
     hasFailedRegion && 'failed',
     isMissing && 'missing',
   ];
+  const isDimmed = !isGrid && isDark && isNight(viewport, now);
   return {
     MapView: isGrid ? GridMapView : nativeViews.MapView,
     isGrid,
     problem: problems.find(Boolean) ?? null,
-    dimOpacity: !isGrid && isDark && isNight(viewport, now) ? NIGHT_DIM_OPACITY : 0,
+    isDark: isDimmed || (isGrid && isDark),
+    dimOpacity: isDimmed ? NIGHT_DIM_OPACITY : 0,
     reportLoadFailure: () => setBroken(true),
     repairMap: () => runCommand(retryRegion(regionId), {onSuccess: () => setBroken(false)}),
   };

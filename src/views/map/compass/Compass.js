@@ -58,6 +58,7 @@ const Compass = ({ownFix, target}) => {
     return (
       <AppText
         variant="heading"
+        maxFontSizeMultiplier={1.2}
         color={turnName === 'ahead' ? colors.success : colors.primaryText}
         isCentered
         aria-live="polite">
@@ -77,11 +78,11 @@ const Compass = ({ownFix, target}) => {
       </View>
       {course && (
         <View style={styles.texts}>
-          <AppText variant="display" style={styles.distance}>
+          <AppText variant="display" maxFontSizeMultiplier={1} style={styles.distance}>
             {formatDistance(course.distanceM)}
           </AppText>
           {hasBearing && (
-            <AppText color={colors.textSecondary} isCentered>
+            <AppText color={colors.textSecondary} maxFontSizeMultiplier={1.3} isCentered>
               {formatBearing(course.bearingDegrees)}
             </AppText>
           )}

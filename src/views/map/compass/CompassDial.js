@@ -7,6 +7,7 @@ import Svg, {Circle, Path} from 'react-native-svg';
 import {useTheme} from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
+import {useIsTallLayout} from '../../../components/useIsTallLayout';
 import {getTurnDegrees} from '../../../maps/geometry/geodesy';
 
 const RADIUS = 100;
@@ -54,7 +55,8 @@ const CompassDial = ({headingDegrees, bearingDegrees, centerIcon}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
   const {width, height} = useWindowDimensions();
-  const size = Math.min(MAX_SIZE, 0.82 * width, 0.38 * height);
+  const heightFraction = useIsTallLayout() ? 0.38 : 0.26;
+  const size = Math.min(MAX_SIZE, 0.82 * width, heightFraction * height);
 
   const getLayerStyle = degrees => [
     StyleSheet.absoluteFill,

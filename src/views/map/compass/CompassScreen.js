@@ -6,6 +6,7 @@ import Header from '../../../components/Header';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
 import StatusMessage from '../../../components/StatusMessage';
+import {useIsTallLayout} from '../../../components/useIsTallLayout';
 import Compass from './Compass';
 import {findFocusedMarker, findOwnMarker} from '../markers/markers';
 import MarkerSummary, {OwnFixNote} from '../markers/MarkerSummary';
@@ -18,6 +19,7 @@ const CompassScreen = ({route}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
   const {markerId, focus} = route.params;
+  const isTall = useIsTallLayout();
   const locationStatus = useLocationStatus();
   const markers = useMarkers(focus);
   const target = markerId
@@ -41,7 +43,7 @@ const CompassScreen = ({route}) => {
   return (
     <Screen header={header}>
       <Section isPadded>
-        <MarkerSummary marker={target} />
+        <MarkerSummary marker={target} isCompact={!isTall} />
         <OwnFixNote ownMarker={ownMarker} />
       </Section>
       <Compass ownFix={ownMarker?.point ?? null} target={target.point} />

@@ -13,7 +13,7 @@ import {
 } from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import {useHeading} from '../../../components/useHeading';
-import {LABEL_ANCHORS, LABEL_OFFSET_PX, PIN_SIZE_PX} from '../../../maps/geometry/pinLayout';
+import {LABEL_SIDES, PIN_SIZE_PX} from '../../../maps/geometry/pinLayout';
 import {getFloatingStyle, MAX_MAP_FONT_SCALE} from '../base/mapStyle';
 import MarkerDisc from './MarkerDisc';
 import PinButton from './PinButton';
@@ -32,6 +32,10 @@ const NARROW_CHARACTER = /[\p{Ll}\p{P}\d ]/u;
 export const getLabelText = ([{title, note}, ...others]) =>
   others.length > 0 ? `${title} +${others.length}` : [title, note].filter(Boolean).join(' · ');
 
+/** The pin of an SOS already says what it is. */
+export const getShortLabelText = ([{kind, callsign, title}, ...others]) =>
+  getLabelText([{title: kind === 'sos' ? (callsign ?? title) : title}, ...others]);
+
 export const estimateLabelSize = (text, fontScale) => {
   const textWidth = sumBy([...text], character =>
     NARROW_CHARACTER.test(character) ? NARROW_CHARACTER_WIDTH : WIDE_CHARACTER_WIDTH,
@@ -43,21 +47,21 @@ export const estimateLabelSize = (text, fontScale) => {
 };
 
 /** Returns the paddings before and after a label, on one axis, that move it beside its pin. */
-const getPaddings = (anchor, shiftPx) => {
+const getPaddings = (anchor, offsetPx, shiftPx) => {
   if (anchor === 0.5) {
     return [Math.max(0, 2 * shiftPx), Math.max(0, -2 * shiftPx)];
   }
-  return anchor === 0 ? [LABEL_OFFSET_PX + shiftPx, 0] : [0, LABEL_OFFSET_PX - shiftPx];
+  return anchor === 0 ? [Math.max(0, offsetPx + shiftPx), 0] : [0, Math.max(0, offsetPx - shiftPx)];
 };
 
 export const PinLabel = ({pin: {markers, label, shift}, fontScale, isSelected, onPress}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles();
-  const [{kind, title, needsLook, isStale}] = markers;
-  const anchor = LABEL_ANCHORS[label.side];
-  const [paddingLeft, paddingRight] = getPaddings(anchor.x, shift.x);
-  const [paddingTop, paddingBottom] = getPaddings(anchor.y, shift.y);
+  const [{kind, needsLook, isStale}] = markers;
+  const {anchor, offsetPx} = LABEL_SIDES[label.side];
+  const [paddingLeft, paddingRight] = getPaddings(anchor.x, offsetPx, shift.x);
+  const [paddingTop, paddingBottom] = getPaddings(anchor.y, offsetPx, shift.y);
 
   const getColors = () => {
     if (kind === 'sos') {
@@ -83,7 +87,7 @@ export const PinLabel = ({pin: {markers, label, shift}, fontScale, isSelected, o
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}
           style={{maxWidth: MAX_LABEL_WIDTH * fontScale}}>
-          {label.isShort ? title : getLabelText(markers)}
+          {label.isShort ? getShortLabelText(markers) : getLabelText(markers)}
         </AppText>
       </PinButton>
     </View>

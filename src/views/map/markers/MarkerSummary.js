@@ -18,8 +18,11 @@ import {isPerson} from './markers';
 
 export const SUMMARY_ICON_SIZE = 44;
 
-/** Like ListRow, but without padding and with a limited height, because it stands below the map. */
-export const SummaryRow = ({leading, title, caption, maxCaptionLineCount, isWarning, children}) => {
+/**
+ * Like ListRow, but without padding and with a limited height, because it stands below the map.
+ * Each of `captions` is {text, color}, where `color` is optional, or falsy to be left out.
+ */
+export const SummaryRow = ({leading, title, captions, children}) => {
   const {colors} = useTheme();
   return (
     <View style={styles.row}>
@@ -28,13 +31,15 @@ export const SummaryRow = ({leading, title, caption, maxCaptionLineCount, isWarn
         <AppText variant="bodyBold" numberOfLines={1} maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}>
           {title}
         </AppText>
-        <AppText
-          variant="caption"
-          color={isWarning ? colors.warning : colors.textSecondary}
-          numberOfLines={maxCaptionLineCount}
-          maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}>
-          {caption}
-        </AppText>
+        {captions.filter(Boolean).map(({text, color = colors.textSecondary}, index) => (
+          <AppText
+            key={index}
+            variant="caption"
+            color={color}
+            maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}>
+            {text}
+          </AppText>
+        ))}
       </View>
       {children}
     </View>
@@ -74,16 +79,19 @@ const MarkerSummary = ({marker, ownMarker, distanceVariant = 'display', isCompac
   );
   const now = useNow();
   const course = ownMarker && marker.kind !== 'own' && getCourse(ownMarker.point, point, now);
-  const offRouteText =
-    isOffRoute(offRouteM, point) && t('routes.offRoute', {distance: formatDistance(offRouteM)});
+  const captions = [
+    marker.warning && {text: marker.warning, color: colors.warning},
+    {text: marker.caption, color: marker.isStale ? colors.warning : colors.textSecondary},
+    isOffRoute(offRouteM, point) && {
+      text: t('routes.offRoute', {distance: formatDistance(offRouteM)}),
+    },
+  ];
 
   return (
     <SummaryRow
       leading={!isCompact && <MarkerIcon marker={marker} />}
       title={marker.title}
-      caption={[marker.caption, offRouteText].filter(Boolean).join('\n')}
-      maxCaptionLineCount={isCompact ? 2 : undefined}
-      isWarning={marker.isStale || marker.needsLook}>
+      captions={isCompact ? [captions.find(Boolean)] : captions}>
       {course && (
         <View style={styles.course}>
           <AppText

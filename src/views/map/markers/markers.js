@@ -12,6 +12,7 @@
  *   'member' and 'track' {nodeId}; 'item' {itemId}; 'point' {nodeId, point}; 'bounds' {bounds},
  *   which also selects the route `itemId` if it has one.
  */
+import differenceBy from 'lodash/differenceBy';
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import uniqBy from 'lodash/uniqBy';
@@ -33,6 +34,10 @@ const createMarker = (pack, {id, kind, nodeId, point}) => ({
 export const isPerson = marker => ['sos', 'member', 'own'].includes(marker.kind);
 
 export const findOwnMarker = markers => markers.find(marker => marker.kind === 'own') ?? null;
+
+/** Returns the MemberViews of the other members who are not among `markers`. */
+export const listUnlocatedMembers = (pack, markers) =>
+  differenceBy(listOtherMembers(pack), markers.filter(isPerson), 'nodeId');
 
 const isSamePosition = (...points) =>
   isEqual(...points.map(point => pick(point, 'latitude', 'longitude')));

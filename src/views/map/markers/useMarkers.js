@@ -34,7 +34,7 @@ const selectFlaggedMembers = state => {
 
 /**
  * Returns the active pack's Markers, the most urgent first. Each also has a `title`, a `caption`, the
- * short `note` of its label or null, `isStale`, `needsLook`, `needsHelp` and `isUrgent`.
+ * short `note` of its label, a `warning`, `isStale`, `needsLook`, `needsHelp` and `isUrgent`.
  */
 export const useMarkers = focus => {
   const {t} = useTranslation();
@@ -69,6 +69,7 @@ export const useMarkers = focus => {
   const addTexts = marker => ({
     ...marker,
     note: null,
+    warning: null,
     isStale: false,
     needsLook: false,
     needsHelp: marker.kind === 'sos',
@@ -89,7 +90,7 @@ export const useMarkers = focus => {
       isUrgent: true,
       // A silent member's label keeps the age of the position.
       note: concern.type === 'silent' ? marker.note : t(`watch.pinNotes.${concern.type}`),
-      caption: `${describeConcern({t, formatters, now}, concern, member)}\n${marker.caption}`,
+      warning: describeConcern({t, formatters, now}, concern, member),
     };
   };
 

@@ -2,7 +2,7 @@ import {useWindowDimensions} from 'react-native';
 
 import {
   clusterMarkers,
-  LABEL_ANCHORS,
+  LABEL_SIDES,
   layOutLabels,
   separatePins,
 } from '../../../maps/geometry/pinLayout';
@@ -12,14 +12,30 @@ import {
   estimateLabelSize,
   getLabelText,
   getPinFrameSize,
+  getShortLabelText,
   MarkerPin,
   OwnPin,
   PinLabel,
 } from './MarkerPins';
 
-/** Members merge with members and places with places. Whoever needs attention stays visible. */
-export const getClusterKey = (marker, selectedId) =>
-  marker.isUrgent || marker.id === selectedId ? null : marker.kind;
+// More separate pins than this hide each other when their members stand together.
+const MAX_SEPARATE_FLAGGED_COUNT = 4;
+
+/**
+ * Members merge with members and places with places. Those who need a look merge only with each
+ * other, and only if they are many. Whoever needs help or is selected never merges.
+ */
+export const addClusterKeys = (markers, selectedId) => {
+  const flaggedCount = markers.filter(marker => marker.needsLook).length;
+  const flaggedKey = flaggedCount > MAX_SEPARATE_FLAGGED_COUNT ? 'flagged' : null;
+  const getClusterKey = ({id, kind, needsHelp, needsLook}) => {
+    if (needsHelp || id === selectedId) {
+      return null;
+    }
+    return needsLook ? flaggedKey : kind;
+  };
+  return markers.map(marker => ({...marker, clusterKey: getClusterKey(marker)}));
+};
 
 /**
  * Returns the MapPins (see maps/mapProvider.js) of `markers`, and the `pinBoxes` that they cover.
@@ -27,19 +43,18 @@ export const getClusterKey = (marker, selectedId) =>
  */
 export const usePins = ({markers, viewport, selectedId, listObstacles, onPress}) => {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_MAP_FONT_SCALE);
-  const screenMarkers = markers.map(marker => ({
+  const screenMarkers = addClusterKeys(markers, selectedId).map(marker => ({
     ...marker,
     ...projectToScreen(viewport, marker.point),
-    clusterKey: getClusterKey(marker, selectedId),
   }));
   const unlabelledPins = separatePins(clusterMarkers(screenMarkers)).map(pin => ({
     ...pin,
-    isUrgent: pin.markers[0].clusterKey === null,
+    allowsCornerLabel: pin.markers[0].needsHelp,
     labelSize:
       pin.markers[0].kind === 'own'
         ? null
         : estimateLabelSize(getLabelText(pin.markers), fontScale),
-    shortLabelSize: estimateLabelSize(pin.markers[0].title, fontScale),
+    shortLabelSize: estimateLabelSize(getShortLabelText(pin.markers), fontScale),
   }));
   const pinBoxes = unlabelledPins.map(pin => pin.box);
   const labelledPins = layOutLabels(unlabelledPins, {
@@ -48,7 +63,7 @@ export const usePins = ({markers, viewport, selectedId, listObstacles, onPress})
   });
 
   const createMapPins = pin => {
-    const [{id, kind, point}] = pin.markers;
+    const [{id, kind, point, isUrgent}] = pin.markers;
     const Pin = kind === 'own' ? OwnPin : MarkerPin;
     const frameSize = getPinFrameSize(kind);
     const handlePress = () => onPress(pin.markers);
@@ -56,13 +71,13 @@ export const usePins = ({markers, viewport, selectedId, listObstacles, onPress})
       id,
       point,
       anchor: {x: 0.5 - pin.shift.x / frameSize, y: 0.5 - pin.shift.y / frameSize},
-      isInFront: pin.isUrgent,
+      isInFront: isUrgent || id === selectedId,
       element: <Pin pin={pin} onPress={handlePress} />,
     };
     const labelPin = pin.label && {
       id: `${id}/label`,
       point,
-      anchor: LABEL_ANCHORS[pin.label.side],
+      anchor: LABEL_SIDES[pin.label.side].anchor,
       isInFront: true,
       element: (
         <PinLabel

@@ -49,7 +49,7 @@ const LiveSharingSheet = ({onClose}) => {
         ]}
         onPress={() => setDurationMs(optionMs)}>
         <RadioButtonIcon isSelected={isSelected} size={20} />
-        <AppText style={styles.label}>
+        <AppText maxFontSizeMultiplier={1.5} style={styles.label}>
           {optionMs === UNTIL_TRIP_END
             ? t('positionSharing.untilTripEnd')
             : formatDuration(optionMs)}
@@ -67,7 +67,7 @@ const LiveSharingSheet = ({onClose}) => {
     runCommand(command, {onSuccess: onClose});
   };
 
-  const interval = formatDuration(pack.liveSharingIntervalMs);
+  const interval = formatDuration(Math.round(pack.liveSharingIntervalMs / MINUTE_MS) * MINUTE_MS);
   const startButton = (
     <Button
       icon="access-point"
@@ -79,7 +79,7 @@ const LiveSharingSheet = ({onClose}) => {
   return (
     <Sheet title={t('map.liveSharing.title')} footer={startButton} onClose={onClose}>
       <View style={styles.content}>
-        <AppText color={colors.textSecondary}>
+        <AppText color={colors.textSecondary} maxFontSizeMultiplier={1.3}>
           {t('map.liveSharing.explanation', {pack: pack.name, interval})}
         </AppText>
         <View role="radiogroup" style={styles.options}>

@@ -10,7 +10,7 @@ import {selectLocationAccess} from '../../../redux/permissions';
 import {LOCATION_STATUS_ICONS} from './useLocationStatus';
 
 /** Explains a `status` other than 'ready'. If it is 'denied', a press asks for the permission. */
-const LocationBanner = ({status}) => {
+const LocationBanner = ({status, isCompact}) => {
   const {t} = useTranslation();
   const {runWithPermission, permissionDialog} = usePermission('location');
   const cause = useSelector(selectLocationAccess) === 'approximate' ? 'approximate' : status;
@@ -19,7 +19,7 @@ const LocationBanner = ({status}) => {
       <Banner
         icon={LOCATION_STATUS_ICONS[status]}
         title={t(`map.location.${cause}.title`)}
-        message={t(`map.location.${cause}.message`)}
+        message={!isCompact && t(`map.location.${cause}.message`)}
         onPress={status === 'denied' ? () => runWithPermission(noop) : undefined}
       />
       {permissionDialog}
