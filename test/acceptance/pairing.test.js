@@ -360,3 +360,19 @@ describe.each(['notifications', 'location'])('the %s permission after pairing', 
     expectPacksScreen(view);
   });
 });
+
+test('the reason for a permission names the radio by its new label', async () => {
+  const {view} = await connectRadio({
+    ...FACTORY_RADIO,
+    prepareServices: ({permissions}) => {
+      permissions.setStatus('location', 'denied');
+      permissions.requestPermission = () => new Promise(() => {});
+    },
+  });
+  await setUpRadio(view);
+
+  await view.pressButton('Done');
+
+  expect(view.getByText('Let your pack find you')).toBeOnTheScreen();
+  expect(view.getByText('RC_a000')).toBeOnTheScreen();
+});

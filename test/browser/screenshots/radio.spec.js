@@ -167,6 +167,18 @@ test('a repeater, and forgetting the radio', async ({openPreview}) => {
   await app.captureState('pairing/already-set-up', 'This radio is already set up');
 });
 
+test('a prepared radio on a new phone', async ({openPreview}) => {
+  const app = await openStart(openPreview, {scenario: 'alone'});
+  await app.openSettings();
+  await app.pressButton('Delete all data');
+  await app.pressButton('Delete everything');
+  await app.phone.getByText('Look around without a device').waitFor();
+
+  await app.pressButton('Pair radio');
+  await runOperation(app, OWN_RADIO);
+  await app.captureState('pairing/prepared-radio', 'Not an emergency service');
+});
+
 test('preparing radios', async ({openPreview}) => {
   const app = await openRadioScreen(openPreview);
   await app.pressButton('Prepare radios');

@@ -17,7 +17,7 @@ const PICTURES_BY_PERMISSION = {
 };
 
 /** Gives the reason behind the system's prompt. The flow continues whatever the user answers. */
-const PermissionStep = ({flow: {step: permissionName, radio, completeStep}}) => {
+const PermissionStep = ({flow: {step: permissionName, knownRadio, completeStep}}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
   const {runCommand} = useCommand();
@@ -39,7 +39,7 @@ const PermissionStep = ({flow: {step: permissionName, radio, completeStep}}) => 
         <ListRow
           leading={<Icon name="check-circle" color={colors.success} />}
           title={t('pairing.paired')}
-          subtitle={radio.name}
+          subtitle={knownRadio.name}
         />
       </Section>
       <StatusMessage
