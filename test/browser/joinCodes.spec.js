@@ -14,7 +14,7 @@ import {
   scanCard,
   WIDEST_CALLSIGN,
 } from './support/membershipSteps';
-import {SMALL_PHONE, SMALL_PHONE_WITH_LARGE_TEXT} from './support/phoneSizes';
+import {SMALL_PHONE_WITH_LARGE_TEXT} from './support/phoneSizes';
 import {expect, test} from './support/preview';
 import {waitUntilSettled} from './support/settling';
 
@@ -72,8 +72,10 @@ test('the join card decodes from a screenshot at 320 dp with large text', async 
   expect(decodeJoinCard(await decodeScreen(preview)).callsign).toBe(WIDEST_CALLSIGN);
 });
 
-test("the 64th member's welcome decodes from screenshots at 320 dp", async ({openPreview}) => {
-  const preview = await openPreview({scenario: 'alone', ...SMALL_PHONE});
+test("the 64th member's welcome decodes from screenshots at 320 dp with large text", async ({
+  openPreview,
+}) => {
+  const preview = await openPreview({scenario: 'alone', ...SMALL_PHONE_WITH_LARGE_TEXT});
   const [phone] = preview.phones;
   await preview.pauseTime();
   await admitMembers(
@@ -85,6 +87,7 @@ test("the 64th member's welcome decodes from screenshots at 320 dp", async ({ope
   await openTab(phone, 'Pack');
   await pressButtons(phone, 'Add member');
   await preview.scanText(encodeJoinCard({...identity, callsign: 'Noor', expiresAt}));
+  await readWarnings(phone, 'Accept');
   await pressButtons(phone, 'Accept');
 
   const parts = [];

@@ -66,12 +66,30 @@ test('the pairing consent stays enabled after scrolling back', async ({openPrevi
   await expect(getButton(phone, t('pairing.consent.accept.member'))).toBeEnabled();
 });
 
-test('the scroll hint leads to the end of the join card, and disappears', async ({openPreview}) => {
-  const {phone} = await openGermanPhone(openPreview, 'paired');
+const openJoinCard = async (openPreview, size) => {
+  const {phone} = await openGermanPhone(openPreview, 'paired', size);
   await pressButtons(phone, t('start.openPacks'), t('packs.join'));
   await phone.getByRole('textbox').fill('Noor');
   await pressButtons(phone, t('joining.showCard'));
   await phone.getByTestId('qr-code').waitFor();
+  return phone;
+};
+
+for (const [sizeName, size] of [
+  ['on a small phone', SMALL_PHONE],
+  ['with large text', SMALL_PHONE_WITH_LARGE_TEXT],
+  ['in the lowest tall layout', {width: 360, height: 660}],
+]) {
+  test(`the join card and its title are in view ${sizeName}`, async ({openPreview}) => {
+    const phone = await openJoinCard(openPreview, size);
+
+    await expect(phone.getByTestId('qr-code')).toBeInViewport({ratio: 1});
+    await expectInView(phone.getByText(t('joining.cardTitle')));
+  });
+}
+
+test('the scroll hint leads to the end of the join card, and disappears', async ({openPreview}) => {
+  const phone = await openJoinCard(openPreview, SMALL_PHONE);
 
   await getScrollHint(phone).click();
 

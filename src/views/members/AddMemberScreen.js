@@ -17,6 +17,7 @@ import {useWarningGate} from '../../components/ScrollArea';
 import StatusMessage from '../../components/StatusMessage';
 import {useBackButton} from '../../components/useBackButton';
 import {useCommand} from '../../components/useCommand';
+import {useIsTallLayout} from '../../components/useIsTallLayout';
 import {closeScreen, Route} from '../../navigation/routes';
 import {MAX_MEMBER_COUNT} from '../../protocol/limits';
 import {isActive, isReachable} from '../../protocol/roster';
@@ -105,6 +106,7 @@ const CardReviewStep = ({header, packName, callsign, isPending, onAccept, onReje
   const {colors} = useTheme();
   const styles = useStyles();
   const {t} = useTranslation();
+  const isTall = useIsTallLayout();
   const warningGate = useWarningGate();
   const acceptButton = (
     <Button
@@ -135,7 +137,7 @@ const CardReviewStep = ({header, packName, callsign, isPending, onAccept, onReje
         message={t('admission.reviewMessage')}
         onInstructionsLayout={warningGate.onWarningLayout}>
         <View style={styles.card}>
-          <Illustration name="joining" />
+          {isTall && <Illustration name="joining" />}
           <View style={styles.reviewTexts}>
             <AppText variant="display" isCentered>
               {callsign}

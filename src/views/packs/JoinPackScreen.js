@@ -8,7 +8,6 @@ import StepContent from '../../components/qr/StepContent';
 import Screen from '../../components/Screen';
 import {useBackButton} from '../../components/useBackButton';
 import {useCommand} from '../../components/useCommand';
-import {useIsTallLayout} from '../../components/useIsTallLayout';
 import {closeScreen, openSharingChoice} from '../../navigation/routes';
 import {MAX_CALLSIGN_LENGTH} from '../../protocol/limits';
 import {findNameError} from '../../protocol/userText';
@@ -21,8 +20,6 @@ const CallsignStep = ({header, initialCallsign, isPending, onSubmit}) => {
   const {t} = useTranslation();
   const [callsign, setCallsign] = useState(initialCallsign);
   const [isSubmitted, setSubmitted] = useState(false);
-  // On a small phone, only the field with its label and hint fits above the keyboard.
-  const hasInstructions = useIsTallLayout();
 
   const submitCallsign = () => {
     setSubmitted(true);
@@ -43,7 +40,7 @@ const CallsignStep = ({header, initialCallsign, isPending, onSubmit}) => {
     <Screen header={header} footer={footer}>
       <StepContent
         stepNumber={1}
-        title={hasInstructions && t('joining.callsignTitle')}
+        title={t('joining.callsignTitle')}
         message={t('joining.callsignMessage')}>
         <CallsignField
           autoFocus
