@@ -35,6 +35,7 @@ const ConfirmDialog = ({
   const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
   const hasRoom = useIsTallLayout() && keyboardHeight === 0;
   const warningGate = useWarningGate();
+  const harmlessVariant = isCancelPreferred ? 'secondary' : 'primary';
   return (
     <ModalPortal onClose={onCancel}>
       <Modal
@@ -61,7 +62,7 @@ const ConfirmDialog = ({
             {onConfirm && (
               <Button
                 label={confirmLabel}
-                variant={isDestructive ? 'danger' : 'primary'}
+                variant={isDestructive ? 'danger' : harmlessVariant}
                 isLoading={isPending}
                 disabled={isConfirmDisabled || warningGate.isLocked}
                 style={styles.button}

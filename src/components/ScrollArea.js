@@ -48,7 +48,7 @@ const Fade = ({color}) => {
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             <Stop offset={0} stopColor={color} stopOpacity={0} />
-            <Stop offset={0.9} stopColor={color} stopOpacity={1} />
+            <Stop offset={0.6} stopColor={color} stopOpacity={1} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />

@@ -37,6 +37,8 @@ const HEIGHT = 200;
 const MIN_DISPLAY_HEIGHT = 80;
 const MAX_DISPLAY_HEIGHT = 220;
 const BADGE_SIZE = 56;
+// Without a drawing, the badge's upper half may lie in the padding above it.
+const MIN_BADGE_SPACE_HEIGHT = BADGE_SIZE / 2;
 const CONTOUR_COUNT = 8;
 const MAJOR_CONTOUR_INTERVAL = 3;
 
@@ -113,14 +115,14 @@ const StatusBadge = ({icon, color}) => {
  * `icon` adds a badge in `color`.
  */
 const Illustration = ({name, icon, color, isCentered}) => {
-  const [hasSpace, setHasSpace] = useState(false);
+  const [height, setHeight] = useState(0);
   return (
     <View
       aria-hidden
       style={[styles.space, isCentered && styles.centered]}
-      onLayout={({nativeEvent}) => setHasSpace(nativeEvent.layout.height >= MIN_DISPLAY_HEIGHT)}>
-      {hasSpace && <Drawing name={name} />}
-      {hasSpace && icon && <StatusBadge icon={icon} color={color} />}
+      onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}>
+      {height >= MIN_DISPLAY_HEIGHT && <Drawing name={name} />}
+      {height >= MIN_BADGE_SPACE_HEIGHT && icon && <StatusBadge icon={icon} color={color} />}
     </View>
   );
 };
