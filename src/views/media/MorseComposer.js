@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Platform, View} from 'react-native';
 
 import {createStyleHook, TOUCH_TARGET_SIZE, typography, useTheme} from '../../assets/theme';
+import {convertCodeToText} from '../../codecs/morse';
 import AppText from '../../components/AppText';
 import AppTextInput from '../../components/AppTextInput';
 import ConfirmDialog from '../../components/ConfirmDialog';
@@ -46,6 +47,7 @@ const MorseComposer = ({storedDraft, onSend, onClose}) => {
   const navigation = useNavigation();
   const draft = useMorseDraft(storedDraft);
   const {code, alphabetId, errorText, isTyped} = draft;
+  const hasSos = /\bSOS\b/.test(convertCodeToText(code, 'en'));
   // Each deletion remounts the key, which cancels the gaps that its last press has scheduled.
   const [deletionCount, setDeletionCount] = useState(0);
   const [isSending, setSending] = useState(false);
@@ -90,6 +92,16 @@ const MorseComposer = ({storedDraft, onSend, onClose}) => {
         errorText={errorText}
         placeholder={t(isTyped ? 'morse.textPlaceholder' : 'morse.keyPlaceholder')}
       />
+      {hasSos && (
+        <AppText
+          variant="caption"
+          color={colors.warning}
+          aria-live="polite"
+          maxFontSizeMultiplier={1.2}
+          style={styles.note}>
+          {t('morse.noAlarm')}
+        </AppText>
+      )}
       <View style={styles.inputRow}>
         {isTyped ? (
           <AppTextInput
@@ -134,6 +146,7 @@ const MorseComposer = ({storedDraft, onSend, onClose}) => {
 const useStyles = createStyleHook(colors => ({
   titleBar: {flexDirection: 'row', alignItems: 'center', gap: 4},
   title: {flex: 1},
+  note: {paddingTop: 8, paddingHorizontal: 16},
   inputRow: {marginTop: 8, flexDirection: 'row', gap: 8},
   buttons: {gap: 8},
   input: {

@@ -196,3 +196,14 @@ describe('a notice replaces the composer', () => {
     expect(chat.queryByLabelText('Message')).not.toBeOnTheScreen();
   });
 });
+
+test('SOS in Morse says that it sounds no alarm', async () => {
+  const {chat} = await startChat(1);
+  await chat.pressButton('Attach');
+  await chat.pressButton('Morse');
+  await chat.pressButton('Type instead');
+
+  await chat.typeText('Text to send as Morse', 'sos');
+
+  expect(chat.getByText(/^Morse sounds no alarm/)).toBeOnTheScreen();
+});
