@@ -13,10 +13,19 @@ import {useCommand} from '../../components/useCommand';
 import {useFormatters} from '../../components/useFormatters';
 import {useNow} from '../../components/useNow';
 import {Route} from '../../navigation/routes';
+import {getMembershipProblem} from '../../redux/membership';
 import {selectActivePack, selectActivePackId, selectPacks} from '../../redux/packs';
 import {selectLiveSharingStatus, setLiveSharing} from '../../redux/positions';
 
 const MAX_FONT_SCALE = 1.3;
+
+/** Returns why `pack` gets no position at the moment, or null. */
+const getPauseText = (t, pack, status) => {
+  if (getMembershipProblem(pack)) {
+    return t('chat.readOnly.sharingPaused');
+  }
+  return status === 'running' ? null : t(`map.liveSharing.${status}`);
+};
 
 /** It stays for days, so it takes one line unless sharing is paused. */
 const SharingLine = ({pack}) => {
@@ -28,12 +37,12 @@ const SharingLine = ({pack}) => {
   const now = useNow();
   const status = useSelector(state => selectLiveSharingStatus(state, now));
   const isActivePack = useSelector(selectActivePackId) === pack.id;
-  const statusColor = status === 'running' ? colors.success : colors.warning;
+  const pauseText = getPauseText(t, pack, status);
+  const statusColor = pauseText ? colors.warning : colors.success;
   const isMerged = useContext(MergedBannersContext);
   const title = isActivePack
     ? t('positionSharing.until', {time: formatEndTime(pack.liveSharingUntil, now)})
     : t('map.liveSharing.running', {pack: pack.name});
-  const pauseText = status === 'running' ? null : t(`map.liveSharing.${status}`);
   if (isMerged) {
     return <Banner tone="neutral" icon="access-point" title={pauseText ?? title} />;
   }

@@ -66,6 +66,9 @@ test('the composer', async ({openPreview}) => {
   await chat.capture('chat/pack-was-full');
   await chat.restartAfterSql('UPDATE packs SET ownNodeId = 1');
   await chat.capture('chat/keys-missing');
+  await chat.openThread('Teo');
+  await expect(chat.phone.getByText('No messages here')).toBeVisible();
+  await chat.capture('chat/read-only-empty');
 });
 
 test('unusual messages', async ({openPreview}) => {

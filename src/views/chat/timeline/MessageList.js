@@ -33,6 +33,10 @@ const HEIGHT_AROUND_HEADER = 360;
 const VIEWABILITY_CONFIG = {viewAreaCoveragePercentThreshold: 10};
 const MIN_PRECEDING_ROW_COUNT = 10;
 
+// FlashList starts at the offset of its last row, and a list that cannot scroll never corrects it.
+const isWholeListVisible = list =>
+  list.getChildContainerDimensions().height <= list.getWindowSize().height;
+
 /** Names the day of the top row if that is not today and its heading is out of view. */
 const DayChip = ({rowIds, topRowId}) => {
   const styles = useStyles();
@@ -131,12 +135,14 @@ const MessageList = ({thread, timeline, header, onOpenActions, onOpenDelivery}) 
   );
 
   const handleViewableItemsChange = ({viewableItems}) => {
-    const viewableIds = map(viewableItems, 'item');
-    if (viewableIds.length > 0) {
-      unread.handleViewableIds(viewableIds);
-      setTopRowId(viewableIds[0]);
-      dispatch(evictDistantMessages({thread, localId: viewableIds[0]}));
+    // FlashList reports from a timer, which can fire after the unmount.
+    if (!listRef.current || viewableItems.length === 0) {
+      return;
     }
+    const visibleIds = isWholeListVisible(listRef.current) ? rowIds : map(viewableItems, 'item');
+    unread.handleVisibleIds(visibleIds);
+    setTopRowId(visibleIds[0]);
+    dispatch(evictDistantMessages({thread, localId: visibleIds[0]}));
   };
 
   return (

@@ -42,7 +42,7 @@ const EmptyThread = ({thread: {packId, threadId}}) => {
   const canWrite = useSelector(state => selectCanWrite(state, packId));
 
   if (!canWrite) {
-    return null;
+    return <StatusMessage illustration="chat" title={t('chat.empty.readOnlyTitle')} />;
   }
   if (threadId !== PACK_THREAD_ID) {
     return (

@@ -12,10 +12,6 @@ import {selectPack} from '../../../redux/packs';
 import {listUnreadCursors, markMessagesRead} from '../../../redux/threads';
 import {useOwnMessageListener} from '../useOwnMessageListener';
 
-// FlashList starts at the offset of its last row, and a list that cannot scroll never corrects it.
-const isWholeListVisible = list =>
-  list.getChildContainerDimensions().height <= list.getWindowSize().height;
-
 /**
  * Marks each message as read once it has been in view. Returns the unread ones above and below the
  * view, and `firstUnreadId`: the oldest that was unread when the screen became visible, until the
@@ -57,12 +53,7 @@ export const useUnreadMessages = ({listRef, thread, rowIds}) => {
 
   const markRead = localIds => runCommand(markMessagesRead({packId, localIds}));
 
-  const handleViewableIds = viewableIds => {
-    // FlashList reports from a timer, which can fire after the unmount.
-    if (!listRef.current) {
-      return;
-    }
-    const visibleIds = isWholeListVisible(listRef.current) ? rowIds : viewableIds;
+  const handleVisibleIds = visibleIds => {
     const topMessage = selectMessage(store.getState(), visibleIds[0]);
     if (!isVisible || !topMessage || unreadCursors.length === 0) {
       return;
@@ -81,6 +72,6 @@ export const useUnreadMessages = ({listRef, thread, rowIds}) => {
     aboveIds: intersection(offscreenIds.above, unreadIds),
     belowIds: intersection(offscreenIds.below, unreadIds),
     markRead,
-    handleViewableIds,
+    handleVisibleIds,
   };
 };
