@@ -15,3 +15,14 @@ export const seedSecureRandom = seed => {
     return bytes;
   };
 };
+
+/** Returns the result of `compute`, which takes nothing from the sequence of `seedSecureRandom`. */
+export const runUnseeded = compute => {
+  const {getRandomValues} = globalThis.crypto;
+  globalThis.crypto.getRandomValues = bytes => bytes.fill(1);
+  try {
+    return compute();
+  } finally {
+    globalThis.crypto.getRandomValues = getRandomValues;
+  }
+};
