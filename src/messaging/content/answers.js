@@ -1,6 +1,7 @@
 import {findAnswerCode, saveAnswer} from '../../database/answers';
 import {findMessage} from '../../database/messages';
 import {decodeAnswer, encodeAnswer, PLAIN_RECEIPT_CODE} from '../../protocol/answers';
+import {MessageKind} from '../../protocol/messageKinds';
 import {assertCanSend} from '../log/audience';
 import {applyRollCallAnswer} from './helpRequests';
 import {requestPositionReport} from './positionReports';
@@ -15,7 +16,10 @@ export const saveOwnAnswer = (transaction, {nodeId}, message, answer) => {
   }
   assertCanSend(transaction, message);
   const previousCode = findAnswerCode(transaction, message, nodeId) ?? PLAIN_RECEIPT_CODE;
-  if (answer !== decodeAnswer(previousCode)) {
+  const previousAnswer = decodeAnswer(previousCode);
+  // A confirmation has stopped the alarm, so it must go on to the sender.
+  const isFinal = message.kind === MessageKind.SOS && previousAnswer === 'confirmed';
+  if (answer !== previousAnswer && !isFinal) {
     saveAnswer(transaction, message, {
       nodeId,
       code: encodeAnswer(answer, previousCode),

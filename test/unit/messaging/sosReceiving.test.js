@@ -80,6 +80,18 @@ test('a confirmation counts as delivered only once the sender’s phone has it',
   expect((await ben.getSos()).ownConfirmationStatus).toBe('delivered');
 });
 
+test('another answer does not replace a confirmation', async () => {
+  const {ana, ben, advanceTime} = await createTestPack({memberCount: 2});
+  await ana.startSos();
+  await advanceTime(5 * SECOND_MS);
+  await ben.confirmSos();
+  const {localId} = await ben.getSos();
+
+  await ben.messaging.answerMessage({localId, answer: 'gotIt'});
+
+  expect((await ben.getMessage(localId)).answers).toMatchObject([{answer: 'confirmed'}]);
+});
+
 test('reaches a member who returns after it was confirmed', async () => {
   const {simulation, cleo} = await createConfirmedSos();
 
