@@ -61,8 +61,10 @@ const runFaultPhase = async simulation => {
 const runRecoveryPhase = async simulation => {
   const {phones, mesh, advanceTime, pickItem} = simulation;
   mesh.setLossRate(0.05);
-  // A removed phone forwards nothing, so the others get the positions that connect the mesh.
-  pickItem(CONNECTED_TOPOLOGIES)({...simulation, phones: sortBy(phones, isRemoved)});
+  const formTopology = pickItem(CONNECTED_TOPOLOGIES);
+  // A phone that has learned of its removal forwards no chat, so the others connect the mesh.
+  const arrangePhones = () => formTopology({...simulation, phones: sortBy(phones, isRemoved)});
+  arrangePhones();
   phones.forEach(phone => phone.runtime.killAfterSteps(Infinity));
   await restartDeadPhones(phones);
   for (const phone of phones) {
@@ -76,6 +78,7 @@ const runRecoveryPhase = async simulation => {
   let violations;
   let elapsedMs = 0;
   do {
+    arrangePhones();
     await advanceTime(RECOVERY_CHECK_INTERVAL_MS);
     elapsedMs += RECOVERY_CHECK_INTERVAL_MS;
     const members = reject(phones, isRemoved);
