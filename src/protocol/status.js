@@ -6,6 +6,7 @@ import {
   CONTACT_CODEC,
   ENTRY_CODEC,
   HEAD_CODEC,
+  INVENTORY_CODEC,
   POSITION_CODEC,
   REPORT_CODEC,
   REQUEST_CODEC,
@@ -24,6 +25,7 @@ import {
  * @property {Report[]} reports
  * @property {SharedPosition[]} positions
  * @property {Contact[]} contacts
+ * @property {Inventory} inventory
  */
 
 /** A 200-byte frame less its header (18), nonce (12), tag (16) and fragment flags (1). */
@@ -44,6 +46,7 @@ const SECTIONS = [
   {name: 'reports', flag: 1 << 4, codec: REPORT_CODEC},
   {name: 'positions', flag: 1 << 5, codec: POSITION_CODEC},
   {name: 'contacts', flag: 1 << 6, codec: CONTACT_CODEC},
+  {name: 'inventory', flag: 1 << 9, codec: INVENTORY_CODEC},
 ];
 
 const EMPTY_STATUS = {

@@ -21,6 +21,7 @@ import {readBitmap, readMember, writeBitmap, writeMember} from './ranks';
  * @property {number} digest Tells apart two messages with the same id.
  * @property {number} distance The links from the sender of the status to the author, from 0 to 7.
  * @property {boolean} isUrgent Traffic about this message is outside the budget.
+ * @property {number} elapsedSeconds Of the newest attempt held of an open SOS, and otherwise 0.
  * @property {boolean} isPoll The sender of the status awaits a reply.
  * @property {Map<number, number>} receipts The receipt code of each known holder, by nodeId.
  */
@@ -29,6 +30,8 @@ import {readBitmap, readMember, writeBitmap, writeMember} from './ranks';
  * @typedef {{senderNodeId: number, msgId: number}} Head The highest id held of one log.
  * @typedef {{senderNodeId: number, firstMsgId: number, lastMsgId: number, missingCount: number}}
  *   Request For at most `missingCount` fragments of each message in the range.
+ * @typedef {number[][]} Inventory Item i has the authors of the recent messages held whose sequence
+ *   number is i modulo the number of items.
  * @typedef {{nodeId: number, ageMs: number}} Contact That member's phone transmitted `ageMs` ago.
  * @typedef {Contact & {bytes: Uint8Array}} Report An encoded MemberStatus.
  * @typedef {Contact & {latitude: number, longitude: number, altitudeM: ?number, accuracyM: number}}
@@ -87,10 +90,16 @@ export const REQUEST_CODEC = {
   },
 };
 
+export const INVENTORY_CODEC = {
+  writeItem: (writer, nodeIds, {rankedNodeIds}) =>
+    writeBitmap(writer, nodeId => nodeIds.includes(nodeId), rankedNodeIds),
+  readItem: (reader, {rankedNodeIds}) => readBitmap(reader, rankedNodeIds),
+};
+
 /** A bitmap of the holders, and one for each answer code. Holders without a rank are left out. */
 export const ENTRY_CODEC = {
   writeItem: (writer, entry, context) => {
-    const {digest, distance, isUrgent, isPoll, receipts} = entry;
+    const {digest, distance, isUrgent, elapsedSeconds, isPoll, receipts} = entry;
     const answerCodes = uniq([...receipts.values()])
       .filter(code => code !== PLAIN_RECEIPT_CODE)
       .slice(0, MAX_ANSWER_CODE_COUNT);
@@ -102,6 +111,9 @@ export const ENTRY_CODEC = {
 
     HEAD_CODEC.writeItem(writer, entry, context);
     writeUint16(writer, digest).uint32(descriptor);
+    if (isUrgent) {
+      writer.uint32(elapsedSeconds);
+    }
     writeBitmap(writer, nodeId => receipts.has(nodeId), context.rankedNodeIds);
     for (const code of answerCodes) {
       writer.uint32(code);
@@ -112,6 +124,8 @@ export const ENTRY_CODEC = {
     const {senderNodeId, msgId} = HEAD_CODEC.readItem(reader, context);
     const digest = reader.readUint16();
     const descriptor = reader.uint32();
+    const isUrgent = Boolean(descriptor & URGENT_FLAG);
+    const elapsedSeconds = isUrgent ? reader.uint32() : 0;
     const receipts = new Map();
     for (let index = 0; index <= descriptor >>> CODE_COUNT_SHIFT; index++) {
       const code = index === 0 ? PLAIN_RECEIPT_CODE : reader.uint32();
@@ -122,7 +136,8 @@ export const ENTRY_CODEC = {
       msgId,
       digest,
       distance: descriptor & DISTANCE_MASK,
-      isUrgent: Boolean(descriptor & URGENT_FLAG),
+      isUrgent,
+      elapsedSeconds,
       isPoll: Boolean(descriptor & POLL_FLAG),
       receipts,
     };

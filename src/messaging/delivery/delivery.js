@@ -118,7 +118,7 @@ export const createDelivery = ({
       changePack(transaction, membership, pack => pack.sendHeartbeat()),
     setMemberStatus: (transaction, membership, status) =>
       changePack(transaction, membership, pack => pack.setMemberStatus(transaction, status)),
-    /** Returns {needsRelays, isBridged}, which decide the hop limit of an own message. */
+    /** Returns {needsRelays, isBridged, hasSurge}, which decide the hop limit of an own message. */
     getReach: (transaction, membership) => openPack(transaction, membership).getReach(),
     handleChange,
     handleConnect,

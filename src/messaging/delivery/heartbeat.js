@@ -55,13 +55,16 @@ export const createHeartbeat = (context, {receiptTable, presence, logSync, reque
       sos => sos.packId === packId && sos.msgId !== null,
     );
     hasOpenSos = openSosList.length > 0 && context.ranking.nodeIds.includes(context.ownNodeId);
+    const sosRecords = openSosList.map(sos =>
+      Object.assign(receiptTable.getRecord(transaction, sos), {elapsedSeconds: sos.elapsedSeconds}),
+    );
     const isDue = getTime() - summarySentAt > getIntervalMs() && !requests.isCatchingUp();
     if (!isHeartbeat && !isDue) {
       return {entries: []};
     }
     return {
       logDigest: logSync.readLogDigest(transaction),
-      entries: openSosList.map(sos => createEntry(receiptTable.getRecord(transaction, sos))),
+      entries: sosRecords.map(createEntry),
     };
   };
 

@@ -34,8 +34,8 @@ const computeLogDigest = heads =>
  * The StatusReason that finds the messages of which a phone has not even heard. When two phones'
  * digests differ, each sends the heads of its logs, from which the other sees its gaps.
  */
-export const createLogSync = (context, {neighbors, requests, surge}) => {
-  const {packId, ownNodeId, getTime} = context;
+export const createLogSync = (context, {neighbors, requests}) => {
+  const {packId, getTime} = context;
   // {msgId, time} of the head that was last sent or heard, by log.
   const announcementsByLog = new Map();
   const transientHeadsBySender = new Map();
@@ -73,10 +73,6 @@ export const createLogSync = (context, {neighbors, requests, surge}) => {
   const isAnnounced = head =>
     getTime() - getAnnouncementTime(head) <
     Math.min(ANNOUNCEMENT_ROUND_COUNT * getRoundMs(context), MAX_ANNOUNCEMENT_MS);
-
-  // After a surge, the author may be the only phone that knows of a message.
-  const isRedundant = head =>
-    isAnnounced(head) && !(surge.isActive() && head.senderNodeId === ownNodeId);
 
   const resetBackoff = () => {
     attemptCount = 0;
@@ -194,7 +190,7 @@ export const createLogSync = (context, {neighbors, requests, surge}) => {
       return null;
     }
     const newHeads =
-      isFirstOfExchange() || reply.isFlooded ? logHeads : reject(logHeads, isRedundant);
+      isFirstOfExchange() || reply.isFlooded ? logHeads : reject(logHeads, isAnnounced);
     return {
       heads: [...transientHeadsBySender.values(), ...newHeads],
       headCount: newHeads.length,
@@ -220,9 +216,6 @@ export const createLogSync = (context, {neighbors, requests, surge}) => {
     readLogDigest,
     resetBackoff,
     handleLogChange,
-    announceHeads: () => {
-      reply ??= createReply(getTime());
-    },
     receiveStatus,
     reportStaleFrame,
     listPlans,

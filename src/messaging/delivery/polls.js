@@ -5,6 +5,7 @@ import {decodeAnswer, PLAIN_RECEIPT_CODE} from '../../protocol/answers';
 import {UNKNOWN_DISTANCE} from '../../protocol/frame';
 import {MINUTE_MS, SECOND_MS} from '../../timeUnits';
 import {isRepairable} from '../outbox/repairableMessages';
+import {isSentAsBurst} from '../transmission/pacing';
 import {TrafficClass} from '../transmission/trafficClasses';
 import {createEntry} from './receipts';
 import {hasReceiptCode} from './receiptTable';
@@ -16,6 +17,8 @@ const SHORT_TIMEOUT_MS = 12 * SECOND_MS;
 const BLIND_ATTEMPT_COUNT = 6;
 // A flood costs more in a larger pack, so one more local poll precedes it per this many members.
 const MEMBERS_PER_LOCAL_ATTEMPT = 32;
+// A burst crosses two further links in about this time.
+const FORWARDING_MS_PER_FRAGMENT = 3 * SECOND_MS;
 const MAX_SUMMARY_DELAY_MS = 100 * SECOND_MS;
 const MAX_BACKOFF_MS = 30 * MINUTE_MS;
 const MAX_LOADED_MESSAGE_COUNT = 256;
@@ -42,10 +45,11 @@ const getPollClass = ({attemptCount, ownAnswerCode}) => {
  */
 export const createPolls = (
   context,
-  {receiptTable, receipts, presence, neighbors, recentMessages},
+  {receiptTable, receipts, presence, neighbors, recentMessages, surge},
 ) => {
   const {packId, ownNodeId, getTime} = context;
-  // {dueAt, attemptCount, polledAt, awaitedNodeIds, hasNewAnswers, ownAnswerCode}
+  // {dueAt, attemptCount, failureCount, polledAt, awaitedNodeIds, hasNewAnswers, ownAnswerCode}.
+  // `failureCount` is the number of attempts since the last new receipt.
   const pollsByLocalId = new Map();
   // Polls that draw no receipt at all share one backoff, however many messages are waiting.
   let unansweredCount = 0;
@@ -68,6 +72,7 @@ export const createPolls = (
       ...poll,
       dueAt,
       attemptCount: 0,
+      failureCount: 0,
       polledAt: getTime(),
       awaitedNodeIds: [],
       ...changes,
@@ -79,13 +84,16 @@ export const createPolls = (
       .filter(localId => !pollsByLocalId.has(localId))
       .forEach(localId => schedulePoll(localId, getReceiptTimeoutMs(context)));
 
-  const addOwnMessage = ({localId, recipientNodeId}) =>
+  const addOwnMessage = ({localId, isDirect, fragmentCount}) => {
+    const timeoutMs = isDirect
+      ? SHORT_TIMEOUT_MS
+      : getReceiptTimeoutMs(context) + recentMessages.getConversationDelayMs();
+    const isForwarded = isSentAsBurst(fragmentCount) && neighbors.needsRelays();
     schedulePoll(
       localId,
-      recipientNodeId === null
-        ? getReceiptTimeoutMs(context) + recentMessages.getConversationDelayMs()
-        : SHORT_TIMEOUT_MS,
+      timeoutMs + (isForwarded ? fragmentCount * FORWARDING_MS_PER_FRAGMENT : 0),
     );
+  };
 
   /** Starts to send the stored own answers that are not being sent yet. */
   const loadOwnAnswers = transaction => {
@@ -102,12 +110,20 @@ export const createPolls = (
     }
   };
 
+  const recordProgress = localId => {
+    const poll = pollsByLocalId.get(localId);
+    if (poll) {
+      poll.failureCount = 0;
+    }
+    resetBackoff();
+  };
+
   /** `entry` has been merged into `record`, which changed the receipts of `changedNodeIds`. */
   const receiveEntry = (transaction, record, entry, changedNodeIds) => {
     const {localId} = record;
     if (record.isOwn) {
       if (changedNodeIds.length > 0) {
-        resetBackoff();
+        recordProgress(localId);
       }
       const isAnswerPoll = entry.isPoll && entry.distance === UNKNOWN_DISTANCE;
       const answerCodes = (isAnswerPoll ? [...entry.receipts.keys()] : changedNodeIds)
@@ -139,20 +155,24 @@ export const createPolls = (
         dueAt ??= getTime() + 2 * getReceiptTimeoutMs(context) * drawJitterFactor(context);
         poll.dueAt = dueAt;
         // The member has been away, so the attempts so far do not count.
-        poll.attemptCount = wasSilent ? 0 : poll.attemptCount;
+        if (wasSilent) {
+          Object.assign(poll, {attemptCount: 0, failureCount: 0});
+        }
       }
     });
   };
 
   const seemsInReach = nodeId => !presence.isSilent(nodeId) && !recentMessages.isAbsent(nodeId);
 
-  const canExpectReply = ({attemptCount, polledAt, awaitedNodeIds, ownAnswerCode}, record) => {
+  const canExpectReply = (poll, record) => {
+    const {attemptCount, failureCount, polledAt, awaitedNodeIds, ownAnswerCode} = poll;
     if (awaitedNodeIds.some(nodeId => presence.getAgeMs(nodeId) < getTime() - polledAt)) {
       return true;
     }
-    return ownAnswerCode !== null || record.receipts.size === 0
-      ? attemptCount < BLIND_ATTEMPT_COUNT
-      : attemptCount <= getLocalAttemptCount(context) && awaitedNodeIds.some(seemsInReach);
+    if (ownAnswerCode !== null || record.receipts.size === 0) {
+      return attemptCount < BLIND_ATTEMPT_COUNT;
+    }
+    return failureCount <= getLocalAttemptCount(context) && awaitedNodeIds.some(seemsInReach);
   };
 
   /** Returns the Entry of a poll that is due, or ends or suspends the poll and returns null. */
@@ -178,11 +198,15 @@ export const createPolls = (
     return record.isOwn ? entry : {...entry, distance: UNKNOWN_DISTANCE, receipts: ownAnswer};
   };
 
-  const listPlans = () =>
-    Array.from(pollsByLocalId.values(), poll => ({
-      dueAt: Math.max(poll.dueAt, backoffEndAt),
-      trafficClass: getPollClass(poll),
-    }));
+  /** Receipts wait for the end of a surge, so their timeout starts there. */
+  const listPlans = () => {
+    const surgeTimeoutAt = surge.getEndTime() + getReceiptTimeoutMs(context);
+    return Array.from(pollsByLocalId.values(), poll => {
+      const trafficClass = getPollClass(poll);
+      const earliestAt = trafficClass.isUrgent ? -Infinity : surgeTimeoutAt;
+      return {dueAt: Math.max(poll.dueAt, backoffEndAt, earliestAt), trafficClass};
+    });
+  };
 
   const prepareStatus = transaction => {
     const entries = [...pollsByLocalId]
@@ -212,6 +236,7 @@ export const createPolls = (
       const initialMs = isShort ? SHORT_TIMEOUT_MS : getReceiptTimeoutMs(context);
       poll.dueAt = getTime() + getBackoffMs(initialMs, poll.attemptCount);
       poll.attemptCount += 1;
+      poll.failureCount += 1;
       poll.polledAt = getTime();
       poll.hasNewAnswers = false;
     }

@@ -1,6 +1,6 @@
 import {listAnswerRows} from '../../database/answers';
 import {findMessageByMsgId} from '../../database/messages';
-import {listReceiptNodeIds, recordReceipt} from '../../database/receipts';
+import {listAwaitedNodeIds, listReceiptNodeIds, recordReceipt} from '../../database/receipts';
 import {limitRevision, PLAIN_RECEIPT_CODE} from '../../protocol/answers';
 import {getRecipientNodeId} from '../../protocol/directMessage';
 import {UNKNOWN_DISTANCE} from '../../protocol/frame';
@@ -64,6 +64,7 @@ export const createReceiptTable = ({packId, ownNodeId}) => {
       digest,
       isOwn,
       isUrgent: Boolean(getKindRules(message.kind).trafficClass.isUrgent),
+      elapsedSeconds: 0,
       recipientNodeId: message.isDirect ? getRecipientNodeId(message.payload) : null,
       distance: isOwn ? 0 : UNKNOWN_DISTANCE,
       receipts,
@@ -87,7 +88,14 @@ export const createReceiptTable = ({packId, ownNodeId}) => {
       const [oldestKey] = recordsByKey.keys();
       recordsByKey.delete(oldestKey);
     }
-    return recordsByKey.get(key);
+    const record = recordsByKey.get(key);
+    if (record.isOwn) {
+      // A reissue, or a joiner during an SOS, makes the meter await a receipt that `record` has.
+      listAwaitedNodeIds(transaction, record.localId).forEach(nodeId =>
+        record.receipts.delete(nodeId),
+      );
+    }
+    return record;
   };
 
   /** Returns null unless this phone holds a message with the id and the `digest` of `entry`. */

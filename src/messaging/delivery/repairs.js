@@ -31,7 +31,7 @@ const isSameMessage = (first, second) =>
  * another one answer. A repair is {message, missingCount, frameCount, fragmentIndex, isFlooded,
  * requesterNodeId, expiresAt}.
  */
-export const createRepairs = (context, {receiptTable, neighbors, surge}) => {
+export const createRepairs = (context, {receiptTable, neighbors}) => {
   const {membership, packId, ownNodeId, random, getTime} = context;
   // {allRequests, requests, heardCount, isFlooded, dueAt}: `requests` are not yet heard answered.
   const waitingByRequester = new Map();
@@ -81,7 +81,8 @@ export const createRepairs = (context, {receiptTable, neighbors, surge}) => {
 
   /** Counts a fragment that this phone has sent or heard toward the repairs of its message. */
   const recordFragment = fragment => {
-    const reaches = ({isFlooded}) => fragment.isFlooded || !isFlooded;
+    // A flood does not replace a local repair, since this radio may have cancelled its relay.
+    const reaches = ({isFlooded}) => fragment.isFlooded === isFlooded;
     waitingByRequester.forEach((waiting, requesterNodeId) => {
       if (
         reaches(waiting) &&
@@ -216,15 +217,9 @@ export const createRepairs = (context, {receiptTable, neighbors, surge}) => {
     };
   };
 
-  /** After a surge, an author does not yield to other batches, since it may be the only holder. */
-  const getEarliestTime = messageIds =>
-    surge.isActive() && messageIds.some(({senderNodeId}) => senderNodeId === ownNodeId)
-      ? -Infinity
-      : channelFreeAt;
-
   const listCandidates = transaction => {
     waitingByRequester.forEach((waiting, requesterNodeId) => {
-      if (Math.max(waiting.dueAt, getEarliestTime(waiting.requests)) <= getTime()) {
+      if (Math.max(waiting.dueAt, channelFreeAt) <= getTime()) {
         waitingByRequester.delete(requesterNodeId);
         queueBatch(transaction, requesterNodeId, waiting);
       }
@@ -232,7 +227,7 @@ export const createRepairs = (context, {receiptTable, neighbors, surge}) => {
     queue = queue.filter(repair => repair.expiresAt > getTime());
     return queue.map(repair => ({
       trafficClass: getMessageRepairClass(repair.message),
-      delayMs: getEarliestTime([repair.message]) - getTime(),
+      delayMs: channelFreeAt - getTime(),
       prepareFrame: () => prepareFragment(transaction, repair),
     }));
   };
@@ -241,5 +236,5 @@ export const createRepairs = (context, {receiptTable, neighbors, surge}) => {
   const getNextTurnAt = () =>
     Math.max(channelFreeAt, minBy([...waitingByRequester.values()], 'dueAt')?.dueAt ?? Infinity);
 
-  return {receiveStatus, receiveFragment, listCandidates, getNextTurnAt};
+  return {receiveStatus, receiveFragment, queueBatch, listCandidates, getNextTurnAt};
 };

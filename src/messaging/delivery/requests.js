@@ -49,7 +49,7 @@ const getRequestClass = ({attemptCount, isUrgent}) => {
 export const createRequests = (context, {neighbors}) => {
   const {packId, ownNodeId, getTime} = context;
   let logGaps = [];
-  // An urgent message is requested even if no log lacks it, as it may predate this phone's joining.
+  // No log lacks an SOS that predates this phone's joining, or the newer attempt of a held one.
   let urgentGaps = [];
   const discardedKeys = new Set();
   let channelFreeAt = -Infinity;
@@ -109,20 +109,23 @@ export const createRequests = (context, {neighbors}) => {
     }
   };
 
-  /** The sender of `frame` holds the message of `entry`, and this phone does not. */
-  const receiveMissingEntry = (entry, frame) => {
-    const {senderNodeId, msgId} = entry;
-    if (
-      entry.isUrgent &&
-      !discardedKeys.has(getMessageKey(entry)) &&
-      !urgentGaps.some(gap => includesMessage(gap, entry))
-    ) {
-      const request = {senderNodeId, firstMsgId: msgId, lastMsgId: msgId, missingCount: 1};
+  const hasUrgentGap = request => urgentGaps.some(gap => includesRequest(gap, request));
+
+  const addUrgentGap = ({senderNodeId, msgId}, frame) => {
+    const request = {senderNodeId, firstMsgId: msgId, lastMsgId: msgId, missingCount: 1};
+    if (!hasUrgentGap(request)) {
       const gap = {
         ...createGap(request, getDelayAfterMs(frame) % MAX_URGENT_TURN_MS),
         isUrgent: true,
       };
       urgentGaps = [gap, ...urgentGaps].slice(0, MAX_URGENT_GAP_COUNT);
+    }
+  };
+
+  /** The sender of `frame` holds the message of `entry`, and this phone does not. */
+  const receiveMissingEntry = (entry, frame) => {
+    if (entry.isUrgent && !discardedKeys.has(getMessageKey(entry))) {
+      addUrgentGap(entry, frame);
     }
     const gap = logGaps.find(item => includesMessage(item, entry));
     if (!gap || frame.hopCount > 0 || gap.holderNodeIds.includes(frame.senderNodeId)) {
@@ -212,6 +215,8 @@ export const createRequests = (context, {neighbors}) => {
     loadGaps,
     reloadLog,
     receiveFragment,
+    hasUrgentGap,
+    addUrgentGap,
     receiveMissingEntry,
     receiveStatus,
     handleReturn,

@@ -26,10 +26,11 @@ const RESUME_ROUND_COUNT = 4;
 /** Builds the statuses of one pack. Each takes along what other reasons have waiting. */
 export const createStatusSender = (context, parts) => {
   const {membership, ownNodeId, getTime} = context;
-  const {requests, receipts, polls, logSync, surge} = parts;
+  const {requests, receipts, polls, logSync, surge, surgeRepair} = parts;
   const {positionGossip, reportGossip, presence, heartbeat} = parts;
   const reasons = [
     requests,
+    surgeRepair,
     receipts,
     polls,
     logSync,
@@ -68,11 +69,9 @@ export const createStatusSender = (context, parts) => {
     );
   };
 
-  const isRepairReason = reason => reason === requests || reason === logSync;
-
-  /** During a surge, requests and heads stay short. */
+  /** An inventory stays short, because the channel is full. */
   const addWaitingFields = (transaction, cause, causeFields) => {
-    if (isRepairReason(cause) && surge.isActive()) {
+    if (cause === surgeRepair) {
       return {entries: [], ...causeFields};
     }
     const summary = heartbeat.readSummary(transaction, {isHeartbeat: cause === heartbeat});
@@ -117,22 +116,17 @@ export const createStatusSender = (context, parts) => {
   };
 
   /** After a surge the phones resume in the order of their ranks. */
-  const getResumeTime = reason => {
-    const isRepairing = isRepairReason(reason);
-    const endAt = isRepairing ? surge.getEndTime() : surge.getRepairEndTime();
-    return endAt === -Infinity
-      ? endAt
-      : endAt + getStatusTurnMs(context, 0) * (isRepairing ? 1 : RESUME_ROUND_COUNT);
-  };
+  const getResumeTime = () => surge.getEndTime() + RESUME_ROUND_COUNT * getStatusTurnMs(context, 0);
 
   /** Returns the earliest plan of each traffic class, with its `reason`. */
   const listPlans = () => {
     const plansByClass = new Map();
+    const resumeAt = getResumeTime();
     for (const reason of reasons) {
-      const resumeAt = getResumeTime(reason);
       for (const plan of reason.listPlans()) {
         const {trafficClass} = plan;
-        const dueAt = trafficClass.isUrgent ? plan.dueAt : Math.max(plan.dueAt, resumeAt);
+        const waitsForSurge = !trafficClass.isUrgent && reason !== surgeRepair;
+        const dueAt = waitsForSurge ? Math.max(plan.dueAt, resumeAt) : plan.dueAt;
         if (dueAt < (plansByClass.get(trafficClass)?.dueAt ?? Infinity)) {
           plansByClass.set(trafficClass, {dueAt, trafficClass, reason});
         }

@@ -3,13 +3,14 @@ import sortBy from 'lodash/sortBy';
 import {listQueuedMessages, updateMessage} from '../../database/messages';
 import {decodeContent} from '../../protocol/messageContent';
 import {MessageKind} from '../../protocol/messageKinds';
-import {getContentType, getMessageClass} from '../content/contentTypes';
+import {getContentType, getMessageClass, isUrgentMessage} from '../content/contentTypes';
 import {sealMessageFragment} from '../log/messageLog';
 import {
   countFirstFrames,
   getBurstDurationMs,
   getHopLimit,
   isSentAsBurst,
+  isShortChat,
   FLOOD_DURATION_MS,
 } from '../transmission/pacing';
 import {getUnsentAirtimeMs, sealMessage} from './messageSealing';
@@ -26,16 +27,22 @@ export const listOutboxMessages = (transaction, keyring) =>
     message => getMessageClass(message).priority,
   );
 
+/** The floods of a surge would destroy each other, so phones pass its messages on instead. */
+const needsFlood = (message, {needsRelays, hasSurge}) => {
+  const isSpreadByInventories = hasSurge && isShortChat(message) && !isUrgentMessage(message);
+  return Boolean(getMessageClass(message).isUrgent) || (needsRelays && !isSpreadByInventories);
+};
+
 /**
  * Returns the `isFlooded` and `burstRemainingMs` of the next frame of `message`. Of a burst only the
  * last frame is flooded, to announce it, unless a bridge keeps phones from passing it on.
  */
-const planNextFrame = (message, {needsRelays, isBridged}) => {
+const planNextFrame = (message, reach) => {
   const payloadLength = message.payload.length;
   const frameCount = countFirstFrames(payloadLength) - message.sentFragmentCount - 1;
-  const isLastFlooded = needsRelays || Boolean(getMessageClass(message).isUrgent);
+  const isLastFlooded = needsFlood(message, reach);
   const isFlooded =
-    isLastFlooded && (frameCount === 0 || isBridged || !isSentAsBurst(message.fragmentCount));
+    isLastFlooded && (frameCount === 0 || reach.isBridged || !isSentAsBurst(message.fragmentCount));
   const burstRemainingMs =
     getBurstDurationMs({payloadLength, frameCount, isFlooded}) +
     (isLastFlooded ? FLOOD_DURATION_MS : 0);

@@ -1,6 +1,7 @@
 import {getFragmentCount} from '../../protocol/fragments';
 import {getFrameLength} from '../../protocol/frame';
 import {DEFAULT_HOP_LIMIT} from '../../protocol/limits';
+import {getStream, Stream} from '../../protocol/messageId';
 import {getAirtimeMs} from '../../radio/airtime';
 
 /** The time in which the relays of a short flooded frame end. */
@@ -18,6 +19,10 @@ export const getHopLimit = isFlooded => (isFlooded ? DEFAULT_HOP_LIMIT : 0);
 
 /** A burst goes to the neighbors, with parity. Farther phones request it from them. */
 export const isSentAsBurst = fragmentCount => fragmentCount > MAX_FLOODED_FRAGMENT_COUNT;
+
+/** During a surge, inventories spread these messages without floods. */
+export const isShortChat = ({msgId, fragmentCount}) =>
+  getStream(msgId) === Stream.MESSAGE && !isSentAsBurst(fragmentCount);
 
 /** Returns the number of frames that usually brings `fragmentCount` fragments across a lossy link. */
 export const addParity = fragmentCount => Math.round(fragmentCount * (1 + PARITY_RATIO));

@@ -63,6 +63,25 @@ describe('after Ana’s database is restored from a backup', () => {
     }
   });
 
+  test('the meter counts a member who answered a text before its reissue', async () => {
+    const {ana, ben, cleo, advanceTime} = await restoreBefore(simulation => {
+      simulation.cleo.radio.setInRange(false);
+      return sendTwoTexts(simulation);
+    });
+    ben.radio.setInRange(false);
+    cleo.radio.setInRange(true);
+    const localId = await ana.sendText('Bridge is out');
+    await advanceTime(MINUTE_MS);
+    const [message] = await cleo.listMessages();
+    await cleo.messaging.answerMessage({localId: message.localId, answer: 'gotIt'});
+    await advanceTime(MINUTE_MS);
+
+    ben.radio.setInRange(true);
+    await advanceTime(HOUR_MS);
+
+    expect(await ana.getMeter(localId)).toEqual({ackCount: 2, recipientCount: 2});
+  });
+
   test('an SOS with a reused id alarms within a minute', async () => {
     const {ana, ben, advanceTime} = await restoreBefore(sendTwoTexts);
 

@@ -24,6 +24,7 @@ const ENTRY = {
   digest: 0xbeef,
   distance: 1,
   isUrgent: false,
+  elapsedSeconds: 0,
   isPoll: false,
   receipts: new Map([
     [1001, PLAIN_RECEIPT_CODE],
@@ -60,11 +61,12 @@ const entry = createRecord({
   digest: fc.nat(0xffff),
   distance: fc.nat(7),
   isUrgent: fc.boolean(),
+  elapsedSeconds: fc.integer({min: 0, max: 2 ** 32 - 1}),
   isPoll: fc.boolean(),
   receipts: fc
     .array(fc.tuple(rankedNodeId, fc.constantFrom(0, 17, 36, 5000)))
     .map(pairs => new Map(pairs)),
-});
+}).map(fields => (fields.isUrgent ? fields : {...fields, elapsedSeconds: 0}));
 const createDegrees = maxDegrees => fc.double({min: -maxDegrees, max: maxDegrees, noNaN: true});
 const position = createRecord({
   nodeId,
@@ -88,6 +90,7 @@ const exactFields = createRecord({
       bytes: fc.uint8Array({minLength: 1, maxLength: 32}),
     }),
   ),
+  inventory: createList(fc.subarray(ranking.nodeIds)),
 });
 
 const roundTrip = fields => decodeStatus(encodeStatus(fields, {ranking}).bytes, ranking);

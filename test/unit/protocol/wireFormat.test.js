@@ -165,6 +165,19 @@ test('status', () => {
   );
 });
 
+test('status with the entry of an SOS and an inventory', () => {
+  const ranking = {nodeIds: [10, 20, 30], digest: 0x04030201};
+  const entry = {senderNodeId: 10, msgId: 5, digest: 0xbeef, distance: 1, receipts: new Map()};
+  const fields = {
+    entries: [{...entry, isUrgent: true, elapsedSeconds: 300}],
+    inventory: [[], [10, 30], [20], []],
+  };
+
+  expect(encodeStatus(fields, {ranking}).bytes).toEqual(
+    parseHex('8804 01020304  01 0014efbe09ac0200  04 00050200'),
+  );
+});
+
 test('nodeId', () => {
   expect(getNodeId(createIdentity(1).publicKey)).toBe(0x980f7534);
 });

@@ -20,6 +20,9 @@ import {applyConfirmations} from './sosConfirmations';
 import {applyEnding, applyStoredEnds, hasSenderLeft, isValidEnding} from './sosEndings';
 import {applyEvent, isOpenSos, listOpenSos, SosState} from './sosState';
 
+// Three attempts of an unconfirmed SOS, and less than the interval of a confirmed one.
+const MAX_LAG_SECONDS = 100;
+
 /** Returns the SosContent of `frame` with its `envelope`, or null for any other frame. */
 export const decodeSosFrame = ({kind, data}) => {
   const envelope = kind === MessageKind.SOS ? decodeEnvelope(data) : null;
@@ -120,6 +123,15 @@ const storeNewerAttempt = (transaction, sos, frame, content) => {
   return applyEvent(transaction, updatedSos, 'laterAttempt', reopening);
 };
 
+const getLagSeconds = (sos, attempt) =>
+  attempt.elapsedSeconds - Math.max(sos.elapsedSeconds, sos.closedAtSeconds ?? 0);
+
+/** Whether another phone's `attempt` would reopen `sos`, or is much newer than the one held. */
+export const isSosOutdated = (sos, attempt) =>
+  !sos.isOwn &&
+  sos.state !== SosState.CANCELLED &&
+  getLagSeconds(sos, attempt) > (isOpenSos(sos) ? MAX_LAG_SECONDS : 0);
+
 /** Handles a frame of an SOS that is already stored, and returns whether it was a newer attempt. */
 export const receiveSosRepeat = (transaction, message, frame) => {
   const sos = findSos(transaction, message.localId);
@@ -127,7 +139,7 @@ export const receiveSosRepeat = (transaction, message, frame) => {
   if (!sos || content?.sosId !== sos.sosId || sos.state === SosState.CANCELLED) {
     return false;
   }
-  const isNewer = content.elapsedSeconds > Math.max(sos.elapsedSeconds, sos.closedAtSeconds ?? 0);
+  const isNewer = getLagSeconds(sos, content) > 0;
   applyCarriedEvents(
     transaction,
     isNewer ? storeNewerAttempt(transaction, sos, frame, content) : sos,
