@@ -28,7 +28,7 @@ export const createFrameReceiver = (context, parts) => {
   };
 
   const receiveLogFrame = (transaction, frame, reception) => {
-    const {outcome, message, unblockedMessages = []} = reception;
+    const {outcome, message, isReopened, unblockedMessages = []} = reception;
     const writtenAt = context.getTime() - frame.bufferedMs - (frame.ageMs ?? Infinity);
     repairs.receiveFragment(frame);
     surgeRepair.receiveFragment(frame);
@@ -55,6 +55,9 @@ export const createFrameReceiver = (context, parts) => {
         record.writtenAt = writtenAt;
       }
       receipts.addReceivedMessage(record, frame);
+    }
+    if (isReopened) {
+      heartbeat.advanceHeartbeat();
     }
     for (const unblockedMessage of unblockedMessages) {
       receipts.addReceivedMessage(receiptTable.getRecord(transaction, unblockedMessage), {

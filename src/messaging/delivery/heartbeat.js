@@ -114,8 +114,8 @@ export const createHeartbeat = (context, {receiptTable, presence, logSync, reque
     sendHeartbeat: () => {
       dueAt = getTime();
     },
-    /** Brings the heartbeat forward, since the phone may have missed frames. */
-    handleOutage: () => {
+    /** For when this phone or a neighbor may have missed frames. */
+    advanceHeartbeat: () => {
       summarySentAt = -Infinity;
       dueAt = Math.min(dueAt, drawStartTime());
     },

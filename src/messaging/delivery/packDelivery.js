@@ -163,7 +163,7 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
     ...createFrameReceiver(context, {...parts, statusSender}),
     handleMessageSent,
     sendHeartbeat: heartbeat.sendHeartbeat,
-    handleOutage: heartbeat.handleOutage,
+    handleOutage: heartbeat.advanceHeartbeat,
     reloadOwnAnswers: polls.loadOwnAnswers,
     reloadRoster: transaction => {
       context.ranking = readRanking(transaction);

@@ -94,11 +94,11 @@ export const createRequests = (context, {neighbors}) => {
 
   const receiveFragment = (transaction, frame, {outcome}) => {
     if (urgentGaps.some(gap => includesMessage(gap, frame))) {
-      urgentGaps = urgentGaps.filter(gap => !includesMessage(gap, frame));
       // If the inbox has not kept the message, another copy would not help.
       discardedKeys.add(getMessageKey(frame));
     }
     if (outcome !== 'duplicate') {
+      urgentGaps = urgentGaps.filter(gap => !includesMessage(gap, frame));
       reloadLog(transaction, frame, frame);
     }
     if (outcome === 'completed' && frame.isRepair && !frame.isFlooded) {

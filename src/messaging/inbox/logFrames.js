@@ -34,6 +34,7 @@ import {applyStoredMessages, completeMessage, completeWaitingMessages} from './c
  *   outcome 'updated' is a newer attempt or the end of a stored SOS. 'senderUnknown' is a complete
  *   message that waits for its sender's public key.
  * @property {MessageRow} [message] Absent for 'dropped'.
+ * @property {boolean} [isReopened] The attempt has reopened an SOS that a commander had closed.
  * @property {MessageRow[]} [unblockedMessages] Were completed because `message` admits their sender.
  */
 
@@ -104,10 +105,13 @@ const showIncompleteMedia = (transaction, membership, message, {isRepair}) => {
   updateGapMarkers(transaction, message);
 };
 
-const receiveDuplicate = (transaction, message, frame) =>
-  frame.kind === MessageKind.SOS && receiveSosRepeat(transaction, message, frame)
-    ? {outcome: 'updated', message: findMessage(transaction, message.localId)}
+const receiveDuplicate = (transaction, message, frame) => {
+  const {isNewer, isReopened} =
+    frame.kind === MessageKind.SOS ? receiveSosRepeat(transaction, message, frame) : {};
+  return isNewer
+    ? {outcome: 'updated', message: findMessage(transaction, message.localId), isReopened}
     : {outcome: 'duplicate', message};
+};
 
 /** @returns {Reception} */
 export const receiveLogFrame = (transaction, membership, frame) => {

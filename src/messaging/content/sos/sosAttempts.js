@@ -132,12 +132,12 @@ export const isSosOutdated = (sos, attempt) =>
   sos.state !== SosState.CANCELLED &&
   getLagSeconds(sos, attempt) > (isOpenSos(sos) ? MAX_LAG_SECONDS : 0);
 
-/** Handles a frame of an SOS that is already stored, and returns whether it was a newer attempt. */
+/** Handles a frame of an SOS that is already stored. Returns {isNewer, isReopened}. */
 export const receiveSosRepeat = (transaction, message, frame) => {
   const sos = findSos(transaction, message.localId);
   const content = decodeSosFrame(frame);
   if (!sos || content?.sosId !== sos.sosId || sos.state === SosState.CANCELLED) {
-    return false;
+    return {isNewer: false, isReopened: false};
   }
   const isNewer = getLagSeconds(sos, content) > 0;
   applyCarriedEvents(
@@ -145,5 +145,5 @@ export const receiveSosRepeat = (transaction, message, frame) => {
     isNewer ? storeNewerAttempt(transaction, sos, frame, content) : sos,
     content,
   );
-  return isNewer;
+  return {isNewer, isReopened: isNewer && sos.state === SosState.CLOSED && !content.ending};
 };
