@@ -53,7 +53,7 @@ const createPaperTheme = (baseTheme, colors) => ({
     inverseSurface: colors.text,
     inverseOnSurface: colors.background,
     outline: colors.outline,
-    error: colors.danger,
+    error: colors.warning,
     backdrop: colors.backdrop,
   },
 });

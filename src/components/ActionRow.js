@@ -6,23 +6,13 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 /** A one-line row of a Section or Sheet. `value` moves below the label when both do not fit. */
-const ActionRow = ({
-  icon,
-  label,
-  value,
-  valueColor,
-  trailingIcon,
-  isDestructive,
-  ...touchableProps
-}) => {
+const ActionRow = ({icon, label, value, valueColor, trailingIcon, ...touchableProps}) => {
   const {colors} = useTheme();
   return (
     <Touchable style={styles.row} {...touchableProps}>
-      {icon && <Icon name={icon} color={isDestructive ? colors.danger : colors.textSecondary} />}
+      {icon && <Icon name={icon} color={colors.textSecondary} />}
       <View style={styles.texts}>
-        <AppText color={isDestructive ? colors.danger : colors.text} style={styles.text}>
-          {label}
-        </AppText>
+        <AppText style={styles.text}>{label}</AppText>
         {value && (
           <AppText variant="caption" color={valueColor ?? colors.textSecondary} style={styles.text}>
             {value}

@@ -10,7 +10,7 @@ const getVariants = colors => ({
   secondary: {backgroundColor: colors.surfaceVariant, color: colors.text},
   success: {backgroundColor: colors.success, color: colors.background},
   warning: {backgroundColor: colors.warning, color: colors.onWarning},
-  danger: {backgroundColor: applyOpacity(colors.danger, 0.16), color: colors.danger},
+  destructive: {backgroundColor: colors.warningContainer, color: colors.warning},
   text: {backgroundColor: 'transparent', color: colors.textSecondary},
   light: {backgroundColor: colors.text, color: colors.background},
   translucent: {backgroundColor: applyOpacity(colors.text, 0.12), color: colors.text},

@@ -50,7 +50,7 @@ const ConfirmDialog = ({
             backgroundColor={colors.surface}
             contentContainerStyle={styles.content}>
             {icon && hasRoom && (
-              <IconTile icon={icon} color={isDestructive ? colors.danger : undefined} />
+              <IconTile icon={icon} color={isDestructive ? colors.warning : undefined} />
             )}
             <AppText role="heading" variant="title">
               {title}
@@ -62,7 +62,7 @@ const ConfirmDialog = ({
             {onConfirm && (
               <Button
                 label={confirmLabel}
-                variant={isDestructive ? 'danger' : harmlessVariant}
+                variant={isDestructive ? 'destructive' : harmlessVariant}
                 isLoading={isPending}
                 disabled={isConfirmDisabled || warningGate.isLocked}
                 style={styles.button}

@@ -27,10 +27,10 @@ const RecordingBar = ({recording: {elapsedMs, levels, isCancelArmed}}) => {
   if (isCancelArmed) {
     return (
       <View style={styles.bar}>
-        <Icon name="delete-outline" color={colors.danger} />
+        <Icon name="delete-outline" color={colors.warning} />
         <AppText
           variant="bodyBold"
-          color={colors.danger}
+          color={colors.warning}
           maxFontSizeMultiplier={1}
           style={styles.fill}>
           {t('voice.releaseToCancel')}

@@ -62,7 +62,6 @@ const MemberActions = ({pack, member, onClose}) => {
           key={name}
           icon={CHANGES[name].icon}
           label={t(`members.changes.${name}.action`)}
-          isDestructive={CHANGES[name].isDestructive}
           disabled={isOnlyCommander}
           onPress={() => setChangeName(name)}
         />

@@ -19,7 +19,7 @@ export const useMemberWarning = (pack, member) => {
   );
   if (sos) {
     const since = t('sos.details.since', {time: formatters.formatTimestamp(sos.startedAt, now)});
-    return {text: `${t('content.sos')} · ${since}`, color: colors.danger};
+    return {text: `${t('content.sos')} · ${since}`, color: colors.sosText};
   }
   const concern = findMainConcern(pack, member.nodeId);
   return (

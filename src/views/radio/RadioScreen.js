@@ -112,7 +112,6 @@ const RadioActions = ({radio, isConnected}) => {
       <ActionRow
         icon="link-variant-off"
         label={t('radio.forget.action')}
-        isDestructive
         onPress={() => setForgetDialogOpen(true)}
       />
       {isForgetDialogOpen && (

@@ -42,7 +42,6 @@ const SettingsScreen = ({route}) => {
         <ActionRow
           icon="trash-can-outline"
           label={t('settings.deleteAll.action')}
-          isDestructive
           onPress={() => setDialogOpen(true)}
         />
       </Section>

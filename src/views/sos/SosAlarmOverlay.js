@@ -92,7 +92,7 @@ const PlainAlarm = () => {
       }>
       <StatusMessage
         icon="alarm-light"
-        color={colors.danger}
+        color={colors.sosText}
         title={t('sos.incoming.title', {callsign})}
       />
     </SosPage>

@@ -19,7 +19,7 @@ const BACKGROUNDS_BY_TEXT_COLOR = {
   success: SURFACES,
   warning: [...SURFACES, 'outgoingBubble'],
   info: SURFACES,
-  danger: SURFACES,
+  sosText: SURFACES,
   onPrimary: ['primary', 'primaryText'],
   onOutgoingBubble: ['outgoingBubble'],
   onWarning: ['warning'],

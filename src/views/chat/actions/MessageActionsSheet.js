@@ -74,7 +74,6 @@ const MessageActionsSheet = ({message, onReply, onOpenDelivery, onOpenCancel, on
         <ActionRow
           icon="close-circle-outline"
           label={t('chat.actions.cancel')}
-          isDestructive
           onPress={onOpenCancel}
         />
       )}

@@ -63,7 +63,7 @@ const MarkerIcon = ({marker: {kind, packId, nodeId, point}}) => {
   if (kind === 'member' || kind === 'own') {
     return <Avatar packId={packId} nodeId={nodeId} size={SUMMARY_ICON_SIZE} />;
   }
-  const stylesByKind = {sos: {icon: 'alert', color: colors.danger}, point: {icon: 'map-marker'}};
+  const stylesByKind = {sos: {icon: 'alert', color: colors.sosText}, point: {icon: 'map-marker'}};
   const style = stylesByKind[kind] ?? getPlaceStyle(colors, point.kind);
   return <IconTile {...style} size={SUMMARY_ICON_SIZE} />;
 };

@@ -98,7 +98,7 @@ export const InUseStep = ({flow: {purpose, info, knownRadio, completeStep, retur
           : t(`pairing.inUse.memberConsequences.${purpose}`)
       }
       proceedLabel={t(purpose === 'member' ? 'pairing.inUse.adopt' : 'pairing.inUse.change')}
-      proceedVariant={isRepeater || purpose !== 'member' ? 'danger' : 'primary'}
+      proceedVariant={isRepeater || purpose !== 'member' ? 'destructive' : 'primary'}
       warningGate={warningGate}
       onProceed={handleProceed}
       onChooseAnother={returnToScan}>
