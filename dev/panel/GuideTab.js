@@ -44,7 +44,7 @@ const GuideTab = ({preview, scenarioName, onReset}) => (
       <Chip
         label="Reset this scenario"
         icon="restore"
-        color={DARK_PALETTE.danger}
+        color={DARK_PALETTE.warning}
         onPress={onReset}
       />
     </Section>

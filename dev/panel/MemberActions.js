@@ -88,7 +88,7 @@ const MemberActions = ({member, phone}) => {
         <Chip
           label={status.hasOwnSos ? 'End SOS' : 'Raise SOS'}
           icon="alarm-light-outline"
-          color={DARK_PALETTE.danger}
+          color={DARK_PALETTE.sosText}
           onPress={() => runAction(status.hasOwnSos ? member.endSos : member.startSos)}
         />
       </ChipGroup>

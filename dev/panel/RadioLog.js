@@ -16,9 +16,9 @@ const KIND_BYTE_INDEX = 17;
 const KIND_NAMES = invert(MessageKind);
 const KIND_COLORS = {
   ACK: DARK_PALETTE.textSecondary,
-  BUZZER: DARK_PALETTE.danger,
-  SOS: DARK_PALETTE.danger,
-  SOS_ACK: DARK_PALETTE.danger,
+  BUZZER: DARK_PALETTE.sosText,
+  SOS: DARK_PALETTE.sosText,
+  SOS_ACK: DARK_PALETTE.sosText,
 };
 
 const getSenderName = ({phones, members, mesh}, radioId) =>

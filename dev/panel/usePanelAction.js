@@ -16,7 +16,7 @@ export const usePanelAction = () => {
   };
 
   const failureNote = failure && (
-    <Note role="alert" color={DARK_PALETTE.danger}>
+    <Note role="alert" color={DARK_PALETTE.warning}>
       {failure.message}
     </Note>
   );
