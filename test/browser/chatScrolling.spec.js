@@ -1,5 +1,7 @@
 import {HOUR_MS, MINUTE_MS} from '../../src/timeUnits';
 import {openChat} from './support/chatSteps';
+import {pressTab} from './support/commonSteps';
+import {SMALL_PHONE_WITH_LARGE_TEXT} from './support/phoneSizes';
 import {expect, test} from './support/preview';
 
 // Jest has no layout, so the scroll positions of the timeline are tested here.
@@ -44,6 +46,55 @@ test('a new message is counted, and shown only after a jump', async ({openPrevie
 
   await expect(chat.phone.getByText('We are at the hut.')).toBeInViewport();
   await expect(chat.phone.getByLabel('1 unread message')).toHaveCount(0);
+});
+
+test.describe('a chat that opens with more unread messages than fit', () => {
+  const TEXT_COUNT = 16;
+
+  const openUnreadChat = async openPreview => {
+    const chat = await openChat(openPreview);
+    await pressTab(chat.phone, 'Settings');
+    for (let number = 1; number <= TEXT_COUNT; number++) {
+      await chat.receiveMessage({
+        senderNodeId: 7,
+        msgId: number,
+        content: {type: 'text', text: `Text ${number}`},
+      });
+    }
+    await pressTab(chat.phone, 'Chat');
+    const chip = chat.getButton(/new messages? above$/);
+    const {y, height} = await chip.boundingBox();
+    const textTops = await chat.timeline
+      .getByText(/^Text \d+$/)
+      .evaluateAll(texts => texts.map(text => text.getBoundingClientRect().top));
+    const unseenCount = TEXT_COUNT - textTops.filter(top => top >= y + height).length;
+    const getUnreadCount = async () => Number((await chip.textContent()).match(/\d+/));
+    return {chat, unseenCount, getUnreadCount};
+  };
+
+  test('keeps the one under the chip unread', async ({openPreview}) => {
+    const {unseenCount, getUnreadCount} = await openUnreadChat(openPreview);
+
+    await expect.poll(getUnreadCount).toBe(unseenCount);
+  });
+
+  test('marks that one as read when it scrolls out from under the chip', async ({openPreview}) => {
+    const {chat, unseenCount, getUnreadCount} = await openUnreadChat(openPreview);
+
+    await chat.scrollBy(-70);
+
+    await expect.poll(getUnreadCount).toBeLessThan(unseenCount);
+  });
+});
+
+test('a message that is taller than the view counts as read', async ({openPreview}) => {
+  const chat = await openChat(openPreview, SMALL_PHONE_WITH_LARGE_TEXT);
+
+  await chat.runAsMember('Jonas', 'sendSticker', 'needHelp');
+  await chat.advanceTime(MINUTE_MS);
+
+  await expect(chat.getButton('Coming to you')).toBeInViewport();
+  await expect.poll(() => chat.runInPhone(({getPack}) => getPack().urgentMessages)).toEqual([]);
 });
 
 test('sending scrolls to the end', async ({openPreview}) => {

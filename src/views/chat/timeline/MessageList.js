@@ -23,7 +23,7 @@ import {
 import {MINUTE_MS} from '../../../timeUnits';
 import {getTimelineTime, isFirstOfDay} from '../grouping';
 import TimelineRow from './TimelineRow';
-import UnreadChips from './UnreadChips';
+import UnreadChips, {CHIP_TOP} from './UnreadChips';
 import {useCollapsedRuns} from './useCollapsedRuns';
 import {useScrollPosition} from './useScrollPosition';
 import {useUnreadMessages} from './useUnreadMessages';
@@ -145,6 +145,11 @@ const MessageList = ({thread, timeline, header, onOpenActions, onOpenDelivery}) 
     dispatch(evictDistantMessages({thread, localId: visibleIds[0]}));
   };
 
+  const handleScroll = event => {
+    scrolling.handleScroll(event);
+    unread.handleScroll();
+  };
+
   return (
     <View style={styles.container} onLayout={scrolling.followEnd}>
       <FlashList
@@ -164,6 +169,7 @@ const MessageList = ({thread, timeline, header, onOpenActions, onOpenDelivery}) 
         onEndReachedThreshold={1}
         onEndReached={() => runCommand(loadNewerPage(thread))}
         onViewableItemsChanged={handleViewableItemsChange}
+        onScroll={handleScroll}
         {...scrolling.listProps}
       />
       <View style={styles.chips}>
@@ -191,9 +197,12 @@ const useStyles = createStyleHook(colors => ({
   header: {padding: 16},
   chips: {
     position: 'absolute',
-    top: 8,
-    left: 16,
-    right: 16,
+    top: CHIP_TOP,
+    left: 8,
+    right: 8,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
     alignItems: 'center',
     gap: 8,
     pointerEvents: 'box-none',

@@ -11,6 +11,10 @@ import Touchable from '../../../components/Touchable';
 import {selectPack} from '../../../redux/packs';
 import {useNewestUrgentMessage} from '../../home/UrgentMessageBanner';
 
+/** The distances of a chip's edges from the top of the list. */
+export const CHIP_TOP = 8;
+export const CHIP_BOTTOM = CHIP_TOP + TOUCH_TARGET_SIZE;
+
 const JumpButton = ({icon, label, color, style, onPress}) => {
   const styles = useStyles();
   return (
@@ -85,7 +89,12 @@ const useStyles = createStyleHook(colors => ({
     backgroundColor: colors.floatingSurface,
     boxShadow: `0 2px 10px ${colors.shadow}`,
   },
-  urgentChip: {paddingRight: 20, backgroundColor: colors.warning},
+  // The rim sets it off from the buttons of an urgent bubble, which have the same color.
+  urgentChip: {
+    paddingRight: 20,
+    backgroundColor: colors.warning,
+    boxShadow: `0 0 0 4px ${colors.background}`,
+  },
   jumpButton: {flexShrink: 1, paddingLeft: 16, flexDirection: 'row', alignItems: 'center', gap: 8},
   label: {flexShrink: 1},
 }));

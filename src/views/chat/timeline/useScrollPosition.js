@@ -6,6 +6,7 @@ import {useServices} from '../../../components/ServicesContext';
 import {clearJumpTarget, unloadTimeline} from '../../../redux/messages';
 import {SECOND_MS} from '../../../timeUnits';
 import {useOwnMessageListener} from '../useOwnMessageListener';
+import {CHIP_BOTTOM} from './UnreadChips';
 
 // Within this fraction of its height from the end, the list follows new messages.
 const END_THRESHOLD = 0.2;
@@ -16,8 +17,7 @@ const FOLLOW_END = {
   animateAutoScrollToBottom: false,
 };
 const KEEP_POSITION = {startRenderingFromBottom: true};
-// Leaves room above the target for the chip of unread messages.
-const TARGET_OFFSET = {viewOffset: -72};
+const TARGET_OFFSET = {viewOffset: -(CHIP_BOTTOM + 16)};
 const HIGHLIGHT_DURATION_MS = 2 * SECOND_MS;
 
 /** Returns the parameters of `scrollToItem` that restore the current position of `list`. */
@@ -107,11 +107,10 @@ export const useScrollPosition = ({listRef, thread, timeline, rowIds}) => {
 
   const listProps = {
     maintainVisibleContentPosition: endCursor ? KEEP_POSITION : FOLLOW_END,
-    onScroll: handleScroll,
     ...(initialIndex >= 0 && {
       initialScrollIndex: initialIndex,
       initialScrollIndexParams: TARGET_OFFSET,
     }),
   };
-  return {isAtEnd, scrollToNewest, followEnd, listProps};
+  return {isAtEnd, scrollToNewest, followEnd, handleScroll, listProps};
 };

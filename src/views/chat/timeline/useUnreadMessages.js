@@ -1,6 +1,7 @@
+import clamp from 'lodash/clamp';
+import groupBy from 'lodash/groupBy';
 import intersection from 'lodash/intersection';
 import map from 'lodash/map';
-import partition from 'lodash/partition';
 import {useEffect, useState} from 'react';
 import {useSelector, useStore} from 'react-redux';
 
@@ -11,11 +12,34 @@ import {selectMessage} from '../../../redux/messages';
 import {selectPack} from '../../../redux/packs';
 import {listUnreadCursors, markMessagesRead} from '../../../redux/threads';
 import {useOwnMessageListener} from '../useOwnMessageListener';
+import {CHIP_BOTTOM} from './UnreadChips';
+
+// Of a row's height, or of the view's if the row is taller.
+const MIN_VISIBLE_FRACTION = 0.8;
+
+/** Returns 'above', 'visible' or 'below' for a row of `list`, whose top `coveredHeight` is hidden. */
+const getRowVisibility = (list, index, coveredHeight) => {
+  const {y, height} = list.getLayout(index);
+  const viewHeight = list.getWindowSize().height;
+  const offset = clamp(
+    list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset(),
+    0,
+    Math.max(0, list.getChildContainerDimensions().height - viewHeight),
+  );
+  // The first row cannot scroll out from under a chip.
+  const top = offset === 0 ? 0 : offset + coveredHeight;
+  const bottom = offset + viewHeight;
+  const visibleHeight = Math.min(y + height, bottom) - Math.max(y, top);
+  if (visibleHeight >= MIN_VISIBLE_FRACTION * Math.min(height, bottom - top)) {
+    return 'visible';
+  }
+  return y < top ? 'above' : 'below';
+};
 
 /**
- * Marks each message as read once it has been in view. Returns the unread ones above and below the
- * view, and `firstUnreadId`: the oldest that was unread when the screen became visible, until the
- * user sends a message.
+ * Marks each message as read once it has been in view, clear of the chip. Returns the unread ones
+ * above and below the view, and `firstUnreadId`: the oldest that was unread when the screen became
+ * visible, until the user sends a message.
  */
 export const useUnreadMessages = ({listRef, thread, rowIds}) => {
   const {packId, threadId} = thread;
@@ -58,20 +82,35 @@ export const useUnreadMessages = ({listRef, thread, rowIds}) => {
     if (!isVisible || !topMessage || unreadCursors.length === 0) {
       return;
     }
-    const [seen, offscreen] = partition(unreadCursors, ({localId}) => visibleIds.includes(localId));
-    const [above, below] = partition(offscreen, cursor => compareCursors(cursor, topMessage) < 0);
+    const getVisibility = (cursor, coveredHeight) => {
+      if (visibleIds.includes(cursor.localId)) {
+        return getRowVisibility(listRef.current, rowIds.indexOf(cursor.localId), coveredHeight);
+      }
+      return compareCursors(cursor, topMessage) < 0 ? 'above' : 'below';
+    };
+    const needsChip = unreadCursors.some(cursor => getVisibility(cursor, 0) !== 'visible');
+    const {above, visible, below} = groupBy(unreadCursors, cursor =>
+      getVisibility(cursor, needsChip ? CHIP_BOTTOM : 0),
+    );
     setOffscreenIds({above: map(above, 'localId'), below: map(below, 'localId')});
-    if (seen.length > 0) {
-      markRead(map(seen, 'localId'));
+    if (visible) {
+      markRead(map(visible, 'localId'));
     }
   };
 
   const unreadIds = map(unreadCursors, 'localId');
-  return {
-    firstUnreadId,
-    aboveIds: intersection(offscreenIds.above, unreadIds),
-    belowIds: intersection(offscreenIds.below, unreadIds),
-    markRead,
-    handleVisibleIds,
+  const aboveIds = intersection(offscreenIds.above, unreadIds);
+  const belowIds = intersection(offscreenIds.below, unreadIds);
+
+  // FlashList reports a row when its edge enters the view, and not again when the rest has.
+  const handleScroll = () => {
+    const isRowVisible = localId =>
+      rowIds.includes(localId) &&
+      getRowVisibility(listRef.current, rowIds.indexOf(localId), CHIP_BOTTOM) === 'visible';
+    if (listRef.current && [aboveIds.at(-1), belowIds[0]].some(isRowVisible)) {
+      listRef.current.recomputeViewableItems();
+    }
   };
+
+  return {firstUnreadId, aboveIds, belowIds, markRead, handleVisibleIds, handleScroll};
 };
