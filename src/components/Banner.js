@@ -1,7 +1,7 @@
 import {createContext, useContext} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {useTheme} from '../assets/theme';
+import {TOUCH_TARGET_SIZE, useTheme} from '../assets/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -29,27 +29,47 @@ const getTones = colors => ({
 // Several banners can stack above a list that must stay usable.
 const MAX_FONT_SCALE = 1.3;
 
-/** Inside a true value, a banner is only its title, shares its row with others and is no button. */
-export const MergedBannersContext = createContext(false);
+/**
+ * {showsTitle, onExpand} for a banner that shares its line with others, or null. Such a banner is
+ * only its icon and, if it `showsTitle`, its title. Without an `onPress`, that calls `onExpand`.
+ */
+export const MergedBannerContext = createContext(null);
+
+export const MERGED_BANNER_HEIGHT = 40;
+
+const MergedBanner = ({tone, icon, title, onPress, showsTitle, onExpand}) => {
+  const {colors} = useTheme();
+  const {backgroundColor, iconColor, titleColor} = getTones(colors)[tone];
+  const smallIcon = <Icon name={icon} size={18} color={iconColor} />;
+  if (!showsTitle) {
+    return smallIcon;
+  }
+  return (
+    <Touchable
+      hitSlop={{bottom: TOUCH_TARGET_SIZE - MERGED_BANNER_HEIGHT}}
+      style={[styles.mergedBanner, {backgroundColor}]}
+      onPress={onPress ?? onExpand}>
+      {smallIcon}
+      <AppText
+        variant="captionBold"
+        color={titleColor}
+        aria-live="polite"
+        maxFontSizeMultiplier={1.1}
+        style={styles.mergedTitle}>
+        {title}
+      </AppText>
+    </Touchable>
+  );
+};
 
 /** A full-width strip below the header. With `onPress` it has a chevron, otherwise `action`. */
 const Banner = ({tone = 'warning', icon, title, message, onPress, action}) => {
   const {colors} = useTheme();
   const {backgroundColor, iconColor, titleColor, messageColor} = getTones(colors)[tone];
-  const isMerged = useContext(MergedBannersContext);
-  if (isMerged) {
+  const mergedProps = useContext(MergedBannerContext);
+  if (mergedProps) {
     return (
-      <View style={[styles.mergedBanner, {backgroundColor}]}>
-        <Icon name={icon} size={18} color={iconColor} />
-        <AppText
-          variant="captionBold"
-          color={titleColor}
-          numberOfLines={2}
-          maxFontSizeMultiplier={1}
-          style={styles.mergedTitle}>
-          {title}
-        </AppText>
-      </View>
+      <MergedBanner tone={tone} icon={icon} title={title} onPress={onPress} {...mergedProps} />
     );
   }
 
@@ -86,13 +106,14 @@ const styles = StyleSheet.create({
   },
   mergedBanner: {
     flex: 1,
-    minHeight: 34,
-    paddingLeft: 12,
+    minHeight: MERGED_BANNER_HEIGHT,
+    paddingLeft: 16,
+    paddingRight: 4,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: 8,
   },
-  mergedTitle: {flex: 1, fontSize: 12, lineHeight: 14},
+  mergedTitle: {flex: 1},
   texts: {flex: 1, paddingVertical: 8},
 });
 

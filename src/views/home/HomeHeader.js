@@ -1,22 +1,28 @@
+import compact from 'lodash/compact';
 import {useState} from 'react';
-import {StyleSheet, useWindowDimensions} from 'react-native';
-import {useSelector} from 'react-redux';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, View} from 'react-native';
+import {shallowEqual, useSelector} from 'react-redux';
 
-import {MIN_TALL_WINDOW_HEIGHT} from '../../assets/theme';
-import {MergedBannersContext} from '../../components/Banner';
+import {
+  createStyleHook,
+  MIN_TALL_WINDOW_HEIGHT,
+  TOUCH_TARGET_SIZE,
+  useTheme,
+} from '../../assets/theme';
+import {MERGED_BANNER_HEIGHT, MergedBannerContext} from '../../components/Banner';
 import ErrorBoundary from '../../components/ErrorBoundary';
 import Header from '../../components/Header';
+import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import {useLocalRules} from '../../components/useLocalRules';
 import {useNow} from '../../components/useNow';
 import {useScreenBlur} from '../../components/useScreenBlur';
-import {selectAirtimeDelay} from '../../redux/outbox';
 import {selectPacks} from '../../redux/packs';
-import {selectIsRadioConnected} from '../../redux/radio';
 import {selectSosEvents} from '../../redux/sos';
 import {MINUTE_MS} from '../../timeUnits';
 import BandBanner from '../radio/BandBanner';
-import RadioBanner from '../radio/RadioBanner';
+import RadioBanner, {useIsSendingBlocked} from '../radio/RadioBanner';
 import SosBanners from '../sos/SosBanners';
 import LiveSharingBanner, {
   selectNeedsSharingChoice,
@@ -25,54 +31,78 @@ import LiveSharingBanner, {
 import OtherVersionBanner, {selectRecentOtherVersions} from './OtherVersionBanner';
 import UrgentMessageBanner, {selectUrgentMessagesElsewhere} from './UrgentMessageBanner';
 
-const selectHasSeveralBanners = (state, {isBandProhibited, now}) =>
-  [
-    isBandProhibited,
-    selectRecentOtherVersions(state, now).length > 0,
-    selectSosEvents(state).length > 0,
-    selectUrgentMessagesElsewhere(state).length > 0,
-    !selectIsRadioConnected(state) || selectAirtimeDelay(state) !== null,
-    selectNeedsSharingChoice(state),
-    ...selectPacks(state).map(pack => pack.liveSharingUntil !== null),
-  ].filter(Boolean).length > 1;
+const selectSharingPacks = state =>
+  selectPacks(state).filter(pack => pack.liveSharingUntil !== null);
+
+/** Returns an element for each banner below that of an SOS, the most urgent first. */
+const useBanners = () => {
+  const now = useNow(MINUTE_MS);
+  const urgentMessages = useSelector(selectUrgentMessagesElsewhere, shallowEqual);
+  const {isBandProhibited} = useLocalRules();
+  const isSendingBlocked = useIsSendingBlocked();
+  const hasOtherVersion = useSelector(state => selectRecentOtherVersions(state, now).length > 0);
+  const needsSharingChoice = useSelector(selectNeedsSharingChoice);
+  const sharingPacks = useSelector(selectSharingPacks, shallowEqual);
+  return compact([
+    urgentMessages.length > 0 && (
+      <UrgentMessageBanner key="urgent" urgentMessages={urgentMessages} />
+    ),
+    isBandProhibited && <BandBanner key="band" />,
+    isSendingBlocked && <RadioBanner key="radio" />,
+    hasOtherVersion && <OtherVersionBanner key="version" />,
+    needsSharingChoice && <SharingChoiceBanner key="sharingChoice" />,
+    ...sharingPacks.map(pack => <LiveSharingBanner key={pack.id} pack={pack} />),
+  ]);
+};
 
 /**
- * What the user must see on every tab and in every thread, most urgent first. On a low screen,
- * those below the SOS merge into one line, which a press opens until the screen is left.
+ * One line: the first of `banners` with its title and its action, and the others as icons. It can
+ * be expanded until the screen is left.
  */
-const StatusBanners = () => {
-  const isLow = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
-  const {isBandProhibited} = useLocalRules();
-  const now = useNow(MINUTE_MS);
-  const hasSeveralBanners = useSelector(state =>
-    selectHasSeveralBanners(state, {isBandProhibited, now}),
-  );
+const MergedBanners = ({banners}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const {t} = useTranslation();
   const [isExpanded, setExpanded] = useState(false);
   useScreenBlur(() => setExpanded(false));
-  const otherBanners = (
-    <>
-      <UrgentMessageBanner />
-      <BandBanner />
-      <RadioBanner />
-      <OtherVersionBanner />
-      <SharingChoiceBanner />
-      <LiveSharingBanner />
-    </>
+  const [firstBanner, ...otherBanners] = banners;
+  const firstBannerProps = {showsTitle: true, onExpand: () => setExpanded(true)};
+  return (
+    <View style={!isExpanded && styles.line}>
+      {isExpanded ? (
+        banners
+      ) : (
+        <MergedBannerContext value={firstBannerProps}>{firstBanner}</MergedBannerContext>
+      )}
+      <Touchable
+        aria-label={t('chat.showAllBanners')}
+        aria-expanded={isExpanded}
+        hitSlop={{bottom: TOUCH_TARGET_SIZE - MERGED_BANNER_HEIGHT}}
+        style={styles.toggle}
+        onPress={() => setExpanded(!isExpanded)}>
+        {!isExpanded && (
+          <MergedBannerContext value={{showsTitle: false}}>{otherBanners}</MergedBannerContext>
+        )}
+        <Icon
+          name={isExpanded ? 'chevron-up' : 'chevron-down'}
+          size={20}
+          color={colors.textSecondary}
+        />
+      </Touchable>
+    </View>
   );
+};
+
+/** What the user must see on every tab and in every thread. A low screen merges all but the SOS. */
+const StatusBanners = () => {
+  const isLow = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
+  const hasSos = useSelector(state => selectSosEvents(state).length > 0);
+  const banners = useBanners();
+  const bannerCount = banners.length + (hasSos ? 1 : 0);
   return (
     <>
       <SosBanners />
-      {isLow && hasSeveralBanners && !isExpanded ? (
-        <Touchable
-          aria-expanded={false}
-          hitSlop={{bottom: 14}}
-          style={styles.mergedBanners}
-          onPress={() => setExpanded(true)}>
-          <MergedBannersContext value>{otherBanners}</MergedBannersContext>
-        </Touchable>
-      ) : (
-        otherBanners
-      )}
+      {isLow && bannerCount > 1 ? <MergedBanners banners={banners} /> : banners}
     </>
   );
 };
@@ -87,8 +117,18 @@ const HomeHeader = ({hasBackButton = false, ...headerProps}) => (
   </>
 );
 
-const styles = StyleSheet.create({
-  mergedBanners: {flexDirection: 'row'},
-});
+const useStyles = createStyleHook(colors => ({
+  line: {flexDirection: 'row'},
+  toggle: {
+    minHeight: MERGED_BANNER_HEIGHT,
+    paddingLeft: 12,
+    paddingRight: 16,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    backgroundColor: colors.surfaceVariant,
+  },
+}));
 
 export default HomeHeader;

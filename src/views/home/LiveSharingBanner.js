@@ -2,11 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {shallowEqual, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 
 import {createStyleHook, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
-import Banner, {MergedBannersContext} from '../../components/Banner';
+import Banner, {MergedBannerContext} from '../../components/Banner';
 import Icon from '../../components/Icon';
 import TextButton from '../../components/TextButton';
 import {useCommand} from '../../components/useCommand';
@@ -14,7 +14,7 @@ import {useFormatters} from '../../components/useFormatters';
 import {useNow} from '../../components/useNow';
 import {Route} from '../../navigation/routes';
 import {getMembershipProblem} from '../../redux/membership';
-import {selectActivePack, selectActivePackId, selectPacks} from '../../redux/packs';
+import {selectActivePack, selectActivePackId} from '../../redux/packs';
 import {selectLiveSharingStatus, setLiveSharing} from '../../redux/positions';
 
 const MAX_FONT_SCALE = 1.3;
@@ -27,8 +27,8 @@ const getPauseText = (t, pack, status) => {
   return status === 'running' ? null : t(`map.liveSharing.${status}`);
 };
 
-/** It stays for days, so it takes one line unless sharing is paused. */
-const SharingLine = ({pack}) => {
+/** Says that `pack` gets this phone's position. It stays for days, so it takes only one line. */
+const LiveSharingBanner = ({pack}) => {
   const {colors} = useTheme();
   const styles = useStyles();
   const {t} = useTranslation();
@@ -39,12 +39,18 @@ const SharingLine = ({pack}) => {
   const isActivePack = useSelector(selectActivePackId) === pack.id;
   const pauseText = getPauseText(t, pack, status);
   const statusColor = pauseText ? colors.warning : colors.success;
-  const isMerged = useContext(MergedBannersContext);
+  const isMerged = useContext(MergedBannerContext) !== null;
   const title = isActivePack
     ? t('positionSharing.until', {time: formatEndTime(pack.liveSharingUntil, now)})
     : t('map.liveSharing.running', {pack: pack.name});
   if (isMerged) {
-    return <Banner tone="neutral" icon="access-point" title={pauseText ?? title} />;
+    return (
+      <Banner
+        tone={pauseText ? 'warning' : 'neutral'}
+        icon="access-point"
+        title={pauseText ?? title}
+      />
+    );
   }
 
   return (
@@ -97,15 +103,6 @@ export const SharingChoiceBanner = () => {
       />
     )
   );
-};
-
-const selectSharingPacks = state =>
-  selectPacks(state).filter(pack => pack.liveSharingUntil !== null);
-
-/** A banner for each pack that gets this phone's position live, whichever pack is active. */
-const LiveSharingBanner = () => {
-  const packs = useSelector(selectSharingPacks, shallowEqual);
-  return packs.map(pack => <SharingLine key={pack.id} pack={pack} />);
 };
 
 const useStyles = createStyleHook(colors => ({

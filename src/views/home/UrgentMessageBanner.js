@@ -31,7 +31,8 @@ export const useNewestUrgentMessage = urgentMessages => {
   return {message, label: compact(parts).join(' · ')};
 };
 
-const NewestMessageBanner = ({urgentMessages}) => {
+/** Leads to an unread Stop, Danger or Need help in another thread or pack. */
+const UrgentMessageBanner = ({urgentMessages}) => {
   const dispatch = useDispatch();
   const {formatAge} = useFormatters();
   const now = useNow();
@@ -46,12 +47,6 @@ const NewestMessageBanner = ({urgentMessages}) => {
       onPress={() => dispatch(setRequestedThread({packId, threadId, localId}))}
     />
   );
-};
-
-/** Leads to an unread Stop, Danger or Need help in another thread or pack. */
-const UrgentMessageBanner = () => {
-  const urgentMessages = useSelector(selectUrgentMessagesElsewhere);
-  return urgentMessages.length > 0 && <NewestMessageBanner urgentMessages={urgentMessages} />;
 };
 
 export default UrgentMessageBanner;

@@ -7,8 +7,8 @@ import {useFormatters} from '../../components/useFormatters';
 import {useNow} from '../../components/useNow';
 import {Route} from '../../navigation/routes';
 import {selectAirtimeDelay, selectWaitingCount} from '../../redux/outbox';
-import {selectConnectionStatus, selectPairedRadio} from '../../redux/radio';
-import {SECOND_MS} from '../../timeUnits';
+import {selectConnectionStatus, selectIsRadioConnected, selectPairedRadio} from '../../redux/radio';
+import {MINUTE_MS, SECOND_MS} from '../../timeUnits';
 
 // The radio screen explains every other status.
 const STATUSES_FIXED_BY_PAIRING = ['none', 'needsSetup', 'firmwareTooOld'];
@@ -49,11 +49,6 @@ const AirtimeBanner = ({delay: {cause, endsAt}, waitingCount}) => {
   const navigation = useNavigation();
   const {formatCountdown} = useFormatters();
   const remainingMs = endsAt - useNow(SECOND_MS);
-
-  // A refusal stays in the store until the next write, which an empty outbox does not cause.
-  if (remainingMs <= 0 && waitingCount === 0) {
-    return null;
-  }
   const sentence = t(`radio.banner.${cause}.countdown`, {countdown: formatCountdown(remainingMs)});
   return (
     <Banner
@@ -65,7 +60,16 @@ const AirtimeBanner = ({delay: {cause, endsAt}, waitingCount}) => {
   );
 };
 
-/** Says why messages cannot be sent at the moment. Renders nothing if they can. */
+export const useIsSendingBlocked = () => {
+  const isConnected = useSelector(selectIsRadioConnected);
+  const delay = useSelector(selectAirtimeDelay, shallowEqual);
+  const hasWaitingMessages = useSelector(state => selectWaitingCount(state) > 0);
+  const now = useNow(delay ? SECOND_MS : MINUTE_MS);
+  // A refusal stays in the store until the next write, which an empty outbox does not cause.
+  return !isConnected || (delay !== null && (delay.endsAt > now || hasWaitingMessages));
+};
+
+/** Says why messages cannot be sent. Render it while `useIsSendingBlocked` returns true. */
 const RadioBanner = () => {
   const status = useSelector(selectConnectionStatus);
   const airtimeDelay = useSelector(selectAirtimeDelay, shallowEqual);
