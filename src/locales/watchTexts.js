@@ -1,11 +1,16 @@
+import sortBy from 'lodash/sortBy';
+
 const MAX_NAME_COUNT = 3;
 
-/** Mara, Ilka, Jonas +4 */
-export const formatNames = (t, {members}, nodeIds) => {
-  const names = nodeIds
+/** You, Mara, Ilka +4 */
+export const formatNames = (t, {members, ownNodeId}, nodeIds) => {
+  const getName = nodeId =>
+    nodeId === ownNodeId
+      ? t('common.you')
+      : (members.find(member => member.nodeId === nodeId)?.callsign ?? t('common.unknownMember'));
+  const names = sortBy(nodeIds, nodeId => nodeId !== ownNodeId)
     .slice(0, MAX_NAME_COUNT)
-    .map(nodeId => members.find(member => member.nodeId === nodeId))
-    .map(member => member?.callsign ?? t('common.unknownMember'))
+    .map(getName)
     .join(', ');
   return nodeIds.length > MAX_NAME_COUNT ? `${names} +${nodeIds.length - MAX_NAME_COUNT}` : names;
 };

@@ -104,7 +104,7 @@ export const createAppRuntime = services => {
   startAlarmTestSteps({store, scheduler, notifications, i18n, reportFailure});
   startMessageNotifications({store, messaging, notifications, i18n, appInfo, clock, reportFailure});
   startSosAlerts({store, notifications, i18n, reportFailure});
-  startRequestAlerts({store, messaging, notifications, i18n, reportFailure});
+  startRequestAlerts({store, messaging, notifications, scheduler, i18n, reportFailure});
   startWatchAlerts({store, messaging, radio, notifications, i18n, appInfo, clock, reportFailure});
   startStatusReports({store, core, battery: services.battery, location, appInfo, logger});
   startConnectionAlerts({store, radio, notifications, clock, i18n, reportFailure});

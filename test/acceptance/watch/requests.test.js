@@ -1,7 +1,8 @@
-import {MINUTE_MS} from '../../../src/timeUnits';
+import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
 import {renderPackTab} from '../../support/membershipScreens';
+import {injectMessage} from '../../support/testFrames';
 import {chooseSharing, movePhones, pressNotificationButton} from '../../support/watchSteps';
-import {renderChat, renderChats, startChat} from '../chat/chatSteps';
+import {renderChat, renderChats, scrollToTop, startChat, startLongChat} from '../chat/chatSteps';
 import {createAppPack} from '../commonSteps';
 
 const ROUND_TRIP_MS = 2 * MINUTE_MS;
@@ -87,6 +88,9 @@ test.each(['Need help', 'Danger'])('%s comes with the position, as its sheet say
 });
 
 describe('a roll call', () => {
+  const injectRollCall = (phone, {nodeId: senderNodeId}) =>
+    injectMessage(phone, {senderNodeId, msgId: 1, content: {type: 'rollCall'}});
+
   const startRollCall = async (memberCount, prepareWorld) => {
     const simulation = await createAppPack(memberCount);
     prepareWorld?.(simulation);
@@ -142,6 +146,51 @@ describe('a roll call', () => {
     await chat.advanceTime(ROUND_TRIP_MS);
 
     expect(chat.getByText('Ana has your answer')).toBeOnTheScreen();
+  });
+
+  test('names the user first, as "You"', async () => {
+    const simulation = await createAppPack(3);
+    await simulation.ana.sendContent({type: 'rollCall'});
+    await simulation.advanceTime(MINUTE_MS);
+
+    const chat = await renderChat(simulation, simulation.cleo);
+
+    expect(chat.getByText('You, Ben')).toBeOnTheScreen();
+  });
+
+  test('raises no notification while its card is in view', async () => {
+    const {chat, ana, ben} = await startChat(2);
+
+    await chat.runAction(() => injectRollCall(ana, ben));
+    await chat.advanceTime(SECOND_MS);
+    await chat.advanceTime(MINUTE_MS);
+
+    expect(chat.getByText('Is everyone OK?')).toBeOnTheScreen();
+    expect(ana.services.notifications.listHistory()).toEqual([]);
+  });
+
+  test('notifies a user who reads older messages', async () => {
+    const {chat, ana, cleo} = await startLongChat(30);
+    await scrollToTop(chat, 32);
+
+    await chat.runAction(() => injectRollCall(ana, cleo));
+    await chat.advanceTime(SECOND_MS);
+    await chat.advanceTime(MINUTE_MS);
+
+    expect(listShownTexts(ana)).toEqual(['Cleo in Ridge: Is everyone OK?']);
+  });
+
+  test('withdraws the notification of a member who no longer needs help', async () => {
+    const {view, ana, ben} = await startRollCall(2);
+    const {localId} = (await ben.listMessages()).at(-1);
+    await view.runAction(() => pressNotificationButton(ben, 'Need help'));
+    await view.advanceTime(ROUND_TRIP_MS);
+    expect(listShownTexts(ana)).toEqual(['Ben in Ridge: Need help']);
+
+    await view.runAction(() => ben.messaging.answerMessage({localId, answer: 'ok'}));
+    await view.advanceTime(ROUND_TRIP_MS);
+
+    expect(listShownTexts(ana)).toEqual([]);
   });
 });
 
