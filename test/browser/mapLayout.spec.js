@@ -1,6 +1,6 @@
 import {getButton} from './support/commonSteps';
 import {openMap} from './support/mapSteps';
-import {SMALL_PHONE} from './support/phoneSizes';
+import {SMALL_PHONE, SMALL_PHONE_WITH_LARGE_TEXT} from './support/phoneSizes';
 import {expect, test} from './support/preview';
 import {waitUntilSettled} from './support/settling';
 
@@ -31,6 +31,27 @@ test('a small phone shows two SOS on the map below all its banners', async ({ope
       ratio: 1,
     });
   }
+});
+
+test('no button covers a pin on a small phone with two SOS', async ({openPreview}) => {
+  const map = await openMap(openPreview, SMALL_PHONE);
+
+  await map.raiseEveryBanner();
+  await map.runInPhone(waitUntilSettled);
+
+  const button = await getButton(map.phone, 'Show my position').boundingBox();
+  const easternmostAvatar = await map.phone
+    .getByTestId('map-terrain')
+    .getByText('T', {exact: true})
+    .locator('..')
+    .boundingBox();
+  expect(easternmostAvatar.x + easternmostAvatar.width).toBeLessThan(button.x);
+});
+
+test('a crowded pin of someone who needs a look keeps its label', async ({openPreview}) => {
+  const {phone} = await openMap(openPreview, SMALL_PHONE_WITH_LARGE_TEXT);
+
+  await expect(phone.getByTestId('map-terrain').getByText('Ilka')).toBeInViewport({ratio: 1});
 });
 
 test('the overview has the next hut while members behind need a look', async ({openPreview}) => {

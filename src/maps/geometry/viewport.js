@@ -1,7 +1,9 @@
 // A camera is {latitude, longitude, zoom}. A viewport is a camera with a `width` and a `height`.
 import clamp from 'lodash/clamp';
+import difference from 'lodash/difference';
 
 import {getWorldSizePx, projectToWorld, unprojectFromWorld} from './mercator';
+import {isPinCovered} from './pinLayout';
 
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 17;
@@ -14,6 +16,8 @@ const MAX_LOW_HEIGHT_PX = 220;
 // A fitted camera moves in steps, so that GPS noise does not shake the map.
 const FIT_ZOOM_STEP = 0.125;
 const FIT_CENTER_STEP_PX = 16;
+// The fitted points keep at least half of their distance on the screen.
+const MAX_ZOOM_LOSS = 1;
 
 /** In world units, the short way around the globe. */
 const getWorldOffset = (origin, point) => {
@@ -85,4 +89,26 @@ export const fitCamera = (points, {width, height}, options = {}) => {
     y: roundToStep(origin.y + extentY.middle + (bottom - top) / 2 / worldSizePx),
   });
   return {...center, zoom};
+};
+
+/**
+ * Like `fitCamera`, but also fits those of `pinPoints` that the rectangles `obstacles` would cover,
+ * unless that costs more than MAX_ZOOM_LOSS.
+ */
+export const fitCameraAroundObstacles = (points, size, {pinPoints, obstacles, maxZoom}) => {
+  const closestCamera = fitCamera(points, size, {maxZoom});
+  const fittedPoints = [...points];
+  let camera = closestCamera;
+  while (camera.zoom >= closestCamera.zoom - MAX_ZOOM_LOSS) {
+    const viewport = {...camera, ...size};
+    const coveredPoints = difference(pinPoints, fittedPoints).filter(point =>
+      isPinCovered(projectToScreen(viewport, point), obstacles),
+    );
+    if (coveredPoints.length === 0) {
+      return camera;
+    }
+    fittedPoints.push(...coveredPoints);
+    camera = fitCamera(fittedPoints, size, {maxZoom});
+  }
+  return closestCamera;
 };

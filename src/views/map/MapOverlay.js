@@ -32,20 +32,21 @@ const MIN_ZOOM_BUTTONS_HEIGHT = 2 * (BUTTON_PAIR_HEIGHT + PADDING) + PANEL_OVERL
 /** The chip gives way to pins. The map's menu then names the problem. */
 const hasRoomForChip = pinBoxes => pinBoxes.every(box => getOverlapArea(box, CHIP_BOX) === 0);
 
-/** Lists the rectangles that the overlay covers, for the layout of labels. */
-export const listOverlayBoxes = (viewport, {problem, isGrid}, pinBoxes) => {
-  const {width, height} = viewport;
-  const scaleRight = SCALE_LEFT + (isGrid ? NORTH_MARK_WIDTH : 0) + getScale(viewport).lengthPx;
+/** Lists the rectangles of the buttons on a map of this size. */
+export const listButtonBoxes = ({width, height}) => {
   const column = {left: width - PADDING - TOUCH_TARGET_SIZE, right: width};
   const bottom = height - PANEL_OVERLAP;
+  const upperBox = {...column, top: 0, bottom: PADDING + BUTTON_PAIR_HEIGHT};
+  const zoomBox = {...column, top: bottom - PADDING - BUTTON_PAIR_HEIGHT, bottom};
+  return height >= MIN_ZOOM_BUTTONS_HEIGHT ? [upperBox, zoomBox] : [upperBox];
+};
+
+/** Lists the rectangles that the overlay covers, for the layout of labels. */
+export const listOverlayBoxes = (viewport, {problem, isGrid}, pinBoxes) => {
+  const scaleRight = SCALE_LEFT + (isGrid ? NORTH_MARK_WIDTH : 0) + getScale(viewport).lengthPx;
   return [
     {left: 0, top: 0, right: scaleRight + PADDING, bottom: SCALE_BOTTOM},
-    {...column, top: 0, bottom: PADDING + BUTTON_PAIR_HEIGHT},
-    height >= MIN_ZOOM_BUTTONS_HEIGHT && {
-      ...column,
-      top: bottom - PADDING - BUTTON_PAIR_HEIGHT,
-      bottom,
-    },
+    ...listButtonBoxes(viewport),
     problem && hasRoomForChip(pinBoxes) && CHIP_BOX,
   ].filter(Boolean);
 };

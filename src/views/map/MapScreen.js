@@ -14,7 +14,7 @@ import PackHeader from '../home/PackHeader';
 import MemberSheet from '../members/MemberSheet';
 import {PANEL_OVERLAP} from './base/mapStyle';
 import {useBaseMap} from './base/useBaseMap';
-import MapOverlay, {listOverlayBoxes} from './MapOverlay';
+import MapOverlay from './MapOverlay';
 import MapPanel from './MapPanel';
 import {ClusterSheet, MapMenuSheet, openOfflineMaps} from './MapSheets';
 import {findFocusedMarker, findOwnMarker, isPerson} from './markers/markers';
@@ -129,8 +129,8 @@ const PackMap = ({pack, focus, navigation}) => {
   const {pins, pinBoxes} = usePins({
     markers,
     viewport,
+    baseMap,
     selectedId,
-    listObstacles: boxes => listOverlayBoxes(viewport, baseMap, boxes),
     onPress: group => (group.length === 1 ? openMarker(group[0]) : openCluster(group)),
   });
 

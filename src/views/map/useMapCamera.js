@@ -5,9 +5,10 @@ import {useSelector} from 'react-redux';
 
 import {listCorners} from '../../maps/geometry/bounds';
 import {getStepDistanceM} from '../../maps/geometry/routeGeometry';
-import {fitCamera} from '../../maps/geometry/viewport';
+import {fitCamera, fitCameraAroundObstacles} from '../../maps/geometry/viewport';
 import {getRouteGeometry} from '../../redux/mapItems';
 import {selectNewestReadyRegion} from '../../redux/maps';
+import {listButtonBoxes} from './MapOverlay';
 import {findOwnMarker, isPerson} from './markers/markers';
 
 const POINT_ZOOM = 14;
@@ -60,7 +61,11 @@ export const useMapCamera = (markers, route) => {
     }
     const shownPoints = points ?? listOverviewPoints(markers, route);
     if (shownPoints.length > 0) {
-      return fitCamera(shownPoints, size, {maxZoom});
+      return fitCameraAroundObstacles(shownPoints, size, {
+        pinPoints: markers.map(marker => marker.point),
+        obstacles: listButtonBoxes(size),
+        maxZoom,
+      });
     }
     return region ? fitCamera(listCorners(region), size) : DEFAULT_CAMERA;
   };

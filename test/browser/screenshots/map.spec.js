@@ -91,6 +91,13 @@ test('grid', async ({openPreview}) => {
   await capture('map/compass-location-denied');
 });
 
+test('a member who has asked for help', async ({openPreview}) => {
+  const map = await openMap(openPreview);
+  await map.runInHost(({getMember}) => getMember('Jonas').sendSticker('needHelp'));
+  await map.advanceTime(10_000);
+  await map.capture('map/needs-help');
+});
+
 test('night', async ({openPreview}) => {
   const {capture, pressButtons, runInPhone} = await openMap(openPreview);
   await runInPhone(({services}, shiftMs) => services.clock.shiftTime(shiftMs), 13 * HOUR_MS);
@@ -141,7 +148,9 @@ test('small phone with large text', async ({openPreview}) => {
 });
 
 test('two SOS on a small phone', async ({openPreview}) => {
-  const {capture, raiseEveryBanner} = await openMap(openPreview, SMALL_PHONE);
+  const {capture, pressButtons, raiseEveryBanner} = await openMap(openPreview, SMALL_PHONE);
   await raiseEveryBanner();
   await capture('map/small-two-sos');
+  await pressButtons('Show all notices');
+  await capture('map/small-expanded-banners');
 });

@@ -13,11 +13,11 @@ const MAP_BOX = {left: 0, top: 0, right: 390, bottom: 500};
 
 const createMarker = ([x, y, clusterKey = 'member']) => ({x, y, clusterKey});
 
-const layOutPins = (points, {obstacles = [], allowsCornerLabel = false} = {}) =>
+const layOutPins = (points, {obstacles = [], labelPriority = 'normal'} = {}) =>
   layOutLabels(
     separatePins(clusterMarkers(points.map(createMarker))).map(pin => ({
       ...pin,
-      allowsCornerLabel,
+      labelPriority,
       labelSize: {width: 100, height: 26},
       shortLabelSize: {width: 40, height: 26},
     })),
@@ -67,15 +67,43 @@ test('gives a pin a short label if only that has room', () => {
   expect(label).toMatchObject({isShort: true, right: label.left + 40});
 });
 
-test('puts a label at a corner if that is allowed and the sides are taken', () => {
+test('gives an urgent pin a label with a leader if its sides are taken', () => {
   const cross = [
     {...MAP_BOX, left: 90, right: 110},
     {...MAP_BOX, top: 90, bottom: 110},
   ];
 
-  const [{label}] = layOutPins([[100, 100]], {obstacles: cross, allowsCornerLabel: true});
+  const [{label}] = layOutPins([[100, 100]], {obstacles: cross, labelPriority: 'urgent'});
 
-  expect(label.side).toBe('aboveRight');
+  expect(label).toMatchObject({side: 'aboveRight', hasLeader: true});
+});
+
+describe('a pin that others surround', () => {
+  const COORDINATES = [200, 175, 225];
+  const GRID = COORDINATES.flatMap(x => COORDINATES.map(y => [x, y, null]));
+
+  test('keeps its label if it is an SOS', () => {
+    expect(layOutPins(GRID, {labelPriority: 'sos'})[0].label).toMatchObject({hasLeader: true});
+  });
+
+  test('otherwise gets no leader across a neighbor', () => {
+    expect(layOutPins(GRID, {labelPriority: 'urgent'})[0].label).toBeNull();
+  });
+});
+
+test('moves no pin aside to under a button', () => {
+  const button = {left: 0, top: 0, right: 390, bottom: 80};
+
+  const [, shiftedPin] = separatePins(
+    [
+      {x: 100, y: 100},
+      {x: 100, y: 100},
+    ],
+    [button],
+  );
+
+  expect(shiftedPin.shift).not.toEqual({x: 0, y: 0});
+  expect(getOverlapArea(shiftedPin.box, button)).toBe(0);
 });
 
 test('lets no label of a crowd cover a pin or another label', () => {
@@ -85,8 +113,8 @@ test('lets no label of a crowd cover a pin or another label', () => {
   });
 
   assertProperty(
-    fc.property(crowd, fc.boolean(), (points, allowsCornerLabel) => {
-      const pins = layOutPins(points, {allowsCornerLabel});
+    fc.property(crowd, fc.constantFrom('sos', 'urgent', 'normal'), (points, labelPriority) => {
+      const pins = layOutPins(points, {labelPriority});
       const labels = pins.flatMap(pin => pin.label ?? []);
       const boxes = [...labels, ...pins.map(pin => pin.box)];
       return labels.every(label =>

@@ -10,9 +10,11 @@ import {
 import countryBounds from '../../../src/maps/geometry/countryBounds.json';
 import {getCourse} from '../../../src/maps/geometry/geodesy';
 import {wrapLongitude} from '../../../src/maps/geometry/mercator';
+import {isPinCovered} from '../../../src/maps/geometry/pinLayout';
 import {getScale, listGridLines} from '../../../src/maps/geometry/scale';
 import {
   fitCamera,
+  fitCameraAroundObstacles,
   MAX_ZOOM,
   panCamera,
   projectToScreen,
@@ -57,6 +59,31 @@ describe('camera', () => {
       );
 
     expect(fitLongitudes([179.99, -179.99]).zoom).toBe(fitLongitudes([-0.01, 0.01]).zoom);
+  });
+
+  describe('with a pin that a button would cover', () => {
+    const BUTTON_BOX = {left: 330, top: 0, right: 390, bottom: 500};
+    const fitBesideButton = size => {
+      const closestCamera = fitCamera([ALPS], size);
+      const pinPoints = [0, 500].map(y =>
+        unprojectFromScreen({...closestCamera, ...size}, {x: 350, y}),
+      );
+      const camera = fitCameraAroundObstacles([ALPS], size, {pinPoints, obstacles: [BUTTON_BOX]});
+      const pins = pinPoints.map(point => projectToScreen({...camera, ...size}, point));
+      return {closestCamera, camera, pins};
+    };
+
+    test('fits that pin too', () => {
+      const {pins} = fitBesideButton(SIZE);
+
+      expect(pins.filter(pin => isPinCovered(pin, [BUTTON_BOX]))).toEqual([]);
+    });
+
+    test('stays close if that pin would cost more than one zoom level', () => {
+      const {camera, closestCamera} = fitBesideButton({...SIZE, height: 240});
+
+      expect(camera).toEqual(closestCamera);
+    });
   });
 
   test('moves the ground with a drag', () => {

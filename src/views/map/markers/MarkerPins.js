@@ -1,4 +1,5 @@
 // The three elements that the map attaches to positions.
+import mapValues from 'lodash/mapValues';
 import sumBy from 'lodash/sumBy';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -13,7 +14,7 @@ import {
 } from '../../../assets/theme';
 import AppText from '../../../components/AppText';
 import {useHeading} from '../../../components/useHeading';
-import {LABEL_SIDES, PIN_SIZE_PX} from '../../../maps/geometry/pinLayout';
+import {LABEL_ANCHORS, PIN_SIZE_PX} from '../../../maps/geometry/pinLayout';
 import {getFloatingStyle, MAX_MAP_FONT_SCALE} from '../base/mapStyle';
 import MarkerDisc from './MarkerDisc';
 import PinButton from './PinButton';
@@ -24,6 +25,8 @@ const CONE_RADIUS = 48;
 const CONE_PATH = `M0 0L-24 -41.6A${CONE_RADIUS} ${CONE_RADIUS} 0 0 1 24 -41.6Z`;
 const LABEL_PADDING = {x: 10, y: 4};
 const MAX_LABEL_WIDTH = 180;
+// A leader starts under its label, whose corners are round.
+const LEADER_INSET = 8;
 // Labels are laid out before they are measured, from these generous averages.
 const NARROW_CHARACTER_WIDTH = 6.6;
 const WIDE_CHARACTER_WIDTH = 10;
@@ -46,26 +49,42 @@ export const estimateLabelSize = (text, fontScale) => {
   };
 };
 
-/** Returns the paddings before and after a label, on one axis, that move it beside its pin. */
-const getPaddings = (anchor, offsetPx, shiftPx) => {
-  if (anchor === 0.5) {
-    return [Math.max(0, 2 * shiftPx), Math.max(0, -2 * shiftPx)];
-  }
-  return anchor === 0 ? [Math.max(0, offsetPx + shiftPx), 0] : [0, Math.max(0, offsetPx - shiftPx)];
+/** Returns the paddings before and after a label that move it by `offsetPx` on one axis. */
+const getPaddings = (anchor, offsetPx) => {
+  const paddingPx = anchor === 0.5 ? 2 * offsetPx : offsetPx;
+  return [Math.max(0, paddingPx), Math.max(0, -paddingPx)];
+};
+
+/** The line from `label` to the rim of its pin. */
+const Leader = ({label: {side, offset}, color}) => {
+  const styles = useStyles();
+  const anchor = LABEL_ANCHORS[side];
+  const inset = mapValues(anchor, fraction => LEADER_INSET * (1 - 2 * fraction));
+  const [x, y] = [-offset.x - inset.x, -offset.y - inset.y];
+  const shape = {
+    left: `${100 * anchor.x}%`,
+    top: `${100 * anchor.y}%`,
+    width: Math.hypot(x, y) - PIN_SIZE_PX / 2,
+    transform: [{translateX: inset.x}, {translateY: inset.y}, {rotate: `${Math.atan2(y, x)}rad`}],
+  };
+  return <View style={[styles.leader, shape, {backgroundColor: color}]} />;
 };
 
 export const PinLabel = ({pin: {markers, label, shift}, fontScale, isSelected, onPress}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles();
-  const [{kind, needsLook, isStale}] = markers;
-  const {anchor, offsetPx} = LABEL_SIDES[label.side];
-  const [paddingLeft, paddingRight] = getPaddings(anchor.x, offsetPx, shift.x);
-  const [paddingTop, paddingBottom] = getPaddings(anchor.y, offsetPx, shift.y);
+  const [{kind, needsHelp, needsLook, isStale}] = markers;
+  const anchor = LABEL_ANCHORS[label.side];
+  const [paddingLeft, paddingRight] = getPaddings(anchor.x, label.offset.x + shift.x);
+  const [paddingTop, paddingBottom] = getPaddings(anchor.y, label.offset.y + shift.y);
 
   const getColors = () => {
     if (kind === 'sos') {
       return [colors.sos, colors.onSos];
+    }
+    if (needsHelp) {
+      return [colors.warning, colors.onWarning];
     }
     if (needsLook) {
       return [colors.warningContainer, colors.warning];
@@ -76,20 +95,25 @@ export const PinLabel = ({pin: {markers, label, shift}, fontScale, isSelected, o
 
   return (
     <View style={[styles.labelFrame, {paddingLeft, paddingRight, paddingTop, paddingBottom}]}>
-      <PinButton
-        aria-label={getLabelText(markers)}
-        accessibilityHint={t('map.marker.openHint')}
-        style={[styles.label, isSelected && styles.selectedLabel, {backgroundColor}]}
-        onPress={onPress}>
-        <AppText
-          variant="captionBold"
-          color={color}
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}
-          style={{maxWidth: MAX_LABEL_WIDTH * fontScale}}>
-          {label.isShort ? getShortLabelText(markers) : getLabelText(markers)}
-        </AppText>
-      </PinButton>
+      <View>
+        {label.hasLeader && (
+          <Leader label={label} color={kind === 'sos' ? colors.sos : colors.attentionRing} />
+        )}
+        <PinButton
+          aria-label={getLabelText(markers)}
+          accessibilityHint={t('map.marker.openHint')}
+          style={[styles.label, isSelected && styles.selectedLabel, {backgroundColor}]}
+          onPress={onPress}>
+          <AppText
+            variant="captionBold"
+            color={color}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}
+            style={{maxWidth: MAX_LABEL_WIDTH * fontScale}}>
+            {label.isShort ? getShortLabelText(markers) : getLabelText(markers)}
+          </AppText>
+        </PinButton>
+      </View>
     </View>
   );
 };
@@ -164,6 +188,13 @@ const useStyles = createStyleHook(colors => ({
   ownFrame: {padding: CONE_RADIUS - TOUCH_TARGET_SIZE / 2, pointerEvents: 'box-none'},
   cone: {position: 'absolute', left: 0, top: 0, pointerEvents: 'none'},
   selectedLabel: {boxShadow: `0 0 0 2px ${colors.primary}`},
+  leader: {
+    position: 'absolute',
+    height: 3,
+    marginTop: -1.5,
+    transformOrigin: 'left center',
+    pointerEvents: 'none',
+  },
   labelFrame: {pointerEvents: 'box-none'},
   label: {
     ...getFloatingStyle(colors),

@@ -2,12 +2,13 @@ import {useWindowDimensions} from 'react-native';
 
 import {
   clusterMarkers,
-  LABEL_SIDES,
+  LABEL_ANCHORS,
   layOutLabels,
   separatePins,
 } from '../../../maps/geometry/pinLayout';
 import {projectToScreen} from '../../../maps/geometry/viewport';
 import {MAX_MAP_FONT_SCALE, PANEL_OVERLAP} from '../base/mapStyle';
+import {listButtonBoxes, listOverlayBoxes} from '../MapOverlay';
 import {
   estimateLabelSize,
   getLabelText,
@@ -20,6 +21,8 @@ import {
 
 // More separate pins than this hide each other when their members stand together.
 const MAX_SEPARATE_FLAGGED_COUNT = 4;
+// More leaders than this cross each other.
+const MAX_LEADER_COUNT = 6;
 
 /**
  * Members merge with members and places with places. Those who need a look merge only with each
@@ -37,19 +40,27 @@ export const addClusterKeys = (markers, selectedId) => {
   return markers.map(marker => ({...marker, clusterKey: getClusterKey(marker)}));
 };
 
+const getLabelPriority = ({kind, isUrgent}) => {
+  if (kind === 'sos') {
+    return 'sos';
+  }
+  return isUrgent ? 'urgent' : 'normal';
+};
+
 /**
  * Returns the MapPins (see maps/mapProvider.js) of `markers`, and the `pinBoxes` that they cover.
- * Labels avoid the rectangles of `listObstacles(pinBoxes)`. `onPress` gets the markers of one pin.
+ * `baseMap` is the result of its hook. `onPress` gets the markers of one pin.
  */
-export const usePins = ({markers, viewport, selectedId, listObstacles, onPress}) => {
+export const usePins = ({markers, viewport, baseMap, selectedId, onPress}) => {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_MAP_FONT_SCALE);
   const screenMarkers = addClusterKeys(markers, selectedId).map(marker => ({
     ...marker,
     ...projectToScreen(viewport, marker.point),
   }));
-  const unlabelledPins = separatePins(clusterMarkers(screenMarkers)).map(pin => ({
+  const separatedPins = separatePins(clusterMarkers(screenMarkers), listButtonBoxes(viewport));
+  const unlabelledPins = separatedPins.map((pin, index) => ({
     ...pin,
-    allowsCornerLabel: pin.markers[0].needsHelp,
+    labelPriority: index < MAX_LEADER_COUNT ? getLabelPriority(pin.markers[0]) : 'normal',
     labelSize:
       pin.markers[0].kind === 'own'
         ? null
@@ -59,7 +70,7 @@ export const usePins = ({markers, viewport, selectedId, listObstacles, onPress})
   const pinBoxes = unlabelledPins.map(pin => pin.box);
   const labelledPins = layOutLabels(unlabelledPins, {
     mapBox: {left: 0, top: 0, right: viewport.width, bottom: viewport.height - PANEL_OVERLAP},
-    obstacles: listObstacles(pinBoxes),
+    obstacles: listOverlayBoxes(viewport, baseMap, pinBoxes),
   });
 
   const createMapPins = pin => {
@@ -77,7 +88,7 @@ export const usePins = ({markers, viewport, selectedId, listObstacles, onPress})
     const labelPin = pin.label && {
       id: `${id}/label`,
       point,
-      anchor: LABEL_SIDES[pin.label.side].anchor,
+      anchor: LABEL_ANCHORS[pin.label.side],
       isInFront: true,
       element: (
         <PinLabel
