@@ -13,6 +13,7 @@ import Header from '../../components/Header';
 import Icon from '../../components/Icon';
 import {useCommand} from '../../components/useCommand';
 import {useIsNarrow} from '../../components/useIsNarrow';
+import {useIsTallLayout} from '../../components/useIsTallLayout';
 import {useMemberLabel} from '../../components/useMemberLabel';
 import {useNow} from '../../components/useNow';
 import {usePermission} from '../../components/usePermission';
@@ -24,7 +25,7 @@ import {selectPack} from '../../redux/packs';
 import {selectIsGranted} from '../../redux/permissions';
 import {endSos} from '../../redux/sos';
 import ConfirmationRows from './ConfirmationRows';
-import RescueCard, {ShareFactsAction} from './RescueCard';
+import RescueCard, {RescueDetailsCard, ShareFactsAction} from './RescueCard';
 import SosDetailsCard from './SosDetailsCard';
 import SosPage, {EmergencyCallButton, SosAction, SosCard, SosRow, useOpenPackTab} from './SosPage';
 import {useOwnSosStatus, usePackNames, useSosSummary} from './sosTexts';
@@ -71,11 +72,12 @@ const RadioProblemCard = ({radioProblem}) => {
 const StatusCards = ({sos}) => {
   const {colors} = useTheme();
   const isNarrow = useIsNarrow();
+  const isTall = useIsTallLayout();
   const {status, title, detail, radioProblem} = useOwnSosStatus(sos);
   const {icon, backgroundColor, color} = getStatusStyles(colors)[status];
   return (
     <>
-      <View style={[styles.status, {backgroundColor}]}>
+      <View style={[styles.status, !isTall && styles.lowStatus, {backgroundColor}]}>
         <View style={styles.statusTitle}>
           {!isNarrow && <Icon name={icon} size={28} color={color} />}
           <AppText
@@ -89,7 +91,11 @@ const StatusCards = ({sos}) => {
             {title}
           </AppText>
         </View>
-        <AppText color={color} maxFontSizeMultiplier={1.3} isCentered>
+        <AppText
+          variant={isTall ? 'body' : 'caption'}
+          color={color}
+          maxFontSizeMultiplier={1.3}
+          isCentered>
           {detail}
         </AppText>
       </View>
@@ -183,7 +189,7 @@ const MissingPositionCard = () => {
   );
 };
 
-const EndSosAction = ({sos}) => {
+const EndSosAction = ({sos, style}) => {
   const {t} = useTranslation();
   const {runCommand, isPending} = useCommand();
   const [isDialogOpen, setDialogOpen] = useState(false);
@@ -191,7 +197,7 @@ const EndSosAction = ({sos}) => {
   const label = t(`sos.ending.${action}Label`);
   return (
     <>
-      <SosAction label={label} onPress={() => setDialogOpen(true)} />
+      <SosAction label={label} style={style} onPress={() => setDialogOpen(true)} />
       {isDialogOpen && (
         <ConfirmDialog
           isDestructive
@@ -221,13 +227,14 @@ const OwnSosView = ({sos}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
   const now = useNow();
+  const isTall = useIsTallLayout();
   const openPackTab = useOpenPackTab(sos.packId);
   const {callsign} = useMemberLabel(sos.packId, sos.senderNodeId);
   const packNames = usePackNames(sos.copies.map(copy => copy.packId));
   const summary = useSosSummary(sos);
   const fix = selectBetterFix(sos.unsentFix ?? sos.fix, useSelector(selectOwnFix), now);
   const facts = useRescueFacts(sos.packId, fix);
-  // One open question at a time leaves room for the coordinates. The answered ones move below them.
+  // Only one question fits in view, so an answered one moves to the end.
   const [[openFieldName], answeredFieldNames] = partition(
     ['cause', 'peopleCount'],
     name => sos[name] === null,
@@ -236,7 +243,11 @@ const OwnSosView = ({sos}) => {
   const header = (
     <Header hasSosButton={false}>
       <AppText variant="title">{t('sos.own.title')}</AppText>
-      <AppText variant="caption" color={colors.textSecondary} maxFontSizeMultiplier={1.3}>
+      <AppText
+        variant="caption"
+        color={colors.textSecondary}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}>
         {t('sos.own.recipients', {packs: packNames})}
       </AppText>
     </Header>
@@ -249,24 +260,35 @@ const OwnSosView = ({sos}) => {
         onPress={() => openPackTab(Route.CHAT_TAB)}
       />
       <ShareFactsAction headlines={[t('sos.incoming.title', {callsign}), summary]} facts={facts} />
-      <EndSosAction sos={sos} />
+      {isTall && <EndSosAction sos={sos} />}
     </>
   );
+  // On a low screen the `actions` scroll, but the way to end the SOS stays in view.
+  const mainButton = isTall ? (
+    <EmergencyCallButton />
+  ) : (
+    <View style={styles.buttonRow}>
+      <EndSosAction sos={sos} style={styles.endButton} />
+      <EmergencyCallButton isCompact style={styles.callButton} />
+    </View>
+  );
   return (
-    <SosPage header={header} actions={actions} mainButton={<EmergencyCallButton />}>
+    <SosPage header={header} actions={actions} mainButton={mainButton}>
       <StatusCards sos={sos} />
-      {sos.attemptCount > 0 && <ResponsesCard sos={sos} />}
-      {sos.attemptCount > 0 && openFieldName && (
-        <SosDetailsCard sos={sos} fieldNames={[openFieldName]} />
-      )}
       {facts ? (
         <RescueCard
           facts={facts}
           warning={!isPositionSent(sos, fix, now) && t('sos.position.unsent')}
+          showsDetails={false}
         />
       ) : (
         <MissingPositionCard />
       )}
+      {sos.attemptCount > 0 && <ResponsesCard sos={sos} />}
+      {sos.attemptCount > 0 && openFieldName && (
+        <SosDetailsCard sos={sos} fieldNames={[openFieldName]} />
+      )}
+      {facts && <RescueDetailsCard facts={facts} />}
       {answeredFieldNames.length > 0 && (
         <SosDetailsCard sos={sos} fieldNames={answeredFieldNames} />
       )}
@@ -284,8 +306,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     alignItems: 'center',
   },
+  lowStatus: {paddingVertical: 8},
   statusTitle: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 8},
   statusText: {flexShrink: 1},
+  buttonRow: {flexDirection: 'row', gap: 8},
+  endButton: {flexShrink: 1},
+  callButton: {flexGrow: 3, paddingHorizontal: 8},
 });
 
 export default OwnSosView;

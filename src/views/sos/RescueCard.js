@@ -23,8 +23,32 @@ export const ShareFactsAction = ({headlines, facts}) => {
   );
 };
 
+const DetailList = ({details, style}) => {
+  const {colors} = useTheme();
+  return (
+    <View style={[styles.details, style]}>
+      {details.map(({label, value}) => (
+        <View key={label} accessible style={styles.detail}>
+          <AppText variant="caption" color={colors.textSecondary}>
+            {label}
+          </AppText>
+          <AppText variant="heading">{value}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+};
+
+/** The `details` that a RescueCard without `showsDetails` leaves out. */
+export const RescueDetailsCard = ({facts: {details}}) =>
+  details.length > 0 && (
+    <SosCard style={styles.card}>
+      <DetailList details={details} />
+    </SosCard>
+  );
+
 /** Shows the RescueFacts `facts`, and copies the coordinates when they are pressed. */
-const RescueCard = ({facts, warning}) => {
+const RescueCard = ({facts, warning, showsDetails = true}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
   const {runCommand} = useCommand();
@@ -58,16 +82,7 @@ const RescueCard = ({facts, warning}) => {
           {warning}
         </AppText>
       )}
-      <View style={styles.details}>
-        {details.map(({label, value}) => (
-          <View key={label} accessible style={styles.detail}>
-            <AppText variant="caption" color={colors.textSecondary}>
-              {label}
-            </AppText>
-            <AppText variant="heading">{value}</AppText>
-          </View>
-        ))}
-      </View>
+      {showsDetails && <DetailList details={details} style={styles.belowCoordinates} />}
     </SosCard>
   );
 };
@@ -77,7 +92,8 @@ const styles = StyleSheet.create({
   titleLine: {flexDirection: 'row', gap: 8},
   title: {flex: 1},
   coordinates: {marginTop: 4, fontSize: 38, lineHeight: 45, fontVariant: ['tabular-nums']},
-  details: {marginTop: 8, flexDirection: 'row', flexWrap: 'wrap', columnGap: 28, rowGap: 10},
+  belowCoordinates: {marginTop: 8},
+  details: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 28, rowGap: 10},
   detail: {maxWidth: '100%'},
 });
 

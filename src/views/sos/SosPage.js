@@ -43,22 +43,25 @@ export const SosRow = ({icon, iconColor, trailingIcon, ...rowProps}) => {
 };
 
 /** One of the `actions` of SosPage. */
-export const SosAction = props => {
+export const SosAction = ({style, ...props}) => {
   const styles = useStyles();
-  return <Button variant="translucent" style={styles.action} {...props} />;
+  return <Button variant="translucent" style={[styles.action, style]} {...props} />;
 };
 
 /** Dials the number of the country that this phone is in, whose network carries the call. */
-export const EmergencyCallButton = ({variant = 'light'}) => {
+export const EmergencyCallButton = ({variant = 'light', isCompact, style}) => {
   const {t} = useTranslation();
   const {runCommand} = useCommand();
   const {emergencyNumber} = useLocalRules();
   useOwnFix();
+  const label = t('sos.call', {emergencyNumber});
   return (
     <Button
-      label={t('sos.call', {emergencyNumber})}
+      label={isCompact ? emergencyNumber : label}
+      aria-label={label}
       icon="phone"
       variant={variant}
+      style={style}
       onPress={() => runCommand(dialEmergencyNumber(emergencyNumber))}
     />
   );

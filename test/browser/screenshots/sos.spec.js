@@ -2,7 +2,7 @@ import {setSettings} from '../../../src/redux/settings';
 import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
 import {openChat} from '../support/chatSteps';
 import {holdSosButton, startHold} from '../support/holdSteps';
-import {SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
+import {SMALL_PHONE, SMALL_PHONE_WITH_LARGE_TEXT} from '../support/phoneSizes';
 import {test} from '../support/preview';
 
 const DELIVERY_MS = 20 * SECOND_MS;
@@ -122,6 +122,12 @@ test('incoming SOS', async ({openPreview}) => {
   await chat.pressButton(/^SOS from Noor/);
   await runAndDeliver(chat, 'Noor', 'endSos');
   await chat.capture('sos/incoming-ended');
+});
+
+test('own SOS on a small phone', async ({openPreview}) => {
+  const chat = await openChat(openPreview, SMALL_PHONE);
+  await holdSosButton(chat.page, chat.phone);
+  await chat.capture('sos/sending-small');
 });
 
 test('SOS on a small phone with large text', async ({openPreview}) => {
