@@ -22,8 +22,8 @@ export const threadsSlice = createSlice({
     visibleThread: null,
     // By thread key, the number of messages that the user has sent since the start.
     sentCounts: {},
-    // Outlives the search screen, which a jump to a result closes.
-    searchQuery: '',
+    // By packId. A query outlives the search screen, which a jump to a result closes.
+    searchQueries: {},
   },
   reducers: {
     showThread: (state, {payload: thread}) => {
@@ -34,8 +34,8 @@ export const threadsSlice = createSlice({
         state.visibleThread = null;
       }
     },
-    setSearchQuery: (state, {payload: query}) => {
-      state.searchQuery = query;
+    setSearchQuery: (state, {payload: {packId, query}}) => {
+      state.searchQueries[packId] = query;
     },
     countSentMessage: (state, {payload: threadKey}) => {
       state.sentCounts[threadKey] = (state.sentCounts[threadKey] ?? 0) + 1;

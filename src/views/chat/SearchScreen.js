@@ -119,12 +119,12 @@ const SearchScreen = ({navigation}) => {
   const {bottom} = useSafeAreaInsets();
   const packId = useSelector(selectActivePackId);
   const packName = useSelector(state => selectActivePack(state)?.name);
-  const query = useSelector(state => state.threads.searchQuery);
+  const query = useSelector(state => state.threads.searchQueries[packId] ?? '');
   const [limit, setLimit] = useState(RESULTS_PER_PAGE);
   const {result, runSearch} = useSearch({packId, query, limit});
 
   const changeQuery = text => {
-    dispatch(setSearchQuery(text));
+    dispatch(setSearchQuery({packId, query: text}));
     setLimit(RESULTS_PER_PAGE);
   };
 

@@ -29,6 +29,17 @@ describe('search', () => {
     expect(chat.getByRole('heading', {name: 'Ben'})).toBeOnTheScreen();
   });
 
+  test('starts without the query of another pack', async () => {
+    const {chat, ana} = await startChat(2);
+    await searchFor(chat, 'knee');
+    await chat.pressButton('Back');
+    await chat.runAction(() => ana.messaging.createPack({name: 'Glacier', callsign: 'Ana'}));
+
+    await chat.pressButton('Search messages');
+
+    expect(chat.getByLabelText('Words to find')).toHaveDisplayValue('');
+  });
+
   test('has its results again after a jump', async () => {
     const {chat} = await startLongChat(20);
     await searchFor(chat, 'text 12');
