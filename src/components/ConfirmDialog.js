@@ -86,8 +86,8 @@ const useStyles = createStyleHook(colors => ({
   wrapper: {padding: 20},
   dialog: {maxHeight: '100%', borderRadius: radius.sheet, backgroundColor: colors.surface},
   body: {flexShrink: 1, paddingVertical: 20},
-  content: {paddingHorizontal: 20, paddingBottom: 12, gap: 12},
-  buttons: {paddingHorizontal: 20, paddingTop: 8, gap: 8},
+  content: {paddingHorizontal: 20, paddingBottom: 16, gap: 12},
+  buttons: {paddingHorizontal: 20, paddingTop: 4, gap: 8},
   buttonRow: {flexDirection: 'row-reverse', flexWrap: 'wrap'},
   button: {flexGrow: 1, maxWidth: '100%'},
 }));

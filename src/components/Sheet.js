@@ -36,7 +36,7 @@ const Sheet = ({title, footer, onClose, children}) => {
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
   // The sheet takes its height from the scrolling content, which therefore includes the footer's.
-  const [footerHeight, setFooterHeight] = useState(bottom + BOTTOM_PADDING);
+  const [footerHeight, setFooterHeight] = useState(bottom);
   const handleBackdropPress = useGuardedPress(onClose);
   useBackButton(onClose);
   useEffect(() => {
@@ -75,10 +75,10 @@ const Sheet = ({title, footer, onClose, children}) => {
               </AppText>
             )}
             {children}
-            <View style={{height: footerHeight}} />
+            <View style={{height: footerHeight + BOTTOM_PADDING}} />
           </ScrollArea>
           <View
-            style={[styles.bottomBar, {paddingBottom: bottom + BOTTOM_PADDING}]}
+            style={[styles.bottomBar, {paddingBottom: bottom}]}
             onLayout={({nativeEvent}) => setFooterHeight(nativeEvent.layout.height)}>
             {footer && <View style={styles.footer}>{footer}</View>}
           </View>
@@ -99,7 +99,7 @@ const useStyles = createStyleHook(colors => ({
   handle: {margin: 10},
   title: {paddingHorizontal: 16, paddingBottom: 12},
   bottomBar: {backgroundColor: colors.surface},
-  footer: {paddingHorizontal: 16, paddingTop: 16, gap: 8},
+  footer: {padding: 16, paddingTop: 4, gap: 8},
 }));
 
 export default Sheet;
