@@ -115,6 +115,15 @@ test('a new pack has Add member in view', async ({openPreview}) => {
   await expectInView(getButton(phone, t('members.add')));
 });
 
+test('the scroll hint of the Pack tab leads to the members', async ({openPreview}) => {
+  const {phone} = await openGermanPhone(openPreview, 'trip');
+  await openHomeTab(phone, 'tabs.pack');
+
+  await getScrollHint(phone).click();
+
+  await expectInView(phone.getByTestId('member-row').getByText('Ilka', {exact: true}));
+});
+
 const openCardReview = async (openPreview, size) => {
   const app = await openGermanPhone(openPreview, 'alone', size);
   await openHomeTab(app.phone, 'tabs.pack');

@@ -11,6 +11,7 @@ import {TOUCH_TARGET_SIZE, useTheme} from '../../assets/theme';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import ListRow from '../../components/ListRow';
+import ScrollArea from '../../components/ScrollArea';
 import SearchField from '../../components/SearchField';
 import UnreadBadge from '../../components/UnreadBadge';
 import {Route} from '../../navigation/routes';
@@ -134,13 +135,13 @@ const MemberList = ({pack, ownFix, header, footer, action, onOpen}) => {
   );
 
   return (
-    <FlashList
+    <ScrollArea
+      ScrollComponent={FlashList}
       data={items}
       keyExtractor={item => item.key}
       getItemType={item => item.type}
       renderItem={renderItem}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={listHeader}
       ListFooterComponent={isSearching ? null : footer}

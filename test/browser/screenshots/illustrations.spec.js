@@ -36,6 +36,10 @@ for (const [sizeName, size] of Object.entries({regular: {}, small: SMALL_PHONE})
     await pressTab(app.phone, 'Chat');
     await captureScreen(app, 'empty-chat');
 
+    // A narrow header has no room for the search button.
+    if (size === SMALL_PHONE) {
+      await app.pressButton(/^Direct messages/);
+    }
     await app.pressButton(/^Search/);
     await captureScreen(app, 'search');
   });
