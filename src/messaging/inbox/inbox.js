@@ -29,12 +29,12 @@ const isAcceptedFrame = (membership, frame) => {
   return isValidFrame(frame) && !(isOwn && getStream(frame.msgId) === Stream.TRANSIENT);
 };
 
-/** A removed phone reads a status for the receipts of an SOS. */
+// An SOS also needs statuses for its receipts, and id conflicts for its reissue.
+const KINDS_READ_AFTER_REMOVAL = [...SOS_KINDS, MessageKind.STATUS, MessageKind.ID_CONFLICT];
+
 const isReadAfterRemoval = (transaction, membership, frame) =>
   !frame.isOtherVersion &&
-  (SOS_KINDS.includes(frame.kind) ||
-    frame.kind === MessageKind.STATUS ||
-    canVoidRemoval(transaction, membership, frame));
+  (KINDS_READ_AFTER_REMOVAL.includes(frame.kind) || canVoidRemoval(transaction, membership, frame));
 
 /** Stores received frames, and tells the other parts of each within the same transaction. */
 export const createInbox = ({keyring, delivery, sos, departureReceipts, runTransaction}) => {

@@ -1,5 +1,6 @@
 import {HOUR_MS, MINUTE_MS} from '../../../src/timeUnits';
 import {HUT_POSITION} from '../../support/testContents';
+import {injectMessage} from '../../support/testFrames';
 import {createTestPack} from '../../support/testWorld';
 
 /** Ana has removed Cleo, whose phone has heard of it. */
@@ -101,6 +102,20 @@ describe('a removed phone', () => {
     await advanceTime(MINUTE_MS);
 
     expect(await cleo.getSos()).toMatchObject({state: 'confirmed'});
+  });
+
+  test('gets its SOS through although its id is taken', async () => {
+    const {ben, cleo, advanceTime} = await removeCleo();
+    const content = {type: 'text', text: 'Forged'};
+    await injectMessage(ben, {senderNodeId: cleo.nodeId, msgId: 1, content});
+    cleo.radio.setInRange(false);
+    await advanceTime(10 * MINUTE_MS);
+
+    cleo.radio.setInRange(true);
+    await cleo.startSos();
+    await advanceTime(MINUTE_MS);
+
+    expect(await ben.getSos()).toMatchObject({isAlarming: true});
   });
 
   test('leaves without a departure', async () => {
