@@ -1,4 +1,6 @@
 import sortBy from 'lodash/sortBy';
+import union from 'lodash/union';
+import without from 'lodash/without';
 
 import {MAX_FRAGMENT_COUNT} from '../../protocol/fragments';
 import {getStream} from '../../protocol/messageId';
@@ -19,6 +21,7 @@ const CONGESTION_GAP_COUNT = 5;
 const MAX_TURN_MS = 16 * SECOND_MS;
 const MAX_URGENT_TURN_MS = 6 * SECOND_MS;
 const MAX_URGENT_GAP_COUNT = 32;
+const MAX_URGENT_ATTEMPT_COUNT = 7;
 
 export const includesMessage = (request, {senderNodeId, msgId}) =>
   request.senderNodeId === senderNodeId &&
@@ -57,6 +60,10 @@ export const createRequests = (context, {neighbors}) => {
   let intervalEndAt = -Infinity;
 
   const listGaps = () => [...urgentGaps, ...logGaps];
+
+  const isDue = gap => gap.dueAt <= getTime();
+
+  const needsAttempt = gap => isDue(gap) || gap.attemptCount === 0;
 
   const createGap = (request, delayMs) => ({
     ...request,
@@ -109,16 +116,17 @@ export const createRequests = (context, {neighbors}) => {
     }
   };
 
-  const hasUrgentGap = request => urgentGaps.some(gap => includesRequest(gap, request));
+  const hasUrgentGap = request => urgentGaps.some(gap => isSameRequest(gap, request));
 
   const addUrgentGap = ({senderNodeId, msgId}, frame) => {
     const request = {senderNodeId, firstMsgId: msgId, lastMsgId: msgId, missingCount: 1};
-    if (!hasUrgentGap(request)) {
+    const previousGap = urgentGaps.find(gap => isSameRequest(gap, request));
+    if (!previousGap || previousGap.attemptCount >= PROMPT_ATTEMPT_COUNT) {
       const gap = {
         ...createGap(request, getDelayAfterMs(frame) % MAX_URGENT_TURN_MS),
         isUrgent: true,
       };
-      urgentGaps = [gap, ...urgentGaps].slice(0, MAX_URGENT_GAP_COUNT);
+      urgentGaps = [gap, ...without(urgentGaps, previousGap)].slice(0, MAX_URGENT_GAP_COUNT);
     }
   };
 
@@ -178,7 +186,7 @@ export const createRequests = (context, {neighbors}) => {
         gap.attemptCount += 1;
       }
     }
-    urgentGaps = urgentGaps.filter(gap => gap.attemptCount < PROMPT_ATTEMPT_COUNT);
+    urgentGaps = urgentGaps.filter(gap => gap.attemptCount < MAX_URGENT_ATTEMPT_COUNT);
   };
 
   const receiveStatus = ({requests}, {senderNodeId, hopCount, isFlooded}) => {
@@ -189,7 +197,7 @@ export const createRequests = (context, {neighbors}) => {
 
   /** Many gaps at once are usually those of a congested channel, on which everyone has them. */
   const recordSent = status => {
-    recordAttempt(status, ownNodeId);
+    recordAttempt({...status, requests: status.requests.filter(needsAttempt)}, ownNodeId);
     if (status.requests.length > 0) {
       const roundCount =
         Math.min(1, status.requests.length / CONGESTION_GAP_COUNT) * context.getSlowdownFactor();
@@ -203,11 +211,11 @@ export const createRequests = (context, {neighbors}) => {
       trafficClass: getRequestClass(gap),
     }));
 
+  /** Every request names the urgent gaps, because it replaces the previous one at the holders. */
   const prepareStatus = transaction => {
     loadGaps(transaction, 0);
-    const isDue = gap => gap.dueAt <= getTime();
-    const gaps = listGaps().filter(gap => isDue(gap) || gap.attemptCount === 0);
-    const requests = sortBy(gaps, [gap => !gap.isUrgent, 'attemptCount', gap => -gap.lastMsgId]);
+    const gaps = listGaps().filter(needsAttempt);
+    const requests = union(urgentGaps, sortBy(gaps, ['attemptCount', gap => -gap.lastMsgId]));
     return gaps.some(isDue) ? {requests, isFlooded: gaps.some(needsFlood)} : null;
   };
 

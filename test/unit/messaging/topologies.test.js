@@ -2,7 +2,13 @@ import {MessageKind} from '../../../src/protocol/messageKinds';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
 import {createLinkMatrix} from '../../fakes/mesh/topology';
 import {HUT_POSITION, PHOTO_CONTENT} from '../../support/testContents';
-import {injectFrame, injectStatus, listSentFrames, loseFrames} from '../../support/testFrames';
+import {
+  injectFrame,
+  injectStatus,
+  listSentFrames,
+  listSentStatuses,
+  loseFrames,
+} from '../../support/testFrames';
 import {createTestPack} from '../../support/testWorld';
 
 describe('when Ben’s relay cancels that of Cleo, who alone reaches Dario', () => {
@@ -53,6 +59,21 @@ describe('when Ben’s relay cancels that of Cleo, who alone reaches Dario', () 
     await advanceTime(5 * SECOND_MS);
 
     expect(await listSentFrames(cleo, MessageKind.TEXT)).toMatchObject([{isFlooded: false}]);
+  });
+
+  test('Dario’s request for a text also names the SOS that he still lacks', async () => {
+    const {ana, ben, dario, advanceTime} = await createCancelledRelayPack();
+    await loseFrames(dario, frame => frame.kind !== MessageKind.STATUS);
+    await ana.startSos();
+    await advanceTime(MINUTE_MS);
+
+    await ben.sendText('On my way');
+    await advanceTime(MINUTE_MS);
+
+    const [{requests}] = (await listSentStatuses(dario)).filter(status =>
+      status.requests.some(request => request.senderNodeId === ben.nodeId),
+    );
+    expect(requests[0].senderNodeId).toBe(ana.nodeId);
   });
 
   describe('and Ana’s SOS is confirmed', () => {
