@@ -10,7 +10,7 @@ import {coversReceipts, hasReceiptCode} from './receiptTable';
 import {countTurnsAfter, getHoldOffMs, getRoundMs, getStatusTurnMs} from './timing';
 
 // A phone's receipts are one round apart, and one more per this many members.
-const MEMBERS_PER_EXTRA_ROUND = 42;
+const MEMBERS_PER_EXTRA_ROUND = 37;
 const MAX_ANSWER_INTERVAL_ROUND_COUNT = 1.5;
 // Each further millisecond of airtime in the hour adds THROTTLE_FACTOR to the interval of receipts.
 const THROTTLE_THRESHOLD_MS = 26 * SECOND_MS;
