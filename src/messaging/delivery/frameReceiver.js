@@ -6,7 +6,6 @@ import {MessageKind} from '../../protocol/messageKinds';
 import {decodeStatus} from '../../protocol/status';
 import {MINUTE_MS} from '../../timeUnits';
 import {receiveIdConflict, recordClaimedMessage} from '../claims/claims';
-import {getKindRules} from '../content/contentTypes';
 import {isSosOutdated} from '../content/sos/sosAttempts';
 import {skipPrunedLog} from '../log/prunedLogs';
 import {skipTransientSequence} from '../log/transientSequence';
@@ -36,9 +35,7 @@ export const createFrameReceiver = (context, parts) => {
     if (outcome !== 'dropped' && outcome !== 'duplicate' && !frame.isRepair) {
       recordSenderHeard(transaction, frame);
     }
-    if (!getKindRules(frame.kind).trafficClass.isUrgent) {
-      surge.recordFragment(frame);
-    }
+    surge.recordFragment({...frame, writtenAt});
     if (outcome === 'completed' || outcome === 'duplicate') {
       surgeRepair.addMessage(message, writtenAt);
     }

@@ -175,7 +175,7 @@ export const createPackDelivery = (initialTransaction, membership, dependencies)
     getReach: () => ({
       needsRelays: neighbors.needsRelays(),
       isBridged: recentMessages.isPackBridged(),
-      hasSurge: surge.isActive(),
+      hasSurge: surge.isActive() && !neighbors.isBehindRelay(),
     }),
     listCandidates,
     hasEarlierPlan,

@@ -198,13 +198,16 @@ export const createPolls = (
     return record.isOwn ? entry : {...entry, distance: UNKNOWN_DISTANCE, receipts: ownAnswer};
   };
 
-  /** Receipts wait for the end of a surge, so their timeout starts there. */
+  /** Plain receipts wait for the end of a surge, so their timeout starts there. */
   const listPlans = () => {
     const surgeTimeoutAt = surge.getEndTime() + getReceiptTimeoutMs(context);
     return Array.from(pollsByLocalId.values(), poll => {
-      const trafficClass = getPollClass(poll);
-      const earliestAt = trafficClass.isUrgent ? -Infinity : surgeTimeoutAt;
-      return {dueAt: Math.max(poll.dueAt, backoffEndAt, earliestAt), trafficClass};
+      const ignoresSurge = poll.hasNewAnswers || poll.ownAnswerCode !== null;
+      return {
+        dueAt: Math.max(poll.dueAt, backoffEndAt, ignoresSurge ? -Infinity : surgeTimeoutAt),
+        trafficClass: getPollClass(poll),
+        ignoresSurge,
+      };
     });
   };
 

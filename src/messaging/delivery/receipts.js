@@ -183,6 +183,7 @@ export const createReceipts = (context, {neighbors, recentMessages}) => {
         getEarliestTime(record),
       ),
       trafficClass: record.isUrgent ? TrafficClass.SOS : TrafficClass.RECEIPT,
+      ignoresSurge: record.hasAnswers || record.recipientNodeId !== null,
     }));
 
   const isFloodDue = record =>

@@ -3,7 +3,7 @@ import union from 'lodash/union';
 import without from 'lodash/without';
 
 import {MAX_FRAGMENT_COUNT} from '../../protocol/fragments';
-import {getStream} from '../../protocol/messageId';
+import {getStream, Stream} from '../../protocol/messageId';
 import {MINUTE_MS, SECOND_MS} from '../../timeUnits';
 import {listLogGaps, listPackGaps} from '../log/gaps';
 import {TrafficClass} from '../transmission/trafficClasses';
@@ -37,6 +37,10 @@ const isSameRequest = (first, second) =>
   includesRequest(first, second) &&
   includesRequest(second, first) &&
   first.missingCount === second.missingCount;
+
+/** Only a message of which a fragment has arrived has a lower `missingCount`. */
+const mayBeShortChat = ({firstMsgId, missingCount}) =>
+  getStream(firstMsgId) === Stream.MESSAGE && missingCount === MAX_FRAGMENT_COUNT;
 
 const getRequestClass = ({attemptCount, isUrgent}) => {
   if (attemptCount >= PROMPT_ATTEMPT_COUNT) {
@@ -124,6 +128,8 @@ export const createRequests = (context, {neighbors}) => {
     if (!previousGap || previousGap.attemptCount >= PROMPT_ATTEMPT_COUNT) {
       const gap = {
         ...createGap(request, getDelayAfterMs(frame) % MAX_URGENT_TURN_MS),
+        // On a one-way link, each further entry draws only one attempt outside the budget.
+        attemptCount: previousGap ? PROMPT_ATTEMPT_COUNT - 1 : 0,
         isUrgent: true,
       };
       urgentGaps = [gap, ...without(urgentGaps, previousGap)].slice(0, MAX_URGENT_GAP_COUNT);
@@ -209,6 +215,7 @@ export const createRequests = (context, {neighbors}) => {
     listGaps().map(gap => ({
       dueAt: gap.isUrgent ? gap.dueAt : Math.max(gap.dueAt, channelFreeAt, intervalEndAt),
       trafficClass: getRequestClass(gap),
+      ignoresSurge: !mayBeShortChat(gap),
     }));
 
   /** Every request names the urgent gaps, because it replaces the previous one at the holders. */

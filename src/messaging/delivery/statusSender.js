@@ -16,7 +16,7 @@ const RESUME_ROUND_COUNT = 4;
  * One reason for sending a status.
  *
  * @typedef {object} StatusReason
- * @property {() => {dueAt: number, trafficClass: TrafficClass}[]} listPlans
+ * @property {() => {dueAt: number, trafficClass: TrafficClass, ignoresSurge?: boolean}[]} listPlans
  * @property {(transaction: Transaction) => ?object} prepareStatus Runs when a plan is due. Returns
  *   fields of a Status and `isFlooded`, or postpones the due plans and returns null.
  * @property {(status: Status, options: {isCause: boolean}) => void} recordSent Runs after every
@@ -100,7 +100,7 @@ export const createStatusSender = (context, parts) => {
     const fields = addWaitingFields(transaction, cause, causeFields);
     const {bytes, status} = encodeStatus(fields, {
       ranking: context.ranking,
-      explicitNodeIds: selectExplicitNodeIds(fields.entries),
+      explicitNodeIds: fields.inventory ? null : selectExplicitNodeIds(fields.entries),
     });
     const {isFlooded} = status;
     return {
@@ -125,7 +125,7 @@ export const createStatusSender = (context, parts) => {
     for (const reason of reasons) {
       for (const plan of reason.listPlans()) {
         const {trafficClass} = plan;
-        const waitsForSurge = !trafficClass.isUrgent && reason !== surgeRepair;
+        const waitsForSurge = !trafficClass.isUrgent && !plan.ignoresSurge;
         const dueAt = waitsForSurge ? Math.max(plan.dueAt, resumeAt) : plan.dueAt;
         if (dueAt < (plansByClass.get(trafficClass)?.dueAt ?? Infinity)) {
           plansByClass.set(trafficClass, {dueAt, trafficClass, reason});

@@ -1,3 +1,4 @@
+import {SOS_KINDS} from '../../protocol/messageKinds';
 import {MINUTE_MS, SECOND_MS} from '../../timeUnits';
 
 const MIN_MEMBER_COUNT = 24;
@@ -5,7 +6,7 @@ const MIN_MEMBER_COUNT = 24;
 const MIN_AUTHOR_COUNT = 7;
 const WINDOW_MS = MINUTE_MS;
 // A surge has ended after this long without one of its messages or a repair.
-const IDLE_TIMEOUT_MS = 20 * SECOND_MS;
+const IDLE_TIMEOUT_MS = 30 * SECOND_MS;
 // A long conversation must not withhold receipts and positions for its whole length.
 export const MAX_SURGE_MS = 9 * MINUTE_MS;
 const MIN_INTERVAL_MS = 15 * MINUTE_MS;
@@ -38,12 +39,14 @@ export const createSurge = context => {
     return messageTimes.length >= MIN_AUTHOR_COUNT;
   };
 
-  /** The ages of repaired messages reveal a surge to a phone that has heard too little of it. */
-  const recordFragment = ({senderNodeId, isRepair, ageMs}) => {
-    if (context.ranking.nodeIds.length < MIN_MEMBER_COUNT || ageMs === null) {
-      return;
-    }
-    const hasManyAuthors = recordMessage(senderNodeId, getTime() - ageMs);
+  /**
+   * Repaired messages reveal a surge to a phone that has heard too little of it. An SOS starts none,
+   * but its repairs keep one active while it has the channel.
+   */
+  const recordFragment = ({senderNodeId, kind, isRepair, writtenAt}) => {
+    const isCounted =
+      context.ranking.nodeIds.length >= MIN_MEMBER_COUNT && !SOS_KINDS.includes(kind);
+    const hasManyAuthors = isCounted && recordMessage(senderNodeId, writtenAt);
     if (isRepair ? isActive() : hasManyAuthors) {
       extendSurge();
     }

@@ -61,10 +61,6 @@ export const createSurgeRepair = (context, {surge, neighbors, repairs}) => {
     );
   };
 
-  const planInventory = options => {
-    nextInventory = surge.isActive() ? options : null;
-  };
-
   const scheduleTurn = () => {
     if (dueAt === Infinity && (nextInventory || listLackedMessages().length > 0)) {
       dueAt = getTime() + random.getFloat() * getIntervalMs();
@@ -90,7 +86,7 @@ export const createSurgeRepair = (context, {surge, neighbors, repairs}) => {
       writtenAt,
       requesters: [],
     });
-    planInventory({isFlooded: false});
+    nextInventory = surge.isActive() ? {isFlooded: neighbors.isBehindRelay()} : null;
     scheduleTurn();
   };
 
@@ -115,10 +111,10 @@ export const createSurgeRepair = (context, {surge, neighbors, repairs}) => {
       .forEach(message => message.requesters.push(requester));
     const ownInventory = createInventory();
     if (!coversInventory(ownInventory, inventory)) {
-      planInventory({isFlooded: requester.isFlooded});
+      nextInventory = {isFlooded: requester.isFlooded};
     } else if (nextInventory && coversInventory(inventory, ownInventory)) {
       // Once neighbors agree, one of them floods the inventory for any group behind a bridge.
-      planInventory(!frame.isFlooded && neighbors.needsRelays() ? {isFlooded: true} : null);
+      nextInventory = !frame.isFlooded && neighbors.needsRelays() ? {isFlooded: true} : null;
     }
     scheduleTurn();
   };
@@ -157,7 +153,7 @@ export const createSurgeRepair = (context, {surge, neighbors, repairs}) => {
     addMessage,
     receiveFragment,
     receiveStatus,
-    listPlans: () => [{dueAt, trafficClass: TrafficClass.REQUEST}],
+    listPlans: () => [{dueAt, trafficClass: TrafficClass.REQUEST, ignoresSurge: true}],
     prepareStatus,
     recordSent: (status, {isCause}) => {
       nextInventory = isCause ? null : nextInventory;

@@ -4,7 +4,7 @@ import {createSurge} from '../../../src/messaging/delivery/surge';
 import {MessageKind} from '../../../src/protocol/messageKinds';
 import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
 import {listSentFrames} from '../../support/testFrames';
-import {createTestWorld} from '../../support/testWorld';
+import {createTestPack, createTestWorld} from '../../support/testWorld';
 
 /** Returns a detector that has heard one message from each of `senderNodeIds`, and its clock. */
 const createDetector = ({senderNodeIds, intervalMs = SECOND_MS, memberCount = 64}) => {
@@ -12,7 +12,7 @@ const createDetector = ({senderNodeIds, intervalMs = SECOND_MS, memberCount = 64
   const surge = createSurge({getTime: () => clock.time, ranking: {nodeIds: range(memberCount)}});
   for (const senderNodeId of senderNodeIds) {
     clock.time += intervalMs;
-    surge.recordFragment({senderNodeId, isRepair: false, ageMs: 0});
+    surge.recordFragment({senderNodeId, isRepair: false, writtenAt: clock.time});
   }
   return {surge, clock};
 };
@@ -21,7 +21,7 @@ const recordRepairs = ({surge, clock}, durationMs) => {
   const endAt = clock.time + durationMs;
   while (clock.time < endAt) {
     clock.time += 10 * SECOND_MS;
-    surge.recordFragment({senderNodeId: 1, isRepair: true, ageMs: clock.time});
+    surge.recordFragment({senderNodeId: 1, isRepair: true, writtenAt: 0});
   }
 };
 
@@ -36,7 +36,7 @@ describe('a surge', () => {
     const {surge} = createDetector({senderNodeIds: []});
 
     range(12).forEach(senderNodeId =>
-      surge.recordFragment({senderNodeId, isRepair: true, ageMs: 2 * MINUTE_MS}),
+      surge.recordFragment({senderNodeId, isRepair: true, writtenAt: -2 * MINUTE_MS}),
     );
 
     expect(surge.isActive()).toBe(true);
@@ -46,7 +46,7 @@ describe('a surge', () => {
     const {surge} = createDetector({senderNodeIds: []});
 
     range(12).forEach(senderNodeId =>
-      surge.recordFragment({senderNodeId, isRepair: true, ageMs: 30 * MINUTE_MS}),
+      surge.recordFragment({senderNodeId, isRepair: true, writtenAt: -30 * MINUTE_MS}),
     );
 
     expect(surge.isActive()).toBe(false);
@@ -92,6 +92,17 @@ describe('a surge', () => {
     expect(detector.surge.isActive()).toBe(true);
   });
 
+  test('lasts while the repairs of an SOS have the channel', () => {
+    const {surge, clock} = createDetector({senderNodeIds: range(12)});
+
+    for (const writtenAt of range(clock.time, MINUTE_MS, 5 * SECOND_MS)) {
+      clock.time = writtenAt;
+      surge.recordFragment({senderNodeId: 1, kind: MessageKind.SOS, isRepair: true, writtenAt});
+    }
+
+    expect(surge.isActive()).toBe(true);
+  });
+
   test('ends within ten minutes although repairs continue', () => {
     const detector = createDetector({senderNodeIds: range(12)});
 
@@ -133,6 +144,20 @@ describe('when 24 members on both sides of a repeater write within 20 s', () => 
     expect(texts.length).toBeGreaterThan(0.99 * MEMBER_COUNT ** 2);
   });
 
+  test('an answer does not wait for the end of the surge', async () => {
+    const {phones, advanceTime} = await startSurge();
+    const [asker, , neighbor] = phones;
+    const localId = await asker.sendContent({type: 'rollCall'});
+    await advanceTime(MINUTE_MS);
+    const messages = await neighbor.listMessages();
+    const rollCall = messages.find(({content}) => content.type === 'rollCall');
+
+    await neighbor.messaging.answerMessage({localId: rollCall.localId, answer: 'ok'});
+    await advanceTime(30 * SECOND_MS);
+
+    expect((await asker.getMessage(localId)).answers).toMatchObject([{answer: 'ok'}]);
+  });
+
   test('a further text is not flooded, but an urgent sticker is', async () => {
     const {phones, advanceTime} = await startSurge();
     const [phone] = phones;
@@ -150,4 +175,29 @@ describe('when 24 members on both sides of a repeater write within 20 s', () => 
       {kind: MessageKind.STICKER, isFlooded: true},
     ]);
   });
+});
+
+test('texts that have gathered in the radio’s buffer start no surge', async () => {
+  const {phones, ana, fillPack, advanceTime} = await createTestPack({memberCount: 8});
+  await fillPack(ana, 24);
+  await advanceTime(10 * MINUTE_MS);
+  ana.services.radioLink.setBluetoothState('off');
+  // Each author is alone with Ana, so that no receipt fills the buffer.
+  const authors = phones.slice(1);
+  await Promise.all(authors.map(phone => phone.stop()));
+  for (const phone of authors) {
+    await phone.start();
+    await phone.sendText('One after the other');
+    await advanceTime(SECOND_MS);
+    await phone.stop();
+    await advanceTime(30 * SECOND_MS);
+  }
+
+  ana.services.radioLink.setBluetoothState('on');
+  await advanceTime(5 * SECOND_MS);
+  await ana.sendText('Back again');
+  await advanceTime(SECOND_MS);
+
+  expect(await ana.listTexts()).toHaveLength(8);
+  expect(await listSentFrames(ana, MessageKind.TEXT)).toMatchObject([{isFlooded: true}]);
 });
