@@ -105,7 +105,15 @@ export const useScrollPosition = ({listRef, thread, timeline, rowIds}) => {
   const handleRowsChange = useEffectEvent(followEnd);
   useEffect(() => handleRowsChange(), [rowIds.length]);
 
+  // An urgent sticker grows when its position arrives, which can be just after the jump to it.
+  const followLastTarget = () => {
+    if (isAtEnd && targetLocalId === rowIds.at(-1)) {
+      listRef.current?.scrollToEnd({animated: false});
+    }
+  };
+
   const listProps = {
+    onContentSizeChange: followLastTarget,
     maintainVisibleContentPosition: endCursor ? KEEP_POSITION : FOLLOW_END,
     ...(initialIndex >= 0 && {
       initialScrollIndex: initialIndex,

@@ -14,12 +14,13 @@ import {listUnreadCursors, markMessagesRead} from '../../../redux/threads';
 import {useOwnMessageListener} from '../useOwnMessageListener';
 import {CHIP_BOTTOM} from './UnreadChips';
 
-// Of a row's height, or of the view's if the row is taller.
-const MIN_VISIBLE_FRACTION = 0.8;
+// Of a row's height, or of the view's if the row is taller, by the edge that cuts the row off.
+// A bubble starts with its message, and ends with its buttons and its time.
+const MIN_VISIBLE_FRACTIONS = {above: 0.8, below: 0.6};
 
 /** Returns 'above', 'visible' or 'below' for a row of `list`, whose top `coveredHeight` is hidden. */
-const getRowVisibility = (list, index, coveredHeight) => {
-  const {y, height} = list.getLayout(index);
+const getRowVisibility = (list, localId, coveredHeight) => {
+  const {y, height} = list.getLayout(list.props.data.indexOf(localId));
   const viewHeight = list.getWindowSize().height;
   const offset = clamp(
     list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset(),
@@ -30,10 +31,9 @@ const getRowVisibility = (list, index, coveredHeight) => {
   const top = offset === 0 ? 0 : offset + coveredHeight;
   const bottom = offset + viewHeight;
   const visibleHeight = Math.min(y + height, bottom) - Math.max(y, top);
-  if (visibleHeight >= MIN_VISIBLE_FRACTION * Math.min(height, bottom - top)) {
-    return 'visible';
-  }
-  return y < top ? 'above' : 'below';
+  const side = y < top ? 'above' : 'below';
+  const minVisibleHeight = MIN_VISIBLE_FRACTIONS[side] * Math.min(height, bottom - top);
+  return visibleHeight >= minVisibleHeight ? 'visible' : side;
 };
 
 /**
@@ -77,14 +77,14 @@ export const useUnreadMessages = ({listRef, thread, rowIds}) => {
 
   const markRead = localIds => runCommand(markMessagesRead({packId, localIds}));
 
-  const handleVisibleIds = visibleIds => {
+  const markVisibleRows = visibleIds => {
     const topMessage = selectMessage(store.getState(), visibleIds[0]);
     if (!isVisible || !topMessage || unreadCursors.length === 0) {
       return;
     }
     const getVisibility = (cursor, coveredHeight) => {
       if (visibleIds.includes(cursor.localId)) {
-        return getRowVisibility(listRef.current, rowIds.indexOf(cursor.localId), coveredHeight);
+        return getRowVisibility(listRef.current, cursor.localId, coveredHeight);
       }
       return compareCursors(cursor, topMessage) < 0 ? 'above' : 'below';
     };
@@ -98,6 +98,12 @@ export const useUnreadMessages = ({listRef, thread, rowIds}) => {
     }
   };
 
+  // FlashList reports from a timer, which can precede the scroll event that updates its offset.
+  const handleVisibleIds = visibleIds =>
+    requestAnimationFrame(() =>
+      markVisibleRows(intersection(visibleIds, listRef.current?.props.data)),
+    );
+
   const unreadIds = map(unreadCursors, 'localId');
   const aboveIds = intersection(offscreenIds.above, unreadIds);
   const belowIds = intersection(offscreenIds.below, unreadIds);
@@ -106,7 +112,7 @@ export const useUnreadMessages = ({listRef, thread, rowIds}) => {
   const handleScroll = () => {
     const isRowVisible = localId =>
       rowIds.includes(localId) &&
-      getRowVisibility(listRef.current, rowIds.indexOf(localId), CHIP_BOTTOM) === 'visible';
+      getRowVisibility(listRef.current, localId, CHIP_BOTTOM) === 'visible';
     if (listRef.current && [aboveIds.at(-1), belowIds[0]].some(isRowVisible)) {
       listRef.current.recomputeViewableItems();
     }
