@@ -106,7 +106,7 @@ const EndTripDialog = ({pack, onClose}) => {
   );
 };
 
-const WatchSettings = ({pack: {id: packId, watch}}) => {
+const WatchSettings = ({pack: {id: packId, watch}, startsWithTrip}) => {
   const {colors} = useTheme();
   const styles = useStyles();
   const {t} = useTranslation();
@@ -122,7 +122,7 @@ const WatchSettings = ({pack: {id: packId, watch}}) => {
       <SwitchRow
         icon="eye-outline"
         title={isOn ? t('watch.until', {time: formatEndTime(watch.until, now)}) : t('watch.title')}
-        subtitle={t('watch.explanation')}
+        subtitle={t(startsWithTrip && !isOn ? 'watch.startsWithTrip' : 'watch.explanation')}
         isOn={isOn}
         onChange={value => runCommand(setWatchOn({packId, isOn: value}))}
       />
@@ -212,7 +212,7 @@ const TripSheet = ({pack, onClose}) => {
         )}
       </View>
       <View style={styles.divider} />
-      <WatchSettings pack={pack} />
+      <WatchSettings pack={pack} startsWithTrip={canLead && !trip} />
       <ActionRow
         icon="map-marker-outline"
         label={t('positionSharing.label')}
