@@ -49,13 +49,22 @@ export const loadSosEvents = createThunk(async ({messaging, dispatch}) => {
 
 /** Reports the SosView of `localId`, open or not, or null, until the returned function is called. */
 export const watchSos = createThunk(({messaging, dispatch}, localId, onSos) => {
+  let sos = null;
   const reportSos = () =>
     messaging.getMessages([localId]).then(
-      ([message]) => onSos(message?.content.sos ?? null),
+      ([message]) => {
+        sos = message?.content.sos ?? null;
+        onSos(sos);
+      },
       error => dispatch(showFailure(error)),
     );
   reportSos();
-  return messaging.on('sosChanged', reportSos);
+  const unsubscribers = [
+    messaging.on('sosChanged', reportSos),
+    // A receipt for the end of the SOS reports only a change of that message.
+    messaging.on('messageChanged', () => sos?.endStatus === 'sent' && reportSos()),
+  ];
+  return () => unsubscribers.forEach(unsubscribe => unsubscribe());
 });
 
 /** Resolves with the packs to which an SOS that starts in the pack `packId` goes. */

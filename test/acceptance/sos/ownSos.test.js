@@ -239,6 +239,22 @@ describe('cancelling', () => {
     expect(view.getByText('The all-clear was sent')).toBeOnTheScreen();
   });
 
+  test.each([
+    [true, /^It has reached every phone/],
+    [false, /^Members who are out of range/],
+  ])(
+    'with isInRange %s for one member, says %s of the all-clear',
+    async (isInRange, expectedText) => {
+      const {view, cleo} = await startOwnSos();
+      cleo.radio.setInRange(isInRange);
+
+      await cancelSos(view);
+      await view.advanceTime(4 * SOS_REPEAT_INTERVAL_MS);
+
+      expect(view.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+
   test('says that the pack has not been told while the radio is off', async () => {
     const {view, ana} = await startOwnSos();
     await view.runAction(() => ana.radio.setPower(false));

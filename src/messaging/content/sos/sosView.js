@@ -33,7 +33,7 @@ import {isOpenSos, SosState} from './sosState';
  * @property {number[]} confirmerNodeIds Of this pack.
  * @property {null | 'queued' | 'sent' | 'pending' | 'delivered'} ownConfirmationStatus 'pending'
  *   is a confirmation without a message of its own, which has not reached the sender yet.
- * @property {null | 'unneeded' | 'queued' | 'sent' | 'received' | 'closed'} endStatus
+ * @property {null | 'unneeded' | 'queued' | 'sent' | 'delivered' | 'received' | 'closed'} endStatus
  */
 
 const ROW_FIELDS = [
@@ -70,19 +70,33 @@ const readOwnConfirmationStatus = (transaction, sos) => {
   return message?.status ?? (answer ? 'pending' : null);
 };
 
+/** Returns 'delivered' once every recipient in the packs of all `copies` has the end of `sos`. */
+const readOwnEndStatus = (transaction, sos, copies) => {
+  const findOwnEnd = copy =>
+    listEndMessages(transaction, copy).find(reply => isOwnReply(copy, reply));
+  const isEndDelivered = copy => {
+    const message = findOwnEnd(copy);
+    const meter = message?.status === 'sent' && getDeliveryMeter(transaction, message);
+    return meter && meter.ackCount === meter.recipientCount;
+  };
+  const status = findOwnEnd(sos)?.status;
+  return status === 'sent' && copies.every(isEndDelivered) ? 'delivered' : status;
+};
+
 /** Reads the argument of `buildSosView`. */
 export const readSosDetails = (transaction, {localId}) => {
   const sos = findSos(transaction, localId);
+  const copies = listSosCopies(transaction, sos);
   return {
     sos,
-    copies: listSosCopies(transaction, sos).map(copy => ({
+    copies: copies.map(copy => ({
       ...copy,
       meter: getDeliveryMeter(transaction, copy),
       confirmations: listConfirmations(transaction, copy),
       ownConfirmationStatus: readOwnConfirmationStatus(transaction, copy),
     })),
     senderFix: findPosition(transaction, getSenderKey(sos)),
-    ownEndStatus: listEndMessages(transaction, sos).find(reply => isOwnReply(sos, reply))?.status,
+    ownEndStatus: readOwnEndStatus(transaction, sos, copies),
     now: transaction.now,
   };
 };
