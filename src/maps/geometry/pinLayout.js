@@ -142,14 +142,14 @@ const findLeaderLabel = (pin, pins, hasRoom) => {
   const clearLabel = labels.find(label =>
     pins.every(other => other === pin || !doesLeaderCrossPin(pin, label, other)),
   );
-  // The color of an SOS's label already tells it from that of a pin which its leader crosses.
-  return pin.labelPriority === 'sos' ? (clearLabel ?? labels[0]) : clearLabel;
+  // The label of an SOS or a call for help has its own color, so its leader may cross a pin.
+  return pin.labelPriority === 'help' ? (clearLabel ?? labels[0]) : clearLabel;
 };
 
 /**
  * Gives each of `pins` a `label` inside `mapBox` and clear of pins, other labels and the rectangles
  * `obstacles`. Without room, or without a `labelSize`, it is null. Pins whose `labelPriority` is
- * 'sos' and then 'urgent' choose first, and get a leader if there is no room beside them.
+ * 'help' and then 'urgent' choose first, and get a leader if there is no room beside them.
  */
 export const layOutLabels = (pins, {mapBox, obstacles}) => {
   const labelsByPin = new Map();
@@ -170,7 +170,7 @@ export const layOutLabels = (pins, {mapBox, obstacles}) => {
     }
   };
 
-  for (const labelPriority of ['sos', 'urgent']) {
+  for (const labelPriority of ['help', 'urgent']) {
     addLabels(labelPriority, pin => findAdjacentLabel(pin, hasRoom));
     addLabels(labelPriority, pin => findLeaderLabel(pin, pins, hasRoom));
   }

@@ -82,8 +82,8 @@ describe('a pin that others surround', () => {
   const COORDINATES = [200, 175, 225];
   const GRID = COORDINATES.flatMap(x => COORDINATES.map(y => [x, y, null]));
 
-  test('keeps its label if it is an SOS', () => {
-    expect(layOutPins(GRID, {labelPriority: 'sos'})[0].label).toMatchObject({hasLeader: true});
+  test('keeps its label if its member needs help', () => {
+    expect(layOutPins(GRID, {labelPriority: 'help'})[0].label).toMatchObject({hasLeader: true});
   });
 
   test('otherwise gets no leader across a neighbor', () => {
@@ -113,7 +113,7 @@ test('lets no label of a crowd cover a pin or another label', () => {
   });
 
   assertProperty(
-    fc.property(crowd, fc.constantFrom('sos', 'urgent', 'normal'), (points, labelPriority) => {
+    fc.property(crowd, fc.constantFrom('help', 'urgent', 'normal'), (points, labelPriority) => {
       const pins = layOutPins(points, {labelPriority});
       const labels = pins.flatMap(pin => pin.label ?? []);
       const boxes = [...labels, ...pins.map(pin => pin.box)];

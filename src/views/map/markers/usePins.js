@@ -40,9 +40,9 @@ export const addClusterKeys = (markers, selectedId) => {
   return markers.map(marker => ({...marker, clusterKey: getClusterKey(marker)}));
 };
 
-const getLabelPriority = ({kind, isUrgent}) => {
-  if (kind === 'sos') {
-    return 'sos';
+const getLabelPriority = ({needsHelp, isUrgent}) => {
+  if (needsHelp) {
+    return 'help';
   }
   return isUrgent ? 'urgent' : 'normal';
 };
