@@ -32,9 +32,9 @@ export const loseFrames = async (phone, isLost) => {
 };
 
 /** Gives `phone` an authentic frame, as any holder of the pack key could make it. */
-export const injectFrame = async (phone, fields) => {
+export const injectFrame = async (phone, {hopCount, ...fields}) => {
   const frameFields = {packId: phone.packId, ...fields};
-  phone.services.radioLink.injectFrame(sealFrame(frameFields, await getPackKey(phone)));
+  phone.services.radioLink.injectFrame(sealFrame(frameFields, await getPackKey(phone)), {hopCount});
 };
 
 /** Gives `phone` an authentic frame whose header has another `version`. */
@@ -59,8 +59,9 @@ const readRanking = ({services, packId}) =>
   createRanking(listActiveNodeIds(services.database, packId));
 
 /** Gives `phone` a status with `fields` from `senderNodeId`, under the roster of `phone`. */
-export const injectStatus = (phone, {senderNodeId, sequence = 1000, ...fields}) =>
+export const injectStatus = (phone, {senderNodeId, sequence = 1000, hopCount, ...fields}) =>
   injectFrame(phone, {
+    hopCount,
     senderNodeId,
     msgId: createMsgId(Stream.TRANSIENT, sequence),
     kind: MessageKind.STATUS,

@@ -18,6 +18,7 @@ const MAX_RECORD_COUNT = 256;
  * @property {?number} recipientNodeId Set for a direct message, whose other holders add no receipt.
  * @property {Map<number, number>} forwarded The part of `receipts` that this phone need not send.
  * @property {boolean} hasUplink This phone has heard a phone with a lower `distance` directly.
+ * @property {number} lossCount How many relayed polls have lacked one of `receipts`.
  * @property {boolean} hasAnswers An answer has been added since the record was loaded.
  * @property {boolean} wasSent This phone has sent an entry for the message.
  * @property {boolean} isPoll This phone is to pass a poll on.
@@ -70,6 +71,7 @@ export const createReceiptTable = ({packId, ownNodeId}) => {
       receipts,
       forwarded: new Map(receipts),
       hasUplink: isOwn,
+      lossCount: 0,
       hasAnswers: false,
       wasSent: false,
       isPoll: false,

@@ -18,6 +18,8 @@ const THROTTLE_FACTOR = 30;
 const MAX_SERIES_WAIT_MS = 30 * SECOND_MS;
 // An entry is not repeated once this many phones at the same distance have carried its receipts.
 const SUFFICIENT_COPY_COUNT = 2;
+// Other members' receipts may be lost nearer to the author this often before the uplink is in doubt.
+const MAX_LOSS_COUNT = 2;
 // A flood may be lost at a bridge, so the next one repeats this many of the newest messages.
 const FLOOD_REPEAT_COUNT = 3;
 
@@ -99,13 +101,17 @@ export const createReceipts = (context, {neighbors, recentMessages}) => {
       nodeId => nodeId !== senderNodeId && !receipts.has(nodeId) && neighbors.isNeighbor(nodeId),
     );
 
+  const lacksOwnReceipt = (entry, record) =>
+    record.receipts.has(ownNodeId) && !entry.receipts.has(ownNodeId);
+
   /** A poll from the author's side shows which receipts were lost on the way. */
   const receivePoll = (record, entry, {hopCount}) => {
     record.forwarded = new Map(entry.receipts);
     record.isPoll = lacksNeighborReceipt(record);
-    if (hopCount > 0 && record.receipts.has(ownNodeId) && !entry.receipts.has(ownNodeId)) {
+    if (hopCount > 0 && !coversReceipts(entry.receipts, record.receipts)) {
+      record.lossCount += 1;
       // The link to the uplink may be one-way, or gone.
-      record.hasUplink = false;
+      record.hasUplink &&= !lacksOwnReceipt(entry, record) && record.lossCount <= MAX_LOSS_COUNT;
     }
   };
 
@@ -140,8 +146,11 @@ export const createReceipts = (context, {neighbors, recentMessages}) => {
     learnDistance(record, entry.distance, frame.hopCount);
     const isSenderNearer = entry.distance < record.distance;
     const isSenderAsNear = entry.distance === record.distance && record.hasUplink;
+    // After this phone has moved, its distance can be lower than that of its only neighbor.
+    const isPolled =
+      isSenderNearer || (entry.distance < UNKNOWN_DISTANCE && lacksOwnReceipt(entry, record));
 
-    if (entry.isPoll && isSenderNearer) {
+    if (entry.isPoll && isPolled) {
       receivePoll(record, entry, frame);
     } else if (isSenderNearer || isSenderAsNear || frame.isFlooded) {
       markForwarded(record, entry.receipts);

@@ -1,7 +1,8 @@
+import {PLAIN_RECEIPT_CODE} from '../../../src/protocol/answers';
 import {MessageKind} from '../../../src/protocol/messageKinds';
 import {MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
 import {PHOTO_CONTENT} from '../../support/testContents';
-import {loseFrames} from '../../support/testFrames';
+import {injectStatus, listSentStatuses, loseFrames} from '../../support/testFrames';
 import {createTestPack} from '../../support/testWorld';
 
 test.each([1, 2, 3])(
@@ -103,4 +104,47 @@ test('one lost receipt among several is recovered within two minutes', async () 
   await advanceTime(2 * MINUTE_MS);
 
   expect(await ana.getMeter(localId)).toEqual({ackCount: 3, recipientCount: 3});
+});
+
+describe('Ben, who was Ana’s neighbor when he received her text,', () => {
+  /** `receivePoll` gives Ben a poll that has the receipt of `holder` only. */
+  const createMovedMember = async () => {
+    const pack = await createTestPack({memberCount: 3});
+    const {ana, ben, advanceTime} = pack;
+    await ana.sendText('At the hut');
+    await advanceTime(MINUTE_MS);
+    ben.radio.setInRange(false);
+    const previousStatuses = await listSentStatuses(ben);
+    const [entry] = previousStatuses.at(-1).entries;
+    let sequence = 1000;
+
+    const receivePoll = async ({sender, holder, distance, hopCount}) => {
+      const receipts = new Map([[holder.nodeId, PLAIN_RECEIPT_CODE]]);
+      const entries = [{...entry, distance, isPoll: true, receipts}];
+      sequence += 1;
+      await injectStatus(ben, {senderNodeId: sender.nodeId, sequence, hopCount, entries});
+      await advanceTime(30 * SECOND_MS);
+    };
+    const listReplies = async () => (await listSentStatuses(ben)).slice(previousStatuses.length);
+    return {...pack, receivePoll, listReplies};
+  };
+
+  test('answers a poll that another former neighbor passes on', async () => {
+    const {ben, cleo, receivePoll, listReplies} = await createMovedMember();
+
+    await receivePoll({sender: cleo, holder: cleo, distance: 1, hopCount: 0});
+
+    const [reply] = await listReplies();
+    expect([...reply.entries[0].receipts.keys()]).toContain(ben.nodeId);
+  });
+
+  test('floods Cleo’s receipt when a third relayed poll lacks it', async () => {
+    const {ana, ben, receivePoll, listReplies} = await createMovedMember();
+
+    for (let pollCount = 0; pollCount < 3; pollCount++) {
+      await receivePoll({sender: ana, holder: ben, distance: 0, hopCount: 1});
+    }
+
+    expect((await listReplies()).map(({isFlooded}) => isFlooded)).toEqual([false, false, true]);
+  });
 });
