@@ -42,6 +42,15 @@ const isSameRequest = (first, second) =>
 const mayBeShortChat = ({firstMsgId, missingCount}) =>
   getStream(firstMsgId) === Stream.MESSAGE && missingCount === MAX_FRAGMENT_COUNT;
 
+/**
+ * The first neighbor that holds the message ends any backoff, and another one a long backoff. A
+ * known one ends the longest, since those attempts may be of phones that do not reach it.
+ */
+const endsBackoff = ({holderNodeIds, attemptCount}, holderNodeId) =>
+  holderNodeIds.includes(holderNodeId)
+    ? attemptCount > PROMPT_ATTEMPT_COUNT
+    : holderNodeIds.length === 0 || attemptCount > LOCAL_ATTEMPT_COUNT;
+
 const getRequestClass = ({attemptCount, isUrgent}) => {
   if (attemptCount >= PROMPT_ATTEMPT_COUNT) {
     return TrafficClass.IDLE;
@@ -142,15 +151,14 @@ export const createRequests = (context, {neighbors}) => {
       addUrgentGap(entry, frame);
     }
     const gap = logGaps.find(item => includesMessage(item, entry));
-    if (!gap || frame.hopCount > 0 || gap.holderNodeIds.includes(frame.senderNodeId)) {
+    if (!gap || frame.hopCount > 0) {
       return;
     }
-    gap.holderNodeIds.push(frame.senderNodeId);
-    // The first neighbor that has the message ends the backoff. Another does so only if it is long.
-    if (gap.holderNodeIds.length === 1 || gap.attemptCount > LOCAL_ATTEMPT_COUNT) {
+    if (endsBackoff(gap, frame.senderNodeId)) {
       gap.changedAt = getTime();
       gap.dueAt = Math.min(gap.dueAt, getTime() + getDelayAfterMs(frame));
     }
+    gap.holderNodeIds = union(gap.holderNodeIds, [frame.senderNodeId]);
   };
 
   /** A member who was out of reach may hold what the others lack. */

@@ -61,6 +61,30 @@ describe('when Ben’s relay cancels that of Cleo, who alone reaches Dario', () 
     expect(await listSentFrames(cleo, MessageKind.TEXT)).toMatchObject([{isFlooded: false}]);
   });
 
+  test('Cleo requests a long-missing text again when Dario names it', async () => {
+    const {cleo, dario, advanceTime} = await createCancelledRelayPack();
+    await dario.stop();
+    const entry = {
+      senderNodeId: dario.nodeId,
+      msgId: 1,
+      digest: 1,
+      distance: 0,
+      receipts: new Map(),
+    };
+    await injectStatus(cleo, {senderNodeId: dario.nodeId, sequence: 1000, entries: [entry]});
+    await advanceTime(HOUR_MS);
+    // The return of a silent member draws a request by itself.
+    await injectStatus(cleo, {senderNodeId: dario.nodeId, sequence: 1001});
+    await advanceTime(MINUTE_MS);
+    const statusCount = (await listSentStatuses(cleo)).length;
+
+    await injectStatus(cleo, {senderNodeId: dario.nodeId, sequence: 1002, entries: [entry]});
+    await advanceTime(10 * SECOND_MS);
+
+    const statuses = (await listSentStatuses(cleo)).slice(statusCount);
+    expect(statuses.flatMap(({requests}) => requests)).toMatchObject([{firstMsgId: 1}]);
+  });
+
   test('Dario’s request for a text also names the SOS that he still lacks', async () => {
     const {ana, ben, dario, advanceTime} = await createCancelledRelayPack();
     await loseFrames(dario, frame => frame.kind !== MessageKind.STATUS);
