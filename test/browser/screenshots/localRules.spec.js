@@ -25,6 +25,6 @@ for (const [variantName, options] of Object.entries(VARIANTS)) {
     const callLabel = t('sos.call', {emergencyNumber: '911'});
     await getButton(app.phone, callLabel).waitFor();
     await app.page.mouse.up();
-    await captureState('sos', callLabel);
+    await captureState('sos', '911');
   });
 }
