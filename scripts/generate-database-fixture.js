@@ -14,6 +14,7 @@ import {createTestPack} from '../test/support/testWorld';
 const PHOTO_CONTENT = {type: 'photo', data: SAMPLE_PHOTO_DATA};
 
 const listSteps = ({phones: [ana, ben], clock}) => [
+  () => ana.changeMember('promote', ben),
   () => ana.sendText('Grüezi, 山 ⛰️'),
   async () => ben.sendText('Hello', {replyToLocalId: (await ben.listMessages())[0].localId}),
   () => ben.sendContent({type: 'voice', data: SAMPLE_VOICE_DATA}),
@@ -27,7 +28,6 @@ const listSteps = ({phones: [ana, ben], clock}) => [
     }),
   () => ben.sendContent({type: 'rallyPoint', name: 'Hut', ...HUT_POSITION}),
   () => ben.sendText('Just for you', {to: ana}),
-  () => ana.changeMember('promote', ben),
   ben.startSos,
   ana.confirmSos,
   ben.endSos,
@@ -43,7 +43,7 @@ const generateFixture = async () => {
     await simulation.advanceTime(2 * MINUTE_MS);
   }
   await ben.sendContent(PHOTO_CONTENT);
-  await simulation.advanceTime(10 * SECOND_MS);
+  await simulation.advanceTime(3 * SECOND_MS);
   ana.radio.setPower(false);
   await ana.sendText('Still queued');
   await simulation.advanceTime(0);

@@ -28,7 +28,7 @@ const playTrip = async ({ana, ben, cleo, clock, advanceTime, createCardText}) =>
   await ben.startSos();
   await advanceTime(40 * SECOND_MS);
   await ana.sendContent({type: 'photo', data: SAMPLE_PHOTO_DATA});
-  await advanceTime(15 * SECOND_MS);
+  await advanceTime(3 * SECOND_MS);
   ana.radio.setPower(false);
   await ana.sendText('Still queued');
   await ana.sendText('Queued for Ben', {to: ben});

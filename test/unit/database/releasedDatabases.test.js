@@ -10,7 +10,7 @@ import {HUT_POSITION} from '../../support/testContents';
 import {listSentFrames} from '../../support/testFrames';
 import {createTestWorld} from '../../support/testWorld';
 
-describe.each(['schema-2'])('the database %s', fixtureName => {
+describe.each(['schema-2', 'schema-3'])('the database %s', fixtureName => {
   const openFixture = async () => {
     const simulation = createTestWorld();
     const phone = await addRestoredPhone(simulation, {
