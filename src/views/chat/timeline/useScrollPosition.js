@@ -39,6 +39,8 @@ export const useScrollPosition = ({listRef, thread, timeline, rowIds}) => {
   const [initialIndex] = useState(rowIds.indexOf(targetLocalId));
   const [isAtEnd, setAtEnd] = useState(initialIndex === -1 || initialIndex === rowIds.length - 1);
   const previousOffsetRef = useRef(Infinity);
+  // Unlike `isAtEnd`, it changes with the first pixels, so that `followGrowth` never resists a drag.
+  const hasScrolledUpRef = useRef(false);
   const anchorRef = useRef(null);
 
   const scrollToNewest = () => {
@@ -85,9 +87,11 @@ export const useScrollPosition = ({listRef, thread, timeline, rowIds}) => {
       return;
     }
     const endDistance = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    const isScrollingUp = contentOffset.y < previousOffsetRef.current;
+    hasScrolledUpRef.current = endDistance > 1 && (isScrollingUp || hasScrolledUpRef.current);
     if (endDistance <= END_THRESHOLD * layoutMeasurement.height) {
       setAtEnd(endCursor === null);
-    } else if (contentOffset.y < previousOffsetRef.current) {
+    } else if (isScrollingUp) {
       setAtEnd(false);
     }
     previousOffsetRef.current = contentOffset.y;
@@ -105,15 +109,17 @@ export const useScrollPosition = ({listRef, thread, timeline, rowIds}) => {
   const handleRowsChange = useEffectEvent(followEnd);
   useEffect(() => handleRowsChange(), [rowIds.length]);
 
-  // An urgent sticker grows when its position arrives, which can be just after the jump to it.
-  const followLastTarget = () => {
-    if (isAtEnd && targetLocalId === rowIds.at(-1)) {
+  // A bubble grows when answers or a position arrive, which FlashList does not follow.
+  const followGrowth = () => {
+    const isFollowing =
+      targetLocalId === null ? !hasScrolledUpRef.current : targetLocalId === rowIds.at(-1);
+    if (isAtEnd && isFollowing) {
       listRef.current?.scrollToEnd({animated: false});
     }
   };
 
   const listProps = {
-    onContentSizeChange: followLastTarget,
+    onContentSizeChange: followGrowth,
     maintainVisibleContentPosition: endCursor ? KEEP_POSITION : FOLLOW_END,
     ...(initialIndex >= 0 && {
       initialScrollIndex: initialIndex,
