@@ -17,6 +17,7 @@ import {useIsTallLayout} from './useIsTallLayout';
  */
 const ConfirmDialog = ({
   icon,
+  iconColor,
   title,
   message,
   children,
@@ -50,7 +51,7 @@ const ConfirmDialog = ({
             backgroundColor={colors.surface}
             contentContainerStyle={styles.content}>
             {icon && hasRoom && (
-              <IconTile icon={icon} color={isDestructive ? colors.warning : undefined} />
+              <IconTile icon={icon} color={isDestructive ? colors.warning : iconColor} />
             )}
             <AppText role="heading" variant="title">
               {title}
