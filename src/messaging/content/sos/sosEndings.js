@@ -7,7 +7,7 @@ import {decodeContent} from '../../../protocol/messageContent';
 import {MessageKind} from '../../../protocol/messageKinds';
 import {isActive} from '../../../protocol/roster';
 import {encodeSosBody, isEndingSigned} from '../../../protocol/sosBody';
-import {EARLY_FRAME_COUNT} from './sosSchedule';
+import {REOPENING_FRAME_COUNT} from './sosSchedule';
 import {acceptsEvent, applyEvent} from './sosState';
 
 /** Whether the sender of `sos` or a commander has signed `ending`. `sos` is {packId, senderNodeId, sosId}. */
@@ -52,7 +52,7 @@ const applyClosure = (transaction, sos, {ending, endedAt}) => {
   }
   if (sos.isOwn) {
     // The next attempt is sent at once, and reopens the SOS on the other phones.
-    updateSos(transaction, sos, {closedAtSeconds, earlyFrameCount: EARLY_FRAME_COUNT});
+    updateSos(transaction, sos, {closedAtSeconds, earlyFrameCount: REOPENING_FRAME_COUNT});
   } else {
     rewriteBody(transaction, sos, {ending});
     applyEvent(transaction, sos, 'closure', {closedAtSeconds, endedAt, endedByNodeId});

@@ -6,6 +6,8 @@ import {SosState} from './sosState';
 export const MAX_LEAD_MS = 5 * SECOND_MS;
 /** A change such as new details is sent early this often, in case one frame is lost. */
 export const EARLY_FRAME_COUNT = 2;
+/** After a closure, no phone has the SOS open until one of these frames arrives. */
+export const REOPENING_FRAME_COUNT = 4;
 const EARLY_INTERVAL_MS = 5 * SECOND_MS;
 // The flood of one copy ends within this time.
 const COPY_SPACING_MS = 2 * SECOND_MS;
