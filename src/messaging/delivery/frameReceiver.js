@@ -19,7 +19,8 @@ const isTransient = ({msgId}) => getStream(msgId) === Stream.TRANSIENT;
 export const createFrameReceiver = (context, parts) => {
   const {membership, packId, ownNodeId} = context;
   const {receiptTable, receipts, polls, requests, repairs, logSync, surge, surgeRepair} = parts;
-  const {neighbors, presence, heartbeat, positionGossip, reportGossip, statusSender} = parts;
+  const {neighbors, presence, heartbeat, positionGossip, reportGossip} = parts;
+  const {conflictRelay, statusSender} = parts;
 
   const recordSenderHeard = (transaction, frame) => {
     neighbors.receiveFrame(frame);
@@ -70,12 +71,15 @@ export const createFrameReceiver = (context, parts) => {
     }
   };
 
-  const receiveConflictFrame = (transaction, frame) =>
+  const receiveConflictFrame = (transaction, frame) => {
+    conflictRelay.receiveConflictFrame(frame);
     receiveIdConflict(transaction, membership, frame).forEach(claim =>
       receiveClaim(transaction, claim, frame),
     );
+  };
 
   const receiveEntry = (transaction, entry, frame) => {
+    conflictRelay.receiveEntry(entry, frame);
     const record = receiptTable.findRecord(transaction, entry);
     if (!record) {
       receiveClaim(transaction, entry, frame);

@@ -4,6 +4,7 @@ import {listActiveNodeIds} from '../../database/members';
 import {createRanking} from '../../protocol/ranks';
 import {isRemovedFromPack} from '../log/audience';
 import {TrafficClass} from '../transmission/trafficClasses';
+import {createConflictRelay} from './conflictRelay';
 import {createFrameReceiver} from './frameReceiver';
 import {createHeartbeat} from './heartbeat';
 import {createLogSync} from './logSync';
@@ -82,6 +83,7 @@ const createParts = context => {
     repairs,
     positionGossip: createPositionGossip(context, {neighbors, recentMessages}),
     heartbeat,
+    conflictRelay: createConflictRelay(context),
     surge,
     surgeRepair: createSurgeRepair(context, {surge, neighbors, repairs}),
   };

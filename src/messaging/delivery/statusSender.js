@@ -27,13 +27,14 @@ const RESUME_ROUND_COUNT = 4;
 export const createStatusSender = (context, parts) => {
   const {membership, ownNodeId, getTime} = context;
   const {requests, receipts, polls, logSync, surge, surgeRepair} = parts;
-  const {positionGossip, reportGossip, presence, heartbeat} = parts;
+  const {positionGossip, reportGossip, presence, heartbeat, conflictRelay} = parts;
   const reasons = [
     requests,
     surgeRepair,
     receipts,
     polls,
     logSync,
+    conflictRelay,
     positionGossip,
     reportGossip,
     heartbeat,

@@ -6,7 +6,7 @@ import {createMsgId, MAX_SEQUENCE, Stream} from '../../../src/protocol/messageId
 import {MessageKind} from '../../../src/protocol/messageKinds';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../src/timeUnits';
 import {PHOTO_CONTENT} from '../../support/testContents';
-import {injectFrame, injectMessage, listSentFrames} from '../../support/testFrames';
+import {injectFrame, injectMessage, listSentFrames, loseFrames} from '../../support/testFrames';
 import {replaceDatabase} from '../../support/testStorage';
 import {createTestPack} from '../../support/testWorld';
 
@@ -176,6 +176,17 @@ describe('after a forged frame has taken Ana’s next id', () => {
       const {ackCount} = await ana.getMeter(localId);
       expect(ackCount).toBeLessThanOrEqual((await ben.listTexts(ana)).length);
     }
+  });
+
+  test('her text arrives although no report of the conflict reaches her', async () => {
+    const {ana, ben, advanceTime} = await createTestPack({memberCount: 3});
+    await forgeDirectFrame(ben, ana);
+    await loseFrames(ana, frame => frame.senderNodeId === ben.nodeId);
+
+    await ana.sendText('Bridge is out');
+    await advanceTime(2 * MINUTE_MS);
+
+    expect(await ben.listTexts()).toEqual(['Bridge is out']);
   });
 
   test('her direct message arrives', async () => {
