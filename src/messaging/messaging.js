@@ -132,7 +132,7 @@ export const createMessaging = ({
   const gapMarking = createGapMarking({runTransaction, scheduler, reportFailure});
   const sources = [
     ...sos.sources,
-    createOutboxSource({keyring, delivery}),
+    createOutboxSource({keyring, delivery, sos}),
     departures.source,
     departureReceipts.source,
     createConflictSource({keyring, random, getMonotonicTime}),

@@ -50,7 +50,7 @@ const planNextFrame = (message, reach) => {
 };
 
 /** The FrameSource of queued messages. */
-export const createOutboxSource = ({keyring, delivery}) => {
+export const createOutboxSource = ({keyring, delivery, sos}) => {
   const recordFragmentSent = (transaction, membership, queuedMessage) => {
     const sentFragmentCount = queuedMessage.sentFragmentCount + 1;
     const isComplete = sentFragmentCount === countFirstFrames(queuedMessage.payload.length);
@@ -60,6 +60,7 @@ export const createOutboxSource = ({keyring, delivery}) => {
       const content = decodeContent(message);
       getContentType(content).handleSent(transaction, message, content);
       delivery.handleMessageSent(transaction, membership, message);
+      sos.handleMessageSent(transaction, message);
     }
   };
 

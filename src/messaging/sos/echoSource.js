@@ -1,8 +1,9 @@
 import noop from 'lodash/noop';
 
 import {countActiveMembers} from '../../database/members';
-import {findMessage} from '../../database/messages';
-import {SECOND_MS} from '../../timeUnits';
+import {findMessage, isOwnMessage} from '../../database/messages';
+import {getDeliveryMeter} from '../../database/receipts';
+import {MINUTE_MS, SECOND_MS} from '../../timeUnits';
 import {LARGE_PACK_SIZE} from '../content/sos/sosPause';
 import {listOpenSos} from '../content/sos/sosState';
 import {sealMessageFragment} from '../log/messageLog';
@@ -22,6 +23,11 @@ export const prepareLocalRepair = (transaction, membership, message) => ({
 const hasSenderOpenSos = (transaction, {packId, senderNodeId}) =>
   listOpenSos(transaction).some(sos => sos.packId === packId && sos.senderNodeId === senderNodeId);
 
+const needsAnotherEcho = (transaction, message) =>
+  isOwnMessage(message) &&
+  Math.abs(transaction.now - message.storedAt) < MINUTE_MS &&
+  getDeliveryMeter(transaction, message).ackCount === 0;
+
 /**
  * The FrameSource that passes an SOS, and its sender's short messages, from phone to phone in a
  * large pack. There, a flood often dies: its first relay cancels all others, or collides.
@@ -29,13 +35,16 @@ const hasSenderOpenSos = (transaction, {packId, senderNodeId}) =>
 export const createEchoSource = ({keyring, random, getMonotonicTime}) => {
   const dueTimesByLocalId = new Map();
 
-  /** Takes each newly received message, and returns whether this phone will echo it. */
+  /** Takes each newly sent or received message, and returns whether this phone will echo it. */
   const planEcho = (transaction, message) => {
     if (message.fragmentCount > 1 || !hasSenderOpenSos(transaction, message)) {
       return false;
     }
     const memberCount = countActiveMembers(transaction, message.packId);
-    const isChosen = memberCount > LARGE_PACK_SIZE && random.getFloat() < ECHO_COUNT / memberCount;
+    // A collision can destroy the first transmission for everyone, so the author always echoes.
+    const isChosen =
+      memberCount > LARGE_PACK_SIZE &&
+      (isOwnMessage(message) || random.getFloat() < ECHO_COUNT / memberCount);
     if (isChosen) {
       const delayMs = FLOOD_DURATION_MS + random.getFloat() * ECHO_WINDOW_MS;
       dueTimesByLocalId.set(message.localId, getMonotonicTime() + delayMs);
@@ -46,6 +55,9 @@ export const createEchoSource = ({keyring, random, getMonotonicTime}) => {
   const prepareEcho = (transaction, localId) => {
     dueTimesByLocalId.delete(localId);
     const message = findMessage(transaction, localId);
+    if (message && needsAnotherEcho(transaction, message)) {
+      planEcho(transaction, message);
+    }
     return (
       message && {
         ...prepareLocalRepair(transaction, keyring.getMembership(message.packId), message),

@@ -183,5 +183,6 @@ export const createSos = ({
     handleFix,
     handlePackHeard,
     handleLogFrame,
+    handleMessageSent: echoSource.planEcho,
   };
 };
