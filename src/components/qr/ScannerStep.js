@@ -88,34 +88,28 @@ const ScannerStep = ({header, step, scanError, progress, onCodeScanned}) => {
   const isVisible = useIsScreenVisible();
   useScreenAwake();
 
-  if (status === 'denied') {
-    const openSettings = () => runCommand(openAppSettings());
+  const cameraProblems = {
+    denied: {
+      title: t('permissions.camera.title'),
+      message: t('permissions.camera.reason'),
+      action: {label: t('common.openSettings'), onPress: () => runCommand(openAppSettings())},
+    },
+    failed: {
+      title: t('scanner.failedTitle'),
+      message: t('scanner.failedMessage'),
+      action: {label: t('common.tryAgain'), onPress: restartCamera},
+    },
+  };
+  if (status in cameraProblems) {
+    const {title: problemTitle, message: problemMessage, action} = cameraProblems[status];
     return (
-      <Screen
-        header={header}
-        footer={<Button label={t('common.openSettings')} onPress={openSettings} />}>
+      <Screen header={header} footer={<Button {...action} />}>
         <StatusMessage
           illustration="joining"
           icon="camera-off"
           color={colors.warning}
-          title={t('permissions.camera.title')}
-          message={t('permissions.camera.reason')}
-        />
-      </Screen>
-    );
-  }
-
-  if (status === 'failed') {
-    return (
-      <Screen
-        header={header}
-        footer={<Button label={t('common.tryAgain')} onPress={restartCamera} />}>
-        <StatusMessage
-          illustration="joining"
-          icon="camera-off"
-          color={colors.warning}
-          title={t('scanner.failedTitle')}
-          message={t('scanner.failedMessage')}
+          title={problemTitle}
+          message={problemMessage}
         />
       </Screen>
     );

@@ -46,6 +46,13 @@ export const createHeartbeat = (context, {receiptTable, presence, logSync, reque
     return isolation && isolationMs < Infinity ? isolation.intervalMs : INTERVAL_MS;
   };
 
+  /** Returns the record of `sos`. Every later entry for it then names its newest attempt. */
+  const updateSosRecord = (transaction, sos) => {
+    const record = receiptTable.getRecord(transaction, sos);
+    record.elapsedSeconds = sos.elapsedSeconds;
+    return record;
+  };
+
   /**
    * Returns the fields from which another phone sees whether it has missed something. Any status
    * postpones the heartbeat, so one for another reason carries them once per interval.
@@ -55,9 +62,7 @@ export const createHeartbeat = (context, {receiptTable, presence, logSync, reque
       sos => sos.packId === packId && sos.msgId !== null,
     );
     hasOpenSos = openSosList.length > 0 && context.ranking.nodeIds.includes(context.ownNodeId);
-    const sosRecords = openSosList.map(sos =>
-      Object.assign(receiptTable.getRecord(transaction, sos), {elapsedSeconds: sos.elapsedSeconds}),
-    );
+    const sosRecords = openSosList.map(sos => updateSosRecord(transaction, sos));
     const isDue = getTime() - summarySentAt > getIntervalMs() && !requests.isCatchingUp();
     if (!isHeartbeat && !isDue) {
       return {entries: []};

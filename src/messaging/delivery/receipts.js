@@ -110,8 +110,10 @@ export const createReceipts = (context, {neighbors, recentMessages}) => {
     record.isPoll = lacksNeighborReceipt(record);
     if (hopCount > 0 && !coversReceipts(entry.receipts, record.receipts)) {
       record.lossCount += 1;
-      // The link to the uplink may be one-way, or gone.
-      record.hasUplink &&= !lacksOwnReceipt(entry, record) && record.lossCount <= MAX_LOSS_COUNT;
+      if (lacksOwnReceipt(entry, record) || record.lossCount > MAX_LOSS_COUNT) {
+        // The link to the uplink may be one-way, or gone.
+        record.hasUplink = false;
+      }
     }
   };
 

@@ -82,10 +82,10 @@ export const createRepairs = (context, {receiptTable, neighbors}) => {
   /** Counts a fragment that this phone has sent or heard toward the repairs of its message. */
   const recordFragment = fragment => {
     // A flood does not replace a local repair, since this radio may have cancelled its relay.
-    const reaches = ({isFlooded}) => fragment.isFlooded === isFlooded;
+    const canReachRequester = ({isFlooded}) => fragment.isFlooded === isFlooded;
     waitingByRequester.forEach((waiting, requesterNodeId) => {
       if (
-        reaches(waiting) &&
+        canReachRequester(waiting) &&
         waiting.allRequests.some(request => includesMessage(request, fragment))
       ) {
         waiting.requests = waiting.requests.filter(request => !includesMessage(request, fragment));
@@ -96,7 +96,7 @@ export const createRepairs = (context, {receiptTable, neighbors}) => {
       }
     });
     for (const repair of queue.filter(
-      item => reaches(item) && isSameMessage(item.message, fragment),
+      item => canReachRequester(item) && isSameMessage(item.message, fragment),
     )) {
       repair.frameCount -= 1;
       repair.fragmentIndex += 1;

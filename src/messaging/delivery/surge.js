@@ -13,7 +13,7 @@ const MIN_INTERVAL_MS = 15 * MINUTE_MS;
 
 /**
  * Detects a surge: so many members writing at once that their floods destroy each other. Until it
- * ends, the channel is left to surgeRepair.js.
+ * ends, surgeRepair.js spreads their messages and most other statuses wait.
  */
 export const createSurge = context => {
   const {getTime} = context;
@@ -27,17 +27,9 @@ export const createSurge = context => {
     endAt = Math.min(getTime() + IDLE_TIMEOUT_MS, startedAt + MAX_SURGE_MS);
   };
 
-  const recordMessage = (senderNodeId, writtenAt) => {
-    messageTimesByAuthor.set(senderNodeId, writtenAt);
-    const messageTimes = [...messageTimesByAuthor.values()].filter(
-      time => Math.abs(writtenAt - time) < WINDOW_MS,
-    );
-    if (messageTimes.length >= MIN_AUTHOR_COUNT && writtenAt - startedAt >= MIN_INTERVAL_MS) {
-      startedAt = writtenAt;
-      extendSurge();
-    }
-    return messageTimes.length >= MIN_AUTHOR_COUNT;
-  };
+  const countAuthorsAround = writtenAt =>
+    [...messageTimesByAuthor.values()].filter(time => Math.abs(writtenAt - time) < WINDOW_MS)
+      .length;
 
   /**
    * Repaired messages reveal a surge to a phone that has heard too little of it. An SOS starts none,
@@ -46,8 +38,14 @@ export const createSurge = context => {
   const recordFragment = ({senderNodeId, kind, isRepair, writtenAt}) => {
     const isCounted =
       context.ranking.nodeIds.length >= MIN_MEMBER_COUNT && !SOS_KINDS.includes(kind);
-    const hasManyAuthors = isCounted && recordMessage(senderNodeId, writtenAt);
-    if (isRepair ? isActive() : hasManyAuthors) {
+    if (isCounted) {
+      messageTimesByAuthor.set(senderNodeId, writtenAt);
+    }
+    const hasManyAuthors = isCounted && countAuthorsAround(writtenAt) >= MIN_AUTHOR_COUNT;
+    if (hasManyAuthors && writtenAt - startedAt >= MIN_INTERVAL_MS) {
+      startedAt = writtenAt;
+      extendSurge();
+    } else if (isRepair ? isActive() : hasManyAuthors) {
       extendSurge();
     }
   };

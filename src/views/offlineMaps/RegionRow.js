@@ -30,7 +30,7 @@ const getStyleByStatus = colors => ({
 });
 
 /** Returns {status, text, icon, color}. A region that is in line has the status 'waiting'. */
-export const useRegionStatus = ({id, state, progressPct, sizeBytes, failureCode}) => {
+const useRegionStatus = ({id, state, progressPct, sizeBytes, failureCode}) => {
   const {colors} = useTheme();
   const {t} = useTranslation();
   const {formatNumber} = useFormatters();

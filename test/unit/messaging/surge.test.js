@@ -158,22 +158,25 @@ describe('when 24 members on both sides of a repeater write within 20 s', () => 
     expect((await asker.getMessage(localId)).answers).toMatchObject([{answer: 'ok'}]);
   });
 
-  test('a further text is not flooded, but an urgent sticker is', async () => {
+  test.each([
+    ['a further text is not flooded', {type: 'text', text: 'One more'}, MessageKind.TEXT, false],
+    [
+      'an urgent sticker is flooded',
+      {type: 'sticker', sticker: 'danger', argument: 0},
+      MessageKind.STICKER,
+      true,
+    ],
+  ])('%s', async (_, content, kind, isFlooded) => {
     const {phones, advanceTime} = await startSurge();
     const [phone] = phones;
     await advanceTime(10 * SECOND_MS);
 
-    await phone.sendText('One more');
-    await phone.sendContent({type: 'sticker', sticker: 'danger', argument: 0});
+    const localId = await phone.sendContent(content);
     await advanceTime(10 * SECOND_MS);
 
-    const frames = (await listSentFrames(phone)).filter(
-      ({kind, isRepair}) => kind !== MessageKind.STATUS && !isRepair,
-    );
-    expect(frames.slice(-2)).toMatchObject([
-      {kind: MessageKind.TEXT, isFlooded: false},
-      {kind: MessageKind.STICKER, isFlooded: true},
-    ]);
+    const {msgId} = await phone.getMessage(localId);
+    const frames = (await listSentFrames(phone, kind)).filter(({isRepair}) => !isRepair);
+    expect(frames.at(-1)).toMatchObject({msgId, isFlooded});
   });
 });
 
